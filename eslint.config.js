@@ -1,0 +1,44 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+// What each folder may import besides itself. dev/, test/ and bench/ may import anything.
+const MAY_IMPORT = {
+	app: ['components', 'hooks', 'lib', 'constants', 'core'],
+	components: ['hooks', 'lib', 'constants', 'core'],
+	hooks: ['store', 'api', 'device', 'lib', 'constants', 'core'],
+	store: ['core'],
+	api: ['core'],
+	device: ['lib', 'constants', 'core'],
+	lib: ['constants', 'core'],
+	constants: [],
+	core: [],
+	server: ['core'],
+};
+const FOLDERS = [...Object.keys(MAY_IMPORT), 'dev', 'test', 'bench'];
+
+const zones = Object.entries(MAY_IMPORT).map(([target, allowed]) => ({
+	target,
+	from: FOLDERS.filter((folder) => folder !== target && !allowed.includes(folder)),
+}));
+
+module.exports = defineConfig([
+	{ ignores: ['.build/', '.data/', '.expo/', 'dist/', 'android/', 'ios/'] },
+	expo,
+	{
+		languageOptions: { ecmaVersion: 'latest' },
+		// This resolver reads the "@/" paths in jsconfig.json. It checks no types.
+		settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
+		rules: {
+			'import/no-cycle': ['error', { ignoreExternal: true }],
+			'import/no-named-as-default-member': 'off',
+			'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+		},
+	},
+	{
+		files: ['*.config.js', '{server,dev,test,bench,plugins}/**', '**/__tests__/**'],
+		languageOptions: { globals: globals.node },
+	},
+	{ files: ['**/__tests__/**'], rules: { 'import/no-restricted-paths': 'off' } },
+	{ files: ['test/native/**'], languageOptions: { globals: globals.jest } },
+]);
