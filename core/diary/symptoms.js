@@ -1,0 +1,60 @@
+import fnv1a from '@sindresorhus/fnv1a';
+
+/** Offered in onboarding. `episodeType` names the episode that is the same thing, logged another way. */
+export const DEFAULT_SYMPTOMS = [
+	{ id: 'hot-flashes', name: 'Hot flashes', suggested: true, episodeType: 'hot_flash' },
+	{ id: 'night-sweats', name: 'Night sweats', suggested: true },
+	{ id: 'tiredness', name: 'Tiredness', suggested: true },
+	{ id: 'brain-fog', name: 'Brain fog', suggested: true },
+	{ id: 'anxious-feelings', name: 'Anxiety', suggested: true, episodeType: 'anxiety' },
+	{ id: 'joint-aches', name: 'Joint aches', suggested: true },
+	{ id: 'headaches', name: 'Headaches' },
+	{ id: 'mood-swings', name: 'Mood swings' },
+	{ id: 'palpitations', name: 'Palpitations' },
+	{ id: 'bloating', name: 'Bloating' },
+	{ id: 'tender-breasts', name: 'Tender breasts' },
+	{ id: 'vaginal-dryness', name: 'Vaginal dryness' },
+	{ id: 'low-libido', name: 'Low libido' },
+	{ id: 'bladder-trouble', name: 'Bladder trouble' },
+	{ id: 'itchy-skin', name: 'Itchy skin' },
+	{ id: 'dizziness', name: 'Dizziness' },
+];
+
+const tidyName = (name) => name.normalize('NFC').trim().replace(/\s+/g, ' ');
+
+/** The form in which two spellings of one symptom's name are equal. */
+export const foldName = (name) => tidyName(name).toLowerCase();
+
+/**
+ * The definition for a name: the one she has, else a default, else a new custom one.
+ * Ids follow from names, so that two phones or an import never make a duplicate.
+ */
+export function symptomNamed(name, symptomDefs = []) {
+	const folded = foldName(name);
+	const hasThatName = (symptom) => foldName(symptom.name) === folded;
+	const hers = symptomDefs.find(hasThatName);
+	if (hers) return hers;
+
+	const order = DEFAULT_SYMPTOMS.findIndex(hasThatName);
+	if (order >= 0) {
+		return {
+			id: DEFAULT_SYMPTOMS[order].id,
+			name: DEFAULT_SYMPTOMS[order].name,
+			isCustom: false,
+			active: true,
+			order,
+		};
+	}
+	const id = `custom-${fnv1a(folded, { size: 64 }).toString(36)}`;
+	return { id, name: tidyName(name), isCustom: true, active: true, order: 100 + symptomDefs.length };
+}
+
+export const byOrder = (a, b) => a.order - b.order || (a.id < b.id ? -1 : 1);
+
+/** Her symptoms, and the defaults that she has never chosen, switched off. */
+export function symptomChoices(symptomDefs) {
+	const unchosen = DEFAULT_SYMPTOMS.map(({ name }) => symptomNamed(name, symptomDefs))
+		.filter(({ id }) => !symptomDefs.some((hers) => hers.id === id))
+		.map((symptom) => ({ ...symptom, active: false }));
+	return [...symptomDefs, ...unchosen].sort(byOrder);
+}
