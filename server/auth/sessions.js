@@ -1,0 +1,73 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { DAY_MS } from '@evenkeel/core/dates';
+import { withLockedUser } from '../db/users.js';
+import { accountDeleted, signedOut } from '../http/refusal.js';
+
+const ACCESS_SECONDS = 60 * 60;
+const IDLE_DAYS = 180;
+
+const sessionState = ({ keys, now }, secret) => ({
+	secret_hash: keys.hash('session', secret),
+	expires_at: new Date(now() + IDLE_DAYS * DAY_MS),
+});
+
+async function signTokens({ keys, now }, { sub, sid, secret }) {
+	return {
+		token: await keys.sign('access', { sub, sid, exp: Math.floor(now() / 1000) + ACCESS_SECONDS }),
+		refreshToken: await keys.sign('refresh', { sub, sid, secret }),
+	};
+}
+
+export async function startSession(services, userId) {
+	const claims = { sub: userId, sid: randomUUID(), secret: randomBytes(32).toString('base64url') };
+	await services.db
+		.insertInto('sessions')
+		.values({ user_id: userId, id: claims.sid, ...sessionState(services, claims.secret) })
+		.execute();
+	return signTokens(services, claims);
+}
+
+/**
+ * Rotates a refresh token. Its successor is derived from it, so a retry after a lost reply and two calls at once
+ * all get the same one. The old token stops working once its successor has been used.
+ */
+export async function renewSession(services, refreshToken) {
+	const { db, keys, now } = services;
+	const { sub, sid, secret } = await keys.verify('refresh', refreshToken, now());
+	const successor = keys.hash('successor', secret);
+
+	const { numUpdatedRows } = await withLockedUser(db, sub, (trx) =>
+		trx
+			.updateTable('sessions')
+			.set(sessionState(services, successor))
+			.where('user_id', '=', sub)
+			.where('id', '=', sid)
+			.where('expires_at', '>', new Date(now()))
+			.where('secret_hash', 'in', [keys.hash('session', secret), keys.hash('session', successor)])
+			.executeTakeFirst(),
+	);
+	if (!numUpdatedRows) throw signedOut();
+	return { ...(await signTokens(services, { sub, sid, secret: successor })), userId: sub };
+}
+
+export async function endSession({ db, keys, now }, refreshToken) {
+	const { sub, sid } = await keys.verify('refresh', refreshToken, now());
+	await db.deleteFrom('sessions').where('user_id', '=', sub).where('id', '=', sid).execute();
+}
+
+/** The `users` row behind an Authorization header whose session is still open. */
+export async function authenticate({ db, keys, now }, authorization = '') {
+	const { sub, sid } = await keys.verify('access', /^Bearer (.+)$/i.exec(authorization)?.[1], now());
+	const user = await db
+		.selectFrom('users')
+		.leftJoin('sessions', (join) =>
+			join.onRef('sessions.user_id', '=', 'users.id').on('sessions.id', '=', sid),
+		)
+		.selectAll('users')
+		.select('sessions.id as session_id')
+		.where('users.id', '=', sub)
+		.executeTakeFirst();
+	if (!user) throw accountDeleted();
+	if (!user.session_id) throw signedOut();
+	return user;
+}

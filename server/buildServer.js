@@ -1,0 +1,81 @@
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import Fastify from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { accountRoutes } from './account/routes.js';
+import { createKeys } from './auth/keys.js';
+import { RATE_LIMITS } from './auth/rateLimits.js';
+import { authRoutes } from './auth/routes.js';
+import { authenticate } from './auth/sessions.js';
+import { chatRoutes } from './chat/routes.js';
+import { Refusal } from './http/refusal.js';
+import { replyToError } from './http/replyToError.js';
+import { serveWebApp } from './http/serveWebApp.js';
+import { purchasesRoutes } from './purchases/routes.js';
+import { reportsRoutes } from './reports/routes.js';
+import { PAGE_SIZE } from './sync/pull.js';
+import { syncRoutes } from './sync/routes.js';
+
+const BODY_BYTES = 64 * 1024;
+const CALLS_PER_MINUTE = 1200;
+const SIGNED_IN_ROUTES = [syncRoutes, chatRoutes, reportsRoutes, purchasesRoutes, accountRoutes];
+
+async function signedInApi(app, { services }) {
+	app.decorateRequest('user', null);
+	app.addHook('onRequest', async (request) => {
+		request.user = await authenticate(services, request.headers.authorization);
+	});
+	await app.register(rateLimit, {
+		hook: 'preParsing',
+		max: services.callsPerMinute,
+		timeWindow: '1 minute',
+		keyGenerator: (request) => request.user.id,
+		errorResponseBuilder: () =>
+			new Refusal(429, 'rate_limited', 'That is too many requests. Please try again in a minute.'),
+	});
+	for (const routes of SIGNED_IN_ROUTES) app.register(routes, { services });
+}
+
+async function api(app, { services }) {
+	await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+	app.addHook('onRequest', async (request, reply) => {
+		reply.header('cache-control', 'no-store');
+	});
+	app.register(authRoutes, { services });
+	app.register(signedInApi, { services });
+}
+
+/**
+ * The API, and the web app when `webRoot` names its build. Options that are not about HTTP
+ * (`db`, `mailer`, `now` and each feature's own) reach every route as `services`.
+ */
+export async function buildServer({
+	secret,
+	webRoot,
+	webOrigins = [],
+	trustProxy = false,
+	logger = false,
+	...given
+}) {
+	const services = {
+		now: Date.now,
+		pageSize: PAGE_SIZE,
+		rateLimits: RATE_LIMITS,
+		callsPerMinute: CALLS_PER_MINUTE,
+		keys: await createKeys(secret),
+		...given,
+	};
+
+	const app = Fastify({ logger, trustProxy, bodyLimit: BODY_BYTES });
+	app.decorate('services', services);
+	app.setValidatorCompiler(validatorCompiler);
+	app.setSerializerCompiler(serializerCompiler);
+	app.setErrorHandler(replyToError);
+	await app.register(cookie);
+	await app.register(cors, { origin: webOrigins, credentials: true, methods: ['GET', 'POST', 'DELETE'] });
+	app.register(api, { services });
+	if (webRoot) app.register(serveWebApp, { root: webRoot });
+	return app;
+}

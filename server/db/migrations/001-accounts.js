@@ -1,0 +1,36 @@
+import { sql } from 'kysely';
+
+export async function up(db) {
+	await sql`create table users (
+		id uuid primary key,
+		email text not null unique,
+		created_at timestamptz not null,
+		profile json not null,
+		plus_expires_at timestamptz,
+		report_credits integer not null default 0 check (report_credits >= 0),
+		stamp bigint not null default 0
+	)`.execute(db);
+
+	await sql`create table sessions (
+		user_id uuid not null references users on delete cascade,
+		id uuid not null,
+		secret_hash text not null,
+		expires_at timestamptz not null,
+		primary key (user_id, id)
+	)`.execute(db);
+
+	await sql`create table sign_in_codes (
+		email_hash text primary key,
+		code_hash text not null,
+		attempts integer not null,
+		expires_at timestamptz not null
+	)`.execute(db);
+
+	await sql`create table rate_limits (
+		subject_hash text not null,
+		name text not null,
+		count integer not null,
+		expires_at timestamptz not null,
+		primary key (subject_hash, name)
+	)`.execute(db);
+}

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { profileSchema } from '@evenkeel/core/schemas/user';
+import { accountDeleted } from '../http/refusal.js';
+
+// Dated at the epoch, so that her first change wins whatever her phone's clock says.
+const NEW_PROFILE = JSON.stringify(profileSchema.parse({ updatedAt: new Date(0).toISOString() }));
+
+/** A row of `users` as the API shows it. */
+export function presentUser(row, now) {
+	return {
+		id: row.id,
+		email: row.email,
+		createdAt: row.created_at.toISOString(),
+		...row.profile,
+		tier: row.plus_expires_at?.getTime() > now ? 'plus' : 'free',
+		plusExpiresAt: row.plus_expires_at?.toISOString() ?? null,
+		reportCredits: row.report_credits,
+	};
+}
+
+export function findOrCreateUser(db, email, now) {
+	return db
+		.insertInto('users')
+		.values({ id: randomUUID(), email, created_at: new Date(now), profile: NEW_PROFILE })
+		.onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+		.returningAll()
+		.executeTakeFirstOrThrow();
+}
+
+/**
+ * Runs `change(trx, userRow)` in a transaction that holds her row. Every write to her data goes through here,
+ * which makes it atomic across processes and commits her stamps in order.
+ */
+export function withLockedUser(db, userId, change) {
+	return db.transaction().execute(async (trx) => {
+		const user = await trx
+			.selectFrom('users')
+			.selectAll()
+			.where('id', '=', userId)
+			.forUpdate()
+			.executeTakeFirst();
+		if (!user) throw accountDeleted();
+		return change(trx, user);
+	});
+}
