@@ -1,0 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createLocks } from '@/device/locks';
+
+export const storage = {
+	getItem: (key) => AsyncStorage.getItem(key),
+	setItem: (key, value) => AsyncStorage.setItem(key, value),
+	removeItem: (key) => AsyncStorage.removeItem(key),
+	multiRemove: (keys) => AsyncStorage.multiRemove(keys),
+	getAllKeys: () => AsyncStorage.getAllKeys(),
+	exclusive: createLocks(),
+};

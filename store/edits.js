@@ -1,0 +1,42 @@
+import { parseRecord } from '@evenkeel/core/schemas/parseRecord';
+import { timeOfEdit } from '@evenkeel/core/sync/conflicts';
+import { StoreError } from '@/store/errors';
+import { unsyncedMark } from '@/store/outbox';
+
+/** Her writes. Each is validated, on disk and queued for sync by the time its promise resolves. */
+export function createEdits({ shards, state, userId, now }) {
+	/**
+	 * Replaces each target, found by its `id` and `date`, with `revise(stored, target)`, or leaves it on null.
+	 * `stored` may be a tombstone or undefined.
+	 * @returns {Promise<object[]>} the records written
+	 */
+	async function edit(entity, targets, revise) {
+		const written = [];
+		const items = targets.map((record) => ({ entity, record }));
+		await shards.change(items, (entry, item) => {
+			const input = revise(entry?.record, item.record);
+			if (!input) return entry;
+			const parsed = parseRecord(entity, { ...input, updatedAt: timeOfEdit(entry?.record, now()) });
+			if (parsed.reason) throw new StoreError('invalid', { message: parsed.reason });
+
+			// The user's schema holds only her own fields, so the server's are carried over.
+			const record = entity === 'user' ? { ...entry.record, ...parsed.record } : parsed.record;
+			written.push(record);
+			return { record, unsynced: unsyncedMark(entry) };
+		});
+		if (written.length > 0) state.setState(({ editCount }) => ({ editCount: editCount + 1 }));
+		return written;
+	}
+
+	const update = (entity, target, changes) =>
+		edit(entity, [target], (stored) => (stored && !stored.deleted ? { ...stored, ...changes } : null));
+
+	return {
+		edit,
+		update,
+		save: (entity, records) => edit(entity, records, (stored, record) => record),
+		remove: (entity, records) =>
+			edit(entity, records, (stored, { id, date }) => ({ id, date, deleted: true })),
+		updateProfile: (changes) => update('user', { id: userId }, changes),
+	};
+}
