@@ -1,0 +1,111 @@
+import { Children } from 'react';
+import { Pressable, Switch, View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { cn } from '@/lib/cn';
+import { PALETTE } from '@/lib/palette';
+import { useColors } from '@/lib/theme';
+
+const ROW_CLASSES = 'min-h-[52px] flex-row items-center gap-3 px-4 py-2.5';
+
+/** Rows in one card, with a rule between them. */
+export function List({ children, ...props }) {
+	return (
+		<View className="overflow-hidden rounded-xl bg-card" {...props}>
+			{Children.toArray(children).map((row, index) => (
+				<View key={row.key} className={index > 0 ? 'border-t border-border' : 'border-border'}>
+					{row}
+				</View>
+			))}
+		</View>
+	);
+}
+
+function RowText({ icon, title, detail, value, isDanger }) {
+	return (
+		<>
+			{icon && <Icon name={icon} color={isDanger ? 'destructive' : 'primary'} />}
+			<View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+				<View className="max-w-full">
+					<Text className={isDanger && 'text-destructive'}>{title}</Text>
+					{detail ? <Text variant="caption">{detail}</Text> : null}
+				</View>
+				{value ? (
+					<Text variant="muted" className="max-w-full">
+						{value}
+					</Text>
+				) : null}
+			</View>
+		</>
+	);
+}
+
+/** A row that shows a `value`, or its children at the end. */
+export function Row({ children, ...text }) {
+	return (
+		<View className={cn(ROW_CLASSES, children && 'py-1')}>
+			<RowText {...text} />
+			{children}
+		</View>
+	);
+}
+
+/** A row that opens something or acts. */
+export function ActionRow({ onPress, disabled, endIcon = 'chevron-right', ...text }) {
+	return (
+		<Pressable
+			role="button"
+			onPress={onPress}
+			disabled={disabled}
+			className={cn(ROW_CLASSES, 'bg-card active:bg-muted', disabled && 'opacity-40')}
+		>
+			<RowText {...text} />
+			{endIcon && <Icon name={endIcon} color="muted-foreground" />}
+		</Pressable>
+	);
+}
+
+export function SwitchRow({ checked, onChange, disabled, ...text }) {
+	const colors = useColors();
+	return (
+		<View className={ROW_CLASSES}>
+			<RowText {...text} />
+			<Switch
+				aria-label={text.title}
+				value={checked}
+				onValueChange={onChange}
+				disabled={disabled}
+				trackColor={{ false: colors.input, true: colors.primary }}
+				thumbColor={PALETTE.light.card}
+				activeThumbColor={PALETTE.light.card}
+			/>
+		</View>
+	);
+}
+
+/** One choice among `{ value, label, detail }` options, as full-width rows. */
+export function RadioList({ label, options, value, onChange }) {
+	return (
+		<List role="radiogroup" aria-label={label}>
+			{options.map((option) => {
+				const selected = option.value === value;
+				return (
+					<Pressable
+						key={option.label}
+						role="radio"
+						aria-checked={selected}
+						onPress={() => onChange(option.value)}
+						className={cn(ROW_CLASSES, 'active:opacity-70', selected ? 'bg-accent' : 'bg-card')}
+					>
+						<RowText title={option.label} detail={option.detail} />
+						<Icon
+							name={selected ? 'check-circle' : 'circle'}
+							size={22}
+							color={selected ? 'primary' : 'input'}
+						/>
+					</Pressable>
+				);
+			})}
+		</List>
+	);
+}

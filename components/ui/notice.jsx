@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { cn } from '@/lib/cn';
+import { failureMessage } from '@/lib/failureMessage';
+
+const TONES = {
+	info: { surface: 'bg-accent', color: 'primary', icon: 'info' },
+	warm: { surface: 'bg-notice', color: 'notice-foreground', icon: 'info' },
+	error: { surface: 'border border-destructive bg-card', color: 'destructive', icon: 'alert-circle' },
+};
+
+/** A message in place. Its children, such as a button, sit under the text. */
+export function Notice({ tone = 'info', icon = TONES[tone].icon, title, message, children }) {
+	return (
+		<View
+			role={tone === 'error' ? 'alert' : undefined}
+			className={cn('flex-row gap-3 rounded-xl p-4', TONES[tone].surface)}
+		>
+			<View className="pt-0.5">
+				<Icon name={icon} color={TONES[tone].color} />
+			</View>
+			<View className="flex-1 gap-1">
+				{title ? <Text variant="strong">{title}</Text> : null}
+				{message ? <Text>{message}</Text> : null}
+				{children}
+			</View>
+		</View>
+	);
+}
+
+/** Shows an error in her words, or nothing when there is none. */
+export function Failure({ error }) {
+	return error ? <Notice tone="error" message={failureMessage(error)} /> : null;
+}

@@ -1,0 +1,40 @@
+import { HeaderHeightContext } from 'expo-router/react-navigation';
+import { use } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Glow } from '@/components/ui/glow';
+import { cn } from '@/lib/cn';
+
+const COLUMN = 'w-full max-w-column self-center';
+
+/**
+ * A scrolling page in a readable column, with a `header` and `footer` that stay put above the keyboard.
+ * `edges` names the safe areas, top or bottom, that no navigation bar already covers.
+ */
+export function Screen({ header, footer, edges = [], glow = false, scrollProps, className, children }) {
+	const headerHeight = use(HeaderHeightContext);
+	return (
+		<KeyboardAvoidingView
+			behavior="padding"
+			keyboardVerticalOffset={edges.includes('top') ? 0 : headerHeight}
+			className="flex-1 bg-background"
+		>
+			{glow && <Glow />}
+			<SafeAreaView edges={['left', 'right', ...edges]} style={{ flex: 1 }}>
+				{header && <View className={COLUMN}>{header}</View>}
+				<ScrollView
+					keyboardShouldPersistTaps="handled"
+					contentContainerStyle={{ flexGrow: 1 }}
+					{...scrollProps}
+				>
+					<View className={cn(COLUMN, 'grow gap-4 p-4', className)}>{children}</View>
+				</ScrollView>
+				{footer && (
+					<View className="border-t border-border">
+						<View className={cn(COLUMN, 'gap-2 px-4 py-3')}>{footer}</View>
+					</View>
+				)}
+			</SafeAreaView>
+		</KeyboardAvoidingView>
+	);
+}

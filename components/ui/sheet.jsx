@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { goBack } from '@/lib/goBack';
+
+/** The frame of a route that slides up over the tabs. The tick appears when there is an `onSave`. */
+export function Sheet({
+	title,
+	subtitle,
+	onClose = () => goBack(),
+	onSave,
+	saveLabel = 'Save and close',
+	canSave = true,
+	...props
+}) {
+	const header = (
+		<View className="flex-row items-center gap-2 px-3 py-2">
+			<IconButton icon="x-circle" label="Close" size={28} color="muted-foreground" onPress={onClose} />
+			<View className="flex-1">
+				<Text variant="title" aria-level={1} className="text-center">
+					{title}
+				</Text>
+				{subtitle ? (
+					<Text variant="caption" className="text-center">
+						{subtitle}
+					</Text>
+				) : null}
+			</View>
+			{onSave ? (
+				<IconButton icon="check-circle" label={saveLabel} size={28} disabled={!canSave} onPress={onSave} />
+			) : (
+				<View className="w-11" />
+			)}
+		</View>
+	);
+	return <Screen header={header} edges={['top', 'bottom']} className="gap-5 p-5 pt-2" {...props} />;
+}

@@ -1,0 +1,38 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+import { Button } from '@/components/ui/button';
+
+/** Back and Next under a form with steps. Android's back button goes back a step too. */
+export function StepButtons({ step, count, onStep, finishLabel, onFinish, busy, disabled }) {
+	const isLast = step === count - 1;
+
+	useFocusEffect(
+		useCallback(() => {
+			if (Platform.OS !== 'android' || step === 0) return undefined;
+			const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+				onStep(step - 1);
+				return true;
+			});
+			return () => subscription.remove();
+		}, [step, onStep]),
+	);
+
+	return (
+		<View className="flex-row gap-3">
+			{step > 0 && (
+				<Button variant="outline" onPress={() => onStep(step - 1)}>
+					Back
+				</Button>
+			)}
+			<Button
+				className="flex-1"
+				busy={busy}
+				disabled={disabled}
+				onPress={isLast ? onFinish : () => onStep(step + 1)}
+			>
+				{isLast ? finishLabel : 'Next'}
+			</Button>
+		</View>
+	);
+}

@@ -1,0 +1,1 @@
+export const EPISODE_ICONS = { hot_flash: 'thermometer', anxiety: 'activity' };

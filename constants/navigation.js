@@ -1,0 +1,8 @@
+// Sheets are cards that slide up. A native modal would cover the app's dialogs and toasts.
+export const SHEET_OPTIONS = { headerShown: false, animation: 'slide_from_bottom', gestureEnabled: false };
+
+export const HEADER_OPTIONS = {
+	headerTitleAlign: 'center',
+	headerShadowVisible: false,
+	headerTitleStyle: { fontSize: 18 },
+};
