@@ -1,0 +1,11 @@
+import { Stack } from 'expo-router';
+import SymptomsScreen from '@/components/settings/SymptomsScreen';
+
+export default function SymptomsRoute() {
+	return (
+		<>
+			<Stack.Screen options={{ title: 'Symptoms' }} />
+			<SymptomsScreen />
+		</>
+	);
+}

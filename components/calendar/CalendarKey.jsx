@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import SymptomDots from '@/components/calendar/SymptomDots';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+
+function Meaning({ label, children }) {
+	return (
+		<View className="flex-row items-center gap-1.5">
+			{children}
+			<Text variant="caption">{label}</Text>
+		</View>
+	);
+}
+
+export default function CalendarKey() {
+	return (
+		<View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 gap-y-2">
+			<Meaning label="No symptoms">
+				<SymptomDots count={0} />
+			</Meaning>
+			<Meaning label="Lighter">
+				<SymptomDots count={1} />
+			</Meaning>
+			<Meaning label="Harder">
+				<SymptomDots count={3} />
+			</Meaning>
+			<Meaning label="Bleeding">
+				<Icon name="droplet" size={13} color="period" />
+			</Meaning>
+		</View>
+	);
+}

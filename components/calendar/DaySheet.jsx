@@ -1,0 +1,17 @@
+import DayCheckIn from '@/components/calendar/DayCheckIn';
+import DayEpisodes from '@/components/moment/DayEpisodes';
+import SavedNotes from '@/components/sync/SavedNotes';
+import { Sheet } from '@/components/ui/sheet';
+import { useToday } from '@/hooks/useClock';
+import { longDay } from '@/lib/format';
+
+export default function DaySheet({ date }) {
+	const today = useToday();
+	return (
+		<Sheet title={longDay(date)} subtitle={date === today ? 'Today' : date.slice(0, 4)}>
+			<DayCheckIn date={date} today={today} />
+			<SavedNotes date={date} />
+			<DayEpisodes date={date} />
+		</Sheet>
+	);
+}

@@ -1,0 +1,12 @@
+import { DISCLAIMER } from '@evenkeel/core/diary/vocabulary';
+import ReminderFields from '@/components/moment/ReminderFields';
+import { Notice } from '@/components/ui/notice';
+
+export default function RoutineStep() {
+	return (
+		<>
+			<ReminderFields />
+			<Notice icon="heart" title="A diary, not a doctor" message={DISCLAIMER} />
+		</>
+	);
+}

@@ -1,0 +1,3 @@
+export default function AppLock({ children }) {
+	return children;
+}

@@ -1,0 +1,50 @@
+import { STAGES } from '@evenkeel/core/diary/vocabulary';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Field } from '@/components/ui/field';
+import { ActionRow, List } from '@/components/ui/list';
+import { Segments } from '@/components/ui/segments';
+import { Text } from '@/components/ui/text';
+import { useSymptomDefs } from '@/hooks/diary/useSymptomDefs';
+import { useFirstDayOfWeek, useProfileChange, useUser } from '@/hooks/diary/useUser';
+
+const WEEK_STARTS = [
+	{ value: 6, label: 'Saturday' },
+	{ value: 0, label: 'Sunday' },
+	{ value: 1, label: 'Monday' },
+];
+
+export default function DiarySection() {
+	const { stage } = useUser();
+	const trackedCount = useSymptomDefs().filter(({ active }) => active).length;
+	const firstDayOfWeek = useFirstDayOfWeek();
+	const changeProfile = useProfileChange();
+
+	return (
+		<Field label="Your diary">
+			<List>
+				<ActionRow
+					icon="list"
+					title="Symptoms"
+					value={`${trackedCount} tracked`}
+					onPress={() => router.navigate('/more/symptoms')}
+				/>
+				<ActionRow
+					icon="user"
+					title="About you"
+					value={STAGES[stage]}
+					onPress={() => router.navigate('/more/about-you')}
+				/>
+				<View className="gap-2 px-4 py-3">
+					<Text>First day of the week</Text>
+					<Segments
+						label="First day of the week"
+						options={WEEK_STARTS}
+						value={firstDayOfWeek}
+						onChange={(day) => changeProfile({ firstDayOfWeek: day })}
+					/>
+				</View>
+			</List>
+		</Field>
+	);
+}

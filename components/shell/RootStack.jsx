@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+import { SHEET_OPTIONS } from '@/constants/navigation';
+
+/** Only the routes of her `place` exist, so any other address leads to its first screen. */
+export default function RootStack({ place }) {
+	return (
+		<Stack screenOptions={{ headerShown: false }}>
+			<Stack.Protected guard={place === 'welcome'}>
+				<Stack.Screen name="(auth)/welcome" />
+			</Stack.Protected>
+			<Stack.Protected guard={place === 'onboarding'}>
+				<Stack.Screen name="(auth)/onboarding" />
+			</Stack.Protected>
+			<Stack.Protected guard={place === 'diary'}>
+				<Stack.Screen name="(tabs)" />
+				<Stack.Screen name="(sheets)" options={SHEET_OPTIONS} />
+			</Stack.Protected>
+		</Stack>
+	);
+}

@@ -1,0 +1,58 @@
+import { blankCheckIn, repeatableParts, trackedOnSave } from '@evenkeel/core/diary/checkIns';
+import { checkInSchema } from '@evenkeel/core/schemas/checkIn';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useAccount } from '@/hooks/account/useAccount';
+import { draftName } from '@/hooks/checkIn/useCheckInStart';
+import { useSymptomDefs } from '@/hooks/diary/useSymptomDefs';
+
+const resolver = zodResolver(checkInSchema.omit({ updatedAt: true }), undefined, { raw: true });
+
+/** The check-in's form. `lastEvening` holds her corrections to the flags of the day before. */
+export function useCheckInForm({ date, saved, dayBefore, draft }, { repeat, onSaved }) {
+	const { diary } = useAccount();
+	const wasLogged = (id) => saved?.symptoms.some(({ symptomId }) => symptomId === id);
+	const offered = useSymptomDefs().filter(({ id, active }) => active || wasLogged(id));
+	const offeredIds = offered.map(({ id }) => id);
+
+	const repeated = repeat && dayBefore ? repeatableParts(dayBefore, offeredIds) : null;
+	const form = useForm({
+		resolver,
+		defaultValues: { ...(saved ?? blankCheckIn(date)), lastEvening: {}, ...draft, ...repeated },
+	});
+
+	useEffect(() => {
+		// The draft holds only what she changed, so it does not undo what another phone saves meanwhile.
+		const changes = { ...draft };
+		return form.subscribe({
+			formState: { values: true },
+			callback({ name, values }) {
+				if (!name) return;
+				changes[name] = values[name];
+				// A draft is a convenience. If storage is failing, Save says so.
+				diary.local.set(draftName(date), changes).catch(() => {});
+			},
+		});
+	}, [form, diary, date, draft]);
+
+	const saving = useMutation({
+		async mutationFn({ lastEvening, ...checkIn }) {
+			const tracked = trackedOnSave(checkIn, saved, offeredIds);
+			await diary.save('checkIns', [{ ...checkIn, tracked, note: checkIn.note?.trim() || null }]);
+			if (dayBefore && Object.keys(lastEvening).length > 0)
+				await diary.update('checkIns', dayBefore, lastEvening);
+			await diary.local.set(draftName(date), null);
+		},
+		onSuccess: onSaved,
+	});
+
+	return {
+		form,
+		offered,
+		save: form.handleSubmit((values) => saving.mutate(values)),
+		isSaving: saving.isPending || saving.isSuccess,
+		error: saving.error,
+	};
+}

@@ -1,0 +1,8 @@
+import { useEffect, useState } from 'react';
+import { watchConnection } from '@/device/lifecycle';
+
+export function useIsOnline() {
+	const [isOnline, setIsOnline] = useState(true);
+	useEffect(() => watchConnection(setIsOnline), []);
+	return isOnline;
+}
