@@ -1,0 +1,33 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { openEmbeddedDatabase } from './embedded-database.js';
+import { SAMPLE_EMAIL, seedSampleAccount } from './sample-account.js';
+import { startStandIn } from './stand-in.js';
+
+// Kept beside the data, so that a restart signs nobody out.
+function secretIn(folder) {
+	const file = path.join(folder, 'secret');
+	if (!existsSync(file)) writeFileSync(file, randomBytes(32).toString('hex'), { mode: 0o600 });
+	return readFileSync(file, 'utf8');
+}
+
+/** The stand-in with its data kept in DATA_DIR, on PORT, until the process is told to stop. */
+export async function startLocalBackend(serverOptions) {
+	const folder = path.resolve(process.env.DATA_DIR || '.data');
+	const backend = await startStandIn({
+		database: await openEmbeddedDatabase(folder),
+		secret: secretIn(folder),
+		port: Number(process.env.PORT || 4000),
+		logger: { level: 'warn' },
+		onCode: (email, code) => console.log(`Sign-in code for ${email}: ${code}`),
+		...serverOptions,
+	});
+	for (const signal of ['SIGINT', 'SIGTERM'])
+		process.once(signal, () => backend.close().finally(() => process.exit()));
+
+	await seedSampleAccount(backend.services);
+	console.log(`Evenkeel is running at ${backend.url}`);
+	console.log(`Sign in with any address, or with ${SAMPLE_EMAIL} for a six-month diary. Codes appear here.`);
+	return backend;
+}

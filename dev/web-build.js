@@ -1,0 +1,59 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { runExpo } from './expo.js';
+import { inProject } from './paths.js';
+
+export const WEB_ROOT = inProject('.build/web');
+
+const FINGERPRINT_FILE = inProject('.build/web.sha256');
+const SOURCE_FOLDERS = [
+	'api',
+	'app',
+	'assets',
+	'components',
+	'constants',
+	'core',
+	'dev/stand-ins',
+	'device',
+	'hooks',
+	'lib',
+	'public',
+	'store',
+];
+const SOURCE_FILES = [
+	'app.config.js',
+	'babel.config.js',
+	'global.css',
+	'index.js',
+	'metro.config.js',
+	'package.json',
+	'tailwind.config.js',
+];
+
+const filesIn = (folder) =>
+	readdirSync(inProject(folder), { recursive: true })
+		.map((name) => path.join(folder, name))
+		.filter((file) => !/__tests__|node_modules/.test(file) && statSync(inProject(file)).isFile());
+
+function fingerprintSources() {
+	const hash = createHash('sha256');
+	for (const file of [...SOURCE_FILES, ...SOURCE_FOLDERS.flatMap(filesIn)].sort())
+		hash.update(file).update(readFileSync(inProject(file)));
+	return hash.digest('hex');
+}
+
+/** Exports the web app with its stand-ins, unless the last export came from the same sources. */
+export async function buildWebIfStale() {
+	const fingerprint = fingerprintSources();
+	const isBuilt = existsSync(FINGERPRINT_FILE) && existsSync(path.join(WEB_ROOT, 'index.html'));
+	if (isBuilt && readFileSync(FINGERPRINT_FILE, 'utf8') === fingerprint) return;
+
+	await runExpo(['export', '--platform', 'web', '--output-dir', WEB_ROOT], {
+		APP_VARIANT: 'demo',
+		API_URL: '',
+	});
+	writeFileSync(FINGERPRINT_FILE, fingerprint);
+}
+
+if (process.argv[1] === import.meta.filename) await buildWebIfStale();

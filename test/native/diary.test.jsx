@@ -1,0 +1,59 @@
+import { localDate } from '@evenkeel/core/dates';
+import { screen } from 'expo-router/testing-library';
+import { launchApp, press, signInWith } from '@/test/native/support/phone';
+import { aCheckIn } from '@/test/support/records';
+
+const today = () => localDate(Date.now(), 'UTC');
+
+test('signed out, the app opens on Welcome and checks the address', async () => {
+	launchApp();
+	await press('Email me a code');
+	expect(await screen.findByText(/Enter an email address/)).toBeTruthy();
+});
+
+test('onboarding leads to Today', async () => {
+	const diary = await signInWith({ user: { stage: null }, symptomDefs: [] });
+	launchApp();
+	await press(/^Perimenopause/, 'radio');
+	await press('No', 'radio');
+	await press('Next');
+	await press('Next');
+	await press('Start my diary');
+	await screen.findByText('How are you today?');
+	expect(await diary.read('symptomDefs')).toHaveLength(6);
+});
+
+test('a check-in is saved offline and queued', async () => {
+	const diary = await signInWith();
+	launchApp();
+	for (const step of [
+		['Check in'],
+		['Poor', 'radio'],
+		['Next'],
+		['Good', 'radio'],
+		['Next'],
+		['Brain fog', 'checkbox'],
+		['Save'],
+	])
+		await press(...step);
+	await screen.findByText('Check-in done');
+	expect(await diary.outbox.list()).toMatchObject([{ record: { date: today(), sleepQuality: 2, mood: 4 } }]);
+});
+
+test('a day opens from the calendar, and its check-in is deleted after a confirmation', async () => {
+	const diary = await signInWith({ checkIns: [aCheckIn(today())] });
+	launchApp('/calendar');
+	await press(/checked in/);
+	await press('Delete check-in');
+	await screen.findByText('Delete this check-in?');
+	await press('Delete it');
+	await screen.findByText('Add a check-in');
+	expect(await diary.read('checkIns')).toEqual([]);
+});
+
+test('Settings shows her account and the version', async () => {
+	await signInWith({ user: { reminderTime: '20:00' } });
+	launchApp('/more/settings');
+	expect(await screen.findByText('her@example.com')).toBeTruthy();
+	expect(screen.getByText(/Evenkeel \d/)).toBeTruthy();
+});

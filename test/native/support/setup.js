@@ -1,0 +1,44 @@
+// Only native modules are faked. Everything above them is the app's own code.
+jest.mock('@react-native-async-storage/async-storage', () =>
+	require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+jest.mock('expo-constants', () => {
+	const actual = jest.requireActual('expo-constants');
+	return { ...actual, __esModule: true, default: { ...actual.default, expoConfig: require('@/app.config') } };
+});
+
+jest.mock('expo-localization', () => ({
+	getCalendars: jest.fn(() => [{ timeZone: 'UTC', firstWeekday: 2 }]),
+	getLocales: jest.fn(() => [{ languageTag: 'en-GB', regionCode: 'GB' }]),
+}));
+
+jest.mock('expo-network', () => ({
+	getNetworkStateAsync: async () => ({ isConnected: false }),
+	addNetworkStateListener: () => ({ remove() {} }),
+}));
+
+jest.mock('expo-secure-store', () => {
+	const values = new Map();
+	return {
+		getItemAsync: async (key) => values.get(key) ?? null,
+		setItemAsync: async (key, value) => void values.set(key, value),
+		deleteItemAsync: async (key) => void values.delete(key),
+	};
+});
+
+// These phones are in airplane mode.
+jest.mock('axios', () => ({ create: () => ({ request: () => Promise.reject(new Error('Network Error')) }) }));
+
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+	jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}Picker`, () => ({
+		open: jest.fn(),
+		dismiss: jest.fn(),
+	}));
+}
+
+require('./momentFakes');
+require('./privacyFakes');
+require('./printFakes');

@@ -1,0 +1,75 @@
+import assert from 'node:assert/strict';
+import { after, afterEach } from 'node:test';
+import { WEB_ROOT } from '../../dev/web-build.js';
+import { startBackend } from './backend.js';
+import { launchChromium } from './chromium.js';
+import { afterOnboarding } from './records.js';
+
+const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US', timezoneId: 'UTC' };
+
+// The browser's own line for a refused or unreachable request, which tests cause on purpose.
+const NETWORK_NOTE = /^Failed to load resource/;
+
+/** Taps a control by its accessible name: a whole string, or a pattern. */
+export const tap = (page, name, role = 'button') => page.getByRole(role, { name, exact: true }).click();
+
+/** Waits until some text is on screen. */
+export const sees = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
+
+/** Tells the page that she has come back to the app. */
+export const returnToApp = (page) =>
+	page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+/** The built app, the real server and Chromium, for one test file. A console error fails the test that caused it. */
+export async function startApp(serverOptions) {
+	const [backend, browser] = await Promise.all([
+		startBackend({ webRoot: WEB_ROOT, ...serverOptions }),
+		launchChromium(),
+	]);
+	const errors = [];
+
+	afterEach(async () => {
+		await Promise.all(browser.contexts().map((context) => context.close()));
+		assert.deepEqual(errors.splice(0), []);
+	});
+	after(async () => {
+		await browser.close();
+		await backend.close();
+	});
+
+	/** A new phone on the Welcome screen. `time` sets its clock, and the rest are Playwright's context options. */
+	async function openPhone({ time, ...options } = {}) {
+		const page = await (await browser.newContext({ ...PHONE, baseURL: backend.url, ...options })).newPage();
+		page.on('pageerror', (error) => errors.push(error.stack));
+		page.on(
+			'console',
+			(line) => line.type() === 'error' && !NETWORK_NOTE.test(line.text()) && errors.push(line.text()),
+		);
+		if (time) await page.clock.install({ time: new Date(time) });
+		await page.goto('/');
+		return page;
+	}
+
+	async function signInOn(page, email) {
+		await page.getByLabel('Email', { exact: true }).fill(email);
+		await tap(page, 'Email me a code');
+		const codeField = page.getByLabel('Code', { exact: true });
+		await codeField.waitFor();
+		await codeField.fill(backend.codeFor(email));
+		await tap(page, 'Sign in');
+	}
+
+	/** A new, onboarded account that holds `diary`, signed in on a new phone and showing Today. */
+	async function openDiary({ user, ...diary } = {}, phoneOptions) {
+		const her = await backend.signIn();
+		await her.upload(afterOnboarding(user));
+		await her.upload(diary);
+		const page = await openPhone(phoneOptions);
+		const firstPull = page.waitForEvent('requestfinished', (request) => request.url().includes('/sync'));
+		await signInOn(page, her.email);
+		await Promise.all([firstPull, page.getByRole('tab', { name: 'Today' }).waitFor()]);
+		return { page, her };
+	}
+
+	return { backend, browser, openPhone, signInOn, openDiary };
+}

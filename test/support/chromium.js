@@ -1,0 +1,17 @@
+import { execSync } from 'node:child_process';
+import { chromium } from 'playwright-core';
+
+const FLAGS = [
+	'--disable-gpu',
+	'--disable-quic',
+	'--no-first-run',
+	'--disable-background-networking',
+	'--disable-component-update',
+	'--disable-sync',
+];
+
+/** The browser named by CHROMIUM, or `chromium` on the PATH. */
+export function launchChromium() {
+	const executablePath = process.env.CHROMIUM ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
+	return chromium.launch({ executablePath, args: FLAGS });
+}

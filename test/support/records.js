@@ -1,0 +1,35 @@
+import { blankCheckIn } from '@evenkeel/core/diary/checkIns';
+import { DEFAULT_SYMPTOMS, symptomNamed } from '@evenkeel/core/diary/symptoms';
+
+// Long ago, so that any edit in a test is newer.
+const updatedAt = '2020-01-01T00:00:00.000Z';
+
+export const aCheckIn = (date, fields) => ({
+	...blankCheckIn(date),
+	sleepQuality: 3,
+	mood: 3,
+	updatedAt,
+	deleted: false,
+	...fields,
+});
+
+export const anEpisode = (at, fields) => ({
+	id: `episode-${at}`,
+	type: 'hot_flash',
+	at: new Date(at).toISOString(),
+	date: at.slice(0, 10),
+	source: 'app',
+	cooldownCompleted: false,
+	afterRating: null,
+	updatedAt,
+	deleted: false,
+	...fields,
+});
+
+export const aSymptom = (name, fields) => ({ ...symptomNamed(name), updatedAt, deleted: false, ...fields });
+
+/** The upload that leaves an account as onboarding would. */
+export const afterOnboarding = (profile) => ({
+	user: { stage: 'perimenopause', hasPeriods: true, updatedAt, ...profile },
+	symptomDefs: DEFAULT_SYMPTOMS.filter(({ suggested }) => suggested).map(({ name }) => aSymptom(name)),
+});
