@@ -49,6 +49,31 @@ export function symptomNamed(name, symptomDefs = []) {
 	return { id, name: tidyName(name), isCustom: true, active: true, order: 100 + symptomDefs.length };
 }
 
+const OTHER_NAMES = {
+	hot_flash: ['hot flash', 'hot flashes', 'hot flush', 'hot flushes'],
+	anxiety: ['anxiety', 'anxious', 'anxious feelings', 'feeling anxious'],
+	roughNight: [
+		'rough night',
+		'rough nights',
+		'poor sleep',
+		'bad sleep',
+		'trouble sleeping',
+		'sleep problems',
+		'insomnia',
+	],
+	lowMood: ['low mood', 'feeling low'],
+	period: ['period', 'periods', 'bleeding', 'spotting'],
+};
+
+const ITEMS_BY_NAME = new Map(
+	Object.entries(OTHER_NAMES).flatMap(([item, names]) => names.map((name) => [name, item])),
+);
+const EPISODE_TYPES_BY_ID = new Map(DEFAULT_SYMPTOMS.map(({ id, episodeType }) => [id, episodeType]));
+
+/** The id of the episode type, rating or flag that is the same thing as a symptom, if there is one. */
+export const loggedAlsoAs = ({ id, name }) =>
+	EPISODE_TYPES_BY_ID.get(id) ?? ITEMS_BY_NAME.get(name.toLowerCase());
+
 export const byOrder = (a, b) => a.order - b.order || (a.id < b.id ? -1 : 1);
 
 /** Her symptoms, and the defaults that she has never chosen, switched off. */

@@ -1,0 +1,36 @@
+import { both, countBoth, countOf, daysAfter, without } from './daySets.js';
+import { chanceOfOverlap } from './exactTest.js';
+import { isFelt } from './items.js';
+import { isWellKnown } from './rules.js';
+
+// The most that a pair's chance, times the pairs of its family, may be. See docs/patterns.md.
+const ALLOWANCES = { wellKnown: 0.04, flagToFelt: 0.08, other: 0.03 };
+
+/** How many pairs each family holds, from the ids of the items frequent enough to be an A, and to be a B. */
+export function familySizes(aIds, bIds) {
+	const flagToFelt = 2 * aIds.filter((id) => !isFelt(id)).length * bIds.filter(isFelt).length;
+	return { wellKnown: 2, flagToFelt, other: 2 * aIds.length * (bIds.length - 1) - flagToFelt };
+}
+
+function familyOf(kind, aId, bId) {
+	if (isWellKnown(kind, aId, bId)) return 'wellKnown';
+	return !isFelt(aId) && isFelt(bId) ? 'flagToFelt' : 'other';
+}
+
+/** `steady` when chance is an unlikely reason for a pair, given how many like it were looked at. */
+export function strengthOf({ kind, a, b }, strata, sizes) {
+	const family = familyOf(kind, a.id, b.id);
+	return chanceOfOverlap(strata) * sizes[family] <= ALLOWANCES[family] ? 'steady' : 'early';
+}
+
+/** A pair's days, split by whether B was there the day before, because symptoms come in runs. */
+export function strataOf(trigger, b) {
+	const compared = both(trigger.known, b.known);
+	const afterB = daysAfter(b.present);
+	return [both(compared, afterB), without(compared, afterB)].map((days) => ({
+		days: countOf(days),
+		withA: countBoth(days, trigger.present),
+		withB: countBoth(days, b.present),
+		withBoth: countBoth(both(days, trigger.present), b.present),
+	}));
+}
