@@ -1,1 +1,41 @@
-export const payingStandIn = () => ({ services: {}, controls: {} });
+import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@evenkeel/core/dates';
+import { readStoreToken, writeStoreToken } from './store-tokens.js';
+
+const PERIOD_DAYS = { plus_month: 30, plus_year: 365 };
+
+/** The server's side of the stand-in store. A subscription lapses unless it is renewed by command. */
+export function payingStandIn({ now = Date.now } = {}) {
+	const payments = new Map();
+	const refunded = new Set();
+	const paymentsOn = (storeToken) => payments.get(storeToken) ?? 1;
+
+	const store = {
+		name: 'stand-in',
+		issued: (storeToken) => Boolean(readStoreToken(storeToken)),
+		async lookUp(storeToken) {
+			const { id, product, paidAt } = readStoreToken(storeToken);
+			const status = paidAt > now() ? 'pending' : 'paid';
+			return {
+				purchaseKey: id,
+				paymentKey: `${id}:${paymentsOn(storeToken)}`,
+				product,
+				status: refunded.has(storeToken) ? 'refunded' : status,
+				boughtAt: paidAt,
+				...(product in PERIOD_DAYS && {
+					endsAt: paidAt + paymentsOn(storeToken) * PERIOD_DAYS[product] * DAY_MS,
+					renews: true,
+				}),
+			};
+		},
+	};
+
+	return {
+		services: { stores: [store] },
+		controls: {
+			storeToken: (product, paidAt = now()) => writeStoreToken({ id: randomUUID(), product, paidAt }),
+			renewPurchase: (storeToken) => void payments.set(storeToken, paymentsOn(storeToken) + 1),
+			refundPurchase: (storeToken) => void refunded.add(storeToken),
+		},
+	};
+}

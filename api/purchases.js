@@ -1,0 +1,2 @@
+export const verifyPurchase = (client, { product, storeToken }) =>
+	client({ method: 'POST', url: '/purchases/verify', data: { product, storeToken } });

@@ -1,0 +1,1 @@
+export const requestReport = (client, data) => client({ method: 'POST', url: '/reports', data });

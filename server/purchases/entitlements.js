@@ -1,0 +1,34 @@
+import { isSubscription } from '@evenkeel/core/diary/plan';
+import { sql } from 'kysely';
+import { listRecords, writeRecords } from '../db/records.js';
+
+/** Adds or takes report credits. A refund of one that she has used leaves no debt. */
+export const changeCredits = (trx, userId, change) =>
+	trx
+		.updateTable('users')
+		.set({ report_credits: sql`greatest(report_credits + ${change}, 0)` })
+		.where('id', '=', userId)
+		.execute();
+
+async function settlePlus(trx, userId) {
+	const ends = (await listRecords(trx, userId, 'purchases'))
+		.filter(({ state, expiresAt }) => expiresAt && ['active', 'expired'].includes(state))
+		.map(({ expiresAt }) => expiresAt);
+	await trx
+		.updateTable('users')
+		.set({ plus_expires_at: ends.sort().at(-1) ?? null })
+		.where('id', '=', userId)
+		.execute();
+}
+
+const creditsFrom = (purchase) => (purchase?.state === 'active' ? purchase.quantity : 0);
+
+/** Stores a purchase's `changes`, and moves her tier or credits to match. Call it inside `withLockedUser`. */
+export async function savePurchase(trx, userId, { held, changes }, now) {
+	if (held && Object.keys(changes).every((field) => changes[field] === held[field])) return held;
+	const record = { ...held, ...changes, updatedAt: new Date(now).toISOString(), deleted: false };
+	await writeRecords(trx, userId, [{ entity: 'purchases', record }], now);
+	if (isSubscription(record.product)) await settlePlus(trx, userId);
+	else await changeCredits(trx, userId, creditsFrom(record) - creditsFrom(held));
+	return record;
+}
