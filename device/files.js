@@ -1,8 +1,16 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 // Everything that the app writes for sharing sits in one folder, so that signing out can remove it.
 const sharedFolder = () => new Directory(Paths.cache, 'shared');
+
+// Where expo-document-picker copies the file that she chooses.
+const pickedFolder = () => new Directory(Paths.cache, 'DocumentPicker');
+
+function removeFolder(folder) {
+	if (folder.exists) folder.delete();
+}
 
 /** A place for a file that she is about to share, with any earlier file of that name removed. */
 export function fileToShare(name) {
@@ -21,8 +29,20 @@ export const files = {
 		await shareAsync(file.uri, { mimeType });
 	},
 
+	/** Lets her choose a file, and resolves to `read({ name, size, text() })`, or to null if she cancels. */
+	async pick(read) {
+		const { canceled, assets } = await getDocumentAsync();
+		if (canceled) return null;
+		const copy = new File(assets[0].uri);
+		try {
+			return await read({ name: assets[0].name, size: copy.size, text: () => copy.text() });
+		} finally {
+			removeFolder(pickedFolder());
+		}
+	},
+
 	async clear() {
-		const folder = sharedFolder();
-		if (folder.exists) folder.delete();
+		removeFolder(sharedFolder());
+		removeFolder(pickedFolder());
 	},
 };

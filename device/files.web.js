@@ -1,9 +1,16 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
 export const files = {
 	async shareText({ name, text, mimeType }) {
 		const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
 		Object.assign(document.createElement('a'), { href, download: name }).click();
 		// Safari reads the blob after the click returns.
 		setTimeout(() => URL.revokeObjectURL(href), 60_000);
+	},
+
+	async pick(read) {
+		const { canceled, assets } = await getDocumentAsync({ base64: false });
+		return canceled || assets.length === 0 ? null : read(assets[0].file);
 	},
 
 	// A download belongs to her browser, so the app has nothing of its own to remove.

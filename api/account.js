@@ -1,0 +1,1 @@
+export const deleteAccount = (client) => client({ method: 'DELETE', url: '/account' });

@@ -1,0 +1,25 @@
+import { ENTITIES } from '../sync/entities.js';
+import { mapListsInSteps } from './steps.js';
+
+export const BACKUP_FORMAT = 'evenkeel-diary';
+
+// Raise this only when an older app would misread the file. A new field or entity needs no new version.
+export const BACKUP_VERSION = 1;
+
+/** The text of a backup, a record a line. `recordTexts` holds each entity's live records as JSON text. */
+export function backupText({ user, exportedAt }, recordTexts) {
+	const header = { format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt, user };
+	const fields = [
+		...Object.entries(header).map(([name, value]) => `"${name}":${JSON.stringify(value)}`),
+		...Object.keys(ENTITIES).map((entity) => `"${entity}":[\n${(recordTexts[entity] ?? []).join(',\n')}\n]`),
+	];
+	return `{\n${fields.join(',\n')}\n}\n`;
+}
+
+/** The job of writing a backup of `diary`, which holds `user` and a list for every entity. */
+export function* writeBackup(diary, { now }) {
+	const recordTexts = yield* mapListsInSteps(diary, Object.keys(ENTITIES), (record) =>
+		JSON.stringify(record),
+	);
+	return backupText({ user: diary.user, exportedAt: new Date(now).toISOString() }, recordTexts);
+}
