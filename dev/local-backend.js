@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { startJobs } from '@evenkeel/server/jobs';
 import { openEmbeddedDatabase } from './embedded-database.js';
 import { SAMPLE_EMAIL, seedSampleAccount } from './sample-account.js';
 import { startStandIn } from './stand-in.js';
@@ -26,6 +27,7 @@ export async function startLocalBackend(serverOptions) {
 	for (const signal of ['SIGINT', 'SIGTERM'])
 		process.once(signal, () => backend.close().finally(() => process.exit()));
 
+	startJobs({ services: backend.services, log: console });
 	await seedSampleAccount(backend.services);
 	console.log(`Evenkeel is running at ${backend.url}`);
 	console.log(`Sign in with any address, or with ${SAMPLE_EMAIL} for a six-month diary. Codes appear here.`);

@@ -3,9 +3,10 @@ import { createMailer } from '@evenkeel/server/mail/createMailer';
 import { SMTPServer } from 'smtp-server';
 
 /** An SMTP server on loopback that calls `onCode(email, code)` for each sign-in email, and the real mailer aimed at it. */
-export async function startMailInbox(onCode, port = 0) {
+export async function startMailInbox(onCode, { port = 0, tls } = {}) {
 	const inbox = new SMTPServer({
-		disabledCommands: ['AUTH', 'STARTTLS'],
+		...tls,
+		disabledCommands: tls ? ['AUTH'] : ['AUTH', 'STARTTLS'],
 		disableReverseLookup: true,
 		async onData(stream, { envelope }, accept) {
 			onCode(envelope.rcptTo[0].address, /code is (\d{6})/.exec(await text(stream))?.[1]);

@@ -10,7 +10,13 @@ import { payingStandIn } from './stand-ins/paying.js';
  * The real server on loopback, with stand-ins for what lies outside it. By default it has an in-memory database
  * and a free port. Other options go to `buildServer`.
  */
-export async function startStandIn({ database, port = 0, onCode, ...serverOptions } = {}) {
+export async function startStandIn({
+	database,
+	host = '127.0.0.1',
+	port = 0,
+	onCode,
+	...serverOptions
+} = {}) {
 	const codes = new Map();
 	const { db, close: closeDatabase } = database ?? (await openEmbeddedDatabase());
 	await migrate(db);
@@ -30,7 +36,7 @@ export async function startStandIn({ database, port = 0, onCode, ...serverOption
 		...paying.services,
 		...serverOptions,
 	});
-	const url = await server.listen({ port, host: '127.0.0.1' });
+	const url = await server.listen({ host, port });
 
 	return {
 		url,

@@ -1,7 +1,9 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './account/routes.js';
@@ -10,20 +12,30 @@ import { RATE_LIMITS } from './auth/rateLimits.js';
 import { authRoutes } from './auth/routes.js';
 import { authenticate } from './auth/sessions.js';
 import { chatRoutes } from './chat/routes.js';
+import { NEEDS_TOKEN, OPEN_API } from './http/openApi.js';
+import { operationsRoutes } from './http/operations.js';
 import { Refusal } from './http/refusal.js';
 import { replyToError } from './http/replyToError.js';
-import { serveWebApp } from './http/serveWebApp.js';
+import { SECURITY_HEADERS } from './http/securityHeaders.js';
+import { replyNotFound, serveWebApp } from './http/serveWebApp.js';
 import { purchasesRoutes } from './purchases/routes.js';
 import { reportsRoutes } from './reports/routes.js';
 import { PAGE_SIZE } from './sync/pull.js';
 import { syncRoutes } from './sync/routes.js';
 
 const BODY_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 60_000;
 const CALLS_PER_MINUTE = 1200;
 const SIGNED_IN_ROUTES = [syncRoutes, chatRoutes, reportsRoutes, purchasesRoutes, accountRoutes];
 
+// A request is logged by its route alone: its address and query can say who she is and what she logs.
+const LOG_SERIALIZERS = { req: ({ method, routeOptions }) => ({ method, route: routeOptions.url }) };
+
 async function signedInApi(app, { services }) {
 	app.decorateRequest('user', null);
+	app.addHook('onRoute', (route) => {
+		route.schema = { ...route.schema, security: NEEDS_TOKEN };
+	});
 	app.addHook('onRequest', async (request) => {
 		request.user = await authenticate(services, request.headers.authorization);
 	});
@@ -43,6 +55,7 @@ async function api(app, { services }) {
 	app.addHook('onRequest', async (request, reply) => {
 		reply.header('cache-control', 'no-store');
 	});
+	app.register(operationsRoutes, { services });
 	app.register(authRoutes, { services });
 	app.register(signedInApi, { services });
 }
@@ -68,14 +81,26 @@ export async function buildServer({
 		...given,
 	};
 
-	const app = Fastify({ logger, trustProxy, bodyLimit: BODY_BYTES });
+	const app = Fastify({
+		logger: logger && { ...logger, serializers: LOG_SERIALIZERS },
+		trustProxy,
+		bodyLimit: BODY_BYTES,
+		requestTimeout: REQUEST_TIMEOUT_MS,
+	});
 	app.decorate('services', services);
 	app.setValidatorCompiler(validatorCompiler);
 	app.setSerializerCompiler(serializerCompiler);
 	app.setErrorHandler(replyToError);
+	// Kept alive, a connection that was busy at shutdown would hold the process for another minute.
+	app.addHook('onSend', async (request, reply) => {
+		if (!app.server.listening) reply.header('connection', 'close');
+	});
+	await app.register(swagger, OPEN_API);
+	await app.register(helmet, SECURITY_HEADERS);
 	await app.register(cookie);
 	await app.register(cors, { origin: webOrigins, credentials: true, methods: ['GET', 'POST', 'DELETE'] });
 	app.register(api, { services });
 	if (webRoot) app.register(serveWebApp, { root: webRoot });
+	else app.setNotFoundHandler(replyNotFound);
 	return app;
 }

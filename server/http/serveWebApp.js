@@ -1,5 +1,8 @@
 import fastifyStatic from '@fastify/static';
 
+export const replyNotFound = (request, reply) =>
+	reply.code(404).send({ error: 'not_found', message: 'There is nothing at this address.' });
+
 /** Serves the exported web app. Any page that is not a file is a route of the app. */
 export async function serveWebApp(app, { root }) {
 	// Every file but the page itself has its content's hash in its name.
@@ -17,6 +20,6 @@ export async function serveWebApp(app, { root }) {
 	app.setNotFoundHandler((request, reply) => {
 		if (request.method === 'GET' && request.headers.accept?.includes('text/html'))
 			return sendPage(request, reply);
-		return reply.code(404).send({ error: 'not_found', message: 'There is nothing at this address.' });
+		return replyNotFound(request, reply);
 	});
 }

@@ -1,0 +1,13 @@
+/** Options for @fastify/helmet. The web app may load from and talk to its own origin only. */
+export const SECURITY_HEADERS = {
+	contentSecurityPolicy: {
+		directives: {
+			'font-src': ["'self'"],
+			'frame-ancestors': ["'none'"],
+			// react-native-web writes its styles into the page.
+			'style-src': ["'self'", "'unsafe-inline'"],
+			// Safari would apply this to the local run on loopback too. HSTS does the job in production.
+			'upgrade-insecure-requests': null,
+		},
+	},
+};
