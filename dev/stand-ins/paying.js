@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@evenkeel/core/dates';
+import { reportContent } from '@evenkeel/core/report/content';
 import { readStoreToken, writeStoreToken } from './store-tokens.js';
 
 const PERIOD_DAYS = { plus_month: 30, plus_year: 365 };
 
-/** The server's side of the stand-in store. A subscription lapses unless it is renewed by command. */
+/** The server's side of the stand-in store, and the switch that fails reports. Nothing renews unless told to. */
 export function payingStandIn({ now = Date.now } = {}) {
 	const payments = new Map();
 	const refunded = new Set();
@@ -30,9 +31,16 @@ export function payingStandIn({ now = Date.now } = {}) {
 		},
 	};
 
+	let reportsFail = false;
+	function composeReport(diary, days) {
+		if (reportsFail) throw new Error('Reports were told to fail.');
+		return reportContent(diary, days);
+	}
+
 	return {
-		services: { stores: [store] },
+		services: { stores: [store], composeReport },
 		controls: {
+			failReports: (on) => void (reportsFail = on),
 			storeToken: (product, paidAt = now()) => writeStoreToken({ id: randomUUID(), product, paidAt }),
 			renewPurchase: (storeToken) => void payments.set(storeToken, paymentsOn(storeToken) + 1),
 			refundPurchase: (storeToken) => void refunded.add(storeToken),

@@ -1,0 +1,73 @@
+import { rectOf } from './strips.js';
+import { REPORT_STYLES } from './styles.js';
+
+const escaped = (text) => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+
+const markupOf = (child) => (typeof child === 'string' ? escaped(child) : child.markup);
+
+/** An element. Every string among its children is escaped, so her text can only ever be text. */
+function tag(name, attributes, ...children) {
+	const written = Object.entries(attributes).map(([key, value]) => ` ${key}="${escaped(value)}"`);
+	return {
+		markup: `<${name}${written.join('')}>${children.flat().filter(Boolean).map(markupOf).join('')}</${name}>`,
+	};
+}
+
+const lineIn = (name) => (line) =>
+	tag(name, {}, line.lead && tag('b', {}, line.lead), line.lead && line.text && ' ', line.text);
+
+const quiet = (text) => text && tag('p', { class: 'quiet' }, text);
+
+const ends = (...children) => tag('div', { class: 'ends' }, children);
+
+function trendRow({ name, figure, detail, bars }) {
+	const rects = bars.map((bar) => tag('rect', { class: bar.tone, ...rectOf(bar) }));
+	return tag(
+		'tr',
+		{},
+		tag('th', { scope: 'row' }, name),
+		tag('td', {}, tag('b', {}, figure)),
+		tag('td', {}, quiet(detail)),
+		tag('td', {}, tag('svg', { 'aria-hidden': 'true' }, rects)),
+	);
+}
+
+function trends({ title, axis, rows, note }) {
+	const heads = [
+		tag('th', {}, tag('h2', {}, title)),
+		tag('td', { class: 'figures' }),
+		tag('td', { class: 'details' }),
+		tag('th', { class: 'strips' }, ends(...axis.map(quiet))),
+	];
+	return [
+		tag('table', {}, tag('thead', {}, tag('tr', {}, heads)), tag('tbody', {}, rows.map(trendRow))),
+		quiet(note),
+	];
+}
+
+const text = ({ title, lines, note }) => [
+	tag('h2', {}, title),
+	tag('div', {}, lines.map(lineIn('p')), quiet(note)),
+];
+
+const questions = ({ title, lines }) => [tag('h2', {}, title), tag('ol', {}, lines.map(lineIn('li')))];
+
+const SECTIONS = { text, attention: text, trends, questions };
+
+/** The printable document for a page from `layOutReport`. It loads nothing and runs no script. */
+export function reportHtml({ title, facts, sections, footer }, documentTitle) {
+	const blocks = [
+		tag(
+			'header',
+			{},
+			ends(tag('h1', {}, title), quiet(`Name ${'_'.repeat(30)}`)),
+			tag('b', {}, facts.join(' · ')),
+		),
+		...sections.map((section) => tag('section', { class: section.kind }, SECTIONS[section.kind](section))),
+	];
+	const spaced = blocks.flatMap((block) => [block, tag('div', { class: 'air' })]);
+	return `<!doctype html><html lang="en"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+${tag('title', {}, documentTitle).markup}<style>${REPORT_STYLES}</style></head>
+${tag('body', {}, spaced, tag('footer', {}, footer)).markup}</html>`;
+}

@@ -1,0 +1,38 @@
+import { pageHeight } from './pageHeight.js';
+import { PAGE } from './paper.js';
+import { reportSections } from './sections.js';
+
+const ROOMY = { treatments: 12, changes: 3, symptoms: 6, patterns: 3, suggestions: 4 };
+
+// What gives way when the page is full, in order, and down to how many. The type never shrinks.
+const ECONOMIES = [
+	['patterns', 2],
+	['suggestions', 2],
+	['treatments', 8],
+	['patterns', 1],
+	['suggestions', 1],
+	['treatments', 2],
+	['patterns', 0],
+	['changes', 1],
+	['treatments', 1],
+	['symptoms', 3],
+	['treatments', 0],
+	['symptoms', 0],
+];
+
+/**
+ * A ready report as the words and strips of one page, for the PDF and the preview alike.
+ * @param {(date: string) => string} writeDate Writes a YYYY-MM-DD in her locale.
+ */
+export function layOutReport(report, writeDate) {
+	const most = { ...ROOMY };
+	let page = reportSections(report, most, writeDate);
+	for (const [list, fewest] of ECONOMIES) {
+		while (most[list] > fewest) {
+			if (pageHeight(page) <= PAGE.height) return page;
+			most[list] -= 1;
+			page = reportSections(report, most, writeDate);
+		}
+	}
+	return page;
+}

@@ -1,0 +1,30 @@
+// Sizes are in points.
+export const PAPERS = { A4: { width: 595, height: 842 }, Letter: { width: 612, height: 792 } };
+
+// From Unicode CLDR's paper sizes.
+const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
+
+export const paperFor = (region) => PAPERS[LETTER_REGIONS.includes(region) ? 'Letter' : 'A4'];
+
+const MARGIN = 28;
+
+/** The page's measurements, shared by its styles and by the check that it fits. It suits both papers. */
+export const PAGE = {
+	margin: MARGIN,
+	width: PAPERS.A4.width - 2 * MARGIN,
+	height: PAPERS.Letter.height - 2 * MARGIN,
+	type: 10,
+	line: 12,
+	titleLine: 21,
+	padding: 3.75,
+	rule: 0.75,
+	boxRule: 1.5,
+	gap: 6,
+	labelColumn: 98,
+	numberColumn: 16,
+	figureColumn: 86,
+	detailColumn: 120,
+	stripColumn: 196,
+	strip: 15.75,
+	stripMargin: 2.25,
+};

@@ -1,0 +1,40 @@
+import { PAGE } from './paper.js';
+
+const size = Object.fromEntries(
+	Object.entries(PAGE).map(([name, points]) => [name, `${points / PAGE.type}rem`]),
+);
+
+// The margin is the body's own, which keeps a browser's address and date off the page.
+// WebKit prints 1.25 pixels to the point, where the others print 1.33, so iOS gets its 10 points in pixels.
+// Sections grow a little into any height that is left over.
+export const REPORT_STYLES = `
+@page { margin: 0 }
+html { font-size: ${PAGE.type}pt; -webkit-text-size-adjust: none; color-scheme: only light }
+@supports (-webkit-touch-callout: none) { html { font-size: ${PAGE.type * 1.25}px } }
+* { box-sizing: border-box; margin: 0; padding: 0 }
+body { display: flex; flex-direction: column; width: ${size.width}; min-height: calc(${size.height} + ${size.margin});
+	margin: 0 auto; padding-top: ${size.margin}; font: 1rem/${size.line} Arial, Helvetica, Roboto, sans-serif;
+	color: #000; background: #fff; overflow-wrap: anywhere }
+header { padding-bottom: ${size.padding} }
+h1 { font-size: 1.7rem; line-height: ${size.titleLine} }
+h2 { font-size: 1rem }
+section, footer { padding: ${size.padding} 0; border-top: ${size.rule} solid #999 }
+footer { margin-top: auto; padding-bottom: 0 }
+footer, .quiet { color: #444 }
+.air { flex: 1; max-height: ${size.line} }
+.ends { display: flex; justify-content: space-between; align-items: baseline }
+.text, .attention { display: grid; grid-template-columns: ${size.labelColumn} minmax(0, 1fr) }
+.attention { padding: ${size.padding} ${size.gap}; border: ${size.boxRule} solid #000;
+	grid-template-columns: calc(${size.labelColumn} - ${size.gap} - ${size.boxRule}) minmax(0, 1fr) }
+ol { padding-left: ${size.numberColumn} }
+table { width: 100%; table-layout: fixed; border-spacing: 0 }
+th { text-align: left; font-weight: normal }
+tbody th, tbody td { border-top: ${size.rule} solid #e4e4e4 }
+tbody th { padding-right: ${size.gap} }
+.figures { width: ${size.figureColumn} }
+.details { width: ${size.detailColumn} }
+.strips { width: ${size.stripColumn} }
+svg { display: block; width: 100%; height: ${size.strip}; margin: ${size.stripMargin} 0 }
+.pale { fill: #b4b4b4 }
+.solid { fill: #222 }
+`;
