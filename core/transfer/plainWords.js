@@ -1,0 +1,20 @@
+/** Text as lower-case words with single spaces, so that "Sleep_Hours" and "😴 sleep hours" are equal. */
+export const plainWords = (text) =>
+	text
+		.normalize('NFKC')
+		.toLowerCase()
+		.replace(/[^\p{L}\p{N}]+/gu, ' ')
+		.trim();
+
+const keyOf = (text) => plainWords(text).replaceAll(' ', '');
+
+/**
+ * Makes a look-up from `[meaning, 'spelling, spelling']` pairs, which ignores case, spacing and punctuation.
+ * @returns {(text: string) => any} the meaning, or undefined
+ */
+export function spellings(pairs) {
+	const meanings = new Map(
+		pairs.flatMap(([meaning, words]) => words.split(',').map((word) => [keyOf(word), meaning])),
+	);
+	return (text) => meanings.get(keyOf(text));
+}
