@@ -111,6 +111,7 @@ function steadyPatterns(diary, checkIns, days) {
 export function reportContent(diary, days) {
 	const range = rangeEnding(diary.today, days);
 	const checkIns = diaryDays(diary, range).flatMap(({ checkIn }) => checkIn ?? []);
+	const figures = figuresFor(diary, range);
 	const content = {
 		version: 1,
 		days,
@@ -121,7 +122,8 @@ export function reportContent(diary, days) {
 		...treatmentsIn(diary, range),
 		bleeding: bleedingIn(diary, range, checkIns),
 		comparison: comparisonOf(diary, checkIns),
-		trends: trendsIn({ ...diary, checkIns }, range, figuresFor(diary, range)),
+		symptomCount: figures.symptoms.filter((symptom) => symptom.days > 0).length,
+		trends: trendsIn({ ...diary, checkIns }, range, figures),
 		...steadyPatterns(diary, checkIns, days),
 	};
 	return { ...content, suggestedQuestions: suggestQuestions(content) };

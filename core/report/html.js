@@ -33,14 +33,12 @@ function trendRow({ name, figure, detail, bars }) {
 }
 
 function trends({ title, axis, rows, note }) {
-	const heads = [
-		tag('th', {}, tag('h2', {}, title)),
-		tag('td', { class: 'figures' }),
-		tag('td', { class: 'details' }),
-		tag('th', { class: 'strips' }, ends(...axis.map(quiet))),
-	];
+	const columns = ['names', 'figures', 'details', 'strips'].map((name) => ({
+		markup: `<col class="${name}">`,
+	}));
+	const heads = [tag('th', { colspan: '3' }, tag('h2', {}, title)), tag('th', {}, ends(...axis.map(quiet)))];
 	return [
-		tag('table', {}, tag('thead', {}, tag('tr', {}, heads)), tag('tbody', {}, rows.map(trendRow))),
+		tag('table', {}, columns, tag('thead', {}, tag('tr', {}, heads)), tag('tbody', {}, rows.map(trendRow))),
 		quiet(note),
 	];
 }

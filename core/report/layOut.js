@@ -2,17 +2,19 @@ import { pageHeight } from './pageHeight.js';
 import { PAGE } from './paper.js';
 import { reportSections } from './sections.js';
 
-const ROOMY = { treatments: 12, changes: 3, symptoms: 6, patterns: 3, suggestions: 4 };
+const ROOMY = { treatments: 12, doses: 12, changes: 3, symptoms: 6, patterns: 3, suggestions: 4 };
 
 // What gives way when the page is full, in order, and down to how many. The type never shrinks.
 const ECONOMIES = [
 	['patterns', 2],
 	['suggestions', 2],
-	['treatments', 8],
+	['doses', 6],
 	['patterns', 1],
 	['suggestions', 1],
-	['treatments', 2],
+	['doses', 2],
+	['treatments', 6],
 	['patterns', 0],
+	['doses', 1],
 	['changes', 1],
 	['treatments', 1],
 	['symptoms', 3],

@@ -9,13 +9,14 @@ const STRIP_KEY =
 
 const orElse = (lines, text) => (lines.length > 0 ? lines : [{ text }]);
 
+/** The first treatments in full, the next by name alone, and a count of any others. */
 function treatmentsSection({ treatments, treatmentCounts }, most, writeDate) {
-	const lines = treatments.slice(0, most).map((treatment) => words.treatmentLine(treatment, writeDate));
-	return {
-		title: 'Treatments',
-		lines: treatments.length > 0 ? lines : [{ text: 'None recorded.' }],
-		note: words.unlistedTreatments(treatmentCounts, lines.length),
-	};
+	const shown = treatments.slice(0, most.treatments);
+	const lines = shown.slice(0, most.doses).map((treatment) => words.treatmentLine(treatment, writeDate));
+	if (shown.length > most.doses) lines.push(words.treatmentNamesLine(shown.slice(most.doses)));
+	if (treatmentCounts.all > shown.length)
+		lines.push(words.unlistedTreatmentsLine(treatmentCounts, shown.length));
+	return { title: 'Treatments', lines: orElse(lines, 'None recorded.') };
 }
 
 function changesSection({ comparison }, most, writeDate) {
@@ -31,7 +32,7 @@ function changesSection({ comparison }, most, writeDate) {
 	};
 }
 
-function trendsSection({ trends, treatmentDates }, most, range, writeDate) {
+function trendsSection({ trends, symptomCount, treatmentDates }, most, range, writeDate) {
 	const rows = trends
 		.filter(({ kind }, index) => kind !== 'symptom' || index < most)
 		.map((trend) => ({ ...words.trendWords(trend), bars: trendStrip(trend, range) }));
@@ -42,7 +43,9 @@ function trendsSection({ trends, treatmentDates }, most, range, writeDate) {
 			bars: dateStrip(treatmentDates, range),
 		});
 	const axis = [range.from, range.to].map((date) => writeDate(date));
-	return { kind: 'trends', title: 'Week by week', axis, rows, note: STRIP_KEY };
+	const title =
+		symptomCount > most ? `Week by week, with the main ${most} of ${symptomCount} symptoms` : 'Week by week';
+	return { kind: 'trends', title, axis, rows, note: STRIP_KEY };
 }
 
 function patternsSection({ patterns, patternWindow }, most) {
@@ -76,9 +79,9 @@ export function reportSections(report, most, writeDate) {
 	const sections = [
 		{ kind: 'attention', title: 'Needs attention', lines: attention },
 		{ title: 'Main concern', lines: concern ? [{ lead: `“${concern}”` }] : [] },
-		treatmentsSection(content, most.treatments, writeDate),
+		treatmentsSection(content, most, writeDate),
 		{ title: 'Medical context', lines: [{ text: words.contextWords(content.medicalContext) }] },
-		{ title: 'Bleeding', lines: words.bleedingLines(content.bleeding, range.to, writeDate) },
+		{ title: 'Bleeding', lines: words.bleedingLines(content, range.to, writeDate) },
 		changesSection(content, most.changes, writeDate),
 		trendsSection(content, most.symptoms, range, writeDate),
 		patternsSection(content, most.patterns),

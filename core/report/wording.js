@@ -36,10 +36,14 @@ export function treatmentLine({ name, dose, startDate, stopDate, lastChange }, w
 	return { lead: `${name}:`, text: `${joined([dose?.replace(/\.$/, ''), joined(dates, ', ')], '. ')}.` };
 }
 
-export function unlistedTreatments({ all, current }, shown) {
-	if (all <= shown) return null;
-	const stillTaken = current > shown ? `${current - shown} current` : 'all stopped';
-	return `No room here for ${all - shown} more (${stillTaken}). Please ask to see them in the app.`;
+export const treatmentNamesLine = (treatments) => ({
+	text: `Also: ${treatments.map(({ name, stopDate }) => (stopDate ? `${name} (stopped)` : name)).join('; ')}.`,
+});
+
+export function unlistedTreatmentsLine({ all, current }, shown) {
+	const stillTaken = current > shown ? `${current - shown} current` : 'none current';
+	const count = shown > 0 ? `${all - shown} more` : counted(all, 'treatment');
+	return { text: `No room here for ${count} (${stillTaken}). The full list is in the app.` };
 }
 
 export const contextWords = (medicalContext) =>
@@ -51,13 +55,17 @@ function bleedingDaysWords({ bleedingDays, heavyDays, knownDays }) {
 	return `Bleeding on ${counted(bleedingDays, 'day')}, ${heavyDays || 'none'} marked heavy.`;
 }
 
-export function bleedingLines(bleeding, today, writeDate) {
+export function bleedingLines({ bleeding, attention }, today, writeDate) {
 	const { lastPeriodStart: last, cycleLengths } = bleeding;
-	const lastPeriod =
-		last && `Last period ${writeDate(last)}, ${counted(daysBetween(last, today), 'day')} before this report.`;
-	const lines = [{ text: joined([lastPeriod, bleedingDaysWords(bleeding)], ' ') }];
-	if (cycleLengths.length > 0)
-		lines.push({ text: `Cycle lengths, oldest first: ${listed(cycleLengths)} days.` });
+	// Calling it a period would make bleeding after menopause sound ordinary.
+	const [event, gaps] = attention.some(({ kind }) => kind !== 'repeated_heavy')
+		? ['bleed', 'Gaps between bleeds']
+		: ['period', 'Cycle lengths'];
+	const latest =
+		last &&
+		`Last ${event} ${writeDate(last)}, ${counted(daysBetween(last, today), 'day')} before this report.`;
+	const lines = [{ text: joined([latest, bleedingDaysWords(bleeding)], ' ') }];
+	if (cycleLengths.length > 0) lines.push({ text: `${gaps}, oldest first: ${listed(cycleLengths)} days.` });
 	return lines;
 }
 

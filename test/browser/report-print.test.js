@@ -90,7 +90,7 @@ test('the fullest report prints on one page, with all her words and six symptoms
 
 test('the widest letters, with no space to break at, print on one page', async () => {
 	const report = fullestReport('W');
-	await assertPrints('widest', report, [report.concern, ...report.questions]);
+	await assertPrints('widest', report, [report.concern, ...report.questions, 'No room here for']);
 });
 
 test('markup in her text prints as text', async () => {
