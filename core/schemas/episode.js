@@ -10,6 +10,8 @@ import {
 	syncFields,
 } from './fields.js';
 
+const countField = z.int('A count must be a whole number, 0 or more.').min(0);
+
 export const episodeSchema = z.object({
 	id: idField,
 	type: choiceField('An episode', EPISODE_TYPES),
@@ -19,6 +21,9 @@ export const episodeSchema = z.object({
 	timeUnknown: z.boolean().optional(),
 	source: z.enum(['widget', 'app']).default('app'),
 	cooldownCompleted: z.boolean().default(false),
+	// How far her last cooldown went. Both are absent when she started none.
+	cooldownCycles: countField.optional(),
+	cooldownPauses: countField.optional(),
 	afterRating: orUnknown(scaleField('The rating', 3)),
 	...syncFields,
 });
