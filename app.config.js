@@ -3,6 +3,39 @@ const { version } = require('./package.json');
 
 const APP_ID = 'app.evenkeel';
 
+// Expo's template and libraries ask for these. Evenkeel uses none: files go through the system's pickers.
+const UNUSED_ANDROID_PERMISSIONS = [
+	'android.permission.READ_EXTERNAL_STORAGE',
+	'android.permission.READ_MEDIA_IMAGES',
+	'android.permission.SYSTEM_ALERT_WINDOW',
+	'android.permission.WRITE_EXTERNAL_STORAGE',
+	'com.google.android.c2dm.permission.RECEIVE',
+];
+
+const WIDGET = {
+	name: 'QuickLog',
+	label: 'Quick log',
+	description: 'Log a hot flash or anxiety with one tap',
+	previewImage: './assets/images/widget-preview.png',
+	minWidth: '180dp',
+	minHeight: '60dp',
+	targetCellWidth: 3,
+	targetCellHeight: 1,
+	resizeMode: 'horizontal|vertical',
+};
+
+const WIDGET_FONTS = [
+	'./assets/fonts/Figtree-SemiBold.ttf',
+	'./node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf',
+];
+
+const HEALTH_KIT = {
+	NSHealthShareUsageDescription:
+		'Evenkeel reads how long you slept, to fill in your check-in. It reads nothing else.',
+	NSHealthUpdateUsageDescription: 'Evenkeel never adds to or changes your health data.',
+	background: false,
+};
+
 module.exports = {
 	name: 'Evenkeel',
 	slug: 'evenkeel',
@@ -14,6 +47,8 @@ module.exports = {
 	android: {
 		package: APP_ID,
 		allowBackup: false,
+		permissions: ['android.permission.health.READ_SLEEP'],
+		blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
 		adaptiveIcon: {
 			foregroundImage: './assets/images/adaptive-icon.png',
 			backgroundColor: PALETTE.light.primary,
@@ -27,6 +62,14 @@ module.exports = {
 		'expo-secure-store',
 		'@react-native-community/datetimepicker',
 		['expo-local-authentication', { faceIDPermission: 'Evenkeel uses Face ID to unlock your diary.' }],
+		'./plugins/withDiaryStorageSize',
+		'./plugins/withoutRemotePush',
+		['expo-notifications', { icon: './assets/images/notification-icon.png', color: PALETTE.light.primary }],
+		['react-native-android-widget', { widgets: [WIDGET], fonts: WIDGET_FONTS }],
+		'react-native-health-connect',
+		['@kingstinct/react-native-healthkit', HEALTH_KIT],
+		// Health Connect needs Android 8.
+		['expo-build-properties', { android: { minSdkVersion: 26 } }],
 		[
 			'expo-splash-screen',
 			{

@@ -1,1 +1,5 @@
 import 'expo-router/entry';
+import { widget } from '@/device/widget';
+
+// Android starts this file without any screen when she taps the widget.
+widget.register();

@@ -7,6 +7,12 @@ export function onReturnToApp(listener) {
 	return () => subscription.remove();
 }
 
+/** Calls back each time the app stops being in front. Returns the function that stops it. */
+export function onLeavingApp(listener) {
+	const subscription = AppState.addEventListener('change', (state) => state !== 'active' && listener());
+	return () => subscription.remove();
+}
+
 /** Calls back with whether the phone has a connection, now and on each change. */
 export function watchConnection(listener) {
 	const report = ({ isConnected }) => listener(isConnected !== false);

@@ -36,7 +36,19 @@ const PALETTE = {
 	},
 };
 
+// The cooldown is dim in both themes, because she may open it at 3 am.
+const NIGHT = {
+	background: '#0C1420',
+	card: '#1A2A3F',
+	foreground: '#D5DFEC',
+	'muted-foreground': '#A3B3C7',
+	border: '#2C4059',
+	primary: '#8DB9E8',
+	accent: '#27466B',
+	glow: '#162C47',
+};
+
 const FONTS = { regular: 'Figtree-Regular', strong: 'Figtree-SemiBold' };
 
 // CommonJS, because the Tailwind and Expo configs load it too.
-module.exports = { FONTS, PALETTE };
+module.exports = { FONTS, NIGHT, PALETTE };

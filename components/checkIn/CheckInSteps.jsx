@@ -1,8 +1,9 @@
+import { counted } from '@evenkeel/core/words';
 import MoodStep from '@/components/checkIn/MoodStep';
 import RepeatNotice from '@/components/checkIn/RepeatNotice';
 import SleepStep from '@/components/checkIn/SleepStep';
 import SymptomsStep from '@/components/checkIn/SymptomsStep';
-import { Failure } from '@/components/ui/notice';
+import { Failure, Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { StepButtons } from '@/components/ui/step-buttons';
 import { StepProgress } from '@/components/ui/step-progress';
@@ -22,7 +23,7 @@ function onSaved() {
 
 export default function CheckInSteps({ start, repeat }) {
 	const { step, goToStep, scrollProps } = useSteps(repeat ? LAST_STEP : 0);
-	const { form, offered, save, isSaving, error } = useCheckInForm(start, { repeat, onSaved });
+	const { form, offered, healthHours, save, isSaving, error } = useCheckInForm(start, { repeat, onSaved });
 	// A new check-in saved early would answer "no" to symptoms that she was never shown.
 	const canSave = !isSaving && (step === LAST_STEP || Boolean(start.saved));
 	const footer = (
@@ -49,9 +50,14 @@ export default function CheckInSteps({ start, repeat }) {
 			scrollProps={scrollProps}
 		>
 			<StepProgress step={step} count={STEP_COUNT} />
-			{step === 0 && <SleepStep form={form} date={start.date} dayBefore={start.dayBefore} />}
+			{step === 0 && (
+				<SleepStep form={form} date={start.date} dayBefore={start.dayBefore} healthHours={healthHours} />
+			)}
 			{step === 1 && <MoodStep form={form} />}
 			{step === 2 && repeat && <RepeatNotice form={form} />}
+			{step === 2 && repeat && healthHours !== null && (
+				<Notice icon="moon" message={`${counted(healthHours, 'hour')} asleep, from your health data.`} />
+			)}
 			{step === 2 && <SymptomsStep form={form} offered={offered} />}
 		</Sheet>
 	);

@@ -16,15 +16,17 @@ const USUAL_HOURS = 7;
 
 const describeHours = (hours) => (hours === null ? NOT_RECORDED : counted(hours, 'hour'));
 
-export default function SleepStep({ form, date, dayBefore }) {
-	const [sleepQuality, sleepHours] = useWatch({
+export default function SleepStep({ form, date, dayBefore, healthHours }) {
+	const [sleepQuality, enteredHours] = useWatch({
 		control: form.control,
 		name: ['sleepQuality', 'sleepHours'],
 	});
+	const sleepHours = healthHours ?? enteredHours;
 
 	function setHours(hours) {
 		form.setValue('sleepHours', hours);
 		form.setValue('sleepSource', 'manual');
+		form.setValue('hasEditedHours', true);
 	}
 
 	return (
@@ -47,6 +49,11 @@ export default function SleepStep({ form, date, dayBefore }) {
 					step={0.5}
 					start={USUAL_HOURS}
 				/>
+				{healthHours !== null && (
+					<Text variant="caption" className="text-center">
+						From your health data. Change it if it looks wrong.
+					</Text>
+				)}
 				{sleepHours !== null && (
 					<Button variant="ghost" className="self-center" onPress={() => setHours(null)}>
 						Clear hours

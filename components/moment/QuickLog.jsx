@@ -1,5 +1,6 @@
 import { EPISODE_TYPES } from '@evenkeel/core/diary/vocabulary';
 import { Pressable, View } from 'react-native';
+import CooldownButton from '@/components/moment/CooldownButton';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -31,6 +32,7 @@ export default function QuickLog({ today }) {
 					);
 				})}
 			</View>
+			<CooldownButton />
 		</Card>
 	);
 }

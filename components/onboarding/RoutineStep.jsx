@@ -1,4 +1,5 @@
 import { DISCLAIMER } from '@evenkeel/core/diary/vocabulary';
+import HealthLinkFields from '@/components/moment/HealthLinkFields';
 import ReminderFields from '@/components/moment/ReminderFields';
 import { Notice } from '@/components/ui/notice';
 
@@ -6,6 +7,7 @@ export default function RoutineStep() {
 	return (
 		<>
 			<ReminderFields />
+			<HealthLinkFields />
 			<Notice icon="heart" title="A diary, not a doctor" message={DISCLAIMER} />
 		</>
 	);

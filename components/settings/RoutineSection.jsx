@@ -1,10 +1,13 @@
+import HealthLinkFields from '@/components/moment/HealthLinkFields';
 import ReminderFields from '@/components/moment/ReminderFields';
-import { Field } from '@/components/ui/field';
+import WidgetHelp from '@/components/moment/WidgetHelp';
 
 export default function RoutineSection() {
 	return (
-		<Field label="Reminder">
+		<>
 			<ReminderFields />
-		</Field>
+			<HealthLinkFields />
+			<WidgetHelp />
+		</>
 	);
 }

@@ -3,14 +3,18 @@ import { checkInSchema } from '@evenkeel/core/schemas/checkIn';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useAccount } from '@/hooks/account/useAccount';
 import { draftName } from '@/hooks/checkIn/useCheckInStart';
+import { useHealthHours } from '@/hooks/checkIn/useHealthHours';
 import { useSymptomDefs } from '@/hooks/diary/useSymptomDefs';
 
 const resolver = zodResolver(checkInSchema.omit({ updatedAt: true }), undefined, { raw: true });
 
-/** The check-in's form. `lastEvening` holds her corrections to the flags of the day before. */
+/**
+ * The check-in's form. `lastEvening` holds her corrections to the flags of the day before.
+ * `healthHours` prefills a new check-in, and turns null once she sets or clears the hours herself.
+ */
 export function useCheckInForm({ date, saved, dayBefore, draft }, { repeat, onSaved }) {
 	const { diary } = useAccount();
 	const wasLogged = (id) => saved?.symptoms.some(({ symptomId }) => symptomId === id);
@@ -22,6 +26,9 @@ export function useCheckInForm({ date, saved, dayBefore, draft }, { repeat, onSa
 		resolver,
 		defaultValues: { ...(saved ?? blankCheckIn(date)), lastEvening: {}, ...draft, ...repeated },
 	});
+
+	const hasEditedHours = useWatch({ control: form.control, name: 'hasEditedHours' });
+	const healthHours = useHealthHours(date, { isWanted: !saved && !hasEditedHours });
 
 	useEffect(() => {
 		// The draft holds only what she changed, so it does not undo what another phone saves meanwhile.
@@ -40,7 +47,10 @@ export function useCheckInForm({ date, saved, dayBefore, draft }, { repeat, onSa
 	const saving = useMutation({
 		async mutationFn({ lastEvening, ...checkIn }) {
 			const tracked = trackedOnSave(checkIn, saved, offeredIds);
-			await diary.save('checkIns', [{ ...checkIn, tracked, note: checkIn.note?.trim() || null }]);
+			const prefilled = healthHours !== null && { sleepHours: healthHours, sleepSource: 'health' };
+			await diary.save('checkIns', [
+				{ ...checkIn, ...prefilled, tracked, note: checkIn.note?.trim() || null },
+			]);
 			if (dayBefore && Object.keys(lastEvening).length > 0)
 				await diary.update('checkIns', dayBefore, lastEvening);
 			await diary.local.set(draftName(date), null);
@@ -51,6 +61,7 @@ export function useCheckInForm({ date, saved, dayBefore, draft }, { repeat, onSa
 	return {
 		form,
 		offered,
+		healthHours,
 		save: form.handleSubmit((values) => saving.mutate(values)),
 		isSaving: saving.isPending || saving.isSuccess,
 		error: saving.error,

@@ -1,1 +1,21 @@
-export {};
+// Each fake replaces only a library's native module, so the library's own JavaScript runs as on a phone.
+const { NativeModules, Platform } = require('react-native');
+const { healthConnectModule, healthKitObject } = require('./fakeHealthStore');
+const { androidWidgetModule } = require('./fakeLauncher');
+const { notificationModules } = require('./fakeNotifications');
+
+Object.assign(globalThis.expo.modules, notificationModules);
+Object.assign(
+	NativeModules,
+	Platform.OS === 'android'
+		? { AndroidWidget: androidWidgetModule, HealthConnect: healthConnectModule }
+		: { NitroModules: {} },
+);
+
+jest.doMock('react-native-nitro-modules', () => {
+	if (!NativeModules.NitroModules) throw new Error('NitroModules are not supported in Expo Go');
+	return { NitroModules: { createHybridObject: healthKitObject } };
+});
+
+// These phones run a build of their own. jest-expo's default is Expo Go.
+delete require('expo-modules-core').NativeModulesProxy.ExpoGo;

@@ -1,0 +1,25 @@
+import { Animated, StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { NIGHT } from '@/lib/palette';
+
+const RADII = [50, 42, 34];
+
+/** The cooldown's soft circle. `scale` may be animated, and its children sit still in the middle. */
+export default function Halo({ size, scale = 1, children }) {
+	return (
+		<View
+			aria-hidden
+			className="items-center justify-center self-center"
+			style={{ width: size, height: size }}
+		>
+			<Animated.View style={[StyleSheet.absoluteFill, { transform: [{ scale }] }]}>
+				<Svg width={size} height={size} viewBox="0 0 100 100">
+					{RADII.map((radius) => (
+						<Circle key={radius} cx={50} cy={50} r={radius} fill={NIGHT.primary} fillOpacity={0.11} />
+					))}
+				</Svg>
+			</Animated.View>
+			{children}
+		</View>
+	);
+}

@@ -1,0 +1,149 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { sees, startApp, tap } from '../support/browser.js';
+import { eventually } from '../support/eventually.js';
+import { inspect } from '../support/inspect.js';
+import { anEpisode } from '../support/records.js';
+
+const app = await startApp();
+const NIGHT = { time: '2026-11-10T03:10:00Z' };
+
+const breathe = (page, seconds) => page.clock.fastForward(seconds * 1000);
+
+/** Waits until the server holds exactly these live episodes, compared on the fields given. */
+const serverHolds = (her, expected) =>
+	eventually(async () => {
+		const episodes = (await her.download()).episodes.filter(({ deleted }) => !deleted);
+		assert.deepEqual(
+			episodes,
+			expected.map((fields, index) => ({ ...episodes[index], ...fields })),
+		);
+	});
+
+const circleWidth = async (page) => (await page.locator('svg:has(circle)').boundingBox()).width;
+
+test('acceptance check 12: six breathing cycles and a rating of 2 are saved on the episode', async () => {
+	const { page, her } = await app.openDiary({}, NIGHT);
+	await tap(page, /^Log hot flash/);
+	await sees(page, 'Would a minute of slow breathing help?');
+	await inspect(page, 'cooldown-offer');
+	await tap(page, 'Start cooldown');
+	await sees(page, /For your hot flash at 3:1\d/);
+	await inspect(page, 'cooldown-intro');
+	await tap(page, 'Start breathing');
+	await sees(page, 'Breath 1 of 6');
+	const startingWidth = await circleWidth(page);
+	await eventually(async () => assert.ok((await circleWidth(page)) > startingWidth));
+	await inspect(page, 'cooldown-breathing');
+	await breathe(page, 60);
+	await sees(page, 'Cool your wrists');
+	await inspect(page, 'cooldown-cooling');
+	await tap(page, 'Next');
+	await inspect(page, 'cooldown-rating');
+	await tap(page, 'A little better');
+	await tap(page, 'Done');
+
+	await serverHolds(her, [{ type: 'hot_flash', cooldownCompleted: true, afterRating: 2 }]);
+	await tap(page, 'Calendar', 'tab');
+	await tap(page, /November 10,/);
+	await sees(page, 'A little better after the cooldown');
+});
+
+test('with no recent hot flash the intro logs one, and a pause and an exit are saved on it', async () => {
+	const { page, her } = await app.openDiary({ episodes: [anEpisode('2026-11-10T02:55:00Z')] }, NIGHT);
+	await tap(page, 'Start cooldown');
+	await inspect(page, 'cooldown-choice');
+	await tap(page, 'Log a hot flash and start');
+	await sees(page, 'Breath 1 of 6');
+	await breathe(page, 20);
+	await tap(page, 'Pause');
+	await breathe(page, 300);
+	await sees(page, 'Breath 3 of 6');
+	await inspect(page, 'cooldown-paused');
+	await tap(page, 'Exit cooldown');
+	await sees(page, '2 logged today');
+	await serverHolds(her, [
+		{ at: '2026-11-10T02:55:00.000Z' },
+		{ cooldownCompleted: false, cooldownCycles: 2, cooldownPauses: 1 },
+	]);
+});
+
+test('practice logs nothing, and works at 320 wide with 200% text and a still circle', async () => {
+	const viewport = { width: 320, height: 568 };
+	const { page } = await app.openDiary({}, { ...NIGHT, viewport, reducedMotion: 'reduce' });
+	await page.addStyleTag({ content: 'html { font-size: 200% }' });
+
+	async function tapUnclipped(name) {
+		await page.getByRole('button', { name, exact: true }).waitFor();
+		const clipped = await page
+			.locator('[dir=auto], h1, h2')
+			.filter({ visible: true })
+			.evaluateAll((texts) =>
+				texts
+					.filter((text) => text.getBoundingClientRect().right > window.innerWidth)
+					.map((text) => text.textContent),
+			);
+		assert.deepEqual(clipped, []);
+		await inspect(page, `cooldown-large-${name}`);
+		await tap(page, name);
+	}
+
+	await tap(page, 'Start cooldown');
+	await tapUnclipped('Just practise');
+	await tapUnclipped('Pause');
+	await tap(page, 'Resume');
+	const width = await circleWidth(page);
+	await breathe(page, 2);
+	assert.equal(await circleWidth(page), width);
+	await breathe(page, 60);
+	for (const name of ['Next', 'No better', 'Done']) await tapUnclipped(name);
+	await page.getByLabel('Log hot flash, 0 logged today').waitFor();
+});
+
+test('several episodes are added to a past day at once, and one is deleted from the day sheet', async () => {
+	const { page, her } = await app.openDiary({}, NIGHT);
+	await page.goto('/day/2026-11-08');
+	await tap(page, 'Add episodes');
+	await tap(page, 'More times');
+	await tap(page, 'More times');
+	await tap(page, 'Save');
+	await sees(page, '3 episodes added');
+	await inspect(page, 'episodes-added');
+	await page
+		.getByLabel(/^Delete episode/)
+		.first()
+		.click();
+	await serverHolds(her, Array(2).fill({ type: 'hot_flash', date: '2026-11-08', timeUnknown: true }));
+});
+
+test('an episode cannot be added in the future, or more than 30 days back', async () => {
+	const { page } = await app.openDiary({}, NIGHT);
+	await page.goto('/add-episodes/2026-11-10');
+	await tap(page, 'I remember the time', 'switch');
+	await page.getByLabel('Time of the episode').fill('09:00');
+	await sees(page, 'That time has not come yet.');
+	assert.ok(await page.getByRole('button', { name: 'Save', exact: true }).isDisabled());
+	await inspect(page, 'episodes-form');
+	for (const date of ['2026-11-11', '2026-10-10']) {
+		await page.goto(`/add-episodes/${date}`);
+		await sees(page, 'Nothing can be added to this day');
+	}
+});
+
+test('the browser says what only the phone can do, sets the reminder time, and leaves the health link on', async () => {
+	const { page, her } = await app.openDiary({ user: { healthLinkOn: true } }, NIGHT);
+	await page.goto('/more/settings');
+	await tap(page, 'Daily reminder', 'switch');
+	await page.getByLabel('Reminder time').fill('21:30');
+	for (const text of [
+		'Only the phone app can send reminders',
+		'Only the phone app can read it',
+		'Only the Android app has it',
+	])
+		await sees(page, text);
+	await inspect(page, 'routine-settings');
+	await eventually(async () => {
+		const { user } = await her.download();
+		assert.deepEqual([user.reminderTime, user.healthLinkOn], ['21:30', true]);
+	});
+});

@@ -1,0 +1,73 @@
+const IOS_LIMIT = 64;
+
+const responseListeners = new Set();
+
+/** The phone's notification centre. `answer` is what she says when she is asked for permission. */
+export const notificationCentre = {
+	reset: (changes) =>
+		Object.assign(
+			notificationCentre,
+			{ status: 'undetermined', answer: 'granted', timesAsked: 0, waiting: new Map(), lastResponse: null },
+			changes,
+		),
+
+	/** What is waiting, soonest first. */
+	list: () =>
+		[...notificationCentre.waiting.values()]
+			.sort((a, b) => a.trigger.timestamp - b.trigger.timestamp)
+			.map((request) => ({
+				at: new Date(request.trigger.timestamp).toISOString(),
+				text: request.content.body,
+				request,
+			})),
+
+	tap({ request }) {
+		notificationCentre.lastResponse = { notification: { date: request.trigger.timestamp, request } };
+		responseListeners.forEach((listener) => listener(notificationCentre.lastResponse));
+	},
+};
+notificationCentre.reset();
+
+async function getPermissionsAsync() {
+	const { status } = notificationCentre;
+	return { status, granted: status === 'granted', canAskAgain: status !== 'denied', expires: 'never' };
+}
+
+/** expo-notifications' native modules. */
+export const notificationModules = {
+	ExpoNotificationChannelGroupManager: {},
+	ExpoNotificationChannelManager: {
+		setNotificationChannelAsync: async (id, channel) => ({ id, ...channel }),
+	},
+	ExpoNotificationPermissionsModule: {
+		getPermissionsAsync,
+		requestPermissionsAsync() {
+			notificationCentre.timesAsked += 1;
+			notificationCentre.status = notificationCentre.answer;
+			return getPermissionsAsync();
+		},
+	},
+	ExpoNotificationScheduler: {
+		async scheduleNotificationAsync(identifier, content, trigger) {
+			if (trigger?.type !== 'date' || trigger.timestamp <= Date.now())
+				throw new Error('The trigger is not a future date');
+			notificationCentre.waiting.set(identifier, { identifier, content, trigger });
+			if (notificationCentre.waiting.size > IOS_LIMIT) throw new Error('Too many notifications are waiting');
+			return identifier;
+		},
+		cancelScheduledNotificationAsync: async (identifier) =>
+			void notificationCentre.waiting.delete(identifier),
+		getAllScheduledNotificationsAsync: async () => [...notificationCentre.waiting.values()],
+	},
+	ExpoNotificationsEmitter: {
+		__expo_module_name__: 'ExpoNotificationsEmitter',
+		addListener(event, listener) {
+			if (event === 'onDidReceiveNotificationResponse') responseListeners.add(listener);
+			return { remove: () => responseListeners.delete(listener) };
+		},
+		getLastNotificationResponse: () => notificationCentre.lastResponse,
+		clearLastNotificationResponse() {
+			notificationCentre.lastResponse = null;
+		},
+	},
+};
