@@ -2,16 +2,11 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-const STAND_INS = {
-	[path.join(__dirname, 'device/billing.js')]: path.join(__dirname, 'dev/stand-ins/billing.js'),
-};
+const STAND_INS = new Map([['@/device/billing', path.join(__dirname, 'dev/stand-ins/billing.js')]]);
 
 // Swapped when a module is resolved. A flag in the code would be cached, and could reach a later release build.
-function resolveToStandIn(context, moduleName, platform) {
-	const resolved = context.resolveRequest(context, moduleName, platform);
-	const filePath = STAND_INS[resolved.filePath];
-	return filePath ? { ...resolved, filePath } : resolved;
-}
+const resolveToStandIn = (context, moduleName, platform) =>
+	context.resolveRequest(context, STAND_INS.get(moduleName) ?? moduleName, platform);
 
 const config = getDefaultConfig(__dirname);
 if (process.env.APP_VARIANT === 'demo') config.resolver.resolveRequest = resolveToStandIn;

@@ -43,8 +43,7 @@ function trendsSection({ trends, symptomCount, treatmentDates }, most, range, wr
 			bars: dateStrip(treatmentDates, range),
 		});
 	const axis = [range.from, range.to].map((date) => writeDate(date));
-	const title =
-		symptomCount > most ? `Week by week, with the main ${most} of ${symptomCount} symptoms` : 'Week by week';
+	const title = symptomCount > most ? `Week by week (${most} of ${symptomCount} symptoms)` : 'Week by week';
 	return { kind: 'trends', title, axis, rows, note: STRIP_KEY };
 }
 

@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import PreviewSheet from '@/components/reports/PreviewSheet';
+
+export default function ReportRoute() {
+	const { id } = useLocalSearchParams();
+	return <PreviewSheet id={id} />;
+}

@@ -1,0 +1,61 @@
+import { localDate } from '@evenkeel/core/dates';
+import { isSubscription, PRODUCTS } from '@evenkeel/core/diary/plan';
+import Benefits from '@/components/plan/Benefits';
+import Offers from '@/components/plan/Offers';
+import { Field } from '@/components/ui/field';
+import { List, Row } from '@/components/ui/list';
+import { Screen } from '@/components/ui/screen';
+import { usePlan } from '@/hooks/plan/usePlan';
+import { useTimeZone } from '@/hooks/useClock';
+import { dayWithYear } from '@/lib/format';
+
+const STATES = { pending: 'Waiting for payment', active: 'Active', expired: 'Ended', refunded: 'Refunded' };
+
+const stateOf = ({ product, state }) =>
+	state === 'active' && !isSubscription(product) ? 'Paid' : STATES[state];
+
+function termOf({ hasPlus, renews }) {
+	if (!hasPlus) return { title: 'Plus ended', hint: 'Everything you logged is still here.' };
+	return {
+		title: renews ? 'Renews' : 'Ends',
+		hint: 'Change or cancel it under Subscriptions in your app store.',
+	};
+}
+
+export default function PlanScreen() {
+	const plan = usePlan();
+	const timeZone = useTimeZone();
+	const dayOf = (instant) => dayWithYear(localDate(instant, timeZone));
+	const term = plan.plusExpiresAt ? termOf(plan) : null;
+
+	return (
+		<Screen>
+			<Field hint={term?.hint}>
+				<List>
+					<Row icon="star" title="Your plan" value={plan.hasPlus ? 'Evenkeel Plus' : 'Free'} />
+					{term && <Row icon="calendar" title={term.title} value={dayOf(plan.plusExpiresAt)} />}
+					{plan.reportCredits > 0 && (
+						<Row icon="file-text" title="Report credits" value={`${plan.reportCredits}`} />
+					)}
+				</List>
+			</Field>
+			<Benefits tier="plus" />
+			<Offers products={plan.hasPlus ? [] : Object.keys(PRODUCTS)} />
+			<Benefits tier="free" />
+			{plan.purchases.length > 0 && (
+				<Field label="Your purchases">
+					<List>
+						{plan.purchases.map((purchase) => (
+							<Row
+								key={purchase.id}
+								title={PRODUCTS[purchase.product]}
+								detail={dayOf(purchase.at)}
+								value={stateOf(purchase)}
+							/>
+						))}
+					</List>
+				</Field>
+			)}
+		</Screen>
+	);
+}

@@ -1,0 +1,29 @@
+import { REPORT_RANGES, tooFewCheckIns } from '@evenkeel/core/report/rules';
+import { router } from 'expo-router';
+import ReportForm from '@/components/reports/ReportForm';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Sheet } from '@/components/ui/sheet';
+import { Skeleton } from '@/components/ui/skeleton';
+import { useReportStart } from '@/hooks/reports/useReportStart';
+
+const LONGEST = REPORT_RANGES.at(-1);
+
+export default function NewReportSheet() {
+	const start = useReportStart();
+	const shortfall = start && tooFewCheckIns(start.checkInCounts[LONGEST], LONGEST);
+	if (start && !shortfall) return <ReportForm start={start} />;
+	return (
+		<Sheet title="New report">
+			{start ? (
+				<EmptyState icon="edit-3" title="A few more days first" message={shortfall}>
+					<Button variant="secondary" onPress={() => router.dismissTo('/calendar')}>
+						Add days in the calendar
+					</Button>
+				</EmptyState>
+			) : (
+				<Skeleton />
+			)}
+		</Sheet>
+	);
+}

@@ -1,0 +1,75 @@
+import { REPORT_LIMITS, REPORT_RANGES, tooFewCheckIns } from '@evenkeel/core/report/rules';
+import { counted } from '@evenkeel/core/words';
+import { router } from 'expo-router';
+import { useController } from 'react-hook-form';
+import PurchaseSheet from '@/components/plan/PurchaseSheet';
+import QuestionFields from '@/components/reports/QuestionFields';
+import { Button } from '@/components/ui/button';
+import { Field } from '@/components/ui/field';
+import { FormInput } from '@/components/ui/input';
+import { Failure, Notice } from '@/components/ui/notice';
+import { Segments } from '@/components/ui/segments';
+import { Sheet } from '@/components/ui/sheet';
+import { useHasPlus, useUser } from '@/hooks/diary/useUser';
+import { useReportForm } from '@/hooks/reports/useReportForm';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+const RANGE_OPTIONS = REPORT_RANGES.map((value) => ({ value, label: `${value} days` }));
+
+const openPreview = ({ id }) => router.replace({ pathname: '/report/[id]', params: { id } });
+
+function paymentWords({ hasPlus, isPaidFor, reportCredits }) {
+	if (hasPlus) return 'Included with Plus';
+	if (isPaidFor) return 'Already paid for';
+	return reportCredits > 0 ? `${counted(reportCredits, 'credit')} available` : null;
+}
+
+export default function ReportForm({ start }) {
+	const { form, submit, isMaking, error, isPaidFor } = useReportForm(start, openPreview);
+	const { field: days } = useController({ control: form.control, name: 'days' });
+	const { reportCredits } = useUser();
+	const hasPlus = useHasPlus();
+	const isOnline = useIsOnline();
+	const payment = paymentWords({ hasPlus, isPaidFor, reportCredits });
+	if (!payment && !isMaking) return <PurchaseSheet />;
+
+	const checkInCount = start.checkInCounts[days.value];
+	const shortfall = tooFewCheckIns(checkInCount, days.value);
+	const canMake = isOnline && !shortfall;
+	const footer = (
+		<>
+			{isOnline ? (
+				<Failure error={error} />
+			) : (
+				<Notice icon="wifi-off" message="Connect to make a report. What you write here is kept." />
+			)}
+			<Button busy={isMaking} disabled={!canMake} onPress={submit}>
+				Make report
+			</Button>
+		</>
+	);
+
+	return (
+		<Sheet
+			title="New report"
+			subtitle={payment}
+			onSave={submit}
+			saveLabel="Make and preview"
+			canSave={canMake && !isMaking}
+			footer={footer}
+		>
+			<Field label="Covers the last" hint={`You logged ${checkInCount} of these days.`} error={shortfall}>
+				<Segments label="Range" options={RANGE_OPTIONS} value={days.value} onChange={days.onChange} />
+			</Field>
+			<FormInput
+				control={form.control}
+				name="concern"
+				label="Your main concern"
+				placeholder="What do you most want help with?"
+				hint={`Optional, up to ${REPORT_LIMITS.concernLength} characters. Your notes and chats never appear.`}
+				multiline
+			/>
+			<QuestionFields control={form.control} records={start.records} days={days.value} />
+		</Sheet>
+	);
+}

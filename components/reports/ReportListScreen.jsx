@@ -1,0 +1,76 @@
+import { daysBetween } from '@evenkeel/core/dates';
+import { counted } from '@evenkeel/core/words';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ActionRow, List, Row } from '@/components/ui/list';
+import { Screen } from '@/components/ui/screen';
+import { Skeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { useHasPlus, useUser } from '@/hooks/diary/useUser';
+import { useReportList } from '@/hooks/reports/useReportList';
+import { dayWithYear } from '@/lib/format';
+
+const AT_A_TIME = 20;
+
+function PastReport({ report: { id, status, paidBy, rangeStart, rangeEnd } }) {
+	const title = dayWithYear(rangeEnd);
+	if (status === 'pending') return <Row icon="clock" title={title} detail="Being made" />;
+	if (status === 'failed') {
+		const detail = paidBy === 'credit' ? 'Failed. Your credit was returned.' : 'Failed. You can try again.';
+		return <Row icon="alert-circle" title={title} detail={detail} />;
+	}
+	return (
+		<ActionRow
+			icon="file-text"
+			title={title}
+			detail={`${daysBetween(rangeStart, rangeEnd) + 1} days, from ${dayWithYear(rangeStart)}`}
+			onPress={() => router.navigate({ pathname: '/report/[id]', params: { id } })}
+		/>
+	);
+}
+
+function PastReports({ reports }) {
+	const [shown, setShown] = useState(AT_A_TIME);
+	if (reports.length === 0) {
+		return (
+			<EmptyState
+				icon="file-text"
+				title="No reports yet"
+				message="Before an appointment, turn your diary into one page that a doctor can take in at a glance."
+			/>
+		);
+	}
+	return (
+		<>
+			<List>
+				{reports.slice(0, shown).map((report) => (
+					<PastReport key={report.id} report={report} />
+				))}
+			</List>
+			{reports.length > shown && (
+				<Button variant="ghost" onPress={() => setShown(shown + AT_A_TIME)}>
+					Show older reports
+				</Button>
+			)}
+		</>
+	);
+}
+
+export default function ReportListScreen() {
+	const reports = useReportList();
+	const { reportCredits } = useUser();
+	const hasPlus = useHasPlus();
+	const footer = (
+		<>
+			<Button icon="plus" onPress={() => router.navigate('/new-report')}>
+				New report
+			</Button>
+			<Text variant="caption" className="text-center">
+				{hasPlus ? 'Reports are included with Plus.' : `You have ${counted(reportCredits, 'report credit')}.`}
+			</Text>
+		</>
+	);
+	return <Screen footer={footer}>{reports ? <PastReports reports={reports} /> : <Skeleton />}</Screen>;
+}

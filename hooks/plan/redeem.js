@@ -1,0 +1,21 @@
+import { verifyPurchase } from '@/api/purchases';
+import { billing } from '@/device/billing';
+
+/**
+ * Has the server grant a `{ product, storeToken }`, and resolves to her purchase. The store is told last,
+ * so whatever goes wrong before then, it still holds the purchase for another try.
+ */
+export async function redeem({ client, diary }, sale) {
+	// A sync that began before the grant would bring her old plan back if it finished after it.
+	const { purchase } = await diary.exclusive('sync', async () => {
+		const granted = await verifyPurchase(client, sale);
+		await diary.receive({ user: granted.user, purchases: [granted.purchase] });
+		return granted;
+	});
+	// If this fails, the store offers the purchase again at the next launch.
+	if (purchase.state !== 'pending') await billing.finish(sale.storeToken).catch(() => {});
+	return purchase;
+}
+
+/** Whether the server has ruled on a purchase, so that trying again would not help. */
+export const isRuledOut = (error) => ['unknown_purchase', 'purchase_taken'].includes(error.code);

@@ -1,0 +1,14 @@
+import { reportHtml } from '@evenkeel/core/report/html';
+import { paperFor } from '@evenkeel/core/report/paper';
+import { useMutation } from '@tanstack/react-query';
+import { phoneRegion } from '@/device/locale';
+import { PRINT_ACTION, printPage } from '@/device/print';
+
+/** Turns a report's page into a PDF. It happens on the phone, so it works offline and a retry costs nothing. */
+export function useReportPrinting({ fileUri: name }, page) {
+	const { mutate, isPending, error } = useMutation({
+		mutationFn: () =>
+			printPage({ name, html: reportHtml(page, name.replace(/\.pdf$/, '')), paper: paperFor(phoneRegion()) }),
+	});
+	return { ...PRINT_ACTION, start: () => mutate(), isBusy: isPending, hasFailed: Boolean(error) };
+}
