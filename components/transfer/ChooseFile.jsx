@@ -1,0 +1,38 @@
+import { Button } from '@/components/ui/button';
+import { Field } from '@/components/ui/field';
+import { List, Row } from '@/components/ui/list';
+import { Failure, Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { SOURCES } from '@/constants/transfer';
+import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
+
+export default function ChooseFile({ error, onChoose }) {
+	const hasWholeDiary = useHasWholeDiary();
+	return (
+		<Screen className="gap-5" scrollProps={{ tabIndex: 0 }}>
+			<Text variant="muted">
+				Bring your history with you. You will see what was found before anything is saved, and days that you
+				have logged are never changed.
+			</Text>
+			{!hasWholeDiary && (
+				<Notice
+					tone="warm"
+					title="Your diary is still downloading"
+					message="Evenkeel needs all of it to know which days are empty. Stay connected, and you can import as soon as it is here."
+				/>
+			)}
+			<Failure error={error} />
+			<Button icon="file-plus" disabled={!hasWholeDiary} onPress={onChoose}>
+				Choose a file
+			</Button>
+			<Field label="What Evenkeel can read">
+				<List>
+					{Object.values(SOURCES).map(({ name, how }) => (
+						<Row key={name} title={name} detail={how} />
+					))}
+				</List>
+			</Field>
+		</Screen>
+	);
+}

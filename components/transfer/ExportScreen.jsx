@@ -1,0 +1,59 @@
+import ProgressBar from '@/components/transfer/ProgressBar';
+import { Field } from '@/components/ui/field';
+import { ActionRow, List } from '@/components/ui/list';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useExport } from '@/hooks/transfer/useExport';
+import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
+
+const GROUPS = {
+	'To keep or restore (JSON)': [
+		{ kind: 'backup', icon: 'archive', title: 'Full backup', detail: 'Everything, in one file' },
+	],
+	'To open in a spreadsheet (CSV)': [
+		{ kind: 'days', icon: 'calendar', title: 'Check-ins', detail: 'A row a day, a column per symptom' },
+		{
+			kind: 'episodes',
+			icon: 'thermometer',
+			title: 'Episodes',
+			detail: 'Each hot flash and wave of anxiety',
+		},
+		{ kind: 'treatments', icon: 'clipboard', title: 'Treatments', detail: 'With their dates and doses' },
+		{
+			kind: 'rest',
+			icon: 'layers',
+			title: 'Everything else',
+			detail: 'Settings, patterns, chat and reports',
+		},
+	],
+};
+
+export default function ExportScreen() {
+	const { start, isBusy, percent } = useExport();
+	const hasWholeDiary = useHasWholeDiary();
+	return (
+		<Screen className="gap-5" footer={isBusy && <ProgressBar label="Making your file" percent={percent} />}>
+			<Text variant="muted">
+				Files are made on this phone, and need no connection. Anyone who has one can read it, so choose where
+				it goes with care.
+			</Text>
+			{!hasWholeDiary && (
+				<Notice
+					tone="warm"
+					title="Your diary is still downloading"
+					message="A file made now may lack your older entries. Stay connected, and this note will go when they are all here."
+				/>
+			)}
+			{Object.entries(GROUPS).map(([label, rows]) => (
+				<Field key={label} label={label}>
+					<List>
+						{rows.map(({ kind, ...row }) => (
+							<ActionRow key={kind} endIcon="share" disabled={isBusy} onPress={() => start(kind)} {...row} />
+						))}
+					</List>
+				</Field>
+			))}
+		</Screen>
+	);
+}

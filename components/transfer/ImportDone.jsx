@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { recordCounts } from '@/lib/recordCounts';
+
+export default function ImportDone({ written, onAnother }) {
+	const added = recordCounts((entity) => written[entity]);
+	return (
+		<Screen className="justify-center">
+			<EmptyState
+				icon="check"
+				title="Your history is in"
+				message={added ? `Added ${added}.` : 'Your diary is up to date with this file.'}
+			>
+				<Button onPress={() => router.navigate('/calendar')}>Open the calendar</Button>
+				<Button variant="ghost" onPress={onAnother}>
+					Import another file
+				</Button>
+			</EmptyState>
+		</Screen>
+	);
+}

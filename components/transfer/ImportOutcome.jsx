@@ -1,0 +1,33 @@
+import { counted } from '@evenkeel/core/words';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { SOURCES } from '@/constants/transfer';
+import { dayWithYear } from '@/lib/format';
+import { recordCounts } from '@/lib/recordCounts';
+
+function headline({ isEmpty, keptDays, additions }) {
+	if (isEmpty) return keptDays > 0 ? 'Nothing new to add' : 'No entries could be read';
+	return `${recordCounts((entity) => additions[entity].length) || 'Details about you'} to add`;
+}
+
+const span = ({ from, to }) =>
+	from === to ? dayWithYear(from) : `${dayWithYear(from)} to ${dayWithYear(to)}`;
+
+/** What saving the file would do to her diary. */
+export default function ImportOutcome({ fileName, source, plan }) {
+	return (
+		<Card className="gap-1">
+			<Text variant="caption">
+				{SOURCES[source].name} · {fileName}
+			</Text>
+			<Text variant="title">{headline(plan)}</Text>
+			{plan.range && <Text>{span(plan.range)}</Text>}
+			{plan.keptDays > 0 && (
+				<Text variant="muted">
+					{counted(plan.keptDays, 'day is', 'days are')} already in your diary, and will not change.
+				</Text>
+			)}
+			{plan.profile && <Text variant="muted">Blank answers under About you will be filled in.</Text>}
+		</Card>
+	);
+}

@@ -1,0 +1,2 @@
+// A page cannot hide its tab's preview.
+export const switcherCover = null;

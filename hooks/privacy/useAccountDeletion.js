@@ -1,0 +1,17 @@
+import { useMutation } from '@tanstack/react-query';
+import { deleteAccount } from '@/api/account';
+import { leave } from '@/hooks/account/session';
+import { useAccount } from '@/hooks/account/useAccount';
+import { showFailure } from '@/lib/toast';
+
+/** Deletes her account on the server, and only then clears this phone. Her other phones follow at their next sync. */
+export function useAccountDeletion() {
+	const { client } = useAccount();
+	return useMutation({
+		async mutationFn() {
+			await deleteAccount(client);
+			// The dialog goes with the session, so a failure from here on is shown as a toast.
+			await leave({ erase: true, endedBy: 'account_deleted' }).catch(showFailure);
+		},
+	});
+}

@@ -1,0 +1,20 @@
+import { useMutation } from '@tanstack/react-query';
+import { privacyChoices } from '@/device/privacyChoices';
+import { signOut } from '@/hooks/account/session';
+import { useAccount } from '@/hooks/account/useAccount';
+import { showFailure } from '@/lib/toast';
+
+/** The way past a lock that will not open: her email code then lets her back in. Unsynced entries are kept. */
+export function useLockedSignOut() {
+	const { diary, sync } = useAccount();
+	return useMutation({
+		async mutationFn() {
+			await sync.now().catch(() => {});
+			const unsynced = await diary.outbox.list({ limit: 1 });
+			await signOut({ erase: unsynced.length === 0 });
+			// Last, so that closing the app halfway never leaves it signed in and unlocked.
+			await privacyChoices.clear(diary.userId);
+		},
+		onError: showFailure,
+	});
+}
