@@ -4,7 +4,10 @@ import { seededRandom } from './random.js';
 
 const DAYS = 182;
 const PERIOD_STARTS = [171, 143, 96, 73, 24];
+const HEAVY_PERIOD = 96;
 const GEL_STARTED = 63;
+// Her last week is scripted, by days ago, so that the free tier opens on a pattern and a heads-up.
+const LAST_WEEK = { lateEvenings: [6, 5, 3, 2, 1], roughNights: [5, 4, 2] };
 const SYMPTOM_NAMES = [
 	'Hot flashes',
 	'Night sweats',
@@ -26,22 +29,30 @@ const NOTES = [
 function bleedingOn(daysAgo) {
 	const start = PERIOD_STARTS.find((first) => daysAgo <= first && daysAgo > first - 5);
 	return start
-		? { period: true, flow: ['medium', 'medium', 'medium', 'light', 'spotting'][start - daysAgo] }
+		? {
+				period: true,
+				flow: ['medium', start === HEAVY_PERIOD ? 'heavy' : 'medium', 'medium', 'light', 'spotting'][
+					start - daysAgo
+				],
+			}
 		: { period: false };
 }
 
 function liveOneDay({ chance, between, pick }, date, daysAgo, eveningBefore) {
 	const isEased = daysAgo < GEL_STARTED - 12;
 	const isWeekend = [5, 6].includes(new Date(date).getUTCDay());
-	const isRough = chance(eveningBefore?.alcohol ? 0.85 : isEased ? 0.1 : 0.3);
+	const isLastWeek = daysAgo < 7;
+	const isRough = isLastWeek
+		? LAST_WEEK.roughNights.includes(daysAgo)
+		: chance(eveningBefore?.alcohol ? 0.85 : isEased ? 0.08 : 0.4);
 	const hotFlashCount = isEased ? between(0, 3) : between(3, 7);
 	const severities = {
 		'hot-flashes': Math.min(3, Math.ceil(hotFlashCount / 2.5)),
-		'night-sweats': chance(isRough ? 0.75 : 0.1) && between(2, 3),
+		'night-sweats': chance(isRough ? 0.7 : isEased ? 0.04 : 0.55) && between(2, 3),
 		tiredness: chance(isRough ? 0.7 : 0.2) && between(isRough ? 2 : 1, 3),
 		'brain-fog': chance(isRough ? 0.45 : 0.15) && between(1, 2),
 		'anxious-feelings': chance(0.14) && between(1, 2),
-		'joint-aches': chance(0.22) && between(1, 2),
+		'joint-aches': chance(isEased ? 0.12 : 0.6) && between(1, 2),
 		headaches: chance(bleedingOn(daysAgo).period ? 0.5 : 0.06) && between(1, 3),
 	};
 	const checkIn = {
@@ -55,8 +66,8 @@ function liveOneDay({ chance, between, pick }, date, daysAgo, eveningBefore) {
 			severity ? [{ symptomId, severity }] : [],
 		),
 		...bleedingOn(daysAgo),
-		lateEvening: chance(isWeekend ? 0.35 : 0.1),
-		alcohol: chance(isWeekend ? 0.65 : 0.14),
+		lateEvening: isLastWeek ? LAST_WEEK.lateEvenings.includes(daysAgo) : chance(isWeekend ? 0.35 : 0.1),
+		alcohol: !isLastWeek && chance(isWeekend ? 0.65 : 0.14),
 		caffeine: chance(0.6),
 		exercise: chance(0.4),
 		note: chance(0.08) ? pick(NOTES) : null,

@@ -19,7 +19,9 @@ export function useOnboarding() {
 	const { diary } = useAccount();
 	const symptomDefs = useSymptomDefs();
 	const timezone = useTimeZone();
-	const form = useForm({ defaultValues: { stage: null, hasPeriods: null, symptomChanges: [] } });
+	const form = useForm({
+		defaultValues: { stage: null, hasPeriods: null, lastPeriodDate: null, symptomChanges: [] },
+	});
 	const [stage, hasPeriods, symptomChanges] = useWatch({
 		control: form.control,
 		name: ['stage', 'hasPeriods', 'symptomChanges'],

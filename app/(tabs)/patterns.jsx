@@ -1,3 +1,1 @@
-export default function PatternsRoute() {
-	return null;
-}
+export { default } from '@/components/patterns/PatternsScreen';

@@ -15,6 +15,7 @@ function describeDay(date, mark) {
 		mark?.isCheckedIn ? `checked in, ${SYMPTOM_LOADS[mark.dots]}` : 'no check-in',
 		mark?.hasPeriod && 'bleeding',
 		mark?.episodeCount > 0 && counted(mark.episodeCount, 'episode'),
+		mark?.hasTreatmentEvent && 'treatment change',
 	];
 	return parts.filter(Boolean).join(', ');
 }
@@ -40,6 +41,7 @@ export default function CalendarDay({ date, today, mark }) {
 			<View className="h-2">{mark?.isCheckedIn && <SymptomDots count={mark.dots} />}</View>
 			<View className="h-4 flex-row items-center">
 				{mark?.hasPeriod && <Icon name="droplet" size={13} color="period" />}
+				{mark?.hasTreatmentEvent && <Icon name="flag" size={13} color="foreground" />}
 			</View>
 		</Pressable>
 	);

@@ -27,6 +27,9 @@ export default function CalendarKey() {
 			<Meaning label="Bleeding">
 				<Icon name="droplet" size={13} color="period" />
 			</Meaning>
+			<Meaning label="Treatment change">
+				<Icon name="flag" size={13} color="foreground" />
+			</Meaning>
 		</View>
 	);
 }

@@ -1,6 +1,8 @@
 import { monthOf } from '@evenkeel/core/dates';
 import { counted } from '@evenkeel/core/words';
 import { useState } from 'react';
+import BleedingSummary from '@/components/bleeding/BleedingSummary';
+import TwelveMonthMark from '@/components/bleeding/TwelveMonthMark';
 import CalendarDay from '@/components/calendar/CalendarDay';
 import CalendarKey from '@/components/calendar/CalendarKey';
 import { Button } from '@/components/ui/button';
@@ -26,6 +28,7 @@ export default function CalendarScreen() {
 
 	return (
 		<Screen>
+			<TwelveMonthMark />
 			<MonthGrid
 				month={month}
 				latestMonth={thisMonth}
@@ -44,6 +47,7 @@ export default function CalendarScreen() {
 					Back to this month
 				</Button>
 			)}
+			<BleedingSummary />
 		</Screen>
 	);
 }

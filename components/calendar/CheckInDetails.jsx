@@ -1,4 +1,4 @@
-import { FLAGS, MOOD_TAGS, MOODS, SEVERITIES, SLEEP_QUALITIES } from '@evenkeel/core/diary/vocabulary';
+import { FLAGS, FLOWS, MOOD_TAGS, MOODS, SEVERITIES, SLEEP_QUALITIES } from '@evenkeel/core/diary/vocabulary';
 import { capitalised, counted } from '@evenkeel/core/words';
 import { View } from 'react-native';
 import { List, Row } from '@/components/ui/list';
@@ -11,7 +11,7 @@ const phraseOf = (parts) => capitalised(parts.filter(Boolean).join(', ').toLower
 export default function CheckInDetails({ checkIn }) {
 	const { sleepQuality, sleepHours, sleepSource, mood, moodTags, symptoms, tracked, note } = checkIn;
 	const names = new Map(useSymptomDefs().map(({ id, name }) => [id, name]));
-	const flags = Object.keys(FLAGS).filter((flag) => checkIn[flag]);
+	const flags = Object.keys(FLAGS).filter((flag) => flag !== 'period' && checkIn[flag]);
 
 	return (
 		<List>
@@ -34,6 +34,12 @@ export default function CheckInDetails({ checkIn }) {
 					value={SEVERITIES[severity]}
 				/>
 			))}
+			{checkIn.period && (
+				<Row
+					title={FLAGS.period}
+					value={phraseOf([FLOWS[checkIn.flow] ?? 'Yes', checkIn.bleedExpected && 'expected'])}
+				/>
+			)}
 			{flags.length > 0 && <Row title="Also" value={phraseOf(flags.map((flag) => FLAGS[flag]))} />}
 			{note ? (
 				<View className="gap-1 px-4 py-3">

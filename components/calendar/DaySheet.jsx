@@ -1,6 +1,7 @@
 import DayCheckIn from '@/components/calendar/DayCheckIn';
 import DayEpisodes from '@/components/moment/DayEpisodes';
 import SavedNotes from '@/components/sync/SavedNotes';
+import DayTreatments from '@/components/treatments/DayTreatments';
 import { Sheet } from '@/components/ui/sheet';
 import { useToday } from '@/hooks/useClock';
 import { longDay } from '@/lib/format';
@@ -11,6 +12,7 @@ export default function DaySheet({ date }) {
 		<Sheet title={longDay(date)} subtitle={date === today ? 'Today' : date.slice(0, 4)}>
 			<DayCheckIn date={date} today={today} />
 			<SavedNotes date={date} />
+			<DayTreatments date={date} />
 			<DayEpisodes date={date} />
 		</Sheet>
 	);

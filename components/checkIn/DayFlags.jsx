@@ -1,21 +1,30 @@
 import { FLAGS } from '@evenkeel/core/diary/vocabulary';
 import { useWatch } from 'react-hook-form';
+import BleedingFields from '@/components/bleeding/BleedingFields';
 import { Chip, ChipRow } from '@/components/ui/chip';
 
 const FLAG_NAMES = Object.keys(FLAGS);
 
 export default function DayFlags({ form }) {
 	const values = useWatch({ control: form.control, name: FLAG_NAMES });
+	const isOn = (flag) => Boolean(values[FLAG_NAMES.indexOf(flag)]);
+
+	function toggle(flag) {
+		form.setValue(flag, !isOn(flag));
+		if (flag === 'period' && isOn(flag)) {
+			form.setValue('flow', null);
+			form.setValue('bleedExpected', false);
+		}
+	}
+
 	return (
-		<ChipRow label="Also on this day">
-			{FLAG_NAMES.map((flag, index) => (
-				<Chip
-					key={flag}
-					label={FLAGS[flag]}
-					selected={Boolean(values[index])}
-					onPress={() => form.setValue(flag, !values[index])}
-				/>
-			))}
-		</ChipRow>
+		<>
+			<ChipRow label="Also on this day">
+				{FLAG_NAMES.map((flag) => (
+					<Chip key={flag} label={FLAGS[flag]} selected={isOn(flag)} onPress={() => toggle(flag)} />
+				))}
+			</ChipRow>
+			{isOn('period') && <BleedingFields form={form} />}
+		</>
 	);
 }

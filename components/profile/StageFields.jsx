@@ -1,4 +1,5 @@
 import { STAGES } from '@evenkeel/core/diary/vocabulary';
+import LastPeriodField from '@/components/bleeding/LastPeriodField';
 import { ChipChoice } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { RadioList } from '@/components/ui/list';
@@ -20,7 +21,7 @@ const PERIOD_OPTIONS = [
 	{ value: false, label: 'No' },
 ];
 
-export default function StageFields({ stage, hasPeriods, onChange }) {
+export default function StageFields({ stage, hasPeriods, lastPeriodDate, onChange }) {
 	return (
 		<>
 			<RadioList
@@ -37,6 +38,7 @@ export default function StageFields({ stage, hasPeriods, onChange }) {
 					onChange={(value) => onChange({ hasPeriods: value })}
 				/>
 			</Field>
+			{hasPeriods !== null && <LastPeriodField value={lastPeriodDate} onChange={onChange} />}
 		</>
 	);
 }

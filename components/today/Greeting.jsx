@@ -14,7 +14,7 @@ function greetingAt({ now, timeZone }) {
 export default function Greeting({ today }) {
 	const greeting = useClockValue(greetingAt);
 	return (
-		<View className="gap-1 pb-1 pt-6">
+		<View className="-mb-2 gap-1 pt-6">
 			<Text variant="label">{longDay(today)}</Text>
 			<Text variant="heading">{greeting}</Text>
 		</View>

@@ -7,7 +7,7 @@ function dotsFor(symptoms) {
 }
 
 /** What the calendar shows for each date on which she logged something. */
-export function markDays({ checkIns, episodes }) {
+export function markDays({ checkIns, episodes, treatmentEvents = [] }) {
 	const marks = {};
 	const markOn = (date) =>
 		(marks[date] ??= { isCheckedIn: false, dots: 0, hasPeriod: false, episodeCount: 0 });
@@ -15,5 +15,6 @@ export function markDays({ checkIns, episodes }) {
 		Object.assign(markOn(date), { isCheckedIn: true, dots: dotsFor(symptoms), hasPeriod: period === true });
 	}
 	for (const { date } of episodes) markOn(date).episodeCount += 1;
+	for (const { date } of treatmentEvents) markOn(date).hasTreatmentEvent = true;
 	return marks;
 }

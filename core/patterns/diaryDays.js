@@ -15,9 +15,10 @@ export function diaryDays({ checkIns = [], episodes = [] }, { from, to }) {
 		const day = days[dayNumber(date) - first];
 		if (!(day.checkIn?.updatedAt > checkIn.updatedAt)) day.checkIn = checkIn;
 	});
-	episodes.forEach((episode) => {
+	for (let index = 0; index < episodes.length; index++) {
+		const episode = episodes[index];
 		const date = episode.date ?? episode.at?.slice(0, 10);
 		if (date >= from && date <= to && !episode.deleted) days[dayNumber(date) - first].episodes.push(episode);
-	});
+	}
 	return days;
 }

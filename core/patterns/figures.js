@@ -33,9 +33,12 @@ function symptomMeasure(symptom, checkIns) {
 			return severity ?? (!tracked || tracked.includes(symptom.id) ? 0 : null);
 		}),
 	);
+	const strongValues = severities.map((severity) => Number(severity >= MODERATE));
+	const strong = measure(symptom.id, 'share', `${symptom.name} (moderate or severe)`, strongValues);
 	return {
 		...measure(symptom.id, 'symptom', symptom.name, severities.map(Math.sign)),
-		strongDays: severities.filter((severity) => severity >= MODERATE).length,
+		strong: { ...strong, symptomName: symptom.name },
+		strongDays: strong.days,
 		severities,
 		load: sumOf(severities),
 		loggedAlsoAs: loggedAlsoAs(symptom),

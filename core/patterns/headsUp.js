@@ -1,6 +1,7 @@
 import { hasDay } from './daySets.js';
 import { findPatterns } from './findPatterns.js';
 import { isFelt, itemsIn } from './items.js';
+import { occasionOf } from './phrases.js';
 import { windowsFor } from './rules.js';
 
 const [YESTERDAY, TODAY] = [0, 1];
@@ -23,14 +24,16 @@ export function patternsForTier(diary, hasPlus) {
 	return ['steady', 'early'].flatMap((grade) => patterns.filter(({ strength }) => strength === grade));
 }
 
-function wordingOf({ sentence, strength }, outcome, isAboutToday) {
+function wordingOf(trigger, outcome, { isSteady, isAboutToday }) {
+	const may = isSteady ? 'may' : 'might';
+	const doubt = isSteady ? '' : ' It is only an early sign.';
+	const lead = `After ${occasionOf(trigger)}${isAboutToday ? ' yesterday' : ''}`;
 	const isNight = outcome.id === 'roughNight';
-	const ahead = isNight ? 'Tonight' : 'Tomorrow';
-	const when = isAboutToday ? 'Today' : ahead;
-	const help = (isAboutToday && isNight ? null : SMALL_HELPS.get(outcome.thing)) ?? GO_GENTLY;
-	return strength === 'steady'
-		? `${when} may be a little harder. ${sentence}. ${help}`
-		: `${when} might be a little harder, though this is only an early sign. ${sentence}. ${help}`;
+	if (isNight && isAboutToday) return `${lead}, you ${may} have had a rough night.${doubt} ${GO_GENTLY}`;
+
+	const ahead = isNight ? 'tonight' : 'tomorrow';
+	const outlook = `${occasionOf(outcome)} ${may} be more likely ${isAboutToday ? 'today' : ahead}`;
+	return `${lead}, ${outlook}.${doubt} ${SMALL_HELPS.get(outcome.thing) ?? GO_GENTLY}`;
 }
 
 /**
@@ -45,10 +48,13 @@ export function headsUpFor(diary, patterns) {
 	const isTodayLogged = diary.checkIns.some(({ date, deleted }) => date === diary.today && !deleted);
 
 	for (const pattern of patterns.filter(({ kind, bId }) => kind === 'follows' && isFelt(bId))) {
-		const { present } = itemWith(pattern.aId);
-		const isAboutToday = !isTodayLogged && hasDay(present, YESTERDAY);
-		if (isAboutToday || hasDay(present, TODAY)) {
-			const text = wordingOf(pattern, itemWith(pattern.bId), isAboutToday);
+		const trigger = itemWith(pattern.aId);
+		const isAboutToday = !isTodayLogged && hasDay(trigger.present, YESTERDAY);
+		if (isAboutToday || hasDay(trigger.present, TODAY)) {
+			const text = wordingOf(trigger, itemWith(pattern.bId), {
+				isSteady: pattern.strength === 'steady',
+				isAboutToday,
+			});
 			return { date: diary.today, level: 'heads_up', reasonPatternId: pattern.id, text };
 		}
 	}

@@ -10,6 +10,9 @@ export const MODERATE = 2;
 /** Sleep quality and mood are items from this rating down. */
 export const POOR = 2;
 
+/** Sleep quality and mood are called good from this rating up. */
+export const GOOD = 4;
+
 const FLAG_IDS = Object.keys(FLAGS);
 
 /** Whether an item is something that she felt, and so makes a day hard. The others are flags. */

@@ -3,8 +3,12 @@ import { chanceOfOverlap } from './exactTest.js';
 import { isFelt } from './items.js';
 import { isWellKnown } from './rules.js';
 
-// The most that a pair's chance, times the pairs of its family, may be. See docs/patterns.md.
-const ALLOWANCES = { wellKnown: 0.04, flagToFelt: 0.08, other: 0.03 };
+// The most that a pair's chance, times the pairs of its family, may be. An exact test on few days is cautious,
+// which leaves 30 days more room. A week is too short for any pattern to be steady. See docs/patterns.md.
+const ALLOWANCES = {
+	30: { wellKnown: 0.04, flagToFelt: 0.15, other: 0.04 },
+	90: { wellKnown: 0.02, flagToFelt: 0.08, other: 0.03 },
+};
 
 /** How many pairs each family holds, from the ids of the items frequent enough to be an A, and to be a B. */
 export function familySizes(aIds, bIds) {
@@ -18,19 +22,22 @@ function familyOf(kind, aId, bId) {
 }
 
 /** `steady` when chance is an unlikely reason for a pair, given how many like it were looked at. */
-export function strengthOf({ kind, a, b }, strata, sizes) {
-	const family = familyOf(kind, a.id, b.id);
-	return chanceOfOverlap(strata) * sizes[family] <= ALLOWANCES[family] ? 'steady' : 'early';
+export function strengthOf({ window, kind, aId, bId }, strata, sizes) {
+	const family = familyOf(kind, aId, bId);
+	const allowance = ALLOWANCES[window]?.[family];
+	return allowance && chanceOfOverlap(strata) * sizes[family] <= allowance ? 'steady' : 'early';
 }
 
-/** A pair's days, split by whether B was there the day before, because symptoms come in runs. */
+/** A pair's days, split by whether B was present, absent or unknown the day before, because symptoms come in runs. */
 export function strataOf(trigger, b) {
 	const compared = both(trigger.known, b.known);
-	const afterB = daysAfter(b.present);
-	return [both(compared, afterB), without(compared, afterB)].map((days) => ({
+	const withBoth = both(trigger.present, b.present);
+	const afterKnown = both(compared, daysAfter(b.known));
+	const afterPresent = both(compared, daysAfter(b.present));
+	return [afterPresent, without(afterKnown, afterPresent), without(compared, afterKnown)].map((days) => ({
 		days: countOf(days),
 		withA: countBoth(days, trigger.present),
 		withB: countBoth(days, b.present),
-		withBoth: countBoth(both(days, trigger.present), b.present),
+		withBoth: countBoth(days, withBoth),
 	}));
 }

@@ -3,7 +3,7 @@ import { episodeSchema } from './episode.js';
 import { tombstoneSchema } from './fields.js';
 import { savedNoteSchema } from './savedNote.js';
 import { symptomDefSchema } from './symptomDef.js';
-import { treatmentSchema } from './treatment.js';
+import { checkTreatmentDates, treatmentSchema } from './treatment.js';
 import { profileSchema } from './user.js';
 
 const SCHEMAS = {
@@ -11,7 +11,7 @@ const SCHEMAS = {
 	symptomDefs: symptomDefSchema,
 	checkIns: checkInSchema.refine(({ id, date }) => id === date, "A check-in's id must be its date."),
 	episodes: episodeSchema,
-	treatments: treatmentSchema,
+	treatments: treatmentSchema.superRefine(checkTreatmentDates),
 	savedNotes: savedNoteSchema,
 };
 

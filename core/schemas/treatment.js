@@ -14,7 +14,17 @@ export const treatmentSchema = z.object({
 	stopDate: orUnknown(dateField),
 	doseChanges: z
 		.array(z.object({ date: dateField, dose }))
-		.max(LIMITS.doseChanges)
+		.max(LIMITS.doseChanges, `A treatment can have up to ${LIMITS.doseChanges} dose changes.`)
 		.default([]),
 	...syncFields,
 });
+
+/** Refines a treatment: its stop and its dose changes must fall while she was on it. */
+export function checkTreatmentDates({ startDate, stopDate, doseChanges }, context) {
+	const refuse = (path, message) => context.addIssue({ code: 'custom', path, message });
+	if (stopDate && stopDate < startDate) refuse(['stopDate'], 'A treatment cannot stop before it starts.');
+	doseChanges.forEach(({ date }, index) => {
+		if (date < startDate || (stopDate && date > stopDate))
+			refuse(['doseChanges', index, 'date'], 'A dose change must fall between the start and the stop.');
+	});
+}

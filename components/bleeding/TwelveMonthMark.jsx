@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { useLastPeriod } from '@/hooks/bleeding/useBleeding';
+import { useDismissal } from '@/hooks/bleeding/useDismissal';
+
+export default function TwelveMonthMark() {
+	const { start, hasMark } = useLastPeriod() ?? {};
+	const { isShown, wasEverDismissed, dismiss } = useDismissal('twelve-months', start ?? 'long ago');
+	// After two years the start is out of view, and that is no new occasion.
+	if (!hasMark || !isShown || (wasEverDismissed && !start)) return null;
+	return (
+		<Notice
+			title="No bleeding logged for 12 months"
+			message="Is that right? If so, it is worth telling your doctor. Please ask a doctor before you stop contraception."
+		>
+			<View className="flex-row flex-wrap gap-2 pt-2">
+				<Button variant="outline" onPress={dismiss}>
+					That is right
+				</Button>
+				<Button variant="ghost" onPress={() => router.navigate('/periods')}>
+					Add a period
+				</Button>
+			</View>
+		</Notice>
+	);
+}

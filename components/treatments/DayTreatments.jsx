@@ -1,0 +1,26 @@
+import { openTreatment } from '@/components/treatments/openTreatment';
+import { Field } from '@/components/ui/field';
+import { ActionRow, List } from '@/components/ui/list';
+import { useTreatmentEvents } from '@/hooks/treatments/useTreatments';
+
+const EVENT_NAMES = { start: 'Started', doseChange: 'Dose changed', stop: 'Stopped' };
+
+export default function DayTreatments({ date }) {
+	const events = useTreatmentEvents({ from: date, to: date });
+	if (!events?.length) return null;
+	return (
+		<Field label="Treatments">
+			<List>
+				{events.map(({ type, dose, treatment }, index) => (
+					<ActionRow
+						key={index}
+						icon="flag"
+						title={treatment.name}
+						detail={dose ? `${EVENT_NAMES[type]}: ${dose}` : EVENT_NAMES[type]}
+						onPress={() => openTreatment(treatment)}
+					/>
+				))}
+			</List>
+		</Field>
+	);
+}

@@ -1,0 +1,99 @@
+import { TREATMENT_KINDS } from '@evenkeel/core/diary/vocabulary';
+import { turnsOf } from '@evenkeel/core/treatments/compare';
+import { isOngoing, latestDose } from '@evenkeel/core/treatments/events';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Comparison from '@/components/treatments/Comparison';
+import { openTreatment } from '@/components/treatments/openTreatment';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Field } from '@/components/ui/field';
+import { List } from '@/components/ui/list';
+import { Screen } from '@/components/ui/screen';
+import { Skeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { useTreatments } from '@/hooks/treatments/useTreatments';
+import { useToday } from '@/hooks/useClock';
+
+// Each card loads its own weeks, so a long history shows a few at a time.
+const PER_PAGE = 5;
+
+function TreatmentCard({ treatment }) {
+	const today = useToday();
+	return (
+		<List>
+			<View className="flex-row items-center py-3 pl-4 pr-1">
+				<View className="flex-1">
+					<Text variant="title">{treatment.name}</Text>
+					<Text variant="caption">
+						{[TREATMENT_KINDS[treatment.kind], latestDose(treatment)].filter(Boolean).join(' · ')}
+					</Text>
+				</View>
+				<Button
+					variant="ghost"
+					aria-label={`Edit ${treatment.name}`}
+					onPress={() => openTreatment(treatment)}
+				>
+					Edit
+				</Button>
+			</View>
+			{turnsOf(treatment, today).map((turn) => (
+				<Comparison key={turn.type} turn={turn} />
+			))}
+		</List>
+	);
+}
+
+function Group({ label, treatments }) {
+	const [shownCount, setShownCount] = useState(PER_PAGE);
+	if (treatments.length === 0) return null;
+	return (
+		<Field label={label}>
+			{treatments.slice(0, shownCount).map((treatment) => (
+				<TreatmentCard key={treatment.id} treatment={treatment} />
+			))}
+			{treatments.length > shownCount && (
+				<Button variant="ghost" onPress={() => setShownCount(shownCount + PER_PAGE)}>
+					Show more
+				</Button>
+			)}
+		</Field>
+	);
+}
+
+export default function TreatmentsScreen() {
+	const today = useToday();
+	const treatments = useTreatments();
+	const addButton = (
+		<Button icon="plus" onPress={() => router.navigate('/treatment')}>
+			Add a treatment
+		</Button>
+	);
+
+	if (!treatments?.length) {
+		const message =
+			'Add hormone therapy, a medicine, a supplement or any other change. Evenkeel compares the weeks before and since.';
+		return (
+			<Screen>
+				{treatments ? (
+					<EmptyState icon="clipboard" title="Is it helping?" message={message}>
+						{addButton}
+					</EmptyState>
+				) : (
+					<Skeleton />
+				)}
+			</Screen>
+		);
+	}
+	return (
+		<Screen footer={addButton}>
+			<Group label="Now" treatments={treatments.filter((treatment) => isOngoing(treatment, today))} />
+			<Group label="Stopped" treatments={treatments.filter((treatment) => !isOngoing(treatment, today))} />
+			<Text variant="caption">
+				Each compares up to six weeks before with your latest six weeks on it. Symptoms also change by
+				themselves, so please talk to your doctor before you change a treatment.
+			</Text>
+		</Screen>
+	);
+}

@@ -1,0 +1,3 @@
+import { router } from 'expo-router';
+
+export const openTreatment = ({ id }) => router.navigate({ pathname: '/treatment', params: { id } });

@@ -1,0 +1,35 @@
+import { aCheckIn, anEpisode, aSymptom } from '../../../test/support/records.js';
+import { addDays } from '../../dates.js';
+
+export const TODAY = '2026-11-10';
+
+/** A check-in for each entry, the last one on `lastDate`. A null leaves its day unlogged. */
+export const daysEnding = (entries, lastDate = TODAY) =>
+	entries.flatMap((fields, index) =>
+		fields ? aCheckIn(addDays(lastDate, index + 1 - entries.length), fields) : [],
+	);
+
+export const diaryOf = (entries, rest) => ({
+	today: TODAY,
+	checkIns: daysEnding(entries),
+	episodes: [],
+	symptomDefs: ['Hot flashes', 'Tiredness', 'Brain fog'].map((name) => aSymptom(name)),
+	...rest,
+});
+
+export const times = (count, fields) => Array.from({ length: count }, () => fields);
+
+export const having = (...ids) => ({ symptoms: ids.map((symptomId) => ({ symptomId, severity: 2 })) });
+
+/** `count` hot flashes on each check-in's date, in the hour that starts at `hour` UTC. */
+export const hotFlashesOn = (checkIns, count, hour = '12') =>
+	checkIns.flatMap(({ date }) =>
+		Array.from({ length: count }, (_, minute) => anEpisode(`${date}T${hour}:0${minute}:00Z`)),
+	);
+
+/** Six late evenings, five of them followed by a rough night, and another late evening today. */
+export const LATE_WEEK = [4, 2, 2, 4, 1, 2, 2].map((sleepQuality) => ({ sleepQuality, lateEvening: true }));
+
+/** Check-ins with bleeding, from `start`, one for each flow. */
+export const bleedFrom = (start, flows = times(3, 'medium'), fields) =>
+	flows.map((flow, day) => aCheckIn(addDays(start, day), { period: true, flow, ...fields }));

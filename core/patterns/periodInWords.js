@@ -1,0 +1,131 @@
+import { addDays, rangeEnding } from '../dates.js';
+import { capitalised, counted, listed } from '../words.js';
+import { checkInsDisagree } from './changes.js';
+import { diaryDays } from './diaryDays.js';
+import { EPISODE_NOUNS, ratesInWords } from './episodeWords.js';
+import { figuresFor } from './figures.js';
+import { GOOD } from './items.js';
+import { spokenName } from './phrases.js';
+import { CHECK_INS_NEEDED } from './rules.js';
+import { busiestPartOfDay } from './timeOfDay.js';
+
+const MOST_NAMED = 3;
+
+/** "4 of 6 days" */
+export const daysInWords = ({ days, knownDays }, noun = 'day') => `${days} of ${counted(knownDays, noun)}`;
+
+export const toHalfHours = (hours) => Math.round(hours * 2) / 2;
+
+function symptomsSentence({ now }) {
+	const [first] = now.symptoms;
+	if (!first) return null;
+	if (first.days === 0) return 'You logged no symptoms.';
+	const logged = now.symptoms.filter(({ days }) => days > 0);
+	if (logged.length === 1)
+		return `The only symptom you logged was ${spokenName(first.name)}, on ${daysInWords(first)}.`;
+
+	const tied = logged.filter(({ days }) => days === first.days);
+	const named = tied.slice(0, MOST_NAMED).map(({ name }) => spokenName(name));
+	if (tied.length > MOST_NAMED) named.push(counted(tied.length - MOST_NAMED, 'other'));
+	const share = tied.every(({ knownDays }) => knownDays === first.knownDays);
+	const when = share ? daysInWords(first) : counted(first.days, 'day');
+	return `${capitalised(listed(named))} came most often, ${tied.length > 1 ? 'each ' : ''}on ${when}.`;
+}
+
+function episodesSentence(type, { now, before, beforeName, canCompare }) {
+	const [is, was] = [now.episodes[type], before.episodes[type]];
+	const isCompared = canCompare(is, was);
+	if (is.total === 0 && !(isCompared && was.total > 0)) return null;
+	const [one, many] = EPISODE_NOUNS[type];
+	const tally = is.total > 0 ? counted(is.total, one, many) : `no ${many}`;
+	if (!isCompared) return `You logged ${tally} in ${counted(is.knownDays, 'day')}.`;
+
+	const isDaily = Math.min(is.mean, was.mean) >= 1;
+	const [rate, earlier] = isDaily ? ratesInWords(is, was) : [tally, was.total || 'none'];
+	if (rate.startsWith(`${earlier} `)) return `You logged ${rate}, much like ${beforeName}.`;
+	const readsAsDrop = isDaily || is.total < was.total;
+	const doubt =
+		readsAsDrop && checkInsDisagree(type, before, now) ? ' Your check-ins do not show the same drop.' : '';
+	return `You logged ${rate}, compared with ${earlier} in ${beforeName}.${doubt}`;
+}
+
+function timeOfDaySentence({ days, timeZone }) {
+	const busiest = busiestPartOfDay(days, timeZone);
+	return (
+		busiest &&
+		`The ${busiest.part} was your most common time for a hot flash: ${busiest.count} of ${busiest.total}.`
+	);
+}
+
+function nightsSentence({ now: { roughNight }, before, beforeName, canCompare }) {
+	if (roughNight.knownDays === 0) return null;
+	const was = before.roughNight;
+	const isCompared = canCompare(roughNight, was) && roughNight.days + was.days > 0;
+	const nights =
+		roughNight.days > 0
+			? `Sleep was rough on ${daysInWords(roughNight, 'night')}`
+			: 'You logged no rough nights';
+	const earlier =
+		was.days > 0 && roughNight.days > 0 ? `${was.days} of ${was.knownDays}` : was.days || 'none';
+	return isCompared ? `${nights}, compared with ${earlier} in ${beforeName}.` : `${nights}.`;
+}
+
+function hoursSentence({ now: { sleepHours }, before, canCompare }) {
+	if (sleepHours.knownDays === 0) return null;
+	const slept = `You slept about ${counted(toHalfHours(sleepHours.mean), 'hour')} a night`;
+	const gain = sleepHours.mean - before.sleepHours.mean;
+	if (!canCompare(sleepHours, before.sleepHours) || Math.abs(gain) < 0.5) return `${slept}.`;
+	return `${slept}, ${gain > 0 ? 'up' : 'down'} from about ${toHalfHours(before.sleepHours.mean)}.`;
+}
+
+function moodSentence({ now: { mood, lowMood } }) {
+	if (mood.knownDays === 0) return null;
+	const goodDays = mood.values.filter((rating) => rating >= GOOD).length;
+	const good = `Your mood was good on ${daysInWords({ ...mood, days: goodDays })}`;
+	if (goodDays === mood.knownDays) return `${good}.`;
+	if (goodDays > 0) return `${good}, and ${lowMood.days > 0 ? `low on ${lowMood.days}` : 'never low'}.`;
+	return lowMood.days > 0
+		? `Your mood was low on ${daysInWords(lowMood)}.`
+		: 'Your mood was okay whenever you logged it.';
+}
+
+function easierSentence({ now, before, beforeName, canCompare, window }) {
+	const [easiest] = now.symptoms
+		.map((is) => ({ is, was: before.symptoms.find(({ id }) => id === is.id) }))
+		.filter(({ is, was }) => was && canCompare(is, was) && was.mean - is.mean >= (window > 7 ? 0.15 : 0.25))
+		.sort((a, b) => b.was.mean - b.is.mean - (a.was.mean - a.is.mean));
+	if (!easiest) return null;
+	const { is, was } = easiest;
+	const name = spokenName(is.name);
+	return is.days > 0
+		? `${capitalised(name)} came less often: ${daysInWords(is)}, down from ${was.days} of ${was.knownDays} in ${beforeName}.`
+		: `You did not log ${name} at all, down from ${daysInWords(was)} in ${beforeName}.`;
+}
+
+/**
+ * A few true sentences about the window that ends today, against the window before it, which `diary` should hold too.
+ * @returns {{ checkInCount: number, lines: { topic: string, text: string }[] }}
+ */
+export function periodInWords(diary, window, timeZone) {
+	const range = rangeEnding(diary.today, window);
+	const period = {
+		window,
+		timeZone,
+		days: diaryDays(diary, range),
+		now: figuresFor(diary, range),
+		before: figuresFor(diary, rangeEnding(addDays(range.from, -1), window)),
+		beforeName: window === 7 ? 'the week before' : `the ${window} days before`,
+		canCompare: (is, was) => Math.min(is.knownDays, was.knownDays) >= CHECK_INS_NEEDED[window],
+	};
+	const texts = {
+		symptoms: symptomsSentence(period),
+		hot_flash: episodesSentence('hot_flash', period),
+		timeOfDay: timeOfDaySentence(period),
+		anxiety: episodesSentence('anxiety', period),
+		sleep: [nightsSentence(period), hoursSentence(period)].filter(Boolean).join(' '),
+		mood: moodSentence(period),
+		easier: easierSentence(period),
+	};
+	const lines = Object.entries(texts).flatMap(([topic, text]) => (text ? { topic, text } : []));
+	return { checkInCount: period.now.checkInCount, lines };
+}

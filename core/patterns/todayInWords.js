@@ -1,0 +1,73 @@
+import { rangeEnding } from '../dates.js';
+import { listed } from '../words.js';
+import { hasDay } from './daySets.js';
+import { diaryDays } from './diaryDays.js';
+import { GOOD, itemsIn } from './items.js';
+import { occasionOf } from './phrases.js';
+
+const DAY_NAMES = ['Your last logged day', 'The day before yesterday', 'Yesterday', 'Today'];
+export const RECENT_DAYS = DAY_NAMES.length;
+const MOST_NAMED = 2;
+
+/** Her recent check-ins, newest first, each with the `hard` things that she checked in. */
+function recentDays(diary) {
+	const checkedIn = itemsIn(diary, RECENT_DAYS).items.filter(
+		({ id, name }) => name !== undefined || ['period', 'roughNight', 'lowMood'].includes(id),
+	);
+	return diaryDays(diary, rangeEnding(diary.today, RECENT_DAYS))
+		.map(({ checkIn, episodes }, day) => ({
+			checkIn,
+			name: DAY_NAMES[day],
+			hasEpisodes: episodes.length > 0,
+			hard: checkedIn.filter(({ present }) => hasDay(present, day)),
+		}))
+		.filter(({ checkIn }) => checkIn)
+		.reverse();
+}
+
+function goodThings({ checkIn: { sleepQuality, mood, symptoms = [], tracked }, hasEpisodes }) {
+	const noSymptoms = hasEpisodes || tracked?.length === 0 ? null : 'no symptoms';
+	return [
+		sleepQuality >= GOOD && 'sound sleep',
+		mood >= GOOD && 'a bright mood',
+		symptoms.length > 0 ? 'only mild symptoms' : noSymptoms,
+	].filter(Boolean);
+}
+
+const isGood = ({ checkIn, hard }) => hard.length === 0 && checkIn.mood >= GOOD;
+
+function latestInWords(day) {
+	const { checkIn, name, hard, hasEpisodes } = day;
+	const isToday = name === 'Today';
+	if (hard.length > 0) {
+		const named =
+			hard.length > MOST_NAMED + 1
+				? [...hard.slice(0, MOST_NAMED).map(occasionOf), 'more']
+				: hard.map(occasionOf);
+		const despite = checkIn.mood >= GOOD ? ', but also a good mood' : '';
+		return `${name} ${isToday ? 'has brought' : 'brought'} ${listed(named)}${despite}.`;
+	}
+	const plain = hasEpisodes ? 'a manageable day' : 'a quiet day';
+	const things = goodThings(day).slice(0, MOST_NAMED);
+	const details = things.length > 0 ? `, with ${listed(things)}` : '';
+	return `${name} ${isToday ? 'looks' : 'looked'} like ${isGood(day) ? 'a good day' : plain}${details}.`;
+}
+
+function trendInWords(days) {
+	const [latest, previous] = days;
+	if (!previous) return null;
+	const lastThree = days.length >= 3 ? days.slice(0, 3) : null;
+	if (lastThree?.every(isGood)) return 'You have had a run of good days.';
+	const eased = previous.hard.length - latest.hard.length;
+	if (eased >= 2 || (eased === 1 && latest.hard.length === 0)) return 'That is easier than last time.';
+	if (lastThree?.every(({ hard }) => hard.length >= 2)) return 'It has been a hard few days, so go gently.';
+	if (lastThree?.every(({ checkIn }) => checkIn.sleepQuality >= GOOD)) return 'You have been sleeping well.';
+	if (lastThree?.every(({ hard }) => hard.length === 0)) return 'The last few days have been steady.';
+	return eased <= -2 ? 'That is harder than last time, so go gently.' : null;
+}
+
+/** One or two sentences on her last few days, or null when she has not checked in on any of them. */
+export function todayInWords(diary) {
+	const days = recentDays(diary);
+	return days.length > 0 ? [latestInWords(days[0]), trendInWords(days)].filter(Boolean).join(' ') : null;
+}

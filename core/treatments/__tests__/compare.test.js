@@ -1,0 +1,107 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addDays } from '../../dates.js';
+import { shareFalselyChanged } from '../../patterns/__tests__/accuracy.js';
+import { diaryOf, having, hotFlashesOn, times, TODAY } from '../../patterns/__tests__/diaries.js';
+import { parseRecord } from '../../schemas/parseRecord.js';
+import { compareAround, turnsOf } from '../compare.js';
+
+const ago = (days) => addDays(TODAY, -days);
+
+/** Compares around a treatment that began on the first day of `since`. */
+function compare(before, since, { flashes = [0, 0], treatments } = {}) {
+	const diary = diaryOf([...before, ...since], { treatments });
+	const startDate = ago(since.length - 1);
+	const episodes = diary.checkIns.flatMap((checkIn) =>
+		hotFlashesOn([checkIn], flashes[Number(checkIn.date >= startDate)]),
+	);
+	return compareAround({ ...diary, episodes }, turnsOf({ id: 'gel', startDate }, TODAY)[0]);
+}
+
+const FOG = having('brain-fog');
+
+test('a clear change is told with its counts', () => {
+	assert.deepEqual(compare(times(30, {}), times(30, {}), { flashes: [6, 2] }), {
+		verdict: 'easier',
+		sentences: ['You logged about 6 hot flashes a day before, and about 2 since.'],
+		caveats: [],
+	});
+});
+
+test('what got harder is told too', () => {
+	const { verdict, sentences } = compare(times(30, FOG), times(30, { mood: 2 }));
+	assert.equal(verdict, 'mixed');
+	assert.deepEqual(sentences, [
+		'You logged brain fog on 30 of 30 days before, and 0 of 30 since.',
+		'Your mood was low on 0 of 30 days before, and 30 of 30 since.',
+	]);
+});
+
+test('a symptom that still comes daily, but mildly, has changed', () => {
+	const { sentences } = compare(
+		times(30, FOG),
+		times(30, { symptoms: [{ symptomId: 'brain-fog', severity: 1 }] }),
+	);
+	assert.deepEqual(sentences, [
+		'You rated brain fog moderate or severe on 30 of 30 days before, and 0 of 30 since.',
+	]);
+});
+
+test('it says when it is too early, when there is too little, and when nothing changed', () => {
+	const usual = (weeks) => times(weeks, [FOG, {}, {}, FOG, {}, FOG, {}]).flat();
+	const verdicts = [
+		compare(times(30, FOG), times(13, {})),
+		compare(usual(4), usual(3)),
+		compare(usual(4), usual(4)),
+		compare(times(6, FOG), times(30, {})),
+		compare(usual(4), [...times(24, null), ...times(6, {})]),
+	].map(({ verdict }) => verdict);
+	assert.deepEqual(verdicts, ['too_early', 'too_early', 'unchanged', 'too_few', 'too_few']);
+});
+
+test('neither fewer taps nor a symptom that she stopped tracking is an improvement', () => {
+	const since = times(30, { ...having('hot-flashes'), tracked: ['hot-flashes'] });
+	const { verdict, caveats } = compare(times(30, having('hot-flashes', 'brain-fog')), since, {
+		flashes: [6, 1],
+	});
+	assert.equal(verdict, 'unchanged');
+	assert.deepEqual(caveats, ['You logged fewer hot flashes, but your check-ins do not show the same drop.']);
+});
+
+test('another treatment that changed meanwhile is named', () => {
+	const treatments = [
+		{ id: 'gel', name: 'Gel', startDate: ago(29) },
+		{ id: 'yoga', name: 'Yoga', startDate: ago(20) },
+		{ id: 'old', name: 'Vitamin D', startDate: ago(400) },
+	];
+	assert.deepEqual(compare(times(30, FOG), times(30, {}), { treatments }).caveats, [
+		'Yoga also changed in this time.',
+	]);
+});
+
+test('a comparison ends at the stop, and a dose change is set against the dose before it', () => {
+	const doseChanges = [{ date: '2026-05-01' }, { date: '2026-04-10' }];
+	const turns = turnsOf({ startDate: '2026-03-01', stopDate: '2026-05-20', doseChanges }, TODAY);
+	assert.deepEqual(
+		turns.map(({ before, since }) => [before.from, before.to, since.from, since.to]),
+		[
+			['2026-01-18', '2026-02-28', '2026-04-09', '2026-05-20'],
+			['2026-04-10', '2026-04-30', '2026-05-01', '2026-05-20'],
+		],
+	);
+});
+
+test('a treatment that does nothing is seldom said to go with a change', () => {
+	for (const runs of [0, 0.5]) assert.ok(shareFalselyChanged(300, { days: 84, runs }) <= 0.05);
+});
+
+test('dates out of order are refused', () => {
+	const treatment = { id: 'gel', name: 'Gel', startDate: ago(5), updatedAt: `${TODAY}T08:00:00Z` };
+	const reasonFor = (fields) => parseRecord('treatments', { ...treatment, ...fields }).reason;
+	assert.equal(reasonFor({ stopDate: ago(5) }), undefined);
+	assert.match(reasonFor({ stopDate: ago(6) }), /cannot stop before it starts/);
+	assert.match(
+		reasonFor({ stopDate: ago(2), doseChanges: [{ date: ago(1), dose: 'Two' }] }),
+		/between the start and the stop/,
+	);
+});

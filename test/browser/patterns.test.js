@@ -1,0 +1,109 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { daysEnding, LATE_WEEK, times, TODAY } from '../../core/patterns/__tests__/diaries.js';
+import { sampleDiary } from '../../dev/sample-diary.js';
+import { returnToApp, sees, startApp, tap } from '../support/browser.js';
+import { inspect } from '../support/inspect.js';
+
+const app = await startApp();
+const MORNING = { time: `${TODAY}T08:00:00Z` };
+const EMPTY_LINE = 'Log a few days and patterns will appear';
+const LATE_SENTENCE = 'Rough nights often came after late evenings';
+
+const isGone = (page, text) => page.getByText(text).filter({ visible: true }).waitFor({ state: 'detached' });
+
+test('acceptance check 1: a new account sees the empty state and how much data patterns need', async () => {
+	const { page } = await app.openDiary({}, MORNING);
+	await sees(page, EMPTY_LINE);
+	await page.getByRole('button', { name: 'Check in', exact: true }).waitFor();
+	await inspect(page, 'today-empty');
+	await tap(page, 'Patterns', 'tab');
+	await sees(page, 'Patterns need 5 check-ins in the last 7 days. You have none so far.');
+	await inspect(page, 'patterns-empty');
+});
+
+test('acceptance check 4: late evenings before rough nights bring the sentence and a heads-up', async () => {
+	const { page } = await app.openDiary({ checkIns: daysEnding(LATE_WEEK) }, MORNING);
+	await sees(page, 'After a late evening, a rough night might be more likely tonight.');
+	await isGone(page, EMPTY_LINE);
+	await inspect(page, 'today-heads-up');
+	await tap(page, 'Patterns', 'tab');
+	await sees(page, 'Sleep was rough on 5 of 7 nights.');
+	await inspect(page, 'patterns-week');
+
+	await tap(page, new RegExp(`^An early sign ${LATE_SENTENCE} Seen 5 of 6 times$`));
+	await sees(page, 'A late evening, then a rough night');
+	assert.equal(await page.getByRole('button', { name: / into / }).count(), 6);
+	assert.doesNotMatch(page.url(), /rough|late/i);
+	await inspect(page, 'pattern-days');
+	await tap(page, 'Fri, Nov 6 into Sat, Nov 7');
+	await sees(page, 'Saturday, November 7');
+});
+
+test('acceptance check 5: the 30-day tab shows a free user the upsell and no patterns', async () => {
+	const { page } = await app.openDiary(sampleDiary(TODAY), MORNING);
+	await sees(page, 'A gentle heads-up');
+	await inspect(page, 'today-sample');
+	await tap(page, 'Patterns', 'tab');
+	await tap(page, '30 days, needs Plus', 'tab');
+	await sees(page, 'See 30 days with Plus');
+	assert.equal(await page.getByRole('button', { name: /Seen \d+ of/ }).count(), 0);
+	await inspect(page, 'patterns-locked');
+	await tap(page, 'See Plus');
+	await page.waitForURL(/\/more\/plan/);
+
+	await page.goto('/pattern?days=30&which=any');
+	await page.waitForURL('/patterns');
+});
+
+test('Plus opens the longer windows, and a lapse locks them again', async () => {
+	const { page, her } = await app.openDiary(sampleDiary(TODAY), MORNING);
+	await app.backend.services.db
+		.updateTable('users')
+		.set({ plus_expires_at: '2090-01-01' })
+		.where('id', '=', her.user.id)
+		.execute();
+	await page.goto('/patterns');
+	await tap(page, '90 days', 'tab');
+	await sees(page, 'Your last 90 days');
+	await inspect(page, 'patterns-90');
+	await page
+		.getByRole('button', { name: /^A steady pattern/ })
+		.last()
+		.scrollIntoViewIfNeeded();
+	await inspect(page, 'patterns-steady');
+
+	await page.context().setOffline(true);
+	await page.clock.setSystemTime(new Date('2090-01-02'));
+	await returnToApp(page);
+	await sees(page, 'See 90 days with Plus');
+});
+
+test('the summary and the heads-up follow a check-in', async () => {
+	const checkIns = daysEnding([
+		...[4, 2, 2, 4, 2, 2].map((sleepQuality) => ({ sleepQuality, lateEvening: true })),
+		null,
+	]);
+	const { page } = await app.openDiary({ checkIns }, MORNING);
+	await sees(page, 'Yesterday brought a rough night.');
+	await sees(page, 'After a late evening yesterday');
+	await sees(page, EMPTY_LINE);
+	await tap(page, 'Check in');
+	for (let step = 0; step < 2; step++) {
+		await tap(page, 'Good', 'radio');
+		await tap(page, 'Next');
+	}
+	await tap(page, 'Save');
+	await sees(
+		page,
+		'Today looks like a good day, with sound sleep and a bright mood. That is easier than last time.',
+	);
+	await isGone(page, 'A gentle heads-up');
+	await isGone(page, EMPTY_LINE);
+});
+
+test('after a long break, Today does not treat her diary as new', async () => {
+	const { page } = await app.openDiary({ checkIns: daysEnding(times(7, {}), '2025-03-01') }, MORNING);
+	await sees(page, 'A few check-ins this week will bring your patterns back.');
+	await isGone(page, EMPTY_LINE);
+});
