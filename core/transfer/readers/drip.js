@@ -36,7 +36,7 @@ export const drip = {
 
 	/** drip doubles quote marks in cells that it leaves unquoted. One that starts with them needs quoting. */
 	repair: (text) =>
-		text.replace(/("[^"]*(?:""[^"]*)*")(?=[,\n]|$)|[^,\n]+/g, (cell, quoted) =>
+		text.replace(/("[^"]*(?:""[^"]*){0,1000}")(?=[,\n]|$)|[^,\n]+/g, (cell, quoted) =>
 			!quoted && cell.includes('""') ? `"${cell}"` : cell,
 		),
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { addDays, daysBetween } from '../../dates.js';
+import { checkCount } from '../refusals.js';
 import { stretch } from '../steps.js';
 import { codeField, dayField, eachEntry } from './entries.js';
 import { nameOfCode, NOT_TRACKED, recordLabel } from './labels.js';
@@ -46,6 +47,7 @@ export const flo = {
 	matches: (json) => Boolean(json.operationalData),
 
 	*read({ operationalData: data, pointEventsManualData }, draft) {
+		checkCount((data.cycles?.length ?? 0) * LONGEST_PERIOD_DAYS);
 		const parts = [
 			['Cycle', data.cycles, cycleSchema, recordCycle],
 			['Event', data.point_events_manual_v2 ?? pointEventsManualData, eventSchema, recordEvent],

@@ -34,7 +34,7 @@ const OTHER_SPELLINGS = {
 	symptomList: 'symptom, symptoms, other symptoms',
 	severity: 'severity, intensity',
 	calendar:
-		'date, day, weekday, day of week, day of the week, week, month, year, time, timestamp, id, no, row, index',
+		'date, day, cycle day, weekday, day of week, day of the week, week, month, year, time, timestamp, id, no, row, index',
 };
 
 /** The field that a heading names. "sleep" is hours or quality, and "calendar" only numbers the row. */

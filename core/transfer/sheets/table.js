@@ -8,6 +8,9 @@ import { withoutFormulaGuard } from './formulas.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_LENGTH = 64 * 1024;
+const LONGEST_ROW = 16 * CHUNK_LENGTH;
+// Excel can write every one of its 1,048,576 rows, nearly all of them empty.
+const MOST_LINES = 1_100_000;
 const ROWS_TO_SEARCH = 50;
 const LONGEST_QUOTE = 40;
 const WORDY = /[\p{L}\p{N}]/u;
@@ -55,9 +58,16 @@ export function findHeader(text) {
 		(a, b) => b.datedRows - a.datedRows || b.width - a.width,
 	);
 	if (!header) throw refusal('no_dates');
-	if (header.width > FILE_LIMITS.columns) throw refusal('too_wide');
-	return header;
+	const { columns } = FILE_LIMITS;
+	if (header.headings.slice(columns).some(Boolean)) throw refusal('too_wide');
+	return { ...header, headings: header.headings.slice(0, columns), keys: header.keys.slice(0, columns) };
 }
+
+const strayQuoteIn = (rowNumber) =>
+	new ImportError(
+		'stray_quote',
+		`Row ${rowNumber} does not end. It may have a quote mark that is not closed. Save or export the file again.`,
+	);
 
 function* parseRows(text, delimiter, onRow) {
 	let latest;
@@ -71,17 +81,14 @@ function* parseRows(text, delimiter, onRow) {
 			parser.pause();
 		},
 	});
-	while (latest) {
+	for (let chunks = 1; latest; chunks += 1) {
 		const { data, errors, meta, parser } = latest;
 		// A stray quote mark swallows the rows after it. A row cut by the end of a chunk is judged with the next.
 		const stray = errors.find(({ row }) => row < data.length);
-		if (stray) {
-			throw new ImportError(
-				'stray_quote',
-				`Row ${count + stray.row + 1} has a quote mark that is not closed, or the file is cut short. Save or export it again.`,
-			);
-		}
+		if (stray) throw strayQuoteIn(count + stray.row + 1);
 		for (const cells of data) onRow(cells, (count += 1));
+		if (chunks * CHUNK_LENGTH - meta.cursor > LONGEST_ROW) throw strayQuoteIn(count + 1);
+		if (count > MOST_LINES) throw refusal('too_long');
 		yield meta.cursor / text.length;
 		latest = null;
 		parser.resume();
@@ -95,9 +102,10 @@ export function* readRows(text, header, { draft, dateOrder, dateTextOf }) {
 
 	function keep(untidy, number) {
 		if (number <= header.index + 1) return;
-		const cells = untidy.map(tidy);
 		// Empty rows, ruled lines and the headings repeated for each month are layout.
-		if (!cells.some((cell) => WORDY.test(cell)) || cells[dateColumn] === headings[dateColumn]) return;
+		if (!untidy.some((cell) => cell && WORDY.test(cell))) return;
+		const cells = untidy.map(tidy);
+		if (cells[dateColumn] === headings[dateColumn]) return;
 		checkCount(rows.push({ number, cells, date: undefined }));
 	}
 	yield* stretch(0, 0.8, parseRows(text, header.delimiter, keep));
