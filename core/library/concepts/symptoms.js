@@ -1,0 +1,51 @@
+import { near, words } from '../language/patterns.js';
+
+const PAIN = words`hurt*, pain*, sore*, ache*, achy, aching, agony, tender*, uncomfortable, discomfort, sandpaper, razor*, glass, sting*, burn*`;
+const BREAST = words`breasts?(?! cancer), boobs?, nipples?`;
+
+export const SYMPTOMS = {
+	flash: words`flash*, flushing, flushed, vasomotor, overheat*, power surges?, (waves?|surges?|rush*) of heat,
+		(so|get|getting|go|going|feel|feeling|suddenly|always|too) (hot|red|boiling|bright red)(?! (wine|clover|drinks?|water|meat)), beetroot, burning up, furnace, roasting, boiling, melting, sweltering, heat(s|ing)? up, (the|this|sudden|internal|inner) heat(?! ?wave), hot spells?, calores, tomato red, personal summers?, on fire, tropical moments?, combust*`,
+	sweat: words`sweat(s|ing|y|ed)?, drench*, (wake|waking|woke) ~2 (soak*|wet|dripping)`,
+	chills: words`chills?, shiver*, cold flash*, freezing, (get|go|feel|so) cold`,
+	sleep: words`sleep*, slept, asleep, insomnia*, (drop|dropping|nod|nodding|drift|drifting) off, tossing, kip, (lie|lying|lay) awake, nights rest, switch off, shut ?eye, bed ?times?, lie ins?, wind down, counting sheep, staring at the ceiling, (decent|good|full) nights?, up all night, (rough|bad|broken|restless) nights?, awake`,
+	waking: words`(wake|wakes|waking|woke|awake|up) ~3 ([1-4] am|at [1-4]|middle of the night|in the night|every night|every hour|times a night|early),
+		wide awake, back (to sleep|off), [2-4] am wak*, stay* asleep, early wak*`,
+	apnoea: words`apno?ea, snor*`,
+	tired: words`tired*, fatigue*, exhaust*, energy, knackered, shattered, drained, wiped out, worn out, letharg*, sluggish, slump, zombie, naps?, napping, no (oomph|stamina), running on (empty|fumes), weary, sleepy, buggered`,
+	mood: words`mood*, irritab*, irritated, rage*, raging, angry, anger, snap*, temper, furious, fury, scream*, yell*, shout*, grumpy, cranky,
+		ratty, short fuse, emotion*, rollercoaster, ups and downs, up and down, hulk, seething, livid, fly* off the handle, (lose|losing|lost) (it|my rag|my cool|my shit), meltdowns?, bitchy, annoy(s|ed), short with, tetchy, stabby, hate everyone, patience, (murder|strangle|throttle|kill) (my|him|them|someone), head off`,
+	anxiety: words`anxi*, worrying, worry about everything, on edge, nervous(?! about), dread, overthink*, jittery, racing (mind|thoughts), doom`,
+	panic: words`panic*`,
+	low: words`(feel|feeling|felt|so|bit|am|been) (low|down|flat|blue), low (mood|days?), depress(ed|ion|ive), sad, sadness, tear(y|ful|s), cry, crying, cried, weep*, sob*, bawl*, blub*, welling up, glum, gloomy, meh, apath*, the blues, joy, motivation, miserable, mental health`,
+	confidence: words`confiden*, self esteem, (like|recogni[sz]e|lost) (myself|me anymore), going (mad|crazy|insane|nuts), losing (my mind|the plot), invisible, identity, old self, body image, grie(f|v*), frumpy`,
+	stress: words`stress*(?! incontinence), overwhelm*, burn ?out, cortisol`,
+	fog: words`fog*, brainfog, memory, forget*, concentrat*, focus*, (losing|lose|find|finding|lost) ~2 (words?|nouns), wrong words?, tip of my tongue, word finding, cant (remember|think), train of thought,
+		cotton (wool|ball|brain), mush, scatter*, blank*, cognition, sieve, brain(?! (wont|keeps|racing|tumou?r)), scatty, ditzy, dopey, muddled, fuzzy, absent ?minded, spac(ey|ed out), (keys|kettle|phone|remote) in the (fridge|freezer|oven), (losing|lose) my (keys|marbles), names, remember*, walk* into (a )?rooms?, sharp`,
+	dementia: words`dementia, alzheimer*`,
+	joints: words`joints?, stiff*, arthritis, knees?, hips?, shoulders?, ache?y, aches, aching, creak*, elbows?, tendon*, plantar, back ?(pain|ache), knuckles?, wrists? ~2 (ache|hurt)*, tin man, rusty, seiz* up, hobbl*,
+		${near(words`muscles?, body, everything, everywhere, all over, fingers, hands, legs, feet, heels?`, words`aches?, hurts?, pains?, sore`, 2)}`,
+	muscle: words`muscle (mass|loss|tone), (losing|lose|build*|keep*) ~1 (muscles?|strength), sarcopenia`,
+	headache: words`head ?aches?, migraines?, aura`,
+	palpitations: words`palp*, flutter*, heart ?beats?, ectopics, ${near(words`heart`, words`rac(e|es|ing), pound*, skip*, thump*, thud*`, 3)}`,
+	dizzy: words`dizz*, light ?headed*, vertigo, nause*, queasy, woozy, feel* sick`,
+	weight: words`weight(?! (bearing|training|lifting)), (?<!low )fat, belly, (my|the) middle(?! of), waist*, muffin top, spare t[yi]re, metabolism, overweight, menobelly, midsection,
+		(gain*|put on|putting on|piled on|piling on|los(e|ing)|shift*|drop*|shed*) ~3 (pounds|lbs|kg|kilos?|stone), jeans ~3 (fit|tight|button|do up|zip), (fit|button|zip|into|do up) ~2 jeans, the scales?, ozempic, wegovy, mounjaro, glp, semaglutide, dress sizes?, podg*, pudg*, chubb*, (tummy|stomach) ~2 (bigger|fat|growing), trousers ~3 (fit|tight), clothes ~2 fit, heavier than i, body shape, apple shape*, (shape|figure) ~2 chang*, thicken* (a)?round, love handles, (pounds|kilos|lbs) (on|are|keep|creep*|pil*|wont), extra (pounds|kilos|padding), pooch, spread`,
+	bloating: words`bloat*, gas, gassy, windy, constipat*, digest*, gut, ibs, reflux, heartburn, indigestion, bowels?`,
+	skin: words`skin*, itch*, acne, spots, spotty, pimples?, break* ?outs?, wrinkl*, crawl*, formication, nails?(?! (varnish|polish|salon)), rash, complexion, red marks?`,
+	hair: words`hairs?, bald*, whiskers?, parting, ponytail, shedding, moustache, beard, scalp, plug ?hole, minoxidil`,
+	mouthAndEyes: words`gums?, mouth, teeth, tongue, eyes?, taste, dental`,
+	soreBreasts: near(BREAST, words`${PAIN}, bigger, swollen, killing`, 4),
+	oddSymptom: words`tingl*, pins and needles, tinnitus, ringing, electric, zaps?, restless legs?, legs ~2 (restless|twitch*|jumpy|fidget*), odou?r, (i|sweat|body|pits|armpits) ~2 smell*, sense of smell, smelly, stink*, bo, leg cramps?, allerg*, buzzing, (weird|odd|strange|unusual) symptoms`,
+	bone: words`bones?, osteopor*, osteopeni*, fractures?`,
+	heart: words`heart, cholesterol, cardiovascular, cardiac, blood pressure, bp, hypertension, statins?`,
+	vagina: words`vagina*, vulva*, vag, down (there|below), downstairs, (lady|my) (bits|parts), nether*, atrophy, gsm, genitourinary, (?<!(skin|eye|mouth) )dryness, undercarriage, intimate (area|dry*), privates, fanny, hoo ?ha, foof, vajayjay, labia, lady garden`,
+	libido: words`libido, (sex|no|low) drive, desire, (interest*|off) ~2 sex, (want|wanting|fancy|feel like) sex, in the mood, mojo, arous*, orgasm*, climax*, horny, frisky, (be|being) touched, sexy`,
+	sex: words`sex, sexual*, intercourse, intima(cy|te), penetration, making love`,
+	bladder: words`bladder, wee, weeing, pee, peeing, urin*, leak*, incontinen*, wet* myself, urgency, tena, trampoline, (hold|holding) it in, waterworks, wees, (need*|to|for) (the|a) (loo|toilet|bathroom)`,
+	uti: words`utis?, cystitis, (urine|urinary|bladder|water|tract) infections?`,
+	period: words`periods?, cycles?, menstrua*, monthlies, aunt flo, time of the month, pms, (skip*|miss*) (a|one|two|three|\d|a few|a couple of) months?, my rules?, menses, shark week`,
+	bleeding: words`bleed*, bled, spotting`,
+};
+
+export { BREAST, PAIN };

@@ -1,0 +1,116 @@
+export default [
+	{
+		id: 'herbal',
+		question: 'Do herbal remedies and supplements work?',
+		answer:
+			'The evidence that herbal remedies and supplements help, or are safe, is limited, and they are not recommended for hot flashes. Some interact seriously with medicines, so natural does not mean harmless.',
+		toTry:
+			'Before buying evening primrose oil, sage, maca, ashwagandha or a menopause blend, show it to a pharmacist with a list of what you take.',
+		seeDoctor: 'See a doctor about proven treatments if symptoms continue.',
+		sources: ['nhsTreatment', 'societyNonHormone'],
+		cues: 'herbal, herbal+flash, herbal+safety, herbal+hrt, herbal+sweat, herbal+anxiety, herbal+nonHormonal+hrt, herbal+hrt+safety',
+	},
+	{
+		id: 'black-cohosh',
+		question: 'Is black cohosh safe, and does it work?',
+		answer:
+			'Studies of black cohosh for hot flashes have mixed results, so the evidence is weak. Products sold as this herbal remedy have been linked to liver injury. It is discouraged after breast cancer.',
+		toTry: 'Check with a pharmacist before taking it.',
+		seeDoctor:
+			'See a doctor the same day, and stop taking it, if your skin or eyes turn yellow or your urine is dark.',
+		sources: ['nccih', 'liverTox', 'gpNotebook'],
+		cues: 'cohosh, cohosh+flash, cohosh+safety, cohosh+herbal',
+	},
+	{
+		id: 'red-clover',
+		question: 'Does red clover help?',
+		answer:
+			'The evidence for red clover, as for other herbal supplements, is thin, and they are not recommended for hot flashes. It is discouraged after breast cancer.',
+		toTry: 'Ask a pharmacist whether it could interact with your medicines before you spend money on it.',
+		seeDoctor: 'See a doctor about proven options if flashes bother you.',
+		sources: ['nhsTreatment', 'societyNonHormone', 'gpNotebook'],
+		cues: 'clover, clover+flash, clover+herbal, clover+safety, clover+hrt+safety',
+	},
+	{
+		id: 'soy',
+		question: 'Does soy help?',
+		answer:
+			'Soy may help hot flashes slightly, but the evidence is not strong enough to recommend it as a treatment. Soy foods appear safe. Supplements of soy isoflavones, which are plant estrogens (phytoestrogens), are discouraged after breast cancer.',
+		toTry: 'Enjoy tofu, soy milk, edamame or flaxseed in a varied diet if you like them.',
+		seeDoctor: 'See a doctor or pharmacist before taking a supplement.',
+		sources: ['nccih', 'gpNotebook', 'societyNonHormone'],
+		cues: 'soy, soy+flash, soy+diet, soy+cancer, soy+herbal, soy+diet+flash',
+	},
+	{
+		id: 'st-johns-wort',
+		question: 'Is St John’s wort safe to take?',
+		answer:
+			'Not for everyone. St John’s wort is a herbal remedy that interacts with important medicines, including tamoxifen, blood thinners and epilepsy medicines. Evidence for herbal remedies in menopause is thin.',
+		toTry: 'Check with a pharmacist first, above all if you take antidepressants, contraception or HRT.',
+		seeDoctor: 'See a doctor if low mood lasts over two weeks.',
+		sources: ['niceUpdate', 'nhsTreatment'],
+		cues: 'wort, wort+low, wort+mood, wort+hrt, wort+tamoxifen, wort+antidepressant, wort+herbal, wort+hrt+safety',
+	},
+	{
+		id: 'magnesium',
+		question: 'Are magnesium, collagen or other supplements worth it?',
+		answer:
+			'The evidence that supplements ease menopause symptoms is limited. The guidance here gives no support for magnesium, collagen, creatine, omega-3 or probiotics. Calcium and vitamin D do matter for bones.',
+		toTry:
+			'Start with a varied diet, and ask a pharmacist about interactions. For sleep, CBT has better research behind it.',
+		seeDoctor: 'See a doctor if you think you are short of something.',
+		sources: ['nhsTreatment', 'societyNonHormone', 'nhsSelfCare'],
+		cues: 'mineral, mineral+sleep, mineral+herbal, mineral+joints, mineral+skin, mineral+fog',
+	},
+	{
+		id: 'calcium-vitamin-d',
+		question: 'Do I need calcium and vitamin D?',
+		answer:
+			'Both help protect your bones, which thin after menopause. Strength and weight-bearing exercise matter too.',
+		toTry:
+			'Get calcium from foods such as milk, yoghurt, other dairy, leafy greens and fortified drinks. Vitamin D comes from sunlight, some foods and supplements.',
+		seeDoctor: 'See a doctor or pharmacist to ask whether you need a supplement.',
+		sources: ['nhsSelfCare', 'who'],
+		cues: 'vitamin, vitamin+bone, vitamin+herbal, vitamin+diet',
+	},
+	{
+		id: 'acupuncture',
+		question: 'Does acupuncture help?',
+		answer:
+			'Acupuncture is not recommended as a treatment for hot flashes, because studies have not given enough evidence that it works. The guidance here does not support reflexology, homeopathy or magnets either. CBT and clinical hypnosis are recommended.',
+		toTry: 'If you find it relaxing, use a registered practitioner and set a budget.',
+		seeDoctor: 'See a doctor about proven options.',
+		sources: ['societyNonHormone'],
+		cues: 'acupuncture, acupuncture+flash',
+	},
+	{
+		id: 'cannabis',
+		question: 'Do CBD or cannabis help?',
+		answer:
+			'Cannabinoids, including CBD and cannabis, are not recommended for hot flashes. There is not enough evidence that they work.',
+		toTry: 'Ask a pharmacist about interactions, and check the law where you live.',
+		seeDoctor: 'See a doctor about better-studied help for sleep, anxiety or flashes.',
+		sources: ['societyNonHormone'],
+		cues: 'cannabis, cannabis+flash, cannabis+sleep, cannabis+anxiety',
+	},
+	{
+		id: 'yoga',
+		question: 'Do yoga, mindfulness or relaxation help?',
+		answer:
+			'They may help you feel better. The NHS suggests relaxing activities, such as yoga and meditation, as self-care for mood. There is not enough evidence that yoga, mindfulness or relaxation reduce hot flashes.',
+		toTry: 'Try ten minutes when stress builds or before sleep, and keep it if you enjoy it.',
+		seeDoctor: 'See a doctor if you need treatment for the flashes themselves.',
+		sources: ['societyNonHormone', 'nhsSelfCare'],
+		cues: 'yoga, yoga+flash, yoga+exercise, yoga+stress, yoga+anxiety',
+	},
+	{
+		id: 'breathing',
+		question: 'Does slow breathing stop a hot flash?',
+		answer:
+			'No. The evidence does not show that paced breathing shortens or prevents hot flashes. Evenkeel’s cooldown guide is for comfort, to help you feel calm while one passes.',
+		toTry: 'Breathe in gently for four seconds and out for six, a few times.',
+		seeDoctor: 'See a doctor about treatment if flashes are frequent.',
+		sources: ['societyNonHormone'],
+		cues: 'breathing, breathing+flash, breathing+exercise, breathing+exercise+flash',
+	},
+];

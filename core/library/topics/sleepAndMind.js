@@ -1,0 +1,152 @@
+export default [
+	{
+		id: 'sleep',
+		question: 'How can I sleep better?',
+		answer:
+			'Falling asleep and staying asleep often get harder as hormones change, especially with night sweats. Regular hours and a cool bedroom help. CBT for insomnia is a brief talking therapy that works well at midlife.',
+		toTry:
+			'Keep a calm wind-down routine, get up at the same time each day, and go easy on late caffeine, alcohol, screens and long naps.',
+		seeDoctor: 'See a doctor if poor sleep lasts for weeks, or you snore and gasp at night.',
+		sources: ['nhsSymptoms', 'nhsSelfCare', 'sleepTherapy'],
+		cues: 'sleep, sleep+why',
+	},
+	{
+		id: 'night-waking',
+		question: 'What can I do when I wake at 3 am?',
+		answer:
+			'Waking in the night is common around menopause, and sweats make it more likely. Regular sleep hours and a cool room help, and CBT for insomnia works well.',
+		toTry:
+			'Turn the clock away and breathe slowly. If you stay awake, get up and do something quiet in dim light until you feel sleepy. Less evening alcohol and caffeine may help.',
+		seeDoctor: 'See a doctor if it happens most nights for weeks.',
+		sources: ['nhsSymptoms', 'nhsSelfCare', 'sleepTherapy'],
+		cues: 'waking, waking+sleep, waking+why',
+	},
+	{
+		id: 'sleep-therapy',
+		question: 'What is CBT for insomnia?',
+		answer:
+			'CBT for insomnia, or CBT-I, is a brief form of cognitive behavioural therapy. It works on the habits and thoughts that keep you awake, and it is effective for sleep problems at midlife.',
+		toTry: 'Keep a sleep diary for two weeks, and ask about a course in person or online.',
+		seeDoctor: 'See a doctor for a referral, and to check for other causes of poor sleep.',
+		sources: ['sleepTherapy'],
+		cues: 'cbt+sleep, sleepTherapy, sleepTherapy+sleep, sleepTherapy+cbt+sleep',
+	},
+	{
+		id: 'sleep-apnoea',
+		question: 'What are the signs of sleep apnoea?',
+		answer:
+			'Gasping, pauses in breathing during sleep and constant daytime tiredness can be signs of sleep apnoea. It is easy to put these down to menopause.',
+		toTry: 'Ask someone who hears you sleep whether you snore loudly, gasp or stop breathing.',
+		seeDoctor: 'See a doctor soon if any of this sounds familiar. It can be tested for and treated.',
+		sources: ['nhsApnoea'],
+		cues: 'apnoea, apnoea+sleep',
+	},
+	{
+		id: 'sleep-aids',
+		question: 'Do melatonin or sleeping tablets help?',
+		answer:
+			'The guidance in this library does not cover melatonin or sleeping tablets, so it cannot say whether they would help you. The sleep treatment with good evidence at midlife is CBT for insomnia. Supplements can interact with medicines.',
+		toTry: 'Check with a pharmacist before trying a sleep aid, and do not mix one with alcohol.',
+		seeDoctor: 'See a doctor if you need something to sleep on most nights.',
+		sources: ['sleepTherapy', 'nhsTreatment'],
+		cues: 'sleepAid, sleepAid+sleep',
+	},
+	{
+		id: 'tiredness',
+		question: 'Why am I so tired?',
+		answer:
+			'Broken sleep and night sweats often leave women tired around menopause, and fatigue makes mood worse too. Thyroid or blood sugar problems and sleep apnoea can look similar.',
+		toTry:
+			'Keep regular sleep hours, eat regular meals and get some daylight and gentle exercise. Rest when your energy is low.',
+		seeDoctor: 'See a doctor if tiredness is constant. Ask about other causes, such as low iron.',
+		sources: ['nhsSymptoms', 'nhsSelfCare', 'nhsTips', 'nhsApnoea'],
+		cues: 'tired, tired+why',
+	},
+	{
+		id: 'mood-swings',
+		question: 'Why am I so irritable, and what helps mood swings?',
+		answer:
+			'Mood swings are common while hormones change, and poor sleep makes them worse. They may show as irritability, anger or sudden tears. Rest, regular exercise and CBT can help, and a doctor may offer HRT or other treatment.',
+		toTry:
+			'When rage rises, step away for a few slow breaths. Tell the people close to you what is going on. It is not a flaw in you.',
+		seeDoctor: 'See a doctor if moods strain your relationships, or you feel low for over two weeks.',
+		sources: ['nhsSymptoms', 'nhsSelfCare', 'nhsTreatment'],
+		cues: 'mood, mood+why, mood+partner, mood+family',
+	},
+	{
+		id: 'anxiety',
+		question: 'Can menopause cause anxiety?',
+		answer:
+			'Yes. Anxiety is common as hormones change, and poor sleep makes it worse. It can also come with a hot flash. Rest, exercise and CBT, a talking therapy, can help. A doctor may offer HRT or an antidepressant.',
+		toTry:
+			'Breathe out slowly, for longer than you breathe in. See whether caffeine or alcohol makes you more anxious.',
+		seeDoctor: 'See a doctor if worry is there on most days or stops you doing things.',
+		sources: ['nhsSymptoms', 'nhsSelfCare', 'nhsTreatment'],
+		cues: 'anxiety, anxiety+why, anxiety+waking',
+	},
+	{
+		id: 'panic',
+		question: 'What can I do in a wave of panic?',
+		answer:
+			'Anxiety and a pounding heart are common around menopause, and can arrive with a hot flash. CBT can help with anxiety.',
+		toTry:
+			'Sit down with your feet on the floor. Breathe in for four and out for six, and name five things you can see. Panic is frightening, and it passes.',
+		seeDoctor:
+			'See a doctor if it keeps happening. Call emergency services for chest pain, faintness or trouble breathing.',
+		sources: ['nhsSymptoms', 'nhsSelfCare'],
+		cues: 'panic, panic+anxiety, panic+flash',
+	},
+	{
+		id: 'low-mood',
+		question: 'Is feeling low or tearful part of menopause?',
+		answer:
+			'It can be. Low mood is common as hormones change, and poor sleep adds to it. Rest, exercise and CBT can help, and a doctor may offer HRT or antidepressants. Low mood that lasts can be depression, which is treatable.',
+		toTry: 'If you feel tearful or flat, talk to someone you trust and plan one small thing you enjoy.',
+		seeDoctor:
+			'See a doctor if it lasts over two weeks. If you think of harming yourself, call a crisis line now.',
+		sources: ['nhsSymptoms', 'nhsSelfCare', 'nhsTreatment', 'nhsLowMood'],
+		cues: 'low, low+mood, low+why',
+	},
+	{
+		id: 'confidence',
+		question: 'Why do I not feel like myself?',
+		answer:
+			'Changes in mood, sleep, memory and your body can all arrive together at menopause. It is common to feel low or anxious, and rest, activity and CBT can help.',
+		toTry:
+			'If your confidence or self-esteem has dipped, talk to a friend or a support group. You are not alone. Keep time for one thing that feels like you.',
+		seeDoctor: 'See a doctor if the feeling lasts over two weeks, or you are avoiding people or work.',
+		sources: ['nhsSymptoms', 'nhsSelfCare'],
+		cues: 'confidence, confidence+why',
+	},
+	{
+		id: 'stress',
+		question: 'Does stress make symptoms worse?',
+		answer:
+			'It can. Stress is a possible trigger for hot flashes and palpitations. Rest, regular exercise, relaxation and CBT can help your mood and sleep.',
+		toTry: 'Take ten quiet minutes a day for a walk or slow breathing, and hand one task to someone else.',
+		seeDoctor: 'See a doctor if you feel overwhelmed on most days.',
+		sources: ['nhsSelfCare', 'nhsPalpitations'],
+		cues: 'stress, stress+flash, stress+symptoms, stress+trigger+flash',
+	},
+	{
+		id: 'brain-fog',
+		question: 'Is brain fog normal, and does it get better?',
+		answer:
+			'Brain fog, such as losing words, forgetting things or struggling to concentrate, is common around menopause. Hormones, sleep and mood may all play a part. Dementia at midlife is very rare.',
+		toTry:
+			'Use lists, notes and reminders, and do one thing at a time. Memory often feels better as sleep and mood improve, so start there, and keep active.',
+		seeDoctor: 'See a doctor if it is getting worse, or you get lost or forget familiar tasks.',
+		sources: ['brainFog', 'memory'],
+		cues: 'fog, fog+why, fog+duration, fog+ending, fog+work',
+	},
+	{
+		id: 'dementia',
+		question: 'Is brain fog a sign of dementia?',
+		answer:
+			'Very rarely. Memory lapses and brain fog are common around menopause, while dementia at midlife is very rare. Hormones, sleep and mood may all contribute. HRT is not advised just to prevent dementia.',
+		toTry: 'Note when the fog is worst, and whether it follows a poor night.',
+		seeDoctor: 'See a doctor if you get lost in familiar places or forget how to do familiar tasks.',
+		sources: ['brainFog', 'memory', 'nhsTips'],
+		cues: 'dementia, dementia+fog, dementia+hrt',
+	},
+];
