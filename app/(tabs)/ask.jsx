@@ -1,3 +1,1 @@
-export default function AskRoute() {
-	return null;
-}
+export { default } from '@/components/assistant/AskScreen';

@@ -1,0 +1,2 @@
+export const sendChat = (client, { id, message, summary }) =>
+	client({ method: 'POST', url: '/chat', params: { id }, data: { message, summary } });

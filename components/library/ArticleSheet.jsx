@@ -1,0 +1,29 @@
+import { DISCLAIMER } from '@evenkeel/core/diary/vocabulary';
+import { cancerCautionFor, textOf } from '@evenkeel/core/library/articles';
+import { sourcesNamed } from '@evenkeel/core/library/sources';
+import SourceLinks from '@/components/library/SourceLinks';
+import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+
+export default function ArticleSheet({ article }) {
+	const caution = cancerCautionFor(textOf(article));
+	return (
+		<Sheet title="Library" className="gap-4 p-5 pt-2">
+			<Text variant="question">{article.question}</Text>
+			<Text variant="lead">{article.answer}</Text>
+			<Notice icon="sun" title="What you can try" message={article.toTry} />
+			<Notice tone="warm" icon="user-check" title="When to see a doctor" message={article.seeDoctor}>
+				{caution && <Text className="mt-1">{caution}</Text>}
+			</Notice>
+			<Card>
+				<SourceLinks sources={sourcesNamed(article.sources)} />
+				<Text variant="caption">
+					These stand behind the answer. The suggestions are partly Evenkeel’s own.
+				</Text>
+			</Card>
+			<Text variant="caption">{DISCLAIMER}</Text>
+		</Sheet>
+	);
+}

@@ -1,0 +1,89 @@
+import { safetyReply } from '@evenkeel/core/assistant/safetyReply';
+import { triage } from '@evenkeel/core/assistant/triage';
+import { useMutation } from '@tanstack/react-query';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import { sendChat } from '@/api/chat';
+import { newId } from '@/device/ids';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAllowance } from '@/hooks/assistant/useAllowance';
+import { useHistorySummary } from '@/hooks/assistant/useHistorySummary';
+import { useUser } from '@/hooks/diary/useUser';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+/** The history toggle. It starts from her default, and goes back to it whenever she changes that. */
+function useHistoryToggle() {
+	const { shareHistoryDefault } = useUser();
+	const [toggle, setToggle] = useState({ byDefault: shareHistoryDefault, isOn: shareHistoryDefault });
+	if (toggle.byDefault !== shareHistoryDefault)
+		setToggle({ byDefault: shareHistoryDefault, isOn: shareHistoryDefault });
+	return [toggle.isOn, (isOn) => setToggle({ ...toggle, isOn })];
+}
+
+/**
+ * The message that she is writing, and its sending. `unanswered` is a question on its way. `safety` is the phone's
+ * own reply to urgent words, which waits for no server: offline, it appears as she types.
+ */
+export function useAsking() {
+	const { client, diary, sync } = useAccount();
+	const isOnline = useIsOnline();
+	const allowance = useAllowance();
+	const summary = useHistorySummary();
+	const [usesHistory, setUsesHistory] = useHistoryToggle();
+	const [draft, setDraft] = useState('');
+
+	const {
+		mutate,
+		variables: sent,
+		isPending,
+		error,
+	} = useMutation({
+		async mutationFn(question) {
+			const { text, chatMessages, chatUsage } = await sendChat(client, question);
+			await diary.receive({ chatMessages, chatUsage });
+			AccessibilityInfo.announceForAccessibility(text);
+		},
+		onError(failure, { message }) {
+			setDraft((typed) => (typed ? `${message}\n${typed}` : message));
+			if (failure.code === 'chat_limit') sync.soon();
+		},
+	});
+
+	const canAsk = isOnline && allowance.remaining > 0 && !isPending && !(usesHistory && !summary);
+
+	function ask(message) {
+		const isRetry = error && sent.message === message && Boolean(sent.summary) === usesHistory;
+		Keyboard.dismiss();
+		mutate({ id: isRetry ? sent.id : newId(), message, summary: usesHistory ? summary : undefined });
+	}
+
+	function sendDraft() {
+		if (!canAsk || !draft.trim()) return;
+		ask(draft.trim());
+		setDraft('');
+	}
+
+	const stranded = !isOnline || error ? draft : '';
+	const waiting = useDeferredValue(isPending ? sent.message : stranded);
+	const safety = useMemo(() => (waiting ? safetyReply(triage(waiting)) : null), [waiting]);
+
+	return {
+		draft,
+		setDraft,
+		usesHistory,
+		setUsesHistory,
+		isOnline,
+		allowance,
+		canAsk,
+		ask,
+		sendDraft,
+		safety,
+		unanswered: isPending ? sent : null,
+		// The limit has a notice of its own, once the count has synced.
+		error:
+			error?.code === 'chat_limit' &&
+			(allowance.remaining === 0 || error.details.resetsAt !== allowance.resetsAt)
+				? null
+				: error,
+	};
+}
