@@ -12,6 +12,25 @@ const UNUSED_ANDROID_PERMISSIONS = [
 	'com.google.android.c2dm.permission.RECEIVE',
 ];
 
+// expo-notifications brings these in for counts on the app's icon, which Evenkeel never shows.
+const BADGE_PERMISSIONS = [
+	'android.permission.READ_APP_BADGE',
+	'com.anddoes.launcher.permission.UPDATE_COUNT',
+	'com.htc.launcher.permission.READ_SETTINGS',
+	'com.htc.launcher.permission.UPDATE_SHORTCUT',
+	'com.huawei.android.launcher.permission.CHANGE_BADGE',
+	'com.majeur.launcher.permission.UPDATE_BADGE',
+	'com.oppo.launcher.permission.READ_SETTINGS',
+	'com.oppo.launcher.permission.WRITE_SETTINGS',
+	'com.sec.android.provider.badge.permission.READ',
+	'com.sec.android.provider.badge.permission.WRITE',
+	'com.sonyericsson.home.permission.BROADCAST_BADGE',
+	'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+	'com.vivo.notification.permission.BADGE_ICON',
+	'me.everything.badger.permission.BADGE_COUNT_READ',
+	'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 const WIDGET = {
 	name: 'QuickLog',
 	label: 'Quick log',
@@ -48,7 +67,7 @@ module.exports = {
 		package: APP_ID,
 		allowBackup: false,
 		permissions: ['android.permission.health.READ_SLEEP'],
-		blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+		blockedPermissions: [...UNUSED_ANDROID_PERMISSIONS, ...BADGE_PERMISSIONS],
 		adaptiveIcon: {
 			foregroundImage: './assets/images/adaptive-icon.png',
 			backgroundColor: PALETTE.light.primary,

@@ -25,7 +25,7 @@ const circleWidth = async (page) => (await page.locator('svg:has(circle)').bound
 test('acceptance check 12: six breathing cycles and a rating of 2 are saved on the episode', async () => {
 	const { page, her } = await app.openDiary({}, NIGHT);
 	await tap(page, /^Log hot flash/);
-	await sees(page, 'Would a minute of slow breathing help?');
+	await sees(page, 'Need a minute?');
 	await inspect(page, 'cooldown-offer');
 	await tap(page, 'Start cooldown');
 	await sees(page, /For your hot flash at 3:1\d/);

@@ -143,14 +143,14 @@ test('a tap that cannot be stored says so, and shows no tick', async () => {
 
 test('a tap while the app is open shows on Today at once', async () => {
 	launchApp();
-	await screen.findByText('Start cooldown');
+	await screen.findByText('Happening now?');
 	await tap('hot_flash');
 	expect(await screen.findByLabelText('Log hot flash, 1 logged today')).toBeTruthy();
 });
 
 test('signed out, the widget asks her to open the app, and a late tap stores nothing', async () => {
 	launchApp();
-	await screen.findByText('Start cooldown');
+	await screen.findByText('Happening now?');
 	const click = home.clickOn('hot_flash');
 	await act(() => leave({ erase: true }));
 	await wait(0);
