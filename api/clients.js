@@ -25,8 +25,15 @@ export function createPublicClient({ baseURL, usesCookie = false, adapter }) {
 /**
  * The client for one account. It refreshes once on a 401, and calls `onEnded` with the code
  * "signed_out" or "account_deleted" when the server has ended the session.
+ * `inTurn(action)` makes browser tabs, which share one refresh token, renew it one at a time.
  */
-export function createAccountClient({ publicClient, userId, tokens, onEnded }) {
+export function createAccountClient({
+	publicClient,
+	userId,
+	tokens,
+	onEnded,
+	inTurn = (action) => action(),
+}) {
 	let renewal = null;
 
 	async function renewTokens() {
@@ -40,7 +47,7 @@ export function createAccountClient({ publicClient, userId, tokens, onEnded }) {
 		return renewed.token;
 	}
 
-	const freshToken = () => (renewal ??= renewTokens().finally(() => (renewal = null)));
+	const freshToken = () => (renewal ??= inTurn(renewTokens).finally(() => (renewal = null)));
 
 	async function sendSignedIn(request) {
 		const sendWith = (token) => publicClient({ ...request, headers: { authorization: `Bearer ${token}` } });

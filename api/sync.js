@@ -1,4 +1,15 @@
-export const syncTransport = (client) => ({
-	pull: (since) => client({ method: 'GET', url: '/sync', params: { since } }),
-	push: (upload) => client({ method: 'POST', url: '/sync', data: upload }),
-});
+import { ApiError } from '@/api/errors';
+
+export function syncTransport(client) {
+	// A proxy can answer 200 with JSON of its own, which must not pass for the server's word.
+	async function send(request) {
+		const reply = await client({ url: '/sync', ...request });
+		if (typeof reply?.seen !== 'string') throw new ApiError();
+		return reply;
+	}
+
+	return {
+		pull: (since, seen) => send({ method: 'GET', params: { since, seen } }),
+		push: (upload, seen) => send({ method: 'POST', params: { seen }, data: upload }),
+	};
+}

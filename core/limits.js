@@ -9,6 +9,8 @@ export const LIMITS = {
 	treatmentNameLength: 60,
 	doseLength: 80,
 	doseChanges: 100,
+	valuesPerRecord: 2000,
+	recordDepth: 8,
 	recordsPerUpload: 1000,
 	uploadBytes: 8 * 1024 * 1024,
 };

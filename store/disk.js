@@ -1,41 +1,74 @@
 import { StoreError } from '@/store/errors';
+import { isPiece, readText, writeText } from '@/store/pieces';
+
+export const STORE_VERSION = 1;
+
+export const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
+
+async function attempt(code, action) {
+	try {
+		return await action();
+	} catch (cause) {
+		throw new StoreError(code, { cause });
+	}
+}
 
 /** One account's JSON values in the phone's storage. Each account has its own keys. */
 export function openDisk(storage, userId) {
 	const prefix = `evenkeel:${userId}:`;
 	let isClosed = false;
 
-	async function attempt(code, action) {
-		try {
-			return await action();
-		} catch (cause) {
-			throw new StoreError(code, { cause });
-		}
+	const nameOf = (key) => (key.startsWith(prefix) && !isPiece(key) ? key.slice(prefix.length) : null);
+	const exclusive = (lock, action) => storage.exclusive(prefix + lock, action);
+	const readRaw = (name) => attempt('unreadable', () => readText(storage, prefix + name));
+	const writeRaw = (name, text) => attempt('unwritable', () => writeText(storage, prefix + name, text));
+
+	/** A value, or null when there is none. One that is not JSON, or fails `isSound`, is "damaged". */
+	async function read(name, isSound = isObject) {
+		const text = await readRaw(name);
+		if (text === null) return null;
+		const value = await attempt('damaged', () => JSON.parse(text));
+		if (!isSound(value)) throw new StoreError('damaged');
+		return value;
 	}
 
-	const keys = async () => (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-	const exclusive = (lock, action) => storage.exclusive(prefix + lock, action);
+	/** Whether a store exists. One in a later layout is refused. */
+	async function exists() {
+		const version = await read('version', Number.isInteger);
+		if (version > STORE_VERSION) throw new StoreError('too_new');
+		return version !== null;
+	}
+
+	/** Null removes the value. */
+	const write = (name, value) => writeRaw(name, value === null ? null : JSON.stringify(value));
 
 	return {
+		nameOf,
 		exclusive,
-		read: (name) => attempt('unreadable', async () => JSON.parse(await storage.getItem(prefix + name))),
-		names: () => attempt('unreadable', async () => (await keys()).map((key) => key.slice(prefix.length))),
+		read,
+		readRaw,
+		write,
+		writeRaw,
+		exists,
+		names: () => attempt('unreadable', async () => (await storage.getAllKeys()).map(nameOf).filter(Boolean)),
 
-		/** Null removes the value. */
-		async write(name, value) {
-			if (isClosed) throw new StoreError('closed');
-			await attempt('unwritable', () =>
-				value === null
-					? storage.removeItem(prefix + name)
-					: storage.setItem(prefix + name, JSON.stringify(value)),
-			);
+		async create() {
+			if (!(await exists())) await write('version', STORE_VERSION);
 		},
+
+		/** Runs writes one at a time, unless the store was closed, or another tab has erased or upgraded it. */
+		writing: (action) =>
+			exclusive('write', async () => {
+				if (isClosed || !(await exists())) throw new StoreError('closed');
+				return action();
+			}),
 
 		/** Refuses later writes, so that a sync still in flight leaves nothing behind. */
 		close: ({ erase }) =>
 			exclusive('write', async () => {
 				isClosed = true;
-				if (erase) await storage.multiRemove(await keys());
+				const keys = erase ? (await storage.getAllKeys()).filter((key) => key.startsWith(prefix)) : [];
+				if (keys.length > 0) await storage.multiRemove(keys);
 			}),
 	};
 }

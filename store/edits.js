@@ -1,7 +1,15 @@
 import { parseRecord } from '@evenkeel/core/schemas/parseRecord';
 import { timeOfEdit } from '@evenkeel/core/sync/conflicts';
+import { changedFields, timesFor } from '@evenkeel/core/sync/profile';
 import { StoreError } from '@/store/errors';
-import { unsyncedMark } from '@/store/outbox';
+import { unsyncedMark } from '@/store/unsyncedMark';
+
+/** The user with a new profile, in which only the fields that differ get a new time. Null when none does. */
+function withProfile(user, profile) {
+	const fields = changedFields(user, profile);
+	if (fields.length === 0) return null;
+	return { ...user, ...profile, changedAt: { ...user.changedAt, ...timesFor(fields, profile.updatedAt) } };
+}
 
 /** Her writes. Each is validated, on disk and queued for sync by the time its promise resolves. */
 export function createEdits({ shards, state, userId, now }) {
@@ -19,10 +27,10 @@ export function createEdits({ shards, state, userId, now }) {
 			const parsed = parseRecord(entity, { ...input, updatedAt: timeOfEdit(entry?.record, now()) });
 			if (parsed.reason) throw new StoreError('invalid', { message: parsed.reason });
 
-			// The user's schema holds only her own fields, so the server's are carried over.
-			const record = entity === 'user' ? { ...entry.record, ...parsed.record } : parsed.record;
+			const record = entity === 'user' ? withProfile(entry.record, parsed.record) : parsed.record;
+			if (!record) return entry;
 			written.push(record);
-			return { record, unsynced: unsyncedMark(entry) };
+			return { record, unsynced: unsyncedMark(entity, entry, record) };
 		});
 		if (written.length > 0) state.setState(({ editCount }) => ({ editCount: editCount + 1 }));
 		return written;

@@ -1,38 +1,37 @@
 import { createStore } from 'zustand/vanilla';
 import { openDisk } from '@/store/disk';
 import { createEdits } from '@/store/edits';
-import { StoreError } from '@/store/errors';
-import { receive } from '@/store/inbox';
+import { openInbox } from '@/store/inbox';
+import { openLocalValues } from '@/store/localValues';
 import { openOutbox } from '@/store/outbox';
-import { entityOfShard, liveRecords, openShards, shardsFor } from '@/store/shards';
-
-export const STORE_VERSION = 1;
+import { openProgress } from '@/store/progress';
+import { entityOfShard, isShardName, liveRecords, openShards, shardsFor } from '@/store/shards';
 
 /** One account's diary on this phone. Months load when a screen asks, so its length costs nothing at launch. */
 export async function openDiary({ storage, userId, now = Date.now }) {
 	const disk = openDisk(storage, userId);
-	const [version, cursor] = await Promise.all([disk.read('version'), disk.read('cursor')]);
-	if (version > STORE_VERSION) throw new StoreError('too_new');
-	if (version === null) await disk.write('version', STORE_VERSION);
+	await disk.create();
 
-	// `hasHistory` turns true when the first full sync has finished.
-	const state = createStore(() => ({
-		shards: {},
-		editCount: 0,
-		since: undefined,
-		hasHistory: false,
-		...cursor,
-	}));
+	// `editCount` rises with her edits here, and `writeCount` with any change to a record.
+	const state = createStore(() => ({ shards: {}, editCount: 0, writeCount: 0 }));
 	const shards = openShards(disk, state);
-	await shards.load(['user', 'symptomDefs']);
+	const progress = openProgress(disk, state, now);
+	const inbox = openInbox(shards);
+	const outbox = openOutbox(shards);
+	await Promise.all([progress.reload(), shards.load(['user', 'symptomDefs'])]);
 
 	return {
 		userId,
 		state,
-		outbox: openOutbox(shards),
+		inbox,
+		outbox,
+		progress,
+		local: openLocalValues(disk, now),
 		exclusive: disk.exclusive,
 		close: disk.close,
-		...createEdits({ shards, state, userId, now }),
+		receive: inbox.receiveReply,
+		moveCursor: progress.moveCursor,
+		...createEdits({ shards, state, userId, now: progress.trueTime }),
 
 		/** Keeps an entity in `state`: all of an undated one, or the months of `range`. */
 		load: (entity, range) => shards.load(shardsFor(entity, range)),
@@ -41,22 +40,22 @@ export async function openDiary({ storage, userId, now = Date.now }) {
 		async read(entity, range) {
 			const names = range
 				? shardsFor(entity, range)
-				: (await disk.names()).filter((name) => entityOfShard(name) === entity);
+				: (await shards.names()).filter((name) => entityOfShard(name) === entity);
 			return liveRecords(await Promise.all(names.map(shards.read)), range);
 		},
 
-		receive: (delivery) => receive(shards, delivery),
+		/** Gives up changes from the outbox. The next sync starts over, which brings back the server's versions. */
+		discard: (changes) =>
+			disk.exclusive('sync', async () => {
+				await progress.update({ since: undefined });
+				await outbox.drop(changes);
+			}),
 
-		async moveCursor({ since, more }) {
-			const next = { since, hasHistory: state.getState().hasHistory || !more };
-			await disk.exclusive('write', () => disk.write('cursor', next));
-			state.setState(next);
-		},
-
-		/** Values of this account that stay on this phone, such as a draft. Null removes one. */
-		local: {
-			get: (name) => disk.read(`local:${name}`),
-			set: (name, value) => disk.exclusive('write', () => disk.write(`local:${name}`, value)),
+		/** Catches up with a storage key that another tab has written. */
+		async noticeChange(key) {
+			const name = disk.nameOf(key);
+			if (name === 'progress') await progress.reload();
+			else if (name && isShardName(name)) await shards.reload(name);
 		},
 	};
 }

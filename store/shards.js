@@ -1,10 +1,21 @@
 // A shard is one stored value: `{ "#id": { record, unsynced? } }` for an entity, or for one month of a dated entity.
 import { monthOf, monthsIn } from '@evenkeel/core/dates';
 import { ENTITIES } from '@evenkeel/core/sync/entities';
+import { isObject } from '@/store/disk';
 
-const UNSYNCED_INDEX = 'unsynced';
+/** The value that names the shards with unsynced entries. */
+export const UNSYNCED_INDEX = 'unsynced';
 
 export const entityOfShard = (name) => name.split(':')[0];
+
+export const isShardName = (name) => name === 'user' || entityOfShard(name) in ENTITIES;
+
+export const isShard = (value) =>
+	isObject(value) && Object.values(value).every((entry) => isObject(entry?.record));
+
+const isIndex = (value) => Array.isArray(value) && value.every((name) => typeof name === 'string');
+
+export const readUnsyncedIndex = async (disk) => (await disk.read(UNSYNCED_INDEX, isIndex)) ?? [];
 
 export const shardOf = (entity, { date }) =>
 	ENTITIES[entity]?.dated && date ? `${entity}:${monthOf(date)}` : entity;
@@ -25,8 +36,9 @@ export function liveRecords(shards, range) {
 
 /** Reads and changes shards on disk, and mirrors into `state` those that a screen has loaded. */
 export function openShards(disk, state) {
-	const read = async (name) => (await disk.read(name)) ?? {};
-	const unsyncedNames = async () => (await disk.read(UNSYNCED_INDEX)) ?? [];
+	const read = async (name) => (await disk.read(name, isShard)) ?? {};
+	const unsyncedNames = () => readUnsyncedIndex(disk);
+	const countWrite = () => state.setState(({ writeCount }) => ({ writeCount: writeCount + 1 }));
 	const isLoaded = (name) => name in state.getState().shards;
 
 	function mirror(pairs) {
@@ -53,8 +65,15 @@ export function openShards(disk, state) {
 	return {
 		read,
 		unsyncedNames,
+		names: async () => (await disk.names()).filter(isShardName),
 		load: (names) =>
 			disk.exclusive('write', async () => mirror(await readAll(names.filter((name) => !isLoaded(name))))),
+
+		reload: (name) =>
+			disk.exclusive('write', async () => {
+				if (isLoaded(name)) mirror(await readAll([name]));
+				countWrite();
+			}),
 
 		/**
 		 * Replaces the entry of each `{ entity, record }` with `revise(entry, item)`. Undefined removes it.
@@ -62,7 +81,7 @@ export function openShards(disk, state) {
 		 * and a throw in `revise` changes nothing.
 		 */
 		change: (items, revise) =>
-			disk.exclusive('write', async () => {
+			disk.writing(async () => {
 				const names = items.map(({ entity, record }) => shardOf(entity, record));
 				const shards = new Map(await readAll([...new Set(names)]));
 				const changed = new Set();
@@ -77,6 +96,7 @@ export function openShards(disk, state) {
 					changed.add(names[index]);
 				});
 				for (const name of changed) await write(name, shards.get(name));
+				if (changed.size > 0) countWrite();
 			}),
 	};
 }

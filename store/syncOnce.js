@@ -1,38 +1,60 @@
-import { LIMITS } from '@evenkeel/core/limits';
-
-// Well under the server's limit, so that an upload finishes on a weak signal.
-const BATCH_SIZE = LIMITS.recordsPerUpload / 2;
+const STORAGE_FAULTS = ['unreadable', 'damaged', 'unwritable'];
 
 function uploadOf(batch) {
 	const upload = {};
 	for (const { entity, record, unsynced } of batch) {
 		if (entity === 'user') upload.user = record;
-		else (upload[entity] ??= []).push({ ...record, replaces: unsynced.replaces });
+		else (upload[entity] ??= []).push({ ...record, noteEdits: unsynced.noteEdits });
 	}
 	return upload;
 }
 
-/**
- * One round of sync for every entity. It is safe to stop at any step and run again.
- * @param {{ pull: (since?: string) => Promise<object>, push: (upload: object) => Promise<object> }} transport
- */
-export function syncOnce(diary, transport) {
+// `seen` is always saved before anything counts as synced, so that a server which loses it is found out.
+async function exchange({ inbox, outbox, progress, state }, transport) {
+	/** Resolves to whether there is more to pull. */
 	async function pullPage() {
-		const page = await transport.pull(diary.state.getState().since);
-		await diary.receive(page);
-		await diary.moveCursor(page);
-		return page;
+		const { since, seen } = await progress.reload();
+		const readClocks = progress.compareClocks();
+		const storePage = inbox.expectPage();
+		const page = await transport.pull(since, seen);
+		await progress.update({ seen: page.seen, ...readClocks(page) });
+		if (!(await storePage(page))) return true;
+		await progress.moveCursor(page);
+		return page.more;
 	}
 
+	/** Resolves to whether there was anything to send. */
+	async function pushBatch() {
+		const batch = await outbox.nextBatch(progress.trueTime());
+		if (batch.length === 0) return false;
+		const { rejected, seen } = await transport.push(uploadOf(batch), state.getState().seen);
+		await progress.update({ seen });
+		await outbox.settle(batch, rejected);
+		return true;
+	}
+
+	// The first pull tells the time. If its page cannot be stored, her changes still go up before it is tried again.
+	let more = await pullPage().catch((error) => {
+		if (STORAGE_FAULTS.includes(error.code)) return true;
+		throw error;
+	});
+	while (await pushBatch()) more = true;
+	while (more) more = await pullPage();
+}
+
+/**
+ * One round of sync for every entity. It is safe to stop at any step and run again.
+ * @param {{ pull: (since?: string, seen: string) => Promise<object>, push: (upload: object, seen: string) => Promise<object> }} transport
+ */
+export function syncOnce(diary, transport) {
 	return diary.exclusive('sync', async () => {
-		let { more, serverTime } = await pullPage();
-		for (;;) {
-			const batch = await diary.outbox.nextBatch(BATCH_SIZE, Date.parse(serverTime));
-			if (batch.length === 0) break;
-			const { rejected } = await transport.push(uploadOf(batch));
-			await diary.outbox.settle(batch, rejected);
-			more = true;
+		try {
+			await exchange(diary, transport);
+		} catch (error) {
+			if (error.code !== 'history_lost') throw error;
+			await diary.outbox.queueEverything();
+			await diary.progress.update({ since: undefined, seen: '0' });
+			await exchange(diary, transport);
 		}
-		while (more) ({ more } = await pullPage());
 	});
 }

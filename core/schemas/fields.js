@@ -3,6 +3,7 @@ import { isDate } from '../dates.js';
 import { LIMITS } from '../limits.js';
 
 const DATE_ERROR = 'Use a real date, written YYYY-MM-DD.';
+const INSTANT_ERROR = 'Use an ISO 8601 date and time.';
 
 export const idField = z
 	.string('An id is needed.')
@@ -13,8 +14,10 @@ export const dateField = z.string(DATE_ERROR).refine(isDate, DATE_ERROR);
 
 /** Stored in UTC with milliseconds, so that instants compare as text. */
 export const instantField = z.iso
-	.datetime({ offset: true, abort: true, error: 'Use an ISO 8601 date and time.' })
-	.overwrite((instant) => new Date(instant).toISOString());
+	.datetime({ offset: true, abort: true, error: INSTANT_ERROR })
+	.overwrite((instant) => new Date(instant).toISOString())
+	// An offset can carry the year past four digits.
+	.refine((instant) => /^\d/.test(instant), INSTANT_ERROR);
 
 export function scaleField(label, highest) {
 	const error = `${label} must be a whole number from 1 to ${highest}.`;

@@ -3,8 +3,9 @@ import { isTimeZone } from '../dates.js';
 import { MEDICAL_CONTEXT, STAGES } from '../diary/vocabulary.js';
 import { choiceField, dateField, instantField, orUnknown } from './fields.js';
 
-/** The part of the user that she writes. Her id, email, tier and credits are the server's. */
-export const profileSchema = z.object({
+const ZONE_ERROR = 'That time zone is not known.';
+
+const fields = {
 	stage: orUnknown(choiceField('The stage', STAGES)),
 	hasPeriods: orUnknown(z.boolean()),
 	lastPeriodDate: orUnknown(dateField),
@@ -17,6 +18,18 @@ export const profileSchema = z.object({
 	shareHistoryDefault: z.boolean().default(false),
 	// 0 is Sunday, and null follows her locale.
 	firstDayOfWeek: orUnknown(z.int().min(0).max(6)),
-	timezone: z.string().max(64).refine(isTimeZone, 'That time zone is not known.').default('UTC'),
+	timezone: z.string(ZONE_ERROR).max(64, { abort: true }).refine(isTimeZone, ZONE_ERROR).default('UTC'),
+};
+
+export const PROFILE_FIELDS = Object.keys(fields);
+
+const fieldTimes = z.object(
+	Object.fromEntries(PROFILE_FIELDS.map((field) => [field, instantField.optional()])),
+);
+
+/** The part of the user that she writes. Her id, email, tier and credits are the server's. */
+export const profileSchema = z.object({
+	...fields,
 	updatedAt: instantField,
+	changedAt: fieldTimes.optional(),
 });

@@ -18,3 +18,13 @@ export function believableTime(updatedAt, serverNow) {
 		? new Date(serverNow).toISOString()
 		: updatedAt;
 }
+
+/** A record with `correct(instant)` applied to its `updatedAt` and, in a profile, to each field's time. */
+export function retimed(record, correct) {
+	const fieldTimes = Object.entries(record.changedAt ?? {}).map(([field, at]) => [field, correct(at)]);
+	return {
+		...record,
+		updatedAt: correct(record.updatedAt),
+		...(record.changedAt && { changedAt: Object.fromEntries(fieldTimes) }),
+	};
+}

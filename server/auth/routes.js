@@ -1,4 +1,5 @@
 import { codeAnswerSchema, codeRequestSchema } from '@evenkeel/core/schemas/signIn';
+import { normalizeIP } from '@fastify/rate-limit';
 import * as z from 'zod';
 import { findOrCreateUser, presentUser } from '../db/users.js';
 import { Refusal } from '../http/refusal.js';
@@ -35,7 +36,7 @@ export async function authRoutes(app, { services }) {
 		{ schema: { summary: 'Email a sign-in code', body: codeRequestSchema } },
 		async (request) => {
 			const { email } = request.body;
-			await countAgainst(services, 'codesPerClient', request.ip);
+			await countAgainst(services, 'codesPerClient', normalizeIP(request.ip));
 			await countAgainst(services, 'codesPerAddress', email);
 			await countAgainst(services, 'codesPerAddressDaily', email);
 
@@ -56,7 +57,7 @@ export async function authRoutes(app, { services }) {
 		{ schema: { summary: 'Trade a code for tokens', body: codeAnswerSchema } },
 		async (request, reply) => {
 			const { email, code } = request.body;
-			await countAgainst(services, 'answersPerClient', request.ip);
+			await countAgainst(services, 'answersPerClient', normalizeIP(request.ip));
 			if (!(await redeemCode(services, email, code))) {
 				throw new Refusal(
 					401,

@@ -50,9 +50,10 @@ export async function renewSession(services, refreshToken) {
 	return { ...(await signTokens(services, { sub, sid, secret: successor })), userId: sub };
 }
 
+/** A token that is not ours has no session to end, which is no error. */
 export async function endSession({ db, keys, now }, refreshToken) {
-	const { sub, sid } = await keys.verify('refresh', refreshToken, now());
-	await db.deleteFrom('sessions').where('user_id', '=', sub).where('id', '=', sid).execute();
+	const { sub, sid } = await keys.verify('refresh', refreshToken, now()).catch(() => ({}));
+	if (sid) await db.deleteFrom('sessions').where('user_id', '=', sub).where('id', '=', sid).execute();
 }
 
 /** The `users` row behind an Authorization header whose session is still open. */

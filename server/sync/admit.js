@@ -1,8 +1,9 @@
 import { DAY_MS, localDate } from '@evenkeel/core/dates';
 import { instantField } from '@evenkeel/core/schemas/fields';
 import { parseRecord } from '@evenkeel/core/schemas/parseRecord';
-import { believableTime } from '@evenkeel/core/sync/conflicts';
+import { believableTime, retimed } from '@evenkeel/core/sync/conflicts';
 import { ENTITIES } from '@evenkeel/core/sync/entities';
+import { shapeRefusal } from './shapeRefusal.js';
 
 // Her stored zone can be a flight behind her phone, so a date is in the future only when it is so everywhere.
 const EARLIEST_ZONE = 'Pacific/Kiritimati';
@@ -21,6 +22,8 @@ export function createAdmission({ timeZone, now }) {
 	const latestDate = localDate(now, EARLIEST_ZONE);
 
 	return function admit(entity, input, stored) {
+		const misshapen = shapeRefusal(input);
+		if (misshapen) return { reason: misshapen };
 		const date = ENTITIES[entity]?.dated
 			? (input.date ?? impliedDate(entity, input, stored, timeZone))
 			: undefined;
@@ -32,6 +35,6 @@ export function createAdmission({ timeZone, now }) {
 		if (stored?.date && stored.date !== record.date) {
 			return { reason: 'An entry cannot move to another day. Delete it and add a new one.' };
 		}
-		return { record: { ...record, updatedAt: believableTime(record.updatedAt, now) } };
+		return { record: retimed(record, (instant) => believableTime(instant, now)) };
 	};
 }

@@ -46,6 +46,7 @@ export async function pull(services, user, since) {
 		user: presentUser(user, services.now()),
 		since: writeCursor(next),
 		more: Boolean(next.position) || next.stamp < user.stamp,
+		seen: String(user.stamp),
 		serverTime: new Date(services.now()).toISOString(),
 	};
 	const fields = [

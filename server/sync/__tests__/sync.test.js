@@ -1,0 +1,169 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { addDays } from '@evenkeel/core/dates';
+import { startBackend } from '../../../test/support/backend.js';
+import { aCheckIn, anEpisode } from '../../../test/support/records.js';
+import { createClock, MINUTE_MS } from '../../../test/support/syncServer.js';
+
+const clock = createClock();
+const backend = await startBackend({ now: clock.now, pageSize: 5 });
+after(backend.close);
+
+const DAY = '2026-11-10';
+const at = (hour) => `${DAY}T${hour}:00:00.000Z`;
+const serverTime = () => new Date(clock.now()).toISOString();
+const version = (hour, fields) => aCheckIn(DAY, { updatedAt: at(hour), ...fields });
+const deletion = (hour) => ({ id: DAY, date: DAY, updatedAt: at(hour), deleted: true });
+
+const CONFLICTS = [
+	['the later write wins', version(11, { mood: 1 }), version(10, { mood: 5 })],
+	['a tie has one fixed winner', version(10, { mood: 5 }), version(10, { mood: 1 })],
+	['an older copy does not undo a deletion', deletion(11), version(10)],
+	['a later write undoes a deletion', version(11), deletion(10)],
+	['content beats a deletion of the same instant', version(10), deletion(10)],
+];
+
+for (const [rule, winner, loser] of CONFLICTS) {
+	test(`${rule}, in either order`, async () => {
+		for (const order of [
+			[winner, loser],
+			[loser, winner],
+		]) {
+			const her = await backend.signIn();
+			for (const checkIn of order) await her.upload({ checkIns: [checkIn] });
+			assert.deepEqual((await her.download()).checkIns, [winner]);
+		}
+	});
+}
+
+test('a retry changes nothing', async () => {
+	const her = await backend.signIn();
+	const upload = { user: { stage: 'menopause', updatedAt: at(10) }, checkIns: [version(10)] };
+	await her.upload(upload);
+	const before = await her.download();
+	await her.upload(upload);
+	assert.deepEqual(await her.download(), before);
+});
+
+test('a deletion keeps none of the content', async () => {
+	const her = await backend.signIn();
+	await her.upload({
+		checkIns: [version(10, { note: 'Private' }), version(11, { note: 'Private', deleted: true })],
+	});
+	const rows = await backend.services.db
+		.selectFrom('records')
+		.selectAll()
+		.where('user_id', '=', her.user.id)
+		.execute();
+	assert.deepEqual(
+		rows.map(({ body }) => body),
+		[deletion(11)],
+	);
+	assert.doesNotMatch(JSON.stringify(rows), /Private/);
+});
+
+test('a deletion that arrived without a date takes it from the record that it beats', async () => {
+	const her = await backend.signIn();
+	const episode = anEpisode(at(10));
+	await her.upload({ episodes: [{ id: episode.id, updatedAt: at(11), deleted: true }] });
+	await her.upload({ episodes: [episode] });
+	assert.deepEqual((await her.download()).episodes, [{ ...deletion(11), id: episode.id }]);
+});
+
+test('a clock years fast does not win for ever', async () => {
+	const her = await backend.signIn();
+	const write = (updatedAt, mood, stage) =>
+		her.upload({ user: { stage, updatedAt }, checkIns: [aCheckIn(DAY, { mood, updatedAt })] });
+	await write('2099-01-01T00:00:00Z', 1, 'surgical');
+	clock.pass(1);
+	await write(serverTime(), 4, 'menopause');
+	const { user, checkIns } = await her.download();
+	assert.deepEqual([checkIns[0].mood, user.stage], [4, 'menopause']);
+});
+
+test('a profile without field times wins or loses whole, also when it is an edited download', async () => {
+	const her = await backend.signIn();
+	await her.upload({ user: { stage: 'menopause', hasPeriods: false, updatedAt: at(11) } });
+	await her.upload({ user: { stage: 'surgical', reminderTime: '08:00', updatedAt: at(10) } });
+	const { user } = await her.download();
+	assert.deepEqual([user.stage, user.reminderTime], ['menopause', null]);
+
+	await her.upload({ user: { ...user, stage: 'not_sure', updatedAt: at(12) } });
+	await her.upload({ user: { timezone: 'Asia/Tokyo', updatedAt: at(13) } });
+	const { user: last } = await her.download();
+	assert.deepEqual(
+		[last.stage, last.hasPeriods, last.timezone, last.updatedAt],
+		['not_sure', false, 'Asia/Tokyo', at(13)],
+	);
+});
+
+test('records without their optional fields are completed, and an episode is dated in her zone', async () => {
+	const her = await backend.signIn();
+	const shared = { userId: her.user.id, updatedAt: at(10) };
+	await her.upload({
+		user: { timezone: 'Pacific/Auckland', ...shared },
+		checkIns: [{ id: DAY, sleepQuality: 2, mood: 3, ...shared }],
+		episodes: [{ id: 'one', type: 'anxiety', at: at(20), ...shared }],
+	});
+	const {
+		checkIns: [checkIn],
+		episodes: [episode],
+	} = await her.download();
+	assert.deepEqual([checkIn.date, checkIn.alcohol, checkIn.symptoms], [DAY, null, []]);
+	assert.deepEqual([episode.date, episode.deleted], ['2026-11-11', false]);
+});
+
+test('a first sync comes in pages, newest first, and misses nothing written between them', async () => {
+	const her = await backend.signIn();
+	const dates = Array.from({ length: 12 }, (_, index) => addDays(DAY, -index));
+	await her.upload({ checkIns: dates.map((date) => aCheckIn(date)) });
+	const { body: page } = await her.call('GET', '/sync');
+	assert.deepEqual([page.checkIns.map(({ date }) => date), page.more], [dates.slice(0, 5), true]);
+
+	const changed = [addDays(DAY, 1), dates[0], dates[11]].map((date) =>
+		aCheckIn(date, { mood: 5, updatedAt: at(10) }),
+	);
+	await her.upload({ checkIns: changed });
+	const rest = await her.download(page.since);
+	const latest = new Map([...page.checkIns, ...rest.checkIns].map((checkIn) => [checkIn.id, checkIn]));
+	assert.equal(latest.size, 13);
+	for (const checkIn of changed) assert.deepEqual(latest.get(checkIn.id), checkIn);
+	assert.deepEqual((await her.download(rest.since)).checkIns, []);
+});
+
+test('"since" as a time finds what arrived after it, however old its updatedAt', async () => {
+	const her = await backend.signIn();
+	await her.upload({ checkIns: [aCheckIn('2026-11-01')] });
+	clock.pass(MINUTE_MS);
+	await her.upload({ checkIns: [aCheckIn('2026-11-02')] });
+	assert.deepEqual((await her.download(serverTime())).checkIns, [aCheckIn('2026-11-02')]);
+});
+
+test("one account can neither read nor write another's records, whatever ids or cursor it sends", async () => {
+	const [her, other] = [await backend.signIn(), await backend.signIn()];
+	const { since } = await her.download();
+	await her.upload({ checkIns: [version(10, { note: 'Mine' })], episodes: [anEpisode(at(10))] });
+	const before = await her.download();
+
+	const asHer = { userId: her.user.id, user_id: her.user.id };
+	await other.upload({
+		user: { ...asHer, id: her.user.id, email: her.email, stage: 'surgical', updatedAt: at(12) },
+		checkIns: [{ ...deletion(12), ...asHer, noteEdits: { replaced: [] } }],
+	});
+	assert.deepEqual(await her.download(), before);
+	const { user, checkIns, episodes, savedNotes } = await other.download(since);
+	assert.deepEqual(
+		[user.id, user.email, checkIns, episodes, savedNotes],
+		[other.user.id, other.email, [deletion(12)], [], []],
+	);
+});
+
+test('her plan and what the server writes cannot be uploaded', async () => {
+	const her = await backend.signIn();
+	await her.upload({
+		user: { tier: 'plus', plusExpiresAt: '2099-01-01T00:00:00Z', reportCredits: 9, updatedAt: at(10) },
+		purchases: [{ id: 'free', state: 'active', updatedAt: at(10) }],
+	});
+	const { user, purchases } = await her.download();
+	assert.deepEqual([user.tier, user.plusExpiresAt, user.reportCredits, purchases], ['free', null, 0, []]);
+});

@@ -1,0 +1,43 @@
+const NOTHING_YET = { since: undefined, hasHistory: false, seen: '0', serverTime: 0, clockError: 0 };
+
+/**
+ * How far sync has come, on disk and in `state`: the cursor `since`, whether a first sync has finished,
+ * the last stamp `seen`, the `serverTime` at the last pull, and how far ahead of it this phone's clock was.
+ */
+export function openProgress(disk, state, now) {
+	async function reload() {
+		const progress = { ...NOTHING_YET, ...(await disk.read('progress')) };
+		state.setState(progress);
+		return progress;
+	}
+
+	const update = (changes) =>
+		disk.writing(async () => {
+			const progress = { ...(await disk.read('progress')), ...changes };
+			await disk.write('progress', progress);
+			state.setState(progress);
+		});
+
+	return {
+		reload,
+		update,
+		moveCursor: ({ since, more }) => update({ since, ...(!more && { hasHistory: true }) }),
+
+		/** Call it before a request. It returns the function that reads the clocks from the reply. */
+		compareClocks() {
+			const askedAt = now();
+			return (reply) => {
+				const serverTime = Date.parse(reply.serverTime);
+				// The server answered at some moment of the wait, so a slow reply is no sign of a wrong clock.
+				const nearest = Math.min(Math.max(serverTime, askedAt), now());
+				return { serverTime, clockError: nearest - serverTime };
+			};
+		},
+
+		/** The best guess at the server's time now. It is never earlier than the last pull. */
+		trueTime() {
+			const { serverTime, clockError } = state.getState();
+			return Math.max(now() - clockError, serverTime);
+		},
+	};
+}
