@@ -8,4 +8,6 @@ export const storage = {
 	multiRemove: (keys) => AsyncStorage.multiRemove(keys),
 	getAllKeys: () => AsyncStorage.getAllKeys(),
 	exclusive: createLocks(),
+	// A phone has no other tabs.
+	onChangeElsewhere: () => () => {},
 };

@@ -1,4 +1,5 @@
 import { counted } from '@evenkeel/core/words';
+import SyncRow from '@/components/sync/SyncRow';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Field } from '@/components/ui/field';
 import { ActionRow, List, Row } from '@/components/ui/list';
@@ -12,6 +13,7 @@ export default function AccountSection() {
 		<Field label="Account">
 			<List>
 				<Row icon="mail" title="Email" value={email} />
+				<SyncRow />
 				<ActionRow
 					icon="log-out"
 					title={signOut.isBusy ? 'Syncing first…' : 'Sign out'}

@@ -3,7 +3,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import RootStack from '@/components/shell/RootStack';
 import SignedInShell from '@/components/shell/SignedInShell';
@@ -12,6 +11,7 @@ import { Toaster } from '@/components/ui/toaster';
 import { resumeSession } from '@/hooks/account/session';
 import { AccountContext } from '@/hooks/account/useAccount';
 import { useSession } from '@/hooks/account/useSession';
+import { useSessionStart } from '@/hooks/account/useSessionStart';
 import { queryClient } from '@/hooks/queryClient';
 import { useTickingClock } from '@/hooks/useClock';
 import { FONTS } from '@/lib/palette';
@@ -39,9 +39,7 @@ export default function AppShell() {
 	const colors = useColors();
 	const [hasFonts, fontError] = useFonts(FONT_FILES);
 	useTickingClock();
-	useEffect(() => {
-		resumeSession();
-	}, []);
+	useSessionStart();
 
 	return (
 		<ThemeProvider value={navigationTheme(colors)}>

@@ -1,67 +1,140 @@
+import Toast from 'react-native-toast-message';
 import { createStore } from 'zustand/vanilla';
-import { closeSession } from '@/api/auth';
-import { createAccountClient, createPublicClient } from '@/api/clients';
+import { createAccountClient } from '@/api/clients';
 import { syncTransport } from '@/api/sync';
-import { apiUrl } from '@/device/apiUrl';
-import { signedInAccount } from '@/device/signedInAccount';
+import { accountToErase, signedInAccount } from '@/device/signedInAccount';
 import { storage } from '@/device/storage';
 import { tokens } from '@/device/tokens';
 import { clearPhone } from '@/hooks/account/clearPhone';
+import { closeMarkedSession, markSessionToClose } from '@/hooks/account/closingSession';
+import { publicClient } from '@/hooks/account/publicClient';
+import { queryClient } from '@/hooks/queryClient';
+import { openDisk } from '@/store/disk';
 import { openDiary } from '@/store/openDiary';
+import { repairDiary } from '@/store/repairDiary';
 import { startSyncing } from '@/store/startSyncing';
 
-export const publicClient = createPublicClient({ baseURL: apiUrl, usesCookie: tokens.usesCookie });
-
 /**
- * `account` is `{ diary, sync, client }` while she is signed in. `error` says why the diary would not open,
- * and `endedBy` why the server ended her last session.
+ * `account` is `{ diary, sync, client, onUnreadable }` while she is signed in. `error` says why the diary would not open,
+ * and `endedBy` why her last session ended, if that was not her choice.
  */
 export const session = createStore(() => ({ isStarting: true, account: null, error: null, endedBy: null }));
 
+let lastDiary = null;
+
 function enter(diary) {
-	const onEnded = (endedBy) => {
-		if (session.getState().account?.diary === diary) leave({ erase: endedBy === 'account_deleted', endedBy });
-	};
-	const client = createAccountClient({ publicClient, userId: diary.userId, tokens, onEnded });
+	const whileCurrent = (action) => (value) => session.getState().account?.diary === diary && action(value);
+	const onEnded = whileCurrent((endedBy) => leave({ erase: endedBy === 'account_deleted', endedBy }));
+	const onUnreadable = whileCurrent((error) => show({ error }));
+	const inTurn = (action) => diary.exclusive('renewal', action);
+	const client = createAccountClient({ publicClient, userId: diary.userId, tokens, onEnded, inTurn });
 	const sync = startSyncing(diary, syncTransport(client));
-	session.setState({ isStarting: false, account: { diary, sync, client }, error: null, endedBy: null });
+	show({ account: { diary, sync, client, onUnreadable }, endedBy: null });
 }
 
-/** Opens the diary of whoever was signed in last, without the network. */
-export async function resumeSession() {
+function show(next) {
+	session.getState().account?.sync.stop();
+	session.setState({ isStarting: false, account: null, error: null, ...next });
+}
+
+// A sync that is still in flight would write behind the back of the next diary to open.
+async function closeLastDiary() {
+	await lastDiary?.close({ erase: false });
+	lastDiary = null;
+}
+
+async function removeTraces({ userId, erase }) {
+	await openDisk(storage, userId).close({ erase });
 	try {
-		const userId = await signedInAccount.read();
-		if (userId) enter(await openDiary({ storage, userId }));
-		else session.setState({ isStarting: false, error: null });
-	} catch (error) {
-		session.setState({ isStarting: false, error });
+		await Promise.all([tokens.clear(userId), clearPhone({ userId, erase })]);
+	} finally {
+		// The diary is gone, and a lesser failure must not block every later launch.
+		if (erase) await accountToErase.clear();
 	}
 }
 
-export async function beginSession({ user, ...issued }) {
-	const diary = await openDiary({ storage, userId: user.id });
-	await diary.receive({ user });
-	await tokens.save(user.id, issued);
-	await signedInAccount.save(user.id);
-	enter(diary);
+async function finishErasing() {
+	const userId = await accountToErase.read();
+	if (!userId) return;
+	await signedInAccount.clear();
+	await removeTraces({ userId, erase: true });
+}
+
+// Arrivals and departures take turns, across tabs too.
+const atTheDoor = (action) => storage.exclusive(signedInAccount.key, action);
+
+async function openSignedInDiary(user) {
+	await closeLastDiary();
+	const userId = await signedInAccount.read();
+	if (!userId) return show({});
+	const diary = await openDiary({ storage, userId });
+	lastDiary = diary;
+	if (user) await diary.receive({ user });
+	// A repair can leave the diary without its user, and signing in brings her back.
+	const hasUser = Object.keys(diary.state.getState().shards.user).length > 0;
+	return hasUser ? enter(diary) : show({ endedBy: 'signed_out' });
+}
+
+/** Opens the diary of whoever was signed in last, without the network. */
+export const resumeSession = () =>
+	atTheDoor(() => finishErasing().then(() => openSignedInDiary())).catch((error) => show({ error }));
+
+/** Shows nothing until the next `resumeSession`. */
+export const suspendSession = () => session.setState({ isStarting: true });
+
+export const beginSession = ({ user, ...issued }) =>
+	atTheDoor(async () => {
+		await finishErasing();
+		await tokens.save(user.id, issued);
+		await signedInAccount.save(user.id);
+		await openSignedInDiary(user).catch((error) => show({ error }));
+	});
+
+/** Sets aside what is damaged in the signed-in diary. Resume the session afterwards. */
+export async function repairSession() {
+	await repairDiary({ storage, userId: await signedInAccount.read() });
+	queryClient.invalidateQueries();
 }
 
 /** Signs out on this phone. Without `erase` her diary stays under her own keys, for her next sign-in. */
-export async function leave({ erase, endedBy = null }) {
-	const { account } = session.getState();
-	if (!account) return;
-	const { userId } = account.diary;
-	account.sync.stop();
-	session.setState({ account: null, endedBy });
-	await signedInAccount.clear();
-	await account.diary.close({ erase });
-	await tokens.clear(userId);
-	await clearPhone({ userId, erase });
+export const leave = ({ erase, endedBy = null }) => depart(endedBy, async () => erase);
+
+/** Signs out by choice. A change that slipped in since the last sync keeps the diary from being erased. */
+export async function signOut({ erase }) {
+	await depart(null, async (diary) => {
+		// A full phone must still let her out.
+		await markSessionToClose(diary.userId).catch(() => {});
+		return (
+			erase &&
+			diary.outbox.list().then(
+				({ length }) => length === 0,
+				() => false,
+			)
+		);
+	});
+	await closeMarkedSession();
 }
 
-/** Signs out by choice. An unreachable server does not hold her back: its session lapses unused. */
-export async function signOut({ erase }) {
-	const { diary } = session.getState().account;
-	await closeSession(publicClient, await tokens.read(diary.userId)).catch(() => {});
-	await leave({ erase });
+async function depart(endedBy, shouldErase) {
+	const { diary } = session.getState().account ?? {};
+	if (!diary) return;
+	show({ endedBy });
+	// Her last message is not for whoever signs in next.
+	Toast.hide();
+	await atTheDoor(async () => {
+		await closeLastDiary();
+		const erase = await shouldErase(diary);
+		if (erase) await accountToErase.save(diary.userId).catch(() => {});
+		await signedInAccount.clear();
+		await removeTraces({ userId: diary.userId, erase });
+	});
+}
+
+/** Keeps this tab in step with a storage key that another tab has changed. */
+export async function followOtherTab(key) {
+	const { diary } = session.getState().account ?? {};
+	if (key !== signedInAccount.key) return diary?.noticeChange(key);
+	suspendSession();
+	queryClient.clear();
+	return resumeSession();
 }

@@ -1,18 +1,22 @@
+import { DAY_MS } from '@evenkeel/core/dates';
+import { LIMITS } from '@evenkeel/core/limits';
 import { useEffect } from 'react';
 import { onReturnToApp } from '@/device/lifecycle';
 import { useAccount } from '@/hooks/account/useAccount';
+import { draftName } from '@/hooks/checkIn/useCheckInStart';
 import { useTimeZone } from '@/hooks/useClock';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-// The zone is written after a pull, so that it never carries an old profile over a newer one.
+// By then its day is too long ago to add a check-in for.
+const DRAFT_LIFE_MS = (LIMITS.backfillDays + 1) * DAY_MS;
+
+// The zone is compared after a pull, because another phone may have changed it.
 async function syncWithZone({ diary, sync }, timezone) {
 	await sync.now();
-	await diary.edit('user', [{ id: diary.userId }], (user) =>
-		user.timezone === timezone ? null : { ...user, timezone },
-	);
+	await diary.updateProfile({ timezone });
 }
 
-/** Syncs at launch, on each return to the app and when the connection comes back. */
+/** Syncs at launch, on each return to the app and when the connection comes back. Stale drafts go at launch. */
 export function useAutoSync() {
 	const account = useAccount();
 	const isOnline = useIsOnline();
@@ -25,4 +29,8 @@ export function useAutoSync() {
 		catchUp();
 		return onReturnToApp(catchUp);
 	}, [account, isOnline, timeZone]);
+
+	useEffect(() => {
+		account.diary.local.forgetOlder(draftName(''), DRAFT_LIFE_MS).catch(() => {});
+	}, [account]);
 }

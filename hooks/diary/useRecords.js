@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -6,11 +6,10 @@ import { liveRecords, shardsFor } from '@/store/shards';
 
 /**
  * An entity's live records, oldest first, or undefined while they load. A dated entity needs `{ from, to }`.
- * A failed read is thrown to the route's error boundary, so that it never looks like an empty diary.
+ * A failed read brings up the trouble screen, so that it never looks like an empty diary.
  */
 export function useRecords(entity, { from, to } = {}) {
-	const { diary } = useAccount();
-	const [error, setError] = useState(null);
+	const { diary, onUnreadable } = useAccount();
 	const range = useMemo(() => from && { from, to }, [from, to]);
 	const names = useMemo(() => shardsFor(entity, range), [entity, range]);
 	const shards = useStore(
@@ -20,13 +19,8 @@ export function useRecords(entity, { from, to } = {}) {
 	const isLoaded = shards.every(Boolean);
 
 	useEffect(() => {
-		if (!isLoaded) diary.load(entity, range).catch(setError);
-	}, [diary, entity, range, isLoaded]);
+		if (!isLoaded) diary.load(entity, range).catch(onUnreadable);
+	}, [diary, onUnreadable, entity, range, isLoaded]);
 
-	const records = useMemo(
-		() => (isLoaded ? liveRecords(shards, range) : undefined),
-		[isLoaded, shards, range],
-	);
-	if (error) throw error;
-	return records;
+	return useMemo(() => (isLoaded ? liveRecords(shards, range) : undefined), [isLoaded, shards, range]);
 }

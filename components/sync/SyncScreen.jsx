@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import RefusedChange from '@/components/sync/RefusedChange';
+import RepairOffer from '@/components/sync/RepairOffer';
+import { SYNC_ICONS } from '@/components/sync/syncIcons';
+import { Button } from '@/components/ui/button';
+import { Field } from '@/components/ui/field';
+import { ActionRow, List } from '@/components/ui/list';
+import { Failure, Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Skeleton } from '@/components/ui/skeleton';
+import { resumeSession } from '@/hooks/account/session';
+import { useRefusedChanges } from '@/hooks/sync/useRefusedChanges';
+import { useAllSavedNotes } from '@/hooks/sync/useSavedNotes';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { dayWithYear } from '@/lib/format';
+
+const MOST_SHOWN = 20;
+
+function RefusedChanges({ refused }) {
+	const { retry } = useRefusedChanges();
+	return (
+		<Field label="Not synced" hint={refused.length > MOST_SHOWN && `These are the first ${MOST_SHOWN}.`}>
+			{refused.slice(0, MOST_SHOWN).map((change) => (
+				<RefusedChange key={`${change.entity}|${change.record.id}`} change={change} />
+			))}
+			{refused.length > 1 && (
+				<Button variant="ghost" onPress={() => retry(refused)}>
+					Try them all again
+				</Button>
+			)}
+		</Field>
+	);
+}
+
+function SavedNoteList({ notes }) {
+	return (
+		<Field
+			label="Saved notes"
+			hint="These days were changed in two places. Open one to restore or discard its note."
+		>
+			<List>
+				{notes.map(({ id, date, text }) => (
+					<ActionRow
+						key={id}
+						title={dayWithYear(date)}
+						detail={text}
+						onPress={() => router.navigate(`/day/${date}`)}
+					/>
+				))}
+			</List>
+		</Field>
+	);
+}
+
+export default function SyncScreen() {
+	const status = useSyncStatus();
+	const saved = useAllSavedNotes();
+	if (!status) {
+		return (
+			<Screen>
+				<Skeleton cards={1} />
+			</Screen>
+		);
+	}
+
+	const { state, title, detail, refused } = status;
+	const isDamaged = [status.error, saved.error].some((error) => error?.code === 'damaged');
+	return (
+		<Screen className="gap-6">
+			<View className="gap-3" aria-live="polite">
+				<Notice
+					tone={state === 'attention' ? 'warm' : 'info'}
+					icon={SYNC_ICONS[state]}
+					title={title}
+					message={detail}
+				/>
+				{!status.error && <Failure error={saved.error} />}
+				{isDamaged && <RepairOffer onRepaired={resumeSession} />}
+				<Button
+					variant="outline"
+					busy={status.isSyncing}
+					disabled={state === 'offline'}
+					onPress={status.syncNow}
+				>
+					Sync now
+				</Button>
+			</View>
+			{refused.length > 0 && <RefusedChanges refused={refused} />}
+			{saved.notes.length > 0 && <SavedNoteList notes={saved.notes} />}
+		</Screen>
+	);
+}

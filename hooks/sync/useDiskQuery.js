@@ -1,0 +1,15 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { useAccount } from '@/hooks/account/useAccount';
+
+/** A query that reads from the diary on disk, and reads again when any record changes. */
+export function useDiskQuery(name, read) {
+	const { diary } = useAccount();
+	const writeCount = useStore(diary.state, (state) => state.writeCount);
+	return useQuery({
+		queryKey: [name, writeCount],
+		queryFn: () => read(),
+		placeholderData: keepPreviousData,
+		gcTime: 0,
+	});
+}
