@@ -10,8 +10,7 @@ export function useLockedSignOut() {
 	return useMutation({
 		async mutationFn() {
 			await sync.now().catch(() => {});
-			const unsynced = await diary.outbox.list({ limit: 1 });
-			await signOut({ erase: unsynced.length === 0 });
+			await signOut({ erase: true });
 			// Last, so that closing the app halfway never leaves it signed in and unlocked.
 			await privacyChoices.clear(diary.userId);
 		},
