@@ -52,6 +52,7 @@ test('Android asks only for the permissions that it uses, and removes the others
 		'health.READ_SLEEP',
 	]);
 	assert.deepEqual(found(manifest, permission('[^>]*"remove"')), [
+		'READ_APP_BADGE',
 		'READ_EXTERNAL_STORAGE',
 		'READ_MEDIA_IMAGES',
 		'SYSTEM_ALERT_WINDOW',
