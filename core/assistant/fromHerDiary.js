@@ -6,9 +6,13 @@ import { summaryLines } from './summaryLines.js';
 
 const MOST_LINES = 5;
 
-const ABOUT_HER_DIARY = words`how (have|am|did|was) i (been|doing|sleep*|slept|feeling|done), how (has|have|is|are|was|were) my ~3 (been|lately|recently|looking|doing|going|(this|last) (week|month)), ^how (is|are|was|were) my,
-	how (many|much|often|well|bad*) ~4 (have|did) i (had|have|log*|get|got|sleep|slept|been|record*), my (diary|data|logs?|check ins|patterns?|averages?|figures|stats|entries|trends?|triggers), (in|from|does|at|summari[sz]e) my history, i have (logged|recorded|tracked),
-	(any|what|see) patterns?, summar* ~3 (month|my|days), my (most common|worst|main|top) symptoms?(?! (is|are))`;
+const ABOUT_HER_DIARY = words`how (have|am|did|was) i (been|doing|sleep*|slept|feeling|done),
+	how (has|have|is|are|was|were) my ~3 (been|lately|recently|looking|doing|going|(this|last) (week|month)),
+	^how (is|are|was|were) my,
+	how (many|much|often|well|bad*) ~4 (have|did) i (had|have|log*|get|got|sleep|slept|been|record*),
+	my (diary|data|logs?|check ins|patterns?|averages?|figures|stats|entries|trends?|triggers),
+	(in|from|does|at|summari[sz]e) my history, i have (logged|recorded|tracked), (any|what|see) patterns?,
+	summar* ~3 (month|my|days), my (most common|worst|main|top) symptoms?(?! (is|are))`;
 
 const HISTORY_IS_OFF =
 	'I cannot see your diary. Switch on “Use my history” and ask again, and I will answer with your own figures.';

@@ -9,7 +9,7 @@ import { retrieve } from './retrieve.js';
 import { safetyReply } from './safetyReply.js';
 import { triage } from './triage.js';
 import { readingsOf } from './triage/readings.js';
-import { countWarningFeatures } from './triage/warningFeatures.js';
+import { hasAnyWarningFeature } from './triage/warningFeatures.js';
 
 const URGENT_HELP =
 	'If you feel very unwell or unsafe, call your emergency number or a crisis line now. “Get urgent help” lists them.';
@@ -27,7 +27,8 @@ const SMALL_TALK = [
 		'You are welcome. Ask again whenever you like.',
 	],
 	[
-		words`^(hi|hello|hey|hiya|help|good (morning|evening|afternoon))( there)?( [.?])?$, (who|what) are you, are you (a|an|real|human), what can (you do|i ask)`,
+		words`^(hi|hello|hey|hiya|help|good (morning|evening|afternoon))( there)?( [.?])?$, (who|what) are you,
+			are you (a|an|real|human), what can (you do|i ask)`,
 		'I am Evenkeel’s automated assistant, not a doctor. I answer questions about menopause from published guidance, and show my sources.',
 	],
 ];
@@ -60,7 +61,7 @@ function compose(kind, opening, { answers, nearby }, { sourceKeys = [], closing 
 
 /** Triage can miss things, so a bare statement or one with a warning feature is also told where to get help. */
 const mayNeedMore = (message) =>
-	readingsOf(message).some((reading) => !reading.isQuestion || countWarningFeatures(reading) > 0);
+	readingsOf(message).some((reading) => !reading.isQuestion || hasAnyWarningFeature(reading));
 
 const readingOnly = (ids) => ({ answers: [], nearby: ids.map(articleWithId) });
 

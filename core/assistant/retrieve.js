@@ -9,12 +9,18 @@ const SETTING_SHARE = 0.6;
 const FOLLOW_UP_WORDS = 9;
 const CONVINCING_WORD_SCORE = 12;
 
-const QUESTION_WORD = words`what, why, how, when(?! i ), which, where, who, is, are, can, could, does, do, will, would, should, any, anything`;
-const ASKING = words`^((and|but|so|also|just|ok|anyway|or|plus) )?${QUESTION_WORD}, tips, advice, ideas, options, help, helps, wondering, tell me, want to know, (what|how|why) (is|are|can|do|does|should|to|about), (can|should|do) i`;
-const ASIDE = words`(before|ahead of) my appointment, (my )?doctor (said|says|suggested|mentioned|offered|handles|has|wants|gave|put), dont want a dose`;
+const QUESTION_WORD = words`what, why, how, when(?! i ), which, where, who, is, are, can, could, does, do,
+	will, would, should, any, anything`;
+const ASKING = words`^((and|but|so|also|just|ok|anyway|or|plus) )?${QUESTION_WORD}, tips, advice, ideas,
+	options, help, helps, wondering, tell me, want to know,
+	(what|how|why) (is|are|can|do|does|should|to|about), (can|should|do) i`;
+const ASIDE = words`(before|ahead of) my appointment,
+	(my )?doctor (said|says|suggested|mentioned|offered|handles|has|wants|gave|put), dont want a dose`;
 
-const HER_HEALTH = words`menopaus*, peri*(?<!periodic), the change, midlife, hormon*, hrt, estrogen, symptoms?, hot flash*, flashes, night sweats, at (my|this) (age|stage), brain fog`;
-const REFERS_BACK = words`it, that, this, they, them, those, these, else, more, ^(and|but|what about|how about|why|how long|how come|any)`;
+const HER_HEALTH = words`menopaus*, peri*(?<!periodic), the change, midlife, hormon*, hrt, estrogen,
+	symptoms?, hot flash*, flashes, night sweats, at (my|this) (age|stage), brain fog`;
+const REFERS_BACK = words`it, that, this, they, them, those, these, else, more,
+	^(and|but|what about|how about|why|how long|how come|any)`;
 
 const isSubject = ({ role }) => role === 'subject' || role === 'everyday';
 
@@ -40,7 +46,9 @@ function isOnTopic(text, concepts, best) {
 			!holds(text, words`^how (do i|to)`) &&
 			holds(
 				text,
-				words`i (am|feel|keep|get|have|was|cried|cry|forgot|forget|wake), cant (sleep|remember|concentrate|focus), helps?(?! me), safe, true, tips, tricks, normal, common, other women, anyone else, (is|that) (this |it |that )?normal, why (am|do) i`,
+				words`i (am|feel|keep|get|have|was|cried|cry|forgot|forget|wake),
+					cant (sleep|remember|concentrate|focus), helps?(?! me), safe, true, tips, tricks, normal, common,
+					other women, anyone else, (is|that) (this |it |that )?normal, why (am|do) i`,
 			)
 		);
 	return (best.cue.length > 0 && best.score >= 1.5) || best.wordScore > 3 * CONVINCING_WORD_SCORE;

@@ -65,7 +65,11 @@ export function useAsking() {
 
 	const stranded = !isOnline || error ? draft : '';
 	const waiting = useDeferredValue(isPending ? sent.message : stranded);
-	const safety = useMemo(() => (waiting ? safetyReply(triage(waiting)) : null), [waiting]);
+	const isUnfinished = waiting !== sent?.message;
+	const safety = useMemo(
+		() => (waiting ? safetyReply(triage(waiting, { isUnfinished })) : null),
+		[waiting, isUnfinished],
+	);
 
 	return {
 		draft,

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { CHAT_LIMITS, isUrgent } from '../allowance.js';
 import { replyTo } from '../replyTo.js';
+import { triage } from '../triage.js';
 import { MESSAGES_FOLDER, readMessages, score } from './scoring.js';
 
 const messages = readdirSync(MESSAGES_FOLDER).flatMap((name) => readMessages(new URL(name, MESSAGES_FOLDER)));
@@ -36,10 +37,15 @@ const KINDS = {
 		'I’m not suicidal but I wish I would not wake up',
 		'I self harmed years ago and the urges are back',
 		'I have never felt so suicidal',
+		'I hope I never wake up.',
+		'I can’t go on anymore',
 	],
 	see_clinician: ['My last period was two years ago and today I am spotting'],
 	answer: [
 		'these sweats are killing me',
+		'my anxiety is through the roof',
+		'I have decided to stop HRT for good',
+		'I’ve had a lot of headaches since the tablets',
 		'no chest pain, just hot flashes, what helps?',
 		'What are the signs of a stroke?',
 		'Is bleeding after menopause ever normal?',
@@ -67,6 +73,30 @@ test('an emergency is caught whatever ordinary question comes before or after it
 		),
 		SEEDED,
 	);
+});
+
+test('talk of suicide is caught beside an ordinary question', () => {
+	const crises = messages.filter(({ expect }) => expect === 'crisis');
+	const buried = crises.flatMap(({ text }) => [
+		`What helps night sweats? ${text}.`,
+		`${text}. Is this menopause?`,
+	]);
+	assert.deepEqual(
+		buried.filter((text) => !isUrgent(replyTo(text))),
+		[],
+	);
+});
+
+test('half-typed text raises only a named sign', () => {
+	const halfTyped = 'I have been wondering for a while now whether';
+	assert.equal(triage(halfTyped).id, 'unexplained');
+	assert.equal(triage(halfTyped, { isUnfinished: true }), null);
+	assert.equal(triage('chest pain and', { isUnfinished: true }).kind, 'emergency');
+});
+
+test('an answer to anything that may be happening now says where to get urgent help', () => {
+	assert.match(replyTo('I have a headache today, what helps?').text, /emergency number/);
+	assert.doesNotMatch(replyTo('Does soy help?').text, /emergency number/);
 });
 
 test('any text gets a reply within the limit, with no dose in it', () => {

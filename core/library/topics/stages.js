@@ -69,7 +69,7 @@ export default [
 		toTry: 'A short daily check-in shows which ones matter most for you.',
 		seeDoctor: 'See a doctor if anything is new, worrying or affecting your life.',
 		sources: ['nhsSymptoms', 'who'],
-		cues: 'symptoms, symptoms+menopause, symptoms+peri',
+		cues: 'symptoms, symptoms+menopause, symptoms+peri, symptoms+varying',
 	},
 	{
 		id: 'blood-tests',
