@@ -75,12 +75,17 @@ const episode = fc
 	.record({ id: fc.uuid(), date, type: keyOf(EPISODE_TYPES), afterRating: fc.option(upTo(3)) })
 	.map((fields) => ({ ...fields, at: `${fields.date}T03:10:00Z` }));
 
-const treatment = fc.record({
-	id: fc.uuid(),
-	name: text(30),
-	startDate: date,
-	doseChanges: fc.array(fc.record({ date, dose: text(30) })),
-});
+const treatment = fc
+	.record({
+		id: fc.uuid(),
+		name: text(30),
+		startDate: date,
+		doseChanges: fc.array(fc.record({ date, dose: text(30) })),
+	})
+	.map((fields) => ({
+		...fields,
+		doseChanges: fields.doseChanges.filter((change) => change.date >= fields.startDate),
+	}));
 
 /** Any diary that she could keep, with text that is hard on a CSV file. */
 export const anyDiary = recordsOf('symptomDefs', symptom).chain((symptomDefs) =>
