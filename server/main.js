@@ -1,9 +1,11 @@
 import path from 'node:path';
 import { buildServer } from './buildServer.js';
+import { chatServices } from './chat/settings.js';
 import { connect } from './db/connect.js';
 import { migrate } from './db/migrate.js';
 import { startJobs } from './jobs.js';
 import { createMailer, encryptedSmtp } from './mail/createMailer.js';
+import { purchaseServices } from './purchases/settings.js';
 import { readSettings } from './settings.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -28,6 +30,8 @@ async function start(settings) {
 		webOrigins: settings.WEB_ORIGINS,
 		trustProxy: settings.TRUST_PROXY,
 		logger: { level: settings.LOG_LEVEL },
+		...chatServices(settings),
+		...purchaseServices(settings),
 	});
 	const stopJobs = startJobs(server);
 

@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { chatSettings } from './chat/settings.js';
+import { purchaseSettings } from './purchases/settings.js';
 
 const needed = (what) => ({
 	error: ({ input }) => (input === undefined ? `is missing. Set it to ${what}.` : `must be ${what}.`),
@@ -25,6 +27,8 @@ const settingsSchema = z.object({
 	WEB_ORIGINS: commaList.default([]),
 	DATABASE_POOL_SIZE: z.coerce.number(needed('a whole number above 0')).int().min(1).default(10),
 	LOG_LEVEL: z.enum(['error', 'warn', 'info'], needed('error, warn or info')).default('info'),
+	...chatSettings,
+	...purchaseSettings,
 });
 
 export const SETTING_NAMES = Object.keys(settingsSchema.shape);

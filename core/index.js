@@ -1,0 +1,7 @@
+// The entry for outside code. The app and the server import single files.
+export { replyTo } from './assistant/replyTo.js';
+export { localDate } from './dates.js';
+export { DEFAULT_SYMPTOMS } from './diary/symptoms.js';
+export { findPatterns } from './patterns/findPatterns.js';
+export { sleepHoursFor } from './sleep/sleepHoursFor.js';
+export { readDiaryFile } from './transfer/readDiaryFile.js';
