@@ -37,7 +37,7 @@ function symptomMeasure(symptom, checkIns) {
 	const strong = measure(symptom.id, 'share', `${symptom.name} (moderate or severe)`, strongValues);
 	return {
 		...measure(symptom.id, 'symptom', symptom.name, severities.map(Math.sign)),
-		strong: { ...strong, symptomName: symptom.name },
+		strong: { ...strong, symptomName: symptom.name, loggedAlsoAs: loggedAlsoAs(symptom) },
 		strongDays: strong.days,
 		severities,
 		load: sumOf(severities),

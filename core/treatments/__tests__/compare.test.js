@@ -105,3 +105,9 @@ test('dates out of order are refused', () => {
 		/between the start and the stop/,
 	);
 });
+
+test('hot flashes that eased in both her taps and her check-ins are told once', () => {
+	const mild = { symptoms: [{ symptomId: 'hot-flashes', severity: 1 }] };
+	const { sentences } = compare(times(30, having('hot-flashes')), times(30, mild), { flashes: [5, 1] });
+	assert.deepEqual(sentences, ['You logged about 5 hot flashes a day before, and about 1 since.']);
+});
