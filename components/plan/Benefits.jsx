@@ -1,3 +1,4 @@
+import { CHAT_LIMITS } from '@evenkeel/core/assistant/allowance';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -6,14 +7,18 @@ import { Text } from '@/components/ui/text';
 const BENEFITS = {
 	plus: {
 		title: 'With Plus',
-		lines: ['Patterns over 30 and 90 days', '30 messages a day in Ask', 'Doctor reports at no extra charge'],
+		lines: [
+			'Patterns over 30 and 90 days',
+			`${CHAT_LIMITS.plusMessages} messages a day in Ask`,
+			'Doctor reports at no extra charge',
+		],
 	},
 	free: {
 		title: 'Free for good',
 		lines: [
 			'Check-ins, the calendar and the widget',
 			'Weekly patterns and the cooldown guide',
-			'5 messages a day in Ask',
+			`${CHAT_LIMITS.freeMessages} messages a day in Ask`,
 			'Your diary, its export and past reports',
 		],
 	},

@@ -12,7 +12,13 @@ const WIDTHS = [
 	[/[^]/, [1.4, 1.4]],
 ];
 
-const emsOf = (character, isBold) => WIDTHS.find(([set]) => set.test(character))[1][Number(isBold)];
+// A full page is measured again after each cut.
+const measured = new Map();
+
+function emsOf(character, isBold) {
+	if (!measured.has(character)) measured.set(character, WIDTHS.find(([set]) => set.test(character))[1]);
+	return measured.get(character)[Number(isBold)];
+}
 
 const wordsOf = (text, isBold) =>
 	text ? text.split(' ').map((word) => [...word].map((character) => emsOf(character, isBold))) : [];

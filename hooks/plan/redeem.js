@@ -6,12 +6,8 @@ import { billing } from '@/device/billing';
  * so whatever goes wrong before then, it still holds the purchase for another try.
  */
 export async function redeem({ client, diary }, sale) {
-	// A sync that began before the grant would bring her old plan back if it finished after it.
-	const { purchase } = await diary.exclusive('sync', async () => {
-		const granted = await verifyPurchase(client, sale);
-		await diary.receive({ user: granted.user, purchases: [granted.purchase] });
-		return granted;
-	});
+	const { user, purchase } = await verifyPurchase(client, sale);
+	await diary.receive({ user, purchases: [purchase] });
 	// If this fails, the store offers the purchase again at the next launch.
 	if (purchase.state !== 'pending') await billing.finish(sale.storeToken).catch(() => {});
 	return purchase;

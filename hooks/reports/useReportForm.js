@@ -7,7 +7,6 @@ import { useForm } from 'react-hook-form';
 import { requestReport } from '@/api/reports';
 import { newId } from '@/device/ids';
 import { useAccount } from '@/hooks/account/useAccount';
-import { refreshReportList } from '@/hooks/reports/useReportList';
 import { REPORT_DRAFT } from '@/hooks/reports/useReportStart';
 
 const resolver = zodResolver(reportRequestSchema);
@@ -24,7 +23,7 @@ async function make({ client, diary, sync }, request) {
 	try {
 		const report = await requestReport(client, request);
 		await diary.receive({ reports: [report] });
-		await Promise.all([diary.local.set(REPORT_DRAFT, null), refreshReportList()]);
+		await diary.local.set(REPORT_DRAFT, null);
 		return report;
 	} finally {
 		// Brings her credits as they now stand.

@@ -1,0 +1,48 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { runExpo } from '../../dev/expo.js';
+import { inProject } from '../../dev/paths.js';
+import { SAMPLE_EMAIL } from '../../dev/sample-account.js';
+import { scratchFolder } from '../support/stores.js';
+
+const PLATFORMS = ['android', 'ios', 'web'];
+const DEVELOPMENT_ONLY = ['stand-in-store', 'standInStore', 'failReports', 'Sign-in code for', SAMPLE_EMAIL];
+
+const filesIn = (folder) =>
+	readdirSync(folder, { recursive: true, withFileTypes: true })
+		.filter((entry) => entry.isFile())
+		.map(({ parentPath, name }) => `${parentPath}/${name}`);
+
+function textsIn(files) {
+	const contents = files.map((file) => readFileSync(file));
+	return DEVELOPMENT_ONLY.filter((text) => contents.some((content) => content.includes(text)));
+}
+
+const output = scratchFolder()('release');
+// Hermes has no compiler for Linux on Arm, and it would add nothing to the bundle.
+await runExpo(['export', '--platform', 'all', '--source-maps', '--no-bytecode', '--output-dir', output], {
+	APP_VARIANT: '',
+	API_URL: 'https://api.example.com',
+});
+
+test('the texts that are searched for are the ones that dev/ uses', () => {
+	assert.deepEqual(textsIn(filesIn(inProject('dev'))), DEVELOPMENT_ONLY);
+});
+
+test('no released file holds a stand-in or a test login', () => {
+	assert.deepEqual(textsIn(filesIn(output)), []);
+});
+
+for (const platform of PLATFORMS) {
+	test(`the ${platform} bundle has the Billing interface, and no module from dev/, test/, bench/ or server/`, () => {
+		const sources = filesIn(`${output}/_expo/static/js/${platform}`)
+			.filter((file) => file.endsWith('.map'))
+			.flatMap((file) => JSON.parse(readFileSync(file)).sources);
+		assert.ok(sources.includes('/device/billing.js'));
+		assert.deepEqual(
+			sources.filter((source) => /^\/(dev|test|bench|server)\//.test(source)),
+			[],
+		);
+	});
+}
