@@ -27,14 +27,10 @@ const seen = z
 const pushQuery = z.object({ seen });
 const pullQuery = z.object({ seen, since: z.string().max(600).optional() });
 
-// A cursor can name one of her records, so the query stays out of the log.
-const logSerializers = { req: ({ method }) => ({ method, url: '/sync' }) };
-
 export async function syncRoutes(app, { services }) {
 	app.post(
 		'/sync',
 		{
-			logSerializers,
 			bodyLimit: LIMITS.uploadBytes,
 			schema: { summary: 'Upload changed records', querystring: pushQuery, body: uploadBody },
 		},
@@ -43,7 +39,7 @@ export async function syncRoutes(app, { services }) {
 
 	app.get(
 		'/sync',
-		{ logSerializers, schema: { summary: 'Download a page of changes', querystring: pullQuery } },
+		{ schema: { summary: 'Download a page of changes', querystring: pullQuery } },
 		async ({ user, query }, reply) => {
 			await confirmHistory(services.db, user, query.seen);
 			const page = await pull(services, user, query.since);

@@ -50,8 +50,7 @@ export async function playStory(server, seed) {
 		symptomDefs: () => ({ order: writes.length }),
 	};
 
-	async function editRecord({ diary }) {
-		const [entity, target] = pick(TARGETS);
+	async function editRecord({ diary }, [entity, target] = pick(TARGETS)) {
 		let before;
 		const [after] = await diary.edit(entity, [target], (stored) => {
 			before = stored;
@@ -87,6 +86,15 @@ export async function playStory(server, seed) {
 	const stragglers = [];
 	const holdBack = (request) => stragglers.push(request) && lose();
 
+	async function editAgainDuringUpload(phone) {
+		const target = pick(TARGETS);
+		await editRecord(phone, target);
+		await sync(
+			phone,
+			during(() => editRecord(phone, target)),
+		);
+	}
+
 	async function killDuring(phone, action) {
 		phone.storage.dieAfter(between(0, 8));
 		await action(phone).catch(tolerate);
@@ -101,6 +109,7 @@ export async function playStory(server, seed) {
 	const actions = [
 		[14, edit],
 		[4, sync],
+		[2, editAgainDuringUpload],
 		[3, (phone) => sync(phone, during(lose))],
 		[2, (phone) => sync(phone, during(holdBack))],
 		[2, () => stragglers.length > 0 && server.adapter(stragglers.shift()).catch(() => {})],
