@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { DAY_MS } from '@evenkeel/core/dates';
-import { withLockedUser } from '../db/users.js';
-import { accountDeleted, signedOut } from '../http/refusal.js';
+import { missingAccount, withLockedUser } from '../db/users.js';
+import { signedOut } from '../http/refusal.js';
 
 const ACCESS_SECONDS = 60 * 60;
 const IDLE_DAYS = 180;
@@ -68,7 +68,7 @@ export async function authenticate({ db, keys, now }, authorization = '') {
 		.select('sessions.id as session_id')
 		.where('users.id', '=', sub)
 		.executeTakeFirst();
-	if (!user) throw accountDeleted();
+	if (!user) throw await missingAccount(db, sub);
 	if (!user.session_id) throw signedOut();
 	return user;
 }

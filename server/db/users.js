@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { profileSchema } from '@evenkeel/core/schemas/user';
-import { accountDeleted } from '../http/refusal.js';
+import { sql } from 'kysely';
+import { accountDeleted, signedOut } from '../http/refusal.js';
 
 // Dated at the epoch, so that her first change wins whatever her phone's clock says.
 const NEW_PROFILE = JSON.stringify(profileSchema.parse({ updatedAt: new Date(0).toISOString() }));
@@ -27,6 +28,16 @@ export function findOrCreateUser(db, email, now) {
 		.executeTakeFirstOrThrow();
 }
 
+/** The refusal for a genuine token whose account is not in the database. */
+export async function missingAccount(db, userId) {
+	const deletion = await db
+		.selectFrom('deleted_accounts')
+		.select('id_hash')
+		.where('id_hash', '=', sql`sha256(uuid_send(${userId}))`)
+		.executeTakeFirst();
+	return deletion ? accountDeleted() : signedOut();
+}
+
 /**
  * Runs `change(trx, userRow)` in a transaction that holds her row. Every write to her data goes through here,
  * which makes it atomic across processes and commits her stamps in order.
@@ -39,7 +50,7 @@ export function withLockedUser(db, userId, change) {
 			.where('id', '=', userId)
 			.forUpdate()
 			.executeTakeFirst();
-		if (!user) throw accountDeleted();
+		if (!user) throw await missingAccount(trx, userId);
 		return change(trx, user);
 	});
 }

@@ -1,6 +1,7 @@
 import { buildServer } from '@evenkeel/server/buildServer';
 import { RATE_LIMITS } from '@evenkeel/server/auth/rateLimits';
 import { migrate } from '@evenkeel/server/db/migrate';
+import { sql } from 'kysely';
 import { openTestDatabase } from './database.js';
 
 export const MINUTE_MS = 60_000;
@@ -48,6 +49,7 @@ export async function startSyncServer(options) {
 
 		return async function restore() {
 			await db.deleteFrom('users').where('id', '=', userId).execute();
+			await sql`delete from deleted_accounts where id_hash = sha256(uuid_send(${userId}))`.execute(db);
 			for (const [table, rows] of copies)
 				if (rows.length > 0) await db.insertInto(table).values(rows).execute();
 		};

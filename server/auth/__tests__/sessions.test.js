@@ -90,11 +90,14 @@ test('a browser gets its refresh token only as an httpOnly cookie, which sign-ou
 	assert.equal((await post('/auth/refresh', cookie)).status, 401);
 });
 
-test('a deleted account gets 410, and its address starts afresh', async () => {
+test('a deleted account gets 410, but one that the database merely lacks gets 401', async () => {
 	const her = await backend.signIn();
 	await db.deleteFrom('users').where('id', '=', her.user.id).execute();
 	assert.deepEqual(await bothStatuses(her), [410, 410]);
 	assert.notEqual((await backend.signIn(her.email)).user.id, her.user.id);
+
+	await db.deleteFrom('deleted_accounts').execute();
+	assert.deepEqual(await bothStatuses(her), [401, 401]);
 });
 
 test('forgetExpired removes lapsed codes, counts and sessions, and nothing live', async () => {

@@ -11,6 +11,17 @@ export async function up(db) {
 		stamp bigint not null default 0
 	)`.execute(db);
 
+	// Phones erase themselves only for an account listed here, never for one that a restored backup merely lacks.
+	await sql`create table deleted_accounts (id_hash bytea primary key)`.execute(db);
+	await sql`create function remember_deletion() returns trigger language plpgsql as $$
+		begin
+			insert into deleted_accounts values (sha256(uuid_send(old.id))) on conflict do nothing;
+			return null;
+		end
+	$$`.execute(db);
+	await sql`create trigger remember_deletion after delete on users
+		for each row execute function remember_deletion()`.execute(db);
+
 	await sql`create table sessions (
 		user_id uuid not null references users on delete cascade,
 		id uuid not null,
