@@ -15,16 +15,17 @@ function withProfile(user, profile) {
 export function createEdits({ shards, state, userId, now }) {
 	/**
 	 * Replaces each target, found by its `id` and `date`, with `revise(stored, target)`, or leaves it on null.
-	 * `stored` may be a tombstone or undefined.
+	 * `stored` may be a tombstone or undefined. `at` backdates the edit, which still beats what it replaces.
 	 * @returns {Promise<object[]>} the records written
 	 */
-	async function edit(entity, targets, revise) {
+	async function edit(entity, targets, revise, { at } = {}) {
 		const written = [];
 		const items = targets.map((record) => ({ entity, record }));
 		await shards.change(items, (entry, item) => {
 			const input = revise(entry?.record, item.record);
 			if (!input) return entry;
-			const parsed = parseRecord(entity, { ...input, updatedAt: timeOfEdit(entry?.record, now()) });
+			const updatedAt = timeOfEdit(entry?.record, at ?? now());
+			const parsed = parseRecord(entity, { ...input, updatedAt });
 			if (parsed.reason) throw new StoreError('invalid', { message: parsed.reason });
 
 			const record = entity === 'user' ? withProfile(entry.record, parsed.record) : parsed.record;

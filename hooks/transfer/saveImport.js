@@ -3,6 +3,9 @@ import { missingProfileFields } from '@evenkeel/core/transfer/planImport';
 
 const BATCH_SIZE = 400;
 
+// So that a day that she logged on a phone that has not synced yet still wins.
+const BACKDATED = { at: 0 };
+
 const byDate = ({ date: a = '' }, { date: b = '' }) => (a > b) - (a < b);
 
 // Checked again at the write, because a sync may have filled the day since the preview.
@@ -22,7 +25,7 @@ export async function saveImport(diary, { additions, profile }, onProgress) {
 		written[entity] = 0;
 		for (let start = 0; start < records.length; start += BATCH_SIZE) {
 			const batch = records.slice(start, start + BATCH_SIZE);
-			written[entity] += (await diary.edit(entity, batch, ifVacant)).length;
+			written[entity] += (await diary.edit(entity, batch, ifVacant, BACKDATED)).length;
 			onProgress((done += batch.length) / total);
 		}
 	}
