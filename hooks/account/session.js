@@ -7,7 +7,7 @@ import { storage } from '@/device/storage';
 import { tokens } from '@/device/tokens';
 import { clearPhone } from '@/hooks/account/clearPhone';
 import { closeMarkedSession, markSessionToClose } from '@/hooks/account/closingSession';
-import { publicClient } from '@/hooks/account/publicClient';
+import { addressRefusal, publicClient } from '@/hooks/account/publicClient';
 import { queryClient } from '@/hooks/queryClient';
 import { openDisk } from '@/store/disk';
 import { openDiary } from '@/store/openDiary';
@@ -76,8 +76,10 @@ async function openSignedInDiary(user) {
 }
 
 /** Opens the diary of whoever was signed in last, without the network. */
-export const resumeSession = () =>
-	atTheDoor(() => finishErasing().then(() => openSignedInDiary())).catch((error) => show({ error }));
+export async function resumeSession() {
+	if (addressRefusal) return show({ error: addressRefusal });
+	return atTheDoor(() => finishErasing().then(() => openSignedInDiary())).catch((error) => show({ error }));
+}
 
 /** Shows nothing until the next `resumeSession`. */
 export const suspendSession = () => session.setState({ isStarting: true });

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { signOut } from '@/hooks/account/session';
 import { useAccount } from '@/hooks/account/useAccount';
+import { collectWidgetTaps } from '@/hooks/moment/collectWidgetTaps';
 import { showFailure } from '@/lib/toast';
 
 /** Signs out once everything has synced. Otherwise `unsyncedCount` says what would be left waiting. */
@@ -8,6 +9,7 @@ export function useSignOut() {
 	const { diary, sync } = useAccount();
 	const attempt = useMutation({
 		async mutationFn() {
+			await collectWidgetTaps(diary);
 			await sync.now().catch(() => {});
 			const { length } = await diary.outbox.list();
 			if (length === 0) await signOut({ erase: true });

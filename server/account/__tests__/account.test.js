@@ -74,9 +74,14 @@ test('neither call works without a session', async () => {
 
 test('after a deletion, every table is as it was before she signed up', async () => {
 	const { db, keys } = backend.services;
-	// Counts by network address, and hashes that keep a payment from being used twice, belong to no account.
+	// Counts by network address, and the bare hashes of spent payments and deleted ids, belong to no account.
 	async function rowsOfPeople() {
-		const { spent_payments: spent, rate_limits: limits, ...tables } = await everyRow(db);
+		const {
+			spent_payments: spent,
+			deleted_accounts: deleted,
+			rate_limits: limits,
+			...tables
+		} = await everyRow(db);
 		return { ...tables, limits: limits.filter((row) => !row.includes(keys.hash('limit', '127.0.0.1'))) };
 	}
 	await busyAccount();
