@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { after, test } from 'node:test';
+import { reportHtml } from '@evenkeel/core/report/html';
+import { layOutReport } from '@evenkeel/core/report/layOut';
+import { ENTITIES } from '@evenkeel/core/sync/entities';
+import { readDiaryFile } from '@evenkeel/core/transfer/readDiaryFile';
+import { sql } from 'kysely';
+import { httpClient, startBackend } from '../support/backend.js';
+import { openTestDatabase } from '../support/database.js';
+import { DRAFT, FIXTURES, FROZEN_SERVER, openPhone, UNSYNCED_DATE } from './frozen.js';
+
+/** Every frozen record is there with every field as it was. A later release may have added fields. */
+function assertWhole(records, frozen) {
+	assert.ok(frozen.length > 0);
+	assert.equal(records.length, frozen.length);
+	for (const fields of frozen) {
+		const record = records.find(({ id }) => id === fields.id);
+		assert.deepEqual(record, { ...record, ...fields });
+	}
+}
+
+for (const version of readdirSync(FIXTURES)) {
+	const read = (name) => readFileSync(path.join(FIXTURES, version, name), 'utf8');
+	const phone = JSON.parse(read('phone.json'));
+	const exported = JSON.parse(read('export.json'));
+
+	const database = await openTestDatabase();
+	await sql.raw(read('database.sql')).execute(database.db);
+	const backend = await startBackend({ ...FROZEN_SERVER, database });
+	after(backend.close);
+	const exportNow = async () => (await httpClient(backend.url, phone.tokens.token)('GET', '/export')).body;
+
+	test(`the database of ${version} opens whole, with her session`, async () => {
+		const held = await exportNow();
+		assertWhole([held.user], [exported.user]);
+		for (const entity of Object.keys(ENTITIES).filter((name) => name in exported))
+			assertWhole(held[entity], exported[entity]);
+		assert.equal((await backend.call('POST', '/auth/refresh', phone.tokens)).status, 200);
+	});
+
+	test(`the phone store of ${version} opens whole, and uploads what was waiting`, async () => {
+		const { diary, sync } = await openPhone(backend, phone);
+		assertWhole(await diary.read('user'), [exported.user]);
+		for (const entity of Object.keys(ENTITIES).filter((name) => name in exported)) {
+			assertWhole(
+				(await diary.read(entity)).filter(({ id }) => id !== UNSYNCED_DATE),
+				exported[entity],
+			);
+		}
+		assert.deepEqual(await diary.local.get(DRAFT.name), DRAFT.value);
+
+		await sync();
+		assert.equal((await exportNow()).checkIns.find(({ id }) => id === UNSYNCED_DATE).note, 'Saved offline');
+	});
+
+	test(`the export file of ${version} restores whole, and its report still prints`, () => {
+		const restored = readDiaryFile(read('export.json'));
+		for (const entity of ['symptomDefs', 'checkIns', 'episodes', 'treatments', 'savedNotes']) {
+			assertWhole(
+				restored[entity],
+				exported[entity].map(({ updatedAt, ...content }) => content),
+			);
+		}
+		assert.match(reportHtml(layOutReport(exported.reports[0], String), 'report'), /Is this usual\?/);
+	});
+}
