@@ -68,7 +68,7 @@ function liveOneDay({ chance, between, pick }, date, daysAgo, eveningBefore) {
 		...bleedingOn(daysAgo),
 		lateEvening: isLastWeek ? LAST_WEEK.lateEvenings.includes(daysAgo) : chance(isWeekend ? 0.35 : 0.1),
 		alcohol: !isLastWeek && chance(isWeekend ? 0.65 : 0.14),
-		caffeine: chance(0.6),
+		caffeine: chance(0.6) || isLastWeek,
 		exercise: chance(0.4),
 		note: chance(0.08) ? pick(NOTES) : null,
 	};

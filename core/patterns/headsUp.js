@@ -24,6 +24,10 @@ export function patternsForTier(diary, hasPlus) {
 	return ['steady', 'early'].flatMap((grade) => patterns.filter(({ strength }) => strength === grade));
 }
 
+/** The one for Today: the first about something that she felt, since two habits going together tell her little. */
+export const leadingPattern = (patterns) =>
+	patterns.find(({ kind, aId, bId }) => isFelt(bId) || (kind === 'co_occur' && isFelt(aId))) ?? patterns[0];
+
 function wordingOf(trigger, outcome, { isSteady, isAboutToday }) {
 	const may = isSteady ? 'may' : 'might';
 	const doubt = isSteady ? '' : ' It is only an early sign.';

@@ -11,8 +11,13 @@ import { busiestPartOfDay } from './timeOfDay.js';
 
 const MOST_NAMED = 3;
 
+/** "4 of 6", "all 6", "none of 6" */
+export const shareInWords = ({ days, knownDays }) =>
+	days === knownDays && days > 2 ? `all ${days}` : `${days || 'none'} of ${knownDays}`;
+
 /** "4 of 6 days" */
-export const daysInWords = ({ days, knownDays }, noun = 'day') => `${days} of ${counted(knownDays, noun)}`;
+export const daysInWords = (measure, noun = 'day') =>
+	`${shareInWords(measure)} ${noun}${measure.knownDays === 1 ? '' : 's'}`;
 
 export const toHalfHours = (hours) => Math.round(hours * 2) / 2;
 
@@ -29,6 +34,7 @@ function symptomsSentence({ now }) {
 	if (tied.length > MOST_NAMED) named.push(counted(tied.length - MOST_NAMED, 'other'));
 	const share = tied.every(({ knownDays }) => knownDays === first.knownDays);
 	const when = share ? daysInWords(first) : counted(first.days, 'day');
+	if (tied.length === logged.length) return `You logged ${listed(named)}, each on ${when}.`;
 	return `${capitalised(listed(named))} came most often, ${tied.length > 1 ? 'each ' : ''}on ${when}.`;
 }
 
@@ -51,10 +57,7 @@ function episodesSentence(type, { now, before, beforeName, canCompare }) {
 
 function timeOfDaySentence({ days, timeZone }) {
 	const busiest = busiestPartOfDay(days, timeZone);
-	return (
-		busiest &&
-		`The ${busiest.part} was your most common time for a hot flash: ${busiest.count} of ${busiest.total}.`
-	);
+	return busiest && `Hot flashes were most common ${busiest.part}: ${busiest.count} of ${busiest.total}.`;
 }
 
 function nightsSentence({ now: { roughNight }, before, beforeName, canCompare }) {
@@ -65,13 +68,12 @@ function nightsSentence({ now: { roughNight }, before, beforeName, canCompare })
 		roughNight.days > 0
 			? `Sleep was rough on ${daysInWords(roughNight, 'night')}`
 			: 'You logged no rough nights';
-	const earlier =
-		was.days > 0 && roughNight.days > 0 ? `${was.days} of ${was.knownDays}` : was.days || 'none';
+	const earlier = was.days > 0 && roughNight.days > 0 ? shareInWords(was) : was.days || 'none';
 	return isCompared ? `${nights}, compared with ${earlier} in ${beforeName}.` : `${nights}.`;
 }
 
 function hoursSentence({ now: { sleepHours }, before, canCompare }) {
-	if (sleepHours.knownDays === 0) return null;
+	if (sleepHours.knownDays < 2) return null;
 	const slept = `You slept about ${counted(toHalfHours(sleepHours.mean), 'hour')} a night`;
 	const gain = sleepHours.mean - before.sleepHours.mean;
 	if (!canCompare(sleepHours, before.sleepHours) || Math.abs(gain) < 0.5) return `${slept}.`;
@@ -84,21 +86,21 @@ function moodSentence({ now: { mood, lowMood } }) {
 	const good = `Your mood was good on ${daysInWords({ ...mood, days: goodDays })}`;
 	if (goodDays === mood.knownDays) return `${good}.`;
 	if (goodDays > 0) return `${good}, and ${lowMood.days > 0 ? `low on ${lowMood.days}` : 'never low'}.`;
-	return lowMood.days > 0
-		? `Your mood was low on ${daysInWords(lowMood)}.`
-		: 'Your mood was okay whenever you logged it.';
+	if (lowMood.days === 0) return 'Your mood was okay whenever you logged it.';
+	return `Your mood was ${lowMood.mean < 0.5 ? 'mostly okay, and ' : ''}low on ${daysInWords(lowMood)}.`;
 }
 
 function easierSentence({ now, before, beforeName, canCompare, window }) {
 	const [easiest] = now.symptoms
 		.map((is) => ({ is, was: before.symptoms.find(({ id }) => id === is.id) }))
-		.filter(({ is, was }) => was && canCompare(is, was) && was.mean - is.mean >= (window > 7 ? 0.15 : 0.25))
+		.filter(({ is, was }) => was && canCompare(is, was) && is.days < was.days)
+		.filter(({ is, was }) => was.mean - is.mean >= (window > 7 ? 0.15 : 0.25))
 		.sort((a, b) => b.was.mean - b.is.mean - (a.was.mean - a.is.mean));
 	if (!easiest) return null;
 	const { is, was } = easiest;
 	const name = spokenName(is.name);
 	return is.days > 0
-		? `${capitalised(name)} came less often: ${daysInWords(is)}, down from ${was.days} of ${was.knownDays} in ${beforeName}.`
+		? `${capitalised(name)} eased to ${daysInWords(is)}, from ${shareInWords(was)} in ${beforeName}.`
 		: `You did not log ${name} at all, down from ${daysInWords(was)} in ${beforeName}.`;
 }
 

@@ -1,7 +1,7 @@
 import { localTime } from '../dates.js';
 
 // Six hours each, from 23:00.
-const PARTS = ['night', 'morning', 'middle of the day', 'evening'];
+const PARTS = ['at night', 'in the morning', 'in the middle of the day', 'in the evening'];
 const HOUR_MS = 3_600_000;
 const LEAST_EPISODES = 5;
 

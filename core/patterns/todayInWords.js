@@ -6,6 +6,7 @@ import { GOOD, itemsIn } from './items.js';
 import { occasionOf } from './phrases.js';
 
 const DAY_NAMES = ['Your last logged day', 'The day before yesterday', 'Yesterday', 'Today'];
+const WHEN = ['three days ago', 'two days ago', 'yesterday', 'today'];
 export const RECENT_DAYS = DAY_NAMES.length;
 const MOST_NAMED = 2;
 
@@ -17,6 +18,7 @@ function recentDays(diary) {
 	return diaryDays(diary, rangeEnding(diary.today, RECENT_DAYS))
 		.map(({ checkIn, episodes }, day) => ({
 			checkIn,
+			day,
 			name: DAY_NAMES[day],
 			hasEpisodes: episodes.length > 0,
 			hard: checkedIn.filter(({ present }) => hasDay(present, day)),
@@ -36,21 +38,27 @@ function goodThings({ checkIn: { sleepQuality, mood, symptoms = [], tracked }, h
 
 const isGood = ({ checkIn, hard }) => hard.length === 0 && checkIn.mood >= GOOD;
 
-function latestInWords(day) {
-	const { checkIn, name, hard, hasEpisodes } = day;
+function hardDayInWords({ checkIn, day, name, hard }) {
 	const isToday = name === 'Today';
-	if (hard.length > 0) {
-		const named =
-			hard.length > MOST_NAMED + 1
-				? [...hard.slice(0, MOST_NAMED).map(occasionOf), 'more']
-				: hard.map(occasionOf);
-		const despite = checkIn.mood >= GOOD ? ', but also a good mood' : '';
-		return `${name} ${isToday ? 'has brought' : 'brought'} ${listed(named)}${despite}.`;
-	}
+	const inTheDay = hard.filter(({ id }) => id !== 'roughNight').map(occasionOf);
+	const hadRoughNight = inTheDay.length < hard.length;
+	const despite = checkIn.mood >= GOOD ? `, but your mood ${isToday ? 'is' : 'was'} good` : '';
+	if (inTheDay.length === 0) return `${isToday ? 'You had' : `${name} began with`} a rough night${despite}.`;
+	if (hard.length === 1 && checkIn.period) return `You logged bleeding ${WHEN[day]}.`;
+
+	const named =
+		inTheDay.length > MOST_NAMED + 1 ? [...inTheDay.slice(0, MOST_NAMED), 'other symptoms'] : inTheDay;
+	const night = hadRoughNight ? ' after a rough night' : '';
+	return `${name} ${isToday ? 'has brought' : 'brought'} ${listed(named)}${night}${despite}.`;
+}
+
+function latestInWords(day) {
+	const { name, hard, hasEpisodes } = day;
+	if (hard.length > 0) return hardDayInWords(day);
 	const plain = hasEpisodes ? 'a manageable day' : 'a quiet day';
 	const things = goodThings(day).slice(0, MOST_NAMED);
 	const details = things.length > 0 ? `, with ${listed(things)}` : '';
-	return `${name} ${isToday ? 'looks' : 'looked'} like ${isGood(day) ? 'a good day' : plain}${details}.`;
+	return `${name} ${name === 'Today' ? 'looks like' : 'was'} ${isGood(day) ? 'a good day' : plain}${details}.`;
 }
 
 function trendInWords(days) {
@@ -59,11 +67,13 @@ function trendInWords(days) {
 	const lastThree = days.length >= 3 ? days.slice(0, 3) : null;
 	if (lastThree?.every(isGood)) return 'You have had a run of good days.';
 	const eased = previous.hard.length - latest.hard.length;
-	if (eased >= 2 || (eased === 1 && latest.hard.length === 0)) return 'That is easier than last time.';
+	const dayBefore = latest.name === 'Today' ? 'yesterday' : 'the day before';
+	const then = latest.day - previous.day === 1 ? dayBefore : 'the check-in before';
+	if (eased >= 2 || (eased === 1 && latest.hard.length === 0)) return `That is easier than ${then}.`;
 	if (lastThree?.every(({ hard }) => hard.length >= 2)) return 'It has been a hard few days, so go gently.';
 	if (lastThree?.every(({ checkIn }) => checkIn.sleepQuality >= GOOD)) return 'You have been sleeping well.';
 	if (lastThree?.every(({ hard }) => hard.length === 0)) return 'The last few days have been steady.';
-	return eased <= -2 ? 'That is harder than last time, so go gently.' : null;
+	return eased <= -2 ? `That is harder than ${then}, so go gently.` : null;
 }
 
 /** One or two sentences on her last few days, or null when she has not checked in on any of them. */

@@ -1,4 +1,5 @@
 import { addDays, daysBetween, rangeEnding } from '../dates.js';
+import { entryRefusal } from '../diary/checkIns.js';
 import { checkInsDisagree, clearChanges, DAYS_TO_COMPARE, isClearChange } from '../patterns/changes.js';
 import { EPISODE_NOUNS } from '../patterns/episodeWords.js';
 import { figuresFor } from '../patterns/figures.js';
@@ -10,6 +11,7 @@ const DAYS_EACH_SIDE = 42;
 const DAYS_TO_SEE_CHANGE = 14;
 const DAYS_TO_SEE_NONE = 28;
 const MOST_SENTENCES = 4;
+const CATCH_UP = 'If you remember those days, you can add them in the calendar.';
 
 export const VERDICTS = {
 	too_early: 'Too early to tell',
@@ -42,18 +44,22 @@ export function turnsOf(treatment, today) {
 	return dates.length > 1 ? [start, turn('doseChange', dates.at(-1), dates.at(-2))] : [start];
 }
 
-function shortfall({ isOver }, days, before, since) {
-	const lacking = (count, when) => ({
+function shortfall({ isOver, date }, { days, today }, before, since) {
+	const lacking = (count, when, ...advice) => ({
 		verdict: 'too_few',
 		sentences: [
 			`A comparison needs ${DAYS_TO_COMPARE} check-ins from the weeks ${when}, and you have ${count || 'none'}.`,
+			...advice,
 		],
 	});
-	if (before.checkInCount < DAYS_TO_COMPARE) return lacking(before.checkInCount, 'before');
+	if (before.checkInCount < DAYS_TO_COMPARE) {
+		const canCatchUp = !entryRefusal(addDays(date, -DAYS_TO_COMPARE), today);
+		return lacking(before.checkInCount, 'before', ...(canCatchUp ? [CATCH_UP] : []));
+	}
 	if (days < DAYS_TO_SEE_CHANGE) {
 		const sentence = isOver
 			? `It lasted ${counted(days, 'day')}, and a comparison needs two weeks.`
-			: 'A first comparison will be here after two weeks of check-ins.';
+			: `Keep checking in, and a first comparison will be here in ${counted(DAYS_TO_SEE_CHANGE - days, 'day')}.`;
 		return { verdict: isOver ? 'too_few' : 'too_early', sentences: [sentence] };
 	}
 	return since.checkInCount < DAYS_TO_COMPARE
@@ -107,7 +113,7 @@ function worthSaying(changes) {
 export function compareAround(diary, turn) {
 	const [before, since] = [figuresFor(diary, turn.before), figuresFor(diary, turn.since)];
 	const days = daysBetween(turn.date, turn.since.to) + 1;
-	const lack = shortfall(turn, days, before, since);
+	const lack = shortfall(turn, { days, today: diary.today }, before, since);
 	if (lack) return { ...lack, caveats: [] };
 
 	const changes = clearChanges(before, since);

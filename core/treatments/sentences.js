@@ -1,10 +1,10 @@
 import { ratesInWords } from '../patterns/episodeWords.js';
-import { daysInWords, toHalfHours } from '../patterns/periodInWords.js';
+import { daysInWords, shareInWords, toHalfHours } from '../patterns/periodInWords.js';
 import { spokenName } from '../patterns/phrases.js';
 import { counted } from '../words.js';
 
 function sidesOf(before, after) {
-	const since = `${after.days} of ${after.knownDays}`;
+	const since = shareInWords(after);
 	if (after.kind === 'symptom')
 		return [`You logged ${spokenName(after.name)} on ${daysInWords(before)}`, since];
 	if (after.symptomName)

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { headsUpFor, patternsForTier } from '../headsUp.js';
+import { headsUpFor, leadingPattern, patternsForTier } from '../headsUp.js';
 import { diaryOf, LATE_WEEK, times, TODAY } from './diaries.js';
 
 const headsUp = (entries, hasPlus = true) => {
@@ -38,4 +38,10 @@ test('an outcome that is not a hard day brings none', () => {
 	const entries = [...times(7, [DRINK, { exercise: true }, {}, {}]).flat(), DRINK];
 	assert.equal(patternsForTier(diaryOf(entries), true)[0].bId, 'exercise');
 	assert.equal(headsUp(entries), null);
+});
+
+test('Today leads with something that she felt, and with two habits only when there is nothing else', () => {
+	const habits = { kind: 'co_occur', aId: 'lateEvening', bId: 'caffeine' };
+	const felt = { kind: 'co_occur', aId: 'tiredness', bId: 'caffeine' };
+	assert.deepEqual([[habits, felt], [habits], []].map(leadingPattern), [felt, habits, undefined]);
 });

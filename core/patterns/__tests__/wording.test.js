@@ -55,11 +55,11 @@ test('a week is described against the week before, in her time zone', () => {
 	assert.deepEqual(weekInWords({ ...diary, episodes }, 'Asia/Tokyo'), {
 		symptoms: 'Tiredness came most often, on 4 of 6 days.',
 		hot_flash: 'You logged about 2 hot flashes a day, compared with about 5 in the week before.',
-		timeOfDay: 'The evening was your most common time for a hot flash: 12 of 12.',
+		timeOfDay: 'Hot flashes were most common in the evening: 12 of 12.',
 		sleep:
-			'Sleep was rough on 1 of 5 nights, compared with 7 of 7 in the week before. You slept about 7 hours a night, up from about 6.',
+			'Sleep was rough on 1 of 5 nights, compared with all 7 in the week before. You slept about 7 hours a night, up from about 6.',
 		mood: 'Your mood was good on 4 of 6 days, and low on 1.',
-		easier: 'Brain fog came less often: 1 of 6 days, down from 7 of 7 in the week before.',
+		easier: 'Brain fog eased to 1 of 6 days, from all 7 in the week before.',
 	});
 });
 
@@ -76,6 +76,13 @@ test('fewer taps, an untracked symptom and an episode without its time claim not
 	});
 	assert.match(week.hot_flash, /Your check-ins do not show the same drop\.$/);
 	assert.deepEqual([week.easier, week.timeOfDay], [undefined, undefined]);
+});
+
+test('a symptom on as many days as before has not eased, and a tie is not "most often"', () => {
+	const both = having('brain-fog', 'tiredness');
+	const week = weekInWords(diaryOf([null, null, ...times(10, both), {}, {}]));
+	assert.equal(week.easier, undefined);
+	assert.equal(week.symptoms, 'You logged brain fog and tiredness, each on 5 of 7 days.');
 });
 
 test('any logged week gets at least two whole sentences, and Today gets one or two', () => {
@@ -99,15 +106,19 @@ test("Today's summary follows her last few days, the good ones too", () => {
 		times(3, hard),
 		[hard, {}, null],
 		[{ period: true }],
+		[{ sleepQuality: 2, mood: 4 }],
+		[good, null, hard],
 		[good, ...times(4, null)],
 	];
 	assert.deepEqual(
 		summaries.map((entries) => todayInWords(diaryOf(entries))),
 		[
 			'Today looks like a good day, with sound sleep and a bright mood. You have had a run of good days.',
-			'Today has brought a rough night and tiredness. It has been a hard few days, so go gently.',
-			'Yesterday looked like a quiet day, with no symptoms. That is easier than last time.',
-			'Today has brought bleeding.',
+			'Today has brought tiredness after a rough night. It has been a hard few days, so go gently.',
+			'Yesterday was a quiet day, with no symptoms. That is easier than the day before.',
+			'You logged bleeding today.',
+			'You had a rough night, but your mood is good.',
+			'Today has brought tiredness after a rough night. That is harder than the check-in before, so go gently.',
 			null,
 		],
 	);

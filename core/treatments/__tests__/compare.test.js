@@ -32,8 +32,8 @@ test('what got harder is told too', () => {
 	const { verdict, sentences } = compare(times(30, FOG), times(30, { mood: 2 }));
 	assert.equal(verdict, 'mixed');
 	assert.deepEqual(sentences, [
-		'You logged brain fog on 30 of 30 days before, and 0 of 30 since.',
-		'Your mood was low on 0 of 30 days before, and 30 of 30 since.',
+		'You logged brain fog on all 30 days before, and none of 30 since.',
+		'Your mood was low on none of 30 days before, and all 30 since.',
 	]);
 });
 
@@ -43,7 +43,7 @@ test('a symptom that still comes daily, but mildly, has changed', () => {
 		times(30, { symptoms: [{ symptomId: 'brain-fog', severity: 1 }] }),
 	);
 	assert.deepEqual(sentences, [
-		'You rated brain fog moderate or severe on 30 of 30 days before, and 0 of 30 since.',
+		'You rated brain fog moderate or severe on all 30 days before, and none of 30 since.',
 	]);
 });
 
@@ -57,6 +57,13 @@ test('it says when it is too early, when there is too little, and when nothing c
 		compare(usual(4), [...times(24, null), ...times(6, {})]),
 	].map(({ verdict }) => verdict);
 	assert.deepEqual(verdicts, ['too_early', 'too_early', 'unchanged', 'too_few', 'too_few']);
+});
+
+test('while there is no comparison, it says what will bring one', () => {
+	const lastSentence = (before, since) => compare(times(before, FOG), times(since, {})).sentences.at(-1);
+	assert.match(lastSentence(30, 13), /will be here in 1 day\.$/);
+	assert.match(lastSentence(2, 24), /add them in the calendar/);
+	assert.match(lastSentence(2, 25), /and you have 2\.$/);
 });
 
 test('neither fewer taps nor a symptom that she stopped tracking is an improvement', () => {
