@@ -17,6 +17,9 @@ export const shortDay = (date) => write(date, { weekday: 'short', month: 'short'
 /** "Nov 10, 2026" */
 export const dayWithYear = (date) => write(date, { year: 'numeric', month: 'short', day: 'numeric' });
 
+/** 10, for the 10th. */
+export const dayOfMonth = (date) => Number(date.slice(8));
+
 /** "November 2026", from a YYYY-MM. */
 export const monthTitle = (month) => write(`${month}-01`, { year: 'numeric', month: 'long' });
 

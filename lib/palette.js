@@ -16,6 +16,8 @@ const PALETTE = {
 		'notice-foreground': '#7A4B00',
 		period: '#B8305F',
 		glow: '#CFE3FA',
+		sun: '#FFDE9E',
+		moon: '#FFFFFF',
 	},
 	dark: {
 		background: '#1C1C1E',
@@ -33,6 +35,8 @@ const PALETTE = {
 		'notice-foreground': '#F5C77E',
 		period: '#FF9BBD',
 		glow: '#1B3350',
+		sun: '#C99B4E',
+		moon: '#4A5F7A',
 	},
 };
 

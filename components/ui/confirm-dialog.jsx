@@ -1,7 +1,11 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+
+const MARGIN = 20;
 
 /** Asks before something that cannot be undone. It stays open until its owner sets `open` to false. */
 export function ConfirmDialog({
@@ -15,16 +19,27 @@ export function ConfirmDialog({
 	busy,
 	children,
 }) {
+	const { top, bottom } = useSafeAreaInsets();
+	const backdrop = {
+		flexGrow: 1,
+		justifyContent: 'center',
+		paddingHorizontal: MARGIN,
+		paddingTop: top + MARGIN,
+		paddingBottom: bottom + MARGIN,
+	};
+
+	// Otherwise she would go on typing into the form behind it.
+	useEffect(() => {
+		if (open) Keyboard.dismiss();
+	}, [open]);
+
 	if (!open) return null;
 	return (
 		<AlertDialog.Root open onOpenChange={(isOpen) => !isOpen && onCancel()} style={{ position: 'absolute' }}>
 			<AlertDialog.Portal>
 				<AlertDialog.Overlay style={StyleSheet.absoluteFill}>
 					<KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/60">
-						<ScrollView
-							keyboardShouldPersistTaps="handled"
-							contentContainerClassName="grow justify-center p-5"
-						>
+						<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={backdrop}>
 							<AlertDialog.Content>
 								<View className="w-full max-w-[400px] gap-3 self-center rounded-xl bg-card p-5">
 									<AlertDialog.Title asChild>

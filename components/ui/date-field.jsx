@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useFirstDayOfWeek } from '@/hooks/diary/useUser';
 import { useToday } from '@/hooks/useClock';
 import { cn } from '@/lib/cn';
-import { dayWithYear, longDay } from '@/lib/format';
+import { dayOfMonth, dayWithYear, longDay } from '@/lib/format';
 
 function DayChoice({ date, selected, disabled, onChoose }) {
 	return (
@@ -25,8 +25,8 @@ function DayChoice({ date, selected, disabled, onChoose }) {
 				disabled && 'opacity-40',
 			)}
 		>
-			<Text className={selected && 'font-strong text-primary-foreground'} maxFontSizeMultiplier={1.6}>
-				{Number(date.slice(8))}
+			<Text variant="dayNumber" className={selected && 'font-strong text-primary-foreground'}>
+				{dayOfMonth(date)}
 			</Text>
 		</Pressable>
 	);

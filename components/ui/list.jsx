@@ -25,7 +25,7 @@ function RowText({ icon, title, detail, value, isDanger }) {
 	return (
 		<>
 			{icon && <Icon name={icon} color={isDanger ? 'destructive' : 'primary'} />}
-			<View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+			<View className="min-w-[76px] flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
 				<View className="max-w-full">
 					<Text className={isDanger && 'text-destructive'}>{title}</Text>
 					{detail ? <Text variant="caption">{detail}</Text> : null}
@@ -40,10 +40,10 @@ function RowText({ icon, title, detail, value, isDanger }) {
 	);
 }
 
-/** A row that shows a `value`, or its children at the end. */
+/** A row that shows a `value`, or its children at the end, or below when they do not fit. */
 export function Row({ children, ...text }) {
 	return (
-		<View className={cn(ROW_CLASSES, children && 'py-1')}>
+		<View className={cn(ROW_CLASSES, children && 'flex-wrap content-center justify-end gap-y-1 py-1')}>
 			<RowText {...text} />
 			{children}
 		</View>
@@ -68,14 +68,23 @@ export function ActionRow({ onPress, disabled, endIcon = 'chevron-right', ...tex
 export function SwitchRow({ checked, onChange, disabled, ...text }) {
 	const colors = useColors();
 	return (
-		<View className={ROW_CLASSES}>
-			<RowText {...text} />
+		<View className="flex-row items-center pr-4">
+			{/* The words are a larger target for her thumb. A screen reader needs only the switch. */}
+			<Pressable
+				accessible={false}
+				tabIndex={-1}
+				onPress={disabled ? undefined : () => onChange(!checked)}
+				className={cn(ROW_CLASSES, 'flex-1 pr-3 active:opacity-70')}
+			>
+				<RowText {...text} />
+			</Pressable>
 			<Switch
 				aria-label={text.title}
 				value={checked}
 				onValueChange={onChange}
 				disabled={disabled}
 				trackColor={{ false: colors.input, true: colors.primary }}
+				ios_backgroundColor={colors.input}
 				thumbColor={PALETTE.light.card}
 				activeThumbColor={PALETTE.light.card}
 			/>
@@ -83,7 +92,7 @@ export function SwitchRow({ checked, onChange, disabled, ...text }) {
 	);
 }
 
-/** One choice among `{ value, label, detail }` options, as full-width rows. */
+/** One choice among `{ value, label, detail, picture }` options, as full-width rows. */
 export function RadioList({ label, options, value, onChange }) {
 	return (
 		<List role="radiogroup" aria-label={label}>
@@ -95,8 +104,9 @@ export function RadioList({ label, options, value, onChange }) {
 						role="radio"
 						aria-checked={selected}
 						onPress={() => onChange(option.value)}
-						className={cn(ROW_CLASSES, 'active:opacity-70', selected ? 'bg-accent' : 'bg-card')}
+						className={cn(ROW_CLASSES, 'gap-1 active:opacity-70', selected ? 'bg-accent' : 'bg-card')}
 					>
+						{option.picture}
 						<RowText title={option.label} detail={option.detail} />
 						<Icon
 							name={selected ? 'check-circle' : 'circle'}

@@ -15,16 +15,18 @@ export function Notice({ tone = 'info', icon = TONES[tone].icon, title, message,
 	return (
 		<View
 			role={tone === 'error' ? 'alert' : undefined}
-			className={cn('flex-row gap-3 rounded-xl p-4', TONES[tone].surface)}
+			className={cn('gap-1.5 rounded-xl p-4', TONES[tone].surface)}
 		>
-			<View className="pt-0.5">
-				<Icon name={icon} color={TONES[tone].color} />
+			<View className={cn('flex-row gap-2.5', title && 'items-center')}>
+				<View className="py-0.5">
+					<Icon name={icon} color={TONES[tone].color} />
+				</View>
+				<Text variant={title ? 'strong' : 'body'} className="flex-1">
+					{title ?? message}
+				</Text>
 			</View>
-			<View className="flex-1 gap-1">
-				{title ? <Text variant="strong">{title}</Text> : null}
-				{message ? <Text>{message}</Text> : null}
-				{children}
-			</View>
+			{title && message ? <Text>{message}</Text> : null}
+			{children}
 		</View>
 	);
 }

@@ -1,17 +1,18 @@
 import { HeaderHeightContext } from 'expo-router/react-navigation';
 import { use } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Glow } from '@/components/ui/glow';
+import { Scroller } from '@/components/ui/scroller';
 import { cn } from '@/lib/cn';
 
 const COLUMN = 'w-full max-w-column self-center';
 
 /**
  * A scrolling page in a readable column, with a `header` and `footer` that stay put above the keyboard.
- * `edges` names the safe areas, top or bottom, that no navigation bar already covers.
+ * `edges` names the safe areas, top or bottom, that no navigation bar already covers. Forms are `roomy`.
  */
-export function Screen({ header, footer, edges = [], glow = false, scrollProps, className, children }) {
+export function Screen({ header, footer, edges = [], glow, roomy, scrollProps, className, children }) {
 	const headerHeight = use(HeaderHeightContext);
 	return (
 		<KeyboardAvoidingView
@@ -22,16 +23,15 @@ export function Screen({ header, footer, edges = [], glow = false, scrollProps, 
 			{glow && <Glow />}
 			<SafeAreaView edges={['left', 'right', ...edges]} style={{ flex: 1 }}>
 				{header && <View className={COLUMN}>{header}</View>}
-				<ScrollView
-					keyboardShouldPersistTaps="handled"
-					contentContainerStyle={{ flexGrow: 1 }}
+				<Scroller
+					className={cn(COLUMN, 'grow', roomy ? 'gap-5 p-5' : 'gap-4 p-4', className)}
 					{...scrollProps}
 				>
-					<View className={cn(COLUMN, 'grow gap-4 p-4', className)}>{children}</View>
-				</ScrollView>
+					{children}
+				</Scroller>
 				{footer && (
 					<View className="border-t border-border">
-						<View className={cn(COLUMN, 'gap-2 px-4 py-3')}>{footer}</View>
+						<View className={cn(COLUMN, 'gap-2 py-3', roomy ? 'px-5' : 'px-4')}>{footer}</View>
 					</View>
 				)}
 			</SafeAreaView>

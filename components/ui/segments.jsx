@@ -22,7 +22,7 @@ export function Segments({ label, options, value, onChange, asTabs = false }) {
 						aria-label={option.spokenLabel ?? option.label}
 						onPress={() => onChange(option.value)}
 						className={cn(
-							'min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-md px-3 active:opacity-70',
+							'min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-md px-1.5 active:opacity-70',
 							selected ? 'bg-primary' : 'bg-muted',
 						)}
 						{...state}

@@ -18,14 +18,8 @@ export function Sheet({
 		<View className="flex-row items-center gap-2 px-3 py-2">
 			<IconButton icon="x-circle" label="Close" size={28} color="muted-foreground" onPress={onClose} />
 			<View className="flex-1">
-				<Text variant="title" aria-level={1} className="text-center">
-					{title}
-				</Text>
-				{subtitle ? (
-					<Text variant="caption" className="text-center">
-						{subtitle}
-					</Text>
-				) : null}
+				<Text variant="barTitle">{title}</Text>
+				{subtitle ? <Text variant="barCaption">{subtitle}</Text> : null}
 			</View>
 			{onSave ? (
 				<IconButton icon="check-circle" label={saveLabel} size={28} disabled={!canSave} onPress={onSave} />
@@ -34,5 +28,5 @@ export function Sheet({
 			)}
 		</View>
 	);
-	return <Screen header={header} edges={['top', 'bottom']} className="gap-5 p-5 pt-2" {...props} />;
+	return <Screen header={header} edges={['top', 'bottom']} roomy className="pt-2" {...props} />;
 }

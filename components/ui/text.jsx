@@ -5,8 +5,12 @@ import { cn } from '@/lib/cn';
 const textClasses = cva('text-foreground', {
 	variants: {
 		variant: {
-			heading: 'font-strong text-3xl',
-			question: 'font-strong text-2xl',
+			heading: 'font-strong text-3xl web:leading-[1.2] web:[font-size:min(1.875rem,45px)]',
+			question: 'font-strong text-2xl web:leading-[1.33] web:[font-size:min(1.5rem,36px)]',
+			barTitle: 'text-center font-strong text-lg web:leading-[1.4] web:[font-size:min(1.125rem,23px)]',
+			barCaption:
+				'text-center font-sans text-sm text-muted-foreground web:leading-[1.4] web:[font-size:min(0.875rem,18px)]',
+			dayNumber: 'font-sans text-base web:leading-[1.5] web:[font-size:min(1rem,24px)]',
 			title: 'font-strong text-lg',
 			lead: 'font-sans text-lg',
 			body: 'font-sans text-base',
@@ -19,13 +23,19 @@ const textClasses = cva('text-foreground', {
 	},
 });
 
-const ROLES = {
-	heading: { role: 'heading', 'aria-level': 1 },
-	question: { role: 'heading', 'aria-level': 2 },
+// With large text, headings, bars and grids grow less, to leave room for the rest. The web: classes match.
+const VARIANT_PROPS = {
+	heading: { role: 'heading', 'aria-level': 1, maxFontSizeMultiplier: 1.5 },
+	question: { role: 'heading', 'aria-level': 2, maxFontSizeMultiplier: 1.5 },
+	barTitle: { role: 'heading', 'aria-level': 1, maxFontSizeMultiplier: 1.3 },
+	barCaption: { maxFontSizeMultiplier: 1.3 },
+	dayNumber: { maxFontSizeMultiplier: 1.5 },
 	title: { role: 'heading', 'aria-level': 2 },
 	error: { role: 'alert' },
 };
 
 export function Text({ variant = 'body', className, ...props }) {
-	return <NativeText className={cn(textClasses({ variant }), className)} {...ROLES[variant]} {...props} />;
+	return (
+		<NativeText className={cn(textClasses({ variant }), className)} {...VARIANT_PROPS[variant]} {...props} />
+	);
 }

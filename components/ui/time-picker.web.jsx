@@ -6,7 +6,7 @@ export function TimePicker({ label, value, onChange }) {
 			aria-label={label}
 			value={value}
 			onChange={({ target }) => target.value && onChange(target.value)}
-			className="min-h-11 rounded-md bg-accent px-3 font-strong text-base text-primary [color-scheme:light_dark]"
+			className="min-h-11 rounded-md bg-accent px-2 font-strong text-base text-primary [color-scheme:light_dark]"
 		/>
 	);
 }

@@ -20,10 +20,11 @@ function renderToast({ type, text1, isVisible, hide, props: { action } }) {
 		<View className="w-full max-w-column px-4">
 			<View
 				role={isError ? 'alert' : 'status'}
-				className="min-h-[52px] flex-row items-center gap-3 rounded-xl border border-input bg-card pl-4"
+				style={{ boxShadow: '0 4px 20px rgba(0, 0, 0, 0.22)' }}
+				className="flex-row flex-wrap items-center justify-end gap-x-3 rounded-xl bg-card pl-4 dark:bg-muted"
 			>
 				<Icon name={isError ? 'alert-circle' : 'check'} color={isError ? 'destructive' : 'primary'} />
-				<Text className="flex-1 py-3 pr-3">{text1}</Text>
+				<Text className="min-w-36 flex-1 py-3.5 pr-3">{text1}</Text>
 				{action && (
 					<Button variant="ghost" onPress={act}>
 						{action.label}
