@@ -7,5 +7,10 @@ export const listed = (words) =>
 
 export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** "today", "yesterday", "23 days ago". */
-export const daysAgo = (days) => ['today', 'yesterday'][Math.max(days, 0)] ?? `${days} days ago`;
+/** "today", "23 days ago", "7 months ago", "3 years ago". It rounds down, so that 12 months means a full year. */
+export function timeAgo(days) {
+	const months = Math.floor((days * 12) / 365);
+	if (months >= 24) return `${Math.floor(months / 12)} years ago`;
+	if (months >= 6) return `${months} months ago`;
+	return ['today', 'yesterday'][Math.max(days, 0)] ?? `${days} days ago`;
+}

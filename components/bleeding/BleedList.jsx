@@ -21,10 +21,7 @@ function describeBleed({ periodStart, loggedDays, heavyDates, isExpected }) {
 export default function BleedList({ bleeds }) {
 	const [shownCount, setShownCount] = useState(PER_PAGE);
 	return (
-		<Field
-			label="First days"
-			hint="A cycle runs from the first day of one period to the first day of the next."
-		>
+		<Field label="First days" hint="Each cycle is counted from the first day of the period before.">
 			<List>
 				{bleeds.slice(0, shownCount).map((bleed) => {
 					const date = bleed.periodStart ?? bleed.start;
@@ -33,7 +30,7 @@ export default function BleedList({ bleeds }) {
 							key={date}
 							title={dayWithYear(date)}
 							detail={describeBleed(bleed)}
-							value={bleed.cycleLength && `Cycle before: ${bleed.cycleLength} days`}
+							value={bleed.cycleLength && `${bleed.cycleLength}-day cycle`}
 							onPress={() => router.navigate(`/day/${date}`)}
 						/>
 					);

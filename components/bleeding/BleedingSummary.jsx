@@ -1,19 +1,21 @@
 import { daysBetween } from '@evenkeel/core/dates';
-import { daysAgo } from '@evenkeel/core/words';
+import { timeAgo } from '@evenkeel/core/words';
 import { router } from 'expo-router';
 import { ActionRow, List } from '@/components/ui/list';
 import { useLastPeriod } from '@/hooks/bleeding/useBleeding';
+import { useBleedingWords } from '@/hooks/bleeding/useBleedingWords';
 import { useToday } from '@/hooks/useClock';
 
 export default function BleedingSummary() {
 	const today = useToday();
+	const { title } = useBleedingWords();
 	const start = useLastPeriod()?.start;
 	return (
 		<List>
 			<ActionRow
 				icon="droplet"
-				title="Periods and cycles"
-				detail={start && `Your last period began ${daysAgo(daysBetween(start, today))}`}
+				title={title}
+				detail={start && `Your last period began ${timeAgo(daysBetween(start, today))}`}
 				onPress={() => router.navigate('/periods')}
 			/>
 		</List>

@@ -1,28 +1,28 @@
 import { daysBetween } from '@evenkeel/core/dates';
-import { capitalised, daysAgo } from '@evenkeel/core/words';
+import { capitalised, timeAgo } from '@evenkeel/core/words';
 import BleedList from '@/components/bleeding/BleedList';
 import ConcernCard from '@/components/bleeding/ConcernCard';
 import LastPeriodField from '@/components/bleeding/LastPeriodField';
+import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useBleedingHistory } from '@/hooks/bleeding/useBleeding';
+import { useBleedingWords } from '@/hooks/bleeding/useBleedingWords';
 import { useProfileChange, useUser } from '@/hooks/diary/useUser';
+import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
 import { useToday } from '@/hooks/useClock';
 
 function LastPeriod({ bleeds }) {
 	const today = useToday();
 	const start = bleeds.find(({ periodStart }) => periodStart)?.periodStart;
-	if (!start) {
-		const message = 'Choose “Period or bleeding” in a check-in, at any stage, and it will be kept here.';
-		return <EmptyState icon="droplet" title="No periods logged" message={message} />;
-	}
+	if (!start) return null;
 	return (
 		<Card className="gap-1">
 			<Text variant="label">Your last period began</Text>
-			<Text variant="question">{capitalised(daysAgo(daysBetween(start, today)))}</Text>
+			<Text variant="question">{capitalised(timeAgo(daysBetween(start, today)))}</Text>
 		</Card>
 	);
 }
@@ -30,6 +30,8 @@ function LastPeriod({ bleeds }) {
 function History({ bleeds, concerns }) {
 	const { lastPeriodDate } = useUser();
 	const changeProfile = useProfileChange();
+	const { flag, none } = useBleedingWords();
+	if (!useHasWholeDiary()) return <DiaryOnItsWay />;
 	return (
 		<>
 			{concerns.length > 0 && (
@@ -42,9 +44,17 @@ function History({ bleeds, concerns }) {
 				</ConcernCard>
 			)}
 			<LastPeriod bleeds={bleeds} />
-			{bleeds.length > 0 && <BleedList bleeds={bleeds} />}
+			{bleeds.length > 0 ? (
+				<BleedList bleeds={bleeds} />
+			) : (
+				<EmptyState
+					icon="droplet"
+					title={none}
+					message={`If you have any, choose “${flag}” in a check-in and it will be kept here.`}
+				/>
+			)}
 			<LastPeriodField
-				label="Last period that you did not log"
+				label="Your last period, if it is not logged"
 				value={lastPeriodDate}
 				onChange={changeProfile}
 			/>
@@ -54,5 +64,6 @@ function History({ bleeds, concerns }) {
 
 export default function PeriodsSheet() {
 	const history = useBleedingHistory();
-	return <Sheet title="Periods and cycles">{history ? <History {...history} /> : <Skeleton />}</Sheet>;
+	const { title } = useBleedingWords();
+	return <Sheet title={title}>{history ? <History {...history} /> : <Skeleton />}</Sheet>;
 }

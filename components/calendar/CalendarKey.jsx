@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import SymptomDots from '@/components/calendar/SymptomDots';
+import DayMark from '@/components/calendar/DayMark';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 
@@ -16,13 +16,16 @@ export default function CalendarKey() {
 	return (
 		<View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 gap-y-2">
 			<Meaning label="No symptoms">
-				<SymptomDots count={0} />
+				<DayMark isCheckedIn />
 			</Meaning>
 			<Meaning label="Lighter">
-				<SymptomDots count={1} />
+				<DayMark dots={1} />
 			</Meaning>
 			<Meaning label="Harder">
-				<SymptomDots count={3} />
+				<DayMark dots={3} />
+			</Meaning>
+			<Meaning label="Episodes only">
+				<DayMark episodeCount={1} />
 			</Meaning>
 			<Meaning label="Bleeding">
 				<Icon name="droplet" size={13} color="period" />

@@ -5,17 +5,19 @@ import BleedingSummary from '@/components/bleeding/BleedingSummary';
 import TwelveMonthMark from '@/components/bleeding/TwelveMonthMark';
 import CalendarDay from '@/components/calendar/CalendarDay';
 import CalendarKey from '@/components/calendar/CalendarKey';
+import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
 import { Button } from '@/components/ui/button';
 import { MonthGrid } from '@/components/ui/month-grid';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useFirstDayOfWeek } from '@/hooks/diary/useUser';
+import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
 import { useCalendarMonth } from '@/hooks/useCalendarMonth';
 import { useToday } from '@/hooks/useClock';
 
 function describeMonth(marks) {
 	const { length } = Object.values(marks).filter(({ isCheckedIn }) => isCheckedIn);
-	return `${length > 0 ? counted(length, 'check-in') : 'No check-ins'} in this month. Tap a day to open it.`;
+	return `${length > 0 ? counted(length, 'check-in') : 'No check-ins'} this month. Tap a day to open it.`;
 }
 
 export default function CalendarScreen() {
@@ -25,10 +27,11 @@ export default function CalendarScreen() {
 	const month = earlierMonth ?? thisMonth;
 	const marks = useCalendarMonth(month);
 	const firstDayOfWeek = useFirstDayOfWeek();
+	const hasWholeDiary = useHasWholeDiary();
 
 	return (
 		<Screen>
-			<TwelveMonthMark />
+			{hasWholeDiary ? <TwelveMonthMark /> : <DiaryOnItsWay />}
 			<MonthGrid
 				month={month}
 				latestMonth={thisMonth}
@@ -36,16 +39,16 @@ export default function CalendarScreen() {
 				firstDayOfWeek={firstDayOfWeek}
 				renderDay={(date) => <CalendarDay date={date} today={today} mark={marks?.[date]} />}
 			/>
-			<CalendarKey />
-			{marks && (
-				<Text variant="muted" className="text-center">
-					{describeMonth(marks)}
-				</Text>
-			)}
 			{earlierMonth && (
-				<Button variant="ghost" onPress={() => setEarlierMonth(null)}>
+				<Button variant="ghost" className="-my-2" onPress={() => setEarlierMonth(null)}>
 					Back to this month
 				</Button>
+			)}
+			<CalendarKey />
+			{marks && hasWholeDiary && (
+				<Text variant="caption" className="text-center">
+					{describeMonth(marks)}
+				</Text>
 			)}
 			<BleedingSummary />
 		</Screen>

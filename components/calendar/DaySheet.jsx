@@ -1,15 +1,19 @@
 import DayCheckIn from '@/components/calendar/DayCheckIn';
 import DayEpisodes from '@/components/moment/DayEpisodes';
 import SavedNotes from '@/components/sync/SavedNotes';
+import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
 import DayTreatments from '@/components/treatments/DayTreatments';
 import { Sheet } from '@/components/ui/sheet';
+import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
 import { useToday } from '@/hooks/useClock';
 import { longDay } from '@/lib/format';
 
 export default function DaySheet({ date }) {
 	const today = useToday();
+	const hasWholeDiary = useHasWholeDiary();
 	return (
 		<Sheet title={longDay(date)} subtitle={date === today ? 'Today' : date.slice(0, 4)}>
+			{!hasWholeDiary && <DiaryOnItsWay />}
 			<DayCheckIn date={date} today={today} />
 			<SavedNotes date={date} />
 			<DayTreatments date={date} />

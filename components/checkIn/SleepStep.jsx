@@ -3,24 +3,19 @@ import { LIMITS } from '@evenkeel/core/limits';
 import { counted } from '@evenkeel/core/words';
 import { useWatch } from 'react-hook-form';
 import LastEvening from '@/components/checkIn/LastEvening';
+import ScaleList from '@/components/checkIn/ScaleList';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
-import { RadioList } from '@/components/ui/list';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { NOT_RECORDED } from '@/constants/wording';
-import { optionsOf } from '@/lib/options';
 
-const QUALITY_OPTIONS = optionsOf(SLEEP_QUALITIES).reverse();
 const USUAL_HOURS = 7;
 
 const describeHours = (hours) => (hours === null ? NOT_RECORDED : counted(hours, 'hour'));
 
 export default function SleepStep({ form, date, dayBefore, healthHours }) {
-	const [sleepQuality, enteredHours] = useWatch({
-		control: form.control,
-		name: ['sleepQuality', 'sleepHours'],
-	});
+	const enteredHours = useWatch({ control: form.control, name: 'sleepHours' });
 	const sleepHours = healthHours ?? enteredHours;
 
 	function setHours(hours) {
@@ -32,12 +27,7 @@ export default function SleepStep({ form, date, dayBefore, healthHours }) {
 	return (
 		<>
 			<Text variant="question">How did you sleep?</Text>
-			<RadioList
-				label="Sleep quality"
-				options={QUALITY_OPTIONS}
-				value={sleepQuality}
-				onChange={(value) => form.setValue('sleepQuality', value)}
-			/>
+			<ScaleList form={form} name="sleepQuality" label="Sleep quality" words={SLEEP_QUALITIES} />
 			<Field label="Hours asleep, if you know">
 				<Stepper
 					label="hours"

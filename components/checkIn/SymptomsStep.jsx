@@ -1,18 +1,30 @@
 import { SEVERITIES } from '@evenkeel/core/diary/vocabulary';
 import { LIMITS } from '@evenkeel/core/limits';
+import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import DayFlags from '@/components/checkIn/DayFlags';
+import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ChipToggles } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { FormInput } from '@/components/ui/input';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
+import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
 import { optionsOf } from '@/lib/options';
 
 const SEVERITY_OPTIONS = optionsOf(SEVERITIES);
 const MODERATE = 2;
+
+function NothingOffered() {
+	return useHasWholeDiary() ? (
+		<Text variant="muted">Your list is empty. Choose Edit list to add some.</Text>
+	) : (
+		<DiaryOnItsWay />
+	);
+}
 
 export default function SymptomsStep({ form, offered }) {
 	const [symptoms, note] = useWatch({ control: form.control, name: ['symptoms', 'note'] });
@@ -32,7 +44,14 @@ export default function SymptomsStep({ form, offered }) {
 
 	return (
 		<>
-			<Text variant="question">Any symptoms?</Text>
+			<View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3">
+				<Text variant="question" className="shrink">
+					Any symptoms?
+				</Text>
+				<Button variant="ghost" className="px-0" onPress={() => router.navigate('/symptoms')}>
+					Edit list
+				</Button>
+			</View>
 			{offered.length > 0 ? (
 				<ChipToggles
 					label="Symptoms"
@@ -41,7 +60,7 @@ export default function SymptomsStep({ form, offered }) {
 					onChange={choose}
 				/>
 			) : (
-				<Text variant="muted">You are not tracking any. You can choose some in Settings.</Text>
+				<NothingOffered />
 			)}
 			{chosen.length > 0 && (
 				<Card>

@@ -4,7 +4,10 @@ import { NIGHT } from '@/lib/palette';
 
 const RADII = [50, 42, 34];
 
-/** The cooldown's soft circle. `scale` may be animated, and its children sit still in the middle. */
+/**
+ * The cooldown's soft circle, in a ring that marks a full breath.
+ * `scale` may be animated, and its children sit still in the middle.
+ */
 export default function Halo({ size, scale = 1, children }) {
 	return (
 		<View
@@ -12,6 +15,7 @@ export default function Halo({ size, scale = 1, children }) {
 			className="items-center justify-center self-center"
 			style={{ width: size, height: size }}
 		>
+			<View className="absolute inset-0 rounded-full border border-border" />
 			<Animated.View style={[StyleSheet.absoluteFill, { transform: [{ scale }] }]}>
 				<Svg width={size} height={size} viewBox="0 0 100 100">
 					{RADII.map((radius) => (

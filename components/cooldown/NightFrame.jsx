@@ -27,7 +27,7 @@ export default function NightFrame({ children }) {
 						>
 							<Feather name="x-circle" size={28} color={NIGHT['muted-foreground']} aria-hidden />
 						</Pressable>
-						<Text variant="title" aria-level={1} className="flex-1 text-center text-muted-foreground">
+						<Text variant="barTitle" className="flex-1 text-muted-foreground">
 							Cooldown
 						</Text>
 					</View>

@@ -9,7 +9,7 @@ const GROUPS = [
 			page: 'treatments',
 			icon: 'clipboard',
 			title: 'Treatments',
-			detail: 'What you are trying, and what has changed',
+			detail: 'Before and since, in plain words',
 		},
 		{ page: 'library', icon: 'book-open', title: 'Library', detail: 'Short answers, with their sources' },
 	],

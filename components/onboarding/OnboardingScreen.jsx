@@ -1,4 +1,6 @@
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
+import MissingAnswer from '@/components/onboarding/MissingAnswer';
 import RoutineStep from '@/components/onboarding/RoutineStep';
 import StageStep from '@/components/onboarding/StageStep';
 import SymptomChooser from '@/components/profile/SymptomChooser';
@@ -22,30 +24,39 @@ const STEPS = [
 export default function OnboardingScreen() {
 	const { step, goToStep, scrollProps } = useSteps(0);
 	const { form, symptoms, changeSymptom, hasAnsweredStage, finish, isFinishing, error } = useOnboarding();
+	const chooser = useRef(null);
+	const [wasHeldBack, setWasHeldBack] = useState(false);
+
+	function changeStep(next) {
+		if (!hasAnsweredStage) setWasHeldBack(true);
+		else if (chooser.current) chooser.current.finish(() => goToStep(next));
+		else goToStep(next);
+	}
+
 	const footer = (
 		<>
 			<Failure error={error} />
+			{wasHeldBack && <MissingAnswer form={form} />}
 			<StepButtons
 				step={step}
 				count={STEPS.length}
-				onStep={goToStep}
+				onStep={changeStep}
 				finishLabel="Start my diary"
 				onFinish={finish}
 				busy={isFinishing}
-				disabled={!hasAnsweredStage}
 			/>
 		</>
 	);
 
 	return (
-		<Screen edges={['top', 'bottom']} className="gap-5 p-5" footer={footer} scrollProps={scrollProps}>
+		<Screen edges={['top', 'bottom']} roomy footer={footer} scrollProps={scrollProps}>
 			<StepProgress step={step} count={STEPS.length} />
 			<View className="gap-1">
 				<Text variant="heading">{STEPS[step].title}</Text>
 				<Text variant="muted">{STEPS[step].lead}</Text>
 			</View>
 			{step === 0 && <StageStep form={form} />}
-			{step === 1 && <SymptomChooser symptoms={symptoms} onChange={changeSymptom} />}
+			{step === 1 && <SymptomChooser ref={chooser} symptoms={symptoms} onChange={changeSymptom} />}
 			{step === 2 && <RoutineStep />}
 		</Screen>
 	);

@@ -6,14 +6,20 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
-import { useHasPlus } from '@/hooks/diary/useUser';
+import { useHasPlus, useUser } from '@/hooks/diary/useUser';
+
+const NEVER_HAD_PLUS =
+	'A week can show an early sign. A longer look can tell a steady pattern from chance. Your weekly patterns stay free.';
+const PLUS_ENDED =
+	'Your Plus has ended. Everything you logged is still here, and your weekly patterns stay free.';
 
 function Upsell({ window }) {
+	const { plusExpiresAt } = useUser();
 	return (
 		<EmptyState
 			icon="lock"
 			title={`See ${window} days with Plus`}
-			message="A week can show an early sign. A longer look can tell a steady pattern from chance. Everything you log is kept for it, and your weekly patterns stay free."
+			message={plusExpiresAt ? PLUS_ENDED : NEVER_HAD_PLUS}
 		>
 			<Button onPress={() => router.navigate('/more/plan', { withAnchor: true })}>See Plus</Button>
 		</EmptyState>

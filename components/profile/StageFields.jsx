@@ -28,7 +28,9 @@ export default function StageFields({ stage, hasPeriods, lastPeriodDate, onChang
 				label="Stage"
 				options={STAGE_OPTIONS}
 				value={stage}
-				onChange={(value) => onChange({ stage: value })}
+				onChange={(value) =>
+					onChange({ stage: value, ...(value === 'post_menopause' && { hasPeriods: false }) })
+				}
 			/>
 			<Field label={PERIOD_QUESTION}>
 				<ChipChoice

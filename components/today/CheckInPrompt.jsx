@@ -1,11 +1,29 @@
-import { addDays } from '@evenkeel/core/dates';
+import { addDays, localTime } from '@evenkeel/core/dates';
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { IconDisc } from '@/components/ui/icon-disc';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useCheckIn } from '@/hooks/diary/useDay';
+import { useClockValue } from '@/hooks/useClock';
+
+const open = (date, query = '') => router.navigate(`/check-in/${date}${query}`);
+
+/** A quicker way than starting afresh. After midnight, the day that she means may be the one just gone. */
+function Shortcut({ today, hasYesterday }) {
+	const isSmallHours = useClockValue(({ now, timeZone }) => localTime(now, timeZone) < '05:00');
+	if (!hasYesterday && !isSmallHours) return null;
+	return hasYesterday ? (
+		<Button variant="ghost" icon="repeat" className="-my-2" onPress={() => open(today, '?repeat=1')}>
+			Same as yesterday
+		</Button>
+	) : (
+		<Button variant="ghost" icon="moon" className="-my-2" onPress={() => open(addDays(today, -1))}>
+			Add yesterday instead
+		</Button>
+	);
+}
 
 export default function CheckInPrompt({ today }) {
 	const checkIn = useCheckIn(today);
@@ -14,16 +32,12 @@ export default function CheckInPrompt({ today }) {
 
 	if (checkIn) {
 		return (
-			<Card className="flex-row items-center py-2 pr-1">
-				<Icon name="check-circle" size={24} />
-				<Text variant="strong" className="flex-1">
+			<Card className="flex-row flex-wrap items-center justify-end gap-y-0 py-3 pr-1">
+				<IconDisc name="check" size={36} />
+				<Text variant="strong" className="min-w-36 flex-1">
 					Check-in done
 				</Text>
-				<Button
-					variant="ghost"
-					aria-label="Edit today's check-in"
-					onPress={() => router.navigate(`/check-in/${today}`)}
-				>
+				<Button variant="ghost" aria-label="Edit today's check-in" onPress={() => open(today)}>
 					Edit
 				</Button>
 			</Card>
@@ -32,16 +46,8 @@ export default function CheckInPrompt({ today }) {
 	return (
 		<Card>
 			<Text variant="title">How are you today?</Text>
-			<Button onPress={() => router.navigate(`/check-in/${today}`)}>Check in</Button>
-			{yesterday && (
-				<Button
-					variant="secondary"
-					icon="repeat"
-					onPress={() => router.navigate(`/check-in/${today}?repeat=1`)}
-				>
-					Same as yesterday
-				</Button>
-			)}
+			<Button onPress={() => open(today)}>Check in</Button>
+			<Shortcut today={today} hasYesterday={Boolean(yesterday)} />
 		</Card>
 	);
 }

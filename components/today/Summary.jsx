@@ -1,14 +1,24 @@
 import { Text } from '@/components/ui/text';
+import { useIsNewDiary } from '@/hooks/patterns/useIsNewDiary';
 import { useTodayInWords } from '@/hooks/patterns/useTodayInWords';
+import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
 
-const NOTHING_LATELY = 'Whenever you are ready, a check-in takes about ten seconds.';
+/** What stands in for the summary when her last few days hold no check-in. */
+function Welcome() {
+	const isNewDiary = useIsNewDiary();
+	if (!useHasWholeDiary()) return 'Welcome back. You can carry on while your diary arrives.';
+	if (isNewDiary === undefined) return null;
+	return isNewDiary
+		? 'Whenever you are ready, a check-in takes about ten seconds.'
+		: 'Welcome back. There is no need to catch up, so just start with today.';
+}
 
 export default function Summary() {
 	const summary = useTodayInWords();
 	// It keeps two lines of room while loading, so that the check-in button does not move under her thumb.
 	return (
 		<Text variant="lead" className="min-h-14">
-			{summary === null ? NOTHING_LATELY : summary}
+			{summary === null ? <Welcome /> : summary}
 		</Text>
 	);
 }

@@ -1,15 +1,18 @@
 import RecentConcerns from '@/components/bleeding/RecentConcerns';
 import QuickLog from '@/components/moment/QuickLog';
 import CheckInPrompt from '@/components/today/CheckInPrompt';
+import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
 import Greeting from '@/components/today/Greeting';
 import HeadsUp from '@/components/today/HeadsUp';
 import Summary from '@/components/today/Summary';
-import TopPattern from '@/components/today/TopPattern';
+import YourWeek from '@/components/today/YourWeek';
 import { Screen } from '@/components/ui/screen';
+import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
 import { useToday } from '@/hooks/useClock';
 
 export default function TodayScreen() {
 	const today = useToday();
+	const hasWholeDiary = useHasWholeDiary();
 	return (
 		<Screen glow edges={['top']}>
 			<Greeting today={today} />
@@ -18,7 +21,7 @@ export default function TodayScreen() {
 			<RecentConcerns />
 			<QuickLog today={today} />
 			<HeadsUp />
-			<TopPattern />
+			{hasWholeDiary ? <YourWeek today={today} /> : <DiaryOnItsWay />}
 		</Screen>
 	);
 }

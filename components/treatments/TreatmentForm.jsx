@@ -2,12 +2,11 @@ import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import TreatmentFields from '@/components/treatments/TreatmentFields';
 import { Button } from '@/components/ui/button';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { LeaveQuestion } from '@/components/ui/leave-question';
 import { Failure } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useRemoval } from '@/hooks/diary/useRemoval';
-import { useLeaveQuestion } from '@/hooks/treatments/useLeaveQuestion';
 import { useTreatmentForm } from '@/hooks/treatments/useTreatmentForm';
 import { goBack } from '@/lib/goBack';
 import { showToast } from '@/lib/toast';
@@ -23,7 +22,6 @@ export default function TreatmentForm({ treatment }) {
 	const isDeleted = Boolean(saved) && !treatment;
 	const [wantsDeletion, setWantsDeletion] = useState(false);
 	const isDone = isSaved || (wantsDeletion && isDeleted);
-	const { isAsking, stay, leave } = useLeaveQuestion(isDirty && !isDone);
 
 	useEffect(() => {
 		if (isSaved) showToast('Treatment saved');
@@ -58,14 +56,7 @@ export default function TreatmentForm({ treatment }) {
 					Delete treatment
 				</Button>
 			)}
-			<ConfirmDialog
-				open={isAsking}
-				title="Leave without saving?"
-				message="What you changed here will not be kept."
-				confirmLabel="Discard changes"
-				onConfirm={leave}
-				onCancel={stay}
-			/>
+			<LeaveQuestion hasChanges={isDirty && !isDone} />
 		</Sheet>
 	);
 }

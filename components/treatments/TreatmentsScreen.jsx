@@ -4,15 +4,18 @@ import { isOngoing, latestDose } from '@evenkeel/core/treatments/events';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
+import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
 import Comparison from '@/components/treatments/Comparison';
 import { openTreatment } from '@/components/treatments/openTreatment';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Field } from '@/components/ui/field';
+import { IconButton } from '@/components/ui/icon-button';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
 import { useTreatments } from '@/hooks/treatments/useTreatments';
 import { useToday } from '@/hooks/useClock';
 
@@ -30,13 +33,12 @@ function TreatmentCard({ treatment }) {
 						{[TREATMENT_KINDS[treatment.kind], latestDose(treatment)].filter(Boolean).join(' · ')}
 					</Text>
 				</View>
-				<Button
-					variant="ghost"
-					aria-label={`Edit ${treatment.name}`}
+				<IconButton
+					icon="edit-2"
+					size={20}
+					label={`Edit ${treatment.name}`}
 					onPress={() => openTreatment(treatment)}
-				>
-					Edit
-				</Button>
+				/>
 			</View>
 			{turnsOf(treatment, today).map((turn) => (
 				<Comparison key={turn.type} turn={turn} />
@@ -65,24 +67,26 @@ function Group({ label, treatments }) {
 export default function TreatmentsScreen() {
 	const today = useToday();
 	const treatments = useTreatments();
+	const hasWholeDiary = useHasWholeDiary();
 	const addButton = (
 		<Button icon="plus" onPress={() => router.navigate('/treatment')}>
 			Add a treatment
 		</Button>
 	);
 
-	if (!treatments?.length) {
-		const message =
-			'Add hormone therapy, a medicine, a supplement or any other change. Evenkeel compares the weeks before and since.';
+	if (!hasWholeDiary || !treatments) {
+		return <Screen>{hasWholeDiary ? <Skeleton /> : <DiaryOnItsWay />}</Screen>;
+	}
+	if (treatments.length === 0) {
 		return (
 			<Screen>
-				{treatments ? (
-					<EmptyState icon="clipboard" title="Is it helping?" message={message}>
-						{addButton}
-					</EmptyState>
-				) : (
-					<Skeleton />
-				)}
+				<EmptyState
+					icon="clipboard"
+					title="Is it helping?"
+					message="Add hormone therapy, a medicine, a supplement or any other change. Evenkeel compares the weeks before and since."
+				>
+					{addButton}
+				</EmptyState>
 			</Screen>
 		);
 	}

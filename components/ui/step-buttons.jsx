@@ -4,7 +4,7 @@ import { BackHandler, Platform, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 
 /** Back and Next under a form with steps. Android's back button goes back a step too. */
-export function StepButtons({ step, count, onStep, finishLabel, onFinish, busy, disabled }) {
+export function StepButtons({ step, count, onStep, finishLabel, onFinish, busy }) {
 	const isLast = step === count - 1;
 
 	useFocusEffect(
@@ -25,12 +25,7 @@ export function StepButtons({ step, count, onStep, finishLabel, onFinish, busy, 
 					Back
 				</Button>
 			)}
-			<Button
-				className="flex-1"
-				busy={busy}
-				disabled={disabled}
-				onPress={isLast ? onFinish : () => onStep(step + 1)}
-			>
+			<Button className="flex-1" busy={busy} onPress={isLast ? onFinish : () => onStep(step + 1)}>
 				{isLast ? finishLabel : 'Next'}
 			</Button>
 		</View>

@@ -19,10 +19,10 @@ test('every cycle is kept, however long, with the days since her last period', a
 	await sees(page, 'Your last period began 13 days ago');
 	await inspect(page, 'calendar-last-period');
 	await tap(page, /^Periods and cycles/);
-	await sees(page, 'Cycle before');
+	await sees(page, '-day cycle');
 	assert.deepEqual(
-		await page.getByText(/^Cycle before/).allTextContents(),
-		[17, 95, 28].map((days) => `Cycle before: ${days} days`),
+		await page.getByText(/-day cycle$/).allTextContents(),
+		[17, 95, 28].map((days) => `${days}-day cycle`),
 	);
 	await inspect(page, 'periods');
 });
@@ -30,7 +30,7 @@ test('every cycle is kept, however long, with the days since her last period', a
 test('spotting after menopause brings the doctor card, until she marks it as expected', async () => {
 	const { page } = await app.openDiary({ user: { stage: 'post_menopause', hasPeriods: false } }, AFTERNOON);
 	for (const name of ['Check in', 'Next', 'Next']) await tap(page, name);
-	await tap(page, 'Period or bleeding', 'checkbox');
+	await tap(page, 'Bleeding or spotting', 'checkbox');
 	await tap(page, 'Spotting', 'radio');
 	await inspect(page, 'check-in-flow');
 	await tap(page, 'Save');
@@ -40,7 +40,8 @@ test('spotting after menopause brings the doctor card, until she marks it as exp
 	await tap(page, 'See the days');
 	await sees(page, '1 day, spotting only');
 	await inspect(page, 'periods-concern');
-	for (const name of [/^Nov 10, 2026/, 'Edit check-in', 'Next', 'Next']) await tap(page, name);
+	for (const name of [/^Nov 10, 2026/, 'Edit check-in']) await tap(page, name);
+	await tap(page, 'Symptoms', 'tab');
 	await tap(page, 'Expected on hormone therapy', 'switch');
 	await tap(page, 'Save');
 	await sees(page, 'Spotting, expected');
@@ -69,7 +70,7 @@ test('the date from onboarding brings the 12-month mark, which a hysterectomy hi
 	await tap(page, 'Monday, November 3', 'radio');
 	for (const name of ['Next', 'Next', 'Start my diary']) await tap(page, name);
 	await tap(page, 'Calendar', 'tab');
-	await sees(page, 'Your last period began 372 days ago');
+	await sees(page, 'Your last period began 12 months ago');
 	await sees(page, MARK);
 	await inspect(page, 'twelve-months');
 

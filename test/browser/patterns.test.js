@@ -77,6 +77,7 @@ test('Plus opens the longer windows, and a lapse locks them again', async () => 
 	await page.clock.setSystemTime(new Date('2090-01-02'));
 	await returnToApp(page);
 	await sees(page, 'See 90 days with Plus');
+	await sees(page, 'Your Plus has ended.');
 });
 
 test('the summary and the heads-up follow a check-in', async () => {
@@ -85,7 +86,7 @@ test('the summary and the heads-up follow a check-in', async () => {
 		null,
 	]);
 	const { page } = await app.openDiary({ checkIns }, MORNING);
-	await sees(page, 'Yesterday brought a rough night.');
+	await sees(page, 'Yesterday began with a rough night.');
 	await sees(page, 'After a late evening yesterday');
 	await sees(page, EMPTY_LINE);
 	await tap(page, 'Check in');
@@ -96,7 +97,7 @@ test('the summary and the heads-up follow a check-in', async () => {
 	await tap(page, 'Save');
 	await sees(
 		page,
-		'Today looks like a good day, with sound sleep and a bright mood. That is easier than last time.',
+		'Today looks like a good day, with sound sleep and a bright mood. That is easier than yesterday.',
 	);
 	await isGone(page, 'A gentle heads-up');
 	await isGone(page, EMPTY_LINE);
@@ -104,6 +105,32 @@ test('the summary and the heads-up follow a check-in', async () => {
 
 test('after a long break, Today does not treat her diary as new', async () => {
 	const { page } = await app.openDiary({ checkIns: daysEnding(times(7, {}), '2025-03-01') }, MORNING);
+	await sees(page, 'Welcome back.');
 	await sees(page, 'A few check-ins this week will bring your patterns back.');
 	await isGone(page, EMPTY_LINE);
+});
+
+test('a new phone says that her diary is on its way, and never that it is empty', async () => {
+	const her = await app.backend.signIn();
+	await her.upload(sampleDiary(TODAY));
+	const page = await app.openPhone(MORNING);
+	const firstPull = new Promise((resolve) => page.route('**/sync*', resolve));
+	await app.signInOn(page, her.email);
+	await sees(page, 'Your diary is on its way');
+	await inspect(page, 'today-new-phone');
+	for (const tab of ['Calendar', 'Patterns']) {
+		await tap(page, tab, 'tab');
+		await page.getByRole('heading', { name: tab }).waitFor();
+		await inspect(page, `${tab.toLowerCase()}-new-phone`);
+	}
+	assert.equal(await page.getByText('Your diary is on its way').count(), 3);
+	assert.equal(await page.getByText(/Log a few days|No check-ins|none so far/).count(), 0);
+
+	await page.route('**/sync*', (route) => route.abort());
+	await (await firstPull).abort();
+	await sees(page, 'It is safe in your account');
+	await inspect(page, 'patterns-new-phone-waiting');
+	await page.unrouteAll();
+	await returnToApp(page);
+	await page.getByRole('heading', { name: 'Your last 7 days' }).waitFor();
 });

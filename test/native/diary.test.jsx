@@ -1,5 +1,5 @@
 import { localDate } from '@evenkeel/core/dates';
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { launchApp, press, signInWith } from '@/test/native/support/phone';
 import { aCheckIn } from '@/test/support/records';
 
@@ -17,10 +17,11 @@ test('onboarding leads to Today', async () => {
 	await press(/^Perimenopause/, 'radio');
 	await press('No', 'radio');
 	await press('Next');
+	fireEvent.changeText(await screen.findByLabelText('Something else'), 'Restless legs');
 	await press('Next');
 	await press('Start my diary');
 	await screen.findByText('How are you today?');
-	expect(await diary.read('symptomDefs')).toHaveLength(6);
+	expect(await diary.read('symptomDefs')).toHaveLength(7);
 });
 
 test('a check-in is saved offline and queued', async () => {
