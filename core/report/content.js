@@ -1,5 +1,5 @@
 import { BLEEDING_HISTORY_DAYS, bleedingConcerns } from '../bleeding/concerns.js';
-import { bleedingAnswers, bleedingFigures } from '../bleeding/periods.js';
+import { bleedingAnswers, bleedingFigures, bleedsIn } from '../bleeding/periods.js';
 import { rangeEnding } from '../dates.js';
 import { TREATMENT_KINDS } from '../diary/vocabulary.js';
 import { clearChanges, DAYS_TO_COMPARE } from '../patterns/changes.js';
@@ -85,11 +85,16 @@ function treatmentsIn({ treatments = [] }, { from, to }) {
 
 function bleedingIn(diary, range, checkIns) {
 	const { lastPeriodStart, cycleLengths, bleedingDays, heavyDays } = bleedingFigures(diary, range);
+	const { stage, hasPeriods, lastPeriodDate } = diary.user;
+	const expected = bleedsIn(checkIns).filter(({ isExpected }) => isExpected);
 	return {
 		lastPeriodStart,
+		isFromMemory: Boolean(lastPeriodStart) && lastPeriodStart === lastPeriodDate,
+		havePeriodsEnded: hasPeriods === false || stage === 'post_menopause',
 		cycleLengths,
 		bleedingDays,
 		heavyDays,
+		expectedDays: expected.reduce((days, { loggedDays }) => days + loggedDays, 0),
 		knownDays: bleedingAnswers(checkIns).length,
 	};
 }

@@ -58,7 +58,7 @@ export function reportHtml({ title, facts, sections, footer }, documentTitle) {
 		tag(
 			'header',
 			{},
-			ends(tag('h1', {}, title), quiet(`Name ${'_'.repeat(30)}`)),
+			ends(tag('h1', {}, title), quiet(`Name ${'_'.repeat(28)} Date of birth ${'_'.repeat(13)}`)),
 			tag('b', {}, facts.join(' · ')),
 		),
 		...sections.map((section) => tag('section', { class: section.kind }, SECTIONS[section.kind](section))),

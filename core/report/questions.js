@@ -30,6 +30,7 @@ export function suggestQuestions(content) {
 		often('roughNight') && 'What could help me sleep better?',
 		often('vaginal-dryness', 'bladder-trouble') && 'What could help with vaginal or bladder symptoms?',
 		often('tiredness', 'brain-fog') && 'Could something besides menopause be making me tired or foggy?',
+		stage === 'surgical' && 'What follow-up do I need after my surgery or treatment?',
 		stage === 'not_sure' && 'Could these changes be perimenopause?',
 		stage === 'perimenopause' && !has('hysterectomy') && 'Do I need contraception, and for how long?',
 		'What should I be doing for my bones and heart?',

@@ -5,7 +5,7 @@ import * as words from './wording.js';
 const FOOTER =
 	'Self-reported. Figures count logged days only. Evenkeel does not diagnose, treat or replace medical care.';
 const STRIP_KEY =
-	'One bar a week: taller is more often, and pale is mild. A flat line is none. A gap is not recorded.';
+	'One bar a week: taller is more often, and pale is mild. Flat means none, and a gap means not recorded.';
 
 const orElse = (lines, text) => (lines.length > 0 ? lines : [{ text }]);
 
@@ -28,7 +28,7 @@ function changesSection({ comparison }, most, writeDate) {
 	return {
 		title,
 		lines: orElse(comparison.changes.slice(0, most).map(words.changeLine), 'No clear change.'),
-		note: `Compares ${earlier} with ${later}.`,
+		note: `Earlier: ${earlier}. Later: ${later}.`,
 	};
 }
 

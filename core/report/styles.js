@@ -6,7 +6,7 @@ const size = Object.fromEntries(
 
 // The margin is the body's own, which keeps a browser's address and date off the page.
 // WebKit prints 1.25 pixels to the point, where the others print 1.33, so iOS gets its 10 points in pixels.
-// Sections grow a little into any height that is left over.
+// The air around each rule grows a little into any height that is left over.
 export const REPORT_STYLES = `
 @page { margin: 0 }
 html { font-size: ${PAGE.type}pt; -webkit-text-size-adjust: none; color-scheme: only light }
@@ -18,10 +18,13 @@ body { display: flex; flex-direction: column; width: ${size.width}; min-height: 
 header { padding-bottom: ${size.padding} }
 h1 { font-size: 1.7rem; line-height: ${size.titleLine} }
 h2 { font-size: 1rem }
-section, footer { padding: ${size.padding} 0; border-top: ${size.rule} solid #999 }
-footer { margin-top: auto; padding-bottom: 0 }
+section { padding: ${size.padding} 0 }
+footer { padding-top: ${size.padding} }
 footer, .quiet { color: #444 }
-.air { flex: 1; max-height: ${size.line} }
+.air { display: flex; flex: 1 0 ${size.rule}; align-items: center; max-height: ${size.line} }
+.air::before { content: ''; flex: 1; border-top: ${size.rule} solid #999 }
+.air:last-of-type { align-items: end; max-height: none }
+.air:has(+ .attention), .attention + .air { visibility: hidden }
 .ends { display: flex; justify-content: space-between; align-items: baseline }
 .text, .attention { display: grid; grid-template-columns: ${size.labelColumn} minmax(0, 1fr) }
 .attention { padding: ${size.padding} ${size.gap}; border: ${size.boxRule} solid #000;

@@ -49,8 +49,43 @@ test('bleeding after menopause leads the page, even from before the range, and i
 			'Questions worth asking',
 		],
 	);
-	assert.match(linesOf(page, 'Bleeding')[0], /^Last bleed 2026-10-16/);
+	assert.match(linesOf(page, 'Bleeding')[0], / Last bleed 2026-10-16/);
 	assert.match(linesOf(page, 'Questions').join(' '), /^Is this normal\? Does the bleeding/);
+});
+
+test('after surgery the page says that periods have ended, and how long ago in months or years', () => {
+	const bleedingAfter = (lastPeriodDate) =>
+		linesOf(
+			pageOf({
+				user: { stage: 'surgical', hasPeriods: false, lastPeriodDate },
+				checkIns: daily(7, () => ({ period: false })),
+			}),
+			'Bleeding',
+		);
+	assert.deepEqual(bleedingAfter('2019-03-01'), [
+		'No longer has periods. Last period (from memory) 2019-03-01, 7 years before this report. No bleeding logged in this range.',
+	]);
+	assert.match(bleedingAfter('2025-11-30')[0], / 12 months before/);
+	assert.match(bleedingAfter('2025-12-01')[0], / 11 months before/);
+});
+
+test('bleeds that she expects on hormone therapy are not called periods', () => {
+	const checkIns = daily(50, (age) => age % 28 < 2 && { period: true, bleedExpected: true });
+	assert.deepEqual(linesOf(pageOf({ user: { stage: 'post_menopause' }, checkIns }), 'Bleeding'), [
+		'No longer has periods. Last bleed 2026-11-29, 1 day before this report. Bleeding on 4 days, none marked heavy, 4 marked as expected on hormone therapy.',
+		'Gap between bleeds: 28 days.',
+	]);
+});
+
+test('after recent spotting, an old period is not given as her last bleed', () => {
+	const checkIns = [
+		aCheckIn(daysAgo(500), { period: true }),
+		...daily(7, (age) => age === 2 && { period: true, flow: 'spotting' }),
+	];
+	assert.match(
+		linesOf(pageOf({ checkIns }), 'Bleeding')[0],
+		/^Last bleed other than spotting 2025-07-18, 16 months/,
+	);
 });
 
 test('unlogged and untracked days count in no figure, and leave a gap in the strip', () => {
