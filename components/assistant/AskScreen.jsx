@@ -1,48 +1,37 @@
-import { CHAT_LIMITS } from '@evenkeel/core/assistant/allowance';
-import { router } from 'expo-router';
-import { useRef } from 'react';
-import { View } from 'react-native';
-import Composer from '@/components/assistant/Composer';
+import { useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import AskStatus from '@/components/assistant/AskStatus';
 import Conversation from '@/components/assistant/Conversation';
+import HistorySwitch from '@/components/assistant/HistorySwitch';
+import QuestionBox from '@/components/assistant/QuestionBox';
 import UrgentHelpButton from '@/components/assistant/UrgentHelpButton';
-import { ActionRow, List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useAsking } from '@/hooks/assistant/useAsking';
 
 const SCROLL_MARGIN = 12;
 
-function Banner() {
+// On a screen that holds fewer lines, only urgent help and the question box stay put, to leave room for answers.
+const LINES_TO_PIN_ALL = 22;
+
+/** Measures one line of text at the size that she has chosen. */
+function LineGauge({ onMeasure }) {
 	return (
-		<View className="flex-row flex-wrap items-center justify-center border-b border-border pb-1.5 pl-4 pr-2">
-			<Text variant="caption" maxFontSizeMultiplier={1.4} className="min-w-[120px] flex-1">
-				Evenkeel does not diagnose, treat or replace medical care.
-			</Text>
-			<UrgentHelpButton className="px-2" />
+		<View
+			aria-hidden
+			className="absolute"
+			onLayout={({ nativeEvent }) => onMeasure(nativeEvent.layout.height)}
+		>
+			<Text>&nbsp;</Text>
 		</View>
 	);
 }
 
-/** Where to turn when she cannot send. */
-function OtherWays({ allowance: { remaining, isPlus } }) {
-	const open = (page) => router.navigate(page, { withAnchor: true });
+function Disclaimer({ className }) {
 	return (
-		<List>
-			<ActionRow
-				icon="book-open"
-				title="Search the library"
-				detail="Always free, and works offline"
-				onPress={() => open('/more/library')}
-			/>
-			{remaining === 0 && !isPlus && (
-				<ActionRow
-					icon="star"
-					title="See Plus"
-					detail={`${CHAT_LIMITS.plusMessages} messages a day`}
-					onPress={() => open('/more/plan')}
-				/>
-			)}
-		</List>
+		<Text variant="caption" className={className}>
+			Evenkeel does not diagnose, treat or replace medical care.
+		</Text>
 	);
 }
 
@@ -50,6 +39,8 @@ export default function AskScreen() {
 	const asking = useAsking();
 	const scroller = useRef(null);
 	const shownId = useRef(null);
+	const [lineHeight, setLineHeight] = useState(0);
+	const isCramped = useWindowDimensions().height < LINES_TO_PIN_ALL * lineHeight;
 
 	function reveal(id, { y }) {
 		if (id === shownId.current) return;
@@ -57,10 +48,39 @@ export default function AskScreen() {
 		scroller.current?.scrollTo({ y: y - SCROLL_MARGIN, animated: false });
 	}
 
+	function revealFailure() {
+		if (isCramped && asking.error && !asking.safety) scroller.current?.scrollToEnd({ animated: false });
+	}
+
+	const header = (
+		<View className="flex-row flex-wrap items-center justify-center border-b border-border pb-1.5 pl-4 pr-2">
+			<LineGauge onMeasure={setLineHeight} />
+			{!isCramped && <Disclaimer className="min-w-[120px] flex-1" />}
+			<UrgentHelpButton className="max-w-full px-2" />
+		</View>
+	);
+	const footer = (
+		<>
+			{!isCramped && <HistorySwitch asking={asking} />}
+			<QuestionBox asking={asking} isCramped={isCramped} />
+			{!isCramped && <AskStatus asking={asking} />}
+		</>
+	);
+
 	return (
-		<Screen header={<Banner />} footer={<Composer asking={asking} />} scrollProps={{ ref: scroller }}>
+		<Screen
+			header={header}
+			footer={footer}
+			scrollProps={{ ref: scroller, onContentSizeChange: revealFailure }}
+		>
 			<Conversation asking={asking} onNewest={reveal} />
-			{(!asking.isOnline || asking.allowance.remaining === 0) && <OtherWays allowance={asking.allowance} />}
+			{isCramped && (
+				<>
+					<Disclaimer />
+					<HistorySwitch asking={asking} />
+					<AskStatus asking={asking} />
+				</>
+			)}
 		</Screen>
 	);
 }

@@ -1,10 +1,13 @@
 import { View } from 'react-native';
+import OtherWays from '@/components/assistant/OtherWays';
 import Reply from '@/components/assistant/Reply';
 import Starters from '@/components/assistant/Starters';
 import { Button } from '@/components/ui/button';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useConversation } from '@/hooks/assistant/useConversation';
+import { useToday } from '@/hooks/useClock';
+import { longDay } from '@/lib/format';
 
 function Question({ text, usedHistory }) {
 	return (
@@ -19,11 +22,35 @@ function Question({ text, usedHistory }) {
 	);
 }
 
-function Message({ message, isLatest }) {
-	return message.role === 'user' ? (
-		<Question text={message.text} usedHistory={message.usedHistory} />
-	) : (
-		<Reply reply={message} isLatest={isLatest} />
+function Message({ message, dateBefore, isLatest }) {
+	const today = useToday();
+	return (
+		<>
+			{message.date !== (dateBefore ?? today) && (
+				<Text variant="label" className="text-center">
+					{message.date === today ? 'Today' : longDay(message.date)}
+				</Text>
+			)}
+			{message.role === 'user' ? (
+				<Question text={message.text} usedHistory={message.usedHistory} />
+			) : (
+				<Reply reply={message} isLatest={isLatest} />
+			)}
+		</>
+	);
+}
+
+function Opening({ children }) {
+	return (
+		<>
+			<View className="gap-2">
+				<Text variant="question">What is on your mind?</Text>
+				<Text variant="muted">
+					Ask in your own words. Answers come from published guidance, with their sources.
+				</Text>
+			</View>
+			{children}
+		</>
 	);
 }
 
@@ -35,9 +62,21 @@ export default function Conversation({ asking, onNewest }) {
 	const hasArrived = messages.some(({ id }) => id === asking.unanswered?.id);
 	const { unanswered, safety } = hasArrived ? {} : asking;
 	const isWaiting = Boolean(unanswered || safety);
-	if (messages.length === 0 && !isWaiting) return <Starters asking={asking} />;
+	const { isOnline, allowance } = asking;
+	const otherWays = (!isOnline || allowance.remaining === 0) && <OtherWays allowance={allowance} />;
+	if (messages.length === 0 && !isWaiting)
+		return <Opening>{otherWays || <Starters asking={asking} />}</Opening>;
 
-	const newest = isWaiting ? [] : messages.slice(-2);
+	const newestFrom = isWaiting ? messages.length : Math.max(0, messages.length - 2);
+	const newestId = isWaiting ? (unanswered?.id ?? 'typing') : messages.at(-1).id;
+	const shown = messages.map((message, index) => (
+		<Message
+			key={message.id}
+			message={message}
+			dateBefore={messages[index - 1]?.date}
+			isLatest={index >= newestFrom}
+		/>
+	));
 	return (
 		<>
 			{hasEarlier && (
@@ -45,20 +84,17 @@ export default function Conversation({ asking, onNewest }) {
 					Show earlier messages
 				</Button>
 			)}
-			{messages.slice(0, messages.length - newest.length).map((message) => (
-				<Message key={message.id} message={message} />
-			))}
+			{shown.slice(0, newestFrom)}
 			<View
-				key={newest.at(-1)?.id ?? 'waiting'}
-				onLayout={({ nativeEvent }) => onNewest(newest.at(-1)?.id ?? unanswered?.id, nativeEvent.layout)}
+				key={newestId}
+				onLayout={({ nativeEvent }) => onNewest(newestId, nativeEvent.layout)}
 				className="gap-4"
 			>
-				{newest.map((message) => (
-					<Message key={message.id} message={message} isLatest />
-				))}
+				{shown.slice(newestFrom)}
 				{unanswered && <Question text={unanswered.message} usedHistory={Boolean(unanswered.summary)} />}
 				{safety ? <Reply reply={safety} /> : unanswered && <Skeleton cards={1} />}
 			</View>
+			{otherWays}
 		</>
 	);
 }

@@ -1,10 +1,10 @@
 import { summaryLines } from '@evenkeel/core/assistant/summaryLines';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Field } from '@/components/ui/field';
 import { List, Row } from '@/components/ui/list';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
-import { Text } from '@/components/ui/text';
 import { useHistorySummary } from '@/hooks/assistant/useHistorySummary';
 
 function Figures({ lines }) {
@@ -18,11 +18,13 @@ function Figures({ lines }) {
 		);
 	}
 	return (
-		<List>
-			{lines.map((line) => (
-				<Row key={line} title={line} />
-			))}
-		</List>
+		<Field label="Your last 30 days">
+			<List>
+				{lines.map((line) => (
+					<Row key={line} title={line} />
+				))}
+			</List>
+		</Field>
 	);
 }
 
@@ -30,12 +32,12 @@ export default function SharedHistorySheet() {
 	const summary = useHistorySummary();
 	return (
 		<Sheet title="What is shared" scrollProps={{ tabIndex: 0 }}>
-			<Text>With “Use my history” on, this summary of your last 30 days goes with your question.</Text>
-			{summary ? <Figures lines={summaryLines(summary)} /> : <Skeleton cards={1} />}
 			<Notice
 				icon="lock"
-				message="Your notes are never included. With it off, the assistant gets only your question."
+				title="Your notes are never included"
+				message="With “Use my history” on, this summary goes with your question. With it off, only your question is sent."
 			/>
+			{summary ? <Figures lines={summaryLines(summary)} /> : <Skeleton cards={1} />}
 		</Sheet>
 	);
 }

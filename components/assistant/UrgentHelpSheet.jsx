@@ -7,7 +7,10 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { chooseRegion, useHelplines } from '@/hooks/assistant/useHelplines';
 
-const COUNTRIES = Object.entries(HELPLINES).map(([value, { country }]) => ({ value, label: country }));
+const COUNTRIES = [
+	...Object.entries(HELPLINES).map(([value, { country }]) => ({ value, label: country })),
+	{ value: 'elsewhere', label: 'Somewhere else' },
+];
 
 const SIGNS = {
 	'Call emergency services for': [
@@ -29,12 +32,12 @@ const SIGNS = {
 export default function UrgentHelpSheet() {
 	const { region } = useHelplines();
 	return (
-		<Sheet title="Get urgent help">
-			<Text variant="lead">
+		<Sheet title="Urgent help">
+			<Text variant="strong">
 				If you feel very unwell or unsafe, or are thinking of harming yourself, please call now.
 			</Text>
 			<Helplines />
-			<Field label="Where are you now?">
+			<Field label="Show numbers for">
 				<ChipChoice label="Country" options={COUNTRIES} value={region} onChange={chooseRegion} />
 			</Field>
 			{Object.entries(SIGNS).map(([label, signs]) => (

@@ -20,7 +20,7 @@ export default function ArticleSheet({ article }) {
 			<Card>
 				<SourceLinks sources={sourcesNamed(article.sources)} />
 				<Text variant="caption">
-					These stand behind the answer. The suggestions are partly Evenkeel’s own.
+					The answer rests on these sources. Some of the things to try are Evenkeel’s own ideas.
 				</Text>
 			</Card>
 			<Text variant="caption">{DISCLAIMER}</Text>

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, localDate } from '@evenkeel/core/dates';
 import { returnToApp, sees, startApp, tap } from '../support/browser.js';
-import { inspect } from '../support/inspect.js';
+import { eventually } from '../support/eventually.js';
+import { inspect, SCREENS, showOn } from '../support/inspect.js';
 import { aCheckIn } from '../support/records.js';
 
 const app = await startApp();
@@ -110,18 +111,41 @@ test('an urgent message gets her country’s numbers, and costs nothing', async 
 	await tap(page, 'New Zealand', 'radio');
 	await sees(page, 'Emergency services: 111');
 	await inspect(page, 'urgent-help');
+	await tap(page, 'Somewhere else', 'radio');
+	await sees(page, 'Call your local emergency number');
 });
 
 test('offline, sending is off, and urgent words still bring the safety reply', async () => {
 	const { page } = await openAsk({}, { viewport: { width: 320, height: 640 } });
 	await page.context().setOffline(true);
 	await sees(page, /You are offline/);
+	await sees(page, 'Search the library');
+	await inspect(page, 'ask-offline-empty');
 	await questionField(page).fill('crushing pain in my chest');
 	await sees(page, 'Emergency services: 911');
 	assert.equal(await sendButton(page).isDisabled(), true);
 	await inspect(page, 'ask-offline');
 	await tap(page, 'Get urgent help');
 	await sees(page, 'Call emergency services for');
+});
+
+test('on a small phone with large text, answers keep a third of the screen, and a failure comes into view', async () => {
+	const { page } = await openAsk();
+	await showOn(page, SCREENS['large-text']);
+	await tap(page, 'Is HRT safe?');
+	await sees(page, /4 of 5 messages/);
+	const above = await page.getByRole('button', { name: 'Get urgent help' }).boundingBox();
+	const below = await questionField(page).boundingBox();
+	assert.ok(below.y - (above.y + above.height) > SCREENS['large-text'].height / 3);
+	await inspect(page, 'ask-large-answer');
+
+	await page.route('**/chat?*', (route) => route.abort());
+	await ask(page, 'And soy?');
+	await eventually(async () => {
+		const failure = await page.getByText(/could not reach its server/).boundingBox();
+		assert.ok(failure.y < below.y && failure.y + failure.height > above.y + above.height);
+	});
+	await inspect(page, 'ask-large-failed');
 });
 
 test('the default in Settings sets the toggle', async () => {

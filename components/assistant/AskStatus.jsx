@@ -1,0 +1,34 @@
+import { CHAT_LIMITS } from '@evenkeel/core/assistant/allowance';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/text';
+import { useTimeZone } from '@/hooks/useClock';
+import { failureMessage } from '@/lib/failureMessage';
+import { timeOfDay } from '@/lib/format';
+
+const NEARLY_FULL = CHAT_LIMITS.messageLength - 200;
+
+export default function AskStatus({ asking: { draft, isOnline, error, allowance } }) {
+	const timeZone = useTimeZone();
+	const { limit, remaining, resetsAt } = allowance;
+	return (
+		<View aria-live="polite" className="gap-1">
+			{!isOnline && (
+				<Text variant="label" className="text-notice-foreground">
+					You are offline. Connect to send.
+				</Text>
+			)}
+			{isOnline && error && <Text variant="error">{failureMessage(error)}</Text>}
+			<View className="flex-row flex-wrap justify-between gap-x-3">
+				<Text variant="caption" className="max-w-full">
+					{remaining} of {limit} messages left today
+					{remaining === 0 && `. Resets at ${timeOfDay(resetsAt, timeZone)}.`}
+				</Text>
+				{draft.length >= NEARLY_FULL && (
+					<Text variant="caption">
+						{draft.length} of {CHAT_LIMITS.messageLength} characters
+					</Text>
+				)}
+			</View>
+		</View>
+	);
+}

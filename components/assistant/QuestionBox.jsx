@@ -1,0 +1,46 @@
+import { CHAT_LIMITS } from '@evenkeel/core/assistant/allowance';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/icon-button';
+import { Input } from '@/components/ui/input';
+import { cn } from '@/lib/cn';
+
+function placeholderFor({ isSpent, isOnline, isCramped }) {
+	if (isSpent) return isCramped ? 'None left' : 'No messages left today';
+	if (!isCramped) return 'Ask about menopause';
+	return isOnline ? 'Ask here' : 'Offline';
+}
+
+/** It grows with her question: by itself on a phone, and through `field-sizing` in a browser. */
+export default function QuestionBox({ asking, isCramped }) {
+	const { draft, setDraft, isOnline, allowance, canAsk, sendDraft } = asking;
+	const isSpent = allowance.remaining === 0;
+	const canSend = canAsk && draft.trim() !== '';
+	return (
+		<View className="flex-row items-end gap-2">
+			<View className="flex-1">
+				<Input
+					aria-label="Your question"
+					aria-disabled={isSpent}
+					placeholder={placeholderFor({ isSpent, isOnline, isCramped })}
+					multiline
+					readOnly={isSpent}
+					maxLength={CHAT_LIMITS.messageLength}
+					value={draft}
+					onChangeText={setDraft}
+					className={cn(
+						'max-h-32 min-h-[48px] web:[field-sizing:content]',
+						isSpent && 'border-border bg-background',
+					)}
+				/>
+			</View>
+			<IconButton
+				icon="arrow-up"
+				label="Send"
+				color="primary-foreground"
+				disabled={!canSend}
+				onPress={sendDraft}
+				className={cn('mb-0.5', canSend ? 'bg-primary' : 'bg-border')}
+			/>
+		</View>
+	);
+}
