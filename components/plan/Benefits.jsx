@@ -19,7 +19,7 @@ const BENEFITS = {
 			'Check-ins, the calendar and the widget',
 			'Weekly patterns and the cooldown guide',
 			`${CHAT_LIMITS.freeMessages} messages a day in Ask`,
-			'Your diary, its export and past reports',
+			'The library, export and past reports',
 		],
 	},
 };

@@ -1,6 +1,7 @@
 import { isSubscription, PRODUCTS } from '@evenkeel/core/diary/plan';
 import { useState } from 'react';
 import { View } from 'react-native';
+import RenewalTerms from '@/components/plan/RenewalTerms';
 import ShopNotice from '@/components/plan/ShopNotice';
 import { Button } from '@/components/ui/button';
 import { RadioList } from '@/components/ui/list';
@@ -34,11 +35,13 @@ function Choice({ offers, shop, disabled }) {
 			<Button busy={shop.busyWith in PRODUCTS} disabled={disabled} onPress={() => shop.buy(chosen.product)}>
 				{renews ? `Subscribe for ${priceOf(chosen)}` : `Buy one report for ${chosen.price}`}
 			</Button>
-			<Text variant="caption" className="text-center">
-				{renews
-					? 'Renews until you cancel it in your app store.'
-					: 'No subscription. If a report fails, you keep the credit.'}
-			</Text>
+			{renews ? (
+				<RenewalTerms price={priceOf(chosen)} />
+			) : (
+				<Text variant="caption" className="text-center">
+					No subscription. If a report fails, you keep the credit.
+				</Text>
+			)}
 		</>
 	);
 }
@@ -73,7 +76,12 @@ export default function Offers({ products }) {
 			) : (
 				<ShopNotice shop={shop} />
 			)}
-			<Button variant="ghost" busy={shop.busyWith === 'restore'} disabled={!isOnline} onPress={shop.restore}>
+			<Button
+				variant="outline"
+				busy={shop.busyWith === 'restore'}
+				disabled={!isOnline}
+				onPress={shop.restore}
+			>
 				Restore purchases
 			</Button>
 		</View>

@@ -1,10 +1,12 @@
 import { localDate } from '@evenkeel/core/dates';
 import { isSubscription, PRODUCTS } from '@evenkeel/core/diary/plan';
 import Benefits from '@/components/plan/Benefits';
+import ManageSubscription from '@/components/plan/ManageSubscription';
 import Offers from '@/components/plan/Offers';
 import { Field } from '@/components/ui/field';
 import { List, Row } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
+import { appStore } from '@/hooks/plan/appStore';
 import { usePlan } from '@/hooks/plan/usePlan';
 import { useTimeZone } from '@/hooks/useClock';
 import { dayWithYear } from '@/lib/format';
@@ -16,10 +18,9 @@ const stateOf = ({ product, state }) =>
 
 function termOf({ hasPlus, renews }) {
 	if (!hasPlus) return { title: 'Plus ended', hint: 'Everything you logged is still here.' };
-	return {
-		title: renews ? 'Renews' : 'Ends',
-		hint: 'Change or cancel it under Subscriptions in your app store.',
-	};
+	return renews
+		? { title: 'Renews', hint: `Change or cancel it under Subscriptions in ${appStore.name}.` }
+		: { title: 'Ends', hint: 'It will not renew. Your diary and reports stay yours.' };
 }
 
 export default function PlanScreen() {
@@ -39,6 +40,7 @@ export default function PlanScreen() {
 					)}
 				</List>
 			</Field>
+			<ManageSubscription />
 			<Benefits tier="plus" />
 			<Offers products={plan.hasPlus ? [] : Object.keys(PRODUCTS)} />
 			<Benefits tier="free" />

@@ -12,8 +12,8 @@ export default function PurchaseSheet() {
 			<View className="gap-2">
 				<Text variant="question">One page for your doctor</Text>
 				<Text variant="muted">
-					Your symptoms over time, what has changed, and questions worth asking. Buy one, or have them all
-					with Plus.
+					Your symptoms over time, what has changed, and questions worth asking. Buy one now, or get reports
+					included with Plus.
 				</Text>
 			</View>
 			<Offers products={REPORT_FIRST} />

@@ -4,7 +4,7 @@ import { Failure, Notice } from '@/components/ui/notice';
 const NOTICES = {
 	granted: { icon: 'check', message: 'Thank you. Your purchase is ready to use.' },
 	restored: { icon: 'check', message: 'Your purchases are restored.' },
-	nothing: { message: 'The store has no current purchase to restore.' },
+	nothing: { message: 'We found no current purchase to restore.' },
 	cancelled: { message: 'You cancelled, and nothing was charged.' },
 	pending: {
 		tone: 'warm',

@@ -15,7 +15,7 @@ export default function DeleteAccountDialog({ onCancel }) {
 		<ConfirmDialog
 			open
 			title="Delete your account?"
-			message={`Everything in ${email} will be removed for good.`}
+			message={`The Evenkeel account for ${email}, and everything in it, will be gone for good.`}
 			confirmLabel="Delete everything"
 			canConfirm={isTyped}
 			busy={deletion.isPending}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import ManageSubscription from '@/components/plan/ManageSubscription';
 import DeleteAccountDialog from '@/components/privacy/DeleteAccountDialog';
 import Facts from '@/components/privacy/Facts';
 import { Button } from '@/components/ui/button';
@@ -11,6 +12,7 @@ export default function DeleteAccountScreen() {
 	return (
 		<Screen>
 			<Facts title="Before you go" facts={DELETION_FACTS} />
+			<ManageSubscription />
 			<Button variant="secondary" icon="share" onPress={() => router.navigate('/more/export')}>
 				Export a copy first
 			</Button>

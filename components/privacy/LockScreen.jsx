@@ -1,10 +1,14 @@
+import { BackHandler } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { useLockedSignOut } from '@/hooks/privacy/useLockedSignOut';
+import { useBackButton } from '@/hooks/useBackButton';
 
 export default function LockScreen({ onUnlock }) {
 	const signOut = useLockedSignOut();
+	// Otherwise it would close the screens hidden behind the lock.
+	useBackButton(BackHandler.exitApp);
 	return (
 		<Screen glow edges={['top', 'bottom']} className="max-w-[480px] justify-center">
 			<EmptyState

@@ -1,5 +1,5 @@
 import { counted } from '@evenkeel/core/words';
-import SyncRow from '@/components/sync/SyncRow';
+import { router } from 'expo-router';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Field } from '@/components/ui/field';
 import { ActionRow, List, Row } from '@/components/ui/list';
@@ -12,14 +12,19 @@ export default function AccountSection() {
 	return (
 		<Field label="Account">
 			<List>
-				<Row icon="mail" title="Email" value={email} />
-				<SyncRow />
+				<Row icon="mail" title="Signed in as" detail={email} />
 				<ActionRow
 					icon="log-out"
 					title={signOut.isBusy ? 'Syncing first…' : 'Sign out'}
 					endIcon={null}
 					disabled={signOut.isBusy}
 					onPress={signOut.start}
+				/>
+				<ActionRow
+					icon="trash-2"
+					title="Delete account"
+					isDanger
+					onPress={() => router.navigate('/more/delete-account')}
 				/>
 			</List>
 			<ConfirmDialog

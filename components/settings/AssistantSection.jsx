@@ -7,7 +7,7 @@ export default function AssistantSection() {
 	const { shareHistoryDefault } = useUser();
 	const changeProfile = useProfileChange();
 	return (
-		<Field label="Assistant">
+		<Field label="Ask">
 			<List>
 				<SwitchRow
 					icon="message-circle"

@@ -1,27 +1,20 @@
 import { router } from 'expo-router';
-import PrivacyFields from '@/components/privacy/PrivacyFields';
+import SyncRow from '@/components/sync/SyncRow';
 import { Field } from '@/components/ui/field';
 import { ActionRow, List } from '@/components/ui/list';
 
-const PAGES = [
-	{ page: 'export', icon: 'share', title: 'Export your data' },
-	{ page: 'import', icon: 'download', title: 'Import or restore' },
-	{ page: 'delete-account', icon: 'trash-2', title: 'Delete account', isDanger: true },
-];
-
 export default function DataSection() {
 	return (
-		<>
-			<Field label="Privacy">
-				<PrivacyFields />
-			</Field>
-			<Field label="Your data">
-				<List>
-					{PAGES.map(({ page, ...row }) => (
-						<ActionRow key={page} onPress={() => router.navigate(`/more/${page}`)} {...row} />
-					))}
-				</List>
-			</Field>
-		</>
+		<Field label="Your data">
+			<List>
+				<SyncRow />
+				<ActionRow icon="share" title="Export your data" onPress={() => router.navigate('/more/export')} />
+				<ActionRow
+					icon="download"
+					title="Import or restore"
+					onPress={() => router.navigate('/more/import')}
+				/>
+			</List>
+		</Field>
 	);
 }

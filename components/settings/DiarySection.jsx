@@ -2,9 +2,8 @@ import { STAGES } from '@evenkeel/core/diary/vocabulary';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Field } from '@/components/ui/field';
-import { ActionRow, List } from '@/components/ui/list';
+import { ActionRow, List, Row } from '@/components/ui/list';
 import { Segments } from '@/components/ui/segments';
-import { Text } from '@/components/ui/text';
 import { useSymptomDefs } from '@/hooks/diary/useSymptomDefs';
 import { useFirstDayOfWeek, useProfileChange, useUser } from '@/hooks/diary/useUser';
 
@@ -26,23 +25,25 @@ export default function DiarySection() {
 				<ActionRow
 					icon="list"
 					title="Symptoms"
-					value={`${trackedCount} tracked`}
+					detail={`${trackedCount} tracked`}
 					onPress={() => router.navigate('/more/symptoms')}
 				/>
 				<ActionRow
 					icon="user"
 					title="About you"
-					value={STAGES[stage]}
+					detail={STAGES[stage]}
 					onPress={() => router.navigate('/more/about-you')}
 				/>
-				<View className="gap-2 px-4 py-3">
-					<Text>First day of the week</Text>
-					<Segments
-						label="First day of the week"
-						options={WEEK_STARTS}
-						value={firstDayOfWeek}
-						onChange={(day) => changeProfile({ firstDayOfWeek: day })}
-					/>
+				<View>
+					<Row icon="calendar" title="First day of the week" />
+					<View className="px-4 pb-3">
+						<Segments
+							label="First day of the week"
+							options={WEEK_STARTS}
+							value={firstDayOfWeek}
+							onChange={(day) => changeProfile({ firstDayOfWeek: day })}
+						/>
+					</View>
 				</View>
 			</List>
 		</Field>

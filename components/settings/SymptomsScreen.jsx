@@ -10,7 +10,7 @@ export default function SymptomsScreen() {
 	return (
 		<Screen className="gap-5">
 			<Text variant="muted">
-				The ticked ones appear in your check-in. A symptom that you switch off keeps its history.
+				Ticked symptoms appear in your check-in. If you untick one, its history is kept.
 			</Text>
 			<SymptomChooser symptoms={symptoms} onChange={changeSymptom} />
 		</Screen>

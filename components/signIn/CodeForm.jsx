@@ -7,27 +7,36 @@ import { FormInput } from '@/components/ui/input';
 import { Failure } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useCodeAnswer, useCodeRequest } from '@/hooks/account/useSignIn';
+import { useBackButton } from '@/hooks/useBackButton';
 
 export default function CodeForm({ email, onChangeEmail }) {
 	const form = useForm({ resolver: zodResolver(codeAnswerSchema), defaultValues: { email, code: '' } });
 	const answer = useCodeAnswer();
 	const request = useCodeRequest();
 	const submit = form.handleSubmit((values) => answer.mutate(values));
+	useBackButton(onChangeEmail);
 
 	function sendAgain() {
 		answer.reset();
+		form.resetField('code');
 		request.mutate({ email });
 	}
 
 	return (
 		<View className="gap-4">
-			<Text aria-live="polite">
-				We sent {request.isSuccess ? 'a new' : 'a 6-digit'} code to <Text variant="strong">{email}</Text>.
-			</Text>
+			<View className="gap-2">
+				<Text variant="question" aria-level={1}>
+					Check your email
+				</Text>
+				<Text aria-live="polite">
+					We sent {request.isSuccess ? 'a new' : 'a 6-digit'} code to <Text variant="strong">{email}</Text>.
+				</Text>
+			</View>
 			<FormInput
 				control={form.control}
 				name="code"
 				label="Code"
+				hint="If it has not arrived, look in your spam folder."
 				inputMode="numeric"
 				autoComplete="one-time-code"
 				autoFocus

@@ -20,7 +20,7 @@ export default function EmailForm({ email, onSent }) {
 				control={form.control}
 				name="email"
 				label="Email"
-				hint="New or returning, we email you a code. There is no password."
+				hint="New here or coming back, a code signs you in. There is no password to remember."
 				inputMode="email"
 				autoComplete="email"
 				autoCapitalize="none"

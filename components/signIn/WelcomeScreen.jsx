@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Image, View } from 'react-native';
+import PrivacyLink from '@/components/privacy/PrivacyLink';
 import CodeForm from '@/components/signIn/CodeForm';
 import EmailForm from '@/components/signIn/EmailForm';
 import { Icon } from '@/components/ui/icon';
@@ -20,8 +21,45 @@ const ENDINGS = {
 	account_deleted: 'Your account has been deleted, and your diary has been removed from this phone.',
 };
 
-export default function WelcomeScreen() {
+function Introduction() {
 	const { endedBy } = useSession();
+	return (
+		<>
+			<View className="gap-2">
+				<Image
+					source={require('@/assets/images/logo.png')}
+					alt=""
+					style={{ width: 72, height: 72, marginBottom: 8 }}
+				/>
+				{/* The name is a logo, and would break in two if it grew with her text size. */}
+				<Text
+					variant="strong"
+					role="heading"
+					aria-level={1}
+					allowFontScaling={false}
+					className="text-[36px] leading-[44px]"
+				>
+					Evenkeel
+				</Text>
+				<Text variant="lead">A steadier way through menopause.</Text>
+			</View>
+			{endedBy ? (
+				<Notice message={ENDINGS[endedBy]} />
+			) : (
+				<View className="gap-3">
+					{PROMISES.map(([icon, promise]) => (
+						<View key={icon} className="flex-row items-center gap-3">
+							<Icon name={icon} />
+							<Text className="flex-1">{promise}</Text>
+						</View>
+					))}
+				</View>
+			)}
+		</>
+	);
+}
+
+export default function WelcomeScreen() {
 	const [email, setEmail] = useState('');
 	const [isCodeSent, setIsCodeSent] = useState(false);
 
@@ -32,34 +70,15 @@ export default function WelcomeScreen() {
 
 	return (
 		<Screen glow edges={['top', 'bottom']} className="max-w-[480px] justify-center gap-7 p-6">
-			<View className="gap-2">
-				<Image
-					source={require('@/assets/images/logo.png')}
-					alt=""
-					style={{ width: 72, height: 72, marginBottom: 8 }}
-				/>
-				<Text variant="heading" className="text-4xl">
-					Evenkeel
-				</Text>
-				<Text variant="lead">A steadier way through menopause.</Text>
-			</View>
 			{isCodeSent ? (
 				<CodeForm email={email} onChangeEmail={() => setIsCodeSent(false)} />
 			) : (
 				<>
-					{endedBy ? (
-						<Notice message={ENDINGS[endedBy]} />
-					) : (
-						<View className="gap-3">
-							{PROMISES.map(([icon, promise]) => (
-								<View key={icon} className="flex-row items-center gap-3">
-									<Icon name={icon} />
-									<Text className="flex-1">{promise}</Text>
-								</View>
-							))}
-						</View>
-					)}
-					<EmailForm email={email} onSent={awaitCode} />
+					<Introduction />
+					<View className="gap-2">
+						<EmailForm email={email} onSent={awaitCode} />
+						<PrivacyLink />
+					</View>
 				</>
 			)}
 		</Screen>

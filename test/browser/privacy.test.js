@@ -46,6 +46,20 @@ test('the privacy page opens from Settings, and the app has called nobody but it
 	assert.deepEqual([...new Set(origins)], [app.backend.url]);
 });
 
+test('the privacy page can be read before signing in, from Welcome and by its address', async () => {
+	const page = await app.openPhone();
+	await page.getByLabel('Email', { exact: true }).fill('her@example.com');
+	await tap(page, 'Privacy policy');
+	await sees(page, 'What is stored');
+	await tap(page, 'Close');
+	assert.equal(await page.getByLabel('Email', { exact: true }).inputValue(), 'her@example.com');
+
+	await page.goto('/privacy');
+	await sees(page, 'What is stored');
+	await tap(page, 'Close');
+	await sees(page, 'A steadier way');
+});
+
 test('leaving the app locks it, open dialog and all, and unlocking returns to the same screen', async () => {
 	const { page } = await openPhoneWithLock();
 	await inspect(page, 'settings-privacy');

@@ -22,6 +22,7 @@ test('a bad address, an unreachable server and a wrong code each get a message, 
 	await tap(page, 'Email me a code');
 	await sees(page, 'could not reach its server');
 	assert.equal(await page.getByLabel('Email').inputValue(), email);
+	await inspect(page, 'welcome-offline');
 
 	await page.context().setOffline(false);
 	await tap(page, 'Try again');
@@ -87,6 +88,7 @@ test('settings change her symptoms and stage, and signing out leads to Welcome',
 	await page.goBack();
 	await tap(page, /^About you/);
 	await tap(page, /^Post-menopause/, 'radio');
+	await inspect(page, 'settings-about-you');
 	await page.goBack();
 	await tap(page, 'Sign out');
 	await sees(page, 'A steadier way');

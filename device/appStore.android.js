@@ -1,0 +1,4 @@
+export const appStore = {
+	name: 'Google Play',
+	subscriptionsUrl: 'https://play.google.com/store/account/subscriptions',
+};
