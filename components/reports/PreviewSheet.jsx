@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import PreviewSection from '@/components/reports/PreviewSection';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
@@ -21,10 +20,9 @@ function ReadyReport({ report }) {
 	const footer = (
 		<>
 			{printing.hasFailed && (
-				<Notice
-					tone="error"
-					message="The PDF could not be made. Your report is saved, and trying again is free."
-				/>
+				<Text variant="error">
+					The PDF could not be made. Your report is saved, and trying again is free.
+				</Text>
 			)}
 			<Button icon={printing.icon} busy={printing.isBusy} onPress={printing.start}>
 				{printing.label}

@@ -8,15 +8,12 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Input } from '@/components/ui/input';
 import { ActionRow, List } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
-import { useSuggestedQuestions } from '@/hooks/reports/useSuggestedQuestions';
 
-export default function QuestionFields({ control, records, days }) {
+export default function QuestionFields({ control, suggested }) {
 	const { field, fieldState } = useController({ control, name: 'questions' });
 	const { value: questions, onChange } = field;
 	const [hasAdded, setHasAdded] = useState(false);
-	const suggestions = useSuggestedQuestions(records, days).filter(
-		(question) => !questions.includes(question),
-	);
+	const suggestions = suggested.filter((question) => !questions.includes(question));
 	const hasRoom = questions.length < REPORT_LIMITS.questions;
 
 	function add(question) {
@@ -37,7 +34,6 @@ export default function QuestionFields({ control, records, days }) {
 							}
 							error={fieldState.error?.[index]?.message}
 							autoFocus={hasAdded && !question}
-
 							multiline
 						/>
 					</View>
@@ -61,7 +57,7 @@ export default function QuestionFields({ control, records, days }) {
 			{hasRoom && suggestions.length > 0 && (
 				<Field
 					label="Suggested from your diary"
-					hint="Tap one to make it yours. Others fill any room that is left."
+					hint="Tap one to put it first, or to reword it. The rest are added if there is room."
 				>
 					<List>
 						{suggestions.map((question) => (

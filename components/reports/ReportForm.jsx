@@ -1,18 +1,22 @@
 import { REPORT_LIMITS, REPORT_RANGES, tooFewCheckIns } from '@evenkeel/core/report/rules';
 import { counted } from '@evenkeel/core/words';
 import { router } from 'expo-router';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import PurchaseSheet from '@/components/plan/PurchaseSheet';
 import QuestionFields from '@/components/reports/QuestionFields';
+import TreatmentsField from '@/components/reports/TreatmentsField';
+import MedicalContextField from '@/components/settings/MedicalContextField';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { FormInput } from '@/components/ui/input';
-import { Failure, Notice } from '@/components/ui/notice';
 import { Segments } from '@/components/ui/segments';
 import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { useHasPlus, useUser } from '@/hooks/diary/useUser';
+import { useReportContent } from '@/hooks/reports/useReportContent';
 import { useReportForm } from '@/hooks/reports/useReportForm';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { failureMessage } from '@/lib/failureMessage';
 
 const RANGE_OPTIONS = REPORT_RANGES.map((value) => ({ value, label: `${value} days` }));
 
@@ -24,25 +28,30 @@ function paymentWords({ hasPlus, isPaidFor, reportCredits }) {
 	return reportCredits > 0 ? `${counted(reportCredits, 'credit')} available` : null;
 }
 
+function hindranceWords({ isOnline, errors, error }) {
+	if (!isOnline) return 'Connect to make a report. What you write here is kept.';
+	if (Object.keys(errors).length > 0) return 'Please check what is marked above.';
+	return error && failureMessage(error);
+}
+
 export default function ReportForm({ start }) {
 	const { form, submit, isMaking, error, isPaidFor } = useReportForm(start, openPreview);
 	const { field: days } = useController({ control: form.control, name: 'days' });
 	const { reportCredits } = useUser();
 	const hasPlus = useHasPlus();
 	const isOnline = useIsOnline();
+	const { errors } = useFormState({ control: form.control });
+	const content = useReportContent(start.records, days.value);
 	const payment = paymentWords({ hasPlus, isPaidFor, reportCredits });
 	if (!payment && !isMaking) return <PurchaseSheet />;
 
 	const checkInCount = start.checkInCounts[days.value];
 	const shortfall = tooFewCheckIns(checkInCount, days.value);
 	const canMake = isOnline && !shortfall;
+	const hindrance = hindranceWords({ isOnline, errors, error });
 	const footer = (
 		<>
-			{isOnline ? (
-				<Failure error={error} />
-			) : (
-				<Notice icon="wifi-off" message="Connect to make a report. What you write here is kept." />
-			)}
+			{hindrance && <Text variant="error">{hindrance}</Text>}
 			<Button busy={isMaking} disabled={!canMake} onPress={submit}>
 				Make report
 			</Button>
@@ -69,7 +78,9 @@ export default function ReportForm({ start }) {
 				hint={`Optional, up to ${REPORT_LIMITS.concernLength} characters. Your notes and chats never appear.`}
 				multiline
 			/>
-			<QuestionFields control={form.control} records={start.records} days={days.value} />
+			<QuestionFields control={form.control} suggested={content.suggestedQuestions} />
+			<TreatmentsField treatments={content.treatments} />
+			<MedicalContextField />
 		</Sheet>
 	);
 }

@@ -2,6 +2,7 @@ import { daysBetween } from '@evenkeel/core/dates';
 import { counted } from '@evenkeel/core/words';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import StillDownloading from '@/components/sync/StillDownloading';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ActionRow, List, Row } from '@/components/ui/list';
@@ -10,6 +11,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useHasPlus, useUser } from '@/hooks/diary/useUser';
 import { useReportList } from '@/hooks/reports/useReportList';
+import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
 import { dayWithYear } from '@/lib/format';
 
 const AT_A_TIME = 20;
@@ -33,13 +35,16 @@ function PastReport({ report: { id, status, paidBy, rangeStart, rangeEnd } }) {
 
 function PastReports({ reports }) {
 	const [shown, setShown] = useState(AT_A_TIME);
+	const hasWholeDiary = useHasWholeDiary();
 	if (reports.length === 0) {
 		return (
-			<EmptyState
-				icon="file-text"
-				title="No reports yet"
-				message="Before an appointment, turn your diary into one page that a doctor can take in at a glance."
-			/>
+			hasWholeDiary && (
+				<EmptyState
+					icon="file-text"
+					title="No reports yet"
+					message="Before an appointment, turn your diary into one page that a doctor can take in at a glance."
+				/>
+			)
 		);
 	}
 	return (
@@ -58,19 +63,28 @@ function PastReports({ reports }) {
 	);
 }
 
+function paymentWords(hasPlus, credits) {
+	if (hasPlus) return 'Reports are included with Plus.';
+	if (credits > 0) return `You have ${counted(credits, 'report credit')}.`;
+	return 'You have no report credits. Buy one when you need it.';
+}
+
 export default function ReportListScreen() {
 	const reports = useReportList();
 	const { reportCredits } = useUser();
 	const hasPlus = useHasPlus();
 	const footer = (
-		<>
-			<Button icon="plus" onPress={() => router.navigate('/new-report')}>
-				New report
-			</Button>
-			<Text variant="caption" className="text-center">
-				{hasPlus ? 'Reports are included with Plus.' : `You have ${counted(reportCredits, 'report credit')}.`}
-			</Text>
-		</>
+		<Button icon="plus" onPress={() => router.navigate('/new-report')}>
+			New report
+		</Button>
 	);
-	return <Screen footer={footer}>{reports ? <PastReports reports={reports} /> : <Skeleton />}</Screen>;
+	return (
+		<Screen footer={footer}>
+			<StillDownloading message="Your earlier reports will appear as they arrive." />
+			{reports ? <PastReports reports={reports} /> : <Skeleton />}
+			<Text variant="caption" className="mt-auto text-center">
+				{paymentWords(hasPlus, reportCredits)}
+			</Text>
+		</Screen>
+	);
 }

@@ -9,6 +9,7 @@ import { ActionRow, List } from '@/components/ui/list';
 import { Failure, Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
 import { resumeSession } from '@/hooks/account/session';
 import { useRefusedChanges } from '@/hooks/sync/useRefusedChanges';
 import { useAllSavedNotes } from '@/hooks/sync/useSavedNotes';
@@ -88,6 +89,10 @@ export default function SyncScreen() {
 			</View>
 			{refused.length > 0 && <RefusedChanges refused={refused} />}
 			{saved.notes.length > 0 && <SavedNoteList notes={saved.notes} />}
+			<Text variant="caption">
+				Evenkeel syncs by itself while it is open and online. On a new phone, sign in with the same email and
+				your diary will follow.
+			</Text>
 		</Screen>
 	);
 }

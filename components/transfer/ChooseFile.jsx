@@ -1,7 +1,8 @@
+import StillDownloading from '@/components/sync/StillDownloading';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { List, Row } from '@/components/ui/list';
-import { Failure, Notice } from '@/components/ui/notice';
+import { Failure } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { SOURCES } from '@/constants/transfer';
@@ -15,13 +16,7 @@ export default function ChooseFile({ error, onChoose }) {
 				Bring your history with you. You will see what was found before anything is saved, and days that you
 				have logged are never changed.
 			</Text>
-			{!hasWholeDiary && (
-				<Notice
-					tone="warm"
-					title="Your diary is still downloading"
-					message="Evenkeel needs all of it to know which days are empty. Stay connected, and you can import as soon as it is here."
-				/>
-			)}
+			<StillDownloading message="Stay connected, and you can import as soon as it is all here." />
 			<Failure error={error} />
 			<Button icon="file-plus" disabled={!hasWholeDiary} onPress={onChoose}>
 				Choose a file

@@ -34,7 +34,7 @@ export default function ImportPreview({ fileName, summary, plan, error, onSave, 
 			{newSymptoms.length > 0 && (
 				<Field
 					label="New symptoms"
-					hint="Tick the ones that you want in your daily check-in. The history of the others is kept too."
+					hint="Tick any you want in your daily check-in. Their history is kept either way."
 				>
 					<ChipToggles
 						label="New symptoms"

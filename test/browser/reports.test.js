@@ -44,7 +44,7 @@ test('acceptance check 8: with no credit, New report opens the purchase sheet, a
 	await sees(page, 'Logged 7 of 90 days');
 	await assertLedger(her, 0, 'ready');
 	await tap(page, 'Close');
-	await sees(page, 'You have 0 report credits');
+	await sees(page, 'You have no report credits');
 });
 
 test('acceptance check 9: a failed report returns the credit, and keeps what she wrote', async (t) => {
@@ -89,6 +89,7 @@ test('a thin range, a long question and being offline each say what to do', asyn
 	await page.getByRole('textbox', { name: 'Question 1' }).fill('Why? '.repeat(30));
 	await tap(page, 'Make report');
 	await sees(page, 'A question can have up to 140 characters');
+	await sees(page, 'Please check what is marked above');
 	await page.context().setOffline(true);
 	await sees(page, 'Connect to make a report');
 	await inspect(page, 'report-offline');
@@ -106,6 +107,28 @@ test('a lost reply costs one credit, and the retry opens the same report without
 	await tap(page, 'Make report');
 	await sees(page, 'Logged 7 of 90 days');
 	await assertLedger(her, 0, 'ready');
+});
+
+test('a subscription shows its renewal terms, and its privacy link leads back to the same choice', async () => {
+	const { page } = await app.openDiary({ checkIns: recentCheckIns(7) });
+	await page.goto('/new-report');
+	await tap(page, /Plus, monthly/, 'radio');
+	await sees(page, 'renews automatically at $5.99 a month');
+	await inspect(page, 'purchase-terms');
+	await tap(page, 'Privacy policy');
+	await sees(page, 'What is stored');
+	await tap(page, 'Close');
+	await tap(page, 'Subscribe for $5.99 a month');
+	await sees(page, 'Your main concern');
+});
+
+test('a link to a report that is not on this phone says so, and closes to her reports', async () => {
+	const { page } = await app.openDiary();
+	await page.goto('/report/unknown');
+	await sees(page, 'This report is not here');
+	await inspect(page, 'report-missing');
+	await tap(page, 'Close');
+	await sees(page, 'No reports yet');
 });
 
 test('the sample account’s report prints, and reopens the same offline on a new phone', async () => {
