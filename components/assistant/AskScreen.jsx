@@ -41,15 +41,16 @@ export default function AskScreen() {
 	const shownId = useRef(null);
 	const [lineHeight, setLineHeight] = useState(0);
 	const isCramped = useWindowDimensions().height < LINES_TO_PIN_ALL * lineHeight;
+	const endsInFailure = isCramped && asking.error && !asking.safety;
 
 	function reveal(id, { y }) {
 		if (id === shownId.current) return;
 		shownId.current = id;
-		scroller.current?.scrollTo({ y: y - SCROLL_MARGIN, animated: false });
+		if (!endsInFailure) scroller.current?.scrollTo({ y: y - SCROLL_MARGIN, animated: false });
 	}
 
 	function revealFailure() {
-		if (isCramped && asking.error && !asking.safety) scroller.current?.scrollToEnd({ animated: false });
+		if (endsInFailure) scroller.current?.scrollToEnd({ animated: false });
 	}
 
 	const header = (

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 export default function ArticleSheet({ article }) {
 	const caution = cancerCautionFor(textOf(article));
 	return (
-		<Sheet title="Library" className="gap-4 p-5 pt-2">
+		<Sheet title="Library" className="gap-4 pt-2">
 			<Text variant="question">{article.question}</Text>
 			<Text variant="lead">{article.answer}</Text>
 			<Notice icon="sun" title="What you can try" message={article.toTry} />

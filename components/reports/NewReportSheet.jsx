@@ -1,7 +1,7 @@
 import { REPORT_RANGES, tooFewCheckIns } from '@evenkeel/core/report/rules';
 import { router } from 'expo-router';
 import ReportForm from '@/components/reports/ReportForm';
-import StillDownloading from '@/components/sync/StillDownloading';
+import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Sheet } from '@/components/ui/sheet';
@@ -12,8 +12,7 @@ import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
 const LONGEST = REPORT_RANGES.at(-1);
 
 function TooFew({ shortfall }) {
-	if (!useHasWholeDiary())
-		return <StillDownloading message="You can make a report once your check-ins are here." />;
+	if (!useHasWholeDiary()) return <DiaryOnItsWay />;
 	return (
 		<EmptyState icon="edit-3" title="A few more days first" message={shortfall}>
 			<Button variant="secondary" onPress={() => router.dismissTo('/calendar')}>

@@ -31,7 +31,7 @@ function ReadyReport({ report }) {
 	);
 
 	return (
-		<Sheet {...FRAME} footer={footer} className="gap-3 p-4 pt-2">
+		<Sheet {...FRAME} footer={footer} className="gap-3 pt-2">
 			<View className="pb-1">
 				<Text variant="question">{page.title}</Text>
 				{page.facts.map((fact) => (

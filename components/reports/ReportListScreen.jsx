@@ -2,7 +2,7 @@ import { daysBetween } from '@evenkeel/core/dates';
 import { counted } from '@evenkeel/core/words';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import StillDownloading from '@/components/sync/StillDownloading';
+import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ActionRow, List, Row } from '@/components/ui/list';
@@ -35,18 +35,6 @@ function PastReport({ report: { id, status, paidBy, rangeStart, rangeEnd } }) {
 
 function PastReports({ reports }) {
 	const [shown, setShown] = useState(AT_A_TIME);
-	const hasWholeDiary = useHasWholeDiary();
-	if (reports.length === 0) {
-		return (
-			hasWholeDiary && (
-				<EmptyState
-					icon="file-text"
-					title="No reports yet"
-					message="Before an appointment, turn your diary into one page that a doctor can take in at a glance."
-				/>
-			)
-		);
-	}
 	return (
 		<>
 			<List>
@@ -73,6 +61,7 @@ export default function ReportListScreen() {
 	const reports = useReportList();
 	const { reportCredits } = useUser();
 	const hasPlus = useHasPlus();
+	const hasWholeDiary = useHasWholeDiary();
 	const footer = (
 		<Button icon="plus" onPress={() => router.navigate('/new-report')}>
 			New report
@@ -80,8 +69,16 @@ export default function ReportListScreen() {
 	);
 	return (
 		<Screen footer={footer}>
-			<StillDownloading message="Your earlier reports will appear as they arrive." />
-			{reports ? <PastReports reports={reports} /> : <Skeleton />}
+			{!hasWholeDiary && <DiaryOnItsWay />}
+			{!reports && <Skeleton />}
+			{reports?.length > 0 && <PastReports reports={reports} />}
+			{reports?.length === 0 && hasWholeDiary && (
+				<EmptyState
+					icon="file-text"
+					title="No reports yet"
+					message="Before an appointment, turn your diary into one page that a doctor can take in at a glance."
+				/>
+			)}
 			<Text variant="caption" className="mt-auto text-center">
 				{paymentWords(hasPlus, reportCredits)}
 			</Text>

@@ -1,4 +1,4 @@
-import StillDownloading from '@/components/sync/StillDownloading';
+import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { List, Row } from '@/components/ui/list';
@@ -16,7 +16,7 @@ export default function ChooseFile({ error, onChoose }) {
 				Bring your history with you. You will see what was found before anything is saved, and days that you
 				have logged are never changed.
 			</Text>
-			<StillDownloading message="Stay connected, and you can import as soon as it is all here." />
+			{!hasWholeDiary && <DiaryOnItsWay />}
 			<Failure error={error} />
 			<Button icon="file-plus" disabled={!hasWholeDiary} onPress={onChoose}>
 				Choose a file

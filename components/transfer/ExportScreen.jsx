@@ -1,10 +1,11 @@
-import StillDownloading from '@/components/sync/StillDownloading';
+import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
 import ProgressBar from '@/components/transfer/ProgressBar';
 import { Field } from '@/components/ui/field';
 import { ActionRow, List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useExport } from '@/hooks/transfer/useExport';
+import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
 
 const GROUPS = {
 	'To keep or restore (JSON)': [
@@ -30,13 +31,18 @@ const GROUPS = {
 
 export default function ExportScreen() {
 	const { start, isBusy, percent } = useExport();
+	const hasWholeDiary = useHasWholeDiary();
 	return (
 		<Screen className="gap-5" footer={isBusy && <ProgressBar label="Making your file" percent={percent} />}>
 			<Text variant="muted">
 				Files are made on this phone, and need no connection. Anyone who has one can read it, so choose where
 				it goes with care.
 			</Text>
-			<StillDownloading message="A file made now may miss your older entries. Stay connected until this note goes." />
+			{!hasWholeDiary && (
+				<Field hint="A file made now may miss your older entries.">
+					<DiaryOnItsWay />
+				</Field>
+			)}
 			{Object.entries(GROUPS).map(([label, rows]) => (
 				<Field key={label} label={label}>
 					<List>

@@ -67,7 +67,7 @@ test('after surgery she completes a report as she makes it, and keeps it past a 
 	await app.signInOn(newPhone, her.email);
 	await tap(newPhone, /More/, 'tab');
 	await tap(newPhone, /^Reports/);
-	await sees(newPhone, 'Your earlier reports will appear');
+	await sees(newPhone, 'Your diary is not all here yet');
 	assert.equal(await newPhone.getByText('No reports yet').count(), 0);
 	await inspect(newPhone, 'reports-on-their-way');
 	await newPhone.unrouteAll();
