@@ -15,7 +15,7 @@ export default function DeleteAccountDialog({ onCancel }) {
 		<ConfirmDialog
 			open
 			title="Delete your account?"
-			message={`The Evenkeel account for ${email}, and everything in it, will be gone for good.`}
+			message={`The diary for ${email} will be gone for good.`}
 			confirmLabel="Delete everything"
 			canConfirm={isTyped}
 			busy={deletion.isPending}
