@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { ActionRow, List } from '@/components/ui/list';
+import { useBleedingWords } from '@/hooks/bleeding/useBleedingWords';
 import { dayWithYear } from '@/lib/format';
 
 const PER_PAGE = 12;
@@ -20,8 +21,12 @@ function describeBleed({ periodStart, loggedDays, heavyDates, isExpected }) {
 
 export default function BleedList({ bleeds }) {
 	const [shownCount, setShownCount] = useState(PER_PAGE);
+	const { gap } = useBleedingWords();
 	return (
-		<Field label="First days" hint="Each cycle is counted from the first day of the period before.">
+		<Field
+			label="When each began"
+			hint={bleeds.length > 1 && 'Each is counted from the first day of the one before.'}
+		>
 			<List>
 				{bleeds.slice(0, shownCount).map((bleed) => {
 					const date = bleed.periodStart ?? bleed.start;
@@ -30,7 +35,7 @@ export default function BleedList({ bleeds }) {
 							key={date}
 							title={dayWithYear(date)}
 							detail={describeBleed(bleed)}
-							value={bleed.cycleLength && `${bleed.cycleLength}-day cycle`}
+							value={bleed.cycleLength && gap(bleed.cycleLength)}
 							onPress={() => router.navigate(`/day/${date}`)}
 						/>
 					);

@@ -8,14 +8,14 @@ import { useToday } from '@/hooks/useClock';
 
 export default function BleedingSummary() {
 	const today = useToday();
-	const { title } = useBleedingWords();
+	const { title, lastBegan } = useBleedingWords();
 	const start = useLastPeriod()?.start;
 	return (
 		<List>
 			<ActionRow
 				icon="droplet"
 				title={title}
-				detail={start && `Your last period began ${timeAgo(daysBetween(start, today))}`}
+				detail={start && `${lastBegan} ${timeAgo(daysBetween(start, today))}`}
 				onPress={() => router.navigate('/periods')}
 			/>
 		</List>

@@ -17,11 +17,12 @@ import { useToday } from '@/hooks/useClock';
 
 function LastPeriod({ bleeds }) {
 	const today = useToday();
+	const { lastBegan } = useBleedingWords();
 	const start = bleeds.find(({ periodStart }) => periodStart)?.periodStart;
 	if (!start) return null;
 	return (
 		<Card className="gap-1">
-			<Text variant="label">Your last period began</Text>
+			<Text variant="label">{lastBegan}</Text>
 			<Text variant="question">{capitalised(timeAgo(daysBetween(start, today)))}</Text>
 		</Card>
 	);

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { List, Row } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { NOT_RECORDED } from '@/constants/wording';
+import { useBleedingWords } from '@/hooks/bleeding/useBleedingWords';
 import { useSymptomDefs } from '@/hooks/diary/useSymptomDefs';
 
 const phraseOf = (parts) => capitalised(parts.filter(Boolean).join(', ').toLowerCase()) || NOT_RECORDED;
@@ -11,6 +12,7 @@ const phraseOf = (parts) => capitalised(parts.filter(Boolean).join(', ').toLower
 export default function CheckInDetails({ checkIn }) {
 	const { sleepQuality, sleepHours, sleepSource, mood, moodTags, symptoms, tracked, note } = checkIn;
 	const names = new Map(useSymptomDefs().map(({ id, name }) => [id, name]));
+	const bleedingWords = useBleedingWords();
 	const flags = Object.keys(FLAGS).filter((flag) => flag !== 'period' && checkIn[flag]);
 
 	return (
@@ -36,7 +38,7 @@ export default function CheckInDetails({ checkIn }) {
 			))}
 			{checkIn.period && (
 				<Row
-					title={FLAGS.period}
+					title={bleedingWords.flag}
 					value={phraseOf([FLOWS[checkIn.flow] ?? 'Yes', checkIn.bleedExpected && 'expected'])}
 				/>
 			)}

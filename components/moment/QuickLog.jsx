@@ -54,7 +54,8 @@ function CooldownButton({ isOffered }) {
 
 export default function QuickLog({ today }) {
 	const episodes = useEpisodesOn(today) ?? [];
-	const isOffered = Boolean(useRecentHotFlash());
+	const hotFlash = useRecentHotFlash();
+	const isOffered = Boolean(hotFlash) && !hotFlash.cooldownCompleted;
 	// The cooldown comes first, so that its offer is in view and clear of the toast.
 	return (
 		<Field label={isOffered ? 'Need a minute?' : 'Happening now?'}>

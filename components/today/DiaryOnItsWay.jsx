@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { useArrival } from '@/hooks/diary/useArrival';
+import { useArrival } from '@/hooks/sync/useArrival';
 
 /** Shown on a new phone until its first sync ends, wherever her diary would otherwise look empty. */
 export default function DiaryOnItsWay() {

@@ -15,7 +15,7 @@ export function Sheet({
 	...props
 }) {
 	const header = (
-		<View className="flex-row items-center gap-2 px-3 py-2">
+		<View className="flex-row items-center px-3 py-2">
 			<IconButton icon="x-circle" label="Close" size={28} color="muted-foreground" onPress={onClose} />
 			<View className="flex-1">
 				<Text variant="barTitle">{title}</Text>

@@ -39,7 +39,6 @@ function symptomMeasure(symptom, checkIns) {
 		...measure(symptom.id, 'symptom', symptom.name, severities.map(Math.sign)),
 		strong: { ...strong, symptomName: symptom.name, loggedAlsoAs: loggedAlsoAs(symptom) },
 		strongDays: strong.days,
-		severities,
 		load: sumOf(severities),
 		loggedAlsoAs: loggedAlsoAs(symptom),
 	};
@@ -60,7 +59,6 @@ export function figuresFor(diary, range) {
 		logged.map(({ episodes }) => episodes.filter((episode) => episode.type === type).length);
 
 	return {
-		dayCount: days.length,
 		checkInCount: checkIns.length,
 		symptoms: (diary.symptomDefs ?? [])
 			.filter(({ deleted }) => !deleted)

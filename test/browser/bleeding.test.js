@@ -70,7 +70,7 @@ test('the date from onboarding brings the 12-month mark, which a hysterectomy hi
 	await tap(page, 'Monday, November 3', 'radio');
 	for (const name of ['Next', 'Next', 'Start my diary']) await tap(page, name);
 	await tap(page, 'Calendar', 'tab');
-	await sees(page, 'Your last period began 12 months ago');
+	await sees(page, 'Your last bleed began 12 months ago');
 	await sees(page, MARK);
 	await inspect(page, 'twelve-months');
 

@@ -1,5 +1,4 @@
 import { test } from 'node:test';
-import { newEmail } from '../support/backend.js';
 import { sees, startApp, tap } from '../support/browser.js';
 import { inspect } from '../support/inspect.js';
 import { aCheckIn, anEpisode } from '../support/records.js';
@@ -8,8 +7,7 @@ const app = await startApp();
 const MORNING = { time: '2026-11-10T08:00:00Z' };
 const EDIT = "Edit today's check-in";
 
-const isChosen = (page, name, role = 'radio', checked = true) =>
-	page.getByRole(role, { name, exact: true, checked }).waitFor();
+const isChosen = (page, name) => page.getByRole('radio', { name, exact: true, checked: true }).waitFor();
 
 async function startAnEdit() {
 	const { page } = await app.openDiary({ checkIns: [aCheckIn('2026-11-10')] }, MORNING);
@@ -70,23 +68,6 @@ test('a new symptom is added in the middle of a check-in, which keeps her answer
 	await tap(page, 'Tinnitus', 'checkbox');
 	await tap(page, 'Save');
 	await sees(page, 'Today has brought brain fog and tinnitus.');
-});
-
-test('onboarding says what Next is waiting for, and keeps a symptom that she only typed', async () => {
-	const page = await app.openPhone(MORNING);
-	await app.signInOn(page, newEmail());
-	await tap(page, /^Menopause/, 'radio');
-	await tap(page, 'Next');
-	await sees(page, 'One more, under the list');
-	await inspect(page, 'onboarding-missing');
-	await tap(page, /^Post-menopause/, 'radio');
-	await tap(page, 'Next');
-	await page.getByLabel('Something else').fill('x'.repeat(41));
-	await tap(page, 'Next');
-	await sees(page, 'up to 40 characters');
-	await page.getByLabel('Something else').fill('Restless legs');
-	for (const name of ['Next', 'Start my diary', 'Check in', 'Next', 'Next']) await tap(page, name);
-	await isChosen(page, 'Restless legs', 'checkbox', false);
 });
 
 test('Today leads to the days of her week, and after midnight to the day just gone', async () => {

@@ -42,6 +42,7 @@ test('acceptance check 12: six breathing cycles and a rating of 2 are saved on t
 	await inspect(page, 'cooldown-rating');
 	await tap(page, 'A little better');
 	await tap(page, 'Done');
+	await sees(page, 'Happening now?');
 
 	await serverHolds(her, [{ type: 'hot_flash', cooldownCompleted: true, afterRating: 2 }]);
 	await tap(page, 'Calendar', 'tab');

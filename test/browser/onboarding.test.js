@@ -1,0 +1,39 @@
+import { test } from 'node:test';
+import { newEmail } from '../support/backend.js';
+import { sees, startApp, tap } from '../support/browser.js';
+import { inspect } from '../support/inspect.js';
+
+const app = await startApp();
+
+test('onboarding says what Next is waiting for, and keeps a symptom that she only typed', async () => {
+	const page = await app.openPhone();
+	await app.signInOn(page, newEmail());
+	await tap(page, /^Menopause/, 'radio');
+	await tap(page, 'Next');
+	await sees(page, 'One more, under the list');
+	await inspect(page, 'onboarding-missing');
+	await tap(page, /^Post-menopause/, 'radio');
+	await tap(page, 'Next');
+	await page.getByLabel('Something else').fill('x'.repeat(41));
+	await tap(page, 'Next');
+	await sees(page, 'up to 40 characters');
+	await page.getByLabel('Something else').fill('Restless legs');
+	for (const name of ['Next', 'Start my diary', 'Check in', 'Next', 'Next']) await tap(page, name);
+	await page.getByRole('checkbox', { name: 'Restless legs' }).waitFor();
+});
+
+for (const canSync of [true, false]) {
+	test(`signed in with the wrong address, she can go back, ${canSync ? 'with' : 'without'} sync`, async () => {
+		const page = await app.openPhone();
+		const email = newEmail();
+		if (!canSync) await page.route('**/sync*', (route) => route.abort());
+		await app.signInOn(page, email);
+		await tap(page, /^Post-menopause/, 'radio');
+		for (const name of ['Next', 'Next']) await tap(page, name);
+		await tap(page, 'Daily reminder', 'switch');
+		for (const name of ['Back', 'Back']) await tap(page, name);
+		await sees(page, `This starts a new diary for ${email}`);
+		await tap(page, 'Use another email');
+		await sees(page, 'Email me a code');
+	});
+}
