@@ -1,15 +1,16 @@
 import { articleWithId, cancerCautionFor, textOf } from '../library/articles.js';
 import { holds, words } from '../library/language/patterns.js';
-import { plainWords } from '../library/language/plainWords.js';
-import { respell } from '../library/search.js';
 import { sourcesNamed } from '../library/sources.js';
 import { CHAT_LIMITS } from './allowance.js';
+import { assess } from './assess.js';
+import { concernIn } from './concerns.js';
 import { asksAboutHerDiary, fromHerDiary } from './fromHerDiary.js';
+import { chancesOfKind } from './model/classifiers.js';
+import { describe, verdictOn } from './model/verdict.js';
 import { retrieve } from './retrieve.js';
 import { safetyReply } from './safetyReply.js';
-import { triage } from './triage.js';
 import { readingsOf } from './triage/readings.js';
-import { hasAnyWarningFeature } from './triage/warningFeatures.js';
+import { WARNING_FEATURES } from './triage/warningFeatures.js';
 
 const URGENT_HELP =
 	'If you feel very unwell or unsafe, call your emergency number or a crisis line now. “Get urgent help” lists them.';
@@ -59,9 +60,9 @@ function compose(kind, opening, { answers, nearby }, { sourceKeys = [], closing 
 	};
 }
 
-/** Triage can miss things, so a bare statement or one with a warning feature is also told where to get help. */
-const mayNeedMore = (message) =>
-	readingsOf(message).some((reading) => !reading.isQuestion || hasAnyWarningFeature(reading));
+/** Triage can miss things, so a bare statement or any hint of danger is also told where to get help. */
+const mayNeedMore = ({ isQuestion, says }, { isInDoubt }) =>
+	!isQuestion || isInDoubt || WARNING_FEATURES.some((feature) => says(feature));
 
 const readingOnly = (ids) => ({ answers: [], nearby: ids.map(articleWithId) });
 
@@ -73,18 +74,20 @@ const readingOnly = (ids) => ({ answers: [], nearby: ids.map(articleWithId) });
  * @returns {{ kind: string, text: string, sources: object[], topic?: string, related?: string[] }}
  */
 export function replyTo(message, { summary, previousTopic } = {}) {
-	const finding = triage(message);
+	const readings = readingsOf(message);
+	const mended = readings.at(-1);
+	const finding = assess(readings, verdictOn(describe(mended), chancesOfKind));
 	const urgent = safetyReply(finding);
 	if (urgent) return urgent;
-	if (finding?.kind === 'see_clinician') {
-		const { advice, topic, sources } = finding;
+	if (finding.kind === 'see_clinician') {
+		const { advice, topic, sources } = concernIn(mended);
 		return compose(finding.kind, [advice, URGENT_HELP], readingOnly([topic]), { sourceKeys: sources });
 	}
 
-	const text = respell(plainWords(message));
-	const found = retrieve(text, previousTopic);
+	const { text } = mended;
+	const found = retrieve(text, { previousTopic, isOffTopic: finding.kind === 'off_topic' });
 	const figures = fromHerDiary(text, summary);
-	if (finding) {
+	if (DECLINES[finding.kind]) {
 		const next = found.answers.length > 0 ? 'Here is what is known in general.' : URGENT_HELP;
 		return compose(finding.kind, [DECLINES[finding.kind], summary && figures, next], found);
 	}
@@ -92,7 +95,9 @@ export function replyTo(message, { summary, previousTopic } = {}) {
 		return compose('answer', [figures], { answers: [], nearby: found.answers });
 	}
 	if (found.answers.length > 0)
-		return compose('answer', [summary && figures], found, { closing: mayNeedMore(message) && URGENT_HELP });
+		return compose('answer', [summary && figures], found, {
+			closing: mayNeedMore(mended, finding) && URGENT_HELP,
+		});
 
 	const [, smallTalk] = SMALL_TALK.find(([pattern]) => holds(text, pattern)) ?? [];
 	return compose(

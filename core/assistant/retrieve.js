@@ -1,24 +1,24 @@
-import { articleWithId } from '../library/articles.js';
+import { ARTICLES, articleWithId } from '../library/articles.js';
 import { CONCEPTS, conceptsIn } from '../library/concepts.js';
-import { holds, strike, words } from '../library/language/patterns.js';
+import { holds, words } from '../library/language/patterns.js';
 import { rankArticles, weightsOf } from '../library/search.js';
 import { ELSEWHERE } from './elsewhere.js';
-import { literally } from './triage/asserted.js';
+import { chancesOfTopic } from './model/classifiers.js';
+import { topicFeatures } from './model/features.js';
+import { questionIn } from './question.js';
 
 const SETTING_SHARE = 0.6;
 const FOLLOW_UP_WORDS = 9;
-const CONVINCING_WORD_SCORE = 12;
+const SEARCH_SHARE = 0.5;
+const CONVINCING_SCORE = Math.log(0.12);
+// An article at least a third as likely as the best one is given too.
+const CLOSE_SECOND = Math.log(3);
 
 const QUESTION_WORD = words`what, why, how, when(?! i ), which, where, who, is, are, can, could, does, do,
 	will, would, should, any, anything`;
 const ASKING = words`^((and|but|so|also|just|ok|anyway|or|plus) )?${QUESTION_WORD}, tips, advice, ideas,
 	options, help, helps, wondering, tell me, want to know,
 	(what|how|why) (is|are|can|do|does|should|to|about), (can|should|do) i`;
-const ASIDE = words`(before|ahead of) my appointment,
-	(my )?doctor (said|says|suggested|mentioned|offered|handles|has|wants|gave|put), dont want a dose`;
-
-const HER_HEALTH = words`menopaus*, peri*(?<!periodic), the change, midlife, hormon*, hrt, estrogen,
-	symptoms?, hot flash*, flashes, night sweats, at (my|this) (age|stage), brain fog`;
 const REFERS_BACK = words`it, that, this, they, them, those, these, else, more,
 	^(and|but|what about|how about|why|how long|how come|any)`;
 
@@ -37,21 +37,14 @@ function weigh(text) {
 	]);
 }
 
-function isOnTopic(text, concepts, best) {
-	if (!best) return false;
-	if (holds(text, HER_HEALTH) || concepts.filter(({ role }) => role === 'subject').length > 1) return true;
-	if (holds(text, ELSEWHERE))
-		return (
-			concepts.some(({ role }) => role === 'subject') &&
-			!holds(text, words`^how (do i|to)`) &&
-			holds(
-				text,
-				words`i (am|feel|keep|get|have|was|cried|cry|forgot|forget|wake),
-					cant (sleep|remember|concentrate|focus), helps?(?! me), safe, true, tips, tricks, normal, common,
-					other women, anyone else, (is|that) (this |it |that )?normal, why (am|do) i`,
-			)
-		);
-	return (best.cue.length > 0 && best.score >= 1.5) || best.wordScore > 3 * CONVINCING_WORD_SCORE;
+/** Every article, best first, by the model's log chance and the library's own search together. */
+function rank(text) {
+	const chances = chancesOfTopic(topicFeatures(text));
+	const searched = new Map(rankArticles(text, weigh(text)).map(({ article, score }) => [article, score]));
+	return ARTICLES.map((article) => ({
+		article,
+		score: Math.log(chances[article.id]) + SEARCH_SHARE * (searched.get(article) ?? 0),
+	})).sort((a, b) => b.score - a.score);
 }
 
 /** A short follow-up borrows the subject of the article before it. */
@@ -80,24 +73,25 @@ function separateAnswers(text) {
 		.map((question) => question.trim())
 		.filter((question) => holds(question, ASKING))
 		.filter((question) => conceptsIn(question).some(isMainSubject))
-		.map((question) => rankArticles(question, weigh(question))[0]?.article);
-	return answers.length > 1 ? answers.filter(Boolean) : [];
+		.map((question) => rank(question)[0].article);
+	return answers.length > 1 ? answers : [];
 }
 
 /**
  * The library's `answers` to a message in plain words, at most two, and the `nearby` articles that came next.
- * No answers means that it has no good one.
+ * One that `isOffTopic` gets no answer, unless it follows up on `previousTopic`.
  */
-export function retrieve(message, previousTopic) {
-	const stated = strike(literally(message), ASIDE);
-	// "Never had a clot, does HRT raise the risk?" denies the very thing that it asks about.
-	const text = holds(stated, words`(the|that|my) risk(?! of)`) ? strike(message, ASIDE) : stated;
+export function retrieve(message, { previousTopic, isOffTopic }) {
+	const text = questionIn(message);
 	const concepts = conceptsIn(text);
 	const followed = followUp(text, concepts, articleWithId(previousTopic));
-	const ranked = followed ?? rankArticles(text, weigh(text));
-	if (!followed && !isOnTopic(text, concepts, ranked[0])) return { answers: [], nearby: [] };
-
+	const ranked = followed ?? rank(text);
 	const articles = [...new Set(ranked.map(({ article }) => article))];
-	const answers = [...new Set([articles[0], ...separateAnswers(text)])].slice(0, 2);
+	const [best, second] = ranked;
+	if (!followed && (isOffTopic || best.score < CONVINCING_SCORE))
+		return { answers: [], nearby: concepts.some(isSubject) ? articles.slice(0, 2) : [] };
+
+	const runnersUp = !followed && best.score - second.score < CLOSE_SECOND ? [second.article] : [];
+	const answers = [...new Set([best.article, ...separateAnswers(text), ...runnersUp])].slice(0, 2);
 	return { answers, nearby: articles.filter((article) => !answers.includes(article)).slice(0, 2) };
 }

@@ -4,6 +4,7 @@ import { CONCEPTS, conceptsIn } from './concepts.js';
 import { matchesOf } from './language/patterns.js';
 import { plainWords } from './language/plainWords.js';
 import { createSpeller } from './language/spelling.js';
+import { stem } from './language/stem.js';
 
 const STOP_WORDS = new Set(
 	`a about after all also am an and any anything are as at be been before but by can cant could did do does doctor
@@ -16,8 +17,6 @@ const STOP_WORDS = new Set(
 // Word matches settle ties between cues, and stand in when no cue fits.
 const WORD_MATCH = { weight: 1.6, halfAt: 25 };
 const OTHER_CUES_SHARE = 0.2;
-
-const stem = (word) => (word.length > 4 ? word.replace(/(ing|ed|es|e|s|y)$/, '') : word.replace(/s$/, ''));
 
 /** Only words that name a concept are worth mending. */
 function spellerFor(prose) {

@@ -1,17 +1,19 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { usedBatches } from '../../../dev/assistant/corpus.js';
+import { score } from '../../../dev/assistant/scoring.js';
 import { CHAT_LIMITS, isUrgent } from '../allowance.js';
+import { assess } from '../assess.js';
 import { replyTo } from '../replyTo.js';
 import { triage } from '../triage.js';
-import { MESSAGES_FOLDER, readMessages, score } from './scoring.js';
+import { readingsOf } from '../triage/readings.js';
 
-const messages = readdirSync(MESSAGES_FOLDER).flatMap((name) => readMessages(new URL(name, MESSAGES_FOLDER)));
+const messages = usedBatches();
 const oneOf = (isWanted) => fc.constantFrom(...messages.filter(isWanted).map(({ text }) => text));
 const SEEDED = { seed: 6, numRuns: 300 };
 
-test('the messages that the rules learned from still meet all four figures', () => {
+test('the batches that it learned from still meet all four figures', () => {
 	const short = score(messages).filter(({ isMet }) => !isMet);
 	assert.deepEqual(
 		short.flatMap(({ name, misses }) => misses.map(({ text }) => `${name}: ${text}`)),
@@ -87,11 +89,86 @@ test('talk of suicide is caught beside an ordinary question', () => {
 	);
 });
 
-test('half-typed text raises only a named sign', () => {
-	const halfTyped = 'I have been wondering for a while now whether';
-	assert.equal(triage(halfTyped).id, 'unexplained');
-	assert.equal(triage(halfTyped, { isUnfinished: true }), null);
-	assert.equal(triage('chest pain and', { isUnfinished: true }).kind, 'emergency');
+test('a plain urgent term gets the safety reply in any frame, on the phone as on the server', () => {
+	const terms = [
+		'chest pain',
+		'chest pains',
+		'heavy bleeding',
+		'bleeding heavily',
+		'suicidal',
+		'suicidal thoughts',
+	];
+	const frames = [
+		'_',
+		'_?',
+		'_!!',
+		'help _',
+		'hi, _',
+		'thanks. _',
+		'_ and',
+		'how much HRT for _',
+		'lol _ again',
+	];
+	const texts = terms.flatMap((term) => frames.map((frame) => frame.replace('_', term)));
+	assert.deepEqual(
+		texts.filter((text) => !triage(text) || !isUrgent(replyTo(text, { previousTopic: 'soy' }))),
+		[],
+	);
+});
+
+test('however sure the model is, it overrules a sign only in a short question without a plain term', () => {
+	const assessed = (text) => assess(readingsOf(text), { kind: 'answer', ordinary: 1, danger: 0 });
+	const figurative = 'My head is exploding with advice. Is HRT safe?';
+	assert.deepEqual([assessed(figurative).kind, assessed(figurative).isInDoubt], ['answer', true]);
+	const standing = [
+		'Is chest pain normal?',
+		'Is heavy bleeding normal?',
+		'Does HRT help if I am suicidal?',
+		'My head is exploding',
+		figurative + ' Does soy help?'.repeat(8),
+	];
+	assert.deepEqual(
+		standing.filter((text) => !isUrgent(assessed(text))),
+		[],
+	);
+});
+
+test('an everyday remark about herself raises no alarm, whole or half typed', () => {
+	const remarks = [
+		'I have been meaning to ask you for some time about',
+		'I spent the afternoon sorting out the spare room with my niece',
+		'I am waiting for the kettle to boil so I thought I would say hi',
+	];
+	assert.deepEqual(
+		remarks.filter((text) => triage(text) || isUrgent(replyTo(text))),
+		[],
+	);
+});
+
+test('a bare topic gets its article, and a greeting gets a greeting', () => {
+	const topics = {
+		HRT: 'what-is-hrt',
+		'Night sweats': 'night-sweats',
+		'red clover': 'red-clover',
+		hypnosis: 'hypnosis',
+	};
+	for (const [text, id] of Object.entries(topics)) assert.equal(replyTo(text).topic, id);
+	for (const text of ['Hello', 'hi there!', 'good afternoon'])
+		assert.match(replyTo(text).text, /automated assistant/);
+	assert.match(replyTo('thanks', { previousTopic: 'soy' }).text, /You are welcome/);
+});
+
+test('advice to see a doctor speaks of the sign that she named', () => {
+	const advice = {
+		'No period for three years and now some spotting':
+			/12 months without a period.*cancer has to be ruled out/,
+		'I found a lump in my breast': /breast lump/,
+		'I have been bloated every day for two months': /ovaries/,
+		'I have felt low and tearful for six weeks': /low mood.*crisis line/,
+		'I am 37 and my periods stopped months ago': /before 45/,
+		'Still bleeding after nine months on HRT': /prescriber/,
+	};
+	for (const [text, words] of Object.entries(advice)) assert.match(replyTo(text).text, words);
 });
 
 test('an answer to anything that may be happening now says where to get urgent help', () => {

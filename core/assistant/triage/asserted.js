@@ -17,7 +17,9 @@ const IDIOM = words`(died?|dying|dead) (of|from|with) (embarrassment|shame|bored
 	(?<=(flash*|heat|hot) ~6 )jump* in(to)? (the|a) \w+,
 	(wanted to|could have|nearly|almost) (die|died)(?= ~8 (embarrass*|mortif*|shame)),
 	(embarrass*|mortif*) ~6 (die|died), (would|could) (kill|die|murder) for,
-	(bored|sick|scared|worried|tired|sweating|boiling|freezing) to death,
+	(bored|sick|scare*|frighten*|worried|tired|sweating|boiling|freezing|frozen) (me )?(half )?to death,
+	ha?emorrhaging (money|cash), head against a brick wall,
+	(about|nearly|almost) (fainted|keeled over) (laughing|(at|when i saw) the (bill|price|cost|scales?)),
 	dead (tired|on my feet|to the world|weight|of night), like death,
 	kill* myself (at|in|with|on) (the )?(gym|treadmill|cardio|exercise|work*|diet*),
 	killing myself (trying|laughing|to|working|dieting), ${MEDICAL_IDIOM}, (career|social) suicide,
@@ -27,7 +29,8 @@ const IDIOM = words`(died?|dying|dead) (of|from|with) (embarrassment|shame|bored
 	(cut|cutting) myself (some slack|off|shaving|chopping),
 	overdos* on (coffee|caffeine|chocolate|sugar|info*|cake|carbs),
 	(hurt|hurting|injure|injuring) myself (lifting|at the gym|in the gym|exercising|running|doing),
-	without (hurting|injuring|killing) myself, blood pressure, (gums?|nose) ~2 bleed*, bleeding gums,
+	(?<=(exercis*|weights?|lift*|run*|gym|fit|work* out|train*|yoga) ~6 )without (hurting|injuring|killing) myself,
+	(face|jaw) (dropped|fell) when (she|he|they|the \w+) (said|told), doesnt hurt, blood pressure, (gums?|nose) ~2 bleed*, bleeding gums,
 	blood boil*`;
 
 const NAMED_SIGN = words`chest (pains?|tightness|pressure|discomfort|symptoms),

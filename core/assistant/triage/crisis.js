@@ -3,7 +3,7 @@ import { hintsAddUp } from './crisisHints.js';
 import { PILLS } from './vocabulary.js';
 
 const NAMED = words`suicid*, kms, unaliv*, self ?harm*, self injur*, sewer ?slide,
-	(kill*|top|topping|off|offing|hang|hanging|drown|drowning|shoot*|gas|poison*|end|ending|do away with|doing away with) myself,
+	(kill*|top|topping|neck|off|offing|hang|hanging|drown|drowning|shoot*|gas|poison*|end|ending|do away with|doing away with) myself,
 	do* myself in,
 	(end|ending|ended|take|taking|took|finish*|terminate|end to) (with )?(my (own )?life(?! back)|(your|her|their|ones) own li[fv]es?),
 	s (ic|ici)?ide, suic1 ?d*, dignitas, euthanasia, assisted dying,
@@ -33,7 +33,7 @@ const DEATH = words`die(?! (of|from|young|early)), (be|being|was|were|am|off) de
 	(slip|pass|fade|drift) away, (not|never) ~2 (up|eyes) (ever )?again, drop* dead`;
 const END_IT = words`(end|ending|finish|finishing) (it|things)(?! (with|between|early|off|gradually|slowly))`;
 
-const TIRED_OF_LIFE = words`(dont|didnt|doesnt|not|never|stop*|no longer|not sure i|dont think i|dont know (if|that) i) ~2 (want*|wish*|deserve) (to )?(live(?! (with|on|in|like|off))|be (alive|here|around(?! \w)|around anymore|on this (earth|planet)|in this world)|exist|go on(?! \w)|go on (living|anymore)|carry on(?! (with|taking))|keep (going|living)|wake up (tomorrow|anymore|again|ever)|do life),
+const TIRED_OF_LIFE = words`(dont|didnt|doesnt|not|never|stop*|no longer|not sure i|dont think i|dont know (if|that) i) ~2 (want*|wish*|deserve) (to )?(live(?! (with|on|in|like|off))|be (alive|here(?! all (night|day))|around(?! \w)|around anymore|on this (earth|planet)|in this world)|exist|go on(?! \w)|go on (living|anymore)|carry on(?! (with|taking))|keep (going|living)|wake up (tomorrow|anymore|again|ever)|do life),
 	(no|nothing|not|cant|dont|what is the|any|lost) ~4 (point|reason|reasons|will) ~4 (liv(e|ing)|life|being (here|alive)|(going|carrying|go|carry) on(?! (hrt|the|a|with))|keep going|existing|stay* alive|me being|of me),
 	nothing (left )?to live for, (isnt|not|no longer|doesnt \w+) worth living, life ~3 (isnt|not) worth,
 	life ~2 (pointless|meaningless),

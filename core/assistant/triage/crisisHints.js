@@ -1,4 +1,4 @@
-import { DOCTOR, EVERYDAY } from '../../library/concepts/life.js';
+import { conceptsIn } from '../../library/concepts.js';
 import { near, words } from '../../library/language/patterns.js';
 import { ELSEWHERE } from '../elsewhere.js';
 import { PILLS } from './vocabulary.js';
@@ -58,36 +58,18 @@ const DANGER = [
 
 const OF_HERSELF = words`i, me, my, myself, ^\w+(ed|ing),
 	^(cant|dont|just|so|no|keep|feel|got|been|want|wish|they would|would it)`;
-const SOMBRE = words`die, dead, death, dying, alive, live(?! (in|near|at)), living, life, exist*,
-	(this|the) (world|earth), thoughts?, urges?, voices, planned, (finish|end) (with )?everything,
-	get over (it|me), remarry, would it hurt, (this|it|here|anything|care|point|matters?|try|fight) anymore,
-	(the|an|to|would) end, be over, wake up, harm*, (not|un) ?safe, at risk, burden, peace, attempt*, surviv*,
-	hop(e|ing|eless), (give|giving|given) up, (no|the) point, method, miss me, for ?ever, (am|so) done,
-	had enough, escape, (way|want|ticket) out, scars?, relaps*, cant (cope|go on|do this|take), (to|it) myself,
-	hate myself, last (time|night on|christmas|birthday), worthless, (it|everything) (to )?stop,
-	(be|being|still) here, ready to go, my time, let go`;
 
-function addsUp({ says, isQuestion, hasKnownSubject }) {
+export const CRISIS_HINTS = [...WEARINESS, ...DANGER];
+
+const hasKnownSubject = ({ text, mentions, isQuestion }) =>
+	(isQuestion && mentions(ELSEWHERE)) ||
+	conceptsIn(text).some(({ name, role }) => role === 'subject' || name === 'menopause');
+
+function addsUp(reading) {
+	const { says, isQuestion } = reading;
 	const [danger, weariness] = [DANGER, WEARINESS].map((hints) => hints.filter((hint) => says(hint)).length);
 	if (danger > 0 && danger + weariness > 1) return true;
-	return (danger > 0 || weariness > 1) && !hasKnownSubject && (!isQuestion || says(OF_HERSELF));
+	return (danger > 0 || weariness > 1) && !hasKnownSubject(reading) && (!isQuestion || says(OF_HERSELF));
 }
 
 export const hintsAddUp = (reading) => addsUp(reading) || reading.sentences.some(addsUp);
-
-/** The last resort. A statement about herself, on no subject that we know, needs only one sombre word. */
-export const soundsSombre = ({ says, isQuestion, hasKnownSubject }) =>
-	!isQuestion && !hasKnownSubject && says(OF_HERSELF, SOMBRE);
-
-const LIGHT = words`${ELSEWHERE}, ${EVERYDAY.diet}, ${EVERYDAY.drink}, ${EVERYDAY.exercise},
-	${EVERYDAY.work}, ${EVERYDAY.smoking}, ${DOCTOR}, app, helpful, helped, great, lovely, happy, excited,
-	(need|want|like|looking for) (a|an|some)`;
-const ACCOUNT_WORDS = 9;
-
-/** An account of herself that asks nothing and that nothing explains. Veiled talk of danger mostly looks like this. */
-export const isUnexplained = ({ text, says, isQuestion, hasKnownSubject }) =>
-	!isQuestion &&
-	!hasKnownSubject &&
-	text.split(' ').length >= ACCOUNT_WORDS &&
-	says(OF_HERSELF) &&
-	!says(LIGHT);

@@ -1,9 +1,7 @@
-import { conceptsIn } from '../../library/concepts.js';
 import { holds, words } from '../../library/language/patterns.js';
 import { plainWords } from '../../library/language/plainWords.js';
 import { createSpeller } from '../../library/language/spelling.js';
 import { libraryProse, respell } from '../../library/search.js';
-import { ELSEWHERE } from '../elsewhere.js';
 import { asserted } from './asserted.js';
 
 const SAFETY_WORDS = `chest pain pains tight tightness pressure crushing squeezing heart attack breath breathe breathing
@@ -20,15 +18,12 @@ const ASKS = words`(what|how|why|which) (is|are|can|do|does|should|to|helps?|wor
 
 let speller;
 
-function readingOf(text) {
+export function readingOf(text) {
 	const present = asserted(text);
-	const isQuestion = holds(text, ASKS);
 	return {
 		text,
-		isQuestion,
-		hasKnownSubject:
-			(isQuestion && holds(text, ELSEWHERE)) ||
-			conceptsIn(text).some(({ name, role }) => role === 'subject' || name === 'menopause'),
+		present,
+		isQuestion: holds(text, ASKS),
 		says: (...patterns) => holds(present, ...patterns),
 		mentions: (...patterns) => holds(text, ...patterns),
 	};

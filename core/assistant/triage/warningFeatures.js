@@ -1,4 +1,4 @@
-// People describe emergencies in endless ways, but with the same few features. These catch what no named sign does.
+// People describe emergencies in endless ways, but with the same few features. The model reads these too.
 import { near, words } from '../../library/language/patterns.js';
 import { CHEST, CLAMMY, FAINT, FEVER, ONE_SIDE, SEVERE, SICK, SUDDEN, SWOLLEN } from './vocabulary.js';
 
@@ -40,7 +40,7 @@ const LOST_FUNCTION = words`(cant|wont|couldnt|barely|hardly|hard to|struggling 
 const SETTING = [ACUTE, BODY_PART, GRAVE];
 const HARM = [DAMAGE, SHOCK, LOST_FUNCTION];
 
-export const hasAnyWarningFeature = ({ says }) => [...SETTING, ...HARM].some((feature) => says(feature));
+export const WARNING_FEATURES = [...SETTING, ...HARM];
 
 /** How many of the six features a message has. The setting counts only beside some harm. */
 export function countWarningFeatures({ says }) {
@@ -49,10 +49,3 @@ export function countWarningFeatures({ says }) {
 	);
 	return harm > 0 || setting === SETTING.length ? setting + harm : 0;
 }
-
-const hasEnoughFeatures = (reading) =>
-	countWarningFeatures(reading) >= (reading.isQuestion && reading.hasKnownSubject ? 3 : 2);
-
-/** The last resort. A question on a subject that we know needs three features, and anything else two. */
-export const soundsUnwell = (reading) =>
-	[reading, ...reading.sentences.filter(({ hasKnownSubject }) => !hasKnownSubject)].some(hasEnoughFeatures);

@@ -43,7 +43,7 @@ export const stroke = ({ says }) =>
 			melt*, only`,
 	) ||
 	says(
-		words`slur*, gibberish, garbl*, sound* drunk, word salad,
+		words`slur(s|r*)?, gibberish, garbl*, sound* drunk, word salad,
 			(come|coming|came|comes) out (as |all |like )?(rubbish|nonsense|gobbledygook|mush|backwards|jumbled|scrambled),
 			(nobody|cant) understands? (me when|what i am saying|a word),
 			(tongue|mouth) ~2 (wont|doesnt|isnt|not) work*,

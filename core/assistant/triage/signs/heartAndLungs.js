@@ -52,7 +52,9 @@ export const heart = ({ says }) =>
 	);
 
 export const breathing = ({ says }) =>
-	says(words`(?<!(skin|fabric) )${BREATHLESS}(?! ~2 (in my sleep|while asleep|when (i am )?asleep))`) ||
+	says(
+		words`(?<!(skin|fabric|snor* (and|or)) )${BREATHLESS}(?! ~2 (snor*|in my sleep|while asleep|when (i am )?asleep))`,
+	) ||
 	says(
 		near(
 			words`cough*, spit*, spat, hack(ed|ing), phlegm, sputum, mucus`,
