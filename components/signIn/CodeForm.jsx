@@ -48,7 +48,7 @@ export default function CodeForm({ email, onChangeEmail }) {
 				Sign in
 			</Button>
 			<View className="flex-row flex-wrap justify-center">
-				<Button variant="ghost" busy={request.isPending} onPress={sendAgain}>
+				<Button variant="ghost" className="max-w-full" busy={request.isPending} onPress={sendAgain}>
 					Send a new code
 				</Button>
 				<Button variant="ghost" onPress={onChangeEmail}>

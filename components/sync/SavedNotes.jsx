@@ -28,7 +28,7 @@ export default function SavedNotes({ date }) {
 						<Button
 							variant="secondary"
 							icon="corner-left-up"
-							className="grow"
+							className="max-w-full grow"
 							disabled={restoring.isPending}
 							onPress={() => restoring.mutate(savedNote)}
 						>

@@ -16,7 +16,11 @@ export default function ChooseFile({ error, onChoose }) {
 				Bring your history with you. You will see what was found before anything is saved, and days that you
 				have logged are never changed.
 			</Text>
-			{!hasWholeDiary && <DiaryOnItsWay />}
+			{!hasWholeDiary && (
+				<Field hint="Evenkeel needs all of it before an import, to know which days are empty.">
+					<DiaryOnItsWay />
+				</Field>
+			)}
 			<Failure error={error} />
 			<Button icon="file-plus" disabled={!hasWholeDiary} onPress={onChoose}>
 				Choose a file
