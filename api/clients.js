@@ -5,15 +5,18 @@ const TIMEOUT_MS = 20_000;
 
 /** The client for calls that need no session. It resolves to the reply's body, or throws an `ApiError`. */
 export function createPublicClient({ baseURL, usesCookie = false, adapter }) {
-	const http = create({
+	const defaults = {
 		baseURL,
 		adapter,
 		timeout: TIMEOUT_MS,
 		withCredentials: usesCookie,
 		headers: usesCookie ? { 'x-refresh-delivery': 'cookie' } : {},
-	});
+	};
+	// Made on the first call, so that a launch does not wait for axios to load.
+	let http;
 
 	return async function send(request) {
+		http ??= create(defaults);
 		const { status, data } = await http.request(request).catch((error) => {
 			throw new ApiError(error.response);
 		});

@@ -11,7 +11,7 @@ export const storage = {
 	multiRemove: (names) => delMany(names, values),
 	getAllKeys: () => keys(values),
 	// Web Locks hold across tabs, which share this storage.
-	exclusive: (name, action) => navigator.locks.request(name, () => action()),
+	exclusive: async (name, action) => navigator.locks.request(name, () => action()),
 	/** Calls back with each key that another tab sets or removes. Returns the function that stops it. */
 	onChangeElsewhere(listener) {
 		const report = ({ data }) => listener(data);

@@ -20,6 +20,9 @@ export async function openDiary({ storage, userId, now = Date.now }) {
 	const outbox = openOutbox(shards);
 	await Promise.all([progress.reload(), shards.load(['user', 'symptomDefs'])]);
 
+	const storedShardsOf = async (entity) =>
+		(await shards.names()).filter((name) => entityOfShard(name) === entity).sort();
+
 	return {
 		userId,
 		state,
@@ -38,10 +41,17 @@ export async function openDiary({ storage, userId, now = Date.now }) {
 
 		/** Live records from disk, oldest first, without keeping them in memory. No `range` means all. */
 		async read(entity, range) {
-			const names = range
-				? shardsFor(entity, range)
-				: (await shards.names()).filter((name) => entityOfShard(name) === entity);
-			return liveRecords(await Promise.all(names.map(shards.read)), range);
+			const names = range ? shardsFor(entity, range) : await storedShardsOf(entity);
+			const readShard = async (name) => liveRecords([await shards.read(name)], range);
+			return [].concat(...(await Promise.all(names.map(readShard))));
+		},
+
+		/** Whether an entity has `count` live records or more. It reads only the months that it takes to tell. */
+		async hasAtLeast(entity, count) {
+			const names = await storedShardsOf(entity);
+			let found = 0;
+			while (found < count && names.length > 0) found += liveRecords([await shards.read(names.pop())]).length;
+			return found >= count;
 		},
 
 		/** Gives up changes from the outbox. The next sync starts over, which brings back the server's versions. */

@@ -23,15 +23,26 @@ export const shardOf = (entity, { date }) =>
 export const shardsFor = (entity, range) =>
 	ENTITIES[entity]?.dated ? monthsIn(range).map((month) => `${entity}:${month}`) : [entity];
 
-const timeKey = ({ date = '', at = '' }) => date + at;
+const compare = (a = '', b = '') => (a > b) - (a < b);
 
-/** The live records in some shards, oldest first. */
+// A write replaces a loaded shard, so each is sorted once, however many screens read it.
+const sortedShards = new WeakMap();
+
+function sortedRecords(shard) {
+	if (!sortedShards.has(shard)) {
+		const records = Object.values(shard)
+			.map(({ record }) => record)
+			.filter(({ deleted }) => !deleted)
+			.sort((a, b) => compare(a.date, b.date) || compare(a.at, b.at));
+		sortedShards.set(shard, records);
+	}
+	return sortedShards.get(shard);
+}
+
+/** The live records in some shards, oldest first. The shards come in the order of their months. */
 export function liveRecords(shards, range) {
-	return shards
-		.flatMap((shard) => Object.values(shard))
-		.map(({ record }) => record)
-		.filter(({ deleted, date }) => !deleted && (!range || (date >= range.from && date <= range.to)))
-		.sort((a, b) => (timeKey(a) > timeKey(b)) - (timeKey(a) < timeKey(b)));
+	const records = [].concat(...shards.map(sortedRecords));
+	return range ? records.filter(({ date }) => date >= range.from && date <= range.to) : records;
 }
 
 /** Reads and changes shards on disk, and mirrors into `state` those that a screen has loaded. */

@@ -1,7 +1,10 @@
+import { rangeEnding } from '@evenkeel/core/dates';
+import { RECENT_DAYS } from '@evenkeel/core/patterns/todayInWords';
 import Toast from 'react-native-toast-message';
 import { createStore } from 'zustand/vanilla';
 import { createAccountClient } from '@/api/clients';
 import { syncTransport } from '@/api/sync';
+import { privacyChoices } from '@/device/privacyChoices';
 import { accountToErase, signedInAccount } from '@/device/signedInAccount';
 import { storage } from '@/device/storage';
 import { tokens } from '@/device/tokens';
@@ -9,27 +12,28 @@ import { clearPhone } from '@/hooks/account/clearPhone';
 import { closeMarkedSession, markSessionToClose } from '@/hooks/account/closingSession';
 import { addressRefusal, publicClient } from '@/hooks/account/publicClient';
 import { queryClient } from '@/hooks/queryClient';
+import { readClock } from '@/hooks/useClock';
 import { openDisk } from '@/store/disk';
 import { openDiary } from '@/store/openDiary';
 import { repairDiary } from '@/store/repairDiary';
 import { startSyncing } from '@/store/startSyncing';
 
 /**
- * `account` is `{ diary, sync, client, onUnreadable }` while she is signed in. `error` says why the diary would not open,
- * and `endedBy` why her last session ended, if that was not her choice.
+ * `account` is `{ diary, sync, client, onUnreadable }` while she is signed in, with the `savedChoices` that her app lock
+ * starts from. `error` says why the diary would not open, and `endedBy` why her last session ended, if that was not her choice.
  */
 export const session = createStore(() => ({ isStarting: true, account: null, error: null, endedBy: null }));
 
 let lastDiary = null;
 
-function enter(diary) {
+function enter(diary, savedChoices) {
 	const whileCurrent = (action) => (value) => session.getState().account?.diary === diary && action(value);
 	const onEnded = whileCurrent((endedBy) => leave({ erase: endedBy === 'account_deleted', endedBy }));
 	const onUnreadable = whileCurrent((error) => show({ error }));
 	const inTurn = (action) => diary.exclusive('renewal', action);
 	const client = createAccountClient({ publicClient, userId: diary.userId, tokens, onEnded, inTurn });
 	const sync = startSyncing(diary, syncTransport(client));
-	show({ account: { diary, sync, client, onUnreadable }, endedBy: null });
+	show({ account: { diary, sync, client, onUnreadable, savedChoices }, endedBy: null });
 }
 
 function show(next) {
@@ -63,6 +67,12 @@ async function finishErasing() {
 // Arrivals and departures take turns, across tabs too.
 const atTheDoor = (action) => storage.exclusive(signedInAccount.key, action);
 
+// So that Today is drawn once, ready for a tap. A month that cannot be read is left for its screen to report.
+function loadLastDays(diary) {
+	const range = rangeEnding(readClock().today, RECENT_DAYS);
+	return Promise.allSettled(['checkIns', 'episodes'].map((entity) => diary.load(entity, range)));
+}
+
 async function openSignedInDiary(user) {
 	await closeLastDiary();
 	const userId = await signedInAccount.read();
@@ -70,9 +80,10 @@ async function openSignedInDiary(user) {
 	const diary = await openDiary({ storage, userId });
 	lastDiary = diary;
 	if (user) await diary.receive({ user });
+	const [savedChoices] = await Promise.all([privacyChoices.read(userId), loadLastDays(diary)]);
 	// A repair can leave the diary without its user, and signing in brings her back.
 	const hasUser = Object.keys(diary.state.getState().shards.user).length > 0;
-	return hasUser ? enter(diary) : show({ endedBy: 'signed_out' });
+	return hasUser ? enter(diary, savedChoices) : show({ endedBy: 'signed_out' });
 }
 
 /** Opens the diary of whoever was signed in last, without the network. */

@@ -2,9 +2,9 @@ import { BLEEDING_HISTORY_DAYS, bleedingConcerns } from '@evenkeel/core/bleeding
 import { bleedsIn, periodsAmong } from '@evenkeel/core/bleeding/periods';
 import { hasTwelveMonthMark } from '@evenkeel/core/bleeding/twelveMonths';
 import { addDays, rangeEnding } from '@evenkeel/core/dates';
+import { useDiaryRead } from '@/hooks/diary/useDiaryRead';
 import { useRecords } from '@/hooks/diary/useRecords';
 import { useUser } from '@/hooks/diary/useUser';
-import { useAllCheckIns } from '@/hooks/patterns/useAllCheckIns';
 import { useToday } from '@/hooks/useClock';
 
 const RECENT_DAYS = 30;
@@ -51,13 +51,13 @@ export function useLastPeriod() {
 	};
 }
 
-const asTheyAre = (checkIns) => checkIns;
+const allCheckIns = (diary) => diary.read('checkIns');
 
 /** Every bleed in her diary, newest first, with her concerns. Undefined while they load. */
 export function useBleedingHistory() {
 	const today = useToday();
 	const user = useUser();
-	const checkIns = useAllCheckIns(asTheyAre, () => true);
+	const checkIns = useDiaryRead(allCheckIns, () => true);
 	if (!checkIns) return undefined;
 	const bleeds = bleedsIn(checkIns, user.lastPeriodDate);
 	const periods = new Map(periodsAmong(bleeds).map((period) => [period.start, period]));

@@ -4,9 +4,9 @@ import { createStore } from 'zustand/vanilla';
 import { privacyChoices } from '@/device/privacyChoices';
 import { screenLock } from '@/device/screenLock';
 
-/** One account's app lock. It counts as locked until her choices have been read, so that nothing shows early. */
-export function createAppLock(userId) {
-	const state = createStore(() => ({ choices: null, isLocked: true, error: null }));
+/** One account's app lock. Her choices are read with her diary, so that nothing shows before they are known. */
+export function createAppLock(userId, savedChoices) {
+	const state = createStore(() => ({ choices: savedChoices, isLocked: Boolean(savedChoices.lockKey) }));
 	let isAsking = false;
 	let asksOnReturn = false;
 
@@ -43,7 +43,7 @@ export function createAppLock(userId) {
 	}
 
 	function follow(appState) {
-		if (appState === 'background' && state.getState().choices?.lockKey) {
+		if (appState === 'background' && state.getState().choices.lockKey) {
 			// Android's passcode screen also sends the app to the background. Asking again would never end.
 			asksOnReturn = !isAsking;
 			Toast.hide();
@@ -55,14 +55,9 @@ export function createAppLock(userId) {
 		}
 	}
 
-	function open(choices) {
-		state.setState({ choices, isLocked: Boolean(choices.lockKey) });
-		if (choices.lockKey) offerUnlock();
-	}
-
-	/** Reads her choices, then locks each time she leaves the app. Returns the function that stops it. */
+	/** Offers to unlock, then locks each time she leaves the app. Returns the function that stops it. */
 	function start() {
-		privacyChoices.read(userId).then(open, (error) => state.setState({ error }));
+		if (state.getState().isLocked) offerUnlock();
 		const subscription = AppState.addEventListener('change', follow);
 		return () => subscription.remove();
 	}

@@ -11,13 +11,13 @@ import { showFailure } from '@/lib/toast';
 export const AppLockContext = createContext(null);
 
 // A lock would be no use if the app switcher showed the screen behind it.
-const isCovered = (choices) => !choices || choices.isCoverOn || Boolean(choices.lockKey);
+const isCovered = (choices) => choices.isCoverOn || Boolean(choices.lockKey);
 
 /** Runs the app lock and the app switcher's cover for as long as she is signed in. */
 export function useAppLock() {
-	const { userId } = useAccount().diary;
-	const [lock] = useState(() => createAppLock(userId));
-	const { choices, isLocked, error } = useStore(lock.state);
+	const { diary, savedChoices } = useAccount();
+	const [lock] = useState(() => createAppLock(diary.userId, savedChoices));
+	const { choices, isLocked } = useStore(lock.state);
 	const isCoverOn = isCovered(choices);
 
 	useEffect(() => lock.start(), [lock]);
@@ -27,7 +27,6 @@ export function useAppLock() {
 		return () => void switcherCover.set(false).catch(showFailure);
 	}, [isCoverOn]);
 
-	if (error) throw error;
 	return { lock, isLocked, isReady: Boolean(choices) };
 }
 
@@ -40,7 +39,7 @@ export function useLockSettings() {
 
 	return {
 		canLock,
-		isLockOn: Boolean(choices?.lockKey),
+		isLockOn: Boolean(choices.lockKey),
 		setLockOn: (isOn) => lock.setLockOn(isOn).catch(showFailure),
 		cover: switcherCover && { isOn: isCovered(choices), blocksScreenshots: switcherCover.blocksScreenshots },
 		setCoverOn: (isOn) => lock.setCoverOn(isOn).catch(showFailure),

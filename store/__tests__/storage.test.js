@@ -192,3 +192,23 @@ test('a draft is forgotten by when she last touched it, not by its day', async (
 		false,
 	]);
 });
+
+test('records are read oldest first, in whatever order their months were written', async () => {
+	const diary = await open(createPhoneStorage());
+	const times = ['2025-12-31T23:00Z', '2026-02-01T08:00Z', '2026-11-02T09:00Z', '2026-11-02T10:00Z'];
+	const episodes = times.map((at) => anEpisode(at));
+	for (const index of [3, 0, 2, 1]) await diary.save('episodes', [episodes[index]]);
+	const idsOf = (records) => records.map(({ id }) => id);
+	assert.deepEqual(idsOf(await diary.read('episodes')), idsOf(episodes));
+});
+
+test('counting to a number reads only the newest months that it takes', async () => {
+	const storage = await storageWith(100);
+	const diary = await open(storage);
+	assert.deepEqual(
+		[await diary.hasAtLeast('checkIns', 100), await diary.hasAtLeast('checkIns', 101)],
+		[true, false],
+	);
+	storage.faults.read = (key) => key !== NOVEMBER;
+	assert.equal(await diary.hasAtLeast('checkIns', 7), true);
+});

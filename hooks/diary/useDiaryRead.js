@@ -3,10 +3,10 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/hooks/account/useAccount';
 
 /**
- * `select` applied to every check-in on the phone, or undefined until they are read. They are read from disk,
- * again after each edit or sync, and only while `isNeeded(result)`. `select` must keep its identity.
+ * What `read(diary)` finds on disk, or undefined until then. It runs again after each edit or sync,
+ * and only while `isNeeded(result)`. `read` must keep its identity.
  */
-export function useAllCheckIns(select, isNeeded) {
+export function useDiaryRead(read, isNeeded) {
 	const { diary } = useAccount();
 	const version = useStore(diary.state, ({ editCount, since }) => `${editCount} ${since}`);
 	const [{ result, error }, setRead] = useState({});
@@ -15,14 +15,14 @@ export function useAllCheckIns(select, isNeeded) {
 	useEffect(() => {
 		if (!shouldRead) return undefined;
 		let isLatest = true;
-		diary.read('checkIns').then(
-			(checkIns) => isLatest && setRead({ result: select(checkIns) }),
+		read(diary).then(
+			(found) => isLatest && setRead({ result: found }),
 			(failure) => isLatest && setRead({ error: failure }),
 		);
 		return () => {
 			isLatest = false;
 		};
-	}, [diary, select, shouldRead, version]);
+	}, [diary, read, shouldRead, version]);
 
 	if (error) throw error;
 	return result;
