@@ -1,4 +1,4 @@
-import 'expo-router/entry';
+import '@/components/entry/register';
 import { widget } from '@/device/widget';
 
 // Android starts this file without any screen when she taps the widget.

@@ -1,8 +1,10 @@
 import { Stack } from 'expo-router';
+import { usePrefetch } from '@/components/entry/usePrefetch';
 import { SHEET_OPTIONS } from '@/constants/navigation';
 
 /** Only the routes of her `place` exist, so any other address leads to its first screen. */
 export default function RootStack({ place }) {
+	usePrefetch();
 	return (
 		<Stack screenOptions={{ headerShown: false }}>
 			<Stack.Protected guard={place === 'welcome'}>

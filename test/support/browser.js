@@ -5,7 +5,7 @@ import { startBackend } from './backend.js';
 import { launchChromium } from './chromium.js';
 import { afterOnboarding } from './records.js';
 
-const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US', timezoneId: 'UTC' };
+export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US', timezoneId: 'UTC' };
 
 // The browser's own line for a refused or unreachable request, which tests cause on purpose.
 const NETWORK_NOTE = /^Failed to load resource/;
@@ -19,6 +19,22 @@ export const sees = (page, text) => page.getByText(text).filter({ visible: true 
 /** Tells the page that she has come back to the app. */
 export const returnToApp = (page) =>
 	page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+/** The file with every route but Welcome and Today, which the app fetches once its first screen is up. */
+export const OTHER_ROUTES = /\/allRoutes-\w+\.js$/;
+
+export const otherRoutesArrive = (page) =>
+	page.waitForEvent('requestfinished', (request) => OTHER_ROUTES.test(request.url()));
+
+/** Signs in from the Welcome screen, with the code that `backend` mails. */
+export async function signIn(backend, page, email) {
+	await page.getByLabel('Email', { exact: true }).fill(email);
+	await tap(page, 'Email me a code');
+	const codeField = page.getByLabel('Code', { exact: true });
+	await codeField.waitFor();
+	await codeField.fill(backend.codeFor(email));
+	await tap(page, 'Sign in');
+}
 
 /** The built app, the real server and Chromium, for one test file. A console error fails the test that caused it. */
 export async function startApp(serverOptions) {
@@ -46,18 +62,11 @@ export async function startApp(serverOptions) {
 			(line) => line.type() === 'error' && !NETWORK_NOTE.test(line.text()) && errors.push(line.text()),
 		);
 		if (time) await page.clock.install({ time: new Date(time) });
-		await page.goto('/');
+		await Promise.all([otherRoutesArrive(page), page.goto('/')]);
 		return page;
 	}
 
-	async function signInOn(page, email) {
-		await page.getByLabel('Email', { exact: true }).fill(email);
-		await tap(page, 'Email me a code');
-		const codeField = page.getByLabel('Code', { exact: true });
-		await codeField.waitFor();
-		await codeField.fill(backend.codeFor(email));
-		await tap(page, 'Sign in');
-	}
+	const signInOn = (page, email) => signIn(backend, page, email);
 
 	/** A new, onboarded account that holds `diary`, signed in on a new phone and showing Today. */
 	async function openDiary({ user, ...diary } = {}, phoneOptions) {

@@ -1,0 +1,20 @@
+import { ExpoRoot } from 'expo-router';
+import LaterRoute from '@/components/entry/LaterRoute';
+import { laterRoutes } from '@/components/entry/laterRoutes';
+
+const firstRoutes = require.context('../../app', true, /(_layout|not-found|welcome|\(tabs\)\/index)\.jsx$/);
+
+function routeNamed(name) {
+	if (firstRoutes.keys().includes(name)) return firstRoutes(name);
+	return laterRoutes.getState().routes?.(name) ?? { default: () => <LaterRoute name={name} /> };
+}
+
+const context = Object.assign(routeNamed, { keys: () => require('virtual:route-names') });
+
+/**
+ * The web app comes in two files: Welcome and Today, then every other route. The router's `asyncRoutes`
+ * would save little, because whatever two routes share is loaded before the first screen.
+ */
+export default function SplitRouter() {
+	return <ExpoRoot context={context} />;
+}

@@ -1,0 +1,1 @@
+export const allRoutes = require.context('../../app', true, /\.jsx$/);
