@@ -24,7 +24,7 @@ export function useCheckInForm({ date, saved, dayBefore, draft }, { repeat, onSa
 	const repeated = repeat && dayBefore ? repeatableParts(dayBefore, offeredIds) : null;
 	const form = useForm({
 		resolver,
-		defaultValues: { ...(saved ?? blankCheckIn(date)), lastEvening: {}, ...draft, ...repeated },
+		defaultValues: { ...(saved ?? blankCheckIn(date)), lastEvening: {}, ...repeated, ...draft },
 	});
 
 	const hasEditedHours = useWatch({ control: form.control, name: 'hasEditedHours' });

@@ -81,3 +81,13 @@ test('Today leads to the days of her week, and after midnight to the day just go
 	}
 	for (const day of ['Sun 8', 'Mon 9']) await page.getByLabel(`${day}, checked in`).waitFor();
 });
+
+test('what she changed after "Same as yesterday" survives a restart', async () => {
+	const { page } = await app.openDiary({ checkIns: [aCheckIn('2026-11-09')] }, MORNING);
+	await tap(page, 'Same as yesterday');
+	await tap(page, 'Brain fog', 'checkbox');
+	await tap(page, 'Severe', 'radio');
+	await inspect(page, 'check-in-repeat');
+	await page.reload();
+	await isChosen(page, 'Severe');
+});
