@@ -6,7 +6,7 @@ import { symptomDefSchema } from './symptomDef.js';
 import { checkTreatmentDates, treatmentSchema } from './treatment.js';
 import { profileSchema } from './user.js';
 
-const SCHEMAS = {
+export const SCHEMAS = {
 	user: profileSchema,
 	symptomDefs: symptomDefSchema,
 	checkIns: checkInSchema.refine(({ id, date }) => id === date, "A check-in's id must be its date."),

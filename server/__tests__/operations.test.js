@@ -22,6 +22,7 @@ test('the OpenAPI document comes from the schemas, and every call that it locks 
 		'email',
 		'code',
 	]);
+	assert.match(JSON.stringify(paths['/sync'].post.requestBody), /reminderTime.*sleepQuality.*hot_flash/);
 
 	const calls = Object.entries(paths).flatMap(([path, methods]) =>
 		Object.entries(methods).map(([method, { security }]) => ({ path, method, security })),

@@ -1,23 +1,9 @@
 import { LIMITS } from '@evenkeel/core/limits';
-import { HER_ENTITIES } from '@evenkeel/core/sync/entities';
 import * as z from 'zod';
 import { confirmHistory } from './history.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
-
-const countRecords = (upload) =>
-	HER_ENTITIES.reduce((count, entity) => count + (upload[entity]?.length ?? 0), 0);
-
-// Records are checked one by one later, so that a bad one does not hold up the rest.
-const uploadBody = z
-	.object({
-		user: z.looseObject({}).nullish(),
-		...Object.fromEntries(HER_ENTITIES.map((entity) => [entity, z.array(z.unknown()).optional()])),
-	})
-	.refine(
-		(upload) => countRecords(upload) <= LIMITS.recordsPerUpload,
-		`Send up to ${LIMITS.recordsPerUpload} records at a time.`,
-	);
+import { uploadBody } from './uploadBody.js';
 
 const seen = z
 	.string('"seen" must be the value from the last reply, or 0.')

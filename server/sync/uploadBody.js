@@ -1,0 +1,27 @@
+import { LIMITS } from '@evenkeel/core/limits';
+import { tombstoneSchema } from '@evenkeel/core/schemas/fields';
+import { SCHEMAS } from '@evenkeel/core/schemas/parseRecord';
+import { HER_ENTITIES } from '@evenkeel/core/sync/entities';
+import * as z from 'zod';
+
+const described = (schema) => z.toJSONSchema(schema, { io: 'input' });
+
+// Records are only described here, for OpenAPI. They are checked one by one later, so that a bad one is refused alone.
+const listOf = (entity) =>
+	z.array(z.unknown().meta({ anyOf: [SCHEMAS[entity], tombstoneSchema].map(described) })).optional();
+
+const countRecords = (upload) =>
+	HER_ENTITIES.reduce((count, entity) => count + (upload[entity]?.length ?? 0), 0);
+
+export const uploadBody = z
+	.object({
+		user: z
+			.looseObject({})
+			.meta({ properties: described(SCHEMAS.user).properties })
+			.nullish(),
+		...Object.fromEntries(HER_ENTITIES.map((entity) => [entity, listOf(entity)])),
+	})
+	.refine(
+		(upload) => countRecords(upload) <= LIMITS.recordsPerUpload,
+		`Send up to ${LIMITS.recordsPerUpload} records at a time.`,
+	);
