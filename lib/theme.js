@@ -1,5 +1,5 @@
-import { useColorScheme } from 'react-native';
 import { FONTS, PALETTE } from '@/lib/palette';
+import { useColorScheme } from '@/lib/useColorScheme';
 
 /** The current palette, for props that take a colour and no class. */
 export const useColors = () => PALETTE[useColorScheme() === 'dark' ? 'dark' : 'light'];
