@@ -54,6 +54,12 @@ export async function openDiary({ storage, userId, now = Date.now }) {
 			return found >= count;
 		},
 
+		/** The earliest YYYY-MM in which a dated entity has anything, or null. */
+		async firstMonth(entity) {
+			const [first] = (await shards.names()).filter((name) => name.startsWith(`${entity}:`)).sort();
+			return first?.slice(entity.length + 1) ?? null;
+		},
+
 		/** Gives up changes from the outbox. The next sync starts over, which brings back the server's versions. */
 		discard: (changes) =>
 			disk.exclusive('sync', async () => {

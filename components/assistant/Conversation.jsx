@@ -64,8 +64,18 @@ export default function Conversation({ asking, onNewest }) {
 	const isWaiting = Boolean(unanswered || safety);
 	const { isOnline, allowance } = asking;
 	const otherWays = (!isOnline || allowance.remaining === 0) && <OtherWays allowance={allowance} />;
+	const earlier = hasEarlier && (
+		<Button variant="ghost" onPress={showEarlier}>
+			Show earlier messages
+		</Button>
+	);
 	if (messages.length === 0 && !isWaiting)
-		return <Opening>{otherWays || <Starters asking={asking} />}</Opening>;
+		return (
+			<Opening>
+				{otherWays || <Starters asking={asking} />}
+				{earlier}
+			</Opening>
+		);
 
 	const newestFrom = isWaiting ? messages.length : Math.max(0, messages.length - 2);
 	const newestId = isWaiting ? (unanswered?.id ?? 'typing') : messages.at(-1).id;
@@ -79,11 +89,7 @@ export default function Conversation({ asking, onNewest }) {
 	));
 	return (
 		<>
-			{hasEarlier && (
-				<Button variant="ghost" onPress={showEarlier}>
-					Show earlier messages
-				</Button>
-			)}
+			{earlier}
 			{shown.slice(0, newestFrom)}
 			<View
 				key={newestId}

@@ -3,7 +3,7 @@ import { capitalised, timeAgo } from '@evenkeel/core/words';
 import BleedList from '@/components/bleeding/BleedList';
 import ConcernCard from '@/components/bleeding/ConcernCard';
 import LastPeriodField from '@/components/bleeding/LastPeriodField';
-import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
+import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Sheet } from '@/components/ui/sheet';
@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/text';
 import { useBleedingHistory } from '@/hooks/bleeding/useBleeding';
 import { useBleedingWords } from '@/hooks/bleeding/useBleedingWords';
 import { useProfileChange, useUser } from '@/hooks/diary/useUser';
-import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
+import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 import { useToday } from '@/hooks/useClock';
 
 function LastPeriod({ bleeds }) {

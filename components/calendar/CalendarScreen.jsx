@@ -5,13 +5,13 @@ import BleedingSummary from '@/components/bleeding/BleedingSummary';
 import TwelveMonthMark from '@/components/bleeding/TwelveMonthMark';
 import CalendarDay from '@/components/calendar/CalendarDay';
 import CalendarKey from '@/components/calendar/CalendarKey';
-import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
+import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import { Button } from '@/components/ui/button';
 import { MonthGrid } from '@/components/ui/month-grid';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useFirstDayOfWeek } from '@/hooks/diary/useUser';
-import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
+import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 import { useCalendarMonth } from '@/hooks/useCalendarMonth';
 import { useToday } from '@/hooks/useClock';
 

@@ -1,10 +1,10 @@
 import DayCheckIn from '@/components/calendar/DayCheckIn';
 import DayEpisodes from '@/components/moment/DayEpisodes';
 import SavedNotes from '@/components/sync/SavedNotes';
-import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
+import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import DayTreatments from '@/components/treatments/DayTreatments';
 import { Sheet } from '@/components/ui/sheet';
-import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
+import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 import { useToday } from '@/hooks/useClock';
 import { longDay } from '@/lib/format';
 

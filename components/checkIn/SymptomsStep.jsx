@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import DayFlags from '@/components/checkIn/DayFlags';
-import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
+import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ChipToggles } from '@/components/ui/chip';
@@ -12,7 +12,7 @@ import { Field } from '@/components/ui/field';
 import { FormInput } from '@/components/ui/input';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
-import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
+import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 import { optionsOf } from '@/lib/options';
 
 const SEVERITY_OPTIONS = optionsOf(SEVERITIES);

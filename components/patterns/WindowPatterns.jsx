@@ -3,7 +3,7 @@ import { counted } from '@evenkeel/core/words';
 import { router } from 'expo-router';
 import PatternCard from '@/components/patterns/PatternCard';
 import PeriodCard from '@/components/patterns/PeriodCard';
-import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
+import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -12,7 +12,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useCheckIn } from '@/hooks/diary/useDay';
 import { useWindow } from '@/hooks/patterns/useWindow';
-import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
+import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 import { useToday } from '@/hooks/useClock';
 
 function MoreNeeded({ window, checkInCount }) {

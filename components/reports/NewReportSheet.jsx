@@ -1,13 +1,13 @@
 import { REPORT_RANGES, tooFewCheckIns } from '@evenkeel/core/report/rules';
 import { router } from 'expo-router';
 import ReportForm from '@/components/reports/ReportForm';
-import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
+import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useReportStart } from '@/hooks/reports/useReportStart';
-import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
+import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 
 const LONGEST = REPORT_RANGES.at(-1);
 

@@ -2,7 +2,7 @@ import { daysBetween } from '@evenkeel/core/dates';
 import { counted } from '@evenkeel/core/words';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
+import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ActionRow, List, Row } from '@/components/ui/list';
@@ -11,7 +11,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useHasPlus, useUser } from '@/hooks/diary/useUser';
 import { useReportList } from '@/hooks/reports/useReportList';
-import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
+import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 import { dayWithYear } from '@/lib/format';
 
 const AT_A_TIME = 20;

@@ -1,10 +1,10 @@
 import { symptomChoices } from '@evenkeel/core/diary/symptoms';
 import SymptomChooser from '@/components/profile/SymptomChooser';
-import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
+import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useSymptomChange, useSymptomDefs } from '@/hooks/diary/useSymptomDefs';
-import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
+import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 
 export default function SymptomsScreen() {
 	const symptoms = symptomChoices(useSymptomDefs());

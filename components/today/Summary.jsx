@@ -1,7 +1,7 @@
 import { Text } from '@/components/ui/text';
 import { useIsNewDiary } from '@/hooks/patterns/useIsNewDiary';
 import { useTodayInWords } from '@/hooks/patterns/useTodayInWords';
-import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
+import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 
 /** What stands in for the summary when her last few days hold no check-in. */
 function Welcome() {

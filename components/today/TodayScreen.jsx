@@ -1,13 +1,13 @@
 import RecentConcerns from '@/components/bleeding/RecentConcerns';
 import QuickLog from '@/components/moment/QuickLog';
 import CheckInPrompt from '@/components/today/CheckInPrompt';
-import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
+import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import Greeting from '@/components/today/Greeting';
 import HeadsUp from '@/components/today/HeadsUp';
 import Summary from '@/components/today/Summary';
 import YourWeek from '@/components/today/YourWeek';
 import { Screen } from '@/components/ui/screen';
-import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
+import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 import { useToday } from '@/hooks/useClock';
 
 export default function TodayScreen() {

@@ -1,4 +1,4 @@
-import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
+import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { List, Row } from '@/components/ui/list';
@@ -6,7 +6,7 @@ import { Failure } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { SOURCES } from '@/constants/transfer';
-import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
+import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 
 export default function ChooseFile({ error, onChoose }) {
 	const hasWholeDiary = useHasWholeDiary();

@@ -1,11 +1,11 @@
-import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
+import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import ProgressBar from '@/components/transfer/ProgressBar';
 import { Field } from '@/components/ui/field';
 import { ActionRow, List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useExport } from '@/hooks/transfer/useExport';
-import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
+import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 
 const GROUPS = {
 	'To keep or restore (JSON)': [

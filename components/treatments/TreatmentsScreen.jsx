@@ -4,7 +4,7 @@ import { isOngoing, latestDose } from '@evenkeel/core/treatments/events';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import DiaryOnItsWay from '@/components/today/DiaryOnItsWay';
+import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import Comparison from '@/components/treatments/Comparison';
 import { openTreatment } from '@/components/treatments/openTreatment';
 import { Button } from '@/components/ui/button';
@@ -15,7 +15,7 @@ import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useHasWholeDiary } from '@/hooks/transfer/useHasWholeDiary';
+import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 import { useTreatments } from '@/hooks/treatments/useTreatments';
 import { useToday } from '@/hooks/useClock';
 

@@ -1,5 +1,5 @@
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { useLeaveQuestion } from '@/hooks/treatments/useLeaveQuestion';
+import { useLeaveQuestion } from '@/hooks/useLeaveQuestion';
 
 /** Asks before she leaves a screen that `hasChanges`, by its cross or by the phone's back button. */
 export function LeaveQuestion({

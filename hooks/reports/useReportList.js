@@ -1,6 +1,6 @@
-import { useSyncedRead } from '@/hooks/reports/useSyncedRead';
+import { useDiskQuery } from '@/hooks/diary/useDiskQuery';
 
 const newestFirst = async (diary) =>
 	(await diary.read('reports')).sort((a, b) => b.createdAt.localeCompare(a.createdAt));
 
-export const useReportList = () => useSyncedRead(['reports'], newestFirst);
+export const useReportList = () => useDiskQuery(['reports'], newestFirst).data;

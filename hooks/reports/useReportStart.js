@@ -2,7 +2,7 @@ import { rangeEnding } from '@evenkeel/core/dates';
 import { readReportDiary } from '@evenkeel/core/report/content';
 import { REPORT_RANGES } from '@evenkeel/core/report/rules';
 import { useReportList } from '@/hooks/reports/useReportList';
-import { useSyncedRead } from '@/hooks/reports/useSyncedRead';
+import { useDiskQuery } from '@/hooks/diary/useDiskQuery';
 import { useToday } from '@/hooks/useClock';
 
 export const REPORT_DRAFT = 'draft:report';
@@ -22,7 +22,7 @@ async function readStart(diary, today) {
 /** What a new report starts from, or undefined while it loads. */
 export function useReportStart() {
 	const today = useToday();
-	const start = useSyncedRead(['reportStart', today], (diary) => readStart(diary, today));
+	const { data: start } = useDiskQuery(['reportStart', today], (diary) => readStart(diary, today));
 	const reports = useReportList();
 	return start && reports && { ...start, reports };
 }

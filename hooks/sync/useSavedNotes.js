@@ -2,13 +2,15 @@ import { joinNotes } from '@evenkeel/core/sync/notes';
 import { useMutation } from '@tanstack/react-query';
 import { newId } from '@/device/ids';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useDiskQuery } from '@/hooks/sync/useDiskQuery';
+import { useDiskQuery } from '@/hooks/diary/useDiskQuery';
 import { showFailure, showToast } from '@/lib/toast';
 
 /** Her saved notes from every day, oldest first. */
 export function useAllSavedNotes() {
 	const { diary } = useAccount();
-	const { data = [], error } = useDiskQuery('savedNotes', () => diary.read('savedNotes'));
+	const { data = [], error } = useDiskQuery(['savedNotes'], () => diary.read('savedNotes'), {
+		throwOnError: false,
+	});
 	return { notes: data, error };
 }
 

@@ -1,7 +1,7 @@
 import { describeSync } from '@evenkeel/core/sync/wording';
 import { useStore } from 'zustand';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useDiskQuery } from '@/hooks/sync/useDiskQuery';
+import { useDiskQuery } from '@/hooks/diary/useDiskQuery';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { failureMessage } from '@/lib/failureMessage';
 
@@ -11,7 +11,7 @@ export function useSyncStatus() {
 	const isOnline = useIsOnline();
 	const round = useStore(sync.status);
 	const hasHistory = useStore(diary.state, (state) => state.hasHistory);
-	const outbox = useDiskQuery('outbox', diary.outbox.list);
+	const outbox = useDiskQuery(['outbox'], () => diary.outbox.list(), { throwOnError: false });
 	if (outbox.isPending) return undefined;
 
 	const changes = outbox.data ?? [];

@@ -75,3 +75,14 @@ test('after surgery she completes a report as she makes it, and keeps it past a 
 	await tap(newPhone, /90 days, from/);
 	await sees(newPhone, 'Tamoxifen:');
 });
+
+test('after more than a month away, her earlier messages are one tap away', async () => {
+	const { page } = await app.openDiary({}, { time: clock.now() });
+	await tap(page, /Ask/, 'tab');
+	await ask(page, 'Will soy milk do anything for me?');
+	await sees(page, '4 of 5 messages left today');
+	await passDays(page, 45);
+	await sees(page, 'What is on your mind?');
+	await tap(page, 'Show earlier messages');
+	await sees(page, 'Will soy milk do anything for me?');
+});
