@@ -1,5 +1,10 @@
 import { registerRootComponent } from 'expo';
 
-// The dev server keeps the router's own entry, which notices new routes as they are written.
-if (__DEV__) require('expo-router/entry');
-else registerRootComponent(require('@/components/entry/SplitRouter').default);
+if (__DEV__) {
+	// NativeWind throws if its stylesheet is injected after its runtime has started.
+	require('@/global.css');
+	// The router's own entry notices new routes as they are written.
+	require('expo-router/entry');
+} else {
+	registerRootComponent(require('@/components/entry/SplitRouter').default);
+}
