@@ -35,7 +35,7 @@ function Topics() {
 }
 
 function Results({ query }) {
-	const safety = safetyReply(triage(query, { isUnfinished: true }));
+	const safety = safetyReply(triage(query));
 	const articles = searchLibrary(query);
 	if (!safety && articles.length === 0) {
 		return (

@@ -65,11 +65,7 @@ export function useAsking() {
 
 	const stranded = !isOnline || error ? draft : '';
 	const waiting = useDeferredValue(isPending ? sent.message : stranded);
-	const isUnfinished = waiting !== sent?.message;
-	const safety = useMemo(
-		() => (waiting ? safetyReply(triage(waiting, { isUnfinished })) : null),
-		[waiting, isUnfinished],
-	);
+	const safety = useMemo(() => (waiting ? safetyReply(triage(waiting)) : null), [waiting]);
 
 	return {
 		draft,
