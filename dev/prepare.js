@@ -3,8 +3,8 @@ import { execFileSync } from 'node:child_process';
 import { realpathSync } from 'node:fs';
 import { PROJECT_ROOT } from './paths.js';
 
-const { npm_command: command, npm_config_local_prefix: installingInto } = process.env;
-const isBeingPacked = command === 'pack' || realpathSync(installingInto) !== PROJECT_ROOT;
+const isBeingPacked =
+	process.env.npm_command === 'pack' || realpathSync(process.env.npm_config_local_prefix) !== PROJECT_ROOT;
 
 if (isBeingPacked) {
 	// Its output goes to stderr, so that `npm pack` still prints only the tarball's name.

@@ -6,7 +6,7 @@ import { showFailure } from '@/lib/toast';
 
 /** Its children stay mounted while locked, so that a half-finished check-in is still there afterwards. */
 export default function AppLock({ children }) {
-	const { lock, isLocked, isReady } = useAppLock();
+	const { lock, isLocked } = useAppLock();
 	useCookieRemoval();
 	return (
 		<AppLockContext value={lock}>
@@ -18,7 +18,7 @@ export default function AppLock({ children }) {
 			>
 				{children}
 			</View>
-			{isLocked && isReady && (
+			{isLocked && (
 				<View className="absolute inset-0">
 					<LockScreen onUnlock={() => lock.unlock().catch(showFailure)} />
 				</View>

@@ -27,7 +27,7 @@ export function useAppLock() {
 		return () => void switcherCover.set(false).catch(showFailure);
 	}, [isCoverOn]);
 
-	return { lock, isLocked, isReady: Boolean(choices) };
+	return { lock, isLocked };
 }
 
 /** The two switches in Settings. `cover` is null where there is no app switcher. */
