@@ -10,6 +10,7 @@ const [first, last = first] = (process.env.SEEDS ?? '1-30').split('-').map(Numbe
 
 const server = await startSyncServer({ pageSize: 4 });
 after(server.close);
+const start = server.clock.now();
 
 /** Each live record and each field of the user, by the keys that a story's writes use. */
 async function contentsOf({ diary }) {
@@ -47,6 +48,8 @@ function assertNoNoteVanished(contents, { writes }) {
 
 for (let seed = first; seed <= last; seed += 1) {
 	test(`seed ${seed}: three phones end equal, and no winning write or note is missing`, async () => {
+		// Every story starts at the same time, so that a seed plays alike alone and after a thousand others.
+		server.clock.pass(start - server.clock.now());
 		const story = await playStory(server, seed);
 		const [contents, ...others] = await Promise.all(story.phones.map(contentsOf));
 
