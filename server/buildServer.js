@@ -51,7 +51,11 @@ async function signedInApi(app, { services }) {
 }
 
 async function api(app, { services }) {
-	await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+	await app.register(compress, {
+		encodings: ['gzip'],
+		zlibOptions: { level: 2 },
+		globalDecompression: false,
+	});
 	app.addHook('onRequest', async (request, reply) => {
 		reply.header('cache-control', 'no-store');
 	});

@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { DAY_MS } from '@evenkeel/core/dates';
+import { rowsOf } from '../db/rowsOf.js';
 import { missingAccount, withLockedUser } from '../db/users.js';
 import { signedOut } from '../http/refusal.js';
 
@@ -59,15 +60,13 @@ export async function endSession({ db, keys, now }, refreshToken) {
 /** The `users` row behind an Authorization header whose session is still open. */
 export async function authenticate({ db, keys, now }, authorization = '') {
 	const { sub, sid } = await keys.verify('access', /^Bearer (.+)$/i.exec(authorization)?.[1], now());
-	const user = await db
-		.selectFrom('users')
-		.leftJoin('sessions', (join) =>
-			join.onRef('sessions.user_id', '=', 'users.id').on('sessions.id', '=', sid),
-		)
-		.selectAll('users')
-		.select('sessions.id as session_id')
-		.where('users.id', '=', sub)
-		.executeTakeFirst();
+	const [user] = await rowsOf(
+		db,
+		`select users.*, sessions.id as session_id from users
+		left join sessions on sessions.user_id = users.id and sessions.id = $2
+		where users.id = $1`,
+		[sub, sid],
+	);
 	if (!user) throw await missingAccount(db, sub);
 	if (!user.session_id) throw signedOut();
 	return user;

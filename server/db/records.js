@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { rowsOf } from './rowsOf.js';
 
 // Sorts after every date, so that a first sync, which reads backwards, starts with undated records.
 const UNDATED = 'undated';
@@ -8,19 +8,12 @@ export const recordKey = (entity, id) => `${entity}|${id}`;
 
 /** Raises her stamp by at least `count`, and returns it. Stamps are microseconds that only ever rise for one user. */
 export async function takeStamps(trx, userId, count, now) {
-	const { stamp } = await trx
-		.with('raised', (query) =>
-			query
-				.updateTable('users')
-				.set({ stamp: sql`greatest(stamp, ${now * 1000}) + ${count}` })
-				.where('id', '=', userId)
-				.returning(['id', 'stamp']),
-		)
-		.insertInto('stamps')
-		.columns(['user_id', 'stamp'])
-		.expression((query) => query.selectFrom('raised').select(['id', 'stamp']))
-		.returning('stamp')
-		.executeTakeFirstOrThrow();
+	const [{ stamp }] = await rowsOf(
+		trx,
+		`with raised as (update users set stamp = greatest(stamp, $2) + $3 where id = $1 returning id, stamp)
+		insert into stamps (user_id, stamp) select id, stamp from raised returning stamp`,
+		[userId, now * 1000, count],
+	);
 	return stamp;
 }
 
@@ -33,37 +26,34 @@ export async function writeRecords(trx, userId, entries, now) {
 	if (entries.length === 0) return undefined;
 	const last = await takeStamps(trx, userId, entries.length, now);
 
-	const rows = entries.map(({ entity, record, settledNotes }, index) => ({
-		user_id: userId,
+	const rows = entries.map(({ entity, record, settledNotes }, index) => [
 		entity,
-		id: record.id,
-		stamp: last - entries.length + 1 + index,
-		position: `${record.date ?? UNDATED}|${recordKey(entity, record.id)}`,
-		body: JSON.stringify(record),
-		settled_notes: settledNotes ? JSON.stringify(settledNotes) : null,
-	}));
-	await trx
-		.insertInto('records')
-		.values(rows)
-		.onConflict((conflict) =>
-			conflict.columns(['user_id', 'entity', 'id']).doUpdateSet({
-				stamp: sql`excluded.stamp`,
-				position: sql`excluded.position`,
-				body: sql`excluded.body`,
-				settled_notes: sql`excluded.settled_notes`,
-			}),
-		)
-		.execute();
+		record.id,
+		last - entries.length + 1 + index,
+		`${record.date ?? UNDATED}|${recordKey(entity, record.id)}`,
+		JSON.stringify(record),
+		settledNotes ? JSON.stringify(settledNotes) : null,
+	]);
+	const columns = rows[0].map((_, column) => rows.map((row) => row[column]));
+	await rowsOf(
+		trx,
+		`insert into records (user_id, entity, id, stamp, position, body, settled_notes)
+		select $1::uuid, * from unnest($2::text[], $3::text[], $4::bigint[], $5::text[], $6::json[], $7::json[])
+		on conflict (user_id, entity, id) do update set stamp = excluded.stamp, position = excluded.position,
+			body = excluded.body, settled_notes = excluded.settled_notes`,
+		[userId, ...columns],
+	);
 	return last;
 }
-
-const bodiesOf = (db, userId, entity) =>
-	db.selectFrom('records').select('body').where('user_id', '=', userId).where('entity', '=', entity);
 
 /** What `writeRecords` stored under these ids. */
 export async function findEntries(db, userId, entity, ids) {
 	if (ids.length === 0) return [];
-	const rows = await bodiesOf(db, userId, entity).select('settled_notes').where('id', 'in', ids).execute();
+	const rows = await rowsOf(
+		db,
+		'select body, settled_notes from records where user_id = $1 and entity = $2 and id = any($3)',
+		[userId, entity, ids],
+	);
 	return rows.map((row) => ({ entity, record: row.body, settledNotes: row.settled_notes }));
 }
 
@@ -74,7 +64,11 @@ export async function findRecords(db, userId, entity, ids) {
 
 /** Her live records of one entity, oldest first: all of them, or those dated within `range`. */
 export async function listRecords(db, userId, entity, range) {
-	const rows = await bodiesOf(db, userId, entity)
+	const rows = await db
+		.selectFrom('records')
+		.select('body')
+		.where('user_id', '=', userId)
+		.where('entity', '=', entity)
 		.$if(Boolean(range), (query) =>
 			query.where('position', '>', range.from).where('position', '<', `${range.to}~`),
 		)

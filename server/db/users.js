@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { profileSchema } from '@evenkeel/core/schemas/user';
 import { sql } from 'kysely';
 import { accountDeleted, signedOut } from '../http/refusal.js';
+import { rowsOf } from './rowsOf.js';
 
 // Dated at the epoch, so that her first change wins whatever her phone's clock says.
 const NEW_PROFILE = JSON.stringify(profileSchema.parse({ updatedAt: new Date(0).toISOString() }));
@@ -44,12 +45,7 @@ export async function missingAccount(db, userId) {
  */
 export function withLockedUser(db, userId, change) {
 	return db.transaction().execute(async (trx) => {
-		const user = await trx
-			.selectFrom('users')
-			.selectAll()
-			.where('id', '=', userId)
-			.forUpdate()
-			.executeTakeFirst();
+		const [user] = await rowsOf(trx, 'select * from users where id = $1 for update', [userId]);
 		if (!user) throw await missingAccount(trx, userId);
 		return change(trx, user);
 	});

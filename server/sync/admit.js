@@ -6,7 +6,7 @@ import { ENTITIES } from '@evenkeel/core/sync/entities';
 import { shapeRefusal } from './shapeRefusal.js';
 
 // Her stored zone can be a flight behind her phone, so a date is in the future only when it is so everywhere.
-const EARLIEST_ZONE = 'Pacific/Kiritimati';
+const EARLIEST_ZONE_AHEAD_MS = 14 * 3_600_000;
 
 function impliedDate(entity, input, stored, timeZone) {
 	if (entity === 'checkIns') return input.id;
@@ -19,7 +19,7 @@ function impliedDate(entity, input, stored, timeZone) {
  * @returns {(entity: string, input: object, stored?: object) => { record: object } | { reason: string }}
  */
 export function createAdmission({ timeZone, now }) {
-	const latestDate = localDate(now, EARLIEST_ZONE);
+	const latestDate = new Date(now + EARLIEST_ZONE_AHEAD_MS).toISOString().slice(0, 10);
 
 	return function admit(entity, input, stored) {
 		const misshapen = shapeRefusal(input);
