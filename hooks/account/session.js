@@ -8,6 +8,7 @@ import { privacyChoices } from '@/device/privacyChoices';
 import { accountToErase, signedInAccount } from '@/device/signedInAccount';
 import { storage } from '@/device/storage';
 import { tokens } from '@/device/tokens';
+import { widgetTaps } from '@/device/widgetTaps';
 import { clearPhone } from '@/hooks/account/clearPhone';
 import { closeMarkedSession, markSessionToClose } from '@/hooks/account/closingSession';
 import { addressRefusal, publicClient } from '@/hooks/account/publicClient';
@@ -112,15 +113,15 @@ export async function repairSession() {
 /** Signs out on this phone. Without `erase` her diary stays under her own keys, for her next sign-in. */
 export const leave = ({ erase, endedBy = null }) => depart(endedBy, async () => erase);
 
-/** Signs out by choice. A change that slipped in since the last sync keeps the diary from being erased. */
+/** Signs out by choice. A change or a widget tap that has not synced keeps the diary from being erased. */
 export async function signOut({ erase }) {
 	await depart(null, async (diary) => {
 		// A full phone must still let her out.
 		await markSessionToClose(diary.userId).catch(() => {});
 		return (
 			erase &&
-			diary.outbox.list().then(
-				({ length }) => length === 0,
+			Promise.all([diary.outbox.list(), widgetTaps.list(diary.userId)]).then(
+				(waiting) => waiting.flat().length === 0,
 				() => false,
 			)
 		);
