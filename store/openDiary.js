@@ -56,8 +56,7 @@ export async function openDiary({ storage, userId, now = Date.now }) {
 
 		/** The earliest YYYY-MM in which a dated entity has anything, or null. */
 		async firstMonth(entity) {
-			const [first] = (await shards.names()).filter((name) => name.startsWith(`${entity}:`)).sort();
-			return first?.slice(entity.length + 1) ?? null;
+			return (await storedShardsOf(entity)).map((name) => name.split(':')[1]).find(Boolean) ?? null;
 		},
 
 		/** Gives up changes from the outbox. The next sync starts over, which brings back the server's versions. */

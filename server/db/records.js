@@ -3,9 +3,6 @@ import { rowsOf } from './rowsOf.js';
 // Sorts after every date, so that a first sync, which reads backwards, starts with undated records.
 const UNDATED = 'undated';
 
-/** What names a record among all of hers. */
-export const recordKey = (entity, id) => `${entity}|${id}`;
-
 /** Raises her stamp by at least `count`, and returns it. Stamps are microseconds that only ever rise for one user. */
 export async function takeStamps(trx, userId, count, now) {
 	const [{ stamp }] = await rowsOf(
@@ -30,7 +27,7 @@ export async function writeRecords(trx, userId, entries, now) {
 		entity,
 		record.id,
 		last - entries.length + 1 + index,
-		`${record.date ?? UNDATED}|${recordKey(entity, record.id)}`,
+		`${record.date ?? UNDATED}|${entity}|${record.id}`,
 		JSON.stringify(record),
 		settledNotes ? JSON.stringify(settledNotes) : null,
 	]);
