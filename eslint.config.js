@@ -5,8 +5,9 @@ const globals = require('globals');
 // What each folder may import besides itself. dev/, test/ and bench/ may import anything.
 const MAY_IMPORT = {
 	app: ['components', 'hooks', 'lib', 'constants', 'core'],
-	components: ['hooks', 'lib', 'constants', 'core'],
-	hooks: ['store', 'api', 'device', 'lib', 'constants', 'core'],
+	components: ['hooks', 'services', 'lib', 'constants', 'core'],
+	hooks: ['services', 'store', 'api', 'device', 'lib', 'constants', 'core'],
+	services: ['store', 'api', 'device', 'lib', 'constants', 'core'],
 	store: ['core'],
 	api: ['core'],
 	device: ['lib', 'constants', 'core'],
@@ -30,6 +31,7 @@ module.exports = defineConfig([
 		// This resolver reads the "@/" paths in jsconfig.json. It checks no types.
 		settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
 		rules: {
+			'import/named': 'error',
 			'import/no-cycle': ['error', { ignoreExternal: true }],
 			'import/no-named-as-default-member': 'off',
 			'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],

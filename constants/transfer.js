@@ -11,12 +11,3 @@ export const SOURCES = {
 	bearable: { name: 'Bearable', how: 'Choose its CSV export.' },
 	daylio: { name: 'Daylio', how: 'Choose its CSV export.' },
 };
-
-/** What one record of each of her entities is called. */
-export const RECORD_NAMES = {
-	checkIns: 'check-in',
-	episodes: 'episode',
-	treatments: 'treatment',
-	savedNotes: 'saved note',
-	symptomDefs: 'new symptom',
-};

@@ -20,6 +20,7 @@ const SOURCE_FOLDERS = [
 	'hooks',
 	'lib',
 	'public',
+	'services',
 	'store',
 ];
 const SOURCE_FILES = [

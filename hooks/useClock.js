@@ -1,17 +1,9 @@
-import { localDate } from '@evenkeel/core/dates';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { onReturnToApp } from '@/device/lifecycle';
-import { phoneTimeZone } from '@/device/locale';
+import { readClock } from '@/services/clock';
 
 const MINUTE_MS = 60_000;
-
-/** This instant, with her zone and date. */
-export function readClock() {
-	const now = Date.now();
-	const timeZone = phoneTimeZone();
-	return { now, timeZone, today: localDate(now, timeZone) };
-}
 
 // One reading for the whole app, so that a heading and its contents always belong to one date.
 const useClock = create(readClock);

@@ -11,7 +11,7 @@ import { createKeys } from './auth/keys.js';
 import { RATE_LIMITS } from './auth/rateLimits.js';
 import { authRoutes } from './auth/routes.js';
 import { authenticate } from './auth/sessions.js';
-import { chatRoutes } from './chat/routes.js';
+import { chatRoutes } from './assistant/routes.js';
 import { NEEDS_TOKEN, OPEN_API } from './http/openApi.js';
 import { operationsRoutes } from './http/operations.js';
 import { Refusal } from './http/refusal.js';

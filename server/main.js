@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { buildServer } from './buildServer.js';
-import { chatServices } from './chat/settings.js';
+import { chatServices } from './assistant/settings.js';
 import { connect } from './db/connect.js';
 import { migrate } from './db/migrate.js';
 import { startJobs } from './jobs.js';

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { chatSettings } from './chat/settings.js';
+import { chatSettings } from './assistant/settings.js';
 import { purchaseSettings } from './purchases/settings.js';
 
 const needed = (what) => ({

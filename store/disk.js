@@ -1,7 +1,7 @@
 import { StoreError } from '@/store/errors';
 import { isPiece, readText, writeText } from '@/store/pieces';
 
-export const STORE_VERSION = 1;
+export const STORE_VERSION = 2;
 
 export const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
@@ -32,11 +32,11 @@ export function openDisk(storage, userId) {
 		return value;
 	}
 
-	/** Whether a store exists. One in a later layout is refused. */
-	async function exists() {
-		const version = await read('version', Number.isInteger);
-		if (version > STORE_VERSION) throw new StoreError('too_new');
-		return version !== null;
+	/** The version of the store's layout, or null when there is no store. A later one is refused. */
+	async function version() {
+		const stored = await read('version', Number.isInteger);
+		if (stored > STORE_VERSION) throw new StoreError('too_new');
+		return stored;
 	}
 
 	/** Null removes the value. */
@@ -49,17 +49,13 @@ export function openDisk(storage, userId) {
 		readRaw,
 		write,
 		writeRaw,
-		exists,
+		version,
 		names: () => attempt('unreadable', async () => (await storage.getAllKeys()).map(nameOf).filter(Boolean)),
-
-		async create() {
-			if (!(await exists())) await write('version', STORE_VERSION);
-		},
 
 		/** Runs writes one at a time, unless the store was closed, or another tab has erased or upgraded it. */
 		writing: (action) =>
 			exclusive('write', async () => {
-				if (isClosed || !(await exists())) throw new StoreError('closed');
+				if (isClosed || (await version()) === null) throw new StoreError('closed');
 				return action();
 			}),
 

@@ -1,51 +1,81 @@
 import { parseRecord } from '@evenkeel/core/schemas/parseRecord';
-import { timeOfEdit } from '@evenkeel/core/sync/conflicts';
-import { changedFields, timesFor } from '@evenkeel/core/sync/profile';
+import { NEVER } from '@evenkeel/core/sync/answers';
+import { mergeRecords } from '@evenkeel/core/sync/mergeRecords';
+import { deletionOf, patchOf, timedKeys } from '@evenkeel/core/sync/patches';
 import { StoreError } from '@/store/errors';
-import { unsyncedMark } from '@/store/unsyncedMark';
 
-/** The user with a new profile, in which only the fields that differ get a new time. Null when none does. */
-function withProfile(user, profile) {
-	const fields = changedFields(user, profile);
-	if (fields.length === 0) return null;
-	return { ...user, ...profile, changedAt: { ...user.changedAt, ...timesFor(fields, profile.updatedAt) } };
+const ifLive = (record) => (record?.deleted ? undefined : record);
+
+// `keys` names the answers that the server has yet to get. Without it, that is all of them.
+function unsyncedMark(entity, entry, patch) {
+	if (!entry || (entry.unsynced && !entry.unsynced.keys)) return {};
+	if (patch.deleted || entry.record.deleted) return {};
+	return { keys: [...new Set([...(entry.unsynced?.keys ?? []), ...timedKeys(entity, patch)])] };
 }
 
-/** Her writes. Each is validated, on disk and queued for sync by the time its promise resolves. */
+/** Her writes. Each is validated, on disk and queued for sync by the time its promise resolves to the records written. */
 export function createEdits({ shards, state, userId, now }) {
-	/**
-	 * Replaces each target, found by its `id` and `date`, with `revise(stored, target)`, or leaves it on null.
-	 * `stored` may be a tombstone or undefined. `at` backdates the edit, which still beats what it replaces.
-	 * @returns {Promise<object[]>} the records written
-	 */
-	async function edit(entity, targets, revise, { at } = {}) {
+	function patchFor(entity, { opened, values, stored }, at) {
+		const time = at ?? now();
+		const { record, reason } = parseRecord(
+			entity,
+			{ ...values, updatedAt: NEVER, changedAt: undefined },
+			opened?.updatedAt && opened,
+		);
+		if (reason) throw new StoreError('invalid', { message: reason });
+		if (record.deleted) return deletionOf(record, stored, time);
+		return patchOf(entity, { opened, values: record, stored }, { now: time, isBackdated: at !== undefined });
+	}
+
+	async function write(entity, targets, changeOf, at) {
 		const written = [];
 		const items = targets.map((record) => ({ entity, record }));
-		await shards.change(items, (entry, item) => {
-			const input = revise(entry?.record, item.record);
-			if (!input) return entry;
-			const updatedAt = timeOfEdit(entry?.record, at ?? now());
-			const parsed = parseRecord(entity, { ...input, updatedAt });
-			if (parsed.reason) throw new StoreError('invalid', { message: parsed.reason });
-
-			const record = entity === 'user' ? withProfile(entry.record, parsed.record) : parsed.record;
-			if (!record) return entry;
+		await shards.change(items, (entry, item, keepNotes) => {
+			const stored = entry?.record;
+			const { opened, values } = changeOf(stored, item.record);
+			const patch = values && patchFor(entity, { opened, values, stored }, at);
+			if (!patch) return entry;
+			const { record, savedNotes } = mergeRecords(entity, stored, patch);
+			if (record === stored) return entry;
+			keepNotes(savedNotes);
 			written.push(record);
-			return { record, unsynced: unsyncedMark(entity, entry, record) };
+			return { record, unsynced: unsyncedMark(entity, entry, patch) };
 		});
 		if (written.length > 0) state.setState(({ editCount }) => ({ editCount: editCount + 1 }));
 		return written;
 	}
 
+	/**
+	 * Turns each target, found by its `id` and `date`, into `revise(stored, target)`, or leaves it on null.
+	 * `stored` may be a tombstone or undefined. `at` backdates the edit, which still beats what it replaces.
+	 */
+	const edit = (entity, targets, revise, { at } = {}) =>
+		write(
+			entity,
+			targets,
+			(stored, target) => ({ opened: ifLive(stored), values: revise(stored, target) }),
+			at,
+		);
+
+	/** Sets some fields of a record, if it still exists. */
 	const update = (entity, target, changes) =>
-		edit(entity, [target], (stored) => (stored && !stored.deleted ? { ...stored, ...changes } : null));
+		edit(entity, [target], (stored) => ifLive(stored) && { ...stored, ...changes });
 
 	return {
 		edit,
 		update,
-		save: (entity, records) => edit(entity, records, (stored, record) => record),
+		updateProfile: (changes) => update('user', { id: userId }, changes),
+
+		/** Makes records, or sets the fields that they give. */
+		save: (entity, records) => edit(entity, records, (stored, record) => ({ ...ifLive(stored), ...record })),
+
+		/** Saves only what she changed since a form `opened`, so that what has arrived meanwhile stays. */
+		saveForm(entity, { opened, values }) {
+			const filled = { ...opened, ...values };
+			return write(entity, [filled], () => ({ opened, values: filled }));
+		},
+
 		remove: (entity, records) =>
 			edit(entity, records, (stored, { id, date }) => ({ id, date, deleted: true })),
-		updateProfile: (changes) => update('user', { id: userId }, changes),
 	};
 }

@@ -1,31 +1,31 @@
-import { ENTITIES } from '@evenkeel/core/sync/entities';
-import { mergeProfiles } from '@evenkeel/core/sync/profile';
+import { believableChange, believableStored } from '@evenkeel/core/sync/clocks';
+import { entitiesIn } from '@evenkeel/core/sync/entities';
+import { mergeRecords } from '@evenkeel/core/sync/mergeRecords';
+import { onlyKeys } from '@evenkeel/core/sync/patches';
 
-const planOf = ({ tier, plusExpiresAt, reportCredits }) => ({ tier, plusExpiresAt, reportCredits });
-
-function laterOf(stored, { entity, record }) {
-	if (entity === 'user') return mergeProfiles(record, stored);
-	return stored.updatedAt > record.updatedAt ? stored : record;
-}
-
-/** Stores what the server sent: `user`, and a list for any entity. */
-export function openInbox(shards) {
+/** Stores what the server sent: `user`, and a list for any entity, a later version's included. */
+export function openInbox(shards, serverNow) {
 	let replyCount = 0;
 
-	// An unsynced change is kept, because the server settles every conflict. Her plan always applies.
-	function store(delivery, choose) {
-		const items = Object.keys(ENTITIES).flatMap((entity) =>
-			(delivery[entity] ?? []).map((record) => ({ entity, record })),
+	/** The server's version with her unsynced answers laid over it. Once it holds them all, nothing is left to send. */
+	function withUnsynced(entry, { entity, record: sent }, keepNotes) {
+		const theirs = believableStored(sent, serverNow());
+		const hers = believableChange(onlyKeys(entity, entry.record, entry.unsynced.keys), serverNow());
+		const { record, savedNotes } = mergeRecords(entity, theirs, hers);
+		keepNotes(savedNotes);
+		return record === theirs ? { record: sent } : { record, unsynced: entry.unsynced };
+	}
+
+	function store(delivery, versionToKeep) {
+		const items = entitiesIn(delivery).flatMap((entity) =>
+			delivery[entity].map((record) => ({ entity, record })),
 		);
 		if (delivery.user) items.unshift({ entity: 'user', record: delivery.user });
 
-		return shards.change(items, (entry, item) => {
+		return shards.change(items, (entry, item, keepNotes) => {
 			if (!entry) return { record: item.record };
-			if (entry.unsynced && item.entity !== 'user') return entry;
-			const record = entry.unsynced
-				? { ...entry.record, ...planOf(item.record) }
-				: choose(entry.record, item);
-			return JSON.stringify(record) === JSON.stringify(entry.record) ? entry : { ...entry, record };
+			const next = versionToKeep(entry, item, keepNotes);
+			return JSON.stringify(next) === JSON.stringify(entry) ? entry : next;
 		});
 	}
 
@@ -33,7 +33,11 @@ export function openInbox(shards) {
 		/** For the reply to any call but a pull. A pull may have overtaken it, so it replaces nothing newer. */
 		receiveReply(reply) {
 			replyCount += 1;
-			return store(reply, laterOf);
+			return store(reply, (entry, { entity, record }) => {
+				// The first of the two gives the user her plan, and the second wins a tie.
+				const versions = entity === 'user' ? [record, entry.record] : [entry.record, record];
+				return { ...entry, record: mergeRecords(entity, ...versions).record };
+			});
 		},
 
 		/**
@@ -44,7 +48,9 @@ export function openInbox(shards) {
 			const countBefore = replyCount;
 			return async (page) => {
 				if (replyCount !== countBefore) return false;
-				await store(page, (stored, { record }) => record);
+				await store(page, (entry, item, keepNotes) =>
+					entry.unsynced ? withUnsynced(entry, item, keepNotes) : { record: item.record },
+				);
 				return true;
 			};
 		},

@@ -1,18 +1,40 @@
-/** Values of this account that stay on this phone, such as a draft. */
-export function openLocalValues(disk, now) {
+const PREFIX = 'local:';
+
+/** Values of this account that stay on this phone, such as a draft. Those that a screen has loaded are kept in `state`. */
+export function openLocalValues(disk, state, now) {
+	const get = async (name) => (await disk.read(PREFIX + name))?.value ?? null;
+	const isLoaded = (name) => name in state.getState().localValues;
+	const mirror = (name, value) =>
+		state.setState(({ localValues }) => ({ localValues: { ...localValues, [name]: value } }));
+
+	// None of them is part of her diary, so one that cannot be read counts as absent.
+	const load = (name) => disk.exclusive('write', async () => mirror(name, await get(name).catch(() => null)));
+
+	async function write(name, value) {
+		await disk.write(PREFIX + name, value === null ? null : { value, savedAt: now() });
+		// A form goes on changing the objects that it hands out.
+		if (isLoaded(name)) mirror(name, JSON.parse(JSON.stringify(value)));
+	}
+
 	return {
-		get: async (name) => (await disk.read(`local:${name}`))?.value ?? null,
+		get,
+		load,
 
 		/** Null removes the value. */
-		set: (name, value) =>
-			disk.writing(() => disk.write(`local:${name}`, value === null ? null : { value, savedAt: now() })),
+		set: (name, value) => disk.writing(() => write(name, value)),
+
+		/** Catches up with a stored value that another tab has written. */
+		async reload(storedName) {
+			const name = storedName.slice(PREFIX.length);
+			if (storedName.startsWith(PREFIX) && isLoaded(name)) await load(name);
+		},
 
 		/** Removes the values whose names start with `prefix` and that were last set over `ageMs` ago. */
 		async forgetOlder(prefix, ageMs) {
-			const names = (await disk.names()).filter((name) => name.startsWith(`local:${prefix}`));
+			const names = (await disk.names()).filter((name) => name.startsWith(PREFIX + prefix));
 			for (const name of names) {
 				await disk.writing(async () => {
-					if ((await disk.read(name))?.savedAt < now() - ageMs) await disk.write(name, null);
+					if ((await disk.read(name))?.savedAt < now() - ageMs) await write(name.slice(PREFIX.length), null);
 				});
 			}
 		},

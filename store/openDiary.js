@@ -1,27 +1,27 @@
+import { ENTITIES, isEntityName } from '@evenkeel/core/sync/entities';
 import { createStore } from 'zustand/vanilla';
 import { openDisk } from '@/store/disk';
 import { createEdits } from '@/store/edits';
 import { openInbox } from '@/store/inbox';
 import { openLocalValues } from '@/store/localValues';
+import { migrate } from '@/store/migrations';
 import { openOutbox } from '@/store/outbox';
 import { openProgress } from '@/store/progress';
-import { entityOfShard, isShardName, liveRecords, openShards, shardsFor } from '@/store/shards';
+import { entityOfShard, isShardName, liveRecords, namesOfLast, openShards, shardsFor } from '@/store/shards';
 
 /** One account's diary on this phone. Months load when a screen asks, so its length costs nothing at launch. */
 export async function openDiary({ storage, userId, now = Date.now }) {
 	const disk = openDisk(storage, userId);
-	await disk.create();
+	await migrate(disk);
 
-	// `editCount` rises with her edits here, and `writeCount` with any change to a record.
-	const state = createStore(() => ({ shards: {}, editCount: 0, writeCount: 0 }));
+	// `editCount` rises with her edits here, and not with what sync brings.
+	const state = createStore(() => ({ shards: {}, localValues: {}, editCount: 0 }));
 	const shards = openShards(disk, state);
 	const progress = openProgress(disk, state, now);
-	const inbox = openInbox(shards);
+	const inbox = openInbox(shards, progress.trueTime);
 	const outbox = openOutbox(shards);
+	const local = openLocalValues(disk, state, now);
 	await Promise.all([progress.reload(), shards.load(['user', 'symptomDefs'])]);
-
-	const storedShardsOf = async (entity) =>
-		(await shards.names()).filter((name) => entityOfShard(name) === entity).sort();
 
 	return {
 		userId,
@@ -29,35 +29,37 @@ export async function openDiary({ storage, userId, now = Date.now }) {
 		inbox,
 		outbox,
 		progress,
-		local: openLocalValues(disk, now),
+		local,
 		exclusive: disk.exclusive,
 		close: disk.close,
 		receive: inbox.receiveReply,
 		moveCursor: progress.moveCursor,
 		...createEdits({ shards, state, userId, now: progress.trueTime }),
 
-		/** Keeps an entity in `state`: all of an undated one, or the months of `range`. */
-		load: (entity, range) => shards.load(shardsFor(entity, range)),
+		/** Keeps some of an entity in `state`: the months of `{ from, to }`, those with its `{ last }` records, or all. */
+		async load(entity, range) {
+			if (!shardsFor(entity, range)) await shards.loadNames();
+			for (;;) {
+				const { storedNames, shards: loaded } = state.getState();
+				const names = shardsFor(entity, range, storedNames);
+				const wanted = range?.last ? namesOfLast(range.last, names, loaded) : names;
+				if (wanted.every((name) => loaded[name])) return;
+				await shards.load(wanted);
+			}
+		},
 
-		/** Live records from disk, oldest first, without keeping them in memory. No `range` means all. */
+		/** Live records from disk, oldest first, for work that no screen waits on. No `range` means all. */
 		async read(entity, range) {
-			const names = range ? shardsFor(entity, range) : await storedShardsOf(entity);
+			const names = shardsFor(entity, range) ?? shardsFor(entity, range, await shards.names());
 			const readShard = async (name) => liveRecords([await shards.read(name)], range);
 			return [].concat(...(await Promise.all(names.map(readShard))));
 		},
 
-		/** Whether an entity has `count` live records or more. It reads only the months that it takes to tell. */
-		async hasAtLeast(entity, count) {
-			const names = await storedShardsOf(entity);
-			let found = 0;
-			while (found < count && names.length > 0) found += liveRecords([await shards.read(names.pop())]).length;
-			return found >= count;
-		},
-
-		/** The earliest YYYY-MM in which a dated entity has anything, or null. */
-		async firstMonth(entity) {
-			return (await storedShardsOf(entity)).map((name) => name.split(':')[1]).find(Boolean) ?? null;
-		},
+		/** Every entity that this version knows, and any other that is stored here. */
+		entities: async () =>
+			[...new Set([...Object.keys(ENTITIES), ...(await shards.names()).map(entityOfShard)])].filter(
+				isEntityName,
+			),
 
 		/** Gives up changes from the outbox. The next sync starts over, which brings back the server's versions. */
 		discard: (changes) =>
@@ -70,7 +72,7 @@ export async function openDiary({ storage, userId, now = Date.now }) {
 		async noticeChange(key) {
 			const name = disk.nameOf(key);
 			if (name === 'progress') await progress.reload();
-			else if (name && isShardName(name)) await shards.reload(name);
+			else if (name) await (isShardName(name) ? shards.reload(name) : local.reload(name));
 		},
 	};
 }

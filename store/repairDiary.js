@@ -23,7 +23,7 @@ const salvage = (text) =>
 
 async function isDamaged(disk, name) {
 	try {
-		if (name === 'version') await disk.exists();
+		if (name === 'version') await disk.version();
 		else if (name === UNSYNCED_INDEX) await readUnsyncedIndex(disk);
 		else await disk.read(name, isShardName(name) ? isShard : undefined);
 		return false;

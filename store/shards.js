@@ -1,6 +1,6 @@
 // A shard is one stored value: `{ "#id": { record, unsynced? } }` for an entity, or for one month of a dated entity.
 import { monthOf, monthsIn } from '@evenkeel/core/dates';
-import { ENTITIES } from '@evenkeel/core/sync/entities';
+import { aboutEntity, isEntityName } from '@evenkeel/core/sync/entities';
 import { isObject } from '@/store/disk';
 
 /** The value that names the shards with unsynced entries. */
@@ -8,7 +8,7 @@ export const UNSYNCED_INDEX = 'unsynced';
 
 export const entityOfShard = (name) => name.split(':')[0];
 
-export const isShardName = (name) => name === 'user' || entityOfShard(name) in ENTITIES;
+export const isShardName = (name) => name === 'user' || isEntityName(entityOfShard(name));
 
 export const isShard = (value) =>
 	isObject(value) && Object.values(value).every((entry) => isObject(entry?.record));
@@ -18,10 +18,14 @@ const isIndex = (value) => Array.isArray(value) && value.every((name) => typeof 
 export const readUnsyncedIndex = async (disk) => (await disk.read(UNSYNCED_INDEX, isIndex)) ?? [];
 
 export const shardOf = (entity, { date }) =>
-	ENTITIES[entity]?.dated && date ? `${entity}:${monthOf(date)}` : entity;
+	aboutEntity(entity).dated !== false && date ? `${entity}:${monthOf(date)}` : entity;
 
-export const shardsFor = (entity, range) =>
-	ENTITIES[entity]?.dated ? monthsIn(range).map((month) => `${entity}:${month}`) : [entity];
+/** The shards that hold an entity's `range` of dates. With no dates, those of `storedNames` that hold any of it. */
+export function shardsFor(entity, range, storedNames) {
+	if (aboutEntity(entity).dated === false) return [entity];
+	if (range?.from) return monthsIn(range).map((month) => `${entity}:${month}`);
+	return storedNames?.filter((name) => entityOfShard(name) === entity);
+}
 
 const compare = (a = '', b = '') => (a > b) - (a < b);
 
@@ -42,19 +46,41 @@ function sortedRecords(shard) {
 /** The live records in some shards, oldest first. The shards come in the order of their months. */
 export function liveRecords(shards, range) {
 	const records = [].concat(...shards.map(sortedRecords));
-	return range ? records.filter(({ date }) => date >= range.from && date <= range.to) : records;
+	return range?.from ? records.filter(({ date }) => date >= range.from && date <= range.to) : records;
 }
 
-/** Reads and changes shards on disk, and mirrors into `state` those that a screen has loaded. */
+/** The latest of some shards' names: enough to hold `count` live records, or back to the first that is not `loaded`. */
+export function namesOfLast(count, names, loaded) {
+	let start = names.length;
+	for (let found = 0; start > 0 && found < count; start -= 1) {
+		const shard = loaded[names[start - 1]];
+		found += shard ? sortedRecords(shard).length : count;
+	}
+	return names.slice(start);
+}
+
+const changesIn = (name, shard) =>
+	Object.values(shard)
+		.filter(({ unsynced }) => unsynced)
+		.map((entry) => ({ entity: entityOfShard(name), ...entry }));
+
+/**
+ * Reads and changes shards on disk. What a screen has asked for is kept current in `state`:
+ * some `shards`, all their `storedNames`, and the `unsyncedChanges` of each.
+ */
 export function openShards(disk, state) {
 	const read = async (name) => (await disk.read(name, isShard)) ?? {};
 	const unsyncedNames = () => readUnsyncedIndex(disk);
-	const countWrite = () => state.setState(({ writeCount }) => ({ writeCount: writeCount + 1 }));
+	const names = async () => (await disk.names()).filter(isShardName).sort();
 	const isLoaded = (name) => name in state.getState().shards;
 
-	function mirror(pairs) {
-		if (pairs.length > 0)
-			state.setState(({ shards }) => ({ shards: { ...shards, ...Object.fromEntries(pairs) } }));
+	function mirror(name, shard) {
+		const { shards, storedNames, unsyncedChanges } = state.getState();
+		state.setState({
+			shards: isLoaded(name) ? { ...shards, [name]: shard } : shards,
+			storedNames: storedNames?.includes(name) === false ? [...storedNames, name].sort() : storedNames,
+			unsyncedChanges: unsyncedChanges && { ...unsyncedChanges, [name]: changesIn(name, shard) },
+		});
 	}
 
 	const readAll = (names) => Promise.all(names.map(async (name) => [name, await read(name)]));
@@ -65,7 +91,7 @@ export function openShards(disk, state) {
 		const hasUnsynced = Object.values(shard).some(({ unsynced }) => unsynced);
 		if (hasUnsynced && !index.includes(name)) await disk.write(UNSYNCED_INDEX, [...index, name]);
 		await disk.write(name, shard);
-		if (isLoaded(name)) mirror([[name, shard]]);
+		mirror(name, shard);
 		if (!hasUnsynced && index.includes(name))
 			await disk.write(
 				UNSYNCED_INDEX,
@@ -73,41 +99,64 @@ export function openShards(disk, state) {
 			);
 	}
 
+	async function change(items, revise) {
+		const homes = items.map(({ entity, record }) => shardOf(entity, record));
+		const shards = new Map(await readAll([...new Set(homes)]));
+		const changed = new Set();
+		const notes = [];
+		const keepNotes = (records) => notes.push(...records.map((record) => ({ entity: 'savedNotes', record })));
+		items.forEach((item, index) => {
+			const shard = shards.get(homes[index]);
+			// The prefix keeps an id such as "constructor" apart from an object's own machinery.
+			const key = `#${item.record.id}`;
+			const entry = revise(shard[key], item, keepNotes);
+			if (entry === shard[key]) return;
+			if (entry) shard[key] = entry;
+			else delete shard[key];
+			changed.add(homes[index]);
+		});
+		// Before the records that lose them, so that a kill between the two loses no words.
+		if (notes.length > 0)
+			await change(notes, (entry, { record }) =>
+				entry?.record.updatedAt >= record.updatedAt ? entry : { record, unsynced: {} },
+			);
+		for (const name of changed) await write(name, shards.get(name));
+	}
+
 	return {
 		read,
 		unsyncedNames,
-		names: async () => (await disk.names()).filter(isShardName),
-		load: (names) =>
-			disk.exclusive('write', async () => mirror(await readAll(names.filter((name) => !isLoaded(name))))),
+		names,
+		readChanges: async (name) => changesIn(name, await read(name)),
 
-		reload: (name) =>
+		load: (wanted) =>
 			disk.exclusive('write', async () => {
-				if (isLoaded(name)) mirror(await readAll([name]));
-				countWrite();
+				const pairs = await readAll(wanted.filter((name) => !isLoaded(name)));
+				if (pairs.length > 0)
+					state.setState(({ shards }) => ({ shards: { ...shards, ...Object.fromEntries(pairs) } }));
 			}),
+
+		loadNames: () =>
+			disk.exclusive('write', async () => {
+				if (!state.getState().storedNames) state.setState({ storedNames: await names() });
+			}),
+
+		loadUnsyncedChanges: () =>
+			disk.exclusive('write', async () => {
+				const pairs = await readAll(await unsyncedNames());
+				const unsyncedChanges = Object.fromEntries(
+					pairs.map(([name, shard]) => [name, changesIn(name, shard)]),
+				);
+				state.setState({ unsyncedChanges });
+			}),
+
+		reload: (name) => disk.exclusive('write', async () => mirror(name, await read(name))),
 
 		/**
-		 * Replaces the entry of each `{ entity, record }` with `revise(entry, item)`. Undefined removes it.
+		 * Replaces the entry of each `{ entity, record }` with `revise(entry, item, keepNotes)`. Undefined removes it.
 		 * Every shard is read afresh and revised before any is written, so nothing unread is overwritten,
-		 * and a throw in `revise` changes nothing.
+		 * and a throw in `revise` changes nothing. `keepNotes` takes the saved notes that a merge has made.
 		 */
-		change: (items, revise) =>
-			disk.writing(async () => {
-				const names = items.map(({ entity, record }) => shardOf(entity, record));
-				const shards = new Map(await readAll([...new Set(names)]));
-				const changed = new Set();
-				items.forEach((item, index) => {
-					const shard = shards.get(names[index]);
-					// The prefix keeps an id such as "constructor" apart from an object's own machinery.
-					const key = `#${item.record.id}`;
-					const entry = revise(shard[key], item);
-					if (entry === shard[key]) return;
-					if (entry) shard[key] = entry;
-					else delete shard[key];
-					changed.add(names[index]);
-				});
-				for (const name of changed) await write(name, shards.get(name));
-				if (changed.size > 0) countWrite();
-			}),
+		change: (items, revise) => disk.writing(() => change(items, revise)),
 	};
 }

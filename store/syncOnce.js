@@ -1,16 +1,22 @@
+import { onlyKeys } from '@evenkeel/core/sync/patches';
+import { StoreError } from '@/store/errors';
+
 const STORAGE_FAULTS = ['unreadable', 'damaged', 'unwritable'];
 
 function uploadOf(batch) {
 	const upload = {};
 	for (const { entity, record, unsynced } of batch) {
-		if (entity === 'user') upload.user = record;
-		else (upload[entity] ??= []).push({ ...record, noteEdits: unsynced.noteEdits });
+		const patch = onlyKeys(entity, record, unsynced.keys);
+		if (entity === 'user') upload.user = patch;
+		else (upload[entity] ??= []).push(patch);
 	}
 	return upload;
 }
 
 // `seen` is always saved before anything counts as synced, so that a server which loses it is found out.
 async function exchange({ inbox, outbox, progress, state }, transport) {
+	const passedOver = new Set();
+
 	/** Resolves to whether there is more to pull. */
 	async function pullPage() {
 		const { since, seen } = await progress.reload();
@@ -25,11 +31,11 @@ async function exchange({ inbox, outbox, progress, state }, transport) {
 
 	/** Resolves to whether there was anything to send. */
 	async function pushBatch() {
-		const batch = await outbox.nextBatch(progress.trueTime());
+		const batch = await outbox.nextBatch(progress.trueTime(), passedOver);
 		if (batch.length === 0) return false;
-		const { rejected, seen } = await transport.push(uploadOf(batch), state.getState().seen);
+		const { seen, ...receipt } = await transport.push(uploadOf(batch), state.getState().seen);
 		await progress.update({ seen });
-		await outbox.settle(batch, rejected);
+		for (const key of await outbox.settle(batch, receipt)) passedOver.add(key);
 		return true;
 	}
 
@@ -40,6 +46,10 @@ async function exchange({ inbox, outbox, progress, state }, transport) {
 	});
 	while (await pushBatch()) more = true;
 	while (more) more = await pullPage();
+
+	// A pull has by now confirmed whatever an older server stored without saying so.
+	if (passedOver.size > 0 && (await outbox.list()).some(({ unsynced }) => !unsynced.refusal))
+		throw new StoreError('not_taken');
 }
 
 /**

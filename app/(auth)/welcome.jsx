@@ -1,1 +1,1 @@
-export { default } from '@/components/signIn/WelcomeScreen';
+export { default } from '@/components/auth/WelcomeScreen';

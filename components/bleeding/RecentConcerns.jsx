@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import ConcernCard from '@/components/bleeding/ConcernCard';
 import { Button } from '@/components/ui/button';
 import { useHasBledLately, useRecentConcerns } from '@/hooks/bleeding/useBleeding';
-import { useDismissal } from '@/hooks/bleeding/useDismissal';
+import { useDismissal } from '@/hooks/useDismissal';
 
 function Concerns() {
 	const concerns = useRecentConcerns();

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useLastPeriod } from '@/hooks/bleeding/useBleeding';
-import { useDismissal } from '@/hooks/bleeding/useDismissal';
+import { useDismissal } from '@/hooks/useDismissal';
 
 export default function TwelveMonthMark() {
 	const { start, hasMark } = useLastPeriod() ?? {};

@@ -1,7 +1,7 @@
 import DayCheckIn from '@/components/calendar/DayCheckIn';
-import DayEpisodes from '@/components/moment/DayEpisodes';
-import SavedNotes from '@/components/sync/SavedNotes';
+import DayEpisodes from '@/components/episodes/DayEpisodes';
 import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
+import SavedNotes from '@/components/sync/SavedNotes';
 import DayTreatments from '@/components/treatments/DayTreatments';
 import { Sheet } from '@/components/ui/sheet';
 import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
-import { readClock } from '@/hooks/useClock';
+import { readClock } from '@/services/clock';
 
 const EVENING_FLAGS = ['lateEvening', 'alcohol'];
 

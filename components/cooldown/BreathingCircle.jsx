@@ -2,7 +2,7 @@ import { BREATH_SECONDS } from '@evenkeel/core/cooldown/cooldown';
 import { useEffect, useState } from 'react';
 import { Animated, Easing, Platform, useWindowDimensions } from 'react-native';
 import Halo from '@/components/cooldown/Halo';
-import { useReducedMotion } from '@/hooks/moment/useReducedMotion';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 const SCALES = { in: 1, out: 0.55 };
 const STILL_SCALE = 0.8;

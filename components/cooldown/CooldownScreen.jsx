@@ -6,7 +6,7 @@ import DoneStage from '@/components/cooldown/DoneStage';
 import IntroStage from '@/components/cooldown/IntroStage';
 import NightFrame from '@/components/cooldown/NightFrame';
 import RatingStage from '@/components/cooldown/RatingStage';
-import { useCooldown } from '@/hooks/moment/useCooldown';
+import { useCooldown } from '@/hooks/cooldown/useCooldown';
 
 const STAGES = {
 	intro: IntroStage,

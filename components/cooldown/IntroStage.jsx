@@ -2,7 +2,7 @@ import HaloIcon from '@/components/cooldown/HaloIcon';
 import NightButton from '@/components/cooldown/NightButton';
 import Stage from '@/components/cooldown/Stage';
 import { Text } from '@/components/ui/text';
-import { useRecentHotFlash } from '@/hooks/moment/useRecentHotFlash';
+import { useRecentHotFlash } from '@/hooks/cooldown/useRecentHotFlash';
 import { useTimeZone } from '@/hooks/useClock';
 import { timeOfDay } from '@/lib/format';
 

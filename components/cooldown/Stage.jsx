@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { Text } from '@/components/ui/text';
-import { useCue } from '@/hooks/moment/useCue';
+import { useCue } from '@/hooks/cooldown/useCue';
 
 /** One stage of the cooldown. Its words scroll, and its `actions` stay under her thumb. */
 export default function Stage({ picture, title, lead, touch, actions, children }) {

@@ -1,6 +1,6 @@
 import { DISCLAIMER } from '@evenkeel/core/diary/vocabulary';
-import HealthLinkFields from '@/components/moment/HealthLinkFields';
-import ReminderFields from '@/components/moment/ReminderFields';
+import ReminderFields from '@/components/reminders/ReminderFields';
+import HealthLinkFields from '@/components/sleep/HealthLinkFields';
 import { Notice } from '@/components/ui/notice';
 
 export default function RoutineStep() {

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import ManageSubscription from '@/components/plan/ManageSubscription';
 import DeleteAccountDialog from '@/components/privacy/DeleteAccountDialog';
 import Facts from '@/components/privacy/Facts';
+import ManageSubscription from '@/components/purchases/ManageSubscription';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { DELETION_FACTS } from '@/constants/privacy';

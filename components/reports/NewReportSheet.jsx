@@ -1,4 +1,4 @@
-import { REPORT_RANGES, tooFewCheckIns } from '@evenkeel/core/report/rules';
+import { REPORT_RANGES, tooFewCheckIns } from '@evenkeel/core/reports/rules';
 import { router } from 'expo-router';
 import ReportForm from '@/components/reports/ReportForm';
 import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';

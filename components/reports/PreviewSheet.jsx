@@ -1,4 +1,4 @@
-import { layOutReport } from '@evenkeel/core/report/layOut';
+import { layOutReport } from '@evenkeel/core/reports/layOut';
 import { View } from 'react-native';
 import PreviewSection from '@/components/reports/PreviewSection';
 import { Button } from '@/components/ui/button';

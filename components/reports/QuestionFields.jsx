@@ -1,4 +1,4 @@
-import { REPORT_LIMITS } from '@evenkeel/core/report/rules';
+import { REPORT_LIMITS } from '@evenkeel/core/reports/rules';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';

@@ -1,8 +1,8 @@
-import { REPORT_LIMITS, REPORT_RANGES, tooFewCheckIns } from '@evenkeel/core/report/rules';
+import { REPORT_LIMITS, REPORT_RANGES, tooFewCheckIns } from '@evenkeel/core/reports/rules';
 import { counted } from '@evenkeel/core/words';
 import { router } from 'expo-router';
 import { useController, useFormState } from 'react-hook-form';
-import PurchaseSheet from '@/components/plan/PurchaseSheet';
+import PurchaseSheet from '@/components/purchases/PurchaseSheet';
 import QuestionFields from '@/components/reports/QuestionFields';
 import TreatmentsField from '@/components/reports/TreatmentsField';
 import MedicalContextField from '@/components/settings/MedicalContextField';

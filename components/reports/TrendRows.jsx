@@ -1,4 +1,4 @@
-import { rectOf } from '@evenkeel/core/report/strips';
+import { rectOf } from '@evenkeel/core/reports/strips';
 import { View } from 'react-native';
 import { Rect, Svg } from 'react-native-svg';
 import { Text } from '@/components/ui/text';

@@ -1,14 +1,14 @@
 import Constants from 'expo-constants';
-import HealthLinkFields from '@/components/moment/HealthLinkFields';
-import ReminderFields from '@/components/moment/ReminderFields';
-import WidgetHelp from '@/components/moment/WidgetHelp';
+import ReminderFields from '@/components/reminders/ReminderFields';
 import AccountSection from '@/components/settings/AccountSection';
 import AssistantSection from '@/components/settings/AssistantSection';
 import DataSection from '@/components/settings/DataSection';
 import DiarySection from '@/components/settings/DiarySection';
 import PrivacySection from '@/components/settings/PrivacySection';
+import HealthLinkFields from '@/components/sleep/HealthLinkFields';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import WidgetHelp from '@/components/widget/WidgetHelp';
 
 export default function SettingsScreen() {
 	return (

@@ -8,14 +8,14 @@ import RootStack from '@/components/shell/RootStack';
 import SignedInShell from '@/components/shell/SignedInShell';
 import TroubleScreen from '@/components/shell/TroubleScreen';
 import { Toaster } from '@/components/ui/toaster';
-import { resumeSession } from '@/hooks/account/session';
 import { AccountContext } from '@/hooks/account/useAccount';
 import { useSession } from '@/hooks/account/useSession';
 import { useSessionStart } from '@/hooks/account/useSessionStart';
-import { queryClient } from '@/hooks/queryClient';
 import { useTickingClock } from '@/hooks/useClock';
 import { FONTS } from '@/lib/palette';
 import { navigationTheme, useColors } from '@/lib/theme';
+import { resumeSession } from '@/services/account/startSession';
+import { queryClient } from '@/services/queryClient';
 
 const FONT_FILES = {
 	...Feather.font,

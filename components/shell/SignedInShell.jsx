@@ -1,15 +1,17 @@
 import { PortalHost } from '@rn-primitives/portal';
 import AppLock from '@/components/privacy/AppLock';
 import RootStack from '@/components/shell/RootStack';
-import { useAutoSync } from '@/hooks/account/useAutoSync';
 import { useUser } from '@/hooks/diary/useUser';
-import { useMomentUpkeep } from '@/hooks/moment/useMomentUpkeep';
-import { usePurchaseUpkeep } from '@/hooks/plan/usePurchaseUpkeep';
+import { usePurchaseUpkeep } from '@/hooks/purchases/usePurchaseUpkeep';
+import { useNotificationUpkeep } from '@/hooks/reminders/useNotificationUpkeep';
+import { useAutoSync } from '@/hooks/sync/useAutoSync';
+import { useWidgetUpkeep } from '@/hooks/widget/useWidget';
 
 export default function SignedInShell() {
 	const { stage } = useUser();
 	useAutoSync();
-	useMomentUpkeep();
+	useWidgetUpkeep();
+	useNotificationUpkeep();
 	usePurchaseUpkeep();
 	return (
 		<AppLock>

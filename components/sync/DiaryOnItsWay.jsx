@@ -1,11 +1,11 @@
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { useArrival } from '@/hooks/sync/useArrival';
+import { useDiaryDownload } from '@/hooks/sync/useDiaryDownload';
 
 /** Shown on a new phone until its first sync ends, wherever her diary would otherwise look empty. */
 export default function DiaryOnItsWay() {
-	const { isMoving, retry } = useArrival();
-	if (isMoving) {
+	const { isDownloading, retry } = useDiaryDownload();
+	if (isDownloading) {
 		return (
 			<Notice
 				icon="download"

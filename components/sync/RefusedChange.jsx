@@ -1,3 +1,4 @@
+import { aboutEntity } from '@evenkeel/core/sync/entities';
 import { nameOfChange } from '@evenkeel/core/sync/wording';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -8,8 +9,6 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Text } from '@/components/ui/text';
 import { useRefusedChanges } from '@/hooks/sync/useRefusedChanges';
 import { dayWithYear } from '@/lib/format';
-
-const PAGES = { user: '/more/settings', symptomDefs: '/more/symptoms', treatments: '/more/treatments' };
 
 export default function RefusedChange({ change }) {
 	const { retry, discard } = useRefusedChanges();
@@ -32,7 +31,7 @@ export default function RefusedChange({ change }) {
 				<Button
 					variant="secondary"
 					className="grow"
-					onPress={() => router.navigate(PAGES[change.entity] ?? `/day/${date}`)}
+					onPress={() => router.navigate(aboutEntity(change.entity).route(change.record))}
 				>
 					Open
 				</Button>

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Failure } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { repairSession } from '@/hooks/account/session';
+import { repairSession } from '@/services/account/startSession';
 
 // It also shows in the root's error boundary, where there is no query client.
 export default function RepairOffer({ onRepaired }) {

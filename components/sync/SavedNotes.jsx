@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { useCheckIn } from '@/hooks/diary/useDay';
 import { useRecords } from '@/hooks/diary/useRecords';
 import { useRemoval } from '@/hooks/diary/useRemoval';
-import { useNoteRestoring } from '@/hooks/sync/useSavedNotes';
+import { useNoteRestoring } from '@/hooks/sync/useNoteRestoring';
 
 export default function SavedNotes({ date }) {
 	const savedNotes = useRecords('savedNotes', { from: date, to: date });

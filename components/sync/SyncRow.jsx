@@ -2,12 +2,12 @@ import { counted } from '@evenkeel/core/words';
 import { router } from 'expo-router';
 import { SYNC_ICONS } from '@/components/sync/syncIcons';
 import { ActionRow } from '@/components/ui/list';
-import { useAllSavedNotes } from '@/hooks/sync/useSavedNotes';
+import { useRecords } from '@/hooks/diary/useRecords';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 
 export default function SyncRow() {
 	const { state = 'syncing', title, detail } = useSyncStatus() ?? {};
-	const { notes } = useAllSavedNotes();
+	const notes = useRecords('savedNotes') ?? [];
 	const aboutNotes = notes.length > 0 && `${counted(notes.length, 'saved note')} to look at`;
 	return (
 		<ActionRow

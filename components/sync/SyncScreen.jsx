@@ -6,15 +6,15 @@ import { SYNC_ICONS } from '@/components/sync/syncIcons';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { ActionRow, List } from '@/components/ui/list';
-import { Failure, Notice } from '@/components/ui/notice';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { resumeSession } from '@/hooks/account/session';
+import { useRecords } from '@/hooks/diary/useRecords';
 import { useRefusedChanges } from '@/hooks/sync/useRefusedChanges';
-import { useAllSavedNotes } from '@/hooks/sync/useSavedNotes';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { dayWithYear } from '@/lib/format';
+import { resumeSession } from '@/services/account/startSession';
 
 const MOST_SHOWN = 20;
 
@@ -56,7 +56,7 @@ function SavedNoteList({ notes }) {
 
 export default function SyncScreen() {
 	const status = useSyncStatus();
-	const saved = useAllSavedNotes();
+	const savedNotes = useRecords('savedNotes') ?? [];
 	if (!status) {
 		return (
 			<Screen>
@@ -66,7 +66,7 @@ export default function SyncScreen() {
 	}
 
 	const { state, title, detail, refused } = status;
-	const isDamaged = [status.error, saved.error].some((error) => error?.code === 'damaged');
+	const isDamaged = status.error?.code === 'damaged';
 	return (
 		<Screen className="gap-6">
 			<View className="gap-3" aria-live="polite">
@@ -76,7 +76,6 @@ export default function SyncScreen() {
 					title={title}
 					message={detail}
 				/>
-				{!status.error && <Failure error={saved.error} />}
 				{isDamaged && <RepairOffer onRepaired={resumeSession} />}
 				<Button
 					variant="outline"
@@ -88,7 +87,7 @@ export default function SyncScreen() {
 				</Button>
 			</View>
 			{refused.length > 0 && <RefusedChanges refused={refused} />}
-			{saved.notes.length > 0 && <SavedNoteList notes={saved.notes} />}
+			{savedNotes.length > 0 && <SavedNoteList notes={savedNotes} />}
 			<Text variant="caption">
 				Evenkeel syncs by itself while it is open and online. On a new phone, sign in with the same email and
 				your diary will follow.

@@ -1,7 +1,15 @@
 import * as z from 'zod';
 import { FLOWS, MOOD_TAGS } from '../diary/vocabulary.js';
 import { LIMITS } from '../limits.js';
-import { choiceField, dateField, idField, orUnknown, scaleField, syncFields, textField } from './fields.js';
+import {
+	openChoiceField,
+	dateField,
+	idField,
+	orUnknown,
+	scaleField,
+	syncFields,
+	textField,
+} from './fields.js';
 
 const HOURS_ERROR = `Sleep hours must be from 0 to ${LIMITS.sleepHours}, in steps of 0.5.`;
 const COUNT_ERROR = `A day can hold up to ${LIMITS.symptomsPerDay} symptoms.`;
@@ -9,7 +17,7 @@ const COUNT_ERROR = `A day can hold up to ${LIMITS.symptomsPerDay} symptoms.`;
 const hasNoRepeats = (values) => new Set(values).size === values.length;
 const flag = orUnknown(z.boolean('A flag must be true, false or null.'));
 
-export const checkInSchema = z.object({
+export const checkInSchema = z.looseObject({
 	id: dateField,
 	date: dateField,
 	sleepQuality: orUnknown(scaleField('Sleep quality', 5)),
@@ -17,11 +25,12 @@ export const checkInSchema = z.object({
 	sleepSource: z.enum(['manual', 'health']).default('manual'),
 	mood: orUnknown(scaleField('Mood', 5)),
 	moodTags: z
-		.array(choiceField('A mood tag', MOOD_TAGS))
+		.array(openChoiceField('A mood tag', MOOD_TAGS))
+		.max(LIMITS.choicesPerList)
 		.refine(hasNoRepeats, 'A mood tag is listed twice.')
 		.default([]),
 	symptoms: z
-		.array(z.object({ symptomId: idField, severity: scaleField('Severity', 3) }))
+		.array(z.looseObject({ symptomId: idField, severity: scaleField('Severity', 3) }))
 		.max(LIMITS.symptomsPerDay, COUNT_ERROR)
 		.refine(
 			(symptoms) => hasNoRepeats(symptoms.map(({ symptomId }) => symptomId)),
@@ -30,12 +39,13 @@ export const checkInSchema = z.object({
 		.default([]),
 	tracked: z.array(idField).max(LIMITS.symptomsPerDay, COUNT_ERROR).optional(),
 	period: flag,
-	flow: choiceField('Flow', FLOWS).nullish(),
+	flow: openChoiceField('Flow', FLOWS).nullish(),
 	bleedExpected: z.boolean().optional(),
 	lateEvening: flag,
 	alcohol: flag,
 	caffeine: flag,
 	exercise: flag,
+	triggers: z.record(idField, z.boolean('A trigger must be true or false.')).optional(),
 	note: orUnknown(textField('A note', LIMITS.noteLength)),
 	...syncFields,
 });

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { EPISODE_TYPES } from '../diary/vocabulary.js';
 import {
-	choiceField,
+	openChoiceField,
 	dateField,
 	idField,
 	instantField,
@@ -12,9 +12,9 @@ import {
 
 const countField = z.int('A count must be a whole number, 0 or more.').min(0);
 
-export const episodeSchema = z.object({
+export const episodeSchema = z.looseObject({
 	id: idField,
-	type: choiceField('An episode', EPISODE_TYPES),
+	type: openChoiceField('An episode', EPISODE_TYPES),
 	at: instantField,
 	date: dateField,
 	// Added afterwards to a past day, so `at` says nothing about the time of day.

@@ -34,10 +34,28 @@ export function choiceField(label, words) {
 	return z.enum(values, `${label} must be one of: ${values.join(', ')}.`);
 }
 
+/** The same, or a name that a later version may have added. */
+export function openChoiceField(label, words) {
+	const values = Object.keys(words);
+	const error = `${label} must be one of: ${values.join(', ')}.`;
+	return z
+		.string(error)
+		.regex(/^[a-z]\w{0,39}$/, error)
+		.meta({ examples: values });
+}
+
 /** Null means "not recorded", which is never read as "no". */
 export const orUnknown = (field) => field.nullable().default(null);
 
-export const syncFields = { updatedAt: instantField, deleted: z.literal(false).default(false) };
+export const timeFields = {
+	updatedAt: instantField,
+	changedAt: z.record(z.string(), instantField, '"changedAt" must give a time for each field.').optional(),
+};
+
+export const syncFields = { ...timeFields, deleted: z.literal(false).default(false) };
+
+/** All that can be asked of a later version's entity. */
+export const unknownRecordSchema = z.looseObject({ id: idField, date: dateField.optional(), ...syncFields });
 
 /** A deletion keeps only what files it: its id and, for a dated record, its date. */
 export const tombstoneSchema = z.object({

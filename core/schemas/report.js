@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { REPORT_LIMITS, REPORT_RANGES } from '../report/rules.js';
+import { REPORT_LIMITS, REPORT_RANGES } from '../reports/rules.js';
 import { idField, textField } from './fields.js';
 
 const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();

@@ -1,17 +1,18 @@
 import * as z from 'zod';
 import { isTimeZone } from '../dates.js';
 import { MEDICAL_CONTEXT, STAGES } from '../diary/vocabulary.js';
-import { choiceField, dateField, instantField, orUnknown } from './fields.js';
+import { LIMITS } from '../limits.js';
+import { openChoiceField, dateField, orUnknown, timeFields } from './fields.js';
 
 const ZONE_ERROR = 'That time zone is not known.';
 
 const fields = {
-	stage: orUnknown(choiceField('The stage', STAGES)),
+	stage: orUnknown(openChoiceField('The stage', STAGES)),
 	hasPeriods: orUnknown(z.boolean()),
 	lastPeriodDate: orUnknown(dateField),
 	medicalContext: z
-		.array(choiceField('Medical context', MEDICAL_CONTEXT))
-		.max(Object.keys(MEDICAL_CONTEXT).length)
+		.array(openChoiceField('Medical context', MEDICAL_CONTEXT))
+		.max(LIMITS.choicesPerList)
 		.default([]),
 	reminderTime: orUnknown(z.iso.time({ precision: -1, error: 'Write the reminder time as HH:mm.' })),
 	healthLinkOn: z.boolean().default(false),
@@ -21,15 +22,5 @@ const fields = {
 	timezone: z.string(ZONE_ERROR).max(64, { abort: true }).refine(isTimeZone, ZONE_ERROR).default('UTC'),
 };
 
-export const PROFILE_FIELDS = Object.keys(fields);
-
-const fieldTimes = z.object(
-	Object.fromEntries(PROFILE_FIELDS.map((field) => [field, instantField.optional()])),
-);
-
 /** The part of the user that she writes. Her id, email, tier and credits are the server's. */
-export const profileSchema = z.object({
-	...fields,
-	updatedAt: instantField,
-	changedAt: fieldTimes.optional(),
-});
+export const profileSchema = z.looseObject({ ...fields, ...timeFields });

@@ -1,13 +1,85 @@
+import { foldName } from '../diary/symptoms.js';
+import { EPISODE_TYPES, FLOWS, STAGES } from '../diary/vocabulary.js';
+import { checkInSchema } from '../schemas/checkIn.js';
+import { episodeSchema } from '../schemas/episode.js';
+import { unknownRecordSchema } from '../schemas/fields.js';
+import { savedNoteSchema } from '../schemas/savedNote.js';
+import { symptomDefSchema } from '../schemas/symptomDef.js';
+import { checkTreatmentDates, treatmentSchema } from '../schemas/treatment.js';
+import { profileSchema } from '../schemas/user.js';
+
+const dayRoute = ({ date }) => `/day/${date}`;
+
 /**
- * Every kind of record that syncs, beside the user. A `dated` record has a `date`, and is filed by its month.
- * Only the server writes the ones that are not `hers`.
+ * Every kind of record that syncs, beside the user. Only the server writes those that are not `hers`.
+ *
+ * - `dated`: it has a `date`, which never changes, and is filed by month. Any other must call its dates something else.
+ * - `schema()`: a function, so that a launch builds no schema.
+ * - `label` and `route(record)`: what she calls one, and the screen that shows it.
+ * - `mustKnow`: choices that the server's own rules read, so that it refuses a value that it does not know.
+ * - `sheet`: its spreadsheet in an export. Without one, it goes into the sheet for the rest.
+ * - `sameAs(record)`: what tells an import that she already has a record, beside its id.
+ *
+ * Each field merges alone, unless `merge` says more:
+ *
+ * - `byEntry`: lists and maps that merge entry by entry, with the property that names an entry if it has one.
+ * - `details`: fields that describe another. Giving one confirms that field, and clearing the field clears them.
+ * - `follows`: fields whose earlier answers no longer hold once another field has changed.
+ * - `notes`: her own words, which become a saved note when they lose.
+ * - `unanswered`: a default that is not empty.
+ * - `outlivesDeletion`: an answer given after a deletion stands alone. Other records stay deleted until made anew.
  */
 export const ENTITIES = {
-	symptomDefs: { hers: true, dated: false },
-	checkIns: { hers: true, dated: true },
-	episodes: { hers: true, dated: true },
-	treatments: { hers: true, dated: false },
-	savedNotes: { hers: true, dated: true },
+	symptomDefs: {
+		hers: true,
+		dated: false,
+		schema: () => symptomDefSchema,
+		label: 'symptom',
+		route: () => '/more/symptoms',
+	},
+	checkIns: {
+		hers: true,
+		dated: true,
+		schema: () => checkInSchema.refine(({ id, date }) => id === date, "A check-in's id must be its date."),
+		label: 'check-in',
+		route: dayRoute,
+		mustKnow: { flow: FLOWS },
+		sheet: 'days',
+		merge: {
+			byEntry: { symptoms: 'symptomId', tracked: true, moodTags: true, triggers: true },
+			details: { period: ['flow', 'bleedExpected'], sleepHours: ['sleepSource'] },
+			notes: ['note'],
+			unanswered: { sleepSource: 'manual' },
+			outlivesDeletion: true,
+		},
+	},
+	episodes: {
+		hers: true,
+		dated: true,
+		schema: () => episodeSchema,
+		label: 'episode',
+		route: dayRoute,
+		mustKnow: { type: EPISODE_TYPES },
+		sheet: 'episodes',
+	},
+	treatments: {
+		hers: true,
+		dated: false,
+		schema: () => treatmentSchema.superRefine(checkTreatmentDates),
+		label: 'treatment',
+		route: () => '/more/treatments',
+		sheet: 'treatments',
+		// One that she has typed in again has a new id.
+		sameAs: ({ name, startDate }) => `${foldName(name)}|${startDate}`,
+		merge: { byEntry: { doseChanges: 'date', schedules: 'from' } },
+	},
+	savedNotes: {
+		hers: true,
+		dated: true,
+		schema: () => savedNoteSchema,
+		label: 'saved note',
+		route: dayRoute,
+	},
 	patterns: { hers: false, dated: false },
 	forecasts: { hers: false, dated: false },
 	chatMessages: { hers: false, dated: true },
@@ -16,4 +88,39 @@ export const ENTITIES = {
 	purchases: { hers: false, dated: false },
 };
 
+const PROFILE = {
+	hers: true,
+	dated: false,
+	schema: () => profileSchema,
+	label: 'settings',
+	route: () => '/more/settings',
+	mustKnow: { stage: STAGES },
+	serverFields: ['id', 'email', 'createdAt', 'tier', 'plusExpiresAt', 'reportCredits'],
+	merge: {
+		byEntry: { medicalContext: true },
+		follows: { stage: ['hasPeriods', 'lastPeriodDate'] },
+		// The API promises a time under each of its fields' own names.
+		namesEveryTime: true,
+	},
+};
+
+// An entity from a later version. It is dated if its records have a date.
+const UNKNOWN = { hers: true, schema: () => unknownRecordSchema, label: 'entry', route: () => '/more' };
+
 export const HER_ENTITIES = Object.keys(ENTITIES).filter((entity) => ENTITIES[entity].hers);
+
+/** What is known about an entity, the user or a name from a later version. */
+export const aboutEntity = (entity) => (entity === 'user' ? PROFILE : (ENTITIES[entity] ?? UNKNOWN));
+
+// These share a page of sync, a backup or the phone's storage with the entities.
+const OTHER_NAMES =
+	/^(user|since|more|seen|serverTime|format|version|exportedAt|progress|unsynced|local|damaged|source|profile|skipped|remarks)$/;
+
+export const isEntityName = (name) =>
+	/^[a-z][a-zA-Z\d]{0,39}$/.test(name) && !OTHER_NAMES.test(name) && !(name in {});
+
+/** The entities that an upload, a page or a backup has a list for, a later version's included. */
+export const entitiesIn = (lists) =>
+	Object.keys(lists).filter((name) => isEntityName(name) && Array.isArray(lists[name]));
+
+export const herEntitiesIn = (lists) => entitiesIn(lists).filter((entity) => aboutEntity(entity).hers);

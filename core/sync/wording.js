@@ -1,19 +1,14 @@
 import { EPISODE_TYPES } from '../diary/vocabulary.js';
-import { counted } from '../words.js';
-
-const KINDS = {
-	user: 'Settings',
-	checkIns: 'Check-in',
-	episodes: 'Episode',
-	symptomDefs: 'Symptom',
-	treatments: 'Treatment',
-	savedNotes: 'Saved note',
-};
+import { capitalised, counted } from '../words.js';
+import { aboutEntity } from './entities.js';
 
 /** What she would call a change in the outbox. */
 export function nameOfChange({ entity, record }) {
-	if (record.deleted) return `Deleted ${KINDS[entity].toLowerCase()}`;
-	return record.name ? `${KINDS[entity]}: ${record.name}` : (EPISODE_TYPES[record.type] ?? KINDS[entity]);
+	const { label } = aboutEntity(entity);
+	if (record.deleted) return `Deleted ${label}`;
+	return record.name
+		? `${capitalised(label)}: ${record.name}`
+		: (EPISODE_TYPES[record.type] ?? capitalised(label));
 }
 
 /**

@@ -1,4 +1,4 @@
-import { ENTITIES } from '../sync/entities.js';
+import { ENTITIES, entitiesIn } from '../sync/entities.js';
 import { mapListsInSteps } from './steps.js';
 
 export const BACKUP_FORMAT = 'evenkeel-diary';
@@ -11,15 +11,15 @@ export function backupText({ user, exportedAt }, recordTexts) {
 	const header = { format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt, user };
 	const fields = [
 		...Object.entries(header).map(([name, value]) => `"${name}":${JSON.stringify(value)}`),
-		...Object.keys(ENTITIES).map((entity) => `"${entity}":[\n${(recordTexts[entity] ?? []).join(',\n')}\n]`),
+		...Object.keys({ ...ENTITIES, ...recordTexts }).map(
+			(entity) => `"${entity}":[\n${(recordTexts[entity] ?? []).join(',\n')}\n]`,
+		),
 	];
 	return `{\n${fields.join(',\n')}\n}\n`;
 }
 
 /** The job of writing a backup of `diary`, which holds `user` and a list for every entity. */
 export function* writeBackup(diary, { now }) {
-	const recordTexts = yield* mapListsInSteps(diary, Object.keys(ENTITIES), (record) =>
-		JSON.stringify(record),
-	);
+	const recordTexts = yield* mapListsInSteps(diary, entitiesIn(diary), (record) => JSON.stringify(record));
 	return backupText({ user: diary.user, exportedAt: new Date(now).toISOString() }, recordTexts);
 }

@@ -1,5 +1,4 @@
-import { foldName } from '../diary/symptoms.js';
-import { HER_ENTITIES } from '../sync/entities.js';
+import { aboutEntity, herEntitiesIn } from '../sync/entities.js';
 
 // Her stage, reminder and permissions are her latest choices, so a backup only fills in what is still unanswered.
 const RESTORED_PROFILE_FIELDS = ['lastPeriodDate', 'medicalContext', 'firstDayOfWeek'];
@@ -14,9 +13,7 @@ export function missingProfileFields(profile, user) {
 	return Object.fromEntries(missing.map((field) => [field, profile[field]]));
 }
 
-// A treatment that she has typed in again has a new id.
-const identitiesOf = (entity, record) =>
-	entity === 'treatments' ? [record.id, `${foldName(record.name)}|${record.startDate}`] : [record.id];
+const identitiesOf = (entity, record) => [record.id, aboutEntity(entity).sameAs?.(record) ?? record.id];
 
 function missingRecords(entity, found, hers) {
 	const known = new Set(hers.flatMap((record) => identitiesOf(entity, record)));
@@ -33,7 +30,7 @@ function missingRecords(entity, found, hers) {
  */
 export function planImport(file, diary) {
 	const additions = Object.fromEntries(
-		HER_ENTITIES.map((entity) => [entity, missingRecords(entity, file[entity], diary[entity])]),
+		herEntitiesIn(file).map((entity) => [entity, missingRecords(entity, file[entity], diary[entity] ?? [])]),
 	);
 	const profile = missingProfileFields(file.profile, diary.user);
 	const dates = [...new Set([...additions.checkIns, ...additions.episodes].map(({ date }) => date))].sort();

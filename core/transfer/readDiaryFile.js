@@ -1,5 +1,5 @@
 import { parseRecord } from '../schemas/parseRecord.js';
-import { HER_ENTITIES } from '../sync/entities.js';
+import { HER_ENTITIES, herEntitiesIn } from '../sync/entities.js';
 import { createDraft } from './createDraft.js';
 import { isBackup, readBackup } from './readers/backup.js';
 import { bearable } from './readers/bearable.js';
@@ -78,8 +78,11 @@ export function* readDiaryFileInSteps(file, { dateOrder, symptomDefs = [], today
 		found.skipped.push({ where, reason: reason ?? 'This day has not come yet.' });
 		return null;
 	}
-	const lists = Object.fromEntries(HER_ENTITIES.map((entity) => [entity, found[entity] ?? []]));
-	return { ...found, ...(yield* stretch(0.5, 1, mapListsInSteps(lists, HER_ENTITIES, validated))) };
+	const entities = [
+		...new Set([...HER_ENTITIES, ...(found.source === 'backup' ? herEntitiesIn(found) : [])]),
+	];
+	const lists = Object.fromEntries(entities.map((entity) => [entity, found[entity] ?? []]));
+	return { ...found, ...(yield* stretch(0.5, 1, mapListsInSteps(lists, entities, validated))) };
 }
 
 /**

@@ -114,16 +114,14 @@ function writeTreatments({ treatments }) {
 }
 
 // Whatever has no sheet of its own, so that an entity added later is exported too.
-const OTHER_ENTITIES = Object.keys(ENTITIES).filter(
-	(entity) => !['checkIns', 'episodes', 'treatments'].includes(entity),
-);
+const OTHER_ENTITIES = Object.keys(ENTITIES).filter((entity) => !ENTITIES[entity].sheet);
 
 function writeTheRest(diary) {
 	const records = OTHER_ENTITIES.flatMap((entity) => diary[entity].map((record) => [entity, record]));
 	return writeCsv(
 		['Kind', 'Id', 'Field', 'Value'],
 		[['user', diary.user], ...records],
-		([entity, { id, deleted, ...fields }]) =>
+		([entity, { id, deleted, changedAt, ...fields }]) =>
 			Object.entries(fields).map(([field, value]) => [entity, id, field, value]),
 	);
 }

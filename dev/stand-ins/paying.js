@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@evenkeel/core/dates';
-import { reportContent } from '@evenkeel/core/report/content';
+import { reportContent } from '@evenkeel/core/reports/content';
 import { readStoreToken, writeStoreToken } from './store-tokens.js';
 
 const PERIOD_DAYS = { plus_month: 30, plus_year: 365 };

@@ -1,4 +1,4 @@
 import { useStore } from 'zustand';
-import { session } from '@/hooks/account/session';
+import { session } from '@/services/account/session';
 
 export const useSession = () => useStore(session);

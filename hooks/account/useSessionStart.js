@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 import { watchConnection } from '@/device/lifecycle';
 import { storage } from '@/device/storage';
-import { closeMarkedSession } from '@/hooks/account/closingSession';
-import { followOtherTab, resumeSession, suspendSession } from '@/hooks/account/session';
 import { showFailure } from '@/lib/toast';
+import { closeMarkedSession } from '@/services/account/pendingSignOut';
+import { suspendSession } from '@/services/account/session';
+import { followOtherTab, resumeSession } from '@/services/account/startSession';
 
 /** Opens the last session, follows other tabs, and delivers a sign-out that was made offline. */
 export function useSessionStart() {

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { signOut } from '@/hooks/account/session';
 import { useAccount } from '@/hooks/account/useAccount';
-import { collectWidgetTaps } from '@/hooks/moment/collectWidgetTaps';
 import { showFailure } from '@/lib/toast';
+import { signOut } from '@/services/account/endSession';
+import { collectWidgetTaps } from '@/services/widget/collectWidgetTaps';
 
 /** Signs out once everything has synced. Otherwise `unsyncedCount` says what would be left waiting. */
 export function useSignOut() {

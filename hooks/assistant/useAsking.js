@@ -3,7 +3,7 @@ import { triage } from '@evenkeel/core/assistant/triage';
 import { useMutation } from '@tanstack/react-query';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
-import { sendChat } from '@/api/chat';
+import { sendChat } from '@/api/assistant';
 import { newId } from '@/device/ids';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAllowance } from '@/hooks/assistant/useAllowance';

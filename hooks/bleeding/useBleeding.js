@@ -2,7 +2,6 @@ import { BLEEDING_HISTORY_DAYS, bleedingConcerns } from '@evenkeel/core/bleeding
 import { bleedsIn, periodsAmong } from '@evenkeel/core/bleeding/periods';
 import { hasTwelveMonthMark } from '@evenkeel/core/bleeding/twelveMonths';
 import { addDays, rangeEnding } from '@evenkeel/core/dates';
-import { useDiaryRead } from '@/hooks/diary/useDiaryRead';
 import { useRecords } from '@/hooks/diary/useRecords';
 import { useUser } from '@/hooks/diary/useUser';
 import { useToday } from '@/hooks/useClock';
@@ -51,13 +50,11 @@ export function useLastPeriod() {
 	};
 }
 
-const allCheckIns = (diary) => diary.read('checkIns');
-
 /** Every bleed in her diary, newest first, with her concerns. Undefined while they load. */
 export function useBleedingHistory() {
 	const today = useToday();
 	const user = useUser();
-	const checkIns = useDiaryRead(allCheckIns, () => true);
+	const checkIns = useRecords('checkIns');
 	if (!checkIns) return undefined;
 	const bleeds = bleedsIn(checkIns, user.lastPeriodDate);
 	const periods = new Map(periodsAmong(bleeds).map((period) => [period.start, period]));

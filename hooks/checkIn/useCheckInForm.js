@@ -4,10 +4,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { checkInDraftName } from '@/constants/drafts';
 import { useAccount } from '@/hooks/account/useAccount';
-import { draftName } from '@/hooks/checkIn/useCheckInStart';
-import { useHealthHours } from '@/hooks/checkIn/useHealthHours';
 import { useSymptomDefs } from '@/hooks/diary/useSymptomDefs';
+import { useHealthHours } from '@/hooks/sleep/useHealthHours';
 
 const resolver = zodResolver(checkInSchema.omit({ updatedAt: true }), undefined, { raw: true });
 
@@ -39,21 +39,22 @@ export function useCheckInForm({ date, saved, dayBefore, draft }, { repeat, onSa
 				if (!name) return;
 				changes[name] = values[name];
 				// A draft is a convenience. If storage is failing, Save says so.
-				diary.local.set(draftName(date), changes).catch(() => {});
+				diary.local.set(checkInDraftName(date), changes).catch(() => {});
 			},
 		});
 	}, [form, diary, date, draft]);
 
 	const saving = useMutation({
-		async mutationFn({ lastEvening, ...checkIn }) {
+		async mutationFn({ lastEvening, hasEditedHours: edited, ...checkIn }) {
 			const tracked = trackedOnSave(checkIn, saved, offeredIds);
 			const prefilled = healthHours !== null && { sleepHours: healthHours, sleepSource: 'health' };
-			await diary.save('checkIns', [
-				{ ...checkIn, ...prefilled, tracked, note: checkIn.note?.trim() || null },
-			]);
+			await diary.saveForm('checkIns', {
+				opened: saved ?? blankCheckIn(date),
+				values: { ...checkIn, ...prefilled, tracked, note: checkIn.note?.trim() || null },
+			});
 			if (dayBefore && Object.keys(lastEvening).length > 0)
 				await diary.update('checkIns', dayBefore, lastEvening);
-			await diary.local.set(draftName(date), null);
+			await diary.local.set(checkInDraftName(date), null);
 		},
 		onSuccess: onSaved,
 	});

@@ -1,27 +1,21 @@
 import { addDays } from '@evenkeel/core/dates';
 import { entryRefusal } from '@evenkeel/core/diary/checkIns';
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useAccount } from '@/hooks/account/useAccount';
+import { checkInDraftName } from '@/constants/drafts';
 import { useCheckIn } from '@/hooks/diary/useDay';
+import { useLocalValue } from '@/hooks/diary/useLocalValue';
 import { useToday } from '@/hooks/useClock';
-
-export const draftName = (date) => `draft:${date}`;
 
 /** What the check-in for a date starts from, or undefined while it loads. */
 export function useCheckInStart(date) {
-	const { diary } = useAccount();
-	// Judged by the day on which she opened it, so that midnight takes nothing away.
-	const [openedOn] = useState(useToday());
+	const today = useToday();
 	const saved = useCheckIn(date);
 	const dayBefore = useCheckIn(addDays(date, -1));
-	const draft = useQuery({
-		queryKey: ['draft', date],
-		queryFn: () => diary.local.get(draftName(date)),
-		gcTime: 0,
-		staleTime: Infinity,
-	});
+	const draft = useLocalValue(checkInDraftName(date));
 
-	if (saved === undefined || dayBefore === undefined || draft.isPending) return undefined;
-	return { date, saved, dayBefore, draft: draft.data, refusal: saved ? null : entryRefusal(date, openedOn) };
+	// Read once: saving compares the form with this, and midnight takes nothing away.
+	const [start, setStart] = useState();
+	if (!start && [saved, dayBefore, draft].every((value) => value !== undefined))
+		setStart({ date, saved, dayBefore, draft, refusal: saved ? null : entryRefusal(date, today) });
+	return start;
 }

@@ -5,8 +5,8 @@ import { onReturnToApp } from '@/device/lifecycle';
 import { screenLock } from '@/device/screenLock';
 import { switcherCover } from '@/device/switcherCover';
 import { useAccount } from '@/hooks/account/useAccount';
-import { createAppLock } from '@/hooks/privacy/createAppLock';
 import { showFailure } from '@/lib/toast';
+import { createAppLock } from '@/services/privacy/createAppLock';
 
 export const AppLockContext = createContext(null);
 

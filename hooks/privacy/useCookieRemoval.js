@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { closeSession } from '@/api/auth';
 import { tokens } from '@/device/tokens';
-import { publicClient } from '@/hooks/account/publicClient';
-import { session } from '@/hooks/account/session';
+import { publicClient } from '@/services/account/publicClient';
+import { session } from '@/services/account/session';
 
 // Only the server can remove its httpOnly cookie. One that stays holds just an id that now names nobody.
 function removeCookieIfDeleted({ endedBy }) {

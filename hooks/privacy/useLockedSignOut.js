@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { privacyChoices } from '@/device/privacyChoices';
-import { signOut } from '@/hooks/account/session';
 import { useAccount } from '@/hooks/account/useAccount';
 import { showFailure } from '@/lib/toast';
+import { signOut } from '@/services/account/endSession';
 
 /** The way past a lock that will not open: her email code then lets her back in. Unsynced entries are kept. */
 export function useLockedSignOut() {

@@ -1,4 +1,4 @@
-import { reportContent } from '@evenkeel/core/report/content';
+import { reportContent } from '@evenkeel/core/reports/content';
 import { useMemo } from 'react';
 import { useUser } from '@/hooks/diary/useUser';
 

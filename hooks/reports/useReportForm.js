@@ -1,13 +1,13 @@
-import { REPORT_CHECK_INS } from '@evenkeel/core/report/rules';
+import { REPORT_CHECK_INS } from '@evenkeel/core/reports/rules';
 import { reportRequestSchema } from '@evenkeel/core/schemas/report';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { requestReport } from '@/api/reports';
+import { REPORT_DRAFT } from '@/constants/drafts';
 import { newId } from '@/device/ids';
 import { useAccount } from '@/hooks/account/useAccount';
-import { REPORT_DRAFT } from '@/hooks/reports/useReportStart';
 
 const resolver = zodResolver(reportRequestSchema);
 

@@ -1,6 +1,7 @@
-import { useDiskQuery } from '@/hooks/diary/useDiskQuery';
+import { useRecords } from '@/hooks/diary/useRecords';
 
-const newestFirst = async (diary) =>
-	(await diary.read('reports')).sort((a, b) => b.createdAt.localeCompare(a.createdAt));
-
-export const useReportList = () => useDiskQuery(['reports'], newestFirst).data;
+/** Her reports, newest first, or undefined while they load. */
+export function useReportList() {
+	const reports = useRecords('reports');
+	return reports && [...reports].sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+}

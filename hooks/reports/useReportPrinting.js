@@ -1,5 +1,5 @@
-import { reportHtml } from '@evenkeel/core/report/html';
-import { paperFor } from '@evenkeel/core/report/paper';
+import { reportHtml } from '@evenkeel/core/reports/html';
+import { paperFor } from '@evenkeel/core/reports/paper';
 import { useMutation } from '@tanstack/react-query';
 import { phoneRegion } from '@/device/locale';
 import { PRINT_ACTION, printPage } from '@/device/print';

@@ -1,28 +1,26 @@
+import { BLEEDING_HISTORY_DAYS } from '@evenkeel/core/bleeding/concerns';
 import { rangeEnding } from '@evenkeel/core/dates';
-import { readReportDiary } from '@evenkeel/core/report/content';
-import { REPORT_RANGES } from '@evenkeel/core/report/rules';
+import { REPORT_RANGES } from '@evenkeel/core/reports/rules';
+import { REPORT_DRAFT } from '@/constants/drafts';
+import { useLocalValue } from '@/hooks/diary/useLocalValue';
+import { useRecords } from '@/hooks/diary/useRecords';
 import { useReportList } from '@/hooks/reports/useReportList';
-import { useDiskQuery } from '@/hooks/diary/useDiskQuery';
 import { useToday } from '@/hooks/useClock';
-
-export const REPORT_DRAFT = 'draft:report';
-
-async function readStart(diary, today) {
-	const [records, draft] = await Promise.all([
-		readReportDiary(diary.read, today, REPORT_RANGES.at(-1)),
-		diary.local.get(REPORT_DRAFT),
-	]);
-	const countIn = ({ from }) => records.checkIns.filter(({ date }) => date >= from).length;
-	const checkInCounts = Object.fromEntries(
-		REPORT_RANGES.map((days) => [days, countIn(rangeEnding(today, days))]),
-	);
-	return { records, draft, checkInCounts };
-}
 
 /** What a new report starts from, or undefined while it loads. */
 export function useReportStart() {
 	const today = useToday();
-	const { data: start } = useDiskQuery(['reportStart', today], (diary) => readStart(diary, today));
+	const checkIns = useRecords('checkIns', rangeEnding(today, BLEEDING_HISTORY_DAYS));
+	const episodes = useRecords('episodes', rangeEnding(today, REPORT_RANGES.at(-1)));
+	const symptomDefs = useRecords('symptomDefs');
+	const treatments = useRecords('treatments');
 	const reports = useReportList();
-	return start && reports && { ...start, reports };
+	const draft = useLocalValue(REPORT_DRAFT);
+	if (!checkIns || !episodes || !treatments || !reports || draft === undefined) return undefined;
+
+	const countIn = ({ from }) => checkIns.filter(({ date }) => date >= from).length;
+	const checkInCounts = Object.fromEntries(
+		REPORT_RANGES.map((days) => [days, countIn(rangeEnding(today, days))]),
+	);
+	return { records: { checkIns, episodes, symptomDefs, treatments, today }, draft, checkInCounts, reports };
 }

@@ -1,7 +1,7 @@
 import { describeSync } from '@evenkeel/core/sync/wording';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useDiskQuery } from '@/hooks/diary/useDiskQuery';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { failureMessage } from '@/lib/failureMessage';
 
@@ -11,17 +11,22 @@ export function useSyncStatus() {
 	const isOnline = useIsOnline();
 	const round = useStore(sync.status);
 	const hasHistory = useStore(diary.state, (state) => state.hasHistory);
-	const outbox = useDiskQuery(['outbox'], () => diary.outbox.list(), { throwOnError: false });
-	if (outbox.isPending) return undefined;
+	const unsyncedChanges = useStore(diary.state, (state) => state.unsyncedChanges);
+	// This screen offers the repair, so it shows a failed read itself.
+	const [readError, setReadError] = useState(null);
+	useEffect(() => {
+		if (!unsyncedChanges) diary.outbox.load().then(() => setReadError(null), setReadError);
+	}, [diary, unsyncedChanges, round]);
+	if (!unsyncedChanges && !readError) return undefined;
 
-	const changes = outbox.data ?? [];
+	const changes = Object.values(unsyncedChanges ?? {}).flat();
 	const refused = changes.filter(({ unsynced }) => unsynced.refusal);
-	const error = outbox.error ?? round.error;
+	const error = readError ?? round.error;
 	const words = describeSync({
 		waitingCount: changes.length - refused.length,
 		refusedCount: refused.length,
 		// An outbox that cannot be read must not pass for an empty one, offline or not.
-		isOnline: isOnline || outbox.isError,
+		isOnline: isOnline || Boolean(readError),
 		hasHistory,
 		failure: error && failureMessage(error),
 	});

@@ -1,15 +1,14 @@
-import { ENTITIES } from '@evenkeel/core/sync/entities';
 import { writeBackup } from '@evenkeel/core/transfer/backup';
 import { SPREADSHEETS } from '@evenkeel/core/transfer/spreadsheets';
 import { useMutation } from '@tanstack/react-query';
 import { files } from '@/device/files';
 import { useAccount } from '@/hooks/account/useAccount';
-import { collectWidgetTaps } from '@/hooks/moment/collectWidgetTaps';
-import { readEntities } from '@/hooks/transfer/readEntities';
-import { runJob } from '@/hooks/transfer/runJob';
 import { useProgress } from '@/hooks/transfer/useProgress';
-import { readClock } from '@/hooks/useClock';
 import { showFailure } from '@/lib/toast';
+import { readClock } from '@/services/clock';
+import { readEntities } from '@/services/transfer/readEntities';
+import { runJob } from '@/services/transfer/runJob';
+import { collectWidgetTaps } from '@/services/widget/collectWidgetTaps';
 
 const CSV = { extension: 'csv', mimeType: 'text/csv' };
 
@@ -19,7 +18,6 @@ const FILES = {
 		name: 'backup',
 		extension: 'json',
 		mimeType: 'application/json',
-		entities: Object.keys(ENTITIES),
 		write: writeBackup,
 	},
 	days: { name: 'days', ...CSV, ...SPREADSHEETS.days },
@@ -35,7 +33,7 @@ export function useExport() {
 	const exporting = useMutation({
 		onMutate: restart,
 		async mutationFn(kind) {
-			const { name, extension, mimeType, entities, write } = FILES[kind];
+			const { name, extension, mimeType, write, entities = await diary.entities() } = FILES[kind];
 			const clock = readClock();
 			await collectWidgetTaps(diary);
 			const records = await readEntities(diary, entities, between(0, 50));

@@ -6,11 +6,11 @@ import { summarise } from '@evenkeel/core/transfer/summarise';
 import { useState } from 'react';
 import { files } from '@/device/files';
 import { useAccount } from '@/hooks/account/useAccount';
-import { readEntities } from '@/hooks/transfer/readEntities';
-import { runJob } from '@/hooks/transfer/runJob';
-import { saveImport } from '@/hooks/transfer/saveImport';
 import { useProgress } from '@/hooks/transfer/useProgress';
-import { readClock } from '@/hooks/useClock';
+import { readClock } from '@/services/clock';
+import { readEntities } from '@/services/transfer/readEntities';
+import { runJob } from '@/services/transfer/runJob';
+import { saveImport } from '@/services/transfer/saveImport';
 
 const CHOOSING = { name: 'choosing' };
 

@@ -1,6 +1,7 @@
 import { checkTreatmentDates, treatmentSchema } from '@evenkeel/core/schemas/treatment';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { newId } from '@/device/ids';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -14,11 +15,15 @@ const resolver = zodResolver(
 export function useTreatmentForm(saved) {
 	const { diary } = useAccount();
 	const today = useToday();
+	const [opened] = useState(saved);
 	const blank = { name: '', kind: null, startDate: today, stopDate: null, doseChanges: [] };
 	const form = useForm({ resolver, defaultValues: { ...blank, ...saved, dose: saved?.dose ?? '' } });
 	const saving = useMutation({
 		mutationFn: (values) =>
-			diary.save('treatments', [{ ...values, id: saved?.id ?? newId(), dose: values.dose || null }]),
+			diary.saveForm('treatments', {
+				opened,
+				values: { ...values, id: opened?.id ?? newId(), dose: values.dose || null },
+			}),
 	});
 	return {
 		form,

@@ -8,8 +8,8 @@ export async function exportAccount({ db, now }, user) {
 		.selectFrom('records')
 		.select(['entity', sql`string_agg(body::text, ${',\n'} order by position)`.as('json')])
 		.where('user_id', '=', user.id)
-		// PostgreSQL's JSON operators fail on a note that holds \u0000. Her own text cannot match: its quotes are escaped.
-		.where(sql`body::text`, 'not like', '%"deleted":true%')
+		// PostgreSQL's JSON operators fail on a note that holds \u0000. A tombstone always ends this way.
+		.where(sql`body::text`, 'not like', '%"deleted":true}')
 		.groupBy('entity')
 		.execute();
 	return backupText(

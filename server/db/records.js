@@ -23,40 +23,34 @@ export async function writeRecords(trx, userId, entries, now) {
 	if (entries.length === 0) return undefined;
 	const last = await takeStamps(trx, userId, entries.length, now);
 
-	const rows = entries.map(({ entity, record, settledNotes }, index) => [
+	const rows = entries.map(({ entity, record }, index) => [
 		entity,
 		record.id,
 		last - entries.length + 1 + index,
 		`${record.date ?? UNDATED}|${entity}|${record.id}`,
 		JSON.stringify(record),
-		settledNotes ? JSON.stringify(settledNotes) : null,
 	]);
 	const columns = rows[0].map((_, column) => rows.map((row) => row[column]));
 	await rowsOf(
 		trx,
-		`insert into records (user_id, entity, id, stamp, position, body, settled_notes)
-		select $1::uuid, * from unnest($2::text[], $3::text[], $4::bigint[], $5::text[], $6::json[], $7::json[])
+		`insert into records (user_id, entity, id, stamp, position, body)
+		select $1::uuid, * from unnest($2::text[], $3::text[], $4::bigint[], $5::text[], $6::json[])
 		on conflict (user_id, entity, id) do update set stamp = excluded.stamp, position = excluded.position,
-			body = excluded.body, settled_notes = excluded.settled_notes`,
+			body = excluded.body`,
 		[userId, ...columns],
 	);
 	return last;
 }
 
-/** What `writeRecords` stored under these ids. */
-export async function findEntries(db, userId, entity, ids) {
+/** Her records with these ids, tombstones included. */
+export async function findRecords(db, userId, entity, ids) {
 	if (ids.length === 0) return [];
 	const rows = await rowsOf(
 		db,
-		'select body, settled_notes from records where user_id = $1 and entity = $2 and id = any($3)',
+		'select body from records where user_id = $1 and entity = $2 and id = any($3)',
 		[userId, entity, ids],
 	);
-	return rows.map((row) => ({ entity, record: row.body, settledNotes: row.settled_notes }));
-}
-
-/** Her records with these ids, tombstones included. */
-export async function findRecords(db, userId, entity, ids) {
-	return (await findEntries(db, userId, entity, ids)).map(({ record }) => record);
+	return rows.map(({ body }) => body);
 }
 
 /** Her live records of one entity, oldest first: all of them, or those dated within `range`. */

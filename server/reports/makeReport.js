@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { daysBetween } from '@evenkeel/core/dates';
-import { readReportDiary, reportContent } from '@evenkeel/core/report/content';
+import { readReportDiary, reportContent } from '@evenkeel/core/reports/content';
 import { listRecords } from '../db/records.js';
 import { Refusal } from '../http/refusal.js';
 import { describeFault } from '../http/replyToError.js';

@@ -1,6 +1,6 @@
 import { localDate, monthOf, rangeEnding, rangeOfMonth } from '@evenkeel/core/dates';
 import { reportPayment } from '@evenkeel/core/diary/plan';
-import { REPORT_LIMITS, tooFewCheckIns } from '@evenkeel/core/report/rules';
+import { REPORT_LIMITS, tooFewCheckIns } from '@evenkeel/core/reports/rules';
 import { findRecords, listRecords, writeRecords } from '../db/records.js';
 import { presentUser, withLockedUser } from '../db/users.js';
 import { Refusal } from '../http/refusal.js';

@@ -41,7 +41,10 @@ export async function pull(services, user, since) {
 	const { rows, next } = await readPage(services, user, cursor);
 
 	const lists = new Map(Object.keys(ENTITIES).map((entity) => [entity, []]));
-	for (const { entity, json } of rows) lists.get(entity).push(json);
+	for (const { entity, json } of rows) {
+		if (!lists.has(entity)) lists.set(entity, []);
+		lists.get(entity).push(json);
+	}
 	const header = {
 		user: presentUser(user, services.now()),
 		since: writeCursor(next),

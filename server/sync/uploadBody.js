@@ -1,23 +1,24 @@
 import { LIMITS } from '@evenkeel/core/limits';
 import { tombstoneSchema } from '@evenkeel/core/schemas/fields';
-import { SCHEMAS } from '@evenkeel/core/schemas/parseRecord';
-import { HER_ENTITIES } from '@evenkeel/core/sync/entities';
+import { aboutEntity, HER_ENTITIES, herEntitiesIn } from '@evenkeel/core/sync/entities';
 import * as z from 'zod';
 
 const described = (schema) => z.toJSONSchema(schema, { io: 'input' });
 
 // Records are only described here, for OpenAPI. They are checked one by one later, so that a bad one is refused alone.
 const listOf = (entity) =>
-	z.array(z.unknown().meta({ anyOf: [SCHEMAS[entity], tombstoneSchema].map(described) })).optional();
+	z
+		.array(z.unknown().meta({ anyOf: [aboutEntity(entity).schema(), tombstoneSchema].map(described) }))
+		.optional();
 
 const countRecords = (upload) =>
-	HER_ENTITIES.reduce((count, entity) => count + (upload[entity]?.length ?? 0), 0);
+	herEntitiesIn(upload).reduce((count, entity) => count + upload[entity].length, 0);
 
 export const uploadBody = z
-	.object({
+	.looseObject({
 		user: z
 			.looseObject({})
-			.meta({ properties: described(SCHEMAS.user).properties })
+			.meta({ properties: described(aboutEntity('user').schema()).properties })
 			.nullish(),
 		...Object.fromEntries(HER_ENTITIES.map((entity) => [entity, listOf(entity)])),
 	})

@@ -87,7 +87,7 @@ test('a damaged month that only sync has met is repaired from Settings', async (
 
 test('a diary from a newer version asks for an update, and offers no repair', async () => {
 	const { page, her } = await openSyncedDiary();
-	await onStorage(page, 'put', '2', keyOf(her, 'version'));
+	await onStorage(page, 'put', '99', keyOf(her, 'version'));
 	await page.reload();
 	await sees(page, 'saved by a newer version');
 	await inspect(page, 'store-too-new');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { readDiaryFile } from '@evenkeel/core/transfer/readDiaryFile';
-import { saveImport } from '@/hooks/transfer/saveImport';
+import { saveImport } from '@/services/transfer/saveImport';
 import { startTwoPhones, syncInTurn } from '../support/syncingPhone.js';
 import { MINUTE_MS, startSyncServer } from '../support/syncServer.js';
 
@@ -15,8 +15,8 @@ test('an import fills a deleted day, and loses to one that her other phone has n
 	await offline.checkIn({ mood: 5 }, '2026-11-10');
 	server.clock.pass(MINUTE_MS);
 
-	const additions = readDiaryFile('Date,Mood\n2026-11-09,1\n2026-11-10,1');
-	await saveImport(importing.diary, { additions }, () => {});
+	const { checkIns } = readDiaryFile('Date,Mood\n2026-11-09,1\n2026-11-10,1');
+	await saveImport(importing.diary, { additions: { checkIns } }, () => {});
 	await syncInTurn(importing, offline, importing);
 	for (const phone of [importing, offline])
 		assert.deepEqual(await phone.valuesOf('checkIns', 'mood'), [1, 5]);

@@ -25,11 +25,11 @@ async function uploadUnheard(phone) {
 	await assert.rejects(phone.sync(), { code: 'unreachable' });
 }
 
-test("of two check-ins for one date the later is kept, and the other's note is saved, whichever syncs first", async () => {
+test('of two notes for one date the later is kept and the other is saved, whichever syncs first', async () => {
 	for (const loserSyncsFirst of [true, false]) {
 		const [loser, winner] = await startTwoPhones(server);
 		await loser.checkIn({ mood: 2, note: NOTE });
-		await winner.checkIn({ mood: 4 });
+		await winner.checkIn({ mood: 4, note: 'Slept on.' });
 		assert.deepEqual(await savedAfterSyncing(...(loserSyncsFirst ? [loser, winner] : [winner, loser])), [
 			NOTE,
 		]);
@@ -66,7 +66,7 @@ test('nor does an offline edit that only carried the note along', async () => {
 test('a saved note that she discarded stays discarded when its upload is repeated', async () => {
 	const [stale, other] = await startTwoPhones(server);
 	await stale.checkIn({ note: NOTE });
-	await other.checkIn({}).then(other.sync);
+	await other.checkIn({ note: 'Slept on.' }).then(other.sync);
 	await uploadUnheard(stale);
 	assert.deepEqual(await savedAfterSyncing(other), [NOTE]);
 
@@ -79,6 +79,6 @@ test('a note that she deleted and then wrote again is saved if it loses', async 
 	await phone.checkIn({ note: null });
 	await syncInTurn(phone, other);
 	await phone.checkIn({ note: NOTE });
-	await other.checkIn({ mood: 5 });
+	await other.checkIn({ note: 'Slept on.' });
 	assert.deepEqual(await savedAfterSyncing(other, phone), [NOTE]);
 });

@@ -56,14 +56,14 @@ for (const [name, skew] of [
 ]) {
 	test(`a phone that is years ${name} wins when it wrote last, and loses when it wrote first`, async () => {
 		const [right, wrong] = await startTwoPhones(server, { skew });
-		for (const [first, last] of [
-			[right, wrong],
-			[wrong, right],
+		for (const [first, last, early, late] of [
+			[right, wrong, 1, 2],
+			[wrong, right, 4, 5],
 		]) {
-			await first.checkIn({ mood: 1 });
-			await last.checkIn({ mood: 5 });
+			await first.checkIn({ mood: early });
+			await last.checkIn({ mood: late });
 			await syncInTurn(last, first, last);
-			for (const phone of [first, last]) assert.deepEqual(await phone.valuesOf('checkIns', 'mood'), [5]);
+			for (const phone of [first, last]) assert.deepEqual(await phone.valuesOf('checkIns', 'mood'), [late]);
 		}
 	});
 }

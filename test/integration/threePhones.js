@@ -1,74 +1,93 @@
-// One seeded story: three phones edit one diary through every kind of fault, and then sync in peace.
+// One seeded story: three phones of two versions edit one diary through every kind of fault, and then sync in peace.
 import { DAY_MS } from '@evenkeel/core/dates';
-import { changedFields } from '@evenkeel/core/sync/profile';
+import { deletionTime } from '@evenkeel/core/sync/answers';
 import { seededRandom } from '../../dev/random.js';
 import { newEmail } from '../support/backend.js';
-import { aCheckIn, anEpisode, aSymptom } from '../support/records.js';
+import { nextVersion } from '../support/nextVersion.js';
 import { lose, startPhone } from '../support/syncingPhone.js';
 import { MINUTE_MS } from '../support/syncServer.js';
+import * as thisVersion from '../support/thisVersion.js';
+import { TARGETS } from './questions.js';
 
 const STEPS = 40;
 const SKEWS = [0, 0, -3 * MINUTE_MS, 4 * MINUTE_MS, -DAY_MS, DAY_MS, -3000 * DAY_MS, 3000 * DAY_MS];
 const EXPECTED_FAULTS = ['unreachable', 'unwritable', 'signed_out'];
-
-// Few records, in two months, so that phones often collide.
-const TARGETS = [
-	...['2026-10-31', '2026-11-01', '2026-11-02'].map((date) => ['checkIns', aCheckIn(date)]),
-	...['2026-10-31T03:00Z', '2026-11-01T03:00Z'].map((at) => ['episodes', anEpisode(at)]),
-	['symptomDefs', aSymptom('Itching')],
-];
-const PROFILE_VALUES = {
-	stage: ['perimenopause', 'menopause', 'not_sure'],
-	reminderTime: ['08:00', '20:00', '21:30'],
-	timezone: ['Europe/London', 'Asia/Tokyo', 'America/Lima'],
-};
+const VERSIONS = [thisVersion, nextVersion];
 
 function tolerate(error) {
 	if (!EXPECTED_FAULTS.includes(error.code)) throw error;
 }
 
 /**
- * Resolves to the `phones`, with a fourth that signed in at the end, and every acknowledged write in true order,
- * as `{ key, before, after }`. In a story where `clocksJump`, no phone can know that order.
+ * Resolves to the `phones`, with a fourth that signed in at the end, and every acknowledged answer and deletion
+ * as `writes`, in true order. In a story where `clocksJump`, no phone can know that order.
  */
 export async function playStory(server, seed) {
 	const { pick, chance, between } = seededRandom(seed);
 	const email = newEmail();
 	const clocksJump = chance(0.25);
+	await server.deploy(pick(VERSIONS));
 	const phones = [];
-	while (phones.length < 3) phones.push(await startPhone(server, email, { skew: pick(SKEWS) }));
+	while (phones.length < 3)
+		phones.push(await startPhone(server, email, { skew: pick(SKEWS), version: pick(VERSIONS) }));
 	const { userId } = phones[0].diary;
 	const writes = [];
 	let restore;
 
-	const changesTo = {
-		checkIns: () => ({
-			mood: between(1, 5),
-			...pick([{}, { note: null }, { note: `Note ${writes.length}.` }]),
-		}),
-		episodes: () => ({ afterRating: between(1, 3) }),
-		symptomDefs: () => ({ order: writes.length }),
-	};
+	const knownTo = (phone) => (each) => !each.isNew || phone.version === nextVersion;
+	const pickTarget = (phone) => pick(TARGETS.filter(knownTo(phone)));
 
-	async function editRecord({ diary }, [entity, target] = pick(TARGETS)) {
-		let before;
-		const [after] = await diary.edit(entity, [target], (stored) => {
-			before = stored;
-			if (chance(0.2)) return { id: target.id, date: target.date, deleted: true };
-			return { ...(stored && !stored.deleted ? stored : target), ...changesTo[entity]() };
-		});
-		writes.push({ key: `${entity}/${target.id}`, before, after });
+	/** Opens a record's form, and resolves to the function that changes an answer or two and saves it. */
+	async function openForm(phone, target = pickTarget(phone)) {
+		const { entity, blank = { id: userId }, questions } = target;
+		const saved = (await phone.diary.read(entity)).find(({ id }) => id === blank.id);
+		const opened = saved ?? blank;
+		const key = `${entity}/${blank.id}`;
+
+		return async function save() {
+			if (saved && entity !== 'user' && chance(0.15)) {
+				const [tombstone] = await phone.diary.remove(entity, [saved]);
+				return writes.push({ key, target, deletedAt: tombstone.updatedAt });
+			}
+			const values = { ...opened };
+			for (let count = between(1, 3); count > 0; count -= 1) {
+				const question = pick(questions.filter(knownTo(phone)));
+				Object.assign(values, question.give(values, pick(question.values)));
+			}
+			const [written] = await phone.diary.saveForm(entity, { opened, values });
+			for (const question of new Set(questions)) {
+				const [before, after] = [saved && question.read(saved), question.read(values)].map(
+					(answer) => answer || null,
+				);
+				const knowsOf = written && deletionTime(saved ?? written);
+				if (before !== after)
+					writes.push({
+						key,
+						target,
+						question,
+						before,
+						after,
+						knowsOf,
+						isDefault: !saved && after === question.read(opened),
+					});
+			}
+			return undefined;
+		};
 	}
 
-	async function editProfile({ diary }) {
-		const field = pick(Object.keys(PROFILE_VALUES));
-		const [before] = await diary.read('user');
-		const [after = before] = await diary.updateProfile({ [field]: pick(PROFILE_VALUES[field]) });
-		for (const changed of changedFields(before, after))
-			writes.push({ key: `user/${changed}`, after: after[changed] });
+	const edit = async (phone, target) => (await openForm(phone, target))();
+
+	const openForms = new Map();
+	async function openOrSaveForm(phone) {
+		const save = openForms.get(phone);
+		openForms.set(phone, save ? undefined : await openForm(phone));
+		await save?.();
 	}
 
-	const edit = (phone) => (chance(0.8) ? editRecord(phone) : editProfile(phone));
+	async function upgrade(phone) {
+		phone.version = nextVersion;
+		await phone.relaunch();
+	}
 
 	async function sync(phone, network = {}) {
 		phone.network = network;
@@ -87,11 +106,11 @@ export async function playStory(server, seed) {
 	const holdBack = (request) => stragglers.push(request) && lose();
 
 	async function editAgainDuringUpload(phone) {
-		const target = pick(TARGETS);
-		await editRecord(phone, target);
+		const target = pickTarget(phone);
+		await edit(phone, target);
 		await sync(
 			phone,
-			during(() => editRecord(phone, target)),
+			during(() => edit(phone, target)),
 		);
 	}
 
@@ -107,8 +126,11 @@ export async function playStory(server, seed) {
 
 	const otherThan = (phone) => pick(phones.filter((other) => other !== phone));
 	const actions = [
-		[14, edit],
-		[4, sync],
+		[12, edit],
+		[8, openOrSaveForm],
+		[6, sync],
+		[1, upgrade],
+		[1, () => server.deploy(pick(VERSIONS))],
 		[2, editAgainDuringUpload],
 		[3, (phone) => sync(phone, during(lose))],
 		[2, (phone) => sync(phone, during(holdBack))],

@@ -5,7 +5,7 @@ for (const name of ['AndroidWidget', 'HealthConnect', 'NitroModules']) delete Na
 
 // Required only now, because the libraries look for their native modules as they load.
 const { widget } = require('@/device/widget');
-const { leave } = require('@/hooks/account/session');
+const { endSession } = require('@/services/account/endSession');
 const { launchApp, signInWith } = require('@/test/native/support/phone');
 
 test('without the native modules that Expo Go lacks, the app opens, says what is missing and signs out', async () => {
@@ -14,6 +14,6 @@ test('without the native modules that Expo Go lacks, the app opens, says what is
 	launchApp('/more/settings');
 	await screen.findByText(/is not available here/);
 	expect(screen.getByText(/Only the Android app has it/)).toBeTruthy();
-	await act(() => leave({ erase: true }));
+	await act(() => endSession({ erase: true }));
 	expect(await screen.findByText('Email me a code')).toBeTruthy();
 });

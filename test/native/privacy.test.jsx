@@ -6,7 +6,7 @@ import { files } from '@/device/files';
 import { privacyChoices } from '@/device/privacyChoices';
 import { storage } from '@/device/storage';
 import { tokens } from '@/device/tokens';
-import { leave } from '@/hooks/account/session';
+import { endSession } from '@/services/account/endSession';
 import { fileTexts } from '@/test/native/support/fakeFileSystem';
 import { launchApp, press, signInWith, USER_ID } from '@/test/native/support/phone';
 
@@ -95,6 +95,6 @@ test('deleting needs the typed word and the server, and then nothing stays on th
 	await screen.findByText(/could not reach its server/);
 	expect(await storage.getAllKeys()).not.toEqual([]);
 
-	await act(() => leave({ erase: true, endedBy: 'account_deleted' }));
+	await act(() => endSession({ erase: true, endedBy: 'account_deleted' }));
 	expect([await storage.getAllKeys(), [...fileTexts], await tokens.read(USER_ID)]).toEqual([[], [], {}]);
 });

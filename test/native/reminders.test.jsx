@@ -1,6 +1,7 @@
 import { addDays } from '@evenkeel/core/dates';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { leave, session } from '@/hooks/account/session';
+import { endSession } from '@/services/account/endSession';
+import { session } from '@/services/account/session';
 import { notificationCentre } from '@/test/native/support/fakeNotifications';
 import { launchApp, press, signInWith } from '@/test/native/support/phone';
 import { moveApp, setClock, wait } from '@/test/native/support/time';
@@ -136,7 +137,7 @@ test.each(['running', 'closed'])(
 test('signing out cancels every notification', async () => {
 	await open({ user: AT_EIGHT });
 	expect(notificationCentre.list()).toHaveLength(60);
-	await act(() => leave({ erase: false }));
+	await act(() => endSession({ erase: false }));
 	await settle();
 	expect(notificationCentre.list()).toEqual([]);
 });

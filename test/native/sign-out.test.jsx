@@ -1,5 +1,6 @@
 import { widgetTaps } from '@/device/widgetTaps';
-import { resumeSession, signOut } from '@/hooks/account/session';
+import { signOut } from '@/services/account/endSession';
+import { resumeSession } from '@/services/account/startSession';
 import { signInWith, USER_ID } from '@/test/native/support/phone';
 import { anEpisode } from '@/test/support/records';
 

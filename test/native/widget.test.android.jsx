@@ -4,8 +4,8 @@ import { signedInAccount } from '@/device/signedInAccount';
 import { storage } from '@/device/storage';
 import { widget } from '@/device/widget';
 import { widgetTaps } from '@/device/widgetTaps';
-import { leave } from '@/hooks/account/session';
-import { collectWidgetTaps } from '@/hooks/moment/collectWidgetTaps';
+import { endSession } from '@/services/account/endSession';
+import { collectWidgetTaps } from '@/services/widget/collectWidgetTaps';
 import { openDiary } from '@/store/openDiary';
 import { placeWidget } from '@/test/native/support/fakeLauncher';
 import { launchApp, press, signInWith, USER_ID } from '@/test/native/support/phone';
@@ -152,7 +152,7 @@ test('signed out, the widget asks her to open the app, and a late tap stores not
 	launchApp();
 	await screen.findByText('Happening now?');
 	const click = home.clickOn('hot_flash');
-	await act(() => leave({ erase: true }));
+	await act(() => endSession({ erase: true }));
 	await wait(0);
 	expect([home.texts(), home.actions()]).toEqual([['Open Evenkeel to sign in'], ['OPEN_APP']]);
 

@@ -10,8 +10,10 @@ const FLAGS = [
 	'--disable-sync',
 ];
 
-/** The browser named by CHROMIUM, or `chromium` on the PATH. */
+/** The browser named by CHROMIUM, or one on the PATH. The headless shell is the lighter of the two. */
 export function launchChromium() {
-	const executablePath = process.env.CHROMIUM ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
+	const executablePath =
+		process.env.CHROMIUM ??
+		execSync('command -v chromium-headless-shell || command -v chromium', { encoding: 'utf8' }).trim();
 	return chromium.launch({ executablePath, args: FLAGS });
 }

@@ -22,7 +22,7 @@ export async function showOn(page, { width, height, fontSize = '' }) {
 }
 
 async function violationsOn(page) {
-	await page.evaluate(axe.source);
+	if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
 	const { violations } = await page.evaluate((runOnly) => window.axe.run({ runOnly }), WCAG_22_AA);
 	return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }

@@ -1,7 +1,7 @@
 import { addDays, rangeEnding } from '@evenkeel/core/dates';
 import { MEDICAL_CONTEXT } from '@evenkeel/core/diary/vocabulary';
-import { reportContent } from '@evenkeel/core/report/content';
-import { REPORT_LIMITS } from '@evenkeel/core/report/rules';
+import { reportContent } from '@evenkeel/core/reports/content';
+import { REPORT_LIMITS } from '@evenkeel/core/reports/rules';
 import { aCheckIn, afterOnboarding, anEpisode, aSymptom } from './records.js';
 
 export const REPORT_DAY = '2026-11-30';

@@ -1,8 +1,8 @@
-import { buildServer } from '@evenkeel/server/buildServer';
 import { RATE_LIMITS } from '@evenkeel/server/auth/rateLimits';
 import { migrate } from '@evenkeel/server/db/migrate';
 import { sql } from 'kysely';
 import { openTestDatabase } from './database.js';
+import * as thisVersion from './thisVersion.js';
 
 export const MINUTE_MS = 60_000;
 
@@ -24,14 +24,26 @@ export async function startSyncServer(options) {
 	const clock = createClock();
 	const codes = new Map();
 	const mailer = { send: async ({ to, text }) => codes.set(to, /\d{6}/.exec(text)[0]) };
-	const app = await buildServer({
-		db,
-		secret: 'test',
-		mailer,
-		now: clock.now,
-		rateLimits: NO_LIMITS,
-		...options,
-	});
+	const apps = new Map();
+	let app;
+
+	/** Has another release answer from now on, over the same database. */
+	async function deploy(version) {
+		if (!apps.has(version))
+			apps.set(
+				version,
+				await version.buildServer({
+					db,
+					secret: 'test',
+					mailer,
+					now: clock.now,
+					rateLimits: NO_LIMITS,
+					...options,
+				}),
+			);
+		app = apps.get(version);
+	}
+	await deploy(thisVersion);
 
 	async function adapter({ method, url, params = {}, headers, data }) {
 		const query = Object.fromEntries(Object.entries(params).filter(([, value]) => value !== undefined));
@@ -60,7 +72,8 @@ export async function startSyncServer(options) {
 		clock,
 		adapter,
 		backUp,
+		deploy,
 		codeFor: (email) => codes.get(email),
-		close: () => app.close().then(close),
+		close: () => Promise.all([...apps.values()].map((each) => each.close())).then(close),
 	};
 }

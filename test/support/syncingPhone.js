@@ -1,12 +1,11 @@
 import { requestCode, verifyCode } from '@/api/auth';
 import { createAccountClient, createPublicClient } from '@/api/clients';
 import { syncTransport } from '@/api/sync';
-import { openDiary } from '@/store/openDiary';
-import { syncOnce } from '@/store/syncOnce';
 import { newEmail } from './backend.js';
 import { createPhoneStorage } from './phoneStorage.js';
 import { aCheckIn } from './records.js';
 import { MINUTE_MS } from './syncServer.js';
+import * as thisVersion from './thisVersion.js';
 
 /** A step for `phone.network` that loses the request or the reply. */
 export const lose = () => Promise.reject(new Error('Network Error'));
@@ -15,8 +14,12 @@ export const lose = () => Promise.reject(new Error('Network Error'));
  * The app's real store, clients and sync, signed in to a `startSyncServer`. `skew` is how far its clock is ahead.
  * `network.request` and `network.reply` run on the way out and back, and may wait or throw.
  */
-export async function startPhone(server, email, { skew = 0, storage = createPhoneStorage() } = {}) {
-	const phone = { storage, skew, network: {}, endedBy: null };
+export async function startPhone(
+	server,
+	email,
+	{ skew = 0, storage = createPhoneStorage(), version = thisVersion } = {},
+) {
+	const phone = { storage, skew, version, network: {}, endedBy: null };
 	const kept = new Map();
 	const tokens = {
 		read: async (userId) => kept.get(userId),
@@ -32,7 +35,11 @@ export async function startPhone(server, email, { skew = 0, storage = createPhon
 
 	phone.relaunch = async (userId = phone.diary.userId) => {
 		storage.heal();
-		phone.diary = await openDiary({ storage, userId, now: () => server.clock.now() + phone.skew });
+		phone.diary = await phone.version.openDiary({
+			storage,
+			userId,
+			now: () => server.clock.now() + phone.skew,
+		});
 		const onEnded = (endedBy) => Object.assign(phone, { endedBy });
 		phone.client = createAccountClient({ publicClient, userId, tokens, onEnded });
 	};
@@ -49,7 +56,7 @@ export async function startPhone(server, email, { skew = 0, storage = createPhon
 		phone.endedBy = null;
 	};
 
-	phone.sync = () => syncOnce(phone.diary, syncTransport(phone.client));
+	phone.sync = () => phone.version.syncOnce(phone.diary, syncTransport(phone.client));
 
 	/** A minute later, changes some fields of a day's check-in. */
 	phone.checkIn = (fields, date = '2026-11-10') => {

@@ -1,6 +1,6 @@
 import { isDate } from '@evenkeel/core/dates';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import AddEpisodesSheet from '@/components/moment/AddEpisodesSheet';
+import AddEpisodesSheet from '@/components/episodes/AddEpisodesSheet';
 
 export default function AddEpisodesRoute() {
 	const { date } = useLocalSearchParams();

@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import PlanScreen from '@/components/plan/PlanScreen';
+import PlanScreen from '@/components/purchases/PlanScreen';
 
 export default function PlanRoute() {
 	return (

@@ -1,5 +1,5 @@
 import { parseRecord } from '../../schemas/parseRecord.js';
-import { ENTITIES, HER_ENTITIES } from '../../sync/entities.js';
+import { ENTITIES, HER_ENTITIES, herEntitiesIn } from '../../sync/entities.js';
 import { BACKUP_FORMAT, BACKUP_VERSION } from '../backup.js';
 import { checkCount, refusal } from '../refusals.js';
 
@@ -11,7 +11,10 @@ export const isBackup = (json) => json.format === BACKUP_FORMAT || Array.isArray
 /** What she wrote in an Evenkeel backup, still to be validated. The profile's schema drops her tier and credits. */
 export function readBackup(json) {
 	if (json.version > BACKUP_VERSION) throw refusal('too_new');
-	const lists = HER_ENTITIES.map((entity) => [entity, json[entity] ?? []]);
+	const lists = [...new Set([...HER_ENTITIES, ...herEntitiesIn(json)])].map((entity) => [
+		entity,
+		json[entity] ?? [],
+	]);
 	if (!lists.every(([, list]) => Array.isArray(list))) throw refusal('damaged');
 	checkCount(lists.reduce((count, [, list]) => count + list.length, 0));
 

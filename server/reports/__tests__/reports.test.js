@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { localDate } from '@evenkeel/core/dates';
-import { REPORT_LIMITS } from '@evenkeel/core/report/rules';
+import { REPORT_LIMITS } from '@evenkeel/core/reports/rules';
 import { startBackend } from '../../../test/support/backend.js';
 import { askForReport, movableClock, planOf, recentCheckIns, verify } from '../../../test/support/paying.js';
 import { afterOnboarding } from '../../../test/support/records.js';

@@ -31,7 +31,11 @@ for (const [rule, winner, loser] of CONFLICTS) {
 		]) {
 			const her = await backend.signIn();
 			for (const checkIn of order) await her.upload({ checkIns: [checkIn] });
-			assert.deepEqual((await her.download()).checkIns, [winner]);
+			const { checkIns } = await her.download();
+			assert.deepEqual(
+				checkIns.map(({ changedAt, ...checkIn }) => checkIn),
+				[winner],
+			);
 		}
 	});
 }

@@ -3,8 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { signedInAccount } from '@/device/signedInAccount';
 import { storage } from '@/device/storage';
-import { session } from '@/hooks/account/session';
-import { queryClient } from '@/hooks/queryClient';
+import { session } from '@/services/account/session';
+import { queryClient } from '@/services/queryClient';
 import { openDiary } from '@/store/openDiary';
 import { afterOnboarding } from '@/test/support/records';
 

@@ -39,6 +39,6 @@ for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
 	}));
 }
 
-require('./momentFakes');
+require('./deviceFakes');
 require('./privacyFakes');
 require('./printFakes');

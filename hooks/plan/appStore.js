@@ -1,1 +1,0 @@
-export { appStore } from '@/device/appStore';

@@ -1,0 +1,22 @@
+import { notifier } from '@/device/notifier';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useDeviceAccess } from '@/hooks/useDeviceAccess';
+
+const HAS_ASKED = 'hasAskedToNotify';
+
+/** This phone's permission to notify her. `askOnce` does nothing if she has been asked here before. */
+export function useNotificationAccess() {
+	const { diary } = useAccount();
+	const { access, request } = useDeviceAccess('notifications', notifier);
+
+	async function ask() {
+		await diary.local.set(HAS_ASKED, true);
+		await request();
+	}
+
+	async function askOnce() {
+		if (!(await diary.local.get(HAS_ASKED))) await ask();
+	}
+
+	return { access, ask, askOnce };
+}

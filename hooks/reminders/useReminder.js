@@ -1,0 +1,19 @@
+import { notifier } from '@/device/notifier';
+import { useProfileChange, useUser } from '@/hooks/diary/useUser';
+import { useNotificationAccess } from '@/hooks/reminders/useNotificationAccess';
+import { showFailure } from '@/lib/toast';
+
+/** Her reminder time. It is kept whatever this phone allows, because her other phones share it. */
+export function useReminder() {
+	const { reminderTime } = useUser();
+	const changeProfile = useProfileChange();
+	const { access, ask } = useNotificationAccess();
+
+	function setTime(time) {
+		if (time !== null) ask().catch(showFailure);
+		changeProfile({ reminderTime: time });
+	}
+
+	const allow = () => (access === 'blocked' ? notifier.openSettings() : ask()).catch(showFailure);
+	return { time: reminderTime, setTime, access, allow };
+}

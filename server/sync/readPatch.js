@@ -1,0 +1,66 @@
+import { isDeepStrictEqual } from 'node:util';
+import { parseRecord } from '@evenkeel/core/schemas/parseRecord';
+import { fieldOf, isSameValue, THE_REST } from '@evenkeel/core/sync/answers';
+import { aboutEntity } from '@evenkeel/core/sync/entities';
+import { wholePatch } from '@evenkeel/core/sync/patches';
+import * as z from 'zod';
+
+const FILING = ['id', 'date', 'updatedAt', 'changedAt', 'deleted'];
+
+const noteEditsSchema = z.object({ replaced: z.array(z.string().regex(/^n\d{1,10}$/)) });
+
+/** Whether a client downloaded a record, changed it and moved `updatedAt`, leaving `changedAt` as it came. */
+function hasStaleTimes(entity, { updatedAt, changedAt }, stored) {
+	if (!Object.values(changedAt).every((at) => Date.parse(at) < Date.parse(updatedAt))) return false;
+	if (entity === 'user' || changedAt[THE_REST]) return true;
+	return (
+		Date.parse(updatedAt) > Date.parse(stored?.updatedAt) &&
+		Object.keys(changedAt).some((key) => key !== 'deleted') &&
+		isDeepStrictEqual(changedAt, stored.changedAt)
+	);
+}
+
+/** The fields that a patch names, with those that are settled together with them. */
+function namedFields(entity, changedAt) {
+	const { details, follows } = aboutEntity(entity).merge ?? {};
+	const named = Object.keys(changedAt).map(fieldOf);
+	const groups = Object.entries({ ...details, ...follows }).map(([field, dependants]) => [
+		field,
+		...dependants,
+	]);
+	return [...named, ...groups.filter((group) => group.some((field) => named.includes(field))).flat()];
+}
+
+/**
+ * Reads an uploaded record as a patch. Only the fields that compete are validated, against the stored rest.
+ * A client that sends neither `changedAt` nor `noteEdits` wins or loses with all that it sent,
+ * and is taken to have seen the note that it replaces.
+ * @returns {{ patch: object, keepsLostNotes: boolean } | { reason: string }}
+ */
+export function readPatch(entity, { noteEdits, ...input }, stored) {
+	const rest = stored && !stored.deleted ? stored : undefined;
+	const isStale = Boolean(input.changedAt) && hasStaleTimes(entity, input, rest);
+	const changedAt = isStale ? undefined : (input.changedAt ?? undefined);
+
+	let fields = Object.keys(input);
+	if (rest && isStale) fields = fields.filter((field) => !isSameValue(input[field], rest[field]));
+	if (changedAt)
+		fields = namedFields(entity, changedAt).filter(
+			(field) => Object.hasOwn(input, field) || Object.hasOwn(changedAt, field),
+		);
+	fields = [...fields, ...FILING];
+
+	// A time for the rest would claim stored answers too, so such a record must stand alone.
+	const completed =
+		rest && !changedAt?.[THE_REST]
+			? { ...rest, ...Object.fromEntries(fields.map((field) => [field, input[field]])) }
+			: input;
+	const { record, reason } = parseRecord(entity, { ...completed, changedAt }, rest);
+	if (reason) return { reason };
+	if (changedAt || record.deleted) return { patch: record, keepsLostNotes: true };
+
+	const replaced = noteEdits && noteEditsSchema.safeParse(noteEdits).data?.replaced;
+	if (!replaced && record.updatedAt < rest?.updatedAt) return { patch: rest, keepsLostNotes: false };
+	const replacedNotes = (replaced || []).map((fingerprint) => `note~${fingerprint}`);
+	return { patch: wholePatch(entity, record, { fields, replacedNotes }), keepsLostNotes: Boolean(replaced) };
+}

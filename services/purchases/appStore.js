@@ -1,0 +1,2 @@
+// Screens may not import from device/.
+export { appStore } from '@/device/appStore';
