@@ -53,6 +53,13 @@ const monthAfter = (month) => monthOf(addDays(`${month}-01`, 31));
 /** The first and last date of a YYYY-MM. */
 export const rangeOfMonth = (month) => ({ from: `${month}-01`, to: addDays(`${monthAfter(month)}-01`, -1) });
 
+/** The same day some months on, or the last day of a month that is too short for it. */
+export function addMonths(date, months) {
+	const [year, month, day] = date.split('-').map(Number);
+	const [same, last] = [Date.UTC(year, month - 1 + months, day), Date.UTC(year, month + months, 0)];
+	return dateOfDay(Math.min(same, last) / DAY_MS);
+}
+
 /** Every YYYY-MM that a range touches, oldest first. */
 export function monthsIn({ from, to }) {
 	const months = [];

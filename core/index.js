@@ -5,3 +5,4 @@ export { DEFAULT_SYMPTOMS } from './diary/symptoms.js';
 export { findPatterns } from './patterns/findPatterns.js';
 export { sleepHoursFor } from './sleep/sleepHoursFor.js';
 export { readDiaryFile } from './transfer/readDiaryFile.js';
+export { dosesDue } from './treatments/schedules.js';

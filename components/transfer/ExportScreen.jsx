@@ -4,8 +4,8 @@ import { Field } from '@/components/ui/field';
 import { ActionRow, List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useExport } from '@/hooks/transfer/useExport';
 import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
+import { useExport } from '@/hooks/transfer/useExport';
 
 const GROUPS = {
 	'To keep or restore (JSON)': [
@@ -20,6 +20,7 @@ const GROUPS = {
 			detail: 'Each hot flash and wave of anxiety',
 		},
 		{ kind: 'treatments', icon: 'clipboard', title: 'Treatments', detail: 'With their dates and doses' },
+		{ kind: 'doses', icon: 'check-circle', title: 'Doses', detail: 'Each one that you took or skipped' },
 		{
 			kind: 'rest',
 			icon: 'layers',

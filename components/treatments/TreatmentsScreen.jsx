@@ -1,6 +1,6 @@
 import { TREATMENT_KINDS } from '@evenkeel/core/diary/vocabulary';
 import { turnsOf } from '@evenkeel/core/treatments/compare';
-import { isOngoing, latestDose } from '@evenkeel/core/treatments/events';
+import { doseOn, isOngoing } from '@evenkeel/core/treatments/events';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -30,7 +30,7 @@ function TreatmentCard({ treatment }) {
 				<View className="flex-1">
 					<Text variant="title">{treatment.name}</Text>
 					<Text variant="caption">
-						{[TREATMENT_KINDS[treatment.kind], latestDose(treatment)].filter(Boolean).join(' · ')}
+						{[TREATMENT_KINDS[treatment.kind], doseOn(treatment, today)].filter(Boolean).join(' · ')}
 					</Text>
 				</View>
 				<IconButton

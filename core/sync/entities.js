@@ -1,6 +1,7 @@
 import { foldName } from '../diary/symptoms.js';
 import { EPISODE_TYPES, FLOWS, STAGES } from '../diary/vocabulary.js';
 import { checkInSchema } from '../schemas/checkIn.js';
+import { doseSchema } from '../schemas/dose.js';
 import { episodeSchema } from '../schemas/episode.js';
 import { unknownRecordSchema } from '../schemas/fields.js';
 import { savedNoteSchema } from '../schemas/savedNote.js';
@@ -71,7 +72,15 @@ export const ENTITIES = {
 		sheet: 'treatments',
 		// One that she has typed in again has a new id.
 		sameAs: ({ name, startDate }) => `${foldName(name)}|${startDate}`,
-		merge: { byEntry: { doseChanges: 'date', schedules: 'from' } },
+		merge: { byEntry: { doseChanges: 'date', schedules: 'from', sideEffects: 'id' } },
+	},
+	doses: {
+		hers: true,
+		dated: true,
+		schema: () => doseSchema,
+		label: 'dose',
+		route: dayRoute,
+		sheet: 'doses',
 	},
 	savedNotes: {
 		hers: true,

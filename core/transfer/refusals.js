@@ -4,7 +4,8 @@ import { ImportError } from './ImportError.js';
 export const FILE_LIMITS = { megabytes: 50, rows: 500_000, columns: 300 };
 
 // The headings of Evenkeel's own spreadsheets that hold no check-ins.
-const OTHER_SHEETS = /^\W*(?:Date\b.*Cooldown completed|Treatment\b.*Dose changes|Kind\W+Id\W+Field)/;
+const OTHER_SHEETS =
+	/^\W*(?:Date\b.*Cooldown completed|Treatment\b.*Dose changes|Date due\W+Time due|Kind\W+Id\W+Field)/;
 
 const REFUSALS = {
 	empty: 'This file is empty. Export it again, and choose the new file.',

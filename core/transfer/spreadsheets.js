@@ -3,6 +3,8 @@ import { localTime } from '../dates.js';
 import { byOrder, DEFAULT_SYMPTOMS } from '../diary/symptoms.js';
 import { AFTER_RATINGS, EPISODE_TYPES, TREATMENT_KINDS } from '../diary/vocabulary.js';
 import { ENTITIES } from '../sync/entities.js';
+import { byDueTime } from '../treatments/doses.js';
+import { DOSE_STATUSES, PATCH_SITES } from '../treatments/vocabulary.js';
 import { FORMULA_START } from './sheets/formulas.js';
 import { countHeading, FIELD_HEADINGS, symptomHeading } from './sheets/headings.js';
 import { eachInSteps } from './steps.js';
@@ -105,12 +107,38 @@ function writeEpisodes({ episodes }, { timeZone }) {
 	);
 }
 
-function writeTreatments({ treatments }) {
-	const headings = ['Treatment', 'Kind', 'Dose', 'Start date', 'Stop date', 'Dose changes'];
-	return writeCsv(headings, treatments, ({ name, kind, dose, startDate, stopDate, doseChanges }) => {
-		const changes = doseChanges.map((change) => `${change.date}: ${change.dose}`).join('\n');
-		return [[name, TREATMENT_KINDS[kind], dose, startDate, stopDate, changes]];
-	});
+const TREATMENT_COLUMNS = {
+	Treatment: ({ name }) => name,
+	Kind: ({ kind }) => TREATMENT_KINDS[kind],
+	Dose: ({ dose }) => dose,
+	'Start date': ({ startDate }) => startDate,
+	'Stop date': ({ stopDate }) => stopDate,
+	'Dose changes': ({ doseChanges }) =>
+		doseChanges.map(({ date, dose, reason }) => `${date}: ${dose}${reason ? ` (${reason})` : ''}`).join('\n'),
+	'Why stopped': ({ stopReason }) => stopReason,
+	'Side effects': ({ sideEffects }) => sideEffects?.map(({ date, name }) => `${date}: ${name}`).join('\n'),
+	Schedules: ({ schedules }) => schedules,
+};
+
+const writeTreatments = ({ treatments }) =>
+	writeCsv(Object.keys(TREATMENT_COLUMNS), treatments, (treatment) => [
+		Object.values(TREATMENT_COLUMNS).map((read) => read(treatment)),
+	]);
+
+function writeDoses({ treatments, doses }) {
+	const names = new Map(treatments.map(({ id, name }) => [id, name]));
+	const headings = ['Date due', 'Time due', 'Treatment', 'Taken or skipped', 'Taken on', 'Taken at', 'Site'];
+	return writeCsv(headings, [...doses].sort(byDueTime), (dose) => [
+		[
+			dose.date,
+			dose.extra ? null : dose.time,
+			names.get(dose.treatmentId),
+			DOSE_STATUSES[dose.status],
+			dose.takenOn,
+			dose.takenTime,
+			PATCH_SITES[dose.site],
+		],
+	]);
 }
 
 // Whatever has no sheet of its own, so that an entity added later is exported too.
@@ -131,5 +159,6 @@ export const SPREADSHEETS = {
 	days: { entities: ['symptomDefs', 'checkIns', 'episodes'], write: writeDays },
 	episodes: { entities: ['episodes'], write: writeEpisodes },
 	treatments: { entities: ['treatments'], write: writeTreatments },
+	doses: { entities: ['treatments', 'doses'], write: writeDoses },
 	rest: { entities: OTHER_ENTITIES, write: writeTheRest },
 };

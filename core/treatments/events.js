@@ -1,20 +1,33 @@
+const byDate = (a, b) => (a.date > b.date) - (a.date < b.date);
+
 /** A treatment's dose changes, oldest first. */
-export const doseChangesOf = ({ doseChanges = [] }) =>
-	[...doseChanges].sort((a, b) => (a.date > b.date) - (a.date < b.date));
+export const doseChangesOf = ({ doseChanges = [] }) => [...doseChanges].sort(byDate);
 
 export const isOngoing = ({ stopDate }, today) => !stopDate || stopDate > today;
 
-/** Her latest dose in her own words, or null. */
-export const latestDose = (treatment) => doseChangesOf(treatment).at(-1)?.dose || treatment.dose || null;
+/** Whether a date falls from a treatment's start through its stop. */
+export const isTakenOn = ({ deleted, startDate, stopDate }, date) =>
+	!deleted && startDate <= date && (!stopDate || date <= stopDate);
 
-/** The starts, dose changes and stops within a range, as `{ date, type, dose, treatment }`. */
+/** Her dose on a date in her own words. It is null when she has not said, as after a change that she left blank. */
+export const doseOn = (treatment, date) =>
+	(doseChangesOf(treatment).findLast((change) => change.date <= date) ?? treatment).dose || null;
+
+/** The starts, dose changes and stops within a range, as `{ date, type, dose, reason, treatment }`. */
 export function treatmentEvents(treatments, { from, to }) {
 	return treatments
 		.filter(({ deleted }) => !deleted)
 		.flatMap((treatment) => [
 			{ type: 'start', date: treatment.startDate, dose: treatment.dose, treatment },
-			...doseChangesOf(treatment).map((change) => ({ type: 'doseChange', ...change, treatment })),
-			{ type: 'stop', date: treatment.stopDate, dose: null, treatment },
+			...doseChangesOf(treatment).map((change) => ({ ...change, type: 'doseChange', treatment })),
+			{ type: 'stop', date: treatment.stopDate, dose: null, reason: treatment.stopReason, treatment },
 		])
 		.filter(({ date }) => date && date >= from && date <= to);
 }
+
+/** The side effects that she noted within a range, oldest first, as `{ date, name, treatment }`. */
+export const sideEffectsIn = (treatments, { from, to }) =>
+	treatments
+		.flatMap((treatment) => (treatment.sideEffects ?? []).map((effect) => ({ ...effect, treatment })))
+		.filter(({ date }) => date >= from && date <= to)
+		.sort(byDate);

@@ -23,6 +23,7 @@ const FILES = {
 	days: { name: 'days', ...CSV, ...SPREADSHEETS.days },
 	episodes: { name: 'moments', ...CSV, ...SPREADSHEETS.episodes },
 	treatments: { name: 'routines', ...CSV, ...SPREADSHEETS.treatments },
+	doses: { name: 'ticks', ...CSV, ...SPREADSHEETS.doses },
 	rest: { name: 'other', ...CSV, ...SPREADSHEETS.rest },
 };
 

@@ -36,7 +36,7 @@ test('a wrong file is refused by its name or size, before it is loaded', () => {
 });
 
 test('Evenkeel’s other spreadsheets point to the backup', () => {
-	for (const kind of ['episodes', 'treatments', 'rest'])
+	for (const kind of ['episodes', 'treatments', 'doses', 'rest'])
 		assertRefused(finish(SPREADSHEETS[kind].write(aDiary(), { timeZone: 'UTC' })), 'not_days');
 });
 

@@ -1,0 +1,37 @@
+import { addDays, daysBetween } from '../dates.js';
+import { doseOn, isTakenOn, treatmentEvents } from './events.js';
+
+// A sequential progestogen starts on day 15, and nothing shorter than this can be judged alone.
+const DAYS_TOGETHER = 14;
+
+// A treatment's stop is its last day, so the change comes on the next.
+const firstDayOf = ({ type, date }) => (type === 'stop' ? addDays(date, 1) : date);
+
+/**
+ * Everything that she took, as stretches of time, oldest first. Changes within two weeks of a first one are one change.
+ * `events` began the stretch. `items` are empty while she took nothing.
+ * @returns {{ from: string, to: string, events: object[], items: { treatment: object, dose: string | null }[] }[]}
+ */
+export function regimensOf(treatments, today) {
+	const events = treatmentEvents(treatments, { from: '', to: today })
+		.filter((event) => firstDayOf(event) <= today)
+		.sort((a, b) => firstDayOf(a).localeCompare(firstDayOf(b)));
+
+	const groups = [];
+	for (const event of events) {
+		const group = groups.at(-1);
+		const isTogether = group && daysBetween(group.from, firstDayOf(event)) <= DAYS_TOGETHER;
+		const endsIt =
+			event.type === 'stop' && group?.events.some(({ treatment }) => treatment === event.treatment);
+		if (isTogether && (!endsIt || group.from === firstDayOf(event))) group.events.push(event);
+		else groups.push({ from: firstDayOf(event), events: [event] });
+	}
+
+	return groups.map((group, index) => {
+		const to = groups[index + 1] ? addDays(groups[index + 1].from, -1) : today;
+		const items = treatments
+			.filter((treatment) => isTakenOn(treatment, to))
+			.map((treatment) => ({ treatment, dose: doseOn(treatment, to) }));
+		return { ...group, to, items };
+	});
+}
