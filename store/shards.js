@@ -100,27 +100,35 @@ export function openShards(disk, state) {
 	}
 
 	async function change(items, revise) {
-		const homes = items.map(({ entity, record }) => shardOf(entity, record));
-		const shards = new Map(await readAll([...new Set(homes)]));
-		const changed = new Set();
+		const shards = new Map();
+
+		/** Resolves to the names of the shards that it changed, in memory. */
+		async function apply(someItems, reviseEntry) {
+			const homes = someItems.map(({ entity, record }) => shardOf(entity, record));
+			for (const pair of await readAll([...new Set(homes)].filter((name) => !shards.has(name))))
+				shards.set(...pair);
+			const changed = [];
+			someItems.forEach((item, index) => {
+				const shard = shards.get(homes[index]);
+				// The prefix keeps an id such as "constructor" apart from an object's own machinery.
+				const key = `#${item.record.id}`;
+				const entry = reviseEntry(shard[key], item);
+				if (entry === shard[key]) return;
+				if (entry) shard[key] = entry;
+				else delete shard[key];
+				changed.push(homes[index]);
+			});
+			return changed;
+		}
+
 		const notes = [];
 		const keepNotes = (records) => notes.push(...records.map((record) => ({ entity: 'savedNotes', record })));
-		items.forEach((item, index) => {
-			const shard = shards.get(homes[index]);
-			// The prefix keeps an id such as "constructor" apart from an object's own machinery.
-			const key = `#${item.record.id}`;
-			const entry = revise(shard[key], item, keepNotes);
-			if (entry === shard[key]) return;
-			if (entry) shard[key] = entry;
-			else delete shard[key];
-			changed.add(homes[index]);
-		});
-		// Before the records that lose them, so that a kill between the two loses no words.
-		if (notes.length > 0)
-			await change(notes, (entry, { record }) =>
-				entry?.record.updatedAt >= record.updatedAt ? entry : { record, unsynced: {} },
-			);
-		for (const name of changed) await write(name, shards.get(name));
+		const changed = await apply(items, (entry, item) => revise(entry, item, keepNotes));
+		const withNotes = await apply(notes, (entry, { record }) =>
+			entry?.record.updatedAt >= record.updatedAt ? entry : { record, unsynced: {} },
+		);
+		// Notes go before the records that lose them, so that a kill between the two loses no words.
+		for (const name of new Set([...withNotes, ...changed])) await write(name, shards.get(name));
 	}
 
 	return {

@@ -50,8 +50,10 @@ export async function playStory(server, seed) {
 				return writes.push({ key, target, deletedAt: tombstone.updatedAt });
 			}
 			const values = { ...opened };
-			for (let count = between(1, 3); count > 0; count -= 1) {
-				const question = pick(questions.filter(knownTo(phone)));
+			const answered = new Set(
+				Array.from({ length: between(1, 3) }, () => pick(questions.filter(knownTo(phone)))),
+			);
+			for (const question of answered) {
 				Object.assign(values, question.give(values, pick(question.values)));
 			}
 			const [written] = await phone.diary.saveForm(entity, { opened, values });
