@@ -6,6 +6,7 @@ export const LIMITS = {
 	idLength: 80,
 	sleepHours: 14,
 	backfillDays: 30,
+	pastPeriods: 600,
 	treatmentNameLength: 60,
 	doseLength: 80,
 	doseChanges: 100,

@@ -39,8 +39,15 @@ export const TREATMENT_KINDS = {
 
 export const MEDICAL_CONTEXT = {
 	hysterectomy: 'Hysterectomy',
+	ovariesRemoved: 'Ovaries removed',
+	ablation: 'Endometrial ablation',
 	hormonalContraception: 'Hormonal contraception',
+	hormonalCoil: 'Hormonal coil (IUD)',
+	pregnancy: 'Pregnant or breastfeeding',
+	pcos: 'PCOS',
+	hypothalamicAmenorrhea: 'Hypothalamic amenorrhea',
 	breastCancer: 'Breast cancer',
+	cancerTreatment: 'Cancer treatment',
 	bloodClots: 'Blood clots',
 	migraineWithAura: 'Migraine with aura',
 };

@@ -5,11 +5,19 @@ import { LIMITS } from '../limits.js';
 import { openChoiceField, dateField, orUnknown, timeFields } from './fields.js';
 
 const ZONE_ERROR = 'That time zone is not known.';
+const YEAR_ERROR = 'Write the year in full, such as 1974.';
 
 const fields = {
 	stage: orUnknown(openChoiceField('The stage', STAGES)),
 	hasPeriods: orUnknown(z.boolean()),
 	lastPeriodDate: orUnknown(dateField),
+	// First days from memory. They are no check-ins, so they say nothing else about those days.
+	pastPeriods: z
+		.array(dateField)
+		.max(LIMITS.pastPeriods, `You can add up to ${LIMITS.pastPeriods} past periods.`)
+		.nullish(),
+	hysterectomyDate: dateField.nullish(),
+	birthYear: z.int(YEAR_ERROR).min(1900, YEAR_ERROR).max(2199, YEAR_ERROR).nullish(),
 	medicalContext: z
 		.array(openChoiceField('Medical context', MEDICAL_CONTEXT))
 		.max(LIMITS.choicesPerList)

@@ -106,7 +106,7 @@ const PROFILE = {
 	mustKnow: { stage: STAGES },
 	serverFields: ['id', 'email', 'createdAt', 'tier', 'plusExpiresAt', 'reportCredits'],
 	merge: {
-		byEntry: { medicalContext: true },
+		byEntry: { medicalContext: true, pastPeriods: true },
 		follows: { stage: ['hasPeriods', 'lastPeriodDate'] },
 		// The API promises a time under each of its fields' own names.
 		namesEveryTime: true,

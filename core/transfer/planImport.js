@@ -1,16 +1,27 @@
 import { aboutEntity, herEntitiesIn } from '../sync/entities.js';
 
 // Her stage, reminder and permissions are her latest choices, so a backup only fills in what is still unanswered.
-const RESTORED_PROFILE_FIELDS = ['lastPeriodDate', 'medicalContext', 'firstDayOfWeek'];
+const RESTORED_PROFILE_FIELDS = [
+	'lastPeriodDate',
+	'hysterectomyDate',
+	'birthYear',
+	'medicalContext',
+	'firstDayOfWeek',
+];
 
 const isUnanswered = (value) => value === null || value === undefined || value.length === 0;
 
-/** The fields of a backup's profile that hers lacks. */
+/** The fields of a backup's profile that hers lacks, and its past periods beside her own. */
 export function missingProfileFields(profile, user) {
 	const missing = RESTORED_PROFILE_FIELDS.filter(
 		(field) => isUnanswered(user[field]) && !isUnanswered(profile?.[field]),
 	);
-	return Object.fromEntries(missing.map((field) => [field, profile[field]]));
+	const hers = user.pastPeriods ?? [];
+	const pastPeriods = [...new Set([...hers, ...(profile?.pastPeriods ?? [])])].sort();
+	return {
+		...Object.fromEntries(missing.map((field) => [field, profile[field]])),
+		...(pastPeriods.length > hers.length && { pastPeriods }),
+	};
 }
 
 const identitiesOf = (entity, record) => [record.id, aboutEntity(entity).sameAs?.(record) ?? record.id];
