@@ -6,3 +6,4 @@ export { findPatterns } from './patterns/findPatterns.js';
 export { sleepHoursFor } from './sleep/sleepHoursFor.js';
 export { readDiaryFile } from './transfer/readDiaryFile.js';
 export { dosesDue } from './treatments/schedules.js';
+export { compareAround, turnsOf } from './treatments/compare.js';

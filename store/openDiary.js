@@ -21,7 +21,7 @@ export async function openDiary({ storage, userId, now = Date.now }) {
 	const inbox = openInbox(shards, progress.trueTime);
 	const outbox = openOutbox(shards);
 	const local = openLocalValues(disk, state, now);
-	await Promise.all([progress.reload(), shards.load(['user', 'symptomDefs'])]);
+	await Promise.all([progress.reload(), shards.load(['user', 'symptomDefs', 'triggerDefs'])]);
 
 	return {
 		userId,

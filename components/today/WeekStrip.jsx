@@ -37,7 +37,7 @@ function Day({ date, mark, isToday }) {
 export default function WeekStrip({ today }) {
 	const range = rangeEnding(today, DAYS);
 	const diary = useDiaryRange(range);
-	const marks = diary ? markDays(diary) : {};
+	const marks = diary ? markDays(diary, range) : {};
 	const dates = Array.from({ length: DAYS }, (_, index) => addDays(range.from, index));
 	return (
 		<View className="flex-row p-1.5">

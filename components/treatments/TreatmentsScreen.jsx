@@ -41,7 +41,7 @@ function TreatmentCard({ treatment }) {
 				/>
 			</View>
 			{turnsOf(treatment, today).map((turn) => (
-				<Comparison key={turn.type} turn={turn} />
+				<Comparison key={turn.date} turn={turn} />
 			))}
 		</List>
 	);

@@ -1,31 +1,36 @@
 import { counted } from '../words.js';
+import { readDays, symptomsOn } from './days.js';
 
 // The summed severity at which a day earns its first, second and third dot.
 const DOT_THRESHOLDS = [1, 4, 8];
 const DOT_MEANINGS = ['no symptoms', 'lighter symptoms', 'some symptoms', 'harder symptoms'];
 
-function dotsFor(symptoms) {
-	const load = symptoms.reduce((sum, { severity }) => sum + severity, 0);
-	return DOT_THRESHOLDS.filter((threshold) => load >= threshold).length;
+function markOf(day, symptomDefs) {
+	const { checkIn, episodes } = day;
+	const load = symptomsOn(day, symptomDefs).reduce((sum, { severity }) => sum + severity, 0);
+	return {
+		isCheckedIn: Boolean(checkIn),
+		areSymptomsKnown: load > 0 || checkIn.tracked?.length !== 0,
+		dots: DOT_THRESHOLDS.filter((threshold) => load >= threshold).length,
+		hasPeriod: checkIn?.period === true,
+		episodeCount: episodes.length,
+	};
 }
 
-/** What the calendar shows for each date on which she logged something. */
-export function markDays({ checkIns, episodes, treatmentEvents = [] }) {
+/** What the calendar shows for each date of a range on which she logged something. */
+export function markDays({ treatmentEvents = [], ...diary }, range) {
 	const marks = {};
-	const markOn = (date) =>
-		(marks[date] ??= { isCheckedIn: false, dots: 0, hasPeriod: false, episodeCount: 0 });
-	for (const { date, symptoms, period } of checkIns) {
-		Object.assign(markOn(date), { isCheckedIn: true, dots: dotsFor(symptoms), hasPeriod: period === true });
-	}
-	for (const { date } of episodes) markOn(date).episodeCount += 1;
-	for (const { date } of treatmentEvents) markOn(date).hasTreatmentEvent = true;
+	for (const day of readDays(diary, range)) if (day.date) marks[day.date] = markOf(day, diary.symptomDefs);
+	for (const { date } of treatmentEvents) marks[date] = { ...marks[date], hasTreatmentEvent: true };
 	return marks;
 }
 
 /** A day's mark as a screen reader says it. A day with nothing logged has none. */
-export function markInWords({ isCheckedIn, dots, hasPeriod, episodeCount, hasTreatmentEvent } = {}) {
+export function markInWords(mark = {}) {
+	const { isCheckedIn, areSymptomsKnown, dots, hasPeriod, episodeCount, hasTreatmentEvent } = mark;
+	const symptoms = areSymptomsKnown ? DOT_MEANINGS[dots] : 'symptoms not recorded';
 	const parts = [
-		isCheckedIn ? `checked in, ${DOT_MEANINGS[dots]}` : 'no check-in',
+		isCheckedIn ? `checked in, ${symptoms}` : 'no check-in',
 		hasPeriod && 'bleeding',
 		episodeCount > 0 && counted(episodeCount, 'episode'),
 		hasTreatmentEvent && 'treatment change',

@@ -20,7 +20,7 @@ export const DEFAULT_SYMPTOMS = [
 	{ id: 'dizziness', name: 'Dizziness' },
 ];
 
-const tidyName = (name) => name.normalize('NFC').trim().replace(/\s+/g, ' ');
+export const tidyName = (name) => name.normalize('NFC').trim().replace(/\s+/g, ' ');
 
 /** The form in which two spellings of one symptom's name are equal. */
 export const foldName = (name) => tidyName(name).toLowerCase();

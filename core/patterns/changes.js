@@ -4,10 +4,12 @@ import { clarityOf } from './clarity.js';
 export const DAYS_TO_COMPARE = 7;
 
 // The smallest difference in a measure's mean that she would notice.
-const NOTICEABLE = { symptom: 0.2, share: 0.2, rating: 0.5, hours: 0.5, episodes: 0.3 };
+const NOTICEABLE = { severity: 0.3, share: 0.2, hours: 0.5, wakings: 0.5, episodes: 0.3 };
 
 // The more things are compared, the more chances there are of a fluke: 1.9 for one, 2.9 for ten and 3.3 for forty.
 const clarityNeeded = (comparisons) => Math.sqrt(3.7 + 2 * Math.log(comparisons));
+
+const riseOf = ([before, after]) => after.mean - before.mean;
 
 /**
  * Whether a measure differs between two ranges by enough to notice, and by more than its usual ups and downs.
@@ -18,44 +20,79 @@ export const isClearChange = (before, after, comparisons = 1) =>
 	Math.abs(after.mean - before.mean) >= NOTICEABLE[after.kind] &&
 	clarityOf(before, after) >= clarityNeeded(comparisons);
 
-/** People tire of tapping: true when she logged fewer episodes, but her check-ins show that symptom no lighter. */
-export function checkInsDisagree(type, before, after) {
-	if (!(after.episodes[type].mean < before.episodes[type].mean)) return false;
-	const [was, is] = [before, after].map(({ symptoms }) =>
-		symptoms.find(({ loggedAlsoAs }) => loggedAlsoAs === type),
-	);
-	return Boolean(was && is) && is.load > 0 && is.load / is.knownDays > 0.85 * (was.load / was.knownDays);
+/** Each symptom that is known in both ranges, as `[before, after]`. */
+export const symptomPairs = (earlier, later) =>
+	later.symptoms
+		.map((after) => [earlier.symptoms.find(({ id }) => id === after.id), after])
+		.filter(([before]) => before);
+
+/** Her ratings of an episode type's symptom in both ranges, if she rates it on most days that bring it. */
+export function ratingsOfEpisodes(type, earlier, later) {
+	const isUsuallyRated = ([was, is]) =>
+		was.ratings.days + is.ratings.days > was.unticked.length + is.unticked.length;
+	return symptomPairs(earlier, later)
+		.filter((pair) => pair[1].loggedAlsoAs === type && isUsuallyRated(pair))
+		.map((pair) => pair.map(({ ratings }) => ratings))
+		.find((pair) => pair.every(({ knownDays }) => knownDays > 0));
 }
 
-const measuresOf = ({ episodes, symptoms, roughNight, lowMood, sleepHours }) => [
-	...Object.values(episodes),
-	...symptoms,
-	roughNight,
-	lowMood,
-	sleepHours,
-];
+function changeOf([before, after], tested = [before, after]) {
+	const { id, kind, name } = after;
+	const isEasier = kind === 'hours' ? after.mean > before.mean : after.mean < before.mean;
+	return { id, kind, name, before, after, isEasier, clarity: clarityOf(...tested) };
+}
+
+const meanWithEpisodes = ({ ratings, unticked }) =>
+	unticked.reduce((sum, severity) => sum + severity, ratings.total) / ratings.knownDays;
 
 /**
- * What clearly changed between two results of `figuresFor`, clearest first: episodes, symptoms, rough nights,
- * low mood and hours of sleep. Fewer episodes are left out when her check-ins disagree. A symptom that comes
- * as often as before can still change in strength, which is a `share` of its days.
+ * Her own ratings decide, so that starting or stopping tapping makes no change. Episodes on days when she left the
+ * symptom unticked can only hold one back. It is told by the level that moved most: any, moderate or severe.
+ */
+function symptomChange(pair, comparisons) {
+	const ratings = pair.map((side) => side.ratings);
+	if (!isClearChange(...ratings, comparisons)) return null;
+	const way = Math.sign(riseOf(ratings));
+	if (way * (meanWithEpisodes(pair[1]) - meanWithEpisodes(pair[0])) < NOTICEABLE.severity) return null;
+	const levels = [pair, pair.map(({ strong }) => strong), pair.map(({ severe }) => severe)];
+	const told = levels.reduce((best, level) => (way * riseOf(level) > way * riseOf(best) ? level : best));
+	return way * riseOf(told) > 0 ? { ...changeOf(told, ratings), thing: pair[1].loggedAlsoAs } : null;
+}
+
+/**
+ * What clearly changed between two results of `figuresFor`, clearest first: symptoms, episodes, rough nights, low mood,
+ * hours of sleep and times woken. People tire of tapping, so where she also rates a symptom, its episodes only put
+ * a number to a change that her ratings show.
  * @returns {{ id: string, kind: string, name: string, before: object, after: object, isEasier: boolean }[]}
  */
 export function clearChanges(earlier, later) {
-	const earlierMeasures = measuresOf(earlier);
-	const pairs = measuresOf(later)
-		.map((after) => [earlierMeasures.find(({ id, kind }) => id === after.id && kind === after.kind), after])
-		.filter(([before, after]) => before && before.total + after.total > 0);
-	const isClear = ([before, after]) => before && isClearChange(before, after, pairs.length);
+	const symptoms = symptomPairs(earlier, later).filter((pair) =>
+		pair.some(({ ratings }) => ratings.total > 0),
+	);
+	const others = ['roughNight', 'lowMood', 'sleepHours', 'timesWoken']
+		.map((id) => [earlier[id], later[id]])
+		.filter((pair) => pair.some(({ total }) => total > 0));
+	// Episodes always count as one, so that tapping does not move the bar for anything else.
+	const comparisons = symptoms.length + others.length + 1;
+	const changes = [
+		...symptoms.flatMap((pair) => symptomChange(pair, comparisons) ?? []),
+		...others.filter((pair) => isClearChange(...pair, comparisons)).map((pair) => changeOf(pair)),
+	];
 
-	return pairs
-		.filter(([{ id, kind }]) => kind !== 'episodes' || !checkInsDisagree(id, earlier, later))
-		.map((pair) => [pair, pair.map(({ strong }) => strong)].find(isClear))
-		.filter(Boolean)
-		.map(([before, after]) => {
-			const { id, kind, name } = after;
-			const isEasier = kind === 'hours' ? after.mean > before.mean : after.mean < before.mean;
-			return { id, kind, name, before, after, isEasier, clarity: clarityOf(before, after) };
-		})
-		.sort((a, b) => b.clarity - a.clarity);
+	for (const type of Object.keys(later.episodes)) {
+		const pair = [earlier.episodes[type], later.episodes[type]];
+		if (!isClearChange(...pair, comparisons)) continue;
+		const change = changeOf(pair);
+		const rated = changes.findIndex(({ thing }) => thing === type);
+		if (rated < 0 && !ratingsOfEpisodes(type, earlier, later)) changes.push(change);
+		else if (changes[rated]?.isEasier === change.isEasier) changes[rated] = change;
+	}
+	return changes.sort((a, b) => b.clarity - a.clarity);
+}
+
+/** The clearest `most` of some changes, with room kept for one that went the other way. */
+export function clearestEachWay(changes, most) {
+	const shown = changes.slice(0, most);
+	const contrary = changes.find(({ isEasier }) => isEasier !== changes[0].isEasier);
+	return contrary && !shown.includes(contrary) ? [...shown.slice(0, -1), contrary] : shown;
 }

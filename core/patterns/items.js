@@ -1,17 +1,8 @@
 import { rangeEnding } from '../dates.js';
+import { MODERATE, POOR, readDays } from '../diary/days.js';
 import { loggedAlsoAs } from '../diary/symptoms.js';
 import { EPISODE_TYPES, FLAGS } from '../diary/vocabulary.js';
 import { countOf, either, noDays, placeOf } from './daySets.js';
-import { diaryDays } from './diaryDays.js';
-
-/** A symptom is an item from this severity up. */
-export const MODERATE = 2;
-
-/** Sleep quality and mood are items from this rating down. */
-export const POOR = 2;
-
-/** Sleep quality and mood are called good from this rating up. */
-export const GOOD = 4;
 
 const FLAG_IDS = Object.keys(FLAGS);
 
@@ -67,7 +58,7 @@ export function itemsIn(diary, window) {
 	const trackingAll = noDays(window);
 	let checkInCount = 0;
 
-	diaryDays(diary, rangeEnding(diary.today, window)).forEach(({ checkIn, episodes }, day) => {
+	readDays(diary, rangeEnding(diary.today, window)).forEach(({ checkIn, episodes }, day) => {
 		if (!checkIn && episodes.length === 0) return;
 		const place = placeOf(day);
 		logged[place.word] |= place.bit;

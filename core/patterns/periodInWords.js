@@ -1,10 +1,9 @@
 import { addDays, rangeEnding } from '../dates.js';
+import { GOOD, readDays } from '../diary/days.js';
 import { capitalised, counted, listed } from '../words.js';
-import { checkInsDisagree } from './changes.js';
-import { diaryDays } from './diaryDays.js';
+import { ratingsOfEpisodes, symptomPairs } from './changes.js';
 import { EPISODE_NOUNS, ratesInWords } from './episodeWords.js';
 import { figuresFor } from './figures.js';
-import { GOOD } from './items.js';
 import { spokenName } from './phrases.js';
 import { CHECK_INS_NEEDED } from './rules.js';
 import { busiestPartOfDay } from './timeOfDay.js';
@@ -19,7 +18,7 @@ export const shareInWords = ({ days, knownDays }) =>
 export const daysInWords = (measure, noun = 'day') =>
 	`${shareInWords(measure)} ${noun}${measure.knownDays === 1 ? '' : 's'}`;
 
-export const toHalfHours = (hours) => Math.round(hours * 2) / 2;
+export const toHalves = (amount) => Math.round(amount * 2) / 2;
 
 function symptomsSentence({ now }) {
 	const [first] = now.symptoms;
@@ -38,6 +37,17 @@ function symptomsSentence({ now }) {
 	return `${capitalised(listed(named))} came most often, ${tied.length > 1 ? 'each ' : ''}on ${when}.`;
 }
 
+/** People tire of tapping, so a move in her taps that her ratings do not share comes with a doubt. */
+function doubtAbout(type, before, now) {
+	const [was, is] = ratingsOfEpisodes(type, before, now) ?? [];
+	if (!was) return '';
+	const isDrop = now.episodes[type].mean < before.episodes[type].mean;
+	const [lower, higher] = isDrop ? [is, was] : [was, is];
+	return lower.mean > 0.85 * higher.mean
+		? ` Your check-ins do not show the same ${isDrop ? 'drop' : 'rise'}.`
+		: '';
+}
+
 function episodesSentence(type, { now, before, beforeName, canCompare }) {
 	const [is, was] = [now.episodes[type], before.episodes[type]];
 	const isCompared = canCompare(is, was);
@@ -46,13 +56,11 @@ function episodesSentence(type, { now, before, beforeName, canCompare }) {
 	const tally = is.total > 0 ? counted(is.total, one, many) : `no ${many}`;
 	if (!isCompared) return `You logged ${tally} in ${counted(is.knownDays, 'day')}.`;
 
-	const isDaily = Math.min(is.mean, was.mean) >= 1;
-	const [rate, earlier] = isDaily ? ratesInWords(is, was) : [tally, was.total || 'none'];
+	// Totals compare fairly only over as many days.
+	const needsRates = Math.min(is.mean, was.mean) >= 1 || is.knownDays !== was.knownDays;
+	const [rate, earlier] = needsRates ? ratesInWords(is, was) : [tally, was.total || 'none'];
 	if (rate.startsWith(`${earlier} `)) return `You logged ${rate}, much like ${beforeName}.`;
-	const readsAsDrop = isDaily || is.total < was.total;
-	const doubt =
-		readsAsDrop && checkInsDisagree(type, before, now) ? ' Your check-ins do not show the same drop.' : '';
-	return `You logged ${rate}, compared with ${earlier} in ${beforeName}.${doubt}`;
+	return `You logged ${rate}, compared with ${earlier} in ${beforeName}.${doubtAbout(type, before, now)}`;
 }
 
 function timeOfDaySentence({ days, timeZone }) {
@@ -74,10 +82,10 @@ function nightsSentence({ now: { roughNight }, before, beforeName, canCompare })
 
 function hoursSentence({ now: { sleepHours }, before, canCompare }) {
 	if (sleepHours.knownDays < 2) return null;
-	const slept = `You slept about ${counted(toHalfHours(sleepHours.mean), 'hour')} a night`;
+	const slept = `You slept about ${counted(toHalves(sleepHours.mean), 'hour')} a night`;
 	const gain = sleepHours.mean - before.sleepHours.mean;
 	if (!canCompare(sleepHours, before.sleepHours) || Math.abs(gain) < 0.5) return `${slept}.`;
-	return `${slept}, ${gain > 0 ? 'up' : 'down'} from about ${toHalfHours(before.sleepHours.mean)}.`;
+	return `${slept}, ${gain > 0 ? 'up' : 'down'} from about ${toHalves(before.sleepHours.mean)}.`;
 }
 
 function moodSentence({ now: { mood, lowMood } }) {
@@ -91,10 +99,11 @@ function moodSentence({ now: { mood, lowMood } }) {
 }
 
 function easierSentence({ now, before, beforeName, canCompare, window }) {
-	const [easiest] = now.symptoms
-		.map((is) => ({ is, was: before.symptoms.find(({ id }) => id === is.id) }))
-		.filter(({ is, was }) => was && canCompare(is, was) && is.days < was.days)
-		.filter(({ is, was }) => was.mean - is.mean >= (window > 7 ? 0.15 : 0.25))
+	const hasEased = (was, is) =>
+		canCompare(is, was) && is.days < was.days && was.mean - is.mean >= (window > 7 ? 0.15 : 0.25);
+	const [easiest] = symptomPairs(before, now)
+		.map(([was, is]) => ({ was, is }))
+		.filter(({ was, is }) => hasEased(was, is) && hasEased(was.ratings, is.ratings))
 		.sort((a, b) => b.was.mean - b.is.mean - (a.was.mean - a.is.mean));
 	if (!easiest) return null;
 	const { is, was } = easiest;
@@ -113,7 +122,7 @@ export function periodInWords(diary, window, timeZone) {
 	const period = {
 		window,
 		timeZone,
-		days: diaryDays(diary, range),
+		days: readDays(diary, range),
 		now: figuresFor(diary, range),
 		before: figuresFor(diary, rangeEnding(addDays(range.from, -1), window)),
 		beforeName: window === 7 ? 'the week before' : `the ${window} days before`,

@@ -1,8 +1,6 @@
 import { rangeEnding } from '../dates.js';
+import { GOOD, MODERATE, POOR, readDays, symptomsOn } from '../diary/days.js';
 import { listed } from '../words.js';
-import { hasDay } from './daySets.js';
-import { diaryDays } from './diaryDays.js';
-import { GOOD, itemsIn } from './items.js';
 import { occasionOf } from './phrases.js';
 
 const DAY_NAMES = ['Your last logged day', 'The day before yesterday', 'Yesterday', 'Today'];
@@ -10,29 +8,31 @@ const WHEN = ['three days ago', 'two days ago', 'yesterday', 'today'];
 export const RECENT_DAYS = DAY_NAMES.length;
 const MOST_NAMED = 2;
 
-/** Her recent check-ins, newest first, each with the `hard` things that she checked in. */
+const isPoor = (rating) => rating > 0 && rating <= POOR;
+
+/** Her recent check-ins, newest first, each with its `symptoms` and the things that made it `hard`. */
 function recentDays(diary) {
-	const checkedIn = itemsIn(diary, RECENT_DAYS).items.filter(
-		({ id, name }) => name !== undefined || ['period', 'roughNight', 'lowMood'].includes(id),
-	);
-	return diaryDays(diary, rangeEnding(diary.today, RECENT_DAYS))
-		.map(({ checkIn, episodes }, day) => ({
-			checkIn,
-			day,
-			name: DAY_NAMES[day],
-			hasEpisodes: episodes.length > 0,
-			hard: checkedIn.filter(({ present }) => hasDay(present, day)),
-		}))
-		.filter(({ checkIn }) => checkIn)
+	return readDays(diary, rangeEnding(diary.today, RECENT_DAYS))
+		.flatMap((reading, day) => {
+			const { checkIn, episodes } = reading;
+			if (!checkIn) return [];
+			const symptoms = symptomsOn(reading, diary.symptomDefs);
+			const hard = [
+				checkIn.period && { id: 'period' },
+				isPoor(checkIn.sleepQuality) && { id: 'roughNight' },
+				isPoor(checkIn.mood) && { id: 'lowMood' },
+				...symptoms.filter(({ severity }) => severity >= MODERATE),
+			].filter(Boolean);
+			return { checkIn, day, name: DAY_NAMES[day], hasEpisodes: episodes.length > 0, symptoms, hard };
+		})
 		.reverse();
 }
 
-function goodThings({ checkIn: { sleepQuality, mood, symptoms = [], tracked }, hasEpisodes }) {
-	const noSymptoms = hasEpisodes || tracked?.length === 0 ? null : 'no symptoms';
+function goodThings({ checkIn: { sleepQuality, mood, tracked }, symptoms }) {
 	return [
 		sleepQuality >= GOOD && 'sound sleep',
 		mood >= GOOD && 'a bright mood',
-		symptoms.length > 0 ? 'only mild symptoms' : noSymptoms,
+		symptoms.length > 0 ? 'only mild symptoms' : tracked?.length !== 0 && 'no symptoms',
 	].filter(Boolean);
 }
 

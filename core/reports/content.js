@@ -1,9 +1,9 @@
 import { BLEEDING_HISTORY_DAYS, bleedingConcerns } from '../bleeding/concerns.js';
 import { bleedingAnswers, bleedingFigures, bleedsIn } from '../bleeding/periods.js';
 import { rangeEnding } from '../dates.js';
+import { readDays, withEarlierTaps } from '../diary/days.js';
 import { TREATMENT_KINDS } from '../diary/vocabulary.js';
-import { clearChanges, DAYS_TO_COMPARE } from '../patterns/changes.js';
-import { diaryDays } from '../patterns/diaryDays.js';
+import { clearChanges, clearestEachWay, DAYS_TO_COMPARE } from '../patterns/changes.js';
 import { figuresFor } from '../patterns/figures.js';
 import { findPatterns } from '../patterns/findPatterns.js';
 import { CHECK_INS_NEEDED } from '../patterns/rules.js';
@@ -16,13 +16,14 @@ const CHECK_INS_FOR_THIRDS = 60;
 
 /** Reads what a report needs through `read(entity, range)`. Bleeding looks further back than the range. */
 export async function readReportDiary(read, today, days) {
-	const [checkIns, episodes, symptomDefs, treatments] = await Promise.all([
+	const [checkIns, episodes, symptomDefs, triggerDefs, treatments] = await Promise.all([
 		read('checkIns', rangeEnding(today, BLEEDING_HISTORY_DAYS)),
-		read('episodes', rangeEnding(today, days)),
+		read('episodes', withEarlierTaps(rangeEnding(today, days))),
 		read('symptomDefs'),
+		read('triggerDefs'),
 		read('treatments'),
 	]);
-	return { checkIns, episodes, symptomDefs, treatments, today };
+	return { checkIns, episodes, symptomDefs, triggerDefs, treatments, today };
 }
 
 const sideOf = ({ days, knownDays, mean }) => ({ days, knownDays, mean: rounded(mean) });
@@ -33,15 +34,14 @@ function comparisonOf(diary, checkIns) {
 	if (each < DAYS_TO_COMPARE) return null;
 	const earlier = { from: checkIns[0].date, to: checkIns[each - 1].date };
 	const later = { from: checkIns.at(-each).date, to: checkIns.at(-1).date };
-	const changes = clearChanges(figuresFor(diary, earlier), figuresFor(diary, later))
-		.slice(0, MOST_CHANGES)
-		.map(({ id, kind, name, before, after }) => ({
-			id,
-			kind,
-			name,
-			before: sideOf(before),
-			after: sideOf(after),
-		}));
+	const clear = clearChanges(figuresFor(diary, earlier), figuresFor(diary, later));
+	const changes = clearestEachWay(clear, MOST_CHANGES).map(({ id, kind, name, before, after }) => ({
+		id,
+		kind,
+		name,
+		before: sideOf(before),
+		after: sideOf(after),
+	}));
 	return { earlier, later, changes };
 }
 
@@ -115,7 +115,7 @@ function steadyPatterns(diary, checkIns, days) {
  */
 export function reportContent(diary, days) {
 	const range = rangeEnding(diary.today, days);
-	const checkIns = diaryDays(diary, range).flatMap(({ checkIn }) => checkIn ?? []);
+	const checkIns = readDays(diary, range).flatMap(({ checkIn }) => checkIn ?? []);
 	const figures = figuresFor(diary, range);
 	const content = {
 		version: 1,

@@ -20,6 +20,7 @@ function symptomTrend(symptom, weeks) {
 	return {
 		...trendOf(symptom, weekly),
 		strongDays: symptom.strongDays,
+		unratedDays: symptom.days - symptom.ratings.days,
 		strongWeeks: weekly.map((week) => (week ? rounded(week.strongDays / week.knownDays) : null)),
 	};
 }
@@ -33,7 +34,9 @@ export function trendsIn(diary, range, figures) {
 		.filter(({ days }) => days > 0)
 		.sort((a, b) => b.load - a.load)
 		.slice(0, MAIN_SYMPTOMS);
-	const weeks = weeksOf(range).map((week) => figuresFor({ ...diary, symptomDefs }, week));
+	// A tick without a tap leaves a day uncounted, so the episodes' own symptoms are read too.
+	const needed = figures.symptoms.filter((symptom) => symptom.loggedAlsoAs || symptomDefs.includes(symptom));
+	const weeks = weeksOf(range).map((week) => figuresFor({ ...diary, symptomDefs: needed }, week));
 	const trend = (pick) => trendOf(pick(figures), weeks.map(pick));
 	const episodeTypes = Object.keys(figures.episodes).filter((type) => figures.episodes[type].total > 0);
 

@@ -103,7 +103,8 @@ export function changeLine(change) {
 	return { lead: `${nameOf(change)}:`, text: `${direction} from ${was} to ${is}${unit ?? ''}.` };
 }
 
-function trendDetail({ strongDays, meanHours, meanRating }) {
+function trendDetail({ strongDays, unratedDays, meanHours, meanRating }) {
+	if (strongDays === 0 && unratedDays > 0) return `${unratedDays} not rated`;
 	if (strongDays !== undefined) return strongDays > 0 ? `${strongDays} moderate or severe` : 'Always mild';
 	if (meanHours) return `Average sleep ${oneDecimal(meanHours)} h`;
 	return meanRating ? `Average mood ${oneDecimal(meanRating)} of 5` : null;

@@ -12,6 +12,7 @@ import {
 } from './fields.js';
 
 const HOURS_ERROR = `Sleep hours must be from 0 to ${LIMITS.sleepHours}, in steps of 0.5.`;
+const WOKEN_ERROR = `Times woken must be a whole number from 0 to ${LIMITS.timesWoken}.`;
 const COUNT_ERROR = `A day can hold up to ${LIMITS.symptomsPerDay} symptoms.`;
 
 const hasNoRepeats = (values) => new Set(values).size === values.length;
@@ -23,6 +24,7 @@ export const checkInSchema = z.looseObject({
 	sleepQuality: orUnknown(scaleField('Sleep quality', 5)),
 	sleepHours: orUnknown(z.number(HOURS_ERROR).min(0).max(LIMITS.sleepHours).multipleOf(0.5)),
 	sleepSource: z.enum(['manual', 'health']).default('manual'),
+	timesWoken: z.int(WOKEN_ERROR).min(0, WOKEN_ERROR).max(LIMITS.timesWoken, WOKEN_ERROR).nullish(),
 	mood: orUnknown(scaleField('Mood', 5)),
 	moodTags: z
 		.array(openChoiceField('A mood tag', MOOD_TAGS))

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { isTimeZone } from '../dates.js';
-import { MEDICAL_CONTEXT, STAGES } from '../diary/vocabulary.js';
+import { FLAGS, MEDICAL_CONTEXT, STAGES } from '../diary/vocabulary.js';
 import { LIMITS } from '../limits.js';
 import { openChoiceField, dateField, orUnknown, timeFields } from './fields.js';
 
@@ -22,6 +22,8 @@ const fields = {
 		.array(openChoiceField('Medical context', MEDICAL_CONTEXT))
 		.max(LIMITS.choicesPerList)
 		.default([]),
+	// The built-in flags that her check-in leaves out.
+	hiddenFlags: z.array(openChoiceField('A flag', FLAGS)).max(LIMITS.choicesPerList).optional(),
 	reminderTime: orUnknown(z.iso.time({ precision: -1, error: 'Write the reminder time as HH:mm.' })),
 	healthLinkOn: z.boolean().default(false),
 	shareHistoryDefault: z.boolean().default(false),

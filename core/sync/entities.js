@@ -7,6 +7,8 @@ import { unknownRecordSchema } from '../schemas/fields.js';
 import { savedNoteSchema } from '../schemas/savedNote.js';
 import { symptomDefSchema } from '../schemas/symptomDef.js';
 import { checkTreatmentDates, treatmentSchema } from '../schemas/treatment.js';
+import { trialSchema } from '../schemas/trial.js';
+import { triggerDefSchema } from '../schemas/triggerDef.js';
 import { profileSchema } from '../schemas/user.js';
 
 const dayRoute = ({ date }) => `/day/${date}`;
@@ -36,6 +38,13 @@ export const ENTITIES = {
 		dated: false,
 		schema: () => symptomDefSchema,
 		label: 'symptom',
+		route: () => '/more/symptoms',
+	},
+	triggerDefs: {
+		hers: true,
+		dated: false,
+		schema: () => triggerDefSchema,
+		label: 'trigger',
 		route: () => '/more/symptoms',
 	},
 	checkIns: {
@@ -82,6 +91,13 @@ export const ENTITIES = {
 		route: dayRoute,
 		sheet: 'doses',
 	},
+	trials: {
+		hers: true,
+		dated: false,
+		schema: () => trialSchema,
+		label: 'two-week trial',
+		route: () => '/patterns',
+	},
 	savedNotes: {
 		hers: true,
 		dated: true,
@@ -106,7 +122,7 @@ const PROFILE = {
 	mustKnow: { stage: STAGES },
 	serverFields: ['id', 'email', 'createdAt', 'tier', 'plusExpiresAt', 'reportCredits'],
 	merge: {
-		byEntry: { medicalContext: true, pastPeriods: true },
+		byEntry: { medicalContext: true, pastPeriods: true, hiddenFlags: true },
 		follows: { stage: ['hasPeriods', 'lastPeriodDate'] },
 		// The API promises a time under each of its fields' own names.
 		namesEveryTime: true,

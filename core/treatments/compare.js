@@ -1,11 +1,18 @@
 import { addDays, daysBetween, rangeEnding } from '../dates.js';
 import { entryRefusal } from '../diary/checkIns.js';
-import { checkInsDisagree, clearChanges, DAYS_TO_COMPARE, isClearChange } from '../patterns/changes.js';
+import {
+	clearChanges,
+	clearestEachWay,
+	DAYS_TO_COMPARE,
+	isClearChange,
+	ratingsOfEpisodes,
+	symptomPairs,
+} from '../patterns/changes.js';
 import { EPISODE_NOUNS } from '../patterns/episodeWords.js';
 import { figuresFor } from '../patterns/figures.js';
 import { counted, listed } from '../words.js';
 import { doseChangesOf, isOngoing, treatmentEvents } from './events.js';
-import { beforeAndAfterInWords } from './sentences.js';
+import { beforeAndAfterInWords, stillHardInWords } from './sentences.js';
 
 const DAYS_EACH_SIDE = 42;
 const DAYS_TO_SEE_CHANGE = 14;
@@ -25,26 +32,50 @@ export const VERDICTS = {
 const notBefore = ({ from, to }, first) => ({ from: first > from ? first : from, to });
 
 /**
- * What to compare for a treatment: its start, and its latest dose change if it has one. Each turn has up to six weeks
- * `before` its `date`, and up to the latest six weeks on the treatment `since`.
+ * A `date` to compare around: up to six weeks `before` it, back to `previousDate` at most, and up to the latest six
+ * weeks `since`, through `lastDate`. It `isOver` if what began then has ended. `treatmentIds` are the treatments that
+ * it is about, and any other that changed meanwhile is named in a caveat.
  */
+export const turnOn = ({ date, previousDate, lastDate, isOver = false, treatmentIds = [], ...rest }) => ({
+	...rest,
+	date,
+	isOver,
+	treatmentIds,
+	before: notBefore(rangeEnding(addDays(date, -1), DAYS_EACH_SIDE), previousDate),
+	since: notBefore(rangeEnding(lastDate, DAYS_EACH_SIDE), date),
+});
+
+/** A treatment's start, set against her latest weeks on it, and then each dose against the one before it. */
 export function turnsOf(treatment, today) {
+	const { id, startDate, stopDate } = treatment;
 	const isOver = !isOngoing(treatment, today);
-	const last = isOver ? treatment.stopDate : today;
-	const turn = (type, date, previousDate) => ({
-		type,
-		date,
-		isOver,
-		treatmentId: treatment.id,
-		before: notBefore(rangeEnding(addDays(date, -1), DAYS_EACH_SIDE), previousDate),
-		since: notBefore(rangeEnding(last, DAYS_EACH_SIDE), date),
+	const whole = { lastDate: isOver ? stopDate : today, isOver, treatmentIds: [id] };
+	const dates = [...new Set(doseChangesOf(treatment).map(({ date }) => date))].filter(
+		(date) => date > startDate && date <= today,
+	);
+	const changes = dates.map((date, index) => {
+		const next = dates[index + 1];
+		const ending = next && { lastDate: addDays(next, -1), isOver: true };
+		return turnOn({
+			type: 'doseChange',
+			date,
+			previousDate: dates[index - 1] ?? startDate,
+			...whole,
+			...ending,
+		});
 	});
-	const dates = [...new Set([treatment.startDate, ...doseChangesOf(treatment).map(({ date }) => date)])];
-	const start = turn('start', treatment.startDate);
-	return dates.length > 1 ? [start, turn('doseChange', dates.at(-1), dates.at(-2))] : [start];
+	return [turnOn({ type: 'start', date: startDate, ...whole }), ...changes];
 }
 
-function shortfall({ isOver, date }, { days, today }, before, since) {
+/** What to call the later side. */
+function sinceInWords({ type, isOver }) {
+	if (type === 'trial') return 'during the trial';
+	if (type === 'stop') return isOver ? 'after' : 'since';
+	return isOver ? 'while on it' : 'since';
+}
+
+function shortfall(turn, { days, today }, before, since) {
+	const { isOver, date } = turn;
 	const lacking = (count, when, ...advice) => ({
 		verdict: 'too_few',
 		sentences: [
@@ -62,33 +93,36 @@ function shortfall({ isOver, date }, { days, today }, before, since) {
 			: `Keep checking in, and a first comparison will be here in ${counted(DAYS_TO_SEE_CHANGE - days, 'day')}.`;
 		return { verdict: isOver ? 'too_few' : 'too_early', sentences: [sentence] };
 	}
-	return since.checkInCount < DAYS_TO_COMPARE
-		? lacking(since.checkInCount, isOver ? 'on it' : 'since')
-		: null;
+	return since.checkInCount < DAYS_TO_COMPARE ? lacking(since.checkInCount, sinceInWords(turn)) : null;
 }
 
 /** Her commonest troubles, to show with their counts when none of them changed. */
-function mainTroubles(before, since) {
-	const [symptom] = before.symptoms;
-	return [
-		{ before: symptom, after: since.symptoms.find(({ id }) => id === symptom?.id) },
-		{ before: before.roughNight, after: since.roughNight },
-	].filter((sides) => sides.before?.days > 0 && sides.after?.knownDays > 0);
+function mainTroubles(earlier, later) {
+	const [symptom = []] = symptomPairs(earlier, later)
+		.filter((pair) => pair.every(({ days, ratings }) => 2 * ratings.days >= days))
+		.sort(([a], [b]) => b.days - a.days || b.load - a.load);
+	return [symptom, [earlier.roughNight, later.roughNight]]
+		.map(([before, after]) => ({ before, after }))
+		.filter(({ before, after }) => before?.days > 0 && after.knownDays > 0);
 }
 
-function caveats({ treatments = [] }, turn, before, since) {
-	const fewerTaps = Object.keys(EPISODE_NOUNS)
-		.filter(
-			(type) =>
-				checkInsDisagree(type, before, since) && isClearChange(before.episodes[type], since.episodes[type]),
-		)
-		.map(
-			(type) => `You logged fewer ${EPISODE_NOUNS[type][1]}, but your check-ins do not show the same drop.`,
-		);
-	const others = treatments.filter(({ id }) => id !== turn.treatmentId);
-	const events = treatmentEvents(others, { from: turn.before.from, to: turn.since.to });
+function unconfirmedTaps(changes, before, since) {
+	return Object.entries(EPISODE_NOUNS).flatMap(([type, [, many]]) => {
+		const [was, is] = [before.episodes[type], since.episodes[type]];
+		const [rated] = ratingsOfEpisodes(type, before, since) ?? [];
+		const isFewer = is.mean < was.mean;
+		const isTold = changes.some(({ id, isEasier }) => [type, rated?.id].includes(id) && isEasier === isFewer);
+		if (!rated || isTold || !isClearChange(was, is)) return [];
+		const [amount, move] = isFewer ? ['fewer', 'drop'] : ['more', 'rise'];
+		return `You logged ${amount} ${many}, but your check-ins do not show the same ${move}.`;
+	});
+}
+
+function otherTreatments({ treatments = [] }, { treatmentIds, before, since }) {
+	const others = treatments.filter(({ id }) => !treatmentIds.includes(id));
+	const events = treatmentEvents(others, { from: before.from, to: since.to });
 	const names = [...new Set(events.map(({ treatment }) => treatment.name))];
-	return names.length > 0 ? [...fewerTaps, `${listed(names)} also changed in this time.`] : fewerTaps;
+	return names.length > 0 ? [`${listed(names)} also changed in this time.`] : [];
 }
 
 function verdictOn(changes, isEarly) {
@@ -97,30 +131,23 @@ function verdictOn(changes, isEarly) {
 	return changes.some(({ isEasier }) => isEasier) ? 'mixed' : 'harder';
 }
 
-/** The clearest few, with room kept for one that went the other way. */
-function worthSaying(changes) {
-	const isToldAsEpisodes = ({ after }) =>
-		changes.some(({ id, kind }) => kind === 'episodes' && id === after.loggedAlsoAs);
-	const shown = changes.filter((change) => !isToldAsEpisodes(change)).slice(0, MOST_SENTENCES);
-	const contrary = changes.find(({ isEasier }) => isEasier !== changes[0].isEasier);
-	return contrary && !shown.includes(contrary) ? [...shown.slice(0, -1), contrary] : shown;
-}
-
 /**
- * The weeks before and since one of `turnsOf`, in words. It says what changed, and never why or what to take.
- * @returns {{ verdict: keyof VERDICTS, sentences: string[], caveats: string[] }}
+ * The weeks before and since a turn, in words. It says what changed, and never why or what to take.
+ * `stillHard` is there when something weighs on at least half of her days since.
+ * @returns {{ verdict: keyof VERDICTS, sentences: string[], caveats: string[], stillHard?: string }}
  */
 export function compareAround(diary, turn) {
 	const [before, since] = [figuresFor(diary, turn.before), figuresFor(diary, turn.since)];
 	const days = daysBetween(turn.date, turn.since.to) + 1;
 	const lack = shortfall(turn, { days, today: diary.today }, before, since);
-	if (lack) return { ...lack, caveats: [] };
-
-	const changes = clearChanges(before, since);
-	const shown = changes.length > 0 ? worthSaying(changes) : mainTroubles(before, since);
+	const changes = lack ? [] : clearChanges(before, since);
+	const shown = changes.length > 0 ? clearestEachWay(changes, MOST_SENTENCES) : mainTroubles(before, since);
+	const stillHard = days >= DAYS_TO_SEE_CHANGE && stillHardInWords(since, shown);
+	if (lack) return { ...lack, caveats: [], ...(stillHard && { stillHard }) };
 	return {
 		verdict: verdictOn(changes, days < DAYS_TO_SEE_NONE && !turn.isOver),
-		sentences: shown.map((sides) => beforeAndAfterInWords(sides, turn.isOver ? 'while on it' : 'since')),
-		caveats: caveats(diary, turn, before, since),
+		sentences: shown.map((sides) => beforeAndAfterInWords(sides, sinceInWords(turn))),
+		caveats: [...unconfirmedTaps(changes, before, since), ...otherTreatments(diary, turn)],
+		...(stillHard && { stillHard }),
 	};
 }

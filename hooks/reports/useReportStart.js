@@ -1,5 +1,6 @@
 import { BLEEDING_HISTORY_DAYS } from '@evenkeel/core/bleeding/concerns';
 import { rangeEnding } from '@evenkeel/core/dates';
+import { withEarlierTaps } from '@evenkeel/core/diary/days';
 import { REPORT_RANGES } from '@evenkeel/core/reports/rules';
 import { REPORT_DRAFT } from '@/constants/drafts';
 import { useLocalValue } from '@/hooks/diary/useLocalValue';
@@ -11,8 +12,9 @@ import { useToday } from '@/hooks/useClock';
 export function useReportStart() {
 	const today = useToday();
 	const checkIns = useRecords('checkIns', rangeEnding(today, BLEEDING_HISTORY_DAYS));
-	const episodes = useRecords('episodes', rangeEnding(today, REPORT_RANGES.at(-1)));
+	const episodes = useRecords('episodes', withEarlierTaps(rangeEnding(today, REPORT_RANGES.at(-1))));
 	const symptomDefs = useRecords('symptomDefs');
+	const triggerDefs = useRecords('triggerDefs');
 	const treatments = useRecords('treatments');
 	const reports = useReportList();
 	const draft = useLocalValue(REPORT_DRAFT);
@@ -22,5 +24,10 @@ export function useReportStart() {
 	const checkInCounts = Object.fromEntries(
 		REPORT_RANGES.map((days) => [days, countIn(rangeEnding(today, days))]),
 	);
-	return { records: { checkIns, episodes, symptomDefs, treatments, today }, draft, checkInCounts, reports };
+	return {
+		records: { checkIns, episodes, symptomDefs, triggerDefs, treatments, today },
+		draft,
+		checkInCounts,
+		reports,
+	};
 }

@@ -9,6 +9,6 @@ export function useComparison(turn) {
 	const since = useDiaryRange(turn.since);
 	if (!treatments || !before || !since) return undefined;
 	const checkIns = [...before.checkIns, ...since.checkIns];
-	const episodes = [...before.episodes, ...since.episodes];
+	const episodes = [...before.episodes, ...since.episodes.filter(({ date }) => date > turn.before.to)];
 	return compareAround({ ...since, checkIns, episodes, treatments }, turn);
 }

@@ -1,4 +1,5 @@
 import { rangeEnding } from '@evenkeel/core/dates';
+import { withEarlierTaps } from '@evenkeel/core/diary/days';
 import { RECENT_DAYS } from '@evenkeel/core/patterns/todayInWords';
 import { createAccountClient } from '@/api/clients';
 import { syncTransport } from '@/api/sync';
@@ -34,7 +35,7 @@ function showAccount(diary, savedChoices) {
 // So that Today is drawn once, ready for a tap. A month that cannot be read is left for its screen to report.
 function loadLastDays(diary) {
 	const range = rangeEnding(readClock().today, RECENT_DAYS);
-	return Promise.allSettled(['checkIns', 'episodes'].map((entity) => diary.load(entity, range)));
+	return Promise.allSettled([diary.load('checkIns', range), diary.load('episodes', withEarlierTaps(range))]);
 }
 
 async function openSignedInDiary(user) {

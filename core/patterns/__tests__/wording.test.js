@@ -53,7 +53,7 @@ test('a week is described against the week before, in her time zone', () => {
 		...hotFlashesOn(diary.checkIns.slice(7), 2, '10'),
 	];
 	assert.deepEqual(weekInWords({ ...diary, episodes }, 'Asia/Tokyo'), {
-		symptoms: 'Tiredness came most often, on 4 of 6 days.',
+		symptoms: 'Hot flashes came most often, on all 6 days.',
 		hot_flash: 'You logged about 2 hot flashes a day, compared with about 5 in the week before.',
 		timeOfDay: 'Hot flashes were most common in the evening: 12 of 12.',
 		sleep:

@@ -93,6 +93,7 @@ test('a comparison ends at the stop, and a dose change is set against the dose b
 		turns.map(({ before, since }) => [before.from, before.to, since.from, since.to]),
 		[
 			['2026-01-18', '2026-02-28', '2026-04-09', '2026-05-20'],
+			['2026-03-01', '2026-04-09', '2026-04-10', '2026-04-30'],
 			['2026-04-10', '2026-04-30', '2026-05-01', '2026-05-20'],
 		],
 	);
