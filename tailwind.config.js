@@ -18,7 +18,7 @@ module.exports = {
 		extend: {
 			colors: Object.fromEntries(Object.keys(PALETTE.light).map((name) => [name, `var(--${name})`])),
 			fontFamily: { sans: [FONTS.regular], strong: [FONTS.strong] },
-			borderRadius: { md: '6px', lg: '8px', xl: '10px' },
+			borderRadius: { sm: '6px', md: '10px', lg: '12px', xl: '16px', '2xl': '24px', '3xl': '24px' },
 			maxWidth: { column: '640px' },
 		},
 	},

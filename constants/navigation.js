@@ -6,3 +6,6 @@ export const HEADER_OPTIONS = {
 	headerShadowVisible: false,
 	headerTitleStyle: { fontSize: 18 },
 };
+
+// On a wide screen, content and the tabs keep to a column.
+export const COLUMN_WIDTH = 640;

@@ -1,8 +1,36 @@
+import { createContext, use } from 'react';
 import { FONTS, PALETTE } from '@/lib/palette';
 import { useColorScheme } from '@/lib/useColorScheme';
+import { useTextScale } from '@/lib/useTextScale';
+
+export const IsLateContext = createContext(false);
 
 /** The current palette, for props that take a colour and no class. */
-export const useColors = () => PALETTE[useColorScheme() === 'dark' ? 'dark' : 'light'];
+export function useColors() {
+	const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+	return PALETTE[use(IsLateContext) ? 'late' : scheme];
+}
+
+const TONE_COLORS = {
+	primary: { tint: 'accent', wave: 'sea' },
+	destructive: { tint: 'period-tint' },
+	warm: { bar: 'warm-bar' },
+	other: { ink: 'muted-foreground', tint: 'muted', wave: 'border', bar: 'other-bar' },
+};
+
+/** The palette's name for the colour of a tone's words and icons. */
+export const inkOf = (tone) => TONE_COLORS[tone]?.ink ?? tone;
+
+/** A subject's colours: `ink` for words and icons, `tint` behind them, `wave` in drawings and `bar` in charts. */
+export function toneOf(colors, tone) {
+	const { tint = `${tone}-tint`, wave = `${tone}-wave`, bar = tone } = TONE_COLORS[tone] ?? {};
+	return { ink: colors[inkOf(tone)], tint: colors[tint], wave: colors[wave], bar: colors[bar] };
+}
+
+export const useTone = (tone) => toneOf(useColors(), tone);
+
+/** Whether her text is so large that tiles stack and drawings give way. */
+export const useHasLargeText = () => useTextScale() > 1.25;
 
 /** A palette in the form that the router's ThemeProvider takes. */
 export function navigationTheme(colors) {

@@ -1,8 +1,9 @@
 import { markInWords } from '@evenkeel/core/diary/calendarMarks';
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import DayMark from '@/components/calendar/DayMark';
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 import { dayOfMonth, longDay } from '@/lib/format';

@@ -1,9 +1,10 @@
 import { EPISODE_TYPES } from '@evenkeel/core/diary/vocabulary';
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Field } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { IconDisc } from '@/components/ui/icon-disc';
+import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { EPISODE_ICONS } from '@/constants/episodes';
 import { useRecentHotFlash } from '@/hooks/cooldown/useRecentHotFlash';

@@ -1,34 +1,46 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
+import LibraryTile from '@/components/more/LibraryTile';
+import TreatmentsTile from '@/components/more/TreatmentsTile';
 import { ActionRow, List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
+import { TileRow } from '@/components/ui/tile';
+import { useHasPlus } from '@/hooks/diary/useUser';
+import { useReportList } from '@/hooks/reports/useReportList';
+import { dayWithYear } from '@/lib/format';
 
-const GROUPS = [
-	[
-		{ page: 'reports', icon: 'file-text', title: 'Reports', detail: 'One page for your doctor' },
-		{
-			page: 'treatments',
-			icon: 'clipboard',
-			title: 'Treatments',
-			detail: 'Before and since, in plain words',
-		},
-		{ page: 'library', icon: 'book-open', title: 'Library', detail: 'Short answers, with their sources' },
-	],
-	[
-		{ page: 'plan', icon: 'star', title: 'Plan', detail: 'Your plan and purchases' },
-		{ page: 'settings', icon: 'settings', title: 'Settings', detail: 'Symptoms, reminders and your data' },
-	],
-];
+const open = (page) => () => router.navigate(`/more/${page}`);
+
+function ReportsRow() {
+	const latest = useReportList()?.find(({ status }) => status === 'ready');
+	const detail = latest ? `Your latest runs to ${dayWithYear(latest.rangeEnd)}` : 'One page for your doctor';
+	return <ActionRow icon="file-text" title="Reports" detail={detail} onPress={open('reports')} />;
+}
+
+function PlanRow() {
+	const detail = useHasPlus() ? 'Plus, and your purchases' : 'Free, and what Plus adds';
+	return <ActionRow icon="star" title="Plan" detail={detail} onPress={open('plan')} />;
+}
 
 export default function MoreScreen() {
 	return (
-		<Screen>
-			{GROUPS.map((rows) => (
-				<List key={rows[0].page}>
-					{rows.map(({ page, ...row }) => (
-						<ActionRow key={page} onPress={() => router.navigate(`/more/${page}`)} {...row} />
-					))}
+		<Screen className="pt-1">
+			<View className="gap-2">
+				<TileRow>
+					<TreatmentsTile />
+					<LibraryTile />
+				</TileRow>
+				<List>
+					<ReportsRow />
+					<PlanRow />
+					<ActionRow
+						icon="settings"
+						title="Settings"
+						detail="Symptoms, reminders and your data"
+						onPress={open('settings')}
+					/>
 				</List>
-			))}
+			</View>
 		</Screen>
 	);
 }

@@ -1,15 +1,16 @@
 import { localTime } from '@evenkeel/core/dates';
 import { View } from 'react-native';
-import Boat from '@/components/today/Boat';
+import Summary from '@/components/today/Summary';
+import { Seascape, useIsBoatBelow } from '@/components/ui/art/seascape';
 import { Text } from '@/components/ui/text';
 import { useClockValue } from '@/hooks/useClock';
 import { longDay } from '@/lib/format';
 
 const PARTS_OF_DAY = [
-	{ until: '05:00', greeting: 'Hello', isDark: true },
-	{ until: '12:00', greeting: 'Good morning' },
-	{ until: '18:00', greeting: 'Good afternoon' },
-	{ until: '24:00', greeting: 'Good evening', isDark: true },
+	{ until: '05:00', greeting: 'Hello', sky: 'night' },
+	{ until: '12:00', greeting: 'Good morning', sky: 'day' },
+	{ until: '18:00', greeting: 'Good afternoon', sky: 'day' },
+	{ until: '24:00', greeting: 'Good evening', sky: 'evening' },
 ];
 
 function partOfDay({ now, timeZone }) {
@@ -18,14 +19,15 @@ function partOfDay({ now, timeZone }) {
 }
 
 export default function Greeting({ today }) {
-	const { greeting, isDark } = useClockValue(partOfDay);
+	const { greeting, sky } = useClockValue(partOfDay);
+	const isBoatBelow = useIsBoatBelow();
 	return (
-		<View className="-mb-2 flex-row items-center gap-1 pt-5">
-			<View className="flex-1 gap-1">
-				<Text variant="label">{longDay(today)}</Text>
-				<Text variant="heading">{greeting}</Text>
+		<Seascape time={sky}>
+			<Text variant="muted">{longDay(today)}</Text>
+			<Text variant="heading">{greeting}</Text>
+			<View className={isBoatBelow ? 'min-h-[76px] pt-1' : 'min-h-[76px] pr-[112px] pt-1'}>
+				<Summary />
 			</View>
-			<Boat isDark={isDark} />
-		</View>
+		</Seascape>
 	);
 }

@@ -15,10 +15,7 @@ function Welcome() {
 
 export default function Summary() {
 	const summary = useTodayInWords();
-	// It keeps two lines of room while loading, so that the check-in button does not move under her thumb.
 	return (
-		<Text variant="lead" className="min-h-14">
-			{summary === null ? <Welcome /> : summary}
-		</Text>
+		<Text className="text-[1.0625rem] leading-[1.5rem]">{summary === null ? <Welcome /> : summary}</Text>
 	);
 }

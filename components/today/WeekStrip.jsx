@@ -1,8 +1,9 @@
 import { addDays, rangeEnding } from '@evenkeel/core/dates';
 import { markDays, markInWords } from '@evenkeel/core/diary/calendarMarks';
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import DayMark from '@/components/calendar/DayMark';
+import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useDiaryRange } from '@/hooks/patterns/useDiaryRange';
 import { cn } from '@/lib/cn';

@@ -1,14 +1,16 @@
 import { cva } from 'class-variance-authority';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 import { useColors } from '@/lib/theme';
 
 const buttonClasses = cva(
-	'min-h-[48px] flex-row items-center justify-center gap-2 rounded-md px-4 py-2 active:opacity-70',
+	'max-w-full flex-row items-center justify-center rounded-lg py-2 active:opacity-70',
 	{
 		variants: {
+			size: { regular: 'min-h-[52px] gap-2 px-4', small: 'min-h-11 gap-1.5 px-3.5' },
 			variant: {
 				primary: 'bg-primary',
 				secondary: 'bg-accent',
@@ -33,6 +35,7 @@ const LABEL_COLORS = {
 export function Button({
 	children,
 	variant = 'primary',
+	size = 'regular',
 	icon,
 	busy = false,
 	disabled = false,
@@ -45,15 +48,19 @@ export function Button({
 			role="button"
 			aria-busy={busy}
 			disabled={disabled || busy}
-			className={cn(buttonClasses({ variant }), disabled && 'opacity-40', className)}
+			className={cn(buttonClasses({ variant, size }), disabled && 'opacity-40', className)}
 			{...props}
 		>
 			{busy ? (
 				<ActivityIndicator color={color} aria-hidden />
 			) : (
-				icon && <Icon name={icon} color={LABEL_COLORS[variant]} />
+				icon && <Icon name={icon} size={18} color={LABEL_COLORS[variant]} />
 			)}
-			<Text variant="strong" className="shrink text-center" style={{ color }}>
+			<Text
+				variant="strong"
+				className={cn('shrink text-center', variant === 'primary' && size === 'regular' && 'text-lg')}
+				style={{ color }}
+			>
 				{children}
 			</Text>
 		</Pressable>

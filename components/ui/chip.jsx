@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 
@@ -15,7 +16,7 @@ export function Chip({ label, selected, role = 'checkbox', onPress }) {
 			onPress={onPress}
 			className={cn(
 				'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-3xl border py-1.5 pl-3 pr-4 active:opacity-70',
-				selected ? 'border-primary bg-accent' : 'border-border bg-card',
+				selected ? 'border-primary bg-accent' : 'border-input bg-card',
 			)}
 		>
 			<Icon
@@ -23,7 +24,9 @@ export function Chip({ label, selected, role = 'checkbox', onPress }) {
 				size={16}
 				color={selected ? 'primary' : 'muted-foreground'}
 			/>
-			<Text className="shrink">{label}</Text>
+			<Text tone={selected ? 'primary' : undefined} className="shrink">
+				{label}
+			</Text>
 		</Pressable>
 	);
 }

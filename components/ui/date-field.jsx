@@ -1,10 +1,11 @@
 import { monthOf } from '@evenkeel/core/dates';
 import { useState } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Field } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { MonthGrid } from '@/components/ui/month-grid';
+import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useFirstDayOfWeek } from '@/hooks/diary/useUser';
 import { useToday } from '@/hooks/useClock';
@@ -61,7 +62,7 @@ export function DateField({
 		<Field label={label} hint={hint} error={error}>
 			<View
 				className={cn(
-					'flex-row items-center rounded-xl border bg-card',
+					'flex-row items-center rounded-lg border bg-card',
 					error ? 'border-destructive' : 'border-input',
 				)}
 			>

@@ -1,5 +1,5 @@
-import { Pressable } from 'react-native';
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { cn } from '@/lib/cn';
 
 export function IconButton({ icon, label, size = 24, color, disabled, className, ...props }) {

@@ -1,14 +1,16 @@
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
+import { inkOf, useTone } from '@/lib/theme';
 
-/** An icon on a tinted circle, `size` across. */
-export function IconDisc({ name, size = 44 }) {
+/** An icon on a circle of its subject's tint, `size` across. */
+export function IconDisc({ name, tone = 'primary', size = 44 }) {
+	const { tint } = useTone(tone);
 	return (
 		<View
-			className="items-center justify-center rounded-full bg-accent"
-			style={{ width: size, height: size }}
+			className="items-center justify-center rounded-full"
+			style={{ width: size, height: size, backgroundColor: tint }}
 		>
-			<Icon name={name} size={Math.round(size * 0.46)} />
+			<Icon name={name} size={Math.round(size * 0.52)} color={inkOf(tone)} />
 		</View>
 	);
 }

@@ -15,7 +15,7 @@ export function Input({ label, hint, error, multiline, className, ...props }) {
 				textAlignVertical={multiline ? 'top' : 'center'}
 				placeholderTextColor={colors['muted-foreground']}
 				className={cn(
-					'min-h-[48px] rounded-xl border border-input bg-card px-3 py-2.5 font-sans text-base text-foreground web:outline-primary',
+					'min-h-[48px] rounded-lg border border-input bg-card px-3 py-2.5 font-sans text-base text-foreground web:outline-primary',
 					multiline && 'min-h-[96px]',
 					error && 'border-destructive',
 					className,

@@ -1,19 +1,23 @@
 import { Children } from 'react';
-import { Pressable, Switch, View } from 'react-native';
+import { Switch, View } from 'react-native';
+import { nameProps } from '@/components/ui/aria';
 import { Icon } from '@/components/ui/icon';
+import { IconDisc } from '@/components/ui/icon-disc';
+import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 import { PALETTE } from '@/lib/palette';
-import { useColors } from '@/lib/theme';
+import { useColors, useHasLargeText } from '@/lib/theme';
 
-const ROW_CLASSES = 'min-h-[52px] flex-row items-center gap-3 px-4 py-2.5';
+const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-4 py-2.5';
 
 /** Rows in one card, with a rule between them. */
 export function List({ children, ...props }) {
 	return (
 		<View className="overflow-hidden rounded-xl bg-card" {...props}>
 			{Children.toArray(children).map((row, index) => (
-				<View key={row.key} className={index > 0 ? 'border-t border-border' : 'border-border'}>
+				<View key={row.key}>
+					{index > 0 && <View className="mx-4 h-px bg-muted" />}
 					{row}
 				</View>
 			))}
@@ -21,13 +25,16 @@ export function List({ children, ...props }) {
 	);
 }
 
-function RowText({ icon, title, detail, value, isDanger }) {
+function RowText({ icon, tone, title, detail, value, isDanger }) {
+	const hasLargeText = useHasLargeText();
 	return (
 		<>
-			{icon && <Icon name={icon} color={isDanger ? 'destructive' : 'primary'} />}
+			{icon && !hasLargeText && <IconDisc name={icon} tone={isDanger ? 'destructive' : tone} size={36} />}
 			<View className="min-w-[76px] flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
 				<View className="max-w-full">
-					<Text className={isDanger && 'text-destructive'}>{title}</Text>
+					<Text variant={icon ? 'strong' : 'body'} className={isDanger && 'text-destructive'}>
+						{title}
+					</Text>
 					{detail ? <Text variant="caption">{detail}</Text> : null}
 				</View>
 				{value ? (
@@ -43,7 +50,7 @@ function RowText({ icon, title, detail, value, isDanger }) {
 /** A row that shows a `value`, or its children at the end, or below when they do not fit. */
 export function Row({ children, ...text }) {
 	return (
-		<View className={cn(ROW_CLASSES, children && 'flex-wrap content-center justify-end gap-y-1 py-1')}>
+		<View className={cn(ROW_CLASSES, children && 'flex-wrap content-center justify-end gap-y-1 py-1.5')}>
 			<RowText {...text} />
 			{children}
 		</View>
@@ -79,7 +86,7 @@ export function SwitchRow({ checked, onChange, disabled, ...text }) {
 				<RowText {...text} />
 			</Pressable>
 			<Switch
-				aria-label={text.title}
+				{...nameProps(text.title)}
 				value={checked}
 				onValueChange={onChange}
 				disabled={disabled}

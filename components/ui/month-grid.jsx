@@ -1,6 +1,7 @@
 import { addDays, monthOf, rangeOfMonth } from '@evenkeel/core/dates';
 import { createContext, use, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Pressable } from '@/components/ui/pressable';
 import { Calendar } from 'react-native-calendars';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -22,9 +23,15 @@ const shiftYears = (month, years) => `${Number(month.slice(0, 4)) + years}${mont
 function Turner({ unit, onEarlier, onLater, isLatest, children }) {
 	return (
 		<View className="flex-row items-center">
-			<IconButton icon="chevron-left" label={`Previous ${unit}`} onPress={onEarlier} />
+			<IconButton repeatable icon="chevron-left" label={`Previous ${unit}`} onPress={onEarlier} />
 			{children}
-			<IconButton icon="chevron-right" label={`Next ${unit}`} disabled={isLatest} onPress={onLater} />
+			<IconButton
+				repeatable
+				icon="chevron-right"
+				label={`Next ${unit}`}
+				disabled={isLatest}
+				onPress={onLater}
+			/>
 		</View>
 	);
 }

@@ -7,6 +7,10 @@ import { failureMessage } from '@/lib/failureMessage';
 const TONES = {
 	info: { surface: 'bg-accent', color: 'primary', icon: 'info' },
 	warm: { surface: 'bg-notice', color: 'notice-foreground', icon: 'info' },
+	sleep: { surface: 'bg-sleep-tint', color: 'sleep', icon: 'info' },
+	mood: { surface: 'bg-mood-tint', color: 'mood', icon: 'info' },
+	period: { surface: 'bg-period-tint', color: 'period', icon: 'info' },
+	treatment: { surface: 'bg-treatment-tint', color: 'treatment', icon: 'info' },
 	error: { surface: 'border border-destructive bg-card', color: 'destructive', icon: 'alert-circle' },
 };
 

@@ -1,7 +1,7 @@
 import { HeaderHeightContext } from 'expo-router/react-navigation';
 import { use } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glow } from '@/components/ui/glow';
 import { Scroller } from '@/components/ui/scroller';
 import { cn } from '@/lib/cn';
@@ -11,9 +11,11 @@ const COLUMN = 'w-full max-w-column self-center';
 /**
  * A scrolling page in a readable column, with a `header` and `footer` that stay put above the keyboard.
  * `edges` names the safe areas, top or bottom, that no navigation bar already covers. Forms are `roomy`.
+ * `sky` carries a Seascape's colour up behind the status bar.
  */
-export function Screen({ header, footer, edges = [], glow, roomy, scrollProps, className, children }) {
+export function Screen({ header, footer, edges = [], glow, sky, roomy, scrollProps, className, children }) {
 	const headerHeight = use(HeaderHeightContext);
+	const { top } = useSafeAreaInsets();
 	return (
 		<KeyboardAvoidingView
 			behavior="padding"
@@ -21,6 +23,7 @@ export function Screen({ header, footer, edges = [], glow, roomy, scrollProps, c
 			className="flex-1 bg-background"
 		>
 			{glow && <Glow />}
+			{sky && <View className="bg-glow" style={{ height: top }} />}
 			<SafeAreaView edges={['left', 'right', ...edges]} style={{ flex: 1 }}>
 				{header && <View className={COLUMN}>{header}</View>}
 				<Scroller

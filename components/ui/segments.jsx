@@ -1,18 +1,22 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
+import { useTone } from '@/lib/theme';
 
-/** One choice among a few `{ value, label, icon, spokenLabel }` options, side by side. */
-export function Segments({ label, options, value, onChange, asTabs = false }) {
+/** One choice among a few `{ value, label, icon, spokenLabel }` options, side by side. With a `tone`, it is an answer. */
+export function Segments({ label, options, value, onChange, tone, asTabs = false }) {
+	const { ink } = useTone(tone ?? 'primary');
 	return (
 		<View
 			role={asTabs ? 'tablist' : 'radiogroup'}
 			aria-label={label}
-			className="flex-row flex-wrap rounded-lg bg-muted p-0.5"
+			className={cn('flex-row flex-wrap', tone ? 'gap-1' : 'rounded-lg bg-muted p-0.5')}
 		>
 			{options.map((option) => {
 				const selected = option.value === value;
+				const icon = tone && selected ? 'check' : option.icon;
 				const state = asTabs
 					? { role: 'tab', 'aria-selected': selected }
 					: { role: 'radio', 'aria-checked': selected };
@@ -22,15 +26,14 @@ export function Segments({ label, options, value, onChange, asTabs = false }) {
 						aria-label={option.spokenLabel ?? option.label}
 						onPress={() => onChange(option.value)}
 						className={cn(
-							'min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-md px-1.5 active:opacity-70',
-							selected ? 'bg-primary' : 'bg-muted',
+							'min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-md px-1.5 active:opacity-70 bg-muted',
+							tone && 'min-w-[30%]',
 						)}
+						style={selected ? { backgroundColor: ink } : undefined}
 						{...state}
 					>
-						{option.icon && (
-							<Icon name={option.icon} size={14} color={selected ? 'primary-foreground' : 'foreground'} />
-						)}
-						<Text variant="strong" className={cn('text-sm', selected && 'text-primary-foreground')}>
+						{icon && <Icon name={icon} size={14} color={selected ? 'primary-foreground' : 'foreground'} />}
+						<Text variant="strong" className={selected && 'text-primary-foreground'}>
 							{option.label}
 						</Text>
 					</Pressable>

@@ -16,7 +16,7 @@ export function Sheet({
 }) {
 	const header = (
 		<View className="flex-row items-center px-3 py-2">
-			<IconButton icon="x-circle" label="Close" size={28} color="muted-foreground" onPress={onClose} />
+			<IconButton icon="x-circle" label="Close" size={28} color="foreground" onPress={onClose} />
 			<View className="flex-1">
 				<Text variant="barTitle">{title}</Text>
 				{subtitle ? <Text variant="barCaption">{subtitle}</Text> : null}

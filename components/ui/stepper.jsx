@@ -10,6 +10,7 @@ export function Stepper({ label, value, onChange, describe, min, max, step = 1, 
 			<IconButton
 				icon="minus"
 				label={`Fewer ${label}`}
+				repeatable
 				className="bg-accent"
 				disabled={value === min}
 				onPress={() => move(-step)}
@@ -20,6 +21,7 @@ export function Stepper({ label, value, onChange, describe, min, max, step = 1, 
 			<IconButton
 				icon="plus"
 				label={`More ${label}`}
+				repeatable
 				className="bg-accent"
 				disabled={value === max}
 				onPress={() => move(step)}

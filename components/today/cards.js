@@ -1,0 +1,19 @@
+import RecentConcerns from '@/components/bleeding/RecentConcerns';
+import QuickLog from '@/components/episodes/QuickLog';
+import CheckInPrompt from '@/components/today/CheckInPrompt';
+import HeadsUp from '@/components/today/HeadsUp';
+import { todayCard } from '@/components/today/todayCard';
+import YourWeek from '@/components/today/YourWeek';
+import { useHasBledLately } from '@/hooks/bleeding/useBleeding';
+import { useHeadsUp } from '@/hooks/patterns/useHeadsUp';
+
+const everyDay = () => true;
+
+// Every card that Today can show. Among cards of one kind, the earlier line comes first.
+export const CARDS = [
+	todayCard('seeADoctor', 'safety', useHasBledLately, RecentConcerns),
+	todayCard('checkIn', 'checkIn', everyDay, CheckInPrompt),
+	todayCard('quickLog', 'quickLog', everyDay, QuickLog),
+	todayCard('headsUp', 'headsUp', useHeadsUp, HeadsUp),
+	todayCard('week', 'week', everyDay, YourWeek),
+];

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/text';
+import { cn } from '@/lib/cn';
+
+/** A picture that a screen reader meets as one sentence, its `summary`. `children` draws it for a width. */
+export function Figure({ summary, className, children }) {
+	const [width, setWidth] = useState(0);
+	return (
+		<View
+			accessible
+			role="img"
+			aria-label={summary}
+			onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+		>
+			<View aria-hidden className={cn('gap-1', className)}>
+				{children(width)}
+			</View>
+		</View>
+	);
+}
+
+/** Words that are pinned to a place in a picture, and so cannot grow with her text size. */
+export function PinnedText({ className, ...props }) {
+	return (
+		<Text
+			variant="caption"
+			maxFontSizeMultiplier={1}
+			className={cn('text-[14px] leading-[18px]', className)}
+			{...props}
+		/>
+	);
+}
+
+/** The room that a PinnedText needs, erring on the wide side. */
+export const pinnedWidth = (label) => String(label).length * 8.5 + 4;

@@ -1,0 +1,31 @@
+import { Children, useEffect, useRef } from 'react';
+import { AccessibilityInfo, Platform, Text, View } from 'react-native';
+import { liveProps } from '@/components/ui/aria';
+
+const wordsIn = (children) =>
+	Children.toArray(children)
+		.map((child) => (typeof child === 'object' ? wordsIn(child.props.children) : child))
+		.join('');
+
+/** iOS has no live regions. As one would, this says each change, and an alert also when it first appears. */
+function useVoiceOver(message, role) {
+	const said = useRef(role === 'alert' ? null : message);
+	useEffect(() => {
+		if (Platform.OS === 'ios' && message && message !== said.current)
+			AccessibilityInfo.announceForAccessibility(message);
+		said.current = message;
+	}, [message]);
+}
+
+export function LiveText(props) {
+	useVoiceOver(wordsIn(props.children), props.role);
+	return <Text {...liveProps(props['aria-live'] ?? 'assertive')} {...props} />;
+}
+
+/** A group that a screen reader says when it changes. `message` is what it says on iOS. */
+export function Live({ message, role, ...props }) {
+	useVoiceOver(message, role);
+	return (
+		<View role={role} aria-live={role === 'alert' ? 'assertive' : 'polite'} collapsable={false} {...props} />
+	);
+}
