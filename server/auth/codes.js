@@ -1,40 +1,97 @@
-import { randomInt } from 'node:crypto';
+// Every email holds a code in two lengths. Wrong guesses can switch the short one off, which keeps guessing hopeless.
+// The long one is too long to guess, so it needs no limit, and nobody else can use up her tries.
+import { randomBytes, timingSafeEqual } from 'node:crypto';
+import { CODE_MINUTES } from '@evenkeel/core/schemas/signIn';
+import { sql } from 'kysely';
+import { Refusal } from '../http/refusal.js';
+import { giveBack, takeAll } from './rateLimits.js';
 
-export const CODE_MINUTES = 10;
-const ATTEMPTS = 5;
+const SHORT = 6;
+const LONG = 16;
 
-/** Makes a sign-in code for an address, in place of any earlier one. Only hashes are stored. */
-export async function issueCode({ db, keys, now }, email) {
-	const code = String(randomInt(1_000_000)).padStart(6, '0');
-	const fresh = {
-		code_hash: keys.hash('code', `${email}:${code}`),
-		attempts: 0,
-		expires_at: new Date(now() + CODE_MINUTES * 60_000),
-	};
-	await db
-		.insertInto('sign_in_codes')
-		.values({ email_hash: keys.hash('email', email), ...fresh })
-		.onConflict((conflict) => conflict.column('email_hash').doUpdateSet(fresh))
-		.execute();
-	return code;
+/** @typedef {{ email: string, purpose: string, client: string }} Ask What a code is for, and who is asking. */
+
+const keyOf = ({ keys }, { email, purpose }) => ({
+	email_hash: keys.hash('email', email),
+	purpose_hash: keys.hash('purpose', purpose),
+});
+
+const expiry = ({ now }) => new Date(now() + CODE_MINUTES * 60_000);
+
+// Worked out with the server's secret, so the database holds no code.
+function digitsOf({ keys }, seed, length) {
+	const hash = Buffer.from(keys.hash(`code of ${length}`, seed), 'base64url');
+	return String(BigInt(`0x${hash.toString('hex')}`) % 10n ** BigInt(length)).padStart(length, '0');
 }
 
-/** Whether this is the address's live code. Every try spends an attempt, and a right one spends the code. */
-export async function redeemCode({ db, keys, now }, email, code) {
-	const emailHash = keys.hash('email', email);
-	const { numUpdatedRows } = await db
-		.updateTable('sign_in_codes')
-		.set((column) => ({ attempts: column('attempts', '+', 1) }))
-		.where('email_hash', '=', emailHash)
-		.where('attempts', '<', ATTEMPTS)
-		.where('expires_at', '>', new Date(now()))
-		.executeTakeFirst();
-	if (!numUpdatedRows) return false;
+/** The address's live code, or else a new one. Asking again never replaces the code that she is about to type. */
+export async function openCode(services, ask) {
+	const ifLapsed = (column) =>
+		sql`case when sign_in_codes.expires_at <= ${new Date(services.now())}
+			then ${sql.ref(`excluded.${column}`)} else ${sql.ref(`sign_in_codes.${column}`)} end`;
+	const { seed } = await services.db
+		.insertInto('sign_in_codes')
+		.values({
+			...keyOf(services, ask),
+			seed: randomBytes(32).toString('base64url'),
+			expires_at: expiry(services),
+		})
+		.onConflict((conflict) =>
+			conflict
+				.columns(['email_hash', 'purpose_hash'])
+				.doUpdateSet({ seed: ifLapsed('seed'), expires_at: ifLapsed('expires_at') }),
+		)
+		.returning('seed')
+		.executeTakeFirstOrThrow();
+	return { seed, short: digitsOf(services, seed, SHORT), long: digitsOf(services, seed, LONG) };
+}
 
+/** Gives a code its full life again, as each email promises. */
+export const prolongCode = (services, ask, { seed }) =>
+	services.db
+		.updateTable('sign_in_codes')
+		.set({ expires_at: expiry(services) })
+		.where((row) => row.and({ ...keyOf(services, ask), seed }))
+		.execute();
+
+const longCodeNeeded = () =>
+	new Refusal(
+		401,
+		'wrong_code',
+		'Too many wrong codes have been tried for this address. Enter the long code from the same email.',
+		{ needsLongCode: true },
+	);
+
+/** Resolves to a match for `spendCode` if the answer is the live code, and otherwise to null. */
+export async function matchCode(services, ask, answer) {
+	const live = await services.db
+		.selectFrom('sign_in_codes')
+		.select(['email_hash', 'purpose_hash', 'seed'])
+		.where((row) => row.and(keyOf(services, ask)))
+		.where('expires_at', '>', new Date(services.now()))
+		.executeTakeFirst();
+	if (!live) return null;
+
+	// Counted before it is compared, so that guesses sent at once cannot pass the limit.
+	const limits = [
+		['guessesPerAsker', ask.email, ask.client],
+		['guessesPerClient', ask.client],
+		['guessesPerAddress', ask.email],
+	];
+	const guess = await takeAll(services, answer.length === LONG ? [] : limits);
+	if (!guess) throw longCodeNeeded();
+
+	const right = digitsOf(services, live.seed, answer.length === LONG ? LONG : SHORT);
+	if (!timingSafeEqual(Buffer.from(answer), Buffer.from(right))) return null;
+	await giveBack(services, guess);
+	return live;
+}
+
+/** True for exactly one caller. */
+export async function spendCode(db, match) {
 	const { numDeletedRows } = await db
 		.deleteFrom('sign_in_codes')
-		.where('email_hash', '=', emailHash)
-		.where('code_hash', '=', keys.hash('code', `${email}:${code}`))
+		.where((row) => row.and(match))
 		.executeTakeFirst();
 	return numDeletedRows > 0;
 }

@@ -1,11 +1,11 @@
 import { codeAnswerSchema, codeRequestSchema } from '@evenkeel/core/schemas/signIn';
-import { normalizeIP } from '@fastify/rate-limit';
 import * as z from 'zod';
+import { describeDevice } from '../account/devices.js';
+import { applyProofs, fatesOf } from '../account/putBack.js';
 import { findOrCreateUser, presentUser } from '../db/users.js';
 import { Refusal } from '../http/refusal.js';
-import { describeFault } from '../http/replyToError.js';
-import { CODE_MINUTES, issueCode, redeemCode } from './codes.js';
-import { countAgainst } from './rateLimits.js';
+import { matchCode, spendCode } from './codes.js';
+import { clientOf, mailCode } from './mailCode.js';
 import { endSession, renewSession, startSession } from './sessions.js';
 
 const COOKIE = 'evenkeel_refresh';
@@ -28,47 +28,44 @@ function deliver(request, reply, { refreshToken, ...rest }) {
 	return rest;
 }
 
+const SIGN_IN_MAIL = {
+	name: 'sign-in code',
+	advice: 'If you did not ask for it, you can ignore this email.',
+};
+
+const askOf = (request) => ({ email: request.body.email, purpose: 'sign in', client: clientOf(request) });
+
+const deviceOf = ({ headers, body }) => describeDevice(headers['user-agent'], body?.deviceName);
+
 export async function authRoutes(app, { services }) {
-	const { db, mailer, now } = services;
+	const { db, now } = services;
 
 	app.post(
 		'/auth/code',
 		{ schema: { summary: 'Email a sign-in code', body: codeRequestSchema } },
-		async (request) => {
-			const { email } = request.body;
-			await countAgainst(services, 'codesPerClient', normalizeIP(request.ip));
-			await countAgainst(services, 'codesPerAddress', email);
-			await countAgainst(services, 'codesPerAddressDaily', email);
-
-			const code = await issueCode(services, email);
-			const text = `Your sign-in code is ${code}.\n\nIt works once, for ${CODE_MINUTES} minutes. If you did not ask for it, you can ignore this email.`;
-			try {
-				await mailer.send({ to: email, subject: 'Your Evenkeel sign-in code', text });
-			} catch (error) {
-				request.log.error({ fault: describeFault(error) }, 'mail failed');
-				throw new Refusal(503, 'mail_failed', 'We could not send the email just now. Please try again.');
-			}
-			return { sent: true };
-		},
+		(request) => mailCode(services, request.log, askOf(request), SIGN_IN_MAIL),
 	);
 
 	app.post(
 		'/auth/verify',
 		{ schema: { summary: 'Trade a code for tokens', body: codeAnswerSchema } },
 		async (request, reply) => {
-			const { email, code } = request.body;
-			await countAgainst(services, 'answersPerClient', normalizeIP(request.ip));
-			if (!(await redeemCode(services, email, code))) {
+			const { email, code, heldAccounts, proofs = [] } = request.body;
+			const match = await matchCode(services, askOf(request), code);
+			if (!match || !(await spendCode(db, match))) {
 				throw new Refusal(
 					401,
 					'wrong_code',
 					'That code is wrong or has expired. Check it, or ask for a new one.',
 				);
 			}
+			// First, because a restored database may still have her account under her old address.
+			await applyProofs(services, proofs);
 			const user = await findOrCreateUser(db, email, now());
 			return deliver(request, reply, {
-				...(await startSession(services, user.id)),
+				...(await startSession(services, user.id, deviceOf(request))),
 				user: presentUser(user, now()),
+				...(heldAccounts && (await fatesOf(db, heldAccounts))),
 			});
 		},
 	);
@@ -76,7 +73,8 @@ export async function authRoutes(app, { services }) {
 	app.post(
 		'/auth/refresh',
 		{ schema: { summary: 'Rotate the tokens', body: refreshBody } },
-		async (request, reply) => deliver(request, reply, await renewSession(services, refreshTokenOf(request))),
+		async (request, reply) =>
+			deliver(request, reply, await renewSession(services, refreshTokenOf(request), deviceOf(request))),
 	);
 
 	app.post(

@@ -1,5 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { DAY_MS } from '@evenkeel/core/dates';
+import { sql } from 'kysely';
+import { idHash } from '../account/journal.js';
 import { rowsOf } from '../db/rowsOf.js';
 import { missingAccount, withLockedUser } from '../db/users.js';
 import { signedOut } from '../http/refusal.js';
@@ -19,20 +21,42 @@ async function signTokens({ keys, now }, { sub, sid, secret }) {
 	};
 }
 
-export async function startSession(services, userId) {
+/** The refusal for a session that is over. `clear` tells a phone that she signed it out from another device. */
+async function endedSession(db, sessionId) {
+	const cleared = await db
+		.selectFrom('cleared_sessions')
+		.select('id_hash')
+		.where('id_hash', '=', idHash(sessionId))
+		.executeTakeFirst();
+	return Object.assign(signedOut(), cleared && { details: { clear: true } });
+}
+
+/** @param {{ name: string, kind: string }} [device] */
+export async function startSession(services, userId, device) {
 	const claims = { sub: userId, sid: randomUUID(), secret: randomBytes(32).toString('base64url') };
 	await services.db
 		.insertInto('sessions')
-		.values({ user_id: userId, id: claims.sid, ...sessionState(services, claims.secret) })
+		.values({
+			user_id: userId,
+			id: claims.sid,
+			device_name: device?.name,
+			device_kind: device?.kind,
+			created_at: new Date(services.now()),
+			...sessionState(services, claims.secret),
+		})
 		.execute();
 	return signTokens(services, claims);
 }
 
+/** When a session last got tokens, which it does hourly while in use. */
+export const lastUseOf = (session) => new Date(session.expires_at - IDLE_DAYS * DAY_MS);
+
 /**
  * Rotates a refresh token. Its successor is derived from it, so a retry after a lost reply and two calls at once
- * all get the same one. The old token stops working once its successor has been used.
+ * all get the same one. Once its successor has been used, a token that comes again has been copied.
+ * There is no telling which holder is her, so the session ends for both.
  */
-export async function renewSession(services, refreshToken) {
+export async function renewSession(services, refreshToken, device) {
 	const { db, keys, now } = services;
 	const { sub, sid, secret } = await keys.verify('refresh', refreshToken, now());
 	const successor = keys.hash('successor', secret);
@@ -40,14 +64,22 @@ export async function renewSession(services, refreshToken) {
 	const { numUpdatedRows } = await withLockedUser(db, sub, (trx) =>
 		trx
 			.updateTable('sessions')
-			.set(sessionState(services, successor))
+			.set({
+				...sessionState(services, successor),
+				// A session from 1.0.0 has no name yet.
+				device_name: sql`coalesce(device_name, ${device?.name ?? null})`,
+				device_kind: sql`coalesce(device_kind, ${device?.kind ?? null})`,
+			})
 			.where('user_id', '=', sub)
 			.where('id', '=', sid)
 			.where('expires_at', '>', new Date(now()))
 			.where('secret_hash', 'in', [keys.hash('session', secret), keys.hash('session', successor)])
 			.executeTakeFirst(),
 	);
-	if (!numUpdatedRows) throw signedOut();
+	if (!numUpdatedRows) {
+		await endSession(services, refreshToken);
+		throw await endedSession(db, sid);
+	}
 	return { ...(await signTokens(services, { sub, sid, secret: successor })), userId: sub };
 }
 
@@ -68,6 +100,6 @@ export async function authenticate({ db, keys, now }, authorization = '') {
 		[sub, sid],
 	);
 	if (!user) throw await missingAccount(db, sub);
-	if (!user.session_id) throw signedOut();
+	if (!user.session_id) throw await endedSession(db, sid);
 	return user;
 }

@@ -26,17 +26,24 @@ test('a session token lasts an hour, and a refresh gives a new one', async () =>
 	assert.equal(await statusWith((await refresh(her)).body), 200);
 });
 
-test('a lost reply and calls at once all get one successor, whose use retires the old token', async () => {
+test('a lost reply and calls at once all get one successor', async () => {
 	const her = await backend.signIn();
 	const replies = await Promise.all([refresh(her), refresh(her), refresh(her)]);
 	clock.pass(30 * DAY_MS);
 	const { body: successor } = await refresh(her);
 	for (const { body } of replies) assert.equal(body.refreshToken, successor.refreshToken);
 	assert.notEqual(successor.refreshToken, her.refreshToken);
+	assert.equal((await refresh(successor)).status, 200);
+});
 
-	const { body: latest } = await refresh(successor);
-	assert.equal((await refresh(her)).status, 401);
-	assert.equal((await refresh(latest)).status, 200);
+test('a refresh token that comes again after its successor ends the session for both holders, and clears no phone', async () => {
+	const her = await backend.signIn();
+	const tablet = await backend.signIn(her.email);
+	const { body: copy } = await refresh((await refresh(her)).body);
+
+	assert.deepEqual((await refresh(her)).body, { error: 'signed_out', message: 'Please sign in again.' });
+	assert.deepEqual(await bothStatuses(copy), [401, 401]);
+	assert.deepEqual(await bothStatuses(tablet), [200, 200]);
 });
 
 test('a session lapses after 180 days without use', async () => {
@@ -111,7 +118,7 @@ test('forgetExpired removes lapsed codes, counts and sessions, and nothing live'
 	await forgetExpired(backend.services);
 
 	const count = async (table) => (await db.selectFrom(table).selectAll().execute()).length;
-	// Two addresses and one client, with two limits each.
+	// An email to each of two addresses, the client's emails, and one answer's three counts.
 	assert.deepEqual(
 		[await count('sign_in_codes'), await count('sessions'), await count('rate_limits')],
 		[1, 1, 6],

@@ -1,0 +1,120 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { DAY_MS } from '@evenkeel/core/dates';
+import { accountAt, newEmail, startBackend } from '../../../test/support/backend.js';
+import { aCheckIn } from '../../../test/support/records.js';
+import { createClock, MINUTE_MS } from '../../../test/support/syncServer.js';
+import { forgetExpired } from '../../auth/forgetExpired.js';
+
+const FIREFOX = 'Mozilla/5.0 (Windows NT 10.0; Win64; x64; rv:140.0) Gecko/20100101 Firefox/140.0';
+
+const clock = createClock();
+const backend = await startBackend({ now: clock.now });
+after(backend.close);
+
+const devicesOf = async (her) => (await her.call('GET', '/account/devices')).body.devices;
+const refresh = ({ refreshToken }) => backend.call('POST', '/auth/refresh', { refreshToken });
+const syncStatus = async (her) => (await her.call('GET', '/sync')).status;
+
+async function signInAs(deviceName, email) {
+	await backend.call('POST', '/auth/code', { email });
+	const { body } = await backend.call('POST', '/auth/verify', {
+		email,
+		code: backend.codeFor(email),
+		deviceName,
+	});
+	return accountAt(backend.url, body);
+}
+
+async function codesToChange(her, email) {
+	assert.deepEqual((await her.call('POST', '/account/email/codes', { email })).body, { sent: true });
+	return { email, currentCode: backend.codeFor(her.email), newCode: backend.codeFor(email) };
+}
+
+test('her list names each device, this one first, and an unnamed browser gets its name at a refresh', async () => {
+	const phone = await signInAs('Pixel 8', newEmail());
+	const laptop = await backend.signIn(phone.email);
+	await backend.signIn();
+	clock.pass(MINUTE_MS);
+	await fetch(`${backend.url}/auth/refresh`, {
+		method: 'POST',
+		headers: { 'user-agent': FIREFOX, cookie: `evenkeel_refresh=${laptop.refreshToken}` },
+	});
+	assert.deepEqual(
+		(await devicesOf(phone)).map(({ name, kind, isThisOne, lastUsedAt }) => [
+			name,
+			kind,
+			isThisOne,
+			Date.parse(lastUsedAt),
+		]),
+		[
+			['Pixel 8', 'mobile', true, clock.now() - MINUTE_MS],
+			['Firefox on Windows', 'desktop', false, clock.now()],
+		],
+	);
+});
+
+test('she signs out one device or all the others, and nobody else can', async () => {
+	const phone = await backend.signIn();
+	const [lost, tablet, stranger] = [
+		await backend.signIn(phone.email),
+		await backend.signIn(phone.email),
+		await backend.signIn(),
+	];
+	const [{ id }] = await devicesOf(lost);
+	assert.equal((await stranger.call('DELETE', `/account/devices/${id}`)).body.signedOut, 0);
+	assert.equal((await phone.call('DELETE', '/account/devices/nonsense')).status, 400);
+	assert.equal(await syncStatus(lost), 200);
+
+	await phone.call('DELETE', `/account/devices/${id}`);
+	assert.equal((await lost.call('GET', '/sync')).body.clear, true);
+	assert.equal(await syncStatus(tablet), 200);
+	await phone.call('DELETE', '/account/devices');
+	assert.deepEqual([await syncStatus(tablet), await syncStatus(phone)], [401, 200]);
+
+	clock.pass(400 * DAY_MS);
+	await forgetExpired(backend.services);
+	assert.deepEqual([(await refresh(lost)).body.clear, (await refresh(phone)).body.clear], [true, undefined]);
+});
+
+test('her address changes only with both codes, and her diary and devices go with it', async () => {
+	const her = await backend.signIn();
+	await her.upload({ checkIns: [aCheckIn('2026-11-10')] });
+	const codes = await codesToChange(her, newEmail());
+	for (const field of ['currentCode', 'newCode']) {
+		const wrong = codes[field] === '000000' ? '000001' : '000000';
+		const { status, body } = await her.call('POST', '/account/email', { ...codes, [field]: wrong });
+		assert.deepEqual([status, body.field], [400, field]);
+	}
+	assert.equal((await her.call('POST', '/account/email', { ...codes, email: newEmail() })).status, 400);
+	assert.equal(
+		(await backend.call('POST', '/auth/verify', { email: her.email, code: codes.currentCode })).status,
+		401,
+	);
+
+	assert.equal((await her.call('POST', '/account/email', codes)).status, 200);
+	assert.equal((await her.download()).user.email, codes.email);
+	assert.equal((await (await backend.signIn(codes.email)).download()).checkIns.length, 1);
+	assert.notEqual((await backend.signIn(her.email)).user.id, her.user.id);
+});
+
+test('an address that has an account is refused, but only once she has shown that it is hers', async () => {
+	const [her, other] = [await backend.signIn(), await backend.signIn()];
+	const { body } = await her.call('POST', '/account/email', await codesToChange(her, other.email));
+	assert.equal(body.error, 'email_taken');
+	assert.equal((await her.download()).user.email, her.email);
+});
+
+test('an old proof cannot undo a later change of address', async () => {
+	const her = await backend.signIn();
+	const { body: first } = await her.call('POST', '/account/email', await codesToChange(her, newEmail()));
+	await her.call(
+		'POST',
+		'/account/email',
+		await codesToChange({ ...her, email: first.user.email }, her.email),
+	);
+
+	const proofs = [first.proof, 'nonsense', her.token];
+	assert.equal((await her.call('POST', '/account/proofs', { proofs })).status, 204);
+	assert.equal((await her.download()).user.email, her.email);
+});

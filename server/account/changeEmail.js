@@ -1,0 +1,70 @@
+import { matchCode, spendCode } from '../auth/codes.js';
+import { clientOf, mailCode } from '../auth/mailCode.js';
+import { countAgainst, giveBack } from '../auth/rateLimits.js';
+import { presentUser, withLockedUser } from '../db/users.js';
+import { Refusal } from '../http/refusal.js';
+import { proofOf, setEmail } from './putBack.js';
+
+// The purpose names both addresses, so these codes sign nobody in and approve no other change.
+function asksOf(request) {
+	const { user, body } = request;
+	const shared = { purpose: `change ${user.email} to ${body.email}`, client: clientOf(request) };
+	return { currentCode: { ...shared, email: user.email }, newCode: { ...shared, email: body.email } };
+}
+
+/** Emails a code to each address. The reply does not tell whether the new one has an account. */
+export async function mailChangeCodes(services, request) {
+	const { user, body, log } = request;
+	if (body.email === user.email)
+		throw new Refusal(400, 'invalid', 'That is already your address.', { field: 'email' });
+
+	const { currentCode, newCode } = asksOf(request);
+	const name = 'confirmation code';
+	await countAgainst(services, 'emailChangesPerAccount', user.id);
+	try {
+		await mailCode(services, log, currentCode, {
+			name,
+			advice: `It moves your account to ${body.email}. If you did not ask for that, keep the code to yourself, and sign out your other devices in Settings.`,
+		});
+	} catch (error) {
+		await giveBack(services, [['emailChangesPerAccount', user.id]]);
+		throw error;
+	}
+	await mailCode(services, log, newCode, {
+		name,
+		advice: 'It moves your account to this address. If you did not ask for it, you can ignore this email.',
+	});
+	return { sent: true };
+}
+
+// Not a 401, which a client takes for a lapsed session.
+const wrongCode = (field, message = 'This code is wrong or has expired.') =>
+	new Refusal(400, 'wrong_code', message, { field });
+
+/** Moves her account to a new address. A mistake in one code spends neither. */
+export async function changeEmail(services, request) {
+	const { db, now } = services;
+	const { user, body } = request;
+	const matches = new Map();
+	for (const [field, ask] of Object.entries(asksOf(request))) {
+		const match = await matchCode(services, ask, body[field]).catch((error) => {
+			throw error.code === 'wrong_code' ? wrongCode(field, error.message) : error;
+		});
+		if (!match) throw wrongCode(field);
+		matches.set(field, match);
+	}
+
+	return withLockedUser(db, user.id, async (trx, locked) => {
+		for (const [field, match] of matches) if (!(await spendCode(trx, match))) throw wrongCode(field);
+		const change = { email: body.email, at: Math.max(now(), Number(locked.email_changed_at) + 1) };
+		const changed = await setEmail(trx, user.id, change);
+		if (!changed) {
+			throw new Refusal(
+				409,
+				'email_taken',
+				'That address already has an Evenkeel account. Use another, or sign in with it and delete that account first.',
+			);
+		}
+		return { user: presentUser(changed, now()), proof: await proofOf(services, trx, user.id, change) };
+	});
+}
