@@ -24,7 +24,10 @@ const keyOf = ({ keys }, [name, subject, part]) => ({
 /** Counts in the database, so that a limit holds across processes. Resolves to whether there was room. */
 async function take(services, use) {
 	const { db, now, rateLimits } = services;
-	const { most, minutes } = rateLimits[use[0]];
+	const [name, subject] = use;
+	// A proxy that names no client must not put everyone under one count.
+	if (subject === null) return true;
+	const { most, minutes } = rateLimits[name];
 	const hasLapsed = sql`rate_limits.expires_at <= ${new Date(now())}`;
 	const counted = await db
 		.insertInto('rate_limits')
