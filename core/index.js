@@ -1,5 +1,7 @@
 // The entry for outside code. The app and the server import single files.
 export { replyTo } from './assistant/replyTo.js';
+export { bleedingConcerns } from './bleeding/concerns.js';
+export { findCyclePatterns } from './cycles/findCyclePatterns.js';
 export { localDate } from './dates.js';
 export { DEFAULT_SYMPTOMS } from './diary/symptoms.js';
 export { findPatterns } from './patterns/findPatterns.js';

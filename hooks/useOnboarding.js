@@ -1,3 +1,4 @@
+import { periodsAnswer } from '@evenkeel/core/bleeding/datedFacts';
 import { DEFAULT_SYMPTOMS, symptomChoices } from '@evenkeel/core/diary/symptoms';
 import { useMutation } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
@@ -38,14 +39,14 @@ export function useOnboarding() {
 				(symptom) => changes.some(({ id }) => id === symptom.id) || (symptom.active && !symptom.updatedAt),
 			);
 			await diary.save('symptomDefs', toSave);
-			await diary.updateProfile({ ...profile, timezone });
+			await diary.updateProfile({ ...profile, hasPeriods: periodsAnswer(profile), timezone });
 		},
 	});
 
 	return {
 		form,
 		symptoms,
-		hasAnsweredStage: stage !== null && hasPeriods !== null,
+		hasAnsweredStage: stage !== null && periodsAnswer({ stage, hasPeriods }) !== null,
 		changeSymptom: (symptom) => form.setValue('symptomChanges', [...symptomChanges, symptom]),
 		finish: form.handleSubmit((values) => finishing.mutate(values)),
 		isFinishing: finishing.isPending,

@@ -14,6 +14,9 @@ export const longDay = (date) => write(date, { weekday: 'long', month: 'long', d
 /** "Tue, Nov 10" */
 export const shortDay = (date) => write(date, { weekday: 'short', month: 'short', day: 'numeric' });
 
+/** "Nov 10" */
+export const monthAndDay = (date) => write(date, { month: 'short', day: 'numeric' });
+
 /** "Nov 10, 2026" */
 export const dayWithYear = (date) => write(date, { year: 'numeric', month: 'short', day: 'numeric' });
 

@@ -1,32 +1,42 @@
+import { bleedPlanOn } from '@evenkeel/core/bleeding/bleedingDays';
 import { FLOWS } from '@evenkeel/core/diary/vocabulary';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { List, SwitchRow } from '@/components/ui/list';
+import { List, Row, SwitchRow } from '@/components/ui/list';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
+import { useBleedingDiary } from '@/hooks/bleeding/useBleedingDiary';
 import { optionsOf } from '@/lib/options';
 
 const FLOW_OPTIONS = optionsOf(FLOWS);
 
+const PLANS = { due: 'A withdrawal bleed is due around this day', notDue: 'No bleed is due on this day' };
+
 export default function BleedingFields({ form }) {
-	const [flow, isExpected] = useWatch({ control: form.control, name: ['flow', 'bleedExpected'] });
+	const [date, flow, isExpected] = useWatch({ control: form.control, name: ['date', 'flow', 'bleedExpected'] });
+	const diary = useBleedingDiary();
+	const plan = diary && bleedPlanOn(diary, date);
 	return (
 		<List>
 			<View className="gap-1.5 p-4">
 				<Text>Flow, if you want to say</Text>
 				<Segments
 					label="Flow"
+					tone="period"
 					options={FLOW_OPTIONS}
 					value={flow}
 					onChange={(chosen) => form.setValue('flow', chosen === flow ? null : chosen)}
 				/>
 			</View>
-			<SwitchRow
-				title="Expected on hormone therapy"
-				detail="Only for the planned bleed of cyclical therapy"
-				checked={Boolean(isExpected)}
-				onChange={(checked) => form.setValue('bleedExpected', checked)}
-			/>
+			{PLANS[plan] && <Row title={PLANS[plan]} detail="Going by your HRT in Treatments" />}
+			{(plan === 'ask' || isExpected) && (
+				<SwitchRow
+					title="Expected on hormone therapy"
+					detail="Only for the planned bleed of cyclical therapy"
+					checked={Boolean(isExpected)}
+					onChange={(checked) => form.setValue('bleedExpected', checked)}
+				/>
+			)}
 		</List>
 	);
 }

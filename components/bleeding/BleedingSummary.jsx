@@ -1,21 +1,22 @@
-import { daysBetween } from '@evenkeel/core/dates';
-import { timeAgo } from '@evenkeel/core/words';
 import { router } from 'expo-router';
+import { lastBegan } from '@/components/bleeding/lastBegan';
 import { ActionRow, List } from '@/components/ui/list';
-import { useLastPeriod } from '@/hooks/bleeding/useBleeding';
 import { useBleedingWords } from '@/hooks/bleeding/useBleedingWords';
+import { useLastBleed } from '@/hooks/bleeding/useLastBleed';
 import { useToday } from '@/hooks/useClock';
 
 export default function BleedingSummary() {
 	const today = useToday();
-	const { title, lastBegan } = useBleedingWords();
-	const start = useLastPeriod()?.start;
+	const { title } = useBleedingWords();
+	const bleed = useLastBleed()?.bleed;
+	const words = bleed && lastBegan(bleed, today);
 	return (
 		<List>
 			<ActionRow
 				icon="droplet"
+				tone="period"
 				title={title}
-				detail={start && `${lastBegan} ${timeAgo(daysBetween(start, today))}`}
+				detail={words && `${words.lead} ${words.when}`}
 				onPress={() => router.navigate('/periods')}
 			/>
 		</List>

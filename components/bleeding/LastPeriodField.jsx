@@ -1,13 +1,12 @@
 import { DateField } from '@/components/ui/date-field';
 
-export default function LastPeriodField({ value, onChange, label = 'First day of your last period' }) {
+export default function LastPeriodField(props) {
 	return (
 		<DateField
-			label={label}
+			label="First day of your last period"
 			hint="Optional, and a close guess is fine."
-			value={value}
 			clearLabel="Clear the date of your last period"
-			onChange={(lastPeriodDate) => onChange({ lastPeriodDate })}
+			{...props}
 		/>
 	);
 }

@@ -1,63 +1,101 @@
-import { daysBetween } from '@evenkeel/core/dates';
-import { capitalised, timeAgo } from '@evenkeel/core/words';
+import { bleedPlanOn } from '@evenkeel/core/bleeding/bleedingDays';
+import { lastBleedAmong } from '@evenkeel/core/bleeding/bleeds';
+import { hasHadHysterectomy } from '@evenkeel/core/bleeding/datedFacts';
+import { capitalised } from '@evenkeel/core/words';
 import BleedList from '@/components/bleeding/BleedList';
 import ConcernCard from '@/components/bleeding/ConcernCard';
-import LastPeriodField from '@/components/bleeding/LastPeriodField';
+import HysterectomyDateField from '@/components/bleeding/HysterectomyDateField';
+import { lastBegan } from '@/components/bleeding/lastBegan';
+import WhatCyclesShow from '@/components/cycles/WhatCyclesShow';
 import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
-import { Card } from '@/components/ui/card';
+import { Button } from '@/components/ui/button';
+import { DateField } from '@/components/ui/date-field';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useBleedingHistory } from '@/hooks/bleeding/useBleeding';
+import { Banner } from '@/components/ui/tile';
+import { useBleedingHistory } from '@/hooks/bleeding/useBleedingHistory';
 import { useBleedingWords } from '@/hooks/bleeding/useBleedingWords';
-import { useProfileChange, useUser } from '@/hooks/diary/useUser';
+import { usePastPeriods } from '@/hooks/bleeding/usePastPeriods';
+import { useCycles } from '@/hooks/cycles/useCycles';
 import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
-import { useToday } from '@/hooks/useClock';
+import { monthAndDay } from '@/lib/format';
 
-function LastPeriod({ bleeds }) {
-	const today = useToday();
-	const { lastBegan } = useBleedingWords();
-	const start = bleeds.find(({ periodStart }) => periodStart)?.periodStart;
-	if (!start) return null;
+/** The card, with what she can put right if it rests on something that Evenkeel does not know. */
+function Concerns({ concerns, diary }) {
+	const unexplained = concerns.find(({ kind }) => kind.startsWith('after_') || kind === 'on_hrt');
 	return (
-		<Card className="gap-1">
-			<Text variant="label">{lastBegan}</Text>
-			<Text variant="question">{capitalised(timeAgo(daysBetween(start, today)))}</Text>
-		</Card>
+		<ConcernCard concerns={concerns}>
+			{unexplained && bleedPlanOn(diary, unexplained.lastDate) === 'ask' && (
+				<Text variant="caption">
+					If it was the planned bleed on cyclical hormone therapy, edit that day and mark it as expected.
+				</Text>
+			)}
+			{['after_menopause', 'after_periods_stopped'].includes(unexplained?.kind) &&
+				diary.user.stage !== 'post_menopause' && (
+					<Text variant="caption">
+						If you still had periods then, give the date of your last one in Settings, under About you.
+					</Text>
+				)}
+		</ConcernCard>
 	);
 }
 
-function History({ bleeds, concerns }) {
-	const { lastPeriodDate } = useUser();
-	const changeProfile = useProfileChange();
+function LastBleed({ bleed, nextPeriod, today }) {
+	const { lead, when } = lastBegan(bleed, today);
+	const range = nextPeriod && `${monthAndDay(nextPeriod.from)} and ${monthAndDay(nextPeriod.to)}`;
+	return (
+		<Banner
+			tone="period"
+			art="moon"
+			icon="droplet"
+			label={lead}
+			title={capitalised(when)}
+			detail={range && `The next may begin between ${range}. Do not rely on this for contraception.`}
+		/>
+	);
+}
+
+function NoBleeds({ isPartial, loadEarlier }) {
 	const { flag, none } = useBleedingWords();
-	if (!useHasWholeDiary()) return <DiaryOnItsWay />;
 	return (
 		<>
-			{concerns.length > 0 && (
-				<ConcernCard concerns={concerns}>
-					{concerns[0].kind !== 'repeated_heavy' && (
-						<Text variant="caption">
-							If it was the planned bleed on cyclical hormone therapy, edit that day and mark it as expected.
-						</Text>
-					)}
-				</ConcernCard>
+			<EmptyState
+				icon="droplet"
+				title={isPartial ? `${none} lately` : none}
+				message={`If you have any, choose “${flag}” in a check-in and it will be kept here.`}
+			/>
+			{isPartial && (
+				<Button variant="ghost" onPress={loadEarlier}>
+					Look further back
+				</Button>
 			)}
-			<LastPeriod bleeds={bleeds} />
-			{bleeds.length > 0 ? (
-				<BleedList bleeds={bleeds} />
-			) : (
-				<EmptyState
-					icon="droplet"
-					title={none}
-					message={`If you have any, choose “${flag}” in a check-in and it will be kept here.`}
-				/>
-			)}
-			<LastPeriodField
-				label="Your last period, if it is not logged"
-				value={lastPeriodDate}
-				onChange={changeProfile}
+		</>
+	);
+}
+
+function History({ diary, concerns, ...list }) {
+	const { bleeds } = list;
+	const { user, today } = diary;
+	const { nextPeriod, ...cycles } = useCycles(diary, bleeds);
+	const { add } = usePastPeriods();
+	const last = lastBleedAmong(bleeds);
+	// One from memory may be older than logged ones that are not loaded.
+	const isLastKnown = last && !(list.isPartial && last.end < diary.checkIns[0].date);
+	return (
+		<>
+			{concerns.length > 0 && <Concerns concerns={concerns} diary={diary} />}
+			{bleeds.length > 0 && hasHadHysterectomy(user) && !user.hysterectomyDate && <HysterectomyDateField />}
+			{isLastKnown && <LastBleed bleed={last} nextPeriod={nextPeriod} today={today} />}
+			{cycles.cycles.length > 0 && <WhatCyclesShow {...cycles} />}
+			{bleeds.length > 0 ? <BleedList {...list} /> : <NoBleeds {...list} />}
+			<DateField
+				label="Add a past period, if it is not logged"
+				hint="Add as many as you like. Nothing else is recorded for those days."
+				placeholder="Choose its first day"
+				value={null}
+				onChange={add}
 			/>
 		</>
 	);
@@ -66,5 +104,7 @@ function History({ bleeds, concerns }) {
 export default function PeriodsSheet() {
 	const history = useBleedingHistory();
 	const { title } = useBleedingWords();
-	return <Sheet title={title}>{history ? <History {...history} /> : <Skeleton />}</Sheet>;
+	const hasWholeDiary = useHasWholeDiary();
+	const content = history ? <History {...history} /> : <Skeleton />;
+	return <Sheet title={title}>{hasWholeDiary ? content : <DiaryOnItsWay />}</Sheet>;
 }

@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { useLastPeriod } from '@/hooks/bleeding/useBleeding';
+import { useLastBleed } from '@/hooks/bleeding/useLastBleed';
 import { useDismissal } from '@/hooks/useDismissal';
 
 export default function TwelveMonthMark() {
-	const { start, hasMark } = useLastPeriod() ?? {};
+	const { bleed, hasMark } = useLastBleed() ?? {};
+	const start = bleed?.firstDay;
 	const { isShown, wasEverDismissed, dismiss } = useDismissal('twelve-months', start ?? 'long ago');
 	// After two years the start is out of view, and that is no new occasion.
 	if (!hasMark || !isShown || (wasEverDismissed && !start)) return null;

@@ -1,3 +1,4 @@
+import { periodsAnswer } from '@evenkeel/core/bleeding/datedFacts';
 import { useWatch } from 'react-hook-form';
 import { Text } from '@/components/ui/text';
 
@@ -6,6 +7,6 @@ export default function MissingAnswer({ form }) {
 	const [stage, hasPeriods] = useWatch({ control: form.control, name: ['stage', 'hasPeriods'] });
 	if (stage === null) return <Text variant="error">Please choose where you are now.</Text>;
 	return (
-		hasPeriods === null && <Text variant="error">One more, under the list: do you still have periods?</Text>
+		periodsAnswer({ stage, hasPeriods }) === null && <Text variant="error">One more, under the list: do you still have periods?</Text>
 	);
 }

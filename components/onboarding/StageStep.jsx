@@ -1,4 +1,6 @@
+import { periodsAnswer } from '@evenkeel/core/bleeding/datedFacts';
 import { useWatch } from 'react-hook-form';
+import LastPeriodField from '@/components/bleeding/LastPeriodField';
 import AnotherEmail from '@/components/onboarding/AnotherEmail';
 import StageFields from '@/components/profile/StageFields';
 
@@ -8,6 +10,9 @@ export default function StageStep({ form }) {
 	return (
 		<>
 			<StageFields {...answers} onChange={answer} />
+			{periodsAnswer(answers) !== null && (
+				<LastPeriodField value={answers.lastPeriodDate} onChange={(lastPeriodDate) => answer({ lastPeriodDate })} />
+			)}
 			<AnotherEmail />
 		</>
 	);

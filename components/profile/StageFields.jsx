@@ -1,5 +1,5 @@
+import { periodsAnswer } from '@evenkeel/core/bleeding/datedFacts';
 import { STAGES } from '@evenkeel/core/diary/vocabulary';
-import LastPeriodField from '@/components/bleeding/LastPeriodField';
 import { ChipChoice } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { RadioList } from '@/components/ui/list';
@@ -21,26 +21,23 @@ const PERIOD_OPTIONS = [
 	{ value: false, label: 'No' },
 ];
 
-export default function StageFields({ stage, hasPeriods, lastPeriodDate, onChange }) {
+export default function StageFields({ stage, hasPeriods, onChange }) {
 	return (
 		<>
 			<RadioList
 				label="Stage"
 				options={STAGE_OPTIONS}
 				value={stage}
-				onChange={(value) =>
-					onChange({ stage: value, ...(value === 'post_menopause' && { hasPeriods: false }) })
-				}
+				onChange={(value) => onChange({ stage: value })}
 			/>
 			<Field label={PERIOD_QUESTION}>
 				<ChipChoice
 					label={PERIOD_QUESTION}
 					options={PERIOD_OPTIONS}
-					value={hasPeriods}
+					value={periodsAnswer({ stage, hasPeriods })}
 					onChange={(value) => onChange({ hasPeriods: value })}
 				/>
 			</Field>
-			{hasPeriods !== null && <LastPeriodField value={lastPeriodDate} onChange={onChange} />}
 		</>
 	);
 }

@@ -1,4 +1,6 @@
+import { hasHadHysterectomy } from '@evenkeel/core/bleeding/datedFacts';
 import { MEDICAL_CONTEXT } from '@evenkeel/core/diary/vocabulary';
+import HysterectomyDateField from '@/components/bleeding/HysterectomyDateField';
 import { ChipToggles } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { useProfileChange, useUser } from '@/hooks/diary/useUser';
@@ -10,7 +12,7 @@ export default function MedicalContextField() {
 	const user = useUser();
 	const changeProfile = useProfileChange();
 	return (
-		<Field
+		<><Field
 			label="Medical context"
 			hint="Tick any that apply to you. They change what a doctor can offer, so they go on your report."
 		>
@@ -21,5 +23,6 @@ export default function MedicalContextField() {
 				onChange={(medicalContext) => changeProfile({ medicalContext })}
 			/>
 		</Field>
+{hasHadHysterectomy(user) && <HysterectomyDateField />}</>
 	);
 }

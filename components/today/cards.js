@@ -4,14 +4,14 @@ import CheckInPrompt from '@/components/today/CheckInPrompt';
 import HeadsUp from '@/components/today/HeadsUp';
 import { todayCard } from '@/components/today/todayCard';
 import YourWeek from '@/components/today/YourWeek';
-import { useHasBledLately } from '@/hooks/bleeding/useBleeding';
+import { useUnseenConcerns } from '@/hooks/bleeding/useUnseenConcerns';
 import { useHeadsUp } from '@/hooks/patterns/useHeadsUp';
 
 const everyDay = () => true;
 
 // Every card that Today can show. Among cards of one kind, the earlier line comes first.
 export const CARDS = [
-	todayCard('seeADoctor', 'safety', useHasBledLately, RecentConcerns),
+	todayCard('seeADoctor', 'safety', useUnseenConcerns, RecentConcerns),
 	todayCard('checkIn', 'checkIn', everyDay, CheckInPrompt),
 	todayCard('quickLog', 'quickLog', everyDay, QuickLog),
 	todayCard('headsUp', 'headsUp', useHeadsUp, HeadsUp),

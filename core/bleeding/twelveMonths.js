@@ -1,23 +1,15 @@
+import { whatAltersCycles } from '../cycles/alteredCycles.js';
 import { daysBetween } from '../dates.js';
-import { isOngoing } from '../treatments/events.js';
-import { YEAR_DAYS } from './concerns.js';
-import { bleedingAnswers, bleedsIn } from './periods.js';
-
-// With either, a year without bleeding says nothing about menopause.
-const HIDING_CONTEXT = ['hysterectomy', 'hormonalContraception'];
+import { bleedingAnswers, bleedingDays } from './bleedingDays.js';
+import { YEAR_DAYS } from './bleeds.js';
 
 /**
- * Whether to tell her that she has logged no bleeding for 12 months. Never after a hysterectomy,
- * on hormones, or when she has already said that she is past menopause.
+ * Whether to tell her that she has logged no bleeding for 12 months. Never when something else may have stopped it,
+ * such as a hysterectomy or hormones, or when she has already said that she is past menopause.
  */
-export function hasTwelveMonthMark({ checkIns, user, treatments, today }) {
-	const isOnHormones = treatments.some(
-		(treatment) => treatment.kind === 'hormone' && isOngoing(treatment, today),
-	);
-	const isHidden = user.medicalContext?.some((context) => HIDING_CONTEXT.includes(context));
-	if (isOnHormones || isHidden || user.stage === 'post_menopause') return false;
-
-	const lastBleed = bleedsIn(checkIns, user.lastPeriodDate).at(-1);
-	const since = lastBleed?.end ?? bleedingAnswers(checkIns)[0]?.date;
+export function hasTwelveMonthMark(diary) {
+	const { checkIns, user, today } = diary;
+	if (user.stage === 'post_menopause' || whatAltersCycles(diary)) return false;
+	const since = (bleedingDays(diary).at(-1) ?? bleedingAnswers(checkIns)[0])?.date;
 	return Boolean(since) && daysBetween(since, today) >= YEAR_DAYS;
 }

@@ -1,5 +1,4 @@
 import { BLEEDING_HISTORY_DAYS, bleedingConcerns } from '../bleeding/concerns.js';
-import { bleedingAnswers, bleedingFigures, bleedsIn } from '../bleeding/periods.js';
 import { rangeEnding } from '../dates.js';
 import { readDays, withEarlierTaps } from '../diary/days.js';
 import { TREATMENT_KINDS } from '../diary/vocabulary.js';
@@ -7,6 +6,7 @@ import { clearChanges, clearestEachWay, DAYS_TO_COMPARE } from '../patterns/chan
 import { figuresFor } from '../patterns/figures.js';
 import { findPatterns } from '../patterns/findPatterns.js';
 import { CHECK_INS_NEEDED } from '../patterns/rules.js';
+import { bleedingFigures } from './bleeding.js';
 import { suggestQuestions } from './questions.js';
 import { rounded, trendsIn } from './trends.js';
 
@@ -83,22 +83,6 @@ function treatmentsIn({ treatments = [] }, { from, to }) {
 	};
 }
 
-function bleedingIn(diary, range, checkIns) {
-	const { lastPeriodStart, cycleLengths, bleedingDays, heavyDays } = bleedingFigures(diary, range);
-	const { stage, hasPeriods, lastPeriodDate } = diary.user;
-	const expected = bleedsIn(checkIns).filter(({ isExpected }) => isExpected);
-	return {
-		lastPeriodStart,
-		isFromMemory: Boolean(lastPeriodStart) && lastPeriodStart === lastPeriodDate,
-		havePeriodsEnded: hasPeriods === false || stage === 'post_menopause',
-		cycleLengths,
-		bleedingDays,
-		heavyDays,
-		expectedDays: expected.reduce((days, { loggedDays }) => days + loggedDays, 0),
-		knownDays: bleedingAnswers(checkIns).length,
-	};
-}
-
 function steadyPatterns(diary, checkIns, days) {
 	const { from } = rangeEnding(diary.today, 90);
 	const fills90 = days >= 90 && checkIns.filter(({ date }) => date >= from).length >= CHECK_INS_NEEDED[90];
@@ -123,9 +107,9 @@ export function reportContent(diary, days) {
 		checkInCount: checkIns.length,
 		stage: diary.user.stage,
 		medicalContext: diary.user.medicalContext ?? [],
-		attention: bleedingConcerns(diary),
+		attention: bleedingConcerns(diary).map(({ days: _days, ...concern }) => concern),
 		...treatmentsIn(diary, range),
-		bleeding: bleedingIn(diary, range, checkIns),
+		bleeding: bleedingFigures(diary, range),
 		comparison: comparisonOf(diary, checkIns),
 		symptomCount: figures.symptoms.filter((symptom) => symptom.days > 0).length,
 		trends: trendsIn({ ...diary, checkIns }, range, figures),

@@ -1,3 +1,4 @@
+import { bleedingLines } from './bleeding.js';
 import { REPORT_LIMITS } from './rules.js';
 import { dateStrip, trendStrip } from './strips.js';
 import * as words from './wording.js';
@@ -80,7 +81,7 @@ export function reportSections(report, most, writeDate) {
 		{ title: 'Main concern', lines: concern ? [{ lead: `“${concern}”` }] : [] },
 		treatmentsSection(content, most, writeDate),
 		{ title: 'Medical context', lines: [{ text: words.contextWords(content.medicalContext) }] },
-		{ title: 'Bleeding', lines: words.bleedingLines(content, range.to, writeDate) },
+		{ title: 'Bleeding', lines: bleedingLines(content, range.to, writeDate) },
 		changesSection(content, most.changes, writeDate),
 		trendsSection(content, most.symptoms, range, writeDate),
 		patternsSection(content, most.patterns),

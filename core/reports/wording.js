@@ -1,8 +1,7 @@
 // A report's figures in words. A line is `{ lead, text }`, and its lead is set in bold.
-import { daysBetween } from '../dates.js';
 import { MEDICAL_CONTEXT, STAGES } from '../diary/vocabulary.js';
 import { countsInWords } from '../patterns/sentences.js';
-import { counted, listed } from '../words.js';
+import { counted } from '../words.js';
 
 const STAGE_WORDS = {
 	...STAGES,
@@ -47,51 +46,7 @@ export function unlistedTreatmentsLine({ all, current }, shown) {
 }
 
 export const contextWords = (medicalContext) =>
-	`${medicalContext.map((condition) => MEDICAL_CONTEXT[condition]).join('. ') || 'None recorded'}.`;
-
-function bleedingDaysWords({ bleedingDays, heavyDays, expectedDays, knownDays }) {
-	if (knownDays === 0) return 'Bleeding was not recorded in this range.';
-	if (bleedingDays === 0) return 'No bleeding logged in this range.';
-	const expected = expectedDays > 0 ? `, ${expectedDays} marked as expected on hormone therapy` : '';
-	return `Bleeding on ${counted(bleedingDays, 'day')}, ${heavyDays || 'none'} marked heavy${expected}.`;
-}
-
-/** Days while they are easy to picture, then whole months, then whole years. */
-function timeBetween(from, to) {
-	const days = daysBetween(from, to);
-	if (days <= 120) return counted(days, 'day');
-	const [[fromYear, fromMonth, fromDay], [year, month, day]] = [from, to].map((date) => date.split('-'));
-	const months = 12 * (year - fromYear) + (month - fromMonth) - (day < fromDay ? 1 : 0);
-	return months < 24 ? `${months} months` : `${Math.floor(months / 12)} years`;
-}
-
-/** Calling it a period would make bleeding after menopause sound ordinary. */
-function nameOfLastBleed({ lastPeriodStart, isFromMemory, havePeriodsEnded }, attention) {
-	const unexpected = attention.find(({ kind }) => kind !== 'repeated_heavy');
-	if (isFromMemory) return 'period (from memory)';
-	if (unexpected?.date > lastPeriodStart) return 'bleed other than spotting';
-	return unexpected || havePeriodsEnded ? 'bleed' : 'period';
-}
-
-function gapsWords(lengths, areCycles) {
-	const [one, many] = areCycles
-		? ['Cycle length', 'Cycle lengths']
-		: ['Gap between bleeds', 'Gaps between bleeds'];
-	return `${lengths.length > 1 ? `${many}, oldest first` : one}: ${listed(lengths)} days.`;
-}
-
-export function bleedingLines({ bleeding, attention }, today, writeDate) {
-	const { lastPeriodStart: last, havePeriodsEnded, cycleLengths } = bleeding;
-	const name = nameOfLastBleed(bleeding, attention);
-	const sentences = [
-		havePeriodsEnded && 'No longer has periods.',
-		last && `Last ${name} ${writeDate(last)}, ${timeBetween(last, today)} before this report.`,
-		bleedingDaysWords(bleeding),
-	];
-	const lines = [{ text: joined(sentences, ' ') }];
-	if (cycleLengths.length > 0) lines.push({ text: gapsWords(cycleLengths, name.startsWith('period')) });
-	return lines;
-}
+	`${joined(medicalContext.map((condition) => MEDICAL_CONTEXT[condition]), '. ') || 'None recorded'}.`;
 
 const shareWords = ({ days, knownDays }) => `${days} of ${counted(knownDays, 'day')}`;
 

@@ -72,8 +72,8 @@ test('after surgery the page says that periods have ended, and how long ago in m
 test('bleeds that she expects on hormone therapy are not called periods', () => {
 	const checkIns = daily(50, (age) => age % 28 < 2 && { period: true, bleedExpected: true });
 	assert.deepEqual(linesOf(pageOf({ user: { stage: 'post_menopause' }, checkIns }), 'Bleeding'), [
-		'No longer has periods. Last bleed 2026-11-29, 1 day before this report. Bleeding on 4 days, none marked heavy, 4 marked as expected on hormone therapy.',
-		'Gap between bleeds: 28 days.',
+		'No longer has periods. Last withdrawal bleed 2026-11-29, 1 day before this report. Bleeding on 4 days, none marked heavy, 4 marked as expected on hormone therapy.',
+		'Gap between withdrawal bleeds: 28 days.',
 	]);
 });
 
