@@ -37,7 +37,10 @@ export function withSequentialHrt(diary, seed, { link } = {}) {
 	const from = addDays(diary.checkIns[0].date, -random.between(28, 55));
 	const dayOf = (date) => daysBetween(from, date) % 28;
 	const schedules = [{ from, rhythm: 'cycle', length: 28, first: 15, last: 28, times: ['22:00'] }];
-	const treatments = [{ name: 'Estradiol patch', startDate: from }, { name: 'Progesterone', startDate: from, schedules }];
+	const treatments = [
+		{ name: 'Estradiol patch', startDate: from },
+		{ name: 'Progesterone', startDate: from, schedules },
+	];
 	const checkIns = diary.checkIns.map((checkIn) => ({ ...checkIn, period: dayOf(checkIn.date) < 4 }));
 	return withLink({ ...diary, checkIns, treatments }, random, link, (date) => dayOf(date) >= 14);
 }

@@ -32,7 +32,11 @@ function describeGap(bleed) {
 }
 
 function BleedRow({ bleed, onRemove }) {
-	const text = { title: dayWithYear(bleed.firstDay), detail: describeBleed(bleed), value: describeGap(bleed) };
+	const text = {
+		title: dayWithYear(bleed.firstDay),
+		detail: describeBleed(bleed),
+		value: describeGap(bleed),
+	};
 	const remembered = bleed.days.find(({ isRemembered }) => isRemembered)?.date;
 	if (!remembered) return <ActionRow {...text} onPress={() => router.navigate(`/day/${bleed.firstDay}`)} />;
 	return (

@@ -13,7 +13,10 @@ const FLOW_OPTIONS = optionsOf(FLOWS);
 const PLANS = { due: 'A withdrawal bleed is due around this day', notDue: 'No bleed is due on this day' };
 
 export default function BleedingFields({ form }) {
-	const [date, flow, isExpected] = useWatch({ control: form.control, name: ['date', 'flow', 'bleedExpected'] });
+	const [date, flow, isExpected] = useWatch({
+		control: form.control,
+		name: ['date', 'flow', 'bleedExpected'],
+	});
 	const diary = useBleedingDiary();
 	const plan = diary && bleedPlanOn(diary, date);
 	return (

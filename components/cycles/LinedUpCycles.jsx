@@ -22,7 +22,14 @@ const BANDS = {
 function Day({ answer, x, y, room, tone }) {
 	const colors = useColors();
 	if (answer === null) return null;
-	return <Circle cx={x} cy={y} r={answer ? Math.min(6, room * 0.44) : 1.5} fill={colors[answer ? tone : 'other-bar']} />;
+	return (
+		<Circle
+			cx={x}
+			cy={y}
+			r={answer ? Math.min(6, room * 0.44) : 1.5}
+			fill={colors[answer ? tone : 'other-bar']}
+		/>
+	);
 }
 
 function KeyEntry({ label, children }) {
@@ -62,7 +69,10 @@ export default function LinedUpCycles({ diary, pattern }) {
 			<>
 				<PinnedText
 					className="text-center"
-					style={{ width: LABEL_WIDTH, marginLeft: Math.max(0, DATE_WIDTH + anchor * room - LABEL_WIDTH / 2) }}
+					style={{
+						width: LABEL_WIDTH,
+						marginLeft: Math.max(0, DATE_WIDTH + anchor * room - LABEL_WIDTH / 2),
+					}}
 				>
 					{{ periods: 'Period begins', bleeds: 'Bleed begins', courses: 'First dose' }[noun]}
 				</PinnedText>
@@ -74,10 +84,22 @@ export default function LinedUpCycles({ diary, pattern }) {
 					</View>
 					<Svg width={room * rows[0].answers.length} height={height}>
 						<Rect x={first * room} width={(last - first + 1) * room} height={height} rx={8} fill={tint} />
-						<Line x1={anchor * room} x2={anchor * room} y2={height} stroke={ink} strokeWidth={1.5} strokeDasharray="4 3" />
+						<Line
+							x1={anchor * room}
+							x2={anchor * room}
+							y2={height}
+							stroke={ink}
+							strokeWidth={1.5}
+							strokeDasharray="4 3"
+						/>
 						{rows.flatMap(({ date, answers }, row) =>
 							answers.map((answer, column) => (
-								<Day key={`${date} ${column}`} {...{ answer, room, tone }} x={(column + 0.5) * room} y={(row + 0.5) * ROW_HEIGHT} />
+								<Day
+									key={`${date} ${column}`}
+									{...{ answer, room, tone }}
+									x={(column + 0.5) * room}
+									y={(row + 0.5) * ROW_HEIGHT}
+								/>
 							)),
 						)}
 					</Svg>

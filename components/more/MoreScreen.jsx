@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import LibraryTile from '@/components/more/LibraryTile';
+import PeriodsTile from '@/components/more/PeriodsTile';
 import TreatmentsTile from '@/components/more/TreatmentsTile';
 import { ActionRow, List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
@@ -28,6 +29,7 @@ export default function MoreScreen() {
 			<View className="gap-2">
 				<TileRow>
 					<TreatmentsTile />
+					<PeriodsTile />
 					<LibraryTile />
 				</TileRow>
 				<List>

@@ -7,6 +7,8 @@ export default function MissingAnswer({ form }) {
 	const [stage, hasPeriods] = useWatch({ control: form.control, name: ['stage', 'hasPeriods'] });
 	if (stage === null) return <Text variant="error">Please choose where you are now.</Text>;
 	return (
-		periodsAnswer({ stage, hasPeriods }) === null && <Text variant="error">One more, under the list: do you still have periods?</Text>
+		periodsAnswer({ stage, hasPeriods }) === null && (
+			<Text variant="error">One more, under the list: do you still have periods?</Text>
+		)
 	);
 }

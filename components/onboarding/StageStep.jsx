@@ -11,7 +11,10 @@ export default function StageStep({ form }) {
 		<>
 			<StageFields {...answers} onChange={answer} />
 			{periodsAnswer(answers) !== null && (
-				<LastPeriodField value={answers.lastPeriodDate} onChange={(lastPeriodDate) => answer({ lastPeriodDate })} />
+				<LastPeriodField
+					value={answers.lastPeriodDate}
+					onChange={(lastPeriodDate) => answer({ lastPeriodDate })}
+				/>
 			)}
 			<AnotherEmail />
 		</>

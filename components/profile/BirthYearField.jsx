@@ -11,7 +11,8 @@ export default function BirthYearField() {
 	const thisYear = Number(useToday().slice(0, 4));
 	const [typed, setTyped] = useState(null);
 	const [hasLeft, setHasLeft] = useState(false);
-	const isYear = (text) => /^\d{4}$/.test(text) && thisYear - text >= AGES.least && thisYear - text <= AGES.most;
+	const isYear = (text) =>
+		/^\d{4}$/.test(text) && thisYear - text >= AGES.least && thisYear - text <= AGES.most;
 	const isWrong = typed && !isYear(typed) && (hasLeft || typed.length === 4);
 
 	function type(text) {

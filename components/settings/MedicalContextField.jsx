@@ -12,17 +12,19 @@ export default function MedicalContextField() {
 	const user = useUser();
 	const changeProfile = useProfileChange();
 	return (
-		<><Field
-			label="Medical context"
-			hint="Tick any that apply to you. They change what a doctor can offer, so they go on your report."
-		>
-			<ChipToggles
+		<>
+			<Field
 				label="Medical context"
-				options={OPTIONS}
-				values={user.medicalContext}
-				onChange={(medicalContext) => changeProfile({ medicalContext })}
-			/>
-		</Field>
-{hasHadHysterectomy(user) && <HysterectomyDateField />}</>
+				hint="Tick any that apply to you. They change what a doctor can offer, so they go on your report."
+			>
+				<ChipToggles
+					label="Medical context"
+					options={OPTIONS}
+					values={user.medicalContext}
+					onChange={(medicalContext) => changeProfile({ medicalContext })}
+				/>
+			</Field>
+			{hasHadHysterectomy(user) && <HysterectomyDateField />}
+		</>
 	);
 }

@@ -74,7 +74,8 @@ function kindOf(day, planned) {
 		const isExtra = day.run.length > LONGEST_EXPECTED_DAYS || planned.some((other) => givesWayTo(day, other));
 		return isExtra ? 'unscheduled' : 'withdrawal';
 	}
-	if (day.isPlanKnown || planned.some((other) => isApart(other, day, BETWEEN_BLEEDS_DAYS))) return 'unscheduled';
+	if (day.isPlanKnown || planned.some((other) => isApart(other, day, BETWEEN_BLEEDS_DAYS)))
+		return 'unscheduled';
 	const isOnCyclicalTherapy = day.hrt === 'sequential' || planned.some(({ bleed }) => bleed === day.bleed);
 	return day.hadPeriods && !isOnCyclicalTherapy ? 'period' : 'bleed';
 }
@@ -101,7 +102,10 @@ export function bleedingDays({ checkIns = [], treatments = [], user = {}, today 
  * @returns {'ask' | 'due' | 'notDue' | null}
  */
 export function bleedPlanOn({ treatments = [], user = {}, today }, date) {
-	const facts = { ...datedFacts(user, today)(date), ...medicineFacts(treatments, { from: date, to: date })(date) };
+	const facts = {
+		...datedFacts(user, today)(date),
+		...medicineFacts(treatments, { from: date, to: date })(date),
+	};
 	if (isPlanned(facts)) return 'due';
 	if (isMarkHeeded(facts)) return 'ask';
 	return facts.isPlanKnown && !facts.isBleedDue ? 'notDue' : null;

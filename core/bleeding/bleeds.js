@@ -35,7 +35,8 @@ function bleedOf(days) {
 
 // A period is given the benefit of a longer gap, so that days left unlogged do not make a cycle of a week.
 const isSameBleed = (previous, day) =>
-	previous.run === day.run || (previous.bleed === day.bleed && previous.kind === 'period' && day.kind === 'period');
+	previous.run === day.run ||
+	(previous.bleed === day.bleed && previous.kind === 'period' && day.kind === 'period');
 
 /**
  * Each stretch of bleeding, oldest first. `firstDay` is its first of more than spotting. `gap` is the days since the
@@ -52,8 +53,10 @@ export function bleedsIn(diary) {
 	});
 	let previous;
 	return stretches.map(bleedOf).map((bleed) => {
-		const isExtra = bleed.kind === 'spotting' || (bleed.kind === 'unscheduled' && previous?.kind !== 'period');
-		const gap = !isExtra && previous?.kind === bleed.kind ? daysBetween(previous.firstDay, bleed.firstDay) : null;
+		const isExtra =
+			bleed.kind === 'spotting' || (bleed.kind === 'unscheduled' && previous?.kind !== 'period');
+		const gap =
+			!isExtra && previous?.kind === bleed.kind ? daysBetween(previous.firstDay, bleed.firstDay) : null;
 		if (!isExtra) previous = bleed;
 		return { ...bleed, gap };
 	});

@@ -38,7 +38,9 @@ function reasonAgainst({ kind, hrt, isAfterHysterectomy, isAfterMenopause, hasNo
 }
 
 function onHrt(days, prolongedDays) {
-	const isCommon = days.every((day) => day.hrt && day.isSettling && !isHeavy(day) && !prolongedDays.includes(day));
+	const isCommon = days.every(
+		(day) => day.hrt && day.isSettling && !isHeavy(day) && !prolongedDays.includes(day),
+	);
 	const name = days.at(-1)?.kind === 'unscheduled' ? 'Unscheduled bleeding on HRT' : 'Bleeding on HRT';
 	const finding = days.at(-1)?.isAfterMenopause ? `${name}, after menopause` : name;
 	return concern('on_hrt', days, finding, isCommon ? 'mention' : 'book');
@@ -54,7 +56,11 @@ function afterTwelveMonths(allDays, checkIns, from) {
 			const days = allDays.slice(index).filter(counts);
 			const hadSpotting = index > 0 && daysBetween(allDays[index - 1].date, day.date) < YEAR_DAYS;
 			const name = days.at(-1).run === day.run ? 'Bleeding' : 'Repeated bleeding';
-			return concern('after_12_months', days, `${name} after 12 months with ${hadSpotting ? 'no period' : 'none'} logged`);
+			return concern(
+				'after_12_months',
+				days,
+				`${name} after 12 months with ${hadSpotting ? 'no period' : 'none'} logged`,
+			);
 		}
 		if (!isSpotting(day)) since = day.date;
 	}
@@ -65,7 +71,11 @@ function heavyFlow(recent, today) {
 	const { from } = rangeEnding(today, HEAVY.withinDays);
 	const days = recent.filter((day) => isHeavy(day) && day.date >= from);
 	if (days.length >= HEAVY.days || days.at(-1)?.number - days[0]?.number >= HEAVY.daysApart)
-		return concern('repeated_heavy', days, `Heavy flow on ${days.length} of the last ${HEAVY.withinDays} days`);
+		return concern(
+			'repeated_heavy',
+			days,
+			`Heavy flow on ${days.length} of the last ${HEAVY.withinDays} days`,
+		);
 	return concern('heavy_on_hrt', days.filter(isOnHormones), 'Heavy flow on HRT');
 }
 
@@ -86,7 +96,10 @@ function prolonged(allDays, from) {
 	const runs = new Set(days.map(({ run }) => run));
 	return {
 		days: allDays.filter(({ date, run }) => date >= from && runs.has(run)),
-		finding: most > FOUR_WEEKS / 2 ? `Bleeding on ${most} days in four weeks` : 'A bleed of more than seven days on HRT',
+		finding:
+			most > FOUR_WEEKS / 2
+				? `Bleeding on ${most} days in four weeks`
+				: 'A bleed of more than seven days on HRT',
 	};
 }
 
@@ -112,7 +125,11 @@ export function bleedingConcerns(diary) {
 		because('after_hysterectomy', 'Bleeding logged after a hysterectomy'),
 		because('after_periods_stopped', 'Bleeding logged after periods had stopped'),
 		afterTwelveMonths(allDays, checkIns, from),
-		concern('on_tamoxifen', recent.filter(({ isOnTamoxifen }) => isOnTamoxifen), 'Bleeding during or after tamoxifen'),
+		concern(
+			'on_tamoxifen',
+			recent.filter(({ isOnTamoxifen }) => isOnTamoxifen),
+			'Bleeding during or after tamoxifen',
+		),
 		onHrt(against('on_hrt'), long.days),
 		heavyFlow(recent, today),
 		concern('prolonged', long.days, long.finding),
@@ -127,7 +144,9 @@ export const sightingsOf = (concerns) => [
 	...new Set(
 		concerns.flatMap(({ kind, level, days }) =>
 			days.map(({ date, flow }) =>
-				level === 'book' ? `${kind} ${date} ${flow}` : `${kind} ${days[0].date} week ${Math.floor(daysBetween(days[0].date, date) / 7)}`,
+				level === 'book'
+					? `${kind} ${date} ${flow}`
+					: `${kind} ${days[0].date} week ${Math.floor(daysBetween(days[0].date, date) / 7)}`,
 			),
 		),
 	),

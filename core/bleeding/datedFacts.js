@@ -22,7 +22,8 @@ export const saysPeriodsEnded = ({ stage, hasPeriods }) =>
 	stage === 'post_menopause' || hasPeriods === false || (MENOPAUSE_STAGES.includes(stage) && !hasPeriods);
 
 /** Whether she still has periods, or null. Post-menopause stands for a no until she answers, and never replaces one. */
-export const periodsAnswer = ({ stage, hasPeriods }) => hasPeriods ?? (stage === 'post_menopause' ? false : null);
+export const periodsAnswer = ({ stage, hasPeriods }) =>
+	hasPeriods ?? (stage === 'post_menopause' ? false : null);
 
 /** Whether bleeding today would no longer be a period. */
 export const havePeriodsEnded = (user) => saysPeriodsEnded(user) || hasHadHysterectomy(user);
@@ -92,6 +93,10 @@ export function datedFacts(user, today) {
 /** The change to her profile for a new last period. An earlier period that she gave on another day is kept. */
 export function lastPeriodChange(user, lastPeriodDate, today) {
 	const earlier = user.lastPeriodDate;
-	const isAnother = daysBetween(earlier, lastPeriodDate) > LAST_PERIOD_DAYS && answerDates(user).lastPeriodDate < today;
-	return { lastPeriodDate, ...(isAnother && { pastPeriods: [...new Set([...(user.pastPeriods ?? []), earlier])] }) };
+	const isAnother =
+		daysBetween(earlier, lastPeriodDate) > LAST_PERIOD_DAYS && answerDates(user).lastPeriodDate < today;
+	return {
+		lastPeriodDate,
+		...(isAnother && { pastPeriods: [...new Set([...(user.pastPeriods ?? []), earlier])] }),
+	};
 }

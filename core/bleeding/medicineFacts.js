@@ -20,16 +20,21 @@ function settlingSpans(treatments, to) {
 	const leading = hrt.filter((treatment) => hasOestrogen(treatment) || !hasProgestogen(treatment));
 	const dates = [
 		...treatmentEvents(hrt, { from: '', to }).map(({ date }) => date),
-		...hrt.flatMap(({ schedules }) => (schedules ?? []).slice(1)).map(({ from }) => from)
+		...hrt
+			.flatMap(({ schedules }) => (schedules ?? []).slice(1))
+			.map(({ from }) => from)
 			.filter((date) => hrtOn(hrt, date) !== hrtOn(hrt, addDays(date, -1))),
 	];
 	const spans = [];
 	let lastChange = '';
 	for (const from of [...new Set(dates)].sort()) {
 		const halfYearBefore = addMonths(from, -SETTLING_MONTHS.start);
-		const wasOnHrt = leading.some(({ startDate, stopDate }) => startDate < from && (stopDate ?? from) > halfYearBefore);
+		const wasOnHrt = leading.some(
+			({ startDate, stopDate }) => startDate < from && (stopDate ?? from) > halfYearBefore,
+		);
 		if (!wasOnHrt) spans.push({ from, until: addMonths(from, SETTLING_MONTHS.start) });
-		else if (lastChange <= halfYearBefore) spans.push({ from, until: addMonths(from, SETTLING_MONTHS.change) });
+		else if (lastChange <= halfYearBefore)
+			spans.push({ from, until: addMonths(from, SETTLING_MONTHS.change) });
 		if (wasOnHrt) lastChange = from;
 	}
 	return spans;
@@ -48,14 +53,18 @@ function isScheduledBy(treatment, date) {
  */
 export function medicineFacts(treatments, range) {
 	const live = treatments.filter(({ deleted }) => !deleted);
-	const dueSpans = progestogenCourses(live, { from: addMonths(range.from, -1), to: addMonths(range.to, 1) }).map(
-		({ to, treatment }) => ({ from: addDays(to, -DUE.before), to: addDays(to, DUE.after), treatment }),
-	);
+	const dueSpans = progestogenCourses(live, {
+		from: addMonths(range.from, -1),
+		to: addMonths(range.to, 1),
+	}).map(({ to, treatment }) => ({ from: addDays(to, -DUE.before), to: addDays(to, DUE.after), treatment }));
 	const scheduled = [...new Set(dueSpans.map(({ treatment }) => treatment))];
 	const settling = settlingSpans(live, range.to);
 	const tamoxifen = live
 		.filter((treatment) => medicineOf(treatment).ingredient === 'tamoxifen')
-		.map(({ startDate, stopDate }) => ({ startDate, stopDate: stopDate && addMonths(stopDate, TAMOXIFEN_MONTHS) }));
+		.map(({ startDate, stopDate }) => ({
+			startDate,
+			stopDate: stopDate && addMonths(stopDate, TAMOXIFEN_MONTHS),
+		}));
 
 	return (date) => {
 		const hrt = hrtOn(live, date);

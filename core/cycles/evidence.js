@@ -47,7 +47,9 @@ function scoreOf(cycles, outOf) {
  * @returns {{ score, total, support, raised, inside: { support, total }, outside: { support, total } }}
  */
 export function evidenceFor(cycles, answers) {
-	const known = cycles.map((cycle) => ({ ...cycle, ...countsIn(cycle, answers) })).filter(({ inside }) => inside.total > 0);
+	const known = cycles
+		.map((cycle) => ({ ...cycle, ...countsIn(cycle, answers) }))
+		.filter(({ inside }) => inside.total > 0);
 	const sum = (side) => ({
 		support: known.reduce((days, cycle) => days + cycle[side].support, 0),
 		total: known.reduce((days, cycle) => days + cycle[side].total, 0),
@@ -73,7 +75,8 @@ export function evidenceFor(cycles, answers) {
 		total: known.length,
 		support: known.filter((cycle) => cycle.inside.support > 0).length,
 		raised: known.filter(
-			(cycle) => cycle.inside.support / cycle.inside.total > (cycle.outside.support / cycle.outside.total || 0),
+			(cycle) =>
+				cycle.inside.support / cycle.inside.total > (cycle.outside.support / cycle.outside.total || 0),
 		).length,
 		inside,
 		outside,

@@ -159,5 +159,11 @@ export function linedUpCycles(diary, { phase, itemId }) {
 			}),
 		}))
 		.filter(({ answers }) => answers.slice(first, last + 1).some((answer) => answer !== null));
-	return { first, last, anchor: first + (cycles[0]?.anchor - cycles[0]?.first || 0), noun, rows: rows.reverse() };
+	return {
+		first,
+		last,
+		anchor: first + (cycles[0]?.anchor - cycles[0]?.first || 0),
+		noun,
+		rows: rows.reverse(),
+	};
 }

@@ -19,7 +19,11 @@ function withOwnDays(spans, dayCount) {
 		.map((span, index) => ({
 			...span,
 			start: Math.max(0, span.first - REACH_DAYS, index > 0 ? border(spans[index - 1], span) + 1 : 0),
-			end: Math.min(dayCount - 1, span.last + REACH_DAYS, spans[index + 1] ? border(span, spans[index + 1]) : Infinity),
+			end: Math.min(
+				dayCount - 1,
+				span.last + REACH_DAYS,
+				spans[index + 1] ? border(span, spans[index + 1]) : Infinity,
+			),
 		}))
 		.filter(({ first, last }) => last >= 0 && first < dayCount);
 }

@@ -49,7 +49,8 @@ function changeIn(cycles, lengths) {
 	const [earlier, latest] = [lengths.slice(0, -DRIFT.cycles), lengths.slice(-DRIFT.cycles)];
 	if (earlier.length >= DRIFT.cycles) {
 		const usual = [...earlier].sort((a, b) => a - b)[Math.floor(earlier.length / 2)];
-		if (Math.max(...latest) <= usual - DRIFT.days) return 'The last three were shorter than most before them.';
+		if (Math.max(...latest) <= usual - DRIFT.days)
+			return 'The last three were shorter than most before them.';
 		if (Math.min(...latest) >= usual + DRIFT.days) return 'The last three were longer than most before them.';
 	}
 	return Math.max(...lengths) - Math.min(...lengths) < WEEK
@@ -70,7 +71,12 @@ function describe(all) {
 		return [facts, `${times}, two months or more passed between periods.`];
 	}
 	if (cycles.length < all.length && !variesOften(cycles)) return [facts, 'A longer gap is not counted yet.'];
-	return [facts, lengths.length < CYCLES_TO_DESCRIBE ? 'It takes a few more to see any change.' : changeIn(cycles, lengths)];
+	return [
+		facts,
+		lengths.length < CYCLES_TO_DESCRIBE
+			? 'It takes a few more to see any change.'
+			: changeIn(cycles, lengths),
+	];
 }
 
 /**
@@ -90,7 +96,8 @@ export function whatCyclesShow(diary, bleeds, confirmedGaps = []) {
 			return { ...cycle, isUnsure: isInDoubt && couldHidePeriod(cycle, bleedingAnswers(checkIns)) };
 		});
 	const alteredBy = whatAltersCycles(diary);
-	const isCycling = !alteredBy && !havePeriodsEnded(user) && lastBleedAmong(bleeds)?.firstDay === cycles.at(-1)?.to;
+	const isCycling =
+		!alteredBy && !havePeriodsEnded(user) && lastBleedAmong(bleeds)?.firstDay === cycles.at(-1)?.to;
 	return {
 		cycles,
 		sentences: describe(cycles),

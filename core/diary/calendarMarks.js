@@ -1,3 +1,4 @@
+import { rememberedPeriods } from '../bleeding/bleedingDays.js';
 import { counted } from '../words.js';
 import { readDays, symptomsOn } from './days.js';
 
@@ -18,10 +19,12 @@ function markOf(day, symptomDefs) {
 }
 
 /** What the calendar shows for each date of a range on which she logged something. */
-export function markDays({ treatmentEvents = [], ...diary }, range) {
+export function markDays({ treatmentEvents = [], user = {}, ...diary }, range) {
 	const marks = {};
 	for (const day of readDays(diary, range)) if (day.date) marks[day.date] = markOf(day, diary.symptomDefs);
 	for (const { date } of treatmentEvents) marks[date] = { ...marks[date], hasTreatmentEvent: true };
+	for (const date of rememberedPeriods(user))
+		if (date >= range.from && date <= range.to) marks[date] = { ...marks[date], hasPeriod: true };
 	return marks;
 }
 

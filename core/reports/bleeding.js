@@ -70,7 +70,11 @@ function kindOfLastBleed({ lastBleedKind, lastPeriodStart, isFromMemory, havePer
 function lastBleedWords({ bleeding, kind, unexpected }, today, writeDate) {
 	const { lastPeriodStart: date, isFromMemory } = bleeding;
 	const name = nameOfBleed({ kind }).toLowerCase();
-	const remark = isFromMemory ? ' (from memory)' : kind === 'bleed' && unexpected?.date > date ? ' other than spotting' : '';
+	const remark = isFromMemory
+		? ' (from memory)'
+		: kind === 'bleed' && unexpected?.date > date
+			? ' other than spotting'
+			: '';
 	const when = date === today ? 'the day of this report' : `${timeBetween(date, today)} before this report`;
 	return `Last ${name}${remark} ${writeDate(date)}, ${when}.`;
 }
@@ -78,7 +82,8 @@ function lastBleedWords({ bleeding, kind, unexpected }, today, writeDate) {
 const gapsWords = (lengths = [], one, many) =>
 	lengths.length > 0 && `${lengths.length > 1 ? `${many}, oldest first` : one}: ${listed(lengths)} days.`;
 
-const betweenWords = (lengths, bleeds) => gapsWords(lengths, `Gap between ${bleeds}`, `Gaps between ${bleeds}`);
+const betweenWords = (lengths, bleeds) =>
+	gapsWords(lengths, `Gap between ${bleeds}`, `Gaps between ${bleeds}`);
 
 export function bleedingLines({ bleeding, attention }, today, writeDate) {
 	const { lastPeriodStart, lastBleedKind, cycleLengths, unscheduledDays, spottingDays } = bleeding;

@@ -46,7 +46,12 @@ export function unlistedTreatmentsLine({ all, current }, shown) {
 }
 
 export const contextWords = (medicalContext) =>
-	`${joined(medicalContext.map((condition) => MEDICAL_CONTEXT[condition]), '. ') || 'None recorded'}.`;
+	`${
+		joined(
+			medicalContext.map((condition) => MEDICAL_CONTEXT[condition]),
+			'. ',
+		) || 'None recorded'
+	}.`;
 
 const shareWords = ({ days, knownDays }) => `${days} of ${counted(knownDays, 'day')}`;
 

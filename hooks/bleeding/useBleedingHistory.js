@@ -14,7 +14,9 @@ function historyOf(diary, wanted) {
 	const from = isPartial ? addDays(diary.checkIns[0].date, EDGE_DAYS) : '';
 	const bleeds = bleedsIn(diary)
 		.filter(({ end, loggedDays }) => end >= from || loggedDays === 0)
-		.map((bleed) => (bleed.gap && addDays(bleed.firstDay, -bleed.gap) < from ? { ...bleed, gap: null } : bleed));
+		.map((bleed) =>
+			bleed.gap && addDays(bleed.firstDay, -bleed.gap) < from ? { ...bleed, gap: null } : bleed,
+		);
 	return { diary, bleeds, isPartial, concerns: bleedingConcerns(diary) };
 }
 

@@ -18,7 +18,9 @@ const CHECK_INS = CONCERN_DAYS + 40;
 function unseenConcerns(diary, seen) {
 	const remembered = rememberedPeriods(diary.user);
 	return bleedingConcerns(diary)
-		.filter(({ lastDate }) => daysBetween(lastDate, diary.today) < RECENT_DAYS || remembered.includes(lastDate))
+		.filter(
+			({ lastDate }) => daysBetween(lastDate, diary.today) < RECENT_DAYS || remembered.includes(lastDate),
+		)
 		.filter((concern) => sightingsOf([concern]).some((sighting) => !seen?.includes(sighting)));
 }
 
@@ -40,7 +42,9 @@ export function useConcernDismissal() {
 	const { diary } = useAccount();
 	const seen = useLocalValue(SEEN);
 	return (concerns) => {
-		const ofOtherKinds = (seen ?? []).filter((each) => !concerns.some(({ kind }) => each.startsWith(`${kind} `)));
+		const ofOtherKinds = (seen ?? []).filter(
+			(each) => !concerns.some(({ kind }) => each.startsWith(`${kind} `)),
+		);
 		return diary.local.set(SEEN, [...ofOtherKinds, ...sightingsOf(concerns)]).catch(showFailure);
 	};
 }

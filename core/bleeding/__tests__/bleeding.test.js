@@ -15,20 +15,30 @@ import { ago, bled, MARKED, PERI, POST, sequentialHrt, taking } from './support.
 const diaryOf = (checkIns, user = PERI, treatments = []) => ({ checkIns, user, treatments, today: TODAY });
 
 const concerns = (...diary) =>
-	bleedingConcerns(diaryOf(...diary)).map(({ kind, level }) => (level === 'book' ? kind : `${kind}, ${level}`));
+	bleedingConcerns(diaryOf(...diary)).map(({ kind, level }) =>
+		level === 'book' ? kind : `${kind}, ${level}`,
+	);
 
 const kinds = (...diary) => bleedsIn(diaryOf(...diary)).map(({ kind }) => kind);
 
 function reportWords(...parts) {
 	const diary = diaryOf(...parts);
-	const content = { bleeding: bleedingFigures(diary, rangeEnding(TODAY, 90)), attention: bleedingConcerns(diary) };
-	return bleedingLines(content, TODAY, (date) => date).map(({ text }) => text).join(' ');
+	const content = {
+		bleeding: bleedingFigures(diary, rangeEnding(TODAY, 90)),
+		attention: bleedingConcerns(diary),
+	};
+	return bleedingLines(content, TODAY, (date) => date)
+		.map(({ text }) => text)
+		.join(' ');
 }
 
 /** A profile's times, from how many days ago she gave each answer. She set the app up 300 days ago. */
 const said = (ages) => ({
 	changedAt: Object.fromEntries(
-		Object.entries({ timezone: 300, stage: 300, hasPeriods: 300, ...ages }).map(([key, age]) => [key, `${ago(age)}T12:00:00.000Z`]),
+		Object.entries({ timezone: 300, stage: 300, hasPeriods: 300, ...ages }).map(([key, age]) => [
+			key,
+			`${ago(age)}T12:00:00.000Z`,
+		]),
 	),
 });
 
@@ -39,7 +49,11 @@ test('lists that are absent are empty, and a missing date is refused', () => {
 });
 
 test('every gap is kept, with the cycle that began before the range, and spotting starts none', () => {
-	const checkIns = [...[125, 97, 80, 0].flatMap((age) => bled(age, 1)), ...bled(40, 1, 'spotting'), ...bled(20, 1, 'heavy', { deleted: true })];
+	const checkIns = [
+		...[125, 97, 80, 0].flatMap((age) => bled(age, 1)),
+		...bled(40, 1, 'spotting'),
+		...bled(20, 1, 'heavy', { deleted: true }),
+	];
 	assert.equal(
 		reportWords(checkIns),
 		'Last period 2026-11-10, the day of this report. Bleeding on 3 days, none marked heavy. Spotting alone on 1 day. Cycle lengths, oldest first: 17 and 80 days.',
@@ -49,21 +63,35 @@ test('every gap is kept, with the cycle that began before the range, and spottin
 test('a pause or a few unlogged days do not split a period, and three dry days do', () => {
 	const on = { period: true };
 	const countIn = (entries) => kinds(daysEnding(entries)).length;
-	assert.deepEqual([[on, {}, {}, on], [on, null, null, null, null, null, on], [on, {}, {}, {}, on]].map(countIn), [1, 1, 2]);
+	assert.deepEqual(
+		[
+			[on, {}, {}, on],
+			[on, null, null, null, null, null, on],
+			[on, {}, {}, {}, on],
+		].map(countIn),
+		[1, 1, 2],
+	);
 });
 
 test('any number of forgotten periods join those that she logged, and come back from a backup', () => {
 	const checkIns = ['2026-08-10', '2026-10-05', '2026-11-04'].flatMap((start) => bleedFrom(start));
-	const user = { ...PERI, lastPeriodDate: '2026-11-02', pastPeriods: ['2026-09-07', '2026-07-13', '2026-10-05'] };
+	const user = {
+		...PERI,
+		lastPeriodDate: '2026-11-02',
+		pastPeriods: ['2026-09-07', '2026-07-13', '2026-10-05'],
+	};
 	assert.deepEqual(
 		bleedsIn(diaryOf(checkIns, user)).map(({ gap, loggedDays }) => `${gap} ${loggedDays}`),
 		['null 0', '28 3', '28 0', '28 3', '28 3'],
 	);
-	assert.deepEqual(missingProfileFields({ pastPeriods: [ago(60)] }, { pastPeriods: [ago(30)] }), { pastPeriods: [ago(60), ago(30)] });
+	assert.deepEqual(missingProfileFields({ pastPeriods: [ago(60)] }, { pastPeriods: [ago(30)] }), {
+		pastPeriods: [ago(60), ago(30)],
+	});
 });
 
 test('a later last period keeps the earlier one, unless it only corrects a slip', () => {
-	const change = (age) => lastPeriodChange({ lastPeriodDate: ago(320), ...said({ lastPeriodDate: age }) }, ago(100), TODAY);
+	const change = (age) =>
+		lastPeriodChange({ lastPeriodDate: ago(320), ...said({ lastPeriodDate: age }) }, ago(100), TODAY);
 	assert.deepEqual(change(300), { lastPeriodDate: ago(100), pastPeriods: [ago(320)] });
 	assert.deepEqual(change(0), { lastPeriodDate: ago(100) });
 });
@@ -92,7 +120,13 @@ test('a mark covers its own days, and never a bleed of more than seven, or a sec
 	assert.deepEqual(concerns(bled(7, 8, 'light', MARKED), POST), ['after_menopause', 'prolonged']);
 	assert.deepEqual(concerns(bled(7, 8, 'light', MARKED)), ['on_hrt', 'prolonged']);
 	assert.deepEqual(concerns(bled(7, 8)), []);
-	assert.deepEqual(concerns([12, 2].flatMap((age) => bled(age, 2, 'light', MARKED)), POST), ['after_menopause']);
+	assert.deepEqual(
+		concerns(
+			[12, 2].flatMap((age) => bled(age, 2, 'light', MARKED)),
+			POST,
+		),
+		['after_menopause'],
+	);
 });
 
 test('a last period that her stage rules out is bleeding after menopause', () => {
@@ -114,9 +148,18 @@ test('a hysterectomy covers the days from its date, or else from when she ticked
 		{ ...ticked, ...said({ medicalContext: 10 }) },
 		{ ...ticked, ...said({ 'medicalContext.hysterectomy': 10 }) },
 		{ ...ticked, stage: 'surgical', hasPeriods: false, hysterectomyDate: ago(30) },
-		{ ...ticked, stage: 'surgical', hasPeriods: false, ...said({ stage: 10, hasPeriods: 10, medicalContext: 10 }) },
+		{
+			...ticked,
+			stage: 'surgical',
+			hasPeriods: false,
+			...said({ stage: 10, hasPeriods: 10, medicalContext: 10 }),
+		},
 	]) {
-		assert.deepEqual([concerns(periods, user), kinds(periods, user)], [[], ['period', 'period']], JSON.stringify(user));
+		assert.deepEqual(
+			[concerns(periods, user), kinds(periods, user)],
+			[[], ['period', 'period']],
+			JSON.stringify(user),
+		);
 		assert.deepEqual(concerns([...periods, ...bled(3, 1, 'light', MARKED)], user), ['after_hysterectomy']);
 	}
 	for (const inDoubt of [ticked, { ...ticked, hasPeriods: false, ...said({ medicalContext: 10 }) }])
@@ -131,7 +174,9 @@ test('the end of her periods covers the days after it, and a slip that she takes
 		assert.deepEqual(concerns(periods, ended), []);
 		assert.deepEqual(concerns([...periods, ...bled(5)], ended), ['after_menopause']);
 		for (const slip of [{ hasPeriods: 0 }, { stage: 0 }])
-			assert.deepEqual(concerns(periods, { ...user, ...said({ lastPeriodDate: 300, ...slip }) }), ['after_menopause']);
+			assert.deepEqual(concerns(periods, { ...user, ...said({ lastPeriodDate: 300, ...slip }) }), [
+				'after_menopause',
+			]);
 	}
 	assert.deepEqual(concerns(periods, { ...POST, ...said({ stage: 0, hasPeriods: 0 }) }), ['after_menopause']);
 });
@@ -141,7 +186,9 @@ test('bleeding after 12 months without a period is a concern at every stage, and
 	assert.deepEqual(concerns([...bleedFrom('2025-11-06'), ...now]), ['after_12_months']);
 	assert.deepEqual(concerns([...bleedFrom('2025-11-07'), ...now]), []);
 	assert.deepEqual(concerns(now, { ...PERI, lastPeriodDate: '2025-08-01' }), ['after_12_months']);
-	assert.deepEqual(concerns([aCheckIn('2025-10-01'), ...bled(200, 1, 'spotting'), ...now]), ['after_12_months']);
+	assert.deepEqual(concerns([aCheckIn('2025-10-01'), ...bled(200, 1, 'spotting'), ...now]), [
+		'after_12_months',
+	]);
 	const [{ finding, lastDate }] = bleedingConcerns(diaryOf([...bled(500), ...bled(60), ...now]));
 	assert.deepEqual([finding, lastDate], ['Repeated bleeding after 12 months with none logged', TODAY]);
 });
@@ -168,7 +215,10 @@ test('on sequential HRT a bleed at the end of a course is expected, and each is 
 		reportWords(withSpotting, PERI, hrt),
 		'Last withdrawal bleed 2026-10-26, 15 days before this report. Bleeding on 14 days, none marked heavy, 12 of scheduled withdrawal bleeding. Unscheduled spotting on 2 days. Gaps between withdrawal bleeds, oldest first: 28 and 28 days.',
 	);
-	assert.deepEqual([15, 28, 120].map((age) => bleedPlanOn(diaryOf([], PERI, hrt), ago(age))), ['due', 'notDue', 'ask']);
+	assert.deepEqual(
+		[15, 28, 120].map((age) => bleedPlanOn(diaryOf([], PERI, hrt), ago(age))),
+		['due', 'notDue', 'ask'],
+	);
 });
 
 test('without a schedule her marks name the withdrawal bleeds', () => {
@@ -182,13 +232,19 @@ test('without a schedule her marks name the withdrawal bleeds', () => {
 test('bleeding on continuous HRT is common for six months, and for three after a change, but not after every change', () => {
 	const withChanges = (...ages) =>
 		concerns(bled(2, 1, 'spotting', MARKED), POST, [
-			taking('Evorel Conti', ages[0], { doseChanges: ages.slice(1).map((age) => ({ date: ago(age), dose: `${age}` })) }),
+			taking('Evorel Conti', ages[0], {
+				doseChanges: ages.slice(1).map((age) => ({ date: ago(age), dose: `${age}` })),
+			}),
 		]);
-	for (const ages of [[170], [700, 80], [200, 80]]) assert.deepEqual(withChanges(...ages), ['on_hrt, mention']);
-	for (const ages of [[190], [700, 100], [300, 200, 130, 60]]) assert.deepEqual(withChanges(...ages), ['on_hrt']);
+	for (const ages of [[170], [700, 80], [200, 80]])
+		assert.deepEqual(withChanges(...ages), ['on_hrt, mention']);
+	for (const ages of [[190], [700, 100], [300, 200, 130, 60]])
+		assert.deepEqual(withChanges(...ages), ['on_hrt']);
 	const restarted = [taking('Evorel Conti', 600, { stopDate: ago(150) }), taking('Kliovance', 120)];
 	assert.deepEqual(concerns(bled(2, 1), POST, restarted), ['on_hrt']);
-	assert.deepEqual(concerns(bled(2, 1), POST, [taking('Mirena', 900), taking('Oestrogel', 120)]), ['on_hrt, mention']);
+	assert.deepEqual(concerns(bled(2, 1), POST, [taking('Mirena', 900), taking('Oestrogel', 120)]), [
+		'on_hrt, mention',
+	]);
 });
 
 test('oestrogen alone explains no bleeding, and on tamoxifen nothing does', () => {
@@ -202,7 +258,11 @@ test('oestrogen alone explains no bleeding, and on tamoxifen nothing does', () =
 test('more or heavier bleeding is news after she has put the card away', () => {
 	const sightings = (checkIns) => sightingsOf(bleedingConcerns(diaryOf(checkIns, POST)));
 	const spotting = bled(7, 1, 'spotting');
-	for (const more of [[...spotting, ...bled(0, 1, 'heavy')], [...spotting, ...bled(20, 1)], bled(7, 1, 'heavy')])
+	for (const more of [
+		[...spotting, ...bled(0, 1, 'heavy')],
+		[...spotting, ...bled(20, 1)],
+		bled(7, 1, 'heavy'),
+	])
 		assert.ok(sightings(more).some((sighting) => !sightings(spotting).includes(sighting)));
 });
 

@@ -19,7 +19,14 @@ function anyWoman({ between, chance, pick }) {
 			medicalContext: chance(0.15) ? ['hysterectomy'] : [],
 			hysterectomyDate: chance(0.5) ? ago(between(0, 200)) : null,
 		},
-		treatments: pick([[], [], sequentialHrt(age), ...['Evorel Sequi', 'Kliovance', 'Oestrogel', 'Tamoxifen'].map((name) => [taking(name, age, chance(0.3) && { stopDate: ago(between(0, age)) })])]),
+		treatments: pick([
+			[],
+			[],
+			sequentialHrt(age),
+			...['Evorel Sequi', 'Kliovance', 'Oestrogel', 'Tamoxifen'].map((name) => [
+				taking(name, age, chance(0.3) && { stopDate: ago(between(0, age)) }),
+			]),
+		]),
 	};
 }
 
@@ -34,7 +41,8 @@ test('another day of bleeding, or a heavier one, never removes a concern or soft
 		const woman = anyWoman(random);
 		const marks = pick([0, 0.5, 1]);
 		const days = new Map();
-		for (let age = between(0, 200), step = between(1, 9); age >= 0; age -= step) days.set(age, { date: ago(age), period: false });
+		for (let age = between(0, 200), step = between(1, 9); age >= 0; age -= step)
+			days.set(age, { date: ago(age), period: false });
 
 		let before = [];
 		let age = between(0, 195);
@@ -42,15 +50,22 @@ test('another day of bleeding, or a heavier one, never removes a concern or soft
 			age = chance(0.2) ? between(0, 195) : Math.max(0, age + between(-6, 6));
 			const held = days.get(age);
 			const flow = pick(FLOW_ORDER.slice(Math.max(0, FLOW_ORDER.indexOf(held?.flow))));
-			days.set(age, { date: ago(age), period: true, flow, bleedExpected: held?.bleedExpected ?? chance(marks) });
+			days.set(age, {
+				date: ago(age),
+				period: true,
+				flow,
+				bleedExpected: held?.bleedExpected ?? chance(marks),
+			});
 			const after = bleedingConcerns({ ...woman, checkIns: [...days.values()], today: TODAY });
 
 			for (const concern of before) {
 				seen.add(concern.kind);
 				// A period within the year itself makes it untrue that a year passed without one.
-				if (concern.kind === 'after_12_months' && flow !== 'spotting' && ago(age) < concern.days[0].date) continue;
+				if (concern.kind === 'after_12_months' && flow !== 'spotting' && ago(age) < concern.days[0].date)
+					continue;
 				const kept = after.find((other) => subjectOf(other) === subjectOf(concern));
-				const isKept = kept?.lastDate >= concern.lastDate && (kept.level === 'book' || concern.level === 'mention');
+				const isKept =
+					kept?.lastDate >= concern.lastDate && (kept.level === 'book' || concern.level === 'mention');
 				assert.ok(isKept, `Seed ${seed}, step ${step}: ${concern.kind} was lost.`);
 			}
 			before = after;

@@ -7,7 +7,8 @@ export const MARKED = { bleedExpected: true };
 
 export const ago = (days) => addDays(TODAY, -days);
 
-export const bled = (daysAgo, length = 3, flow = 'light', fields) => bleedFrom(ago(daysAgo), times(length, flow), fields);
+export const bled = (daysAgo, length = 3, flow = 'light', fields) =>
+	bleedFrom(ago(daysAgo), times(length, flow), fields);
 
 export const taking = (name, daysAgo, fields) => ({
 	id: name,

@@ -19,7 +19,13 @@ function diaryOf(lengths, changes) {
 			symptoms: isAfterStart(age, [-3, -2]) ? [{ symptomId: 'migraine', severity: 1 }] : [],
 		}),
 	);
-	return { checkIns, symptomDefs: [{ id: 'migraine', name: 'Migraine' }], user: PERI, today: TODAY, ...changes };
+	return {
+		checkIns,
+		symptomDefs: [{ id: 'migraine', name: 'Migraine' }],
+		user: PERI,
+		today: TODAY,
+		...changes,
+	};
 }
 
 const shown = (diary, confirmed) => whatCyclesShow(diary, bleedsIn(diary), confirmed);
@@ -33,13 +39,18 @@ test('a mild symptom before six irregular periods is steady, and its cycles line
 		['migraine', 'steady', 'Migraine came in the five days before 6 of your 6 periods', []],
 	);
 	const { rows, anchor } = linedUpCycles(diary, pattern);
-	assert.deepEqual(rows.map(({ answers }) => answers.indexOf(true) - anchor), [-3, -3, -3, -3, -3, -3]);
+	assert.deepEqual(
+		rows.map(({ answers }) => answers.indexOf(true) - anchor),
+		[-3, -3, -3, -3, -3, -3],
+	);
 	assert.equal(rows[0].date, ago(10));
 });
 
 test('periods from before she tracked a symptom count neither way', () => {
 	const diary = diaryOf(UNEVEN);
-	const checkIns = diary.checkIns.map((each) => (each.date < ago(160) ? { ...each, symptoms: [], tracked: [] } : each));
+	const checkIns = diary.checkIns.map((each) =>
+		each.date < ago(160) ? { ...each, symptoms: [], tracked: [] } : each,
+	);
 	const [{ sentence, detail }] = findCyclePatterns({ ...diary, checkIns });
 	assert.match(sentence, /4 of your 4 periods$/);
 	assert.match(detail, /Not recorded for 2 more of your periods$/);
@@ -63,8 +74,12 @@ test('a link with progestogen days always says to keep to the prescription', () 
 
 test('a planted link is steady in at least 80% of diaries, and nothing is in 95% of those without one', () => {
 	const steadyCount = (options, link) =>
-		Array.from({ length: 100 }, (_, seed) => withPeriods(simulatedDiary(seed, { days: 180, ...options }), seed, { link })).filter((diary) =>
-			findCyclePatterns(diary).some(({ strength, itemId }) => strength === 'steady' && (!link || itemId === link.id)),
+		Array.from({ length: 100 }, (_, seed) =>
+			withPeriods(simulatedDiary(seed, { days: 180, ...options }), seed, { link }),
+		).filter((diary) =>
+			findCyclePatterns(diary).some(
+				({ strength, itemId }) => strength === 'steady' && (!link || itemId === link.id),
+			),
 		).length;
 	assert.ok(steadyCount({}, PLANTED_CYCLE_LINK) >= 80);
 	assert.ok(steadyCount({ runs: 0.7 }) <= 5);
@@ -81,19 +96,36 @@ test('one odd cycle is no change, and two are', () => {
 test('a long gap with unlogged days is counted only once she says that it hid no period', () => {
 	const whole = diaryOf([28, 28, 70, 28]);
 	const gappy = { ...whole, checkIns: whole.checkIns.filter(({ date }) => date < ago(80) || date > ago(70)) };
-	assert.deepEqual(shown(gappy).cycles.map(({ isUnsure }) => isUnsure), [false, false, true, false]);
+	assert.deepEqual(
+		shown(gappy).cycles.map(({ isUnsure }) => isUnsure),
+		[false, false, true, false],
+	);
 	assert.doesNotMatch(shown(gappy).sentences.join(' '), /two months|much the same/);
 	for (const { sentences } of [shown(whole), shown(gappy, [ago(108)])])
 		assert.equal(sentences[1], 'Once, two months or more passed between periods.');
 });
 
 test('guidance follows her age, gives no label, and is withheld where cycles say nothing', () => {
-	const guidance = (user, treatments) => shown(diaryOf(UNEVEN, { user: { ...PERI, birthYear: 1976, ...user }, treatments })).guidance;
+	const guidance = (user, treatments) =>
+		shown(diaryOf(UNEVEN, { user: { ...PERI, birthYear: 1976, ...user }, treatments })).guidance;
 	const byAge = [1990, 1986, 1983, 1976].map((birthYear) => guidance({ birthYear }));
-	assert.deepEqual(byAge.map((text) => text.split(',')[0]), ['Under 40', 'Under 40', 'From 40 to 45', 'Over 45']);
-	assert.doesNotMatch([...byAge, ...shown(diaryOf(UNEVEN)).sentences].join(' '), /menopaus|transition|stage/i);
+	assert.deepEqual(
+		byAge.map((text) => text.split(',')[0]),
+		['Under 40', 'Under 40', 'From 40 to 45', 'Over 45'],
+	);
+	assert.doesNotMatch(
+		[...byAge, ...shown(diaryOf(UNEVEN)).sentences].join(' '),
+		/menopaus|transition|stage/i,
+	);
 	assert.equal(guidance({ birthYear: undefined }), null);
-	for (const context of ['ablation', 'pcos', 'hormonalCoil', 'pregnancy', 'ovariesRemoved', 'cancerTreatment'])
+	for (const context of [
+		'ablation',
+		'pcos',
+		'hormonalCoil',
+		'pregnancy',
+		'ovariesRemoved',
+		'cancerTreatment',
+	])
 		assert.equal(guidance({ medicalContext: [context] }), null);
 	for (const name of ['Oestrogel', 'Mirena', 'Zoladex']) assert.equal(guidance({}, [taking(name, 5)]), null);
 	assert.equal(guidance({}, [taking('Vagifem', 5)]), byAge.at(-1));
@@ -103,7 +135,12 @@ test('a range for the next period appears only when such ranges would have held 
 	const next = (lengths, changes) => shown(diaryOf(lengths, changes)).nextPeriod;
 	const even = [28, 27, 29, 28, 30, 27];
 	assert.deepEqual(next(even), { from: ago(10 - 25), to: ago(10 - 32) });
-	for (const lengths of [[28, 28, 28], [...even, 38], [...UNEVEN, 30, 29]]) assert.equal(next(lengths), null);
+	for (const lengths of [
+		[28, 28, 28],
+		[...even, 38],
+		[...UNEVEN, 30, 29],
+	])
+		assert.equal(next(lengths), null);
 	assert.equal(next(even, { today: ago(-23) }), null);
 	assert.equal(next(even, { user: { ...PERI, medicalContext: ['pregnancy'] } }), null);
 });
