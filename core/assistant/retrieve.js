@@ -43,7 +43,7 @@ function rank(text) {
 	const searched = new Map(rankArticles(text, weigh(text)).map(({ article, score }) => [article, score]));
 	return ARTICLES.map((article) => ({
 		article,
-		score: Math.log(chances[article.id]) + SEARCH_SHARE * (searched.get(article) ?? 0),
+		score: Math.log(chances[article.id] ?? 1e-6) + SEARCH_SHARE * (searched.get(article) ?? 0),
 	})).sort((a, b) => b.score - a.score);
 }
 
@@ -54,7 +54,7 @@ function followUp(text, concepts, previous) {
 	const hasSubject = concepts.some(isSubject);
 	if (!holds(text, REFERS_BACK) && (hasSubject || concepts.length === 0)) return null;
 
-	const names = previous.cues.split(', ')[0].split('+');
+	const names = (previous.cues ?? '').split(', ')[0].split('+');
 	const borrowed = CONCEPTS.filter(({ name, role }) => names.includes(name) && role !== 'aspect');
 	const ranked = rankArticles(text, new Map([...weightsOf(borrowed, SETTING_SHARE), ...weightsOf(concepts)]));
 	const isAsked = (name) =>

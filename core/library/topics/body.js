@@ -1,50 +1,5 @@
 export default [
 	{
-		id: 'joints',
-		question: 'Are aching joints part of menopause?',
-		answer:
-			'They can be. Joint and muscle aches are recognised symptoms as hormones change, and they can outlast the transition. Arthritis is another cause of pain and stiffness.',
-		toTry:
-			'Keep moving with gentle exercise, such as walking or stretching, and build strength slowly. Warmth can ease a stiff morning.',
-		seeDoctor:
-			'See a doctor if pain lasts, a joint swells, or a shoulder will not move freely. A red, swollen joint with fever needs care the same day.',
-		sources: ['nhsSymptoms', 'osteoarthritis'],
-		cues: 'joints, joints+why',
-	},
-	{
-		id: 'headaches',
-		question: 'Can menopause make headaches or migraine worse?',
-		answer:
-			'Yes. Headaches and migraine can get worse while hormones change. Skipped meals, short sleep and alcohol are common triggers.',
-		toTry: 'Eat and drink regularly, keep steady sleep hours, and note headache days in your diary.',
-		seeDoctor:
-			'See a doctor if they are new, more frequent or come with a new aura. A sudden, severe headache is an emergency.',
-		sources: ['nhsSymptoms', 'headache', 'stroke'],
-		cues: 'headache, headache+why, headache+period',
-	},
-	{
-		id: 'palpitations',
-		question: 'Are palpitations normal in menopause?',
-		answer:
-			'Palpitations, when your heart races, flutters or pounds, are common around menopause and usually harmless. They can come with a hot flash. Stress, caffeine, alcohol and nicotine provoke them. So can anaemia, thyroid or heart rhythm problems.',
-		toTry: 'Note when they come and how long they last.',
-		seeDoctor:
-			'See a doctor to have them checked. With chest pain, faintness or breathlessness, call emergency services.',
-		sources: ['nhsSymptoms', 'nhsPalpitations'],
-		cues: 'palpitations, palpitations+flash, palpitations+heart, palpitations+why',
-	},
-	{
-		id: 'dizziness',
-		question: 'Can menopause make me dizzy or queasy?',
-		answer:
-			'Dizziness can come with a hot flash. Feeling lightheaded or having nausea has many other causes too, so do not assume that it is hormones.',
-		toTry: 'Sit until it passes, stand up slowly, and have water and regular meals.',
-		seeDoctor:
-			'See a doctor if it keeps happening. Fainting, or sudden trouble with balance, speech or sight, is an emergency.',
-		sources: ['nhsSymptoms', 'stroke'],
-		cues: 'dizzy, dizzy+flash',
-	},
-	{
 		id: 'weight',
 		question: 'Why am I gaining weight around my middle?',
 		answer:
@@ -55,52 +10,6 @@ export default [
 			'See a doctor if your weight changes quickly or without a reason, or to ask about weight-loss medicines.',
 		sources: ['mayoWeight'],
 		cues: 'weight, weight+why, weight+diet, weight+exercise',
-	},
-	{
-		id: 'bloating',
-		question: 'Is bloating part of menopause?',
-		answer:
-			'Bloating and changes in digestion have many causes, so it is best not to assume that hormones are behind them. HRT can upset the stomach at first. Lasting gas, pelvic pain or loss of appetite needs checking.',
-		toTry:
-			'Note whether it comes and goes with foods or your cycle. Smaller meals, water, fibre and a walk may ease your gut.',
-		seeDoctor:
-			'See a doctor soon if bloating is persistent, you feel full quickly or your bowel habit changes.',
-		sources: ['nhsHrt', 'ovarianCancer'],
-		cues: 'bloating, bloating+why',
-	},
-	{
-		id: 'skin',
-		question: 'What helps dry, itchy or changing skin?',
-		answer:
-			'Dry, itchy skin can come with menopause, as estrogen falls. Moisturising lotion and lukewarm baths soothe itching.',
-		toTry:
-			'Use a gentle cleanser instead of soap, moisturise after washing and wear sunscreen. A pharmacist can advise on acne or brittle nails.',
-		seeDoctor: 'See a doctor if itching or a crawling feeling lasts or keeps you awake, or you have a rash.',
-		sources: ['nhsSymptoms', 'itching'],
-		cues: 'skin, skin+why',
-	},
-	{
-		id: 'hair',
-		question: 'Why is my hair changing?',
-		answer:
-			'Hair can get thinner as hormones change at menopause. Hair loss can also come from thyroid disease or medicines.',
-		toTry:
-			'Be gentle with heat, colour and tight styles. A few new chin or facial hairs can be plucked, threaded or waxed.',
-		seeDoctor:
-			'See a doctor if hair falls out quickly or in patches, or facial hair grows fast. Ask about thyroid and iron tests, and about treatment.',
-		sources: ['nhsSymptoms', 'hairLoss'],
-		cues: 'hair, hair+why',
-	},
-	{
-		id: 'mouth-and-eyes',
-		question: 'Can menopause affect my mouth, gums or eyes?',
-		answer:
-			'Sore gums and dry skin are recognised symptoms as hormones change. The guidance in this library does not cover dry eyes, or a dry or burning mouth, which can have other causes.',
-		toTry:
-			'Sip water and keep up dental checks. A pharmacist can suggest eye drops or something for dryness.',
-		seeDoctor: 'See a doctor or a dentist or optician if it lasts. A sudden change in sight is an emergency.',
-		sources: ['nhsSymptoms'],
-		cues: 'mouthAndEyes',
 	},
 	{
 		id: 'tender-breasts',
@@ -114,57 +23,165 @@ export default [
 		cues: 'soreBreasts, soreBreasts+why, soreBreasts+period',
 	},
 	{
+		id: 'headaches',
+		question: 'Can menopause make headaches or migraine worse?',
+		answer:
+			'Headaches and migraine can get worse while hormones change. Skipped meals, short sleep and alcohol are common triggers.',
+		helps:
+			'Medicines can ease a migraine attack or help prevent them, and lowering stress helps many people.',
+		toTry: 'Eat and drink regularly, keep steady sleep hours, and note headache days in your diary.',
+		seeDoctor:
+			'See a doctor if they are new, more frequent or come with a new aura. A sudden, severe headache is an emergency.',
+		sources: ['nhsSymptoms', 'headache', 'stroke', 'migraine'],
+		cues: 'headache, headache+why, headache+period',
+	},
+	{
+		id: 'menstrual-migraine',
+		question: 'What is menstrual migraine?',
+		answer:
+			'Menstrual migraine comes between two days before a period and its third day, in at least two cycles out of three. The planned bleeds on HRT count too. Hormone changes are one known trigger for migraine, beside stress and missed food or sleep.',
+		helps: 'Medicines can ease an attack or help prevent them.',
+		toTry: 'Log headaches and bleeding for three cycles, to see whether they line up.',
+		seeDoctor: 'See a doctor with that record. A sudden, severe headache is an emergency.',
+		sources: ['menstrualMigraine', 'migraine'],
+		keywords: 'hormonal headache cycle',
+	},
+	{
+		id: 'migraine-aura',
+		question: 'What is a migraine aura?',
+		answer:
+			'An aura is a warning that some people get before a migraine, such as flickering lights, zigzag lines or a brief loss of sight. A stroke can also change sight, speech or feeling, so new symptoms of this kind should never be assumed to be migraine.',
+		toTry: 'Note what you see and how long it lasts. Mention aura before taking the pill or HRT.',
+		seeDoctor:
+			'See a doctor soon about a first or changed aura. Sudden loss of sight, weakness or trouble speaking is an emergency.',
+		sources: ['migraine', 'stroke'],
+		keywords: 'ocular visual',
+	},
+	{
+		id: 'dizziness',
+		question: 'Can menopause make me dizzy or queasy?',
+		answer:
+			'Dizziness can come with a hot flash. Feeling lightheaded or having nausea has many other causes too, so do not assume that it is hormones.',
+		toTry: 'Sit until it passes, stand up slowly, and have water and regular meals.',
+		seeDoctor:
+			'See a doctor if it keeps happening. Fainting, or sudden trouble with balance, speech or sight, is an emergency.',
+		sources: ['nhsSymptoms', 'stroke'],
+		keywords: 'vertigo lightheaded',
+		cues: 'dizzy, dizzy+flash',
+	},
+	{
+		id: 'nausea',
+		question: 'Why do I feel sick?',
+		answer:
+			'Nausea has many causes, including migraine, infections, medicines and pregnancy. It is also a common early side effect of HRT, which usually settles within three months. It is not usually serious, but lasting nausea with bloating or a poor appetite needs checking.',
+		toTry: 'Sip clear drinks and eat small, plain meals. Take a test if pregnancy is possible.',
+		seeDoctor:
+			'See a doctor if it persists, and the same day if you vomit for over a day. With chest discomfort, severe pain or blood, it is an emergency.',
+		sources: ['nausea', 'nhsHrt', 'ovarianCancer', 'heartAttack'],
+		keywords: 'queasy nauseous',
+	},
+	{
+		id: 'bloating',
+		question: 'Is bloating part of menopause?',
+		answer:
+			'Bloating and changes in digestion have many causes, so it is best not to assume that hormones are behind them. HRT can upset the stomach at first. Lasting gas, pelvic pain or loss of appetite needs checking.',
+		toTry:
+			'Note whether it comes and goes with foods or your cycle. Smaller meals, water, fibre and a walk may ease your gut.',
+		seeDoctor:
+			'See a doctor soon if bloating is persistent, you feel full quickly or your bowel habit changes.',
+		sources: ['nhsHrt', 'ovarianCancer'],
+		keywords: 'wind gassy swollen tummy',
+		cues: 'bloating, bloating+why',
+	},
+	{
+		id: 'heartburn',
+		question: 'What helps heartburn?',
+		answer:
+			'Heartburn is a burning feeling in the chest or throat, from stomach acid coming back up. Some foods, alcohol and medicines bring it on. Pharmacy remedies may help. It is worth treating, since over time acid can harm the gullet.',
+		toTry: 'Try smaller meals, and finish eating a few hours before bed.',
+		seeDoctor:
+			'See a doctor if it comes more than twice a week, or food sticks. Chest pressure, or pain with sweating or breathlessness, is an emergency.',
+		sources: ['heartburn', 'heartAttack'],
+		keywords: 'reflux GERD indigestion',
+	},
+	{
+		id: 'constipation',
+		question: 'What helps constipation?',
+		answer:
+			'Constipation is common, and usually passes. More fruit, vegetables and grains, plenty to drink, exercise, and going when you feel the need all help prevent it. Medicines and an underactive thyroid can cause it. You do not have to go every day.',
+		toTry: 'Add fibre gradually, and ask a pharmacist before using laxatives.',
+		seeDoctor:
+			'See a doctor if your bowel habit has changed, and soon for blood, weight loss or lasting bloating.',
+		sources: ['constipation', 'hypothyroidism'],
+		keywords: 'poo stool laxative',
+	},
+	{
+		id: 'bowel-changes',
+		question: 'Is it IBS, or something else?',
+		answer:
+			'Irritable bowel syndrome (IBS) causes cramps, bloating, and diarrhoea or constipation. It is most often found before 45. Bowel and ovarian cancer can cause similar symptoms, so a new change at midlife needs tests before it is called IBS.',
+		helps:
+			'Once IBS is confirmed, changes to diet, managing stress and medicines control it for most people.',
+		toTry: 'Note your bowel habit and meals for two weeks.',
+		seeDoctor: 'See a doctor soon about a change that lasts three weeks, blood in your stool or weight loss.',
+		sources: ['ibs', 'bowelCancer', 'targetOvarian'],
+		keywords: 'diarrhea loose gut digestion',
+	},
+	{
+		id: 'gallstones',
+		question: 'What are the signs of gallstones?',
+		answer:
+			'Gallstones can cause attacks of pain in the belly, back or right side, often after a meal and with nausea. They are more common in women, with age and with extra weight. Stones that cause no symptoms usually need no treatment. Otherwise the gallbladder is often removed.',
+		toTry: 'Note what you ate before an attack. Mention gallstones when HRT is discussed.',
+		seeDoctor:
+			'See a doctor about attacks like these. Severe pain, fever, or yellow skin or eyes needs urgent care.',
+		sources: ['gallstones'],
+		keywords: 'gall bladder',
+	},
+	{
+		id: 'anaemia',
+		question: 'Could I be low in iron?',
+		answer:
+			'Heavy periods can drain your iron and cause anaemia. That can leave you tired, cold, dizzy, irritable or short of breath, with headaches. A blood test shows it. Too much iron is harmful, so it is best to test before taking any.',
+		helps: 'Treatment depends on the cause, so both the low iron and any heavy bleeding need attention.',
+		toTry: 'Eat iron-rich foods, such as meat, beans and leafy greens.',
+		seeDoctor:
+			'See a doctor for a blood test. Low iron after your periods have stopped needs its cause found.',
+		sources: ['anaemia', 'iron'],
+		keywords: 'anemia anemic anaemic ferritin',
+	},
+	{
 		id: 'other-symptoms',
 		question: 'What about tingling, ringing ears or other odd symptoms?',
 		answer:
-			'Menopause symptoms vary widely, but the guidance in this library does not cover tingling, electric-shock feelings, tinnitus, restless legs, cramps or changes in body odour. Hormones are not the only possible cause: thyroid and blood sugar problems can look like menopause.',
+			'Menopause symptoms vary widely, but hormones are not the only possible cause of odd ones, such as tingling, electric-shock feelings, ringing ears or inner trembling. Thyroid, blood sugar and nerve problems can look like menopause.',
 		toTry: 'Add it to your check-in as your own symptom, so you can show how often it comes.',
 		seeDoctor:
 			'See a doctor if it lasts or gets worse. Sudden numbness or weakness on one side is an emergency.',
-		sources: ['nhsSymptoms', 'nhsTips'],
+		sources: ['nhsSymptoms', 'nhsTips', 'nerves'],
+		keywords: 'zaps vibrations',
 		cues: 'oddSymptom, oddSymptom+symptoms, oddSymptom+sleep',
 	},
 	{
-		id: 'bones',
-		question: 'How do I keep my bones strong?',
+		id: 'tingling',
+		question: 'What causes tingling or burning feet?',
 		answer:
-			'Strength and weight-bearing exercise, calcium, vitamin D and not smoking all protect bone, and so does HRT. It matters because bones thin as estrogen falls after menopause, and osteoporosis often goes unnoticed until a fracture.',
-		toTry: 'Walk briskly, dance or climb stairs, and add resistance work with bands or weights.',
-		seeDoctor:
-			'See a doctor about a bone density scan if you had an early menopause, a fracture or a parent with osteoporosis.',
-		sources: ['who', 'nhsSelfCare', 'osteoporosis'],
-		cues: 'bone, bone+exercise, bone+diet, bone+hrt, bone+why, bone+estrogen, bone+estrogen+role',
-	},
-	{
-		id: 'bone-scan',
-		question: 'What is a bone density scan for?',
-		answer:
-			'A bone density scan, often called DEXA or DXA, detects osteoporosis. Bones thin after menopause, and there is often no sign until a fracture.',
+			'Tingling, burning or numbness in the feet or hands can come from the nerves. Diabetes and a trapped nerve are among the many causes. It often starts gradually. Treatment aims at the cause, and at easing the feeling.',
 		toTry:
-			'List what may raise your risk, such as early menopause, broken bones, smoking, steroid medicines or family history.',
-		seeDoctor: 'See a doctor to ask whether you need one. The age for screening differs by country.',
-		sources: ['osteoporosis', 'who'],
-		cues: 'scan, scan+bone, test+bone',
+			'Note where it is and whether it is spreading. Ask about tests for blood sugar, thyroid and vitamin B12.',
+		seeDoctor: 'See a doctor if it lasts. Sudden numbness or weakness on one side is an emergency.',
+		sources: ['nerves', 'stroke'],
+		keywords: 'neuropathy pins needles paraesthesia',
 	},
 	{
-		id: 'heart',
-		question: 'How do I look after my heart after menopause?',
+		id: 'tinnitus',
+		question: 'Why are my ears ringing?',
 		answer:
-			'The risk of heart and blood vessel disease climbs after menopause, when estrogen has fallen, so this is a good time to take stock. HRT is not advised solely to prevent heart disease.',
-		toTry: 'Stay active with regular exercise, eat a balanced diet, keep alcohol low and do not smoke.',
+			'Ringing, buzzing or hissing in the ears is called tinnitus. Causes include hearing loss, loud noise, ear infections, medicines, thyroid or blood vessel problems, and hormone changes in women.',
+		helps: 'Depending on the cause, hearing aids, background sound and learning ways to cope can help.',
+		toTry: 'Play soft sound at bedtime, and book a hearing test.',
 		seeDoctor:
-			'See a doctor to have your blood pressure, cholesterol and blood sugar checked, and mention any family history.',
-		sources: ['who', 'nhsTips'],
-		cues: 'heart, heart+postmenopause, heart+hrt, heart+safety, heart+estrogen, heart+estrogen+role, heart+menopause',
-	},
-	{
-		id: 'warning-signs',
-		question: 'Which symptoms should never be put down to menopause?',
-		answer:
-			'Call emergency services for chest pain or pressure, breathlessness, or arm, neck or back discomfort with sweating or nausea. Do the same for sudden weakness on one side, trouble with speech or sight, or a sudden severe headache. One painful, swollen or warm leg can be a clot, and needs care the same day.',
-		toTry: 'Save your emergency number in your phone.',
-		seeDoctor: 'See a doctor soon about any bleeding after menopause, a breast lump or lasting bloating.',
-		sources: ['heartAttack', 'stroke', 'legClot', 'acogBleeding'],
-		cues: 'warningSigns, warningSigns+clot, warningSigns+heart, warningSigns+clot+hrt, symptoms+clot, warningSigns+symptoms',
+			'See a doctor if it lasts, is in one ear or beats with your pulse. Sudden hearing loss needs care the same day.',
+		sources: ['tinnitus'],
 	},
 ];

@@ -13,8 +13,8 @@ export default [
 		id: 'alcohol-caffeine',
 		question: 'Do alcohol and caffeine make symptoms worse?',
 		answer:
-			'They can. Alcohol, caffeine and hot drinks are possible triggers for hot flashes and night sweats, and alcohol and caffeine can provoke palpitations. It varies, and cutting them out is not a proven treatment.',
-		toTry: 'Skip wine or switch to decaf coffee for two weeks, and see whether your flushes or sleep change.',
+			'Alcohol, caffeine and hot drinks are possible triggers for hot flashes and night sweats, and alcohol and caffeine can provoke palpitations. It varies, and cutting them out is not a proven treatment.',
+		toTry: 'Skip wine or switch to decaf coffee for two weeks, and see whether your flashes or sleep change.',
 		seeDoctor: 'See a doctor if cutting down on alcohol is hard.',
 		sources: ['nhsSelfCare', 'nhsPalpitations', 'societyNonHormone'],
 		cues: 'drink, drink+flash, drink+sweat, drink+sleep, drink+trigger+flash, drink+trigger+sweat, drink+trigger, drink+symptoms',
@@ -23,17 +23,18 @@ export default [
 		id: 'smoking',
 		question: 'Does smoking affect menopause?',
 		answer:
-			'Yes. Smoking is a possible trigger for hot flashes, and nicotine can provoke palpitations. Not smoking also protects your bones.',
+			'Smoking is a possible trigger for hot flashes, and nicotine can provoke palpitations. Not smoking also protects your bones.',
 		toTry: 'Pick a date to quit and get support. Your heart benefits too.',
 		seeDoctor: 'See a doctor or pharmacist for help to stop.',
 		sources: ['nhsSelfCare', 'nhsPalpitations'],
+		keywords: 'vaping cigarettes',
 		cues: 'smoking, smoking+flash, smoking+early, smoking+trigger+flash',
 	},
 	{
 		id: 'exercise',
 		question: 'What exercise is best around menopause?',
 		answer:
-			'A mix is best. Strength and weight-bearing exercise protect bones and muscle, and regular activity helps mood and weight. There is not enough evidence that exercise reduces hot flashes.',
+			'A mix of exercise is best. Strength and weight-bearing exercise protect bones and muscle, and regular activity helps mood and weight. There is not enough evidence that exercise reduces hot flashes.',
 		toTry:
 			'Start with short, brisk walks, then add resistance work with bands or weights twice a week. Build up slowly.',
 		seeDoctor: 'See a doctor first if you have heart trouble, osteoporosis or joint pain.',
@@ -54,8 +55,8 @@ export default [
 	{
 		id: 'weight-and-flashes',
 		question: 'Can losing weight ease hot flashes?',
-		answer: 'It may. If you carry extra weight, losing some may reduce hot flashes.',
-		toTry: 'Choose small changes to food and activity that you can keep up, and log your flushes as you go.',
+		answer: 'If you carry extra weight, losing some may reduce hot flashes.',
+		toTry: 'Choose small changes to food and activity that you can keep up, and log your flashes as you go.',
 		seeDoctor: 'See a doctor for support. You do not have to lose weight before asking for treatment.',
 		sources: ['societyNonHormone'],
 		cues: 'weight+flash',
@@ -119,18 +120,19 @@ export default [
 		id: 'not-heard',
 		question: 'What if my doctor does not listen?',
 		answer:
-			'It is reasonable to go back. A written record of symptoms and period dates helps, and so can a companion. Over 45, symptoms and period history are usually enough to go on, without blood tests.',
+			'If you did not feel heard, it is reasonable to go back. A written record of symptoms and period dates helps, and so can a companion. Over 45, symptoms and period history are usually enough to go on, without blood tests.',
 		toTry:
 			'Say how symptoms affect your life, and ask for the reasons behind the advice. You can ask for a second opinion or a referral to a menopause specialist.',
 		seeDoctor: 'See a doctor with an interest in menopause, if your practice has one.',
 		sources: ['mayoVisit', 'nice'],
+		keywords: 'dismissed refused',
 		cues: 'dismissed, dismissed+doctor, dismissed+doctor+hrt, specialist, specialist+doctor, dismissed+doctor+early',
 	},
 	{
 		id: 'when-to-see-doctor',
 		question: 'When should I see a doctor about menopause?',
 		answer:
-			'Whenever symptoms bother you or affect your daily life. Early advice can help, and you do not need to wait until things are severe.',
+			'It is worth seeing a doctor whenever symptoms bother you or affect your daily life. Early advice can help, and you do not need to wait until things are severe.',
 		toTry: 'Keep a diary for a couple of weeks and take it to the appointment.',
 		seeDoctor:
 			'See a doctor soon for bleeding after menopause or after sex, heavier periods, palpitations, low mood for over two weeks, or symptoms before 45.',
@@ -147,5 +149,15 @@ export default [
 		seeDoctor: 'See a doctor with your record if something is getting worse.',
 		sources: ['mayoVisit'],
 		cues: 'tracking, tracking+symptoms',
+	},
+	{
+		id: 'protein',
+		question: 'Do I need more protein now?',
+		answer:
+			'Protein builds and maintains muscle, bone and skin, and you need some every day. It comes from meat, dairy, nuts, beans and some grains. How much you need depends on your age, health and activity, and many people already eat enough.',
+		toTry: 'Include some at each meal, and pair it with strength exercise. Powders are not essential.',
+		seeDoctor: 'See a doctor or dietitian before eating much more if you have kidney disease.',
+		sources: ['protein'],
+		keywords: 'shakes powder muscle',
 	},
 ];

@@ -7,29 +7,8 @@ export default [
 		toTry: 'List the symptoms you most want help with.',
 		seeDoctor: 'See a doctor to talk through whether it suits you.',
 		sources: ['nhsTreatment', 'societyHormones', 'nhsSelfCare', 'nhsHrt'],
+		keywords: 'replacement',
 		cues: 'hrt, hrt+meaning, hrt+benefit, estrogen, hrt+symptoms',
-	},
-	{
-		id: 'hrt-forms',
-		question: 'HRT patches, gel, spray or tablets: what is the difference?',
-		answer:
-			'They all deliver estrogen. Patches, gel and spray go through the skin, which may carry a lower risk of blood clots and stroke than tablets. With any type, you also need a progestogen if you have a womb.',
-		toTry: 'Think about which you would find easiest to keep up.',
-		seeDoctor:
-			'See a doctor to choose, or to switch if one does not suit you. Mention any migraine or past clots.',
-		sources: ['nhsTreatment', 'societyHormones', 'nhsHrt'],
-		cues: 'form, form+difference, form+tablets, form+tablets+difference, hrt+kinds, form+tablets+safety',
-	},
-	{
-		id: 'using-hrt',
-		question: 'What if I have trouble using my patch or gel?',
-		answer:
-			'Each product has its own instructions, so its leaflet is the guide to where it goes, washing, and what to do if you miss one. Estrogen comes as patches, gel, spray and tablets, so there are others to try.',
-		toTry:
-			'Patches and gel generally go on clean, dry skin without lotion, away from the breasts. Change the patch site each time, and let gel dry before dressing.',
-		seeDoctor: 'See a doctor or pharmacist if it will not stick, irritates your skin or is out of stock.',
-		sources: ['nhsTreatment'],
-		cues: 'form+applying, hrt+applying, form+skin, form+applying+skin, form+applying+exercise',
 	},
 	{
 		id: 'progestogen',
@@ -45,7 +24,7 @@ export default [
 		id: 'hormonal-coil',
 		question: 'Can a hormonal coil be part of HRT?',
 		answer:
-			'Yes. A hormonal coil (IUD), such as Mirena, can be the progestogen part of HRT. It protects the womb lining while you take estrogen as a patch, gel, spray or tablet. It is also contraception.',
+			'A hormonal coil (IUD), such as Mirena, can be the progestogen part of HRT. It protects the womb lining while you take estrogen as a patch, gel, spray or tablet. It is also contraception.',
 		toTry: 'Find out which coil you have and when it was fitted.',
 		seeDoctor: 'See a doctor to check that yours is suitable, and when it needs replacing.',
 		sources: ['nhsTreatment'],
@@ -75,7 +54,7 @@ export default [
 		id: 'hrt-breast-cancer',
 		question: 'Does HRT raise the risk of breast cancer?',
 		answer:
-			'It can. Breast cancer is one of the risks of HRT, and the risk depends on the type and how long you take it. For healthy women with symptoms, under 60 and within ten years of menopause, benefits generally outweigh risks.',
+			'Breast cancer is one of the risks of HRT, and the risk depends on the type and how long you take it. For healthy women with symptoms, under 60 and within ten years of menopause, benefits generally outweigh risks.',
 		toTry: 'Find out your family history, and keep up breast screening.',
 		seeDoctor: 'See a doctor to talk through your own risk, with combined or estrogen-only HRT.',
 		sources: ['societyHormones', 'nhsHrt'],
@@ -85,11 +64,12 @@ export default [
 		id: 'hrt-clots',
 		question: 'Does HRT raise the risk of blood clots or stroke?',
 		answer:
-			'It can, depending on the type. Estrogen through the skin, as a patch, gel or spray, may carry a lower risk of blood clots and stroke than tablets. Anyone who has had a clot or stroke needs careful advice first.',
+			'HRT can raise the risk of blood clots and stroke, depending on the type. Estrogen through the skin, as a patch, gel or spray, may carry a lower risk than tablets. Anyone who has had a clot or stroke needs careful advice first.',
 		toTry: 'Find out whether clots run in your family.',
 		seeDoctor:
 			'See a doctor before starting. A painful, swollen leg needs care the same day, and chest pain or breathlessness is an emergency.',
 		sources: ['societyHormones', 'nhsHrt'],
+		keywords: 'DVT thrombosis',
 		cues: 'clot, hrt+clot, hrt+clot+safety',
 	},
 	{
@@ -106,7 +86,7 @@ export default [
 		id: 'hrt-migraine',
 		question: 'Can I take HRT if I get migraine?',
 		answer:
-			'Often, yes. With migraine, HRT patches, which work through the skin, may suit you better than tablets.',
+			'Migraine need not rule out HRT. Patches, which work through the skin, may suit you better than tablets.',
 		toTry: 'Keep a headache diary, and note whether you get an aura, such as zigzag lights.',
 		seeDoctor: 'See a doctor to choose a type, and soon if migraine changes or an aura is new.',
 		sources: ['nhsTips'],
@@ -136,7 +116,7 @@ export default [
 		id: 'hrt-onset',
 		question: 'How soon does HRT start to work?',
 		answer:
-			'Relief can take a few weeks, so a slow start does not mean that HRT has failed. A review is usual at about three months, and then once a year.',
+			'HRT can take a few weeks to bring relief, so a slow start does not mean that it has failed. A review is usual at about three months, and then once a year.',
 		toTry: 'Add it to Treatments and keep checking in, so you can compare before and after.',
 		seeDoctor:
 			'See a doctor if you feel no better by that review, or symptoms return. Do not change the amount yourself.',
@@ -177,22 +157,12 @@ export default [
 		id: 'bioidentical',
 		question: 'Are bioidentical and body-identical hormones the same?',
 		answer:
-			'No. Body-identical HRT is regulated and prescribed in the usual way. Compounded “bioidentical” hormones are mixed to order, are not regulated in the same way, and are not recommended.',
+			'Body-identical HRT is regulated and prescribed in the usual way. Compounded “bioidentical” hormones are different: they are mixed to order, are not regulated in the same way, and are not recommended.',
 		toTry:
 			'Before paying for pellets, creams or a custom blend, ask whether it is a licensed medicine with evidence of safety.',
 		seeDoctor: 'See a doctor about regulated options.',
 		sources: ['nhsMenopause'],
 		cues: 'bioidentical, bioidentical+hrt, bioidentical+hrt+safety, bioidentical+progestogen',
-	},
-	{
-		id: 'testosterone',
-		question: 'Can testosterone help?',
-		answer:
-			'Specialists sometimes prescribe testosterone for low sex drive (libido) around menopause. The benefit is modest. The guidance here supports no other use, such as for energy or brain fog.',
-		toTry: 'Look at other things that affect desire too, such as dryness, sleep and your relationship.',
-		seeDoctor: 'See a doctor to ask about it, its side effects and monitoring. Never use someone else’s.',
-		sources: ['nhsTreatment', 'nhsTips'],
-		cues: 'testosterone, testosterone+libido, testosterone+hrt, testosterone+tired, testosterone+fog, testosterone+libido+sex',
 	},
 	{
 		id: 'hrt-warnings',
@@ -203,5 +173,145 @@ export default [
 		seeDoctor: 'See a doctor for advice on your own risk.',
 		sources: ['harvard', 'societyHormones'],
 		cues: 'boxedWarning, boxedWarning+hrt, boxedWarning+hrt+safety',
+	},
+	{
+		id: 'hrt-not-working',
+		question: 'What if my HRT is not helping, or has stopped helping?',
+		answer:
+			'HRT can take up to three months to work fully. It is usually started low, and your prescriber can then change the amount, or the type. Thyroid and blood sugar problems can cause similar symptoms, so they are worth ruling out.',
+		toTry:
+			'Check that you use it as the leaflet says, and keep checking in, so that you can show what has changed.',
+		seeDoctor:
+			'See a doctor if you are no better after three months, or symptoms return. Do not change the amount yourself.',
+		sources: ['nhsContinuous', 'nhsSequentialUse', 'nhsTips'],
+		keywords: 'absorbing increase',
+	},
+	{
+		id: 'hrt-review',
+		question: 'What happens at an HRT review?',
+		answer:
+			'HRT is usually reviewed three months after starting or changing it, and then once a year. Expect questions about your symptoms, side effects, any bleeding, and whether you take the progestogen. Your blood pressure, weight, medical history and screening are checked too.',
+		toTry:
+			'Bring a recent blood pressure reading and your bleeding dates. Evenkeel’s report puts your diary on one page.',
+		seeDoctor: 'See a doctor before the review is due for unexpected bleeding or troubling side effects.',
+		sources: ['nhsTips', 'bristolSideEffects', 'reviewForm'],
+		keywords: 'annual check-up',
+	},
+	{
+		id: 'progestogen-side-effects',
+		question: 'What if the progestogen makes me feel bad?',
+		answer:
+			'The progestogen in HRT can cause mood swings, feelings like PMS, headaches, sore breasts and fluid retention. Mild effects often settle within three months. If not, a different progestogen, or another way of taking it, such as a hormonal coil, may suit you better.',
+		toTry: 'Log how you feel on the days with it and without it.',
+		seeDoctor:
+			'See a doctor before skipping or cutting it, since it protects your womb. Go promptly if your mood drops.',
+		sources: ['bristolSideEffects', 'nhsUtrogestan'],
+		keywords: 'progesterone intolerance sensitivity',
+	},
+	{
+		id: 'estrogen-alone',
+		question: 'What if I have been taking estrogen without a progestogen?',
+		answer:
+			'If you have a womb, HRT with estrogen alone can thicken its lining, and raise the risk of womb cancer. The risk grows over months without a progestogen. A hormonal coil that is past its date counts as going without.',
+		toTry: 'Work out how long it has been, and say so plainly. It is a common slip.',
+		seeDoctor: 'See a doctor soon to put it right, and now if you have had any bleeding.',
+		sources: ['nhsUtrogestan', 'highlandBleeding'],
+		keywords: 'unopposed progesterone skipped',
+	},
+	{
+		id: 'hrt-bleeding-tests',
+		question: 'When does bleeding on HRT need a scan?',
+		answer:
+			'Unplanned bleeding is common for six months after starting HRT, or three after a change. UK guidance advises an ultrasound when it starts later than that, or is heavy or prolonged at any time. Risks for womb cancer, such as a high weight or diabetes, can make tests more urgent.',
+		toTry: 'Log each bleed, with any missed doses or changes.',
+		seeDoctor:
+			'See a doctor about any unplanned bleeding, and book now if it is heavy, prolonged or new after those first months.',
+		sources: ['bristolSideEffects', 'bleedingPathway'],
+		keywords: 'unscheduled breakthrough spotting',
+	},
+	{
+		id: 'withdrawal-bleed',
+		question: 'When should the monthly bleed come on sequential HRT?',
+		answer:
+			'On sequential HRT, a bleed usually comes at the end of each course of progestogen. It is called a withdrawal bleed: the womb lining sheds when the progestogen stops. Bleeding at other times counts as unplanned.',
+		toTry: 'Keep to the pack or the dates that you were given, whenever the bleed comes, and log it.',
+		seeDoctor:
+			'See a doctor if it is heavy, lasts over a week or comes at other times. If none comes and pregnancy is possible, take a test.',
+		sources: ['nhsSequentialUse', 'nhsUtrogestan'],
+		keywords: 'cyclical period',
+	},
+	{
+		id: 'switching-to-continuous',
+		question: 'When can I change to HRT with no monthly bleed?',
+		answer:
+			'Continuous HRT, which has no monthly bleed, is usually for women who are a year or more past their last period. Started earlier, it can cause irregular bleeding. For women over 45 on sequential HRT, UK guidance is to offer the change after five years, or by 54.',
+		toTry: 'Note when you began HRT, and your last natural period.',
+		seeDoctor: 'See a doctor to plan the change, and about any bleeding after it.',
+		sources: ['nhsContinuous', 'bleedingPathway'],
+		keywords: 'switch sequi conti',
+	},
+	{
+		id: 'coil-replacement',
+		question: 'How long does a hormonal coil last as part of HRT?',
+		answer:
+			'As the progestogen part of HRT, UK advice is that a hormonal coil such as Mirena, Levosert or Benilexa lasts five years. That is shorter than the eight years that it lasts as contraception. After five, it cannot be relied on to protect the womb lining.',
+		toTry: 'Find the date that yours was fitted, and its brand. Not every coil is suitable for HRT.',
+		seeDoctor: 'See a doctor before the five years are up, and soon if they have passed.',
+		sources: ['coilGuidance', 'highlandBleeding', 'practiceInjections'],
+		keywords: 'IUD IUS expired change',
+	},
+	{
+		id: 'missed-dose',
+		question: 'What if I forget my HRT?',
+		answer:
+			'What to do about missed HRT differs between products, and even between the stages of one pack, so the leaflet is the guide. The progestogen matters as much as the estrogen, because it protects the womb lining.',
+		toTry:
+			'Read the leaflet’s part on missed doses, or ask a pharmacist. Do not take extra to catch up. A reminder may help.',
+		seeDoctor: 'See a doctor if you often miss the progestogen, or have bleeding that you did not expect.',
+		sources: ['nhsSequentialUse', 'nhsUtrogestan'],
+		keywords: 'missed forgot late skipped',
+	},
+	{
+		id: 'hrt-shortage',
+		question: 'What if my HRT is out of stock?',
+		answer:
+			'Some kinds of HRT run short from time to time. A pharmacist or prescriber can advise on another brand or type that suits you.',
+		toTry: 'Order early, and try another pharmacy. Do not stretch your supply or borrow someone else’s.',
+		seeDoctor:
+			'See a doctor or pharmacist before you run out, above all if it is the progestogen that is missing.',
+		sources: ['nhsContinuous'],
+		keywords: 'shortage unavailable supply substitute',
+	},
+	{
+		id: 'hrt-weight-loss-injections',
+		question: 'Do weight-loss injections affect HRT?',
+		answer:
+			'Medicines such as Mounjaro, Wegovy and Ozempic slow the stomach, so a progestogen that you swallow may be absorbed less well. That could cause bleeding, and weaken the protection of your womb lining. A hormonal coil or a combined HRT patch avoids the stomach. Contraception can be affected too.',
+		toTry: 'Tell each prescriber about the other medicine, even if you buy it privately.',
+		seeDoctor: 'See a doctor to review your HRT when you start one, and about any unexpected bleeding.',
+		sources: ['practiceInjections'],
+		keywords: 'GLP-1 semaglutide tirzepatide Zepbound jab',
+	},
+	{
+		id: 'hrt-bones',
+		question: 'How does HRT affect my bones?',
+		answer:
+			'HRT helps prevent osteoporosis, and lowers the risk of fractures while you take it. The benefit fades after you stop, though it may last longer after longer use. It matters most after an early menopause.',
+		toTry: 'Keep up strength exercise, calcium and vitamin D as well.',
+		seeDoctor:
+			'See a doctor to weigh HRT against other bone treatments, and to plan for your bones before stopping.',
+		sources: ['walesBenefits', 'nhsContinuous'],
+		keywords: 'density osteopenia fracture',
+	},
+	{
+		id: 'hrt-other-conditions',
+		question: 'Can I take HRT with high blood pressure or diabetes?',
+		answer:
+			'High blood pressure and diabetes are things to tell your prescriber about before HRT, and blood pressure should be treated first. Where there are risks for clots or stroke, estrogen through the skin is often considered in place of tablets.',
+		toTry: 'Bring recent readings, and a list of your medicines.',
+		seeDoctor:
+			'See a doctor to weigh it up, and ask for a menopause specialist if your history is complicated.',
+		sources: ['nhsEstrogen', 'nhsHrt', 'highlandFormulary'],
+		keywords: 'hypertension overweight BMI',
 	},
 ];

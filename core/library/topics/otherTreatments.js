@@ -10,26 +10,6 @@ export default [
 		cues: 'nonHormonal, nonHormonal+flash, nonHormonal+hrt, nonHormonal+sweat, nonHormonal+flash+treatment, nonHormonal+hrt+flash, nonHormonal+treatment',
 	},
 	{
-		id: 'antidepressants',
-		question: 'Why are antidepressants offered for menopause?',
-		answer:
-			'SSRI and SNRI antidepressants can reduce hot flashes, so being offered one does not mean that you are depressed. They are a non-hormonal option, and are also used for mood. Side effects include dizziness and agitation. Paroxetine and fluoxetine may weaken tamoxifen.',
-		toTry: 'Ask which symptom it is meant to help, and how it compares with HRT for you.',
-		seeDoctor: 'See a doctor before starting or stopping one.',
-		sources: ['societyNonHormone', 'nhsHrt', 'nice'],
-		cues: 'antidepressant, antidepressant+flash, antidepressant+low, antidepressant+hrt, antidepressant+sideEffects, antidepressant+flash+why, antidepressant+nonHormonal+hrt',
-	},
-	{
-		id: 'gabapentin',
-		question: 'Do gabapentin, oxybutynin or clonidine help hot flashes?',
-		answer:
-			'Gabapentin and oxybutynin are non-hormonal prescription medicines with evidence that they reduce hot flashes and night sweats. Advice on clonidine differs: the NHS lists it, while The Menopause Society advises against it.',
-		toTry: 'Ask about side effects, such as drowsiness, dizziness or a dry mouth.',
-		seeDoctor: 'See a doctor to see whether one suits you, and before stopping it.',
-		sources: ['societyNonHormone', 'nhsTreatment'],
-		cues: 'gabapentin, gabapentin+flash, gabapentin+sweat, gabapentin+sideEffects, gabapentin+bladder',
-	},
-	{
 		id: 'fezolinetant',
 		question: 'What is fezolinetant (Veozah)?',
 		answer:
@@ -51,26 +31,6 @@ export default [
 		cues: 'elinzanetant, elinzanetant+flash, elinzanetant+fezolinetant',
 	},
 	{
-		id: 'after-breast-cancer',
-		question: 'What can help after breast cancer?',
-		answer:
-			'Non-hormonal options come first. For hot flashes they include CBT, clinical hypnosis, gabapentin and some antidepressants, though not all go with tamoxifen. For vaginal dryness, start with moisturisers and lubricants. Soy isoflavones, red clover and black cohosh are discouraged.',
-		toTry: 'Tell your cancer team how much the symptoms affect you.',
-		seeDoctor: 'See a doctor or your oncologist before any HRT, vaginal estrogen or herbal product.',
-		sources: ['societyNonHormone', 'societyHormones', 'gpNotebook'],
-		cues: 'cancer, survivor+cancer, cancer+flash, cancer+nonHormonal+flash, survivor+cancer+hrt+suitability, survivor+cancer+flash, cancer+vagina, cancer+vaginalEstrogen, cancer+herbal, survivor+cancer+nonHormonal+flash',
-	},
-	{
-		id: 'tamoxifen',
-		question: 'What should I know if I take tamoxifen or a similar medicine?',
-		answer:
-			'Some remedies for hot flashes interact with tamoxifen. Paroxetine and fluoxetine may weaken it, and UK advice avoids SSRIs for flashes with it. St John’s wort interacts too. Soy isoflavones, red clover and black cohosh are discouraged. CBT and other non-hormonal options exist.',
-		toTry: 'Show your cancer team everything you take, also if you are on an aromatase inhibitor.',
-		seeDoctor: 'See a doctor or your oncologist before stopping or adding anything.',
-		sources: ['nice', 'gpNotebook', 'niceUpdate', 'societyNonHormone'],
-		cues: 'tamoxifen, tamoxifen+flash, tamoxifen+antidepressant, tamoxifen+herbal, tamoxifen+cancer, tamoxifen+flash+antidepressant, tamoxifen+cancer+flash, tamoxifen+joints',
-	},
-	{
 		id: 'cbt',
 		question: 'How does CBT help with menopause?',
 		answer:
@@ -84,10 +44,66 @@ export default [
 		id: 'hypnosis',
 		question: 'Does hypnosis work for hot flashes?',
 		answer:
-			'It can. Clinical hypnosis is one of two therapies without medicine that The Menopause Society recommends for hot flashes, based on the evidence. The other is CBT.',
+			'Clinical hypnosis is one of two therapies without medicine that The Menopause Society recommends for hot flashes, based on the evidence. The other is CBT.',
 		toTry: 'Look for a trained health professional with experience of menopause.',
 		seeDoctor: 'See a doctor to ask about a referral.',
 		sources: ['societyNonHormone'],
+		keywords: 'hypnotherapy',
 		cues: 'hypnosis, hypnosis+flash',
+	},
+	{
+		id: 'antidepressants',
+		question: 'Why are antidepressants offered for menopause?',
+		answer:
+			'SSRI and SNRI antidepressants can reduce hot flashes, so being offered one does not mean that you are depressed. They are a non-hormonal option, and are also used for mood. Side effects include dizziness and agitation. Paroxetine and fluoxetine may weaken tamoxifen.',
+		toTry: 'Ask which symptom it is meant to help, and how it compares with HRT for you.',
+		seeDoctor: 'See a doctor before starting or stopping one.',
+		sources: ['societyNonHormone', 'nhsHrt', 'nice'],
+		keywords: 'venlafaxine Effexor Brisdelle citalopram escitalopram sertraline',
+		cues: 'antidepressant, antidepressant+flash, antidepressant+low, antidepressant+hrt, antidepressant+sideEffects, antidepressant+flash+why, antidepressant+nonHormonal+hrt',
+	},
+	{
+		id: 'antidepressant-side-effects',
+		question: 'What should I expect when starting or stopping an antidepressant?',
+		answer:
+			'Antidepressants can cause headache, nausea, restlessness, poor sleep and sexual problems. These are usually mild, and often pass. Helping mood can take several weeks, and you may need to try more than one. They often have to be stopped gradually.',
+		toTry:
+			'Add it to Treatments and keep checking in. Tell the pharmacist about everything else that you take.',
+		seeDoctor:
+			'See a doctor before stopping. If you feel much worse or think of harming yourself, get help now.',
+		sources: ['antidepressants'],
+		keywords: 'venlafaxine Effexor paroxetine Brisdelle SSRI withdrawal',
+	},
+	{
+		id: 'gabapentin',
+		question: 'Do gabapentin, oxybutynin or clonidine help hot flashes?',
+		answer:
+			'Gabapentin and oxybutynin are non-hormonal prescription medicines with evidence that they reduce hot flashes and night sweats. Advice on clonidine differs: the NHS lists it, while The Menopause Society advises against it.',
+		toTry: 'Ask about side effects, such as drowsiness, dizziness or a dry mouth.',
+		seeDoctor: 'See a doctor to see whether one suits you, and before stopping it.',
+		sources: ['societyNonHormone', 'nhsTreatment'],
+		keywords: 'Neurontin Ditropan pregabalin',
+		cues: 'gabapentin, gabapentin+flash, gabapentin+sweat, gabapentin+sideEffects, gabapentin+bladder',
+	},
+	{
+		id: 'clonidine',
+		question: 'Is clonidine still used for hot flashes?',
+		answer:
+			'Clonidine is a non-hormonal prescription medicine that the NHS still lists for hot flashes. The menopause societies of North America and Australasia no longer recommend it. Some antidepressants, gabapentin, oxybutynin and fezolinetant are recommended instead.',
+		toTry: 'Ask why it was chosen for you, and how it may affect your blood pressure.',
+		seeDoctor: 'See a doctor before stopping it. Do not stop suddenly.',
+		sources: ['nhsTreatment', 'societyNonHormone', 'amsNonHormonal'],
+		keywords: 'Dixarit Catapres',
+	},
+	{
+		id: 'liver-tests',
+		question: 'Which blood tests go with Veozah or Lynkuet?',
+		answer:
+			'Fezolinetant (Veozah, Veoza) needs liver tests before you start, and monthly for the first three months. US advice adds tests at six and nine months. For elinzanetant (Lynkuet), US advice is a test before starting and at three months. Timing can differ by country.',
+		toTry: 'Ask for your own dates, and book them ahead.',
+		seeDoctor:
+			'See a doctor the same day, and stop taking it, if your skin or eyes turn yellow or your urine is dark.',
+		sources: ['veozahLabel', 'veozaNotice', 'elinzanetantMonograph'],
+		keywords: 'LFT monitoring enzymes',
 	},
 ];

@@ -45,7 +45,7 @@ export default [
 		id: 'st-johns-wort',
 		question: 'Is St John’s wort safe to take?',
 		answer:
-			'Not for everyone. St John’s wort is a herbal remedy that interacts with important medicines, including tamoxifen, blood thinners and epilepsy medicines. Evidence for herbal remedies in menopause is thin.',
+			'St John’s wort is a herbal remedy that interacts with important medicines, including tamoxifen, blood thinners and epilepsy medicines. Evidence for herbal remedies in menopause is thin.',
 		toTry: 'Check with a pharmacist first, above all if you take antidepressants, contraception or HRT.',
 		seeDoctor: 'See a doctor if low mood lasts over two weeks.',
 		sources: ['niceUpdate', 'nhsTreatment'],
@@ -66,7 +66,7 @@ export default [
 		id: 'calcium-vitamin-d',
 		question: 'Do I need calcium and vitamin D?',
 		answer:
-			'Both help protect your bones, which thin after menopause. Strength and weight-bearing exercise matter too.',
+			'Calcium and vitamin D both help protect your bones, which thin after menopause. Strength and weight-bearing exercise matter too.',
 		toTry:
 			'Get calcium from foods such as milk, yoghurt, other dairy, leafy greens and fortified drinks. Vitamin D comes from sunlight, some foods and supplements.',
 		seeDoctor: 'See a doctor or pharmacist to ask whether you need a supplement.',
@@ -97,7 +97,7 @@ export default [
 		id: 'yoga',
 		question: 'Do yoga, mindfulness or relaxation help?',
 		answer:
-			'They may help you feel better. The NHS suggests relaxing activities, such as yoga and meditation, as self-care for mood. There is not enough evidence that yoga, mindfulness or relaxation reduce hot flashes.',
+			'Relaxing activities, such as yoga and meditation, may help you feel better, and the NHS suggests them as self-care for mood. There is not enough evidence that yoga, mindfulness or relaxation reduce hot flashes.',
 		toTry: 'Try ten minutes when stress builds or before sleep, and keep it if you enjoy it.',
 		seeDoctor: 'See a doctor if you need treatment for the flashes themselves.',
 		sources: ['societyNonHormone', 'nhsSelfCare'],
@@ -107,10 +107,51 @@ export default [
 		id: 'breathing',
 		question: 'Does slow breathing stop a hot flash?',
 		answer:
-			'No. The evidence does not show that paced breathing shortens or prevents hot flashes. Evenkeel’s cooldown guide is for comfort, to help you feel calm while one passes.',
+			'The evidence does not show that paced breathing shortens or prevents hot flashes. Evenkeel’s cooldown guide is for comfort, to help you feel calm while one passes.',
 		toTry: 'Breathe in gently for four seconds and out for six, a few times.',
 		seeDoctor: 'See a doctor about treatment if flashes are frequent.',
 		sources: ['societyNonHormone'],
 		cues: 'breathing, breathing+flash, breathing+exercise, breathing+exercise+flash',
+	},
+	{
+		id: 'ashwagandha',
+		question: 'Does ashwagandha help?',
+		answer:
+			'There is not enough evidence to say whether ashwagandha helps with menopause. Some forms of this herbal remedy may help sleep and stress. Its safety beyond three months is unknown. It can cause drowsiness and stomach upset, and has been linked to liver injury.',
+		toTry: 'Check with a pharmacist first, above all if you have a thyroid or immune condition.',
+		seeDoctor:
+			'See a doctor the same day, and stop taking it, if your skin or eyes turn yellow or your urine is dark.',
+		sources: ['nccihAshwagandha', 'liverToxAshwagandha'],
+		keywords: 'adaptogen cortisol',
+	},
+	{
+		id: 'evening-primrose',
+		question: 'Do evening primrose oil, ginseng or dong quai help?',
+		answer:
+			'In trials, evening primrose oil, ginseng and dong quai did no better than a dummy treatment for menopause symptoms. Vitamin E made little or no difference. The trials were few, and herbal remedies are not recommended for hot flashes.',
+		toTry: 'Check with a pharmacist before taking any, above all with blood thinners.',
+		seeDoctor: 'See a doctor about proven treatments if symptoms bother you.',
+		sources: ['bmjRemedies', 'societyNonHormone'],
+		keywords: 'starflower Chinese herbs',
+	},
+	{
+		id: 'wild-yam',
+		question: 'Does wild yam cream work?',
+		answer:
+			'In a trial, wild yam cream did no better than a dummy cream for menopause symptoms. Like other herbal products, it is not recommended for hot flashes.',
+		toTry: 'Never use a shop-bought cream in place of the progestogen in your HRT.',
+		seeDoctor: 'See a doctor about regulated treatments if symptoms bother you.',
+		sources: ['bmjRemedies', 'societyNonHormone'],
+		keywords: 'natural progesterone',
+	},
+	{
+		id: 'b-vitamins',
+		question: 'Do I need vitamin B12 or other B vitamins?',
+		answer:
+			'B vitamins help your body get energy from food and make red blood cells, and too little B12 or B6 can cause anaemia. They come from fish, meat, eggs, dairy, beans, leafy greens and fortified cereals. The evidence that supplements ease menopause symptoms is limited.',
+		toTry: 'Ask a pharmacist before taking one, and say if you eat no animal foods.',
+		seeDoctor: 'See a doctor for a blood test if you are very tired, or have tingling or a sore tongue.',
+		sources: ['bVitamins', 'nhsTreatment'],
+		keywords: 'folate biotin complex multivitamin',
 	},
 ];

@@ -1,3 +1,6 @@
+const MOOD_HELP_WITHOUT_HORMONES =
+	'Rest, regular exercise and CBT, a talking therapy, can help without hormones. An antidepressant is another choice, though some may weaken tamoxifen.';
+
 export default [
 	{
 		id: 'sleep',
@@ -8,6 +11,7 @@ export default [
 			'Keep a calm wind-down routine, get up at the same time each day, and go easy on late caffeine, alcohol, screens and long naps.',
 		seeDoctor: 'See a doctor if poor sleep lasts for weeks, or you snore and gasp at night.',
 		sources: ['nhsSymptoms', 'nhsSelfCare', 'sleepTherapy'],
+		keywords: 'insomnia sleeping',
 		cues: 'sleep, sleep+why',
 	},
 	{
@@ -39,6 +43,7 @@ export default [
 		toTry: 'Ask someone who hears you sleep whether you snore loudly, gasp or stop breathing.',
 		seeDoctor: 'See a doctor soon if any of this sounds familiar. It can be tested for and treated.',
 		sources: ['nhsApnoea'],
+		keywords: 'apnea snoring CPAP',
 		cues: 'apnoea, apnoea+sleep',
 	},
 	{
@@ -60,6 +65,7 @@ export default [
 			'Keep regular sleep hours, eat regular meals and get some daylight and gentle exercise. Rest when your energy is low.',
 		seeDoctor: 'See a doctor if tiredness is constant. Ask about other causes, such as low iron.',
 		sources: ['nhsSymptoms', 'nhsSelfCare', 'nhsTips', 'nhsApnoea'],
+		keywords: 'exhausted',
 		cues: 'tired, tired+why',
 	},
 	{
@@ -67,17 +73,20 @@ export default [
 		question: 'Why am I so irritable, and what helps mood swings?',
 		answer:
 			'Mood swings are common while hormones change, and poor sleep makes them worse. They may show as irritability, anger or sudden tears. Rest, regular exercise and CBT can help, and a doctor may offer HRT or other treatment.',
+		withoutHormones: MOOD_HELP_WITHOUT_HORMONES,
 		toTry:
 			'When rage rises, step away for a few slow breaths. Tell the people close to you what is going on. It is not a flaw in you.',
 		seeDoctor: 'See a doctor if moods strain your relationships, or you feel low for over two weeks.',
 		sources: ['nhsSymptoms', 'nhsSelfCare', 'nhsTreatment'],
+		keywords: 'angry snappy',
 		cues: 'mood, mood+why, mood+partner, mood+family',
 	},
 	{
 		id: 'anxiety',
 		question: 'Can menopause cause anxiety?',
 		answer:
-			'Yes. Anxiety is common as hormones change, and poor sleep makes it worse. It can also come with a hot flash. Rest, exercise and CBT, a talking therapy, can help. A doctor may offer HRT or an antidepressant.',
+			'Anxiety is common as hormones change, and poor sleep makes it worse. It can also come with a hot flash. Rest, exercise and CBT, a talking therapy, can help. A doctor may offer HRT or an antidepressant.',
+		withoutHormones: MOOD_HELP_WITHOUT_HORMONES,
 		toTry:
 			'Breathe out slowly, for longer than you breathe in. See whether caffeine or alcohol makes you more anxious.',
 		seeDoctor: 'See a doctor if worry is there on most days or stops you doing things.',
@@ -100,11 +109,13 @@ export default [
 		id: 'low-mood',
 		question: 'Is feeling low or tearful part of menopause?',
 		answer:
-			'It can be. Low mood is common as hormones change, and poor sleep adds to it. Rest, exercise and CBT can help, and a doctor may offer HRT or antidepressants. Low mood that lasts can be depression, which is treatable.',
+			'Low mood is common as hormones change, and poor sleep adds to it. Rest, exercise and CBT can help, and a doctor may offer HRT or antidepressants. Low mood that lasts can be depression, which is treatable.',
+		withoutHormones: MOOD_HELP_WITHOUT_HORMONES,
 		toTry: 'If you feel tearful or flat, talk to someone you trust and plan one small thing you enjoy.',
 		seeDoctor:
 			'See a doctor if it lasts over two weeks. If you think of harming yourself, call a crisis line now.',
 		sources: ['nhsSymptoms', 'nhsSelfCare', 'nhsTreatment', 'nhsLowMood'],
+		keywords: 'sad crying',
 		cues: 'low, low+mood, low+why',
 	},
 	{
@@ -122,7 +133,7 @@ export default [
 		id: 'stress',
 		question: 'Does stress make symptoms worse?',
 		answer:
-			'It can. Stress is a possible trigger for hot flashes and palpitations. Rest, regular exercise, relaxation and CBT can help your mood and sleep.',
+			'Stress is a possible trigger for hot flashes and palpitations. Rest, regular exercise, relaxation and CBT can help your mood and sleep.',
 		toTry: 'Take ten quiet minutes a day for a walk or slow breathing, and hand one task to someone else.',
 		seeDoctor: 'See a doctor if you feel overwhelmed on most days.',
 		sources: ['nhsSelfCare', 'nhsPalpitations'],
@@ -143,10 +154,45 @@ export default [
 		id: 'dementia',
 		question: 'Is brain fog a sign of dementia?',
 		answer:
-			'Very rarely. Memory lapses and brain fog are common around menopause, while dementia at midlife is very rare. Hormones, sleep and mood may all contribute. HRT is not advised just to prevent dementia.',
+			'Memory lapses and brain fog are common around menopause, while dementia at midlife is very rare. Hormones, sleep and mood may all contribute. HRT is not advised just to prevent dementia.',
 		toTry: 'Note when the fog is worst, and whether it follows a poor night.',
 		seeDoctor: 'See a doctor if you get lost in familiar places or forget how to do familiar tasks.',
 		sources: ['brainFog', 'memory', 'nhsTips'],
+		keywords: 'Alzheimer',
 		cues: 'dementia, dementia+fog, dementia+hrt',
+	},
+	{
+		id: 'falling-asleep',
+		question: 'What can I do when I cannot fall asleep?',
+		answer:
+			'CBT for insomnia teaches your body to link bed with sleep. Go to bed only when you are sleepy, and keep the bed for sleep and sex. If you are still awake after about 20 minutes, get up until you feel sleepy again. Rise at the same time each day.',
+		toTry: 'Write tomorrow’s worries down earlier in the evening, and keep the lights low.',
+		seeDoctor: 'See a doctor if it goes on for weeks, or you feel sleepy when driving.',
+		sources: ['stimulusControl', 'sleepTherapy'],
+		keywords: 'insomnia awake racing mind',
+	},
+	{
+		id: 'restless-legs',
+		question: 'What helps restless legs?',
+		answer:
+			'Restless legs is a strong urge to move your legs when you sit or lie down, often with a creeping feeling. Often no cause is found, but anaemia and some medicines can bring it on. Caffeine, alcohol and tobacco may make it worse.',
+		helps:
+			'Regular sleep hours, relaxation and moderate daytime exercise can help. Medicines are a further choice.',
+		toTry: 'Cut back on caffeine for two weeks, and see what your diary shows.',
+		seeDoctor: 'See a doctor if it disturbs your sleep, and ask for an iron test.',
+		sources: ['restlessLegs'],
+		keywords: 'RLS twitchy jumpy',
+	},
+	{
+		id: 'depression',
+		question: 'How do I know whether it is depression?',
+		answer:
+			'Depression is more than a few low days. Sadness or emptiness stays, and gets in the way of life. You may lose interest in things, feel hopeless or guilty, and sleep or eat differently. It is an illness, and more common in women.',
+		helps: 'Talking therapy, antidepressants or both are effective treatments.',
+		toTry: 'Tell one person how you feel, and ask them to help you book a visit.',
+		seeDoctor:
+			'See a doctor if it has lasted over two weeks. If you think of harming yourself, call a crisis line now.',
+		sources: ['depression', 'nhsLowMood'],
+		keywords: 'depressed joy motivation numb',
 	},
 ];

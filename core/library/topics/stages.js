@@ -17,6 +17,7 @@ export default [
 		toTry: 'Keep a note of your period dates, as changing cycles are often the first clue.',
 		seeDoctor: 'See a doctor if symptoms affect your days, or begin before 45.',
 		sources: ['who', 'nhsSymptoms'],
+		keywords: 'peri',
 		cues: 'peri, peri+meaning, peri+menopause+difference, peri+postmenopause, stages, flash+period+timing, symptoms+period+timing, sweat+period+timing, peri+period+timing',
 	},
 	{
@@ -86,7 +87,7 @@ export default [
 		id: 'look-alikes',
 		question: 'Could something else cause the same symptoms?',
 		answer:
-			'Yes. Thyroid and blood sugar problems can look similar to menopause, and symptoms overlap. Anaemia and thyroid problems can also cause palpitations, and thyroid disease or medicines can thin the hair.',
+			'Thyroid and blood sugar problems can look similar to menopause, and symptoms overlap. Anaemia and thyroid problems can also cause palpitations, and thyroid disease or medicines can thin the hair.',
 		toTry: 'Write down when each symptom began, and list everything you take.',
 		seeDoctor: 'See a doctor to ask whether a blood test for another cause makes sense for you.',
 		sources: ['nhsTips', 'nhsPalpitations', 'hairLoss'],
@@ -96,7 +97,7 @@ export default [
 		id: 'who-it-affects',
 		question: 'Is menopause the same for everyone?',
 		answer:
-			'No. Some people notice little, and others have years of strong symptoms. Black women more often have hot flashes that are severe and last longer. Some trans men and non-binary people go through menopause too.',
+			'Menopause differs from one person to the next. Some notice little, and others have years of strong symptoms. Black women more often have hot flashes that are severe and last longer. Some trans men and non-binary people go through menopause too.',
 		toTry: 'Go by your own experience, and keep a record of it.',
 		seeDoctor: 'See a doctor if symptoms bother you, however they compare with other people’s.',
 		sources: ['who', 'nhsSymptoms'],
@@ -113,35 +114,54 @@ export default [
 		cues: 'early, early+menopause, early+hrt, early+peri',
 	},
 	{
-		id: 'surgical-menopause',
-		question: 'What happens when the ovaries are removed?',
+		id: 'perimenopause-stages',
+		question: 'Am I early or late in perimenopause?',
 		answer:
-			'Removing both ovaries brings on menopause straight away. This is surgical menopause, and because hormones drop suddenly, symptoms can hit harder. If it happens early, bone and heart risks rise, so HRT, when suitable, is advised until at least the usual age of menopause.',
-		toTry: 'Ask your surgical team for a symptom plan, before the operation if you can.',
-		seeDoctor: 'See a doctor promptly if symptoms are hard to manage afterwards.',
-		sources: ['who', 'betterHealth', 'societyHormones'],
-		cues: 'surgery, surgery+menopause, surgery+hysterectomy, surgery+hrt',
+			'Researchers describe two parts of perimenopause. In the early part, the length of your cycle keeps changing by seven days or more. In the late part, you go 60 days or more without a period. These signs do not apply after a hysterectomy or ablation, or with PCOS. Nobody can predict your last period.',
+		toTry: 'Log each bleed. Hormonal contraception and HRT hide the pattern.',
+		seeDoctor: 'See a doctor if the changes start before 45, or bleeding gets heavier.',
+		sources: ['straw', 'who'],
+		keywords: 'STRAW transition phase',
 	},
 	{
-		id: 'hysterectomy',
-		question: 'Does a hysterectomy cause menopause?',
+		id: 'fsh-result',
+		question: 'What does my FSH result mean?',
 		answer:
-			'Not necessarily. A hysterectomy removes the womb and ends periods, but if your ovaries stay, they can go on making hormones. Removing both ovaries does cause menopause.',
-		toTry:
-			'With no periods to go by, as also after an ablation, watch for symptoms such as hot flashes, night sweats and changes in sleep or mood.',
-		seeDoctor: 'See a doctor if those begin, or if you are not sure whether your ovaries were removed.',
-		sources: ['who'],
-		cues: 'hysterectomy, hysterectomy+menopause, hysterectomy+keptOvaries, hysterectomy+reached',
+			'FSH is a hormone that signals to the ovaries, and it rises around menopause. One result cannot settle your stage. Over 45, symptoms and periods are the guide. Under 40, a raised FSH is repeated after four to six weeks. The test is not useful on combined hormonal contraception.',
+		toTry: 'Take your symptom record along. A normal result does not make your symptoms less real.',
+		seeDoctor: 'See a doctor to go through the numbers, and before stopping contraception.',
+		sources: ['nice', 'monash', 'fshTesting'],
+		keywords: 'LH estradiol levels bloods bloodwork AMH',
 	},
 	{
-		id: 'cancer-treatment',
-		question: 'Can cancer treatment bring on menopause?',
+		id: 'late-menopause',
+		question: 'What if I still have periods at 55 or later?',
 		answer:
-			'Yes. Chemotherapy and radiotherapy can stop the ovaries working and bring on menopause. The change can be sudden, so symptoms may hit harder.',
+			'Most women reach menopause between 45 and 55, and some later. A later menopause is one of several things that raise the risk of breast and womb cancer, so bleeding at this age is worth a conversation.',
+		toTry: 'Log each bleed, and keep up breast screening.',
+		seeDoctor:
+			'See a doctor if you still bleed at 55, and promptly if it is heavy, irregular or follows a year without.',
+		sources: ['who', 'breastCancer', 'cornwallLining'],
+	},
+	{
+		id: 'underactive-thyroid',
+		question: 'What are the signs of an underactive thyroid?',
+		answer:
+			'An underactive thyroid can cause tiredness, weight gain, feeling cold, dry skin, thinning hair, constipation, low mood and heavy or irregular periods. It is more common in women, and overlaps with menopause. A blood test finds it, and a daily thyroid tablet treats it.',
 		toTry:
-			'Ask your cancer team whether it is likely to be temporary or permanent, and which treatments for symptoms suit you.',
-		seeDoctor: 'See a doctor from that team before you take hormones or herbal products.',
-		sources: ['who', 'betterHealth'],
-		cues: 'chemo, chemo+menopause, chemo+period',
+			'List your symptoms and when they began. If you take thyroid medicine, mention it before starting anything new.',
+		seeDoctor: 'See a doctor to ask for a thyroid test.',
+		sources: ['hypothyroidism', 'nhsTips'],
+		keywords: 'hypothyroid Hashimoto levothyroxine TSH',
+	},
+	{
+		id: 'overactive-thyroid',
+		question: 'What are the signs of an overactive thyroid?',
+		answer:
+			'An overactive thyroid can cause trouble with heat, a fast or uneven heartbeat, shaky hands, nervousness, poor sleep, loose bowels and weight loss. Several of these look like menopause. Blood tests find it, and it can be treated.',
+		toTry: 'Note any change in your weight, and any swelling in your neck.',
+		seeDoctor: 'See a doctor soon if you are losing weight without trying, or your heart often races.',
+		sources: ['hyperthyroidism', 'nhsTips'],
+		keywords: 'hyperthyroid Graves tremor goitre',
 	},
 ];

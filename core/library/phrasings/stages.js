@@ -1,0 +1,42 @@
+export default {
+	'perimenopause-stages': [
+		'what stage of perimenopause am I in',
+		'how close am I to my last period',
+		'signs perimenopause is ending',
+		'what is late perimenopause',
+		'how far along in the transition am I',
+		'can you predict when my periods will stop',
+	],
+	'fsh-result': [
+		'my FSH is 62 what does that mean',
+		'bloods came back normal but I have all the symptoms',
+		'high FSH low estradiol',
+		'what FSH level means menopause',
+		'can you explain my hormone levels',
+		'FSH was high then normal the next time',
+	],
+	'late-menopause': [
+		"I'm 56 and still having regular periods",
+		'is late menopause bad',
+		'oldest age for periods to stop',
+		"why haven't I gone through menopause yet",
+		'still menstruating at 57',
+		'when should periods have finished by',
+	],
+	'underactive-thyroid': [
+		'could I be hypothyroid',
+		'always cold, tired and gaining weight',
+		"I have Hashimoto's and perimenopause",
+		'my TSH is high',
+		'on levothyroxine and still exhausted',
+		'low thyroid symptoms',
+	],
+	'overactive-thyroid': [
+		'could my sweats be hyperthyroidism',
+		'shaky, hot and losing weight',
+		'Graves disease or menopause',
+		'my TSH is very low',
+		"trembling hands and can't stand heat",
+		'high thyroid symptoms',
+	],
+};
