@@ -26,7 +26,7 @@ export const wordsOf = (text) => text.toLowerCase().match(/[a-z]+|\d+/g) ?? [];
 const BRANDS = PRODUCTS.map((product) => ({ product, words: wordsOf(product.name) }));
 
 /** The products that some words name. "Evorel Conti" is not also Evorel. */
-function productsNamed(words) {
+export function productsNamed(words) {
 	const named = BRANDS.filter((brand) => brand.words.every((word) => words.includes(word)));
 	const isPartOf = (brand, longer) =>
 		longer.words.length > brand.words.length && longer.words.includes(brand.words[0]);

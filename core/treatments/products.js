@@ -13,9 +13,9 @@ const ROWS = {
 		['Depo-Estradiol', 'estradiol cypionate', 'injection', 'every4Weeks every3Weeks'],
 	],
 	progestogen: [
-		['Utrogestan, Gepretix, Prometrium', 'progesterone', 'capsule', 'nightly nights12 nights14 nights25'],
+		['Utrogestan, Gepretix, Prometrium', 'progesterone', 'capsule', 'nightly nights14 nights12 nights25'],
 		['Provera', 'medroxyprogesterone', 'tablet', 'daily days12 days14'],
-		['Mirena, Levosert, Benilexa', 'levonorgestrel', 'coil', 'fiveYears'],
+		['Mirena, Levosert, Benilexa', 'levonorgestrel', 'coil'],
 	],
 	combinedSequential: [
 		['Evorel Sequi, Estalis Sequi', 'estradiol and norethisterone', 'patch', 'twiceWeekly', [15, 28]],
@@ -78,7 +78,7 @@ export const PRODUCTS = Object.entries(ROWS).flatMap(([medicineClass, rows]) =>
 			ingredient,
 			form,
 			medicineClass,
-			rhythms: rhythms.split(' '),
+			rhythms: rhythms?.split(' ') ?? [],
 			combinedDays: first && { first, last },
 		})),
 	),

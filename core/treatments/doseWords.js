@@ -1,0 +1,35 @@
+import { daysBetween } from '../dates.js';
+import { counted } from '../words.js';
+import { EVENING } from './dueToday.js';
+import { PACK_DAYS, packCycle } from './hormones.js';
+import { medicineOf } from './medicineOf.js';
+import { courseOn, dayOfCycle, scheduleOn } from './schedules.js';
+import { FORMS } from './vocabulary.js';
+
+/** "5 patches", "20 capsules", "3 doses". */
+export const countedUnits = (count, treatment) =>
+	counted(count, ...(FORMS[medicineOf(treatment).form]?.unit ?? ['dose']));
+
+/** "night 9 of 14", "day 17 of 28" or "week 3 of 4", for a dose that is part of a course or a pack. */
+export function placeInCourse({ treatment, date, extra }) {
+	const schedule = scheduleOn(treatment, date);
+	if (!schedule || extra) return undefined;
+	const pack = packCycle(treatment, schedule);
+	if (pack) {
+		const day = dayOfCycle(pack, date);
+		return schedule.rhythm === 'weekdays' ? `week ${Math.ceil(day / 7)} of 4` : `day ${day} of ${PACK_DAYS}`;
+	}
+	const course = courseOn(schedule, date);
+	if (!course || course.from === course.to) return undefined;
+	const noun = schedule.times.every((time) => time >= EVENING) ? 'night' : 'day';
+	return `${noun} ${daysBetween(course.from, date) + 1} of ${daysBetween(course.from, course.to) + 1}`;
+}
+
+/** "Progesterone, night 9 of 14", or "Change your patch". */
+export function doseTitle(dose) {
+	const { treatment, date, extra } = dose;
+	const { form } = medicineOf(treatment);
+	const isWorn = ['patch', 'ring'].includes(form) && !extra;
+	const change = date === treatment.startDate ? `Your first ${form}` : `Change your ${form}`;
+	return [isWorn ? change : treatment.name, placeInCourse(dose)].filter(Boolean).join(', ');
+}

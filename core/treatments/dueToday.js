@@ -1,0 +1,57 @@
+import { addDays, daysBetween } from '../dates.js';
+import { byDueTime, dosesOf, wasOffered } from './doses.js';
+import { isTakenOn } from './events.js';
+import { medicineOf } from './medicineOf.js';
+import { scheduleOn } from './schedules.js';
+import { FORMS, PATCH_SITES } from './vocabulary.js';
+
+export const EVENING = '18:00';
+
+const NIGHT_ENDS = '05:00';
+const DAYS_LOOKED_BACK = 14;
+const DAYS_A_SITE_RESTS = 7;
+const SITES_IN_A_ROUND = 4;
+const SITES = Object.keys(PATCH_SITES);
+
+/** The ticks that a day's doses depend on: a late change, and where her last patches went. */
+export const daysBehindDoses = (date) => ({ from: addDays(date, -DAYS_LOOKED_BACK), to: date });
+
+/** Where a patch could go: one of her usual places that has rested for a week, or else a new one. */
+export function nextSite(treatment, records, date) {
+	if (medicineOf(treatment).form !== 'patch') return undefined;
+	const worn = records
+		.filter((record) => record.treatmentId === treatment.id && record.date <= date)
+		.filter(({ status, site }) => status === 'taken' && SITES.includes(site))
+		.sort(byDueTime);
+	const hers = [...new Set(worn.map(({ site }) => site).reverse())];
+	const cameOff = worn[worn.findLastIndex(({ site }) => site === hers.at(-1)) + 1];
+	const hasRested = cameOff && daysBetween(cameOff.takenOn ?? cameOff.date, date) >= DAYS_A_SITE_RESTS;
+	if (hers.length >= SITES_IN_A_ROUND && hasRested) return hers.at(-1);
+	const after = SITES.indexOf(hers[0]) + 1;
+	return [...SITES.slice(after), ...SITES].find((site) => !hers.includes(site)) ?? hers.at(-1);
+}
+
+/** Everything due or ticked on a date, in order of time. */
+export const dosesOn = (treatments, records, date) =>
+	treatments.flatMap((treatment) => dosesOf(treatment, records, { from: date, to: date })).sort(byDueTime);
+
+/** Last night's dose until morning, and a patch or its like until the next is due. It stays a while once taken. */
+function carriedOver(treatment, records, { today, time }) {
+	const doses = dosesOf(treatment, records, daysBehindDoses(today)).filter(
+		(dose) => !dose.extra && wasOffered(dose),
+	);
+	const last = doses.findLast(({ date }) => date < today);
+	if (!last || (last.record && last.record.takenOn !== today)) return [];
+	const isLastNight = time < NIGHT_ENDS && last.time >= EVENING && daysBetween(last.date, today) === 1;
+	const isStillWorn = FORMS[medicineOf(treatment).form]?.lasts && last === doses.at(-1);
+	return isLastNight || (isStillWorn && isTakenOn(treatment, today)) ? [last] : [];
+}
+
+/** What Today lists at an HH:mm. A dose from an earlier day keeps its own date. */
+export const dueToday = (treatments, records, clock) => [
+	...treatments.flatMap((treatment) => carriedOver(treatment, records, clock)).sort(byDueTime),
+	...dosesOn(treatments, records, clock.today),
+];
+
+export const takenAsNeeded = (treatments, date) =>
+	treatments.filter((treatment) => scheduleOn(treatment, date)?.rhythm === 'asNeeded');

@@ -1,0 +1,57 @@
+import { addDays, daysBetween } from '../dates.js';
+import { dosesOf } from './doses.js';
+import { daysBehindDoses } from './dueToday.js';
+import { isOngoing } from './events.js';
+import { eachDoseDue } from './schedules.js';
+
+export const DAYS_TO_REORDER = 10;
+
+// An older count has drifted too far to trust, and following it would mean reading years of doses.
+const DAYS_A_COUNT_HOLDS = 366;
+const FEW_DOSES = 3;
+
+const isCounted = (treatment, today) =>
+	Boolean(treatment.supply) &&
+	isOngoing(treatment, today) &&
+	daysBetween(treatment.supply.countedOn, today) <= DAYS_A_COUNT_HOLDS;
+
+/** The days whose ticks `suppliesOf` needs. */
+export function daysBehindSupplies(treatments, today) {
+	const counts = treatments.filter((each) => isCounted(each, today)).map(({ supply }) => supply.countedOn);
+	return { from: daysBehindDoses([today, ...counts].sort()[0]).from, to: today };
+}
+
+function firstDayWithout(treatment, records, dosesLeft, today) {
+	let left = dosesLeft - dosesOf(treatment, records, { from: today, to: today }).filter(({ record }) => !record).length;
+	if (left < 0) return today;
+	const ahead = { from: addDays(today, 1), to: addDays(today, DAYS_A_COUNT_HOLDS) };
+	for (const { date } of eachDoseDue(treatment, ahead)) {
+		left -= 1;
+		if (left < 0) return date;
+	}
+	return undefined;
+}
+
+function supplyOf(treatment, records, today) {
+	const { count, perDose, countedOn, countedAt } = treatment.supply;
+	// A day that she fills in from before the count had already left the box.
+	const used = records.filter(
+		({ treatmentId, status, date, takenOn = date, updatedAt, tickedAt = updatedAt }) =>
+			treatmentId === treatment.id && status === 'taken' && takenOn >= countedOn && tickedAt >= countedAt,
+	);
+	const balance = Math.round((count - used.length * perDose) * 100) / 100;
+	const left = Math.max(balance, 0);
+	const dosesLeft = Math.floor(Math.round((left / perDose) * 100) / 100);
+	const runsOutOn = firstDayWithout(treatment, records, dosesLeft, today);
+	const reorderOn = runsOutOn && addDays(runsOutOn, -DAYS_TO_REORDER);
+	const isLow = reorderOn ? reorderOn <= today : !treatment.stopDate && dosesLeft <= FEW_DOSES;
+	return { treatment, left, runsOutOn, reorderOn, isLow, mayBeRefilled: balance < 0 };
+}
+
+/**
+ * What is left of each treatment that she has counted: her count, less the doses taken since.
+ * `mayBeRefilled` says that she has taken more than she had.
+ * @returns {{ treatment: object, left: number, runsOutOn?: string, reorderOn?: string, isLow: boolean, mayBeRefilled: boolean }[]}
+ */
+export const suppliesOf = (treatments, records, today) =>
+	treatments.filter((each) => isCounted(each, today)).map((each) => supplyOf(each, records, today));
