@@ -3,6 +3,15 @@ import { Linking, Platform } from 'react-native';
 
 const channelId = 'daily';
 
+// Names both the Android channel and the set of buttons.
+const DOSES = 'doses';
+
+// Each opens the app, because a closed app is never told of a press otherwise.
+const DOSE_BUTTONS = [
+	{ identifier: 'taken', buttonTitle: 'Taken', options: { opensAppToForeground: true } },
+	{ identifier: 'snooze', buttonTitle: 'Snooze', options: { opensAppToForeground: true } },
+];
+
 Notifications.setNotificationHandler({
 	handleNotification: async () => ({
 		shouldShowBanner: true,
@@ -40,12 +49,26 @@ export const notifier = {
 
 	openSettings: () => Linking.openSettings(),
 
+	/** Comes before the first dose reminder, so that a phone without any lists no channel for them. */
+	async prepareForDoses() {
+		if (Platform.OS === 'android')
+			await Notifications.setNotificationChannelAsync(DOSES, {
+				name: 'Things that are due',
+				importance: Notifications.AndroidImportance.HIGH,
+			});
+		await Notifications.setNotificationCategoryAsync(DOSES, DOSE_BUTTONS);
+	},
+
 	/** Resolves to the notification's id. It replaces any that is waiting under the same `id`. */
-	schedule: (time, text, id) =>
+	schedule: (time, text, id, { isDose } = {}) =>
 		Notifications.scheduleNotificationAsync({
 			identifier: id,
-			content: { title: 'Evenkeel', body: text, sound: true },
-			trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: time, channelId },
+			content: { title: 'Evenkeel', body: text, sound: true, ...(isDose && { categoryIdentifier: DOSES }) },
+			trigger: {
+				type: Notifications.SchedulableTriggerInputTypes.DATE,
+				date: time,
+				channelId: isDose ? DOSES : channelId,
+			},
 		}),
 
 	cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
@@ -55,12 +78,15 @@ export const notifier = {
 
 	dismissShown: () => Notifications.dismissAllNotificationsAsync(),
 
-	/** Calls back with the id of each notification that she taps, the one that opened the app included. */
+	/** Calls back with the id and the button of each notification that she taps, the one that opened the app included. */
 	onOpened(listener) {
 		function report(response) {
 			if (!response) return;
 			Notifications.clearLastNotificationResponse();
-			listener(response.notification.request.identifier);
+			const { identifier } = response.notification.request;
+			// Android leaves a notification up after one of its buttons is pressed.
+			Notifications.dismissNotificationAsync(identifier);
+			listener(identifier, response.actionIdentifier);
 		}
 		report(Notifications.getLastNotificationResponse());
 		const subscription = Notifications.addNotificationResponseReceivedListener(report);

@@ -1,6 +1,6 @@
-import { openTreatment } from '@/components/treatments/openTreatment';
 import { Field } from '@/components/ui/field';
 import { ActionRow, List, Row } from '@/components/ui/list';
+import { openTreatment } from '@/lib/treatmentRoutes';
 
 /** A report cannot be changed once it is made, so she sees here which treatments it will list. */
 export default function TreatmentsField({ treatments }) {

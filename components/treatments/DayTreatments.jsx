@@ -1,7 +1,7 @@
-import { openTreatment } from '@/components/treatments/openTreatment';
 import { Field } from '@/components/ui/field';
 import { ActionRow, List } from '@/components/ui/list';
 import { useTreatmentEvents } from '@/hooks/treatments/useTreatments';
+import { openTreatment } from '@/lib/treatmentRoutes';
 
 const EVENT_NAMES = { start: 'Started', doseChange: 'Dose changed', stop: 'Stopped' };
 

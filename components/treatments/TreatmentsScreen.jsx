@@ -6,7 +6,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import Comparison from '@/components/treatments/Comparison';
-import { openTreatment } from '@/components/treatments/openTreatment';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Field } from '@/components/ui/field';
@@ -18,6 +17,7 @@ import { Text } from '@/components/ui/text';
 import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 import { useTreatments } from '@/hooks/treatments/useTreatments';
 import { useToday } from '@/hooks/useClock';
+import { openTreatment } from '@/lib/treatmentRoutes';
 
 // Each card loads its own weeks, so a long history shows a few at a time.
 const PER_PAGE = 5;

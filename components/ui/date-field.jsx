@@ -33,7 +33,7 @@ function DayChoice({ date, selected, disabled, onChoose }) {
 	);
 }
 
-/** A date up to today, picked from a calendar that unfolds in place. `clearLabel` lets her set it back to null. */
+/** A date, up to today unless it `allowsFuture`, picked from a calendar that unfolds in place. `clearLabel` lets her set it back to null. */
 export function DateField({
 	label,
 	hint,
@@ -42,6 +42,7 @@ export function DateField({
 	onChange,
 	placeholder = 'Choose a date',
 	clearLabel,
+	allowsFuture = false,
 }) {
 	const today = useToday();
 	const firstDayOfWeek = useFirstDayOfWeek();
@@ -92,10 +93,15 @@ export function DateField({
 				<MonthGrid
 					month={openMonth}
 					onMonthChange={setOpenMonth}
-					latestMonth={monthOf(today)}
+					latestMonth={allowsFuture ? undefined : monthOf(today)}
 					firstDayOfWeek={firstDayOfWeek}
 					renderDay={(date) => (
-						<DayChoice date={date} selected={date === value} disabled={date > today} onChoose={choose} />
+						<DayChoice
+							date={date}
+							selected={date === value}
+							disabled={!allowsFuture && date > today}
+							onChoose={choose}
+						/>
 					)}
 				/>
 			)}

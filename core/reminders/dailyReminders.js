@@ -9,7 +9,10 @@ export const DAYS_PLANNED = 60;
  * `headsUpOn` is the date that a heads-up is about. It takes the first reminder time up to that date.
  * A day or a heads-up that is among those `sent` gets no second one when she changes the time or travels.
  */
-export function dailyReminders({ reminderTime, checkedInOn, headsUpOn, sent }, { today, timeZone, earliest }) {
+export function dailyReminders(
+	{ reminderTime, checkedInOn, headsUpOn, sent },
+	{ today, timeZone, earliest },
+) {
 	const upcoming = [];
 	if (!reminderTime) return upcoming;
 

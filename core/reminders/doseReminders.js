@@ -1,5 +1,6 @@
 import { addDays } from '../dates.js';
 import { instantOf } from '../instantOf.js';
+import { DAYS_OF_NOTICE } from '../treatments/checks.js';
 import { byDueTime, dosesOf } from '../treatments/doses.js';
 import { listed } from '../words.js';
 
@@ -42,4 +43,16 @@ export function doseReminders({ treatments = [], doses = [], snoozes = [] }, clo
 		if (reminders.length === most) break;
 	}
 	return reminders.sort((a, b) => a.at - b.at);
+}
+
+/** When to remind her to reorder, or to book a check, for the treatments whose reminders she has turned on. */
+export function treatmentDates({ treatments, supplies, checks }) {
+	const isWanted = ({ treatment }) => (treatment ? [treatment] : treatments).some(({ remind }) => remind);
+	const dates = {
+		reorder: supplies.filter(isWanted).map(({ reorderOn }) => reorderOn),
+		check: checks.filter(isWanted).map(({ kind, date }) => addDays(date, -DAYS_OF_NOTICE[kind])),
+	};
+	return Object.entries(dates).flatMap(([kind, list]) =>
+		[...new Set(list)].filter(Boolean).map((date) => ({ kind, date, time: '10:00' })),
+	);
 }

@@ -20,6 +20,7 @@ const PER_DOSE_ERROR = 'Say how many one dose uses, such as 1, 2 or 0.5.';
 const dose = textField('A dose', LIMITS.doseLength).trim();
 const packDay = scaleField('A day of the pack', 28);
 
+export const newDoseField = dose.min(1, 'Say what the new dose is.');
 export const reasonField = textField('A reason', LIMITS.reasonLength).trim();
 export const sideEffectField = textField('A side effect', LIMITS.treatmentNameLength).trim();
 

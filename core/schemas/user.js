@@ -25,6 +25,9 @@ const fields = {
 	// The built-in flags that her check-in leaves out.
 	hiddenFlags: z.array(openChoiceField('A flag', FLAGS)).max(LIMITS.choicesPerList).optional(),
 	reminderTime: orUnknown(z.iso.time({ precision: -1, error: 'Write the reminder time as HH:mm.' })),
+	// Her next treatment review, if she has set one, and her last.
+	reviewOn: dateField.nullish(),
+	reviewedOn: dateField.nullish(),
 	healthLinkOn: z.boolean().default(false),
 	shareHistoryDefault: z.boolean().default(false),
 	// 0 is Sunday, and null follows her locale.

@@ -1,4 +1,5 @@
 import { aboutEntity, herEntitiesIn } from '../sync/entities.js';
+import { doseId } from '../treatments/doses.js';
 
 // Her stage, reminder and permissions are her latest choices, so a backup only fills in what is still unanswered.
 const RESTORED_PROFILE_FIELDS = [
@@ -7,6 +8,8 @@ const RESTORED_PROFILE_FIELDS = [
 	'birthYear',
 	'medicalContext',
 	'firstDayOfWeek',
+	'reviewOn',
+	'reviewedOn',
 ];
 
 const isUnanswered = (value) => value === null || value === undefined || value.length === 0;
@@ -35,11 +38,24 @@ function missingRecords(entity, found, hers) {
 	});
 }
 
+/** A file's doses, moved to her own copy of any treatment that she has typed in again. */
+function dosesOfHers({ treatments, doses }, hers) {
+	const { sameAs } = aboutEntity('treatments');
+	const twinOf = (treatment) =>
+		hers.find(({ id }) => id === treatment.id) ?? hers.find((own) => sameAs(own) === sameAs(treatment));
+	const ids = new Map(treatments.map((treatment) => [treatment.id, twinOf(treatment)?.id]));
+	return doses.map((dose) => {
+		const treatmentId = ids.get(dose.treatmentId) ?? dose.treatmentId;
+		return treatmentId === dose.treatmentId ? dose : { ...dose, treatmentId, id: doseId(treatmentId, dose) };
+	});
+}
+
 /**
  * What a file would add to her diary, which holds `user` and her live records. Nothing of hers is replaced.
  * `keptDays` counts the file's check-ins for days that she has already logged.
  */
-export function planImport(file, diary) {
+export function planImport(read, diary) {
+	const file = read.doses ? { ...read, doses: dosesOfHers(read, diary.treatments ?? []) } : read;
 	const additions = Object.fromEntries(
 		herEntitiesIn(file).map((entity) => [entity, missingRecords(entity, file[entity], diary[entity] ?? [])]),
 	);

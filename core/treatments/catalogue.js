@@ -9,7 +9,8 @@ const MOST_SUGGESTIONS = 4;
 
 // Estradiol comes in many forms that act differently, so its name alone is not enough.
 function plainNameOf({ ingredient, form, medicineClass }) {
-	if (!/estr|testost|levonor/.test(ingredient) || ingredient === 'fulvestrant') return capitalised(ingredient);
+	if (!/estr|testost|levonor/.test(ingredient) || ingredient === 'fulvestrant')
+		return capitalised(ingredient);
 	const formName = form === 'coil' ? 'coil' : FORMS[form].label.toLowerCase();
 	const place = medicineClass === 'vaginal' && form !== 'pessary' ? 'vaginal ' : '';
 	return capitalised(`${ingredient} ${place}${formName}`);

@@ -3,14 +3,6 @@ import { addDays, addMonths } from '../dates.js';
 import { COIL_MONTHS } from './hormones.js';
 import { coilSchedule, withSchedules } from './routine.js';
 
-export const CHANGES = {
-	dose: 'A new dose',
-	refit: 'A new coil',
-	switch: 'Switch to something else',
-	stop: 'Stop',
-	sideEffect: 'Only a side effect',
-};
-
 export const COMMON_REASONS = [
 	'Not helping enough',
 	'Side effects',
@@ -50,10 +42,10 @@ const FIELDS = {
 
 /**
  * The fields that a change sets on a treatment. It adds to its history, and alters nothing from before its date.
- * @param {{ type: keyof CHANGES, date: string, dose?: string, reason?: string, sideEffects?: string[] }} change
+ * @param {{ type: keyof FIELDS, date: string, dose?: string, reason?: string, sideEffects?: string[], otherEffect?: string }} change
  */
 export function fieldsAfter(treatment, change) {
-	const noted = (change.sideEffects ?? []).map((name) => ({
+	const noted = [...(change.sideEffects ?? []), change.otherEffect].filter(Boolean).map((name) => ({
 		id: `${change.date}-${fnv1a(name.toLowerCase()).toString(36)}`,
 		name,
 		date: change.date,

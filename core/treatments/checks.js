@@ -3,6 +3,9 @@ import { isOngoing, treatmentEvents } from './events.js';
 import { coilDates, hasOestrogen, isCoil, isHrt } from './hormones.js';
 import { medicineOf } from './medicineOf.js';
 
+/** How long before each she is told, which is about how long it takes to book. */
+export const DAYS_OF_NOTICE = { review: 14, bloodTest: 7, coil: 60 };
+
 // A usual date from longer ago has most likely been kept without her saying so.
 const DAYS_A_DATE_WAITS = 30;
 
@@ -51,7 +54,11 @@ function nextBloodTest(treatment, today) {
 	const hers = ownDate(testOn, testedOn);
 	// A test up to two weeks early stands for the usual one.
 	const isAhead = (date) => isRecent(date, today) && (!testedOn || date > addDays(testedOn, 14));
-	return { title: tests.title, date: hers ?? nextUsualDate(startDate, tests, isAhead), isHers: Boolean(hers) };
+	return {
+		title: tests.title,
+		date: hers ?? nextUsualDate(startDate, tests, isAhead),
+		isHers: Boolean(hers),
+	};
 }
 
 /** The day by which a coil is due to be changed, which is sooner when it is part of her HRT. */

@@ -1,5 +1,5 @@
 import { daysBetween } from '../dates.js';
-import { counted } from '../words.js';
+import { counted, listed } from '../words.js';
 import { EVENING } from './dueToday.js';
 import { PACK_DAYS, packCycle } from './hormones.js';
 import { medicineOf } from './medicineOf.js';
@@ -33,3 +33,25 @@ export function doseTitle(dose) {
 	const change = date === treatment.startDate ? `Your first ${form}` : `Change your ${form}`;
 	return [isWorn ? change : treatment.name, placeInCourse(dose)].filter(Boolean).join(', ');
 }
+
+const WEEKDAYS = ['Mondays', 'Tuesdays', 'Wednesdays', 'Thursdays', 'Fridays', 'Saturdays', 'Sundays'];
+
+const daysFromTo = ({ first, last }) => (first === last ? `Day ${first}` : `Days ${first} to ${last}`);
+
+function onWeekdays({ weekdays, loadingDays }) {
+	const days = listed([...weekdays].sort().map((weekday) => WEEKDAYS[weekday - 1]));
+	return loadingDays > 0 ? `Every day for ${counted(loadingDays, 'more day')}, then ${days}` : days;
+}
+
+const RHYTHM_WORDS = {
+	daily: () => 'Every day',
+	weekdays: onWeekdays,
+	every: ({ length }) => `Every ${length % 7 === 0 ? counted(length / 7, 'week') : counted(length, 'day')}`,
+	cycle: (routine) => `${daysFromTo(routine)} of every ${routine.length}`,
+	monthly: (routine) => `${daysFromTo(routine)} of each month`,
+	asNeeded: () => 'As needed',
+};
+
+/** "Mondays and Thursdays" or "Days 15 to 28 of every 28", for `routineOn`'s routine. Undefined without a schedule. */
+export const routineInWords = (routine) =>
+	RHYTHM_WORDS[routine.rhythm]?.(routine).replace('Every 1 ', 'Every ');

@@ -35,23 +35,26 @@ export function nextSite(treatment, records, date) {
 export const dosesOn = (treatments, records, date) =>
 	treatments.flatMap((treatment) => dosesOf(treatment, records, { from: date, to: date })).sort(byDueTime);
 
-/** Last night's dose until morning, and a patch or its like until the next is due. It stays a while once taken. */
+/** Last night's dose until morning, and a patch or its like until she changes it or the next is due. */
 function carriedOver(treatment, records, { today, time }) {
 	const doses = dosesOf(treatment, records, daysBehindDoses(today)).filter(
 		(dose) => !dose.extra && wasOffered(dose),
 	);
 	const last = doses.findLast(({ date }) => date < today);
-	if (!last || (last.record && last.record.takenOn !== today)) return [];
+	if (!last) return [];
 	const isLastNight = time < NIGHT_ENDS && last.time >= EVENING && daysBetween(last.date, today) === 1;
 	const isStillWorn = FORMS[medicineOf(treatment).form]?.lasts && last === doses.at(-1);
-	return isLastNight || (isStillWorn && isTakenOn(treatment, today)) ? [last] : [];
+	const isLate = !last.record || last.record.takenOn === today;
+	return isLastNight || (isStillWorn && isLate && isTakenOn(treatment, today)) ? [last] : [];
 }
 
-/** What Today lists at an HH:mm. A dose from an earlier day keeps its own date. */
-export const dueToday = (treatments, records, clock) => [
-	...treatments.flatMap((treatment) => carriedOver(treatment, records, clock)).sort(byDueTime),
-	...dosesOn(treatments, records, clock.today),
-];
+/** What Today lists at an HH:mm, a patch with its suggested `site`. A dose from an earlier day keeps its own date. */
+export function dueToday(treatments, records, clock) {
+	const earlier = treatments.flatMap((treatment) => carriedOver(treatment, records, clock)).sort(byDueTime);
+	return [...earlier, ...dosesOn(treatments, records, clock.today)].map((dose) =>
+		dose.record ? dose : { ...dose, site: nextSite(dose.treatment, records, clock.today) },
+	);
+}
 
 export const takenAsNeeded = (treatments, date) =>
 	treatments.filter((treatment) => scheduleOn(treatment, date)?.rhythm === 'asNeeded');

@@ -1,4 +1,5 @@
 import { addDays, daysBetween } from '../dates.js';
+import { turnOn } from './compare.js';
 import { doseOn, isTakenOn, treatmentEvents } from './events.js';
 
 // A sequential progestogen starts on day 15, and nothing shorter than this can be judged alone.
@@ -34,4 +35,22 @@ export function regimensOf(treatments, today) {
 			.map((treatment) => ({ treatment, dose: doseOn(treatment, to) }));
 		return { ...group, to, items };
 	});
+}
+
+/** Each regimen as a turn for `compareAround`, newest first, so that things started together get one verdict. */
+export function turnsOfRegimens(treatments, today) {
+	const regimens = regimensOf(treatments, today);
+	const turns = regimens.map(({ from, to, events, items }, index) =>
+		turnOn({
+			type: events.every(({ type }) => type === events[0].type) ? events[0].type : 'mixed',
+			date: from,
+			previousDate: regimens[index - 1]?.from,
+			lastDate: to,
+			isOver: to < today,
+			treatmentIds: events.map(({ treatment }) => treatment.id),
+			events,
+			items,
+		}),
+	);
+	return turns.reverse();
 }

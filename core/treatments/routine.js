@@ -1,5 +1,6 @@
 // A routine is a schedule as a form asks for it. It can stand for two schedules, when a daily start comes first.
 import { addDays, daysBetween } from '../dates.js';
+import { medicineOf } from './medicineOf.js';
 import { RHYTHMS } from './vocabulary.js';
 
 export const NO_ROUTINE = {
@@ -14,7 +15,8 @@ export const NO_ROUTINE = {
 };
 
 /** The routine that holds on a date, or the first one if that is still to come. */
-export function routineOn({ schedules }, date) {
+export function routineOn(treatment, date) {
+	const { schedules } = treatment;
 	const index = Math.max(schedules?.findLastIndex(({ from }) => from <= date) ?? 0, 0);
 	const [now, next] = schedules?.slice(index) ?? [];
 	if (!now || !Object.hasOwn(RHYTHMS, now.rhythm)) return NO_ROUTINE;
@@ -22,6 +24,7 @@ export function routineOn({ schedules }, date) {
 	const isLoading = now.rhythm === 'daily' && next?.rhythm === 'weekdays';
 	const { from, ...schedule } = isLoading ? next : now;
 	const isSingleDay = schedule.rhythm === 'cycle' && schedule.last === 1;
+	const isCounted = Boolean(schedule.length || medicineOf(treatment).combinedDays);
 	return {
 		...NO_ROUTINE,
 		...schedule,
@@ -29,7 +32,7 @@ export function routineOn({ schedules }, date) {
 		rhythm: isSingleDay ? 'every' : schedule.rhythm,
 		loadingDays: isLoading ? daysBetween(date > now.from ? date : now.from, from) : 0,
 		// Kept, so that a new time of day does not start her cycle or her pack again.
-		dayOne: schedule.dayOne ?? from,
+		dayOne: schedule.dayOne ?? (isCounted ? from : null),
 	};
 }
 

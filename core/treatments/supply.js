@@ -22,7 +22,9 @@ export function daysBehindSupplies(treatments, today) {
 }
 
 function firstDayWithout(treatment, records, dosesLeft, today) {
-	let left = dosesLeft - dosesOf(treatment, records, { from: today, to: today }).filter(({ record }) => !record).length;
+	let left =
+		dosesLeft -
+		dosesOf(treatment, records, { from: today, to: today }).filter(({ record }) => !record).length;
 	if (left < 0) return today;
 	const ahead = { from: addDays(today, 1), to: addDays(today, DAYS_A_COUNT_HOLDS) };
 	for (const { date } of eachDoseDue(treatment, ahead)) {

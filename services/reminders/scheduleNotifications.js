@@ -1,4 +1,4 @@
-import { NOTIFICATION_TEXTS, planNotifications } from '@evenkeel/core/reminders/planNotifications';
+import { planNotifications } from '@evenkeel/core/reminders/planNotifications';
 import { createLocks } from '@/device/locks';
 import { notifier } from '@/device/notifier';
 import { signedInAccount } from '@/device/signedInAccount';
@@ -8,12 +8,24 @@ const LAST_PLAN = 'notifications';
 const exclusive = createLocks();
 const inTurn = (action) => exclusive('notifications', action);
 
-const idOf = ({ kind, date }) => `${kind}/${date}`;
+// A reminder keeps its own day, however late she taps it.
+const ROUTES = {
+	reminder: ({ date }) => `/check-in/${date}`,
+	reorder: () => '/more/treatments',
+	check: () => '/more/treatments',
+};
 
-/** The screen that a tapped notification opens. A reminder keeps its own day, however late she taps it. */
+const idOf = ({ kind, date, key }) => [kind, date, key].filter(Boolean).join('/');
+
+export function notificationWithId(id) {
+	const [kind, date, key] = id.split('/');
+	return { kind, date, key };
+}
+
+/** The screen that a tapped notification opens. */
 export function routeForNotification(id) {
-	const [kind, date] = id.split('/');
-	return kind === 'reminder' ? `/check-in/${date}` : '/';
+	const notification = notificationWithId(id);
+	return ROUTES[notification.kind]?.(notification) ?? '/';
 }
 
 async function cancelAllBut(ids) {
@@ -30,9 +42,12 @@ export const scheduleNotifications = (diary, wishes) =>
 		if (earlier.length + upcoming.length > 0) await diary.local.set(LAST_PLAN, [...sent, ...upcoming]);
 
 		await cancelAllBut(upcoming.map(idOf));
+		if (upcoming.some(({ kind }) => kind === 'dose')) await notifier.prepareForDoses();
 		// All are set again, because Android drops an app's alarms on a force stop and still lists them.
 		await Promise.all(
-			upcoming.map((next) => notifier.schedule(next.at, NOTIFICATION_TEXTS[next.kind], idOf(next))),
+			upcoming.map((next) =>
+				notifier.schedule(next.at, next.text, idOf(next), { isDose: next.kind === 'dose' }),
+			),
 		);
 	});
 

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays, localDate, localTime } from '../../dates.js';
-import { DAYS_PLANNED, planNotifications } from '../planNotifications.js';
+import { DAYS_PLANNED } from '../dailyReminders.js';
+import { planNotifications } from '../planNotifications.js';
 
 const plan = (now, wishes) =>
 	planNotifications({ now: Date.parse(now), timeZone: 'UTC', reminderTime: '20:00', ...wishes });

@@ -1,3 +1,0 @@
-import { router } from 'expo-router';
-
-export const openTreatment = ({ id }) => router.navigate({ pathname: '/treatment', params: { id } });

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import { showToast } from '@/lib/toast';
+
+const opener =
+	(pathname) =>
+	({ id }, params) =>
+		router.navigate({ pathname, params: { id, ...params } });
+
+export const openTreatment = opener('/treatment');
+
+/** `params` may give the change's `type` and its `reason`. */
+export const openChange = opener('/treatment-change');
+
+export const openDoses = opener('/doses');
+
+export const openSupply = opener('/supply');
+
+export const askAboutRefill = (treatment) =>
+	showToast('Recorded. Your count had run out. Have you had a refill?', {
+		label: 'Count',
+		onPress: () => openSupply(treatment),
+	});

@@ -1,0 +1,56 @@
+import { addDays, localTime } from '@evenkeel/core/dates';
+import { doseId } from '@evenkeel/core/treatments/doses';
+import { daysBehindSupplies, suppliesOf } from '@evenkeel/core/treatments/supply';
+import { readClock } from '@/services/clock';
+
+function thisMinute() {
+	const { now, timeZone, today } = readClock();
+	return { date: today, time: localTime(now, timeZone) };
+}
+
+const recordOf = (diary, { treatment, date, time, extra }, fields) => ({
+	id: doseId(treatment.id, { date, time, extra }),
+	treatmentId: treatment.id,
+	date,
+	time,
+	extra,
+	tickedAt: new Date(diary.progress.trueTime()).toISOString(),
+	...fields,
+});
+
+/** A dose outside any schedule, for this minute. */
+export const extraDose = (treatment, date) => ({
+	treatment,
+	...thisMinute(),
+	...(date && { date }),
+	extra: true,
+});
+
+/**
+ * Records doses as taken now, or on their own day if she `isFillingIn`. Each may bring a `site`.
+ * Resolves to the treatments of which she has now taken more than she counted.
+ */
+export async function takeDoses(diary, doses, { isFillingIn } = {}) {
+	const { date: today, time } = thisMinute();
+	const when = (dose) => (isFillingIn ? { takenOn: dose.date } : { takenOn: today, takenTime: time });
+	const records = doses.map((dose) =>
+		recordOf(diary, dose, { status: 'taken', site: dose.site, ...when(dose) }),
+	);
+	await diary.save('doses', records);
+
+	const treatments = doses.map(({ treatment }) => treatment).filter(({ supply }) => supply);
+	if (treatments.length === 0) return [];
+	const ticks = await diary.read('doses', daysBehindSupplies(treatments, today));
+	return suppliesOf(treatments, ticks, today)
+		.filter(({ mayBeRefilled }) => mayBeRefilled)
+		.map(({ treatment }) => treatment);
+}
+
+export const skipDose = (diary, dose) => diary.save('doses', [recordOf(diary, dose, { status: 'skipped' })]);
+
+/** Corrects when she took a dose. For a late one, a time that has not come yet means yesterday. */
+export function retimeDose(diary, record, takenTime) {
+	const { date: today, time } = thisMinute();
+	const isYesterday = record.takenOn === today && record.date < today && takenTime > time;
+	return diary.update('doses', record, { takenTime, ...(isYesterday && { takenOn: addDays(today, -1) }) });
+}
