@@ -152,15 +152,18 @@ function timesOf(answers, rule, isBrief) {
 	]);
 }
 
-/** Puts answers together as a record's fields and times. `isBrief` lets one time stand for many. */
-export function recordOf(answers, rule, { deletedAt = '', isBrief }) {
+/**
+ * Puts answers together as a record's fields and times. `isBrief` lets one time stand for many,
+ * and lets `updatedAt` stand for all unless the record `isPatch`.
+ */
+export function recordOf(answers, rule, { deletedAt = '', isBrief, isPatch }) {
 	let updatedAt = later(deletedAt, NEVER);
 	for (const { at } of answers.values()) updatedAt = later(updatedAt, at);
 	const fields = { ...fieldsOf(answers), updatedAt };
 
 	const mayBeBrief = isBrief && !rule.namesEveryTime;
 	const isImplied = ([key, { at }]) => at === updatedAt && !key.includes('~') && fieldOf(key) in fields;
-	if (mayBeBrief && !deletedAt && [...answers].every(isImplied)) return fields;
+	if (mayBeBrief && !isPatch && !deletedAt && [...answers].every(isImplied)) return fields;
 	return {
 		...fields,
 		changedAt: { ...timesOf(answers, rule, mayBeBrief), ...(deletedAt && { deleted: deletedAt }) },

@@ -25,7 +25,7 @@ function takeApart(entity, records) {
 
 const withAnswers = ({ changedAt, ...record }, answers, rule, options) => ({
 	...record,
-	...recordOf(answers, rule, options),
+	...recordOf(answers, rule, { ...options, isPatch: true }),
 });
 
 const timed = (answers, timeOf) =>
@@ -96,11 +96,12 @@ export function timedKeys(entity, record) {
 
 /** A record as the patch of some of its answers. Without `keys`, all of it competes. */
 export function onlyKeys(entity, record, keys) {
-	if (!keys || record.deleted) return record;
+	if ((!keys && record.changedAt) || record.deleted) return record;
 	const {
 		rule,
 		sides: [answers],
 	} = takeApart(entity, [record]);
+	if (!keys) return withAnswers(record, answers, rule, { isBrief: true });
 	const own = timed(answers, (key, { at }) => (keys.includes(key) ? at : ''));
 	return withAnswers(record, own, rule, { deletedAt: keys.includes('deleted') ? deletionTime(record) : '' });
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { blankCheckIn } from '@evenkeel/core/diary/checkIns';
-import { anEpisode } from '../support/records.js';
+import { anEpisode, aSymptom } from '../support/records.js';
 import { startTwoPhones, syncInTurn } from '../support/syncingPhone.js';
 import { MINUTE_MS, startSyncServer } from '../support/syncServer.js';
 
@@ -135,6 +135,20 @@ bothEndWith(
 		server.clock.pass(-120 * MINUTE_MS);
 		await a.checkIn({ mood: 5 });
 		await b.checkIn({ sleepQuality: 1 });
+	},
+);
+
+bothEndWith(
+	'a record made on two phones merges, though one has been edited since',
+	'symptomDefs',
+	{ name: 'Itchy skin', order: 2 },
+	async (a, b) => {
+		const [symptom] = await a.diary.save('symptomDefs', [aSymptom('Itching')]);
+		aMinuteLater();
+		await b.diary.save('symptomDefs', [aSymptom('Itching', { order: 2 })]);
+		aMinuteLater();
+		await a.diary.update('symptomDefs', symptom, { name: 'Itchy skin' });
+		b.beforeReplyTo('get', a.sync);
 	},
 );
 
