@@ -9,7 +9,7 @@ export function syncTransport(client) {
 	}
 
 	return {
-		pull: (since, seen) => send({ method: 'GET', params: { since, seen } }),
+		pull: (since, seen, bytes) => send({ method: 'GET', params: { since, seen, bytes } }),
 		push: (upload, seen) => send({ method: 'POST', params: { seen }, data: upload }),
 	};
 }

@@ -24,5 +24,7 @@ export const LIMITS = {
 	recordCharacters: 100_000,
 	recordDepth: 8,
 	recordsPerUpload: 1000,
+	valuesPerUpload: 1_000_000,
+	containersPerUpload: 250_000,
 	uploadBytes: 8 * 1024 * 1024,
 };

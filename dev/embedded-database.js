@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import { createPgConfig } from '@electric-sql/pglite/node-postgres';
@@ -20,10 +20,21 @@ async function lockFolder(folder) {
 	});
 }
 
+// PGlite cannot open a folder that it was killed while making, so the folder gets its name only once it is whole.
+async function filesIn(folder) {
+	const files = path.join(folder, 'postgres');
+	if (existsSync(files)) return files;
+	const unfinished = `${files}.unfinished`;
+	rmSync(unfinished, { recursive: true, force: true });
+	await (await PGlite.create(unfinished)).close();
+	renameSync(unfinished, files);
+	return files;
+}
+
 /** PostgreSQL inside this process: in `folder`, or in memory without one. */
 export async function openEmbeddedDatabase(folder) {
 	const unlock = folder ? await lockFolder(folder) : null;
-	const pglite = await PGlite.create(folder && path.join(folder, 'postgres'));
+	const pglite = await PGlite.create(folder && (await filesIn(folder)));
 	const db = connect({ ...createPgConfig(pglite), max: 1, idleTimeoutMillis: 0 });
 
 	async function close() {

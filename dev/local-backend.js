@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { startJobs } from '@evenkeel/server/jobs';
 import { openEmbeddedDatabase } from './embedded-database.js';
@@ -9,7 +9,8 @@ import { startStandIn } from './stand-in.js';
 // Kept beside the data, so that a restart signs nobody out.
 function secretIn(folder) {
 	const file = path.join(folder, 'secret');
-	if (!existsSync(file)) writeFileSync(file, randomBytes(32).toString('hex'), { mode: 0o600 });
+	// A kill can leave the file empty.
+	if (!statSync(file, { throwIfNoEntry: false })?.size) writeFileSync(file, randomBytes(32).toString('hex'), { mode: 0o600 });
 	return readFileSync(file, 'utf8');
 }
 

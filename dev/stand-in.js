@@ -32,6 +32,8 @@ export async function startStandIn({
 		db,
 		secret,
 		mailer: inbox.mailer,
+		secureCookies: 'auto',
+		operator: { name: 'Evenkeel', email: 'hello@evenkeel.test' },
 		...chat.services,
 		...paying.services,
 		...serverOptions,

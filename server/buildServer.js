@@ -1,7 +1,6 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
@@ -12,12 +11,15 @@ import { RATE_LIMITS } from './auth/rateLimits.js';
 import { authRoutes } from './auth/routes.js';
 import { authenticate } from './auth/sessions.js';
 import { chatRoutes } from './assistant/routes.js';
+import { addClientAddress } from './http/clientAddress.js';
+import { createFairShare } from './http/fairShare.js';
 import { NEEDS_TOKEN, OPEN_API } from './http/openApi.js';
 import { operationsRoutes } from './http/operations.js';
 import { Refusal } from './http/refusal.js';
 import { replyToError } from './http/replyToError.js';
-import { SECURITY_HEADERS } from './http/securityHeaders.js';
+import { addSecurityHeaders } from './http/securityHeaders.js';
 import { replyNotFound, serveWebApp } from './http/serveWebApp.js';
+import { storeNotificationRoutes } from './purchases/notifications.js';
 import { purchasesRoutes } from './purchases/routes.js';
 import { reportsRoutes } from './reports/routes.js';
 import { PAGE_SIZE } from './sync/pull.js';
@@ -47,6 +49,10 @@ async function signedInApi(app, { services }) {
 		errorResponseBuilder: () =>
 			new Refusal(429, 'rate_limited', 'That is too many requests. Please try again in a minute.'),
 	});
+	// After the rate limit, which bounds how many can wait.
+	app.addHook('onRoute', (route) => {
+		route.preParsing = [route.preParsing ?? [], services.fairShare.waitForTurn].flat();
+	});
 	for (const routes of SIGNED_IN_ROUTES) app.register(routes, { services });
 }
 
@@ -61,6 +67,7 @@ async function api(app, { services }) {
 	});
 	app.register(operationsRoutes, { services });
 	app.register(authRoutes, { services });
+	app.register(storeNotificationRoutes, { services });
 	app.register(signedInApi, { services });
 }
 
@@ -73,6 +80,7 @@ export async function buildServer({
 	webRoot,
 	webOrigins = [],
 	trustProxy = false,
+	secureCookies = true,
 	logger = false,
 	...given
 }) {
@@ -81,6 +89,7 @@ export async function buildServer({
 		pageSize: PAGE_SIZE,
 		rateLimits: RATE_LIMITS,
 		callsPerMinute: CALLS_PER_MINUTE,
+		fairShare: createFairShare(),
 		keys: await createKeys(secret),
 		...given,
 	};
@@ -90,8 +99,10 @@ export async function buildServer({
 		trustProxy,
 		bodyLimit: BODY_BYTES,
 		requestTimeout: REQUEST_TIMEOUT_MS,
+		connectionTimeout: REQUEST_TIMEOUT_MS,
 	});
 	app.decorate('services', services);
+	addClientAddress(app, trustProxy);
 	app.setValidatorCompiler(validatorCompiler);
 	app.setSerializerCompiler(serializerCompiler);
 	app.setErrorHandler(replyToError);
@@ -100,8 +111,8 @@ export async function buildServer({
 		if (!app.server.listening) reply.header('connection', 'close');
 	});
 	await app.register(swagger, OPEN_API);
-	await app.register(helmet, SECURITY_HEADERS);
-	await app.register(cookie);
+	app.addHook('onRequest', addSecurityHeaders);
+	await app.register(cookie, { parseOptions: { secure: secureCookies } });
 	await app.register(cors, { origin: webOrigins, credentials: true, methods: ['GET', 'POST', 'DELETE'] });
 	app.register(api, { services });
 	if (webRoot) app.register(serveWebApp, { root: webRoot });

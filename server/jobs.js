@@ -1,11 +1,13 @@
 import { Cron } from 'croner';
 import { forgetExpired } from './auth/forgetExpired.js';
+import { endStuckTransactions } from './db/timeLimits.js';
 import { describeFault } from './http/replyToError.js';
 import { runNightly } from './patterns/nightly.js';
 import { collectRefunds, recheckPurchases } from './purchases/upkeep.js';
 import { releaseAbandonedReports } from './reports/settleReport.js';
 
 const JOBS = [
+	['*/5 * * * * *', endStuckTransactions],
 	['* * * * *', releaseAbandonedReports],
 	['*/10 * * * *', recheckPurchases],
 	['@hourly', collectRefunds],

@@ -3,9 +3,7 @@ import { believableChange } from '@evenkeel/core/sync/clocks';
 import { aboutEntity } from '@evenkeel/core/sync/entities';
 import { entityOfShard } from '@/store/shards';
 
-// Well under the server's limits, so that an upload finishes on a weak signal.
 const BATCH_RECORDS = LIMITS.recordsPerUpload / 2;
-const BATCH_CHARACTERS = 250_000;
 
 const keyOf = (entity, id) => `${entity}|${id}`;
 
@@ -19,7 +17,7 @@ export function openOutbox(shards) {
 		shards.change(changes, (entry, item) => (isUnchanged(entry, item) ? revise(entry, item) : entry));
 
 	// A shard that cannot be read holds up no other. Its error is thrown once nothing else is left to send.
-	async function fillBatch(passedOver) {
+	async function fillBatch(passedOver, mostCharacters) {
 		const batch = [];
 		const failures = [];
 		let characters = 0;
@@ -29,7 +27,7 @@ export function openOutbox(shards) {
 				if (change.unsynced.refusal || passedOver.has(keyOf(change.entity, change.record.id))) continue;
 				batch.push(change);
 				characters += JSON.stringify(change.record).length;
-				if (batch.length === BATCH_RECORDS || characters > BATCH_CHARACTERS) return batch;
+				if (batch.length === BATCH_RECORDS || characters > mostCharacters) return batch;
 			}
 		}
 		if (batch.length === 0 && failures.length > 0) throw failures[0];
@@ -37,12 +35,12 @@ export function openOutbox(shards) {
 	}
 
 	/** The next upload. Times from a fast clock are corrected on disk first, so that a retry sends the same. */
-	async function nextBatch(serverNow, passedOver = new Set()) {
-		const batch = await fillBatch(passedOver);
+	async function nextBatch(serverNow, passedOver = new Set(), mostCharacters = Infinity) {
+		const batch = await fillBatch(passedOver, mostCharacters);
 		const tooLate = batch.filter(({ record }) => believableChange(record, serverNow) !== record);
 		if (tooLate.length === 0) return batch;
 		await amend(tooLate, (entry) => ({ ...entry, record: believableChange(entry.record, serverNow) }));
-		return nextBatch(serverNow, passedOver);
+		return nextBatch(serverNow, passedOver, mostCharacters);
 	}
 
 	/**

@@ -1,4 +1,5 @@
 import { onlyKeys } from '@evenkeel/core/sync/patches';
+import { createCallSizer, PAGE_SIZES, UPLOAD_SIZES } from '@/store/callSizes';
 import { StoreError } from '@/store/errors';
 
 const STORAGE_FAULTS = ['unreadable', 'damaged', 'unwritable'];
@@ -16,13 +17,16 @@ function uploadOf(batch) {
 // `seen` is always saved before anything counts as synced, so that a server which loses it is found out.
 async function exchange({ inbox, outbox, progress, state }, transport) {
 	const passedOver = new Set();
+	const pageSize = createCallSizer(PAGE_SIZES, progress.trueTime);
+	const uploadSize = createCallSizer(UPLOAD_SIZES, progress.trueTime);
+	let hasMadeRoom = false;
 
 	/** Resolves to whether there is more to pull. */
 	async function pullPage() {
 		const { since, seen } = await progress.reload();
 		const readClocks = progress.compareClocks();
 		const storePage = inbox.expectPage();
-		const page = await transport.pull(since, seen);
+		const page = await pageSize.timed(() => transport.pull(since, seen, pageSize.next()));
 		await progress.update({ seen: page.seen, ...readClocks(page) });
 		if (!(await storePage(page))) return true;
 		await progress.moveCursor(page);
@@ -31,11 +35,12 @@ async function exchange({ inbox, outbox, progress, state }, transport) {
 
 	/** Resolves to whether there was anything to send. */
 	async function pushBatch() {
-		const batch = await outbox.nextBatch(progress.trueTime(), passedOver);
+		const batch = await outbox.nextBatch(progress.trueTime(), passedOver, uploadSize.next());
 		if (batch.length === 0) return false;
-		const { seen, ...receipt } = await transport.push(uploadOf(batch), state.getState().seen);
+		const { seen, ...receipt } = await uploadSize.timed(() => transport.push(uploadOf(batch), state.getState().seen));
 		await progress.update({ seen });
 		for (const key of await outbox.settle(batch, receipt)) passedOver.add(key);
+		hasMadeRoom ||= batch.some(({ record }) => record.deleted);
 		return true;
 	}
 
@@ -45,6 +50,11 @@ async function exchange({ inbox, outbox, progress, state }, transport) {
 		throw error;
 	});
 	while (await pushBatch()) more = true;
+	if (hasMadeRoom) {
+		// What a full account refused may fit now.
+		await outbox.retry((await outbox.list()).filter(({ unsynced }) => unsynced.refusal));
+		while (await pushBatch());
+	}
 	while (more) more = await pullPage();
 
 	// A pull has by now confirmed whatever an older server stored without saying so.
@@ -54,7 +64,7 @@ async function exchange({ inbox, outbox, progress, state }, transport) {
 
 /**
  * One round of sync for every entity. It is safe to stop at any step and run again.
- * @param {{ pull: (since?: string, seen: string) => Promise<object>, push: (upload: object, seen: string) => Promise<object> }} transport
+ * @param {{ pull: (since?: string, seen: string, bytes: number) => Promise<object>, push: (upload: object, seen: string) => Promise<object> }} transport
  */
 export function syncOnce(diary, transport) {
 	return diary.exclusive('sync', async () => {

@@ -20,6 +20,7 @@ const dayRoute = ({ date }) => `/day/${date}`;
  * - `schema()`: a function, so that a launch builds no schema.
  * - `label` and `route(record)`: what she calls one, and the screen that shows it.
  * - `mustKnow`: choices that the server's own rules read, so that it refuses a value that it does not know.
+ * - `quota`: how many `records` and `megabytes` an account may hold, where the default does not suit.
  * - `sheet`: its spreadsheet in an export. Without one, it goes into the sheet for the rest.
  * - `sameAs(record)`: what tells an import that she already has a record, beside its id.
  *
@@ -39,6 +40,7 @@ export const ENTITIES = {
 		schema: () => symptomDefSchema,
 		label: 'symptom',
 		route: () => '/more/symptoms',
+		quota: { records: 1000, megabytes: 2 },
 	},
 	triggerDefs: {
 		hers: true,

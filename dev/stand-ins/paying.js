@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@evenkeel/core/dates';
-import { reportContent } from '@evenkeel/core/reports/content';
+import { composeInWorker } from '@evenkeel/server/reports/makeReport';
 import { readStoreToken, writeStoreToken } from './store-tokens.js';
 
 const PERIOD_DAYS = { plus_month: 30, plus_year: 365 };
@@ -32,9 +32,9 @@ export function payingStandIn({ now = Date.now } = {}) {
 	};
 
 	let reportsFail = false;
-	function composeReport(diary, days) {
+	function composeReport(input, signal) {
 		if (reportsFail) throw new Error('Reports were told to fail.');
-		return reportContent(diary, days);
+		return composeInWorker(input, signal);
 	}
 
 	return {

@@ -28,7 +28,7 @@ test('the OpenAPI document comes from the schemas, and every call that it locks 
 		Object.entries(methods).map(([method, { security }]) => ({ path, method, security })),
 	);
 	for (const { path, method, security } of calls) {
-		assert.equal(Boolean(security), !/^\/(auth|health)/.test(path), path);
+		assert.equal(Boolean(security), !/^\/(auth|health|operator)/.test(path), path);
 		if (security) assert.equal((await backend.call(method.toUpperCase(), path)).status, 401, path);
 	}
 });

@@ -1,19 +1,34 @@
-import { backupText } from '@evenkeel/core/transfer/backup';
-import { sql } from 'kysely';
+import { Readable } from 'node:stream';
+import { ENTITIES } from '@evenkeel/core/sync/entities';
+import { backupOpening } from '@evenkeel/core/transfer/backup';
+import { readPage, recordsOf } from '../db/records.js';
 import { presentUser } from '../db/users.js';
 
-/** Her backup as JSON text. One query reads it all, so it shows a single moment. */
+const PAGE = { by: 'position', count: 2000, bytes: 512 * 1024 };
+
+async function* listText(db, userId, entity) {
+	const live = recordsOf(db, userId).where('entity', '=', entity).where('deleted', '=', false);
+	for (let after = ''; ; ) {
+		const { rows, isFull } = await readPage(db, live.where('position', '>', after), PAGE);
+		if (rows.length > 0) yield `${after && ',\n'}${rows.map(({ json }) => json).join(',\n')}`;
+		if (!isFull) return;
+		after = rows.at(-1).key;
+	}
+}
+
+/** Her backup as a stream of JSON text. It is read page by page, so a slow download holds no connection. */
 export async function exportAccount({ db, now }, user) {
-	const rows = await db
-		.selectFrom('records')
-		.select(['entity', sql`string_agg(body::text, ${',\n'} order by position)`.as('json')])
-		.where('user_id', '=', user.id)
-		// PostgreSQL's JSON operators fail on a note that holds \u0000. A tombstone always ends this way.
-		.where(sql`body::text`, 'not like', '%"deleted":true}')
-		.groupBy('entity')
-		.execute();
-	return backupText(
-		{ user: presentUser(user, now()), exportedAt: new Date(now()).toISOString() },
-		Object.fromEntries(rows.map(({ entity, json }) => [entity, [json]])),
-	);
+	const used = await db.selectFrom('record_usage').select('entity').where('user_id', '=', user.id).execute();
+	const held = used.map(({ entity }) => entity);
+
+	async function* text() {
+		yield backupOpening({ user: presentUser(user, now()), exportedAt: new Date(now()).toISOString() });
+		for (const entity of new Set([...Object.keys(ENTITIES), ...held])) {
+			yield `,\n"${entity}":[\n`;
+			if (held.includes(entity)) yield* listText(db, user.id, entity);
+			yield '\n]';
+		}
+		yield '\n}\n';
+	}
+	return Readable.from(text(), { objectMode: false });
 }

@@ -1,45 +1,46 @@
+import { sql } from 'kysely';
+import { Refusal } from '../http/refusal.js';
 import { rowsOf } from './rowsOf.js';
 
 // Sorts after every date, so that a first sync, which reads backwards, starts with undated records.
 const UNDATED = 'undated';
 
-/** Raises her stamp by at least `count`, and returns it. Stamps are microseconds that only ever rise for one user. */
-export async function takeStamps(trx, userId, count, now) {
-	const [{ stamp }] = await rowsOf(
-		trx,
-		`with raised as (update users set stamp = greatest(stamp, $2) + $3 where id = $1 returning id, stamp)
-		insert into stamps (user_id, stamp) select id, stamp from raised returning stamp`,
-		[userId, now * 1000, count],
-	);
-	return stamp;
-}
+const LIST_MEGABYTES = 16;
+
+// Stamps are microseconds that only ever rise for one user. JSON text has no line breaks, so they part the bodies.
+const WRITE = `with raised as (
+		update users set stamp = greatest(stamp, $2) + $3, profile = coalesce($4, profile)
+		where id = $1 and stamp = coalesce($5, stamp)
+		returning id, stamp
+	), written as (
+		insert into records (user_id, entity, id, stamp, position, body)
+		select raised.id, entity, given.id, raised.stamp - $3 + place, position, body
+		from raised, unnest($6::text[], $7::text[], $8::text[], string_to_array($9, chr(10))::json[])
+			with ordinality as given (entity, id, position, body, place)
+		on conflict (user_id, entity, id)
+		do update set stamp = excluded.stamp, position = excluded.position, body = excluded.body
+	)
+	insert into stamps (user_id, stamp) select id, stamp from raised returning stamp`;
 
 /**
- * Stores `{ entity, record }` pairs under fresh stamps, which puts them in her next pull.
- * Call it inside `withLockedUser`, with each record at most once.
+ * Stores `{ entity, record }` pairs, each at most once, and any new `profile`, which puts them in her next pull.
+ * Call it inside `withLockedUser`, or give `ifStamp`: it then writes only if her stamp is still that.
  * @returns {Promise<number | undefined>} her new stamp, if anything was written
  */
-export async function writeRecords(trx, userId, entries, now) {
-	if (entries.length === 0) return undefined;
-	const last = await takeStamps(trx, userId, entries.length, now);
-
-	const rows = entries.map(({ entity, record }, index) => [
-		entity,
-		record.id,
-		last - entries.length + 1 + index,
-		`${record.date ?? UNDATED}|${entity}|${record.id}`,
-		JSON.stringify(record),
+export async function writeRecords(db, userId, entries, now, { profile, ifStamp } = {}) {
+	if (entries.length === 0 && !profile) return undefined;
+	const [written] = await rowsOf(db, WRITE, [
+		userId,
+		now * 1000,
+		Math.max(entries.length, 1),
+		JSON.stringify(profile),
+		ifStamp,
+		entries.map(({ entity }) => entity),
+		entries.map(({ record }) => record.id),
+		entries.map(({ entity, record }) => `${record.date ?? UNDATED}|${entity}|${record.id}`),
+		entries.map(({ record }) => JSON.stringify(record)).join('\n'),
 	]);
-	const columns = rows[0].map((_, column) => rows.map((row) => row[column]));
-	await rowsOf(
-		trx,
-		`insert into records (user_id, entity, id, stamp, position, body)
-		select $1::uuid, * from unnest($2::text[], $3::text[], $4::bigint[], $5::text[], $6::json[])
-		on conflict (user_id, entity, id) do update set stamp = excluded.stamp, position = excluded.position,
-			body = excluded.body`,
-		[userId, ...columns],
-	);
-	return last;
+	return written?.stamp;
 }
 
 /** Her records with these ids, tombstones included. */
@@ -53,17 +54,39 @@ export async function findRecords(db, userId, entity, ids) {
 	return rows.map(({ body }) => body);
 }
 
+export const recordsOf = (db, userId) => db.selectFrom('records').where('user_id', '=', userId);
+
+/**
+ * The first of some `records` by `position` or `stamp`: up to `count`, ending with the one that reaches `bytes`.
+ * Each row has its `entity`, its `json` as text, and as `key` the value that it was sorted by.
+ */
+export async function readPage(db, records, { by, direction = 'asc', count, bytes }) {
+	const total = sql`sum(bytes) over (order by ${sql.ref(by)} ${sql.raw(direction)} rows unbounded preceding)`;
+	const sized = records
+		.select(['entity', 'body', 'bytes', `${by} as key`, total.as('total')])
+		.orderBy(by, direction)
+		.$if(Boolean(count), (query) => query.limit(count));
+	const rows = await db
+		.selectFrom(sized.as('sized'))
+		.select(['entity', 'key', 'total', sql`body::text`.as('json')])
+		.where(sql`total - bytes`, '<', bytes)
+		.orderBy('key', direction)
+		.execute();
+	return { rows, isFull: rows.length === count || rows.at(-1)?.total >= bytes };
+}
+
 /** Her live records of one entity, oldest first: all of them, or those dated within `range`. */
 export async function listRecords(db, userId, entity, range) {
-	const rows = await db
-		.selectFrom('records')
-		.select('body')
-		.where('user_id', '=', userId)
+	const records = recordsOf(db, userId)
 		.where('entity', '=', entity)
+		.where('deleted', '=', false)
 		.$if(Boolean(range), (query) =>
 			query.where('position', '>', range.from).where('position', '<', `${range.to}~`),
-		)
-		.orderBy('position')
-		.execute();
-	return rows.map(({ body }) => body).filter(({ deleted }) => !deleted);
+		);
+	const { rows, isFull } = await readPage(db, records, { by: 'position', bytes: LIST_MEGABYTES * 2 ** 20 });
+	if (isFull) {
+		const message = `These days hold over ${LIST_MEGABYTES} MB of entries, which is more than can be read at once.`;
+		throw new Refusal(422, 'too_much_data', message);
+	}
+	return rows.map(({ json }) => JSON.parse(json));
 }

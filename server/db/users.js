@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { profileSchema } from '@evenkeel/core/schemas/user';
 import { sql } from 'kysely';
+import { createQueues } from '../createQueues.js';
 import { accountDeleted, signedOut } from '../http/refusal.js';
 import { rowsOf } from './rowsOf.js';
 
 // Dated at the epoch, so that her first change wins whatever her phone's clock says.
 const NEW_PROFILE = JSON.stringify(profileSchema.parse({ updatedAt: new Date(0).toISOString() }));
+
+// Her writes wait here, so that they hold one pooled connection between them.
+const writes = createQueues(1);
 
 /** A row of `users` as the API shows it. */
 export function presentUser(row, now) {
@@ -40,13 +44,15 @@ export async function missingAccount(db, userId) {
 }
 
 /**
- * Runs `change(trx, userRow)` in a transaction that holds her row. Every write to her data goes through here,
- * which makes it atomic across processes and commits her stamps in order.
+ * Runs `change(trx, userRow)` in a transaction that holds her row, which makes it atomic across processes
+ * and commits her stamps in order.
  */
 export function withLockedUser(db, userId, change) {
-	return db.transaction().execute(async (trx) => {
-		const [user] = await rowsOf(trx, 'select * from users where id = $1 for update', [userId]);
-		if (!user) throw await missingAccount(trx, userId);
-		return change(trx, user);
-	});
+	return writes.run(userId, () =>
+		db.transaction().execute(async (trx) => {
+			const [user] = await rowsOf(trx, 'select * from users where id = $1 for update', [userId]);
+			if (!user) throw await missingAccount(trx, userId);
+			return change(trx, user);
+		}),
+	);
 }

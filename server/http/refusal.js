@@ -9,3 +9,5 @@ export class Refusal extends Error {
 export const signedOut = () => new Refusal(401, 'signed_out', 'Please sign in again.');
 
 export const accountDeleted = () => new Refusal(410, 'account_deleted', 'This account has been deleted.');
+
+export const busy = () => new Refusal(503, 'busy', 'That is taking too long just now. Please try again.');

@@ -1,4 +1,5 @@
-import { Refusal } from './refusal.js';
+import { isTimeOut } from '../db/timeLimits.js';
+import { busy, Refusal } from './refusal.js';
 
 /** Where a fault happened, without its message: a database or mail error can quote her data. */
 export function describeFault(error) {
@@ -8,6 +9,8 @@ export function describeFault(error) {
 }
 
 const writeSize = (bytes) => (bytes >= 2 ** 20 ? `${bytes / 2 ** 20} MB` : `${bytes / 2 ** 10} kB`);
+
+const ourFault = () => new Refusal(500, 'failed', 'Something went wrong on our side. Please try again.');
 
 /** The refusal for an error that the caller caused, or null for a fault of ours. */
 function refusalFor(error, request) {
@@ -32,14 +35,9 @@ function refusalFor(error, request) {
 
 export function replyToError(error, request, reply) {
 	const refusal = refusalFor(error, request);
-	if (!refusal) {
-		request.log.error({ fault: describeFault(error) }, 'request failed');
-		return reply
-			.code(500)
-			.send({ error: 'failed', message: 'Something went wrong on our side. Please try again.' });
-	}
+	if (!refusal) request.log.error({ fault: describeFault(error) }, 'request failed');
 
-	const { statusCode, code, message, details } = refusal;
+	const { statusCode, code, message, details } = refusal ?? (isTimeOut(error) ? busy() : ourFault());
 	if (statusCode === 429 && details.resetsAt) {
 		const waitMs = new Date(details.resetsAt) - request.server.services.now();
 		reply.header('retry-after', Math.max(1, Math.ceil(waitMs / 1000)));

@@ -1,5 +1,7 @@
-/** Options for @fastify/helmet. The web app may load from and talk to its own origin only. */
-export const SECURITY_HEADERS = {
+import helmet from 'helmet';
+
+// Made once. Fastify's plugin for helmet would make it again for every request.
+const setHeaders = helmet({
 	contentSecurityPolicy: {
 		directives: {
 			'font-src': ["'self'"],
@@ -10,4 +12,7 @@ export const SECURITY_HEADERS = {
 			'upgrade-insecure-requests': null,
 		},
 	},
-};
+});
+
+/** A hook. The web app may load from and talk to its own origin only. */
+export const addSecurityHeaders = (request, reply, done) => setHeaders(request.raw, reply.raw, done);

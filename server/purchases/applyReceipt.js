@@ -8,11 +8,15 @@ import { purchaseTaken } from './refusals.js';
 
 const findUser = (trx, id) => trx.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
 
-// A subscription outlives a deleted account. Its later payments may go to her new one.
-async function isForAnother(trx, userId, { accountId }) {
-	return (
-		accountId !== userId && z.uuid().safeParse(accountId).success && Boolean(await findUser(trx, accountId))
-	);
+/** The account that a purchase was made for. Once that is deleted, later payments may go to her new one. */
+export async function buyerOf(db, { accountId }) {
+	return z.uuid().safeParse(accountId).success ? (await findUser(db, accountId))?.id : undefined;
+}
+
+/** A slow or out-of-date answer never undoes a grant or a refund. One asked for since can reverse a refund. */
+function isOutdated({ status, showsRefunds, askedAt }, held) {
+	if (held.state !== 'refunded') return status === 'pending';
+	return !(status === 'paid' && showsRefunds && askedAt >= Date.parse(held.updatedAt));
 }
 
 /** True for exactly one caller, ever. */
@@ -53,12 +57,10 @@ export function applyReceipt({ db, now }, userId, receipt) {
 		const isHers = known?.payment_hash === receipt.paymentHash;
 		const isPaid = receipt.status === 'paid';
 
-		if (!isHers && (await isForAnother(trx, userId, receipt))) throw purchaseTaken();
+		if (!isHers && ((await buyerOf(trx, receipt)) ?? userId) !== userId) throw purchaseTaken();
 		if (!isHers && isPaid && !(await spend(trx, receipt.paymentHash))) throw purchaseTaken();
 
-		// A payment only moves forward, so a slow or out-of-date answer never undoes a grant or a refund.
-		const isStale = isHers && (held.state === 'refunded' || receipt.status === 'pending');
-		const changes = isStale ? {} : purchaseOf(receipt, held, now());
+		const changes = isHers && isOutdated(receipt, held) ? {} : purchaseOf(receipt, held, now());
 		const purchase = await savePurchase(trx, userId, { held, changes }, now());
 
 		const watch = {

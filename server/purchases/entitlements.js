@@ -23,12 +23,24 @@ async function settlePlus(trx, userId) {
 
 const creditsFrom = (purchase) => (purchase?.state === 'active' ? purchase.quantity : 0);
 
+/** Resolves to the record. A refund notes the credits that she had used, so that reversing it does not repeat them. */
+async function settleCredits(trx, userId, held, { creditsUsed = 0, ...record }) {
+	const change = creditsFrom(record) - creditsFrom(held) - creditsUsed;
+	const { credits } = await trx
+		.selectFrom('users')
+		.select('report_credits as credits')
+		.where('id', '=', userId)
+		.executeTakeFirst();
+	await changeCredits(trx, userId, change);
+	return credits + change < 0 ? { creditsUsed: -(credits + change), ...record } : record;
+}
+
 /** Stores a purchase's `changes`, and moves her tier or credits to match. Call it inside `withLockedUser`. */
 export async function savePurchase(trx, userId, { held, changes }, now) {
 	if (held && Object.keys(changes).every((field) => changes[field] === held[field])) return held;
-	const record = { ...held, ...changes, updatedAt: new Date(now).toISOString(), deleted: false };
+	const changed = { ...held, ...changes, updatedAt: new Date(now).toISOString(), deleted: false };
+	const record = isSubscription(changed.product) ? changed : await settleCredits(trx, userId, held, changed);
 	await writeRecords(trx, userId, [{ entity: 'purchases', record }], now);
 	if (isSubscription(record.product)) await settlePlus(trx, userId);
-	else await changeCredits(trx, userId, creditsFrom(record) - creditsFrom(held));
 	return record;
 }

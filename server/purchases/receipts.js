@@ -6,9 +6,11 @@ import { unknownPurchase } from './refusals.js';
  * What a store says about a token now. Times are in milliseconds.
  * @typedef {object} Receipt
  * @property {string} purchaseKey The same for every renewal of a subscription.
+ * @property {string} [earlierPurchaseKey] The subscription that this one follows or replaces.
  * @property {string} paymentKey New each time that she is charged.
  * @property {string} product
  * @property {'pending' | 'paid' | 'refunded'} status
+ * @property {boolean} [showsRefunds] Whether "paid" also says that no refund stands.
  * @property {string} [accountId] The account that it was bought for.
  * @property {number} [quantity]
  * @property {number} [boughtAt]
@@ -21,15 +23,19 @@ import { unknownPurchase } from './refusals.js';
 export const hashStoreKey = (store, key) =>
 	createHash('sha256').update(`${store.name}:${key}`).digest('base64url');
 
-/** The `Receipt` from the store that issued a token, with its purchase's `id` and its `paymentHash`. */
-export async function fetchReceipt({ stores = [] }, storeToken) {
+/** The `Receipt` from the store that issued a token, with its keys as `id`, `earlierId` and `paymentHash`. */
+export async function fetchReceipt({ stores = [], now = Date.now }, storeToken) {
+	const askedAt = now();
 	const store = stores.find(({ issued }) => issued(storeToken));
 	const receipt = await store?.lookUp(storeToken);
 	if (!receipt || !Object.hasOwn(PRODUCTS, receipt.product)) throw unknownPurchase();
+	const idOf = (purchaseKey) => purchaseKey && hashStoreKey(store, `purchase:${purchaseKey}`);
 	return {
 		...receipt,
 		storeToken,
-		id: hashStoreKey(store, `purchase:${receipt.purchaseKey}`),
+		askedAt,
+		id: idOf(receipt.purchaseKey),
+		earlierId: idOf(receipt.earlierPurchaseKey),
 		paymentHash: hashStoreKey(store, receipt.paymentKey),
 	};
 }

@@ -19,7 +19,8 @@ export const purchaseSettings = {
 	APPLE_API_URL: z.url().default('https://api.storekit.apple.com'),
 	APPLE_SANDBOX_API_URL: z.url().default('https://api.storekit-sandbox.apple.com'),
 	GOOGLE_API_URL: z.url().default('https://androidpublisher.googleapis.com'),
-	ACCEPT_TEST_PURCHASES: z.stringbool().default(false),
+	GOOGLE_NOTIFICATION_SECRET: z.string().min(32, 'must be a random secret of 32 characters or more.').optional(),
+	ACCEPT_TEST_PURCHASES: z.stringbool().optional(),
 };
 
 // A store that was half set up would take her money and refuse her token.
@@ -48,7 +49,8 @@ const appleStore = (settings) =>
 		privateKey: fromFile(settings, 'APPLE_PRIVATE_KEY_FILE', createPrivateKey),
 		apiUrls: {
 			Production: settings.APPLE_API_URL,
-			Sandbox: settings.ACCEPT_TEST_PURCHASES ? settings.APPLE_SANDBOX_API_URL : undefined,
+			// App Review buys in the sandbox, against the production server.
+			Sandbox: settings.ACCEPT_TEST_PURCHASES === false ? undefined : settings.APPLE_SANDBOX_API_URL,
 		},
 	});
 
@@ -73,5 +75,5 @@ export function purchaseServices(settings) {
 	const stores = [];
 	if (isTurnedOn(settings, APPLE)) stores.push(appleStore(settings));
 	if (isTurnedOn(settings, GOOGLE)) stores.push(googleStore(settings));
-	return { stores };
+	return { stores, googleNotificationSecret: settings.GOOGLE_NOTIFICATION_SECRET };
 }

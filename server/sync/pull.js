@@ -1,44 +1,34 @@
 import { ENTITIES } from '@evenkeel/core/sync/entities';
-import { sql } from 'kysely';
+import { readPage, recordsOf } from '../db/records.js';
 import { presentUser } from '../db/users.js';
 import { readCursor, writeCursor } from './cursor.js';
 
 export const PAGE_SIZE = 2000;
+const PAGE_BYTES = 2 ** 20;
 
 // Stamps are taken under a lock on her row, so everything up to the stamp on that row is committed.
-const recordsUpTo = ({ db, pageSize }, user, stamp) =>
-	db
-		.selectFrom('records')
-		.select(['entity', sql`body::text`.as('json')])
-		.where('user_id', '=', user.id)
-		.where('stamp', '<=', stamp)
-		.limit(pageSize);
+const recordsUpTo = (db, user, stamp) => recordsOf(db, user.id).where('stamp', '<=', stamp);
 
 /** A first sync reads newest days first, so that Today is usable after one page. */
-async function historyPage(services, user, { stamp, position }) {
-	const rows = await recordsUpTo(services, user, stamp)
-		.select('position')
-		.$if(Boolean(position), (query) => query.where('position', '<', position))
-		.orderBy('position', 'desc')
-		.execute();
-	const isFull = rows.length === services.pageSize;
-	return { rows, next: { stamp, position: isFull ? rows.at(-1).position : undefined } };
+async function historyPage(db, user, { stamp, position }, size) {
+	const records = recordsUpTo(db, user, stamp).$if(Boolean(position), (query) => query.where('position', '<', position));
+	const { rows, isFull } = await readPage(db, records, { by: 'position', direction: 'desc', ...size });
+	return { rows, next: { stamp, position: isFull ? rows.at(-1).key : undefined } };
 }
 
-async function changesPage(services, user, { stamp }) {
-	const rows = await recordsUpTo(services, user, user.stamp)
-		.select('stamp')
-		.where('stamp', '>', stamp)
-		.orderBy('stamp')
-		.execute();
-	return { rows, next: { stamp: rows.length === services.pageSize ? rows.at(-1).stamp : user.stamp } };
+async function changesPage(db, user, { stamp }, size) {
+	if (stamp >= user.stamp) return { rows: [], next: { stamp: user.stamp } };
+	const records = recordsUpTo(db, user, user.stamp).where('stamp', '>', stamp);
+	const { rows, isFull } = await readPage(db, records, { by: 'stamp', ...size });
+	return { rows, next: { stamp: isFull ? rows.at(-1).key : user.stamp } };
 }
 
-/** One page of what changed since a cursor, as JSON text. Stored records are passed on unparsed. */
-export async function pull(services, user, since) {
+/** A page of what changed `since` a cursor, as JSON text of about `bytes`. Stored records are passed on unparsed. */
+export async function pull(services, user, { since, bytes = PAGE_BYTES }) {
 	const cursor = since ? readCursor(since) : { stamp: user.stamp };
-	const readPage = !since || cursor.position ? historyPage : changesPage;
-	const { rows, next } = await readPage(services, user, cursor);
+	const size = { count: services.pageSize, bytes: Math.min(bytes, PAGE_BYTES) };
+	const pageAt = !since || cursor.position ? historyPage : changesPage;
+	const { rows, next } = await pageAt(services.db, user, cursor, size);
 
 	const lists = new Map(Object.keys(ENTITIES).map((entity) => [entity, []]));
 	for (const { entity, json } of rows) {

@@ -1,95 +1,74 @@
-import { idField } from '@evenkeel/core/schemas/fields';
-import { deletionTime, isSameValue } from '@evenkeel/core/sync/answers';
+import { deletionTime } from '@evenkeel/core/sync/answers';
 import { herEntitiesIn } from '@evenkeel/core/sync/entities';
-import { findRecords, listRecords, takeStamps, writeRecords } from '../db/records.js';
+import { sql } from 'kysely';
+import { recordsOf, writeRecords } from '../db/records.js';
 import { withLockedUser } from '../db/users.js';
+import { pacer } from '../http/fairShare.js';
 import { createAdmission } from './admit.js';
+import { createMerger } from './createMerger.js';
 import { confirmHistory } from './history.js';
 
-const isId = (id) => idField.safeParse(id).success;
-
-const holdsOtherValues = ({ changedAt, noteEdits, ...input }, record) =>
-	Object.keys(input).some((field) => !isSameValue(input[field], record[field]));
-
-/** Resolves to her row as it then stands. */
-async function writeProfile({ trx, now, receipt }, user, input) {
-	const { record: profile, reason } = createAdmission({ now })('user', input, user.profile);
-	if (reason) receipt.rejected.push({ entity: 'user', id: user.id, reason });
-	else receipt.stored.user = [user.id];
-	if (reason || profile === user.profile) return user;
-	await trx
-		.updateTable('users')
-		.set({ profile: JSON.stringify(profile) })
-		.where('id', '=', user.id)
-		.execute();
-	return { ...user, profile, stamp: await takeStamps(trx, user.id, 1, now) };
-}
-
-/** Merges one entity's uploaded records with the stored ones. */
-async function mergeList({ trx, user, admit }, entity, inputs) {
-	const found = await findRecords(trx, user.id, entity, inputs.map((input) => input?.id).filter(isId));
-	const held = new Map(found.map((record) => [record.id, record]));
-	const outcome = { stored: [], rejected: [], savedNotes: [], deleted: [], changes: new Map() };
-
-	for (const input of inputs) {
-		const stored = held.get(input?.id);
-		const { record, savedNotes, reason } = admit(entity, input, stored);
-		if (reason) {
-			outcome.rejected.push({ entity, id: typeof input?.id === 'string' ? input.id : null, reason });
-			continue;
-		}
-		outcome.stored.push(record.id);
-		outcome.savedNotes.push(...savedNotes);
-		if (stored && deletionTime(record) > deletionTime(stored)) outcome.deleted.push(record);
-		held.set(record.id, record);
-		// A stored winner is written again too, so that the phone that lost gets it in its next pull.
-		if (record !== stored || holdsOtherValues(input, record))
-			outcome.changes.set(record.id, { entity, record });
-	}
-	return outcome;
-}
+// A small patch can name a large record, so only this many are in memory at a time.
+const BATCH_RECORDS = 100;
 
 /** Deletions for the saved notes of deleted days. Each wins only over a note that is older than itself. */
-async function deletionsOfNotes({ trx, user }, days) {
+async function deletionsOfNotes(db, userId, days) {
 	if (days.length === 0) return [];
 	const deletedAt = new Map(days.map((day) => [day.date, deletionTime(day)]));
-	const dates = [...deletedAt.keys()].sort();
-	const notes = await listRecords(trx, user.id, 'savedNotes', { from: dates[0], to: dates.at(-1) });
-	return notes
-		.filter(({ date }) => deletedAt.has(date))
-		.map(({ id, date }) => ({ id, date, updatedAt: deletedAt.get(date), deleted: true }));
+	const dateOfNote = sql`left(position, 10)`;
+	const notes = await recordsOf(db, userId)
+		.select(['id', dateOfNote.as('date')])
+		.where('entity', '=', 'savedNotes')
+		.where('deleted', '=', false)
+		.where(dateOfNote, 'in', [...deletedAt.keys()])
+		.execute();
+	return notes.map(({ id, date }) => ({ id, date, updatedAt: deletedAt.get(date), deleted: true }));
+}
+
+/**
+ * Resolves to the reply. In a transaction it writes batch by batch. Outside one it writes once, if her stamp is
+ * still that of `user`, and resolves to null when it has written nothing.
+ */
+async function apply(services, db, user, upload, seen) {
+	await confirmHistory(db, user, seen);
+	const now = services.now();
+	const { record: profile = user.profile, reason } = upload.user
+		? createAdmission({ now })('user', upload.user, user.profile)
+		: {};
+	const admit = createAdmission({ timeZone: profile.timezone, now });
+	const { receipt, merge, takeChanges } = createMerger({ db, userId: user.id, admit, giveWay: pacer(services) });
+	if (reason) receipt.rejected.push({ entity: 'user', id: user.id, reason });
+	else if (upload.user) receipt.stored.user = [user.id];
+
+	let { stamp } = user;
+	async function write(options) {
+		stamp = (await writeRecords(db, user.id, takeChanges(), now, { ...options, ifStamp: stamp })) ?? stamp;
+	}
+
+	const notes = [];
+	async function take(entity, inputs, options) {
+		for (let start = 0; start < inputs.length; start += BATCH_RECORDS) {
+			const { savedNotes, deleted } = await merge(entity, inputs.slice(start, start + BATCH_RECORDS), options);
+			notes.push(...savedNotes, ...(entity === 'checkIns' ? await deletionsOfNotes(db, user.id, deleted) : []));
+			if (db.isTransaction) await write();
+		}
+	}
+
+	for (const entity of herEntitiesIn(upload)) await take(entity, upload[entity]);
+	await take('savedNotes', notes, { mayUseReserve: true });
+	await write(profile === user.profile ? {} : { profile });
+
+	if (!db.isTransaction && stamp === user.stamp) return null;
+	return seen === undefined ? { rejected: receipt.rejected } : { ...receipt, seen: String(stamp) };
 }
 
 /**
  * Applies one upload in one transaction. A bad record is refused alone.
  * A client that names the last stamp that it has `seen` is told the new one, and the ids that were `stored`.
  */
-export function push(services, userId, upload, seen) {
-	return withLockedUser(services.db, userId, async (trx, locked) => {
-		await confirmHistory(trx, locked, seen);
-		const now = services.now();
-		const receipt = { rejected: [], stored: {} };
-		const user = upload.user ? await writeProfile({ trx, now, receipt }, locked, upload.user) : locked;
-		const context = { trx, user, admit: createAdmission({ timeZone: user.profile.timezone, now }) };
+export const push = (services, userId, upload, seen) =>
+	withLockedUser(services.db, userId, (trx, user) => apply(services, trx, user, upload, seen));
 
-		const changes = [];
-		async function take(entity, inputs) {
-			const outcome = await mergeList(context, entity, inputs);
-			receipt.rejected.push(...outcome.rejected);
-			receipt.stored[entity] = outcome.stored;
-			changes.push(...outcome.changes.values());
-			return outcome;
-		}
-
-		// The other entities add to the saved notes, so these are merged last.
-		const notes = [...(upload.savedNotes ?? [])];
-		for (const entity of herEntitiesIn(upload).filter((name) => name !== 'savedNotes')) {
-			const { savedNotes, deleted } = await take(entity, upload[entity]);
-			notes.push(...savedNotes, ...(entity === 'checkIns' ? await deletionsOfNotes(context, deleted) : []));
-		}
-		if (notes.length > 0) await take('savedNotes', notes);
-
-		const stamp = (await writeRecords(trx, userId, changes, now)) ?? user.stamp;
-		return seen === undefined ? { rejected: receipt.rejected } : { ...receipt, seen: String(stamp) };
-	});
-}
+/** The same for a few records, with one read and one write. It takes her lock only if `user` proves out of date. */
+export const pushFew = async (services, user, upload, seen) =>
+	(await apply(services, services.db, user, upload, seen)) ?? push(services, user.id, upload, seen);

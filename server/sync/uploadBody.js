@@ -11,7 +11,7 @@ const listOf = (entity) =>
 		.array(z.unknown().meta({ anyOf: [aboutEntity(entity).schema(), tombstoneSchema].map(described) }))
 		.optional();
 
-const countRecords = (upload) =>
+export const countRecords = (upload) =>
 	herEntitiesIn(upload).reduce((count, entity) => count + upload[entity].length, 0);
 
 export const uploadBody = z

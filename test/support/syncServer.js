@@ -11,6 +11,8 @@ const NO_LIMITS = Object.fromEntries(
 );
 const HER_TABLES = { users: 'id', sessions: 'user_id', records: 'user_id', stamps: 'user_id' };
 
+const withoutGeneratedColumns = ({ bytes, deleted, ...row }) => row;
+
 /** A clock that stands still until `pass(ms)`. */
 export function createClock(start = '2026-11-20T12:00:00Z') {
 	let time = Date.parse(start);
@@ -63,7 +65,7 @@ export async function startSyncServer(options) {
 			await db.deleteFrom('users').where('id', '=', userId).execute();
 			await sql`delete from deleted_accounts where id_hash = sha256(uuid_send(${userId}))`.execute(db);
 			for (const [table, rows] of copies)
-				if (rows.length > 0) await db.insertInto(table).values(rows).execute();
+				if (rows.length > 0) await db.insertInto(table).values(rows.map(withoutGeneratedColumns)).execute();
 		};
 	}
 

@@ -5,11 +5,14 @@ import { signingKeyOf } from './certificates.js';
 const JWS = /^eyJ[\w-]+\.[\w-]+\.[\w-]*$/;
 
 function receiptOf(transaction, renewal = {}) {
+	// A test must never use up the id of a real payment.
+	const prefix = transaction.environment === 'Sandbox' ? 'sandbox:' : '';
 	return {
-		purchaseKey: transaction.originalTransactionId,
-		paymentKey: transaction.transactionId,
+		purchaseKey: prefix + transaction.originalTransactionId,
+		paymentKey: prefix + transaction.transactionId,
 		product: transaction.productId,
 		status: transaction.revocationDate ? 'refunded' : 'paid',
+		showsRefunds: true,
 		accountId: transaction.appAccountToken?.toLowerCase(),
 		quantity: transaction.quantity,
 		boughtAt: transaction.purchaseDate,

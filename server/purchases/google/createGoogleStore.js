@@ -32,12 +32,15 @@ export function createGoogleStore({ packageName, serviceAccount, apiUrl, accepts
 		// After a change of plan, one item is the old plan and one is the new.
 		const endOf = ({ expiryTime }) => Date.parse(expiryTime) || 0;
 		const [item] = found.lineItems.toSorted((a, b) => endOf(b) - endOf(a));
+		// One that she took out again in the Play Store names only the subscription before it.
+		const { expiredPurchaseToken, expiredExternalAccountIdentifiers } = found.outOfAppPurchaseContext ?? {};
 		return {
 			purchaseKey: token,
+			earlierPurchaseKey: found.linkedPurchaseToken ?? expiredPurchaseToken,
 			paymentKey: paymentKeyOf(token, item.latestSuccessfulOrderId),
 			product: item.productId,
 			status: UNPAID_STATUSES[found.subscriptionState] ?? 'paid',
-			accountId: found.externalAccountIdentifiers?.obfuscatedExternalAccountId,
+			accountId: found.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? expiredExternalAccountIdentifiers?.obfuscatedExternalAccountId,
 			boughtAt: Date.parse(found.startTime),
 			endsAt: endOf(item),
 			renews: item.autoRenewingPlan?.autoRenewEnabled,

@@ -33,7 +33,7 @@ const BAD_CHECK_INS = [
 	[aCheckIn(DAY, { id: '2026-11-09' }), /id must be its date/],
 	[aCheckIn('2026-02-30'), /real date/],
 	[aCheckIn('2026-11-22'), /in the future/],
-	[aCheckIn(DAY, { moodTags: Array(1_000_000).fill(0) }), /up to 2000 values/],
+	[aCheckIn(DAY, { moodTags: Array(900_000).fill(0) }), /up to 2000 values/],
 	...[null, 7, 'a'.repeat(1_000_000), []].map((input) => [input, /must be a JSON object/]),
 ];
 
