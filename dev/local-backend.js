@@ -10,7 +10,8 @@ import { startStandIn } from './stand-in.js';
 function secretIn(folder) {
 	const file = path.join(folder, 'secret');
 	// A kill can leave the file empty.
-	if (!statSync(file, { throwIfNoEntry: false })?.size) writeFileSync(file, randomBytes(32).toString('hex'), { mode: 0o600 });
+	if (!statSync(file, { throwIfNoEntry: false })?.size)
+		writeFileSync(file, randomBytes(32).toString('hex'), { mode: 0o600 });
 	return readFileSync(file, 'utf8');
 }
 

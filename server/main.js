@@ -24,7 +24,11 @@ async function prepareDatabase(connectionString) {
 
 async function start(settings) {
 	await prepareDatabase(settings.DATABASE_URL);
-	const db = connect({ connectionString: settings.DATABASE_URL, max: settings.DATABASE_POOL_SIZE, ...TIME_LIMITS });
+	const db = connect({
+		connectionString: settings.DATABASE_URL,
+		max: settings.DATABASE_POOL_SIZE,
+		...TIME_LIMITS,
+	});
 
 	const server = await buildServer({
 		db,

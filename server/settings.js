@@ -27,7 +27,13 @@ const settingsSchema = z.object({
 	HOST: z.string().default('127.0.0.1'),
 	PORT: z.coerce.number(needed('a port number')).int().min(0).max(65_535).default(4000),
 	TRUST_PROXY: commaList.default(['loopback']),
-	WEB_ROOT: z.string().refine((folder) => existsSync(`${folder}/index.html`), needed('a folder from `npm run build:web`, which holds index.html')).optional(),
+	WEB_ROOT: z
+		.string()
+		.refine(
+			(folder) => existsSync(`${folder}/index.html`),
+			needed('a folder from `npm run build:web`, which holds index.html'),
+		)
+		.optional(),
 	WEB_ORIGINS: commaList.default([]),
 	DATABASE_POOL_SIZE: z.coerce.number(needed('a whole number above 0')).int().min(1).default(10),
 	LOG_LEVEL: z.enum(['error', 'warn', 'info'], needed('error, warn or info')).default('info'),

@@ -37,7 +37,9 @@ async function exchange({ inbox, outbox, progress, state }, transport) {
 	async function pushBatch() {
 		const batch = await outbox.nextBatch(progress.trueTime(), passedOver, uploadSize.next());
 		if (batch.length === 0) return false;
-		const { seen, ...receipt } = await uploadSize.timed(() => transport.push(uploadOf(batch), state.getState().seen));
+		const { seen, ...receipt } = await uploadSize.timed(() =>
+			transport.push(uploadOf(batch), state.getState().seen),
+		);
 		await progress.update({ seen });
 		for (const key of await outbox.settle(batch, receipt)) passedOver.add(key);
 		hasMadeRoom ||= batch.some(({ record }) => record.deleted);

@@ -48,6 +48,7 @@ export const ENTITIES = {
 		schema: () => triggerDefSchema,
 		label: 'trigger',
 		route: () => '/more/symptoms',
+		quota: { records: 1000, megabytes: 2 },
 	},
 	checkIns: {
 		hers: true,

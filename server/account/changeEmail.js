@@ -1,5 +1,5 @@
 import { matchCode, spendCode } from '../auth/codes.js';
-import { clientOf, mailCode } from '../auth/mailCode.js';
+import { mailCode } from '../auth/mailCode.js';
 import { countAgainst, giveBack } from '../auth/rateLimits.js';
 import { presentUser, withLockedUser } from '../db/users.js';
 import { Refusal } from '../http/refusal.js';
@@ -8,7 +8,7 @@ import { proofOf, setEmail } from './putBack.js';
 // The purpose names both addresses, so these codes sign nobody in and approve no other change.
 function asksOf(request) {
 	const { user, body } = request;
-	const shared = { purpose: `change ${user.email} to ${body.email}`, client: clientOf(request) };
+	const shared = { purpose: `change ${user.email} to ${body.email}`, client: request.clientAddress };
 	return { currentCode: { ...shared, email: user.email }, newCode: { ...shared, email: body.email } };
 }
 

@@ -8,7 +8,7 @@ const PAGE = { by: 'position', count: 2000, bytes: 512 * 1024 };
 
 async function* listText(db, userId, entity) {
 	const live = recordsOf(db, userId).where('entity', '=', entity).where('deleted', '=', false);
-	for (let after = ''; ; ) {
+	for (let after = ''; ;) {
 		const { rows, isFull } = await readPage(db, live.where('position', '>', after), PAGE);
 		if (rows.length > 0) yield `${after && ',\n'}${rows.map(({ json }) => json).join(',\n')}`;
 		if (!isFull) return;

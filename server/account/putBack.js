@@ -1,5 +1,5 @@
 // A phone keeps signed proof of each change that it makes to the account, and hands it back after a restore.
-import { takeStamps } from '../db/records.js';
+import { takeStamp } from '../db/records.js';
 import { idHash } from './journal.js';
 
 /**
@@ -7,7 +7,7 @@ import { idHash } from './journal.js';
  * The stamp that it takes is how a phone notices that the change was lost.
  */
 export async function proofOf({ keys, now }, trx, userId, change) {
-	await takeStamps(trx, userId, 1, now());
+	await takeStamp(trx, userId, now());
 	return keys.sign('proof', { sub: userId, ...change });
 }
 

@@ -1,11 +1,8 @@
 import { CODE_MINUTES } from '@evenkeel/core/schemas/signIn';
-import { normalizeIP } from '@fastify/rate-limit';
 import { Refusal } from '../http/refusal.js';
 import { describeFault } from '../http/replyToError.js';
 import { openCode, prolongCode } from './codes.js';
 import { countAgainst, giveBack, takeAll } from './rateLimits.js';
-
-export const clientOf = (request) => normalizeIP(request.ip);
 
 const textOf = ({ name, advice }, { short, long }) =>
 	[

@@ -5,14 +5,13 @@ import { applyProofs, fatesOf } from '../account/putBack.js';
 import { findOrCreateUser, presentUser } from '../db/users.js';
 import { Refusal } from '../http/refusal.js';
 import { matchCode, spendCode } from './codes.js';
-import { clientOf, mailCode } from './mailCode.js';
+import { mailCode } from './mailCode.js';
 import { endSession, renewSession, startSession } from './sessions.js';
 
 const COOKIE = 'evenkeel_refresh';
 const COOKIE_OPTIONS = {
 	httpOnly: true,
 	sameSite: 'strict',
-	secure: 'auto',
 	path: '/auth',
 	maxAge: 365 * 86_400,
 };
@@ -33,7 +32,7 @@ const SIGN_IN_MAIL = {
 	advice: 'If you did not ask for it, you can ignore this email.',
 };
 
-const askOf = (request) => ({ email: request.body.email, purpose: 'sign in', client: clientOf(request) });
+const askOf = (request) => ({ email: request.body.email, purpose: 'sign in', client: request.clientAddress });
 
 const deviceOf = ({ headers, body }) => describeDevice(headers['user-agent'], body?.deviceName);
 

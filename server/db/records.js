@@ -22,13 +22,7 @@ const WRITE = `with raised as (
 	)
 	insert into stamps (user_id, stamp) select id, stamp from raised returning stamp`;
 
-/**
- * Stores `{ entity, record }` pairs, each at most once, and any new `profile`, which puts them in her next pull.
- * Call it inside `withLockedUser`, or give `ifStamp`: it then writes only if her stamp is still that.
- * @returns {Promise<number | undefined>} her new stamp, if anything was written
- */
-export async function writeRecords(db, userId, entries, now, { profile, ifStamp } = {}) {
-	if (entries.length === 0 && !profile) return undefined;
+async function write(db, userId, entries, now, { profile, ifStamp } = {}) {
 	const [written] = await rowsOf(db, WRITE, [
 		userId,
 		now * 1000,
@@ -42,6 +36,17 @@ export async function writeRecords(db, userId, entries, now, { profile, ifStamp 
 	]);
 	return written?.stamp;
 }
+
+/**
+ * Stores `{ entity, record }` pairs, each at most once, and any new `profile`, which puts them in her next pull.
+ * Call it inside `withLockedUser`, or give `ifStamp`: it then writes only if her stamp is still that.
+ * @returns {Promise<number | undefined>} her new stamp, if anything was written
+ */
+export const writeRecords = async (db, userId, entries, now, options) =>
+	entries.length > 0 || options?.profile ? write(db, userId, entries, now, options) : undefined;
+
+/** Raises her stamp, for a change that has no record. */
+export const takeStamp = (trx, userId, now) => write(trx, userId, [], now);
 
 /** Her records with these ids, tombstones included. */
 export async function findRecords(db, userId, entity, ids) {

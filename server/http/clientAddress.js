@@ -13,7 +13,9 @@ export function addClientAddress(app, trustProxy) {
 		getter() {
 			if (!mayBeProxy(this.ip) || this.ips.length > 1) return normalizeIP(this.ip);
 			if (!hasWarned)
-				this.log.warn('Sign-in cannot tell clients apart. Have the proxy set X-Forwarded-For, and list it in TRUST_PROXY.');
+				this.log.warn(
+					'Sign-in cannot tell clients apart. Have the proxy set X-Forwarded-For, and list it in TRUST_PROXY.',
+				);
 			hasWarned = true;
 			return null;
 		},

@@ -13,11 +13,13 @@ export async function serveWebApp(app, { root }) {
 		preCompressed: true,
 		cacheControl: false,
 		setHeaders: (reply, file) =>
-			reply.header('cache-control', HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'public, max-age=0'),
+			reply.header(
+				'cache-control',
+				HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'public, max-age=0',
+			),
 	});
 
-	const sendPage = (request, reply) =>
-		reply.code(200).sendFile('index.html');
+	const sendPage = (request, reply) => reply.code(200).sendFile('index.html');
 	app.get('/', { schema: { hide: true } }, sendPage);
 	app.setNotFoundHandler((request, reply) => {
 		if (request.method === 'GET' && request.headers.accept?.includes('text/html'))

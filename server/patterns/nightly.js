@@ -1,7 +1,9 @@
 import { localDate } from '@evenkeel/core/dates';
+import { writeRecords } from '../db/records.js';
 import { presentUser, withLockedUser } from '../db/users.js';
 import { Refusal } from '../http/refusal.js';
-import { storePatterns } from './storePatterns.js';
+import { pruneStamps } from '../sync/history.js';
+import { patternRecords } from './patternRecords.js';
 
 const USERS_PER_PAGE = 500;
 
@@ -24,13 +26,19 @@ async function* everyUser(db) {
 	}
 }
 
-function runFor(services, userId) {
-	return withLockedUser(services.db, userId, async (trx, user) => {
-		const now = services.now();
-		// Asked again under the lock, since another process may have got here first.
-		const today = dueDate(user, now);
-		if (!today) return false;
-		await storePatterns(trx, presentUser(user, now), { today, now });
+// Another process may get there first, so each step asks again whether she is due.
+async function runFor(services, userId) {
+	const { db } = services;
+	const now = services.now();
+	const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+	const today = user && dueDate(user, now);
+	if (!today) return false;
+	await pruneStamps(db, userId);
+	const entries = await patternRecords(db, presentUser(user, now), { today, now });
+
+	return withLockedUser(db, userId, async (trx, locked) => {
+		if (!dueDate(locked, now)) return false;
+		await writeRecords(trx, userId, entries, now);
 		await trx.updateTable('users').set({ patterns_date: today }).where('id', '=', userId).execute();
 		return true;
 	});

@@ -15,7 +15,11 @@ function subscriptionTokenIn({ message }) {
 
 async function holderOf(db, purchaseId) {
 	if (!purchaseId) return undefined;
-	const held = await db.selectFrom('store_purchases').select('user_id').where('id', '=', purchaseId).executeTakeFirst();
+	const held = await db
+		.selectFrom('store_purchases')
+		.select('user_id')
+		.where('id', '=', purchaseId)
+		.executeTakeFirst();
 	return held?.user_id;
 }
 
@@ -23,7 +27,9 @@ async function followUp(services, storeToken) {
 	const { db } = services;
 	const receipt = await fetchReceipt(services, storeToken);
 	const userId =
-		(await buyerOf(db, receipt)) ?? (await holderOf(db, receipt.id)) ?? (await holderOf(db, receipt.earlierId));
+		(await buyerOf(db, receipt)) ??
+		(await holderOf(db, receipt.id)) ??
+		(await holderOf(db, receipt.earlierId));
 	// Left unacknowledged, it is refunded unless her phone claims it.
 	if (!userId) return;
 	await applyReceipt(services, userId, receipt);

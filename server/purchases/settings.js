@@ -19,7 +19,10 @@ export const purchaseSettings = {
 	APPLE_API_URL: z.url().default('https://api.storekit.apple.com'),
 	APPLE_SANDBOX_API_URL: z.url().default('https://api.storekit-sandbox.apple.com'),
 	GOOGLE_API_URL: z.url().default('https://androidpublisher.googleapis.com'),
-	GOOGLE_NOTIFICATION_SECRET: z.string().min(32, 'must be a random secret of 32 characters or more.').optional(),
+	GOOGLE_NOTIFICATION_SECRET: z
+		.string()
+		.min(32, 'must be a random secret of 32 characters or more.')
+		.optional(),
 	ACCEPT_TEST_PURCHASES: z.stringbool().optional(),
 };
 

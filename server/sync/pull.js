@@ -11,7 +11,9 @@ const recordsUpTo = (db, user, stamp) => recordsOf(db, user.id).where('stamp', '
 
 /** A first sync reads newest days first, so that Today is usable after one page. */
 async function historyPage(db, user, { stamp, position }, size) {
-	const records = recordsUpTo(db, user, stamp).$if(Boolean(position), (query) => query.where('position', '<', position));
+	const records = recordsUpTo(db, user, stamp).$if(Boolean(position), (query) =>
+		query.where('position', '<', position),
+	);
 	const { rows, isFull } = await readPage(db, records, { by: 'position', direction: 'desc', ...size });
 	return { rows, next: { stamp, position: isFull ? rows.at(-1).key : undefined } };
 }

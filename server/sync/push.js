@@ -36,7 +36,12 @@ async function apply(services, db, user, upload, seen) {
 		? createAdmission({ now })('user', upload.user, user.profile)
 		: {};
 	const admit = createAdmission({ timeZone: profile.timezone, now });
-	const { receipt, merge, takeChanges } = createMerger({ db, userId: user.id, admit, giveWay: pacer(services) });
+	const { receipt, merge, takeChanges } = createMerger({
+		db,
+		userId: user.id,
+		admit,
+		giveWay: pacer(services),
+	});
 	if (reason) receipt.rejected.push({ entity: 'user', id: user.id, reason });
 	else if (upload.user) receipt.stored.user = [user.id];
 
@@ -48,8 +53,15 @@ async function apply(services, db, user, upload, seen) {
 	const notes = [];
 	async function take(entity, inputs, options) {
 		for (let start = 0; start < inputs.length; start += BATCH_RECORDS) {
-			const { savedNotes, deleted } = await merge(entity, inputs.slice(start, start + BATCH_RECORDS), options);
-			notes.push(...savedNotes, ...(entity === 'checkIns' ? await deletionsOfNotes(db, user.id, deleted) : []));
+			const { savedNotes, deleted } = await merge(
+				entity,
+				inputs.slice(start, start + BATCH_RECORDS),
+				options,
+			);
+			notes.push(
+				...savedNotes,
+				...(entity === 'checkIns' ? await deletionsOfNotes(db, user.id, deleted) : []),
+			);
 			if (db.isTransaction) await write();
 		}
 	}

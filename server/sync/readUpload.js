@@ -6,7 +6,11 @@ const [QUOTE, BACKSLASH, COMMA, BRACKET, BRACE] = Buffer.from('"\\,[{');
 const STEP_BYTES = 128 * 1024;
 
 const tooMany = (limit, things) =>
-	new Refusal(413, 'too_large', `That is too much at once. An upload can hold up to ${limit.toLocaleString('en')} ${things}.`);
+	new Refusal(
+		413,
+		'too_large',
+		`That is too much at once. An upload can hold up to ${limit.toLocaleString('en')} ${things}.`,
+	);
 
 /** Carries a count of JSON's punctuation on through the next bytes. */
 function countOn(bytes, { index, isInText, values, containers }) {
@@ -25,7 +29,8 @@ async function refuseIfDense(bytes, giveWay) {
 	let count = { index: 0, isInText: false, values: 1, containers: 0 };
 	while (count.index < bytes.length) {
 		count = countOn(bytes, count);
-		if (count.containers > LIMITS.containersPerUpload) throw tooMany(LIMITS.containersPerUpload, 'lists and objects');
+		if (count.containers > LIMITS.containersPerUpload)
+			throw tooMany(LIMITS.containersPerUpload, 'lists and objects');
 		if (count.values > LIMITS.valuesPerUpload) throw tooMany(LIMITS.valuesPerUpload, 'values');
 		await giveWay();
 	}

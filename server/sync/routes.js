@@ -27,7 +27,8 @@ const pullQuery = z.object({
 	bytes: z.coerce.number('"bytes" must be a whole number above 0.').int().min(1).optional(),
 });
 
-const withUploadBody = (route) => jsonSchemaTransform({ ...route, schema: { ...route.schema, body: uploadBody } });
+const withUploadBody = (route) =>
+	jsonSchemaTransform({ ...route, schema: { ...route.schema, body: uploadBody } });
 
 export async function syncRoutes(app, { services }) {
 	// An upload waits as bytes, off the heap: behind her own, and if it is large, behind anyone's large one.
@@ -37,12 +38,17 @@ export async function syncRoutes(app, { services }) {
 
 	const parse = promisify(app.getDefaultJsonParser('error', 'error'));
 	app.removeAllContentTypeParsers();
-	app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (request, bytes, done) => done(null, bytes));
+	app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (request, bytes, done) =>
+		done(null, bytes),
+	);
 
 	async function receive(request, bytes) {
 		const { user, query, socket } = request;
 		if (socket.destroyed) throw busy();
-		const upload = await readUpload(bytes, { parseJson: (text) => parse(request, text), giveWay: pacer(services) });
+		const upload = await readUpload(bytes, {
+			parseJson: (text) => parse(request, text),
+			giveWay: pacer(services),
+		});
 		return countRecords(upload) <= FEW_RECORDS
 			? pushFew(services, user, upload, query.seen)
 			: longUploads.run('all', () => push(services, user.id, upload, query.seen));

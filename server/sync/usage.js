@@ -47,5 +47,8 @@ export function takeRoom(usage, entity, added, { mayUseReserve } = {}) {
 /** Whether her quota has room for some new records that the server itself writes. */
 export async function hasRoomFor(db, userId, entity, records) {
 	const { usage } = await findWithUsage(db, userId, entity, []);
-	return !takeRoom(usage, entity, { records: records.length, bytes: Buffer.byteLength(JSON.stringify(records)) });
+	return !takeRoom(usage, entity, {
+		records: records.length,
+		bytes: Buffer.byteLength(JSON.stringify(records)),
+	});
 }

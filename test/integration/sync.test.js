@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 import { addDays, DAY_MS } from '@evenkeel/core/dates';
 import { writeRecords } from '@evenkeel/server/db/records';
 import { withLockedUser } from '@evenkeel/server/db/users';
+import { runNightly } from '@evenkeel/server/patterns/nightly';
+import { STAMPS_KEPT } from '@evenkeel/server/sync/history';
+import { sql } from 'kysely';
+import { symptomsUpload } from '../support/abuses.js';
 import { newEmail } from '../support/backend.js';
-import { aCheckIn, anEpisode } from '../support/records.js';
+import { aCheckIn, anEpisode, aSymptom } from '../support/records.js';
 import { lose, startTwoPhones, syncInTurn } from '../support/syncingPhone.js';
 import { MINUTE_MS, startSyncServer } from '../support/syncServer.js';
 
@@ -147,4 +152,56 @@ test('a backlog too large for one request goes up in several', async () => {
 	await phone.diary.save('checkIns', checkIns);
 	await syncInTurn(phone, other);
 	assert.equal((await other.diary.read('checkIns')).length, 200);
+});
+
+test('a year of entries goes up and comes down at 40 kbit/s', async () => {
+	const BYTES_PER_MS = 5;
+	async function adapter(request) {
+		const response = await server.adapter(request);
+		const bytes = Buffer.byteLength(request.data ?? '') + gzipSync(response.data, { level: 2 }).length;
+		server.clock.pass(Math.ceil(bytes / BYTES_PER_MS));
+		return bytes / BYTES_PER_MS > request.timeout ? lose() : response;
+	}
+	const [phone, other] = await startTwoPhones({ ...server, adapter });
+	const episodes = Array.from({ length: 3650 }, (_, index) =>
+		anEpisode(`${addDays('2025-01-01', index % 365)}T03:00Z`, { id: crypto.randomUUID() }),
+	);
+	await phone.diary.save('episodes', episodes);
+	await syncInTurn(phone, other);
+	assert.equal((await other.diary.read('episodes')).length, episodes.length);
+});
+
+test('what a full account refuses stays on the phone, and goes up once she deletes something', async () => {
+	const [phone, other] = await startTwoPhones(server);
+	const upload = symptomsUpload(0);
+	await other.client({ method: 'POST', url: '/sync', data: upload });
+	await phone.diary.save('symptomDefs', [aSymptom('Itch')]).then(phone.sync);
+	const [{ record, unsynced }] = await phone.diary.outbox.list();
+	assert.equal(record.name, 'Itch');
+	assert.match(unsynced.refusal, /make room/);
+
+	await phone.diary.remove('symptomDefs', [upload.symptomDefs[0]]);
+	await syncInTurn(phone, other);
+	assert.ok((await other.valuesOf('symptomDefs', 'name')).includes('Itch'));
+});
+
+test('old stamps are pruned, and a phone that last saw one of them still syncs', async () => {
+	const [phone, tablet] = await startTwoPhones(server);
+	const { userId } = phone.diary;
+	await tablet.checkIn({ mood: 1 }).then(tablet.sync);
+	await phone.checkIn({ mood: 5 }).then(phone.sync);
+	await sql`insert into stamps select id, stamp - generate_series(1, ${STAMPS_KEPT}::integer) from users where id = ${userId}`.execute(
+		server.db,
+	);
+
+	await runNightly({ db: server.db, now: server.clock.now });
+	const stamps = await server.db.selectFrom('stamps').select('stamp').where('user_id', '=', userId).execute();
+	// The nightly run's own write may add one.
+	assert.ok(stamps.length <= STAMPS_KEPT + 1);
+	await tablet.checkIn({ alcohol: true });
+	await syncInTurn(tablet, phone);
+	for (const { diary } of [phone, tablet]) {
+		const [{ mood, alcohol }] = await diary.read('checkIns');
+		assert.deepEqual([mood, alcohol], [5, true]);
+	}
 });

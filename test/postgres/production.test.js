@@ -9,15 +9,16 @@ import { accountAt } from '../support/backend.js';
 import { openTestDatabase } from '../support/database.js';
 import { eventually } from '../support/eventually.js';
 import { aCheckIn } from '../support/records.js';
-import { scratchFolder, spawnProduction, startInbox, startProduction } from './support/production.js';
+import {
+	countWaitingForLocks,
+	scratchFolder,
+	spawnProduction,
+	startInbox,
+	startProduction,
+	surroundings,
+} from './support/production.js';
 
 const DAY = aCheckIn('2026-11-10', { note: 'A private note' });
-
-async function surroundings(context, inboxOptions) {
-	const [database, inbox] = await Promise.all([openTestDatabase(), startInbox(inboxOptions)]);
-	context.after(() => Promise.all([database.close(), inbox.close()]));
-	return { database, inbox };
-}
 
 test('without its settings the server refuses to start, and names each one', async () => {
 	const run = spawnProduction({ SECRET: 'too-short' });
@@ -57,8 +58,7 @@ test('a request in flight at shutdown is finished', async (context) => {
 
 	const [uploading, stopping] = await withLockedUser(db, her.user.id, async () => {
 		const upload = her.upload({ checkIns: [DAY] });
-		const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-		await eventually(async () => assert.equal((await waiting.execute(db)).rows.length, 1));
+		await eventually(async () => assert.equal(await countWaitingForLocks(db), 1));
 		const exit = server.stop();
 		await eventually(() => assert.rejects(server.call('GET', '/health')));
 		return [upload, exit];

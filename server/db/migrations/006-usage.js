@@ -17,7 +17,9 @@ export async function up(db) {
 		primary key (user_id, entity)
 	)`.execute(db);
 	await sql`insert into record_usage
-		select user_id, entity, count(*) filter (where not deleted), sum(bytes) from records group by 1, 2`.execute(db);
+		select user_id, entity, count(*) filter (where not deleted), sum(bytes) from records group by 1, 2`.execute(
+		db,
+	);
 
 	await sql`create function count_usage() returns trigger language plpgsql as $$
 		begin

@@ -8,6 +8,9 @@ import Fastify from 'fastify';
 import { jwtVerify, SignJWT } from 'jose';
 import { planOf, verify } from '../../../test/support/paying.js';
 import { scratchFolder, startBackendWithStore } from '../../../test/support/stores.js';
+import { applyReceipt } from '../applyReceipt.js';
+import { changeCredits } from '../entitlements.js';
+import { fetchReceipt } from '../receipts.js';
 
 const CA = 'basicConstraints=critical,CA:TRUE';
 const LEAF_MARKER = '1.2.840.113635.100.6.11.1=ASN1:NULL';
@@ -73,7 +76,7 @@ function sell(fields) {
 	return ledger.get(id);
 }
 
-test('a subscription follows what Apple says now: renewal, grace, cancelling and refund', async () => {
+test('a subscription follows what Apple says now: renewal, grace, cancelling, refund and its reversal', async () => {
 	const her = await backend.signIn();
 	const inDays = (days) => Date.now() + days * DAY_MS;
 	const sale = sell({ productId: 'plus_month', expiresDate: inDays(-1) });
@@ -90,6 +93,23 @@ test('a subscription follows what Apple says now: renewal, grace, cancelling and
 	const lastMonth = { transactionId: 'second', expiresDate: inDays(29), renewal: { autoRenewStatus: 0 } };
 	assert.deepEqual(await standingAfter(lastMonth), ['plus', 'active', false]);
 	assert.deepEqual(await standingAfter({ revocationDate: Date.now() }), ['free', 'refunded', false]);
+	assert.deepEqual(await standingAfter({ revocationDate: undefined }), ['plus', 'active', false]);
+});
+
+test('a reversed refund returns only the credits that it took, and a slow answer reverses nothing', async () => {
+	const her = await backend.signIn();
+	const { services } = backend;
+	const sale = sell({ quantity: 3 });
+	const token = await sign(sale);
+	await verify(her, token);
+	await changeCredits(services.db, her.user.id, -1);
+
+	const slowAnswer = await fetchReceipt({ ...services, now: () => Date.now() - 1000 }, token);
+	sale.revocationDate = Date.now();
+	await verify(her, token);
+	assert.equal((await applyReceipt(services, her.user.id, slowAnswer)).user.reportCredits, 0);
+	delete sale.revocationDate;
+	assert.equal((await verify(her, token)).body.user.reportCredits, 2);
 });
 
 test('one transaction grants once, however often it is signed, and only to the account that it names', async () => {
@@ -117,7 +137,7 @@ test('only this app’s purchases, signed by the App Store’s own chain, are ac
 		'changed claims': [header, (await sign(sell())).split('.')[1], signature].join('.'),
 		'another app': sign(sell({ bundleId: 'app.other' })),
 		'another product': sign(sell({ productId: 'constructor' })),
-		'the sandbox': sign(sell({ environment: 'Sandbox' })),
+		'Xcode’s own store': sign(sell({ environment: 'Xcode' })),
 		'the stand-in store': backend.storeToken('plus_year'),
 	};
 	const her = await backend.signIn();
@@ -134,9 +154,17 @@ test('while Apple fails to answer, the purchase is neither granted nor refused',
 	assert.equal((await verify(her, await sign(sale))).body.user.reportCredits, 1);
 });
 
-test('settings let the sandbox in, and name what is missing', async () => {
-	const [store] = servicesWith({ ACCEPT_TEST_PURCHASES: 'true' }).stores;
-	assert.equal((await store.lookUp(await sign(sell({ environment: 'Sandbox' })))).status, 'paid');
+test('App Review’s sandbox purchase is granted, and does not spend a real one with the same id', async () => {
+	const sale = sell();
+	for (const environment of ['Sandbox', 'Production']) {
+		const { body } = await verify(await backend.signIn(), await sign(Object.assign(sale, { environment })));
+		assert.equal(body.user.reportCredits, 1);
+	}
+});
+
+test('settings keep the sandbox out, and name what is missing', async () => {
+	const [store] = servicesWith({ ACCEPT_TEST_PURCHASES: 'false' }).stores;
+	assert.equal(await store.lookUp(await sign(sell({ environment: 'Sandbox' }))), null);
 	assert.throws(() => servicesWith({ APPLE_KEY_ID: '' }), /Also set: APPLE_KEY_ID/);
 	assert.throws(
 		() => servicesWith({ APPLE_PRIVATE_KEY_FILE: inFolder('root.pem') }),

@@ -11,6 +11,7 @@ import { fetchReceipt } from '../receipts.js';
 import { collectRefunds, recheckPurchases } from '../upkeep.js';
 
 const PURCHASES = '/androidpublisher/v3/applications/app.evenkeel/purchases';
+const SECRET = 'a-secret-for-notifications-in-tests';
 
 const keyFile = scratchFolder()('account.json');
 const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
@@ -58,7 +59,11 @@ const { backend, servicesWith } = await startBackendWithStore(storeApi, (url) =>
 		keyFile,
 		JSON.stringify({ client_email: 'server@example.com', private_key: pem, token_uri: `${url}/token` }),
 	);
-	return { GOOGLE_PACKAGE_NAME: 'app.evenkeel', GOOGLE_SERVICE_ACCOUNT_FILE: keyFile };
+	return {
+		GOOGLE_PACKAGE_NAME: 'app.evenkeel',
+		GOOGLE_SERVICE_ACCOUNT_FILE: keyFile,
+		GOOGLE_NOTIFICATION_SECRET: SECRET,
+	};
 });
 
 function sell(place, resource) {
@@ -125,6 +130,51 @@ test('a renewal arrives without her phone, and only a refund of the current mont
 		await collectRefunds(backend.services);
 		assert.equal((await planOf(her)).tier, tier);
 	}
+});
+
+async function notify(purchaseToken, secret = SECRET) {
+	const data = btoa(JSON.stringify({ subscriptionNotification: { notificationType: 4, purchaseToken } }));
+	return (
+		await backend.call('POST', `/purchases/google-notifications?secret=${secret}`, { message: { data } })
+	).status;
+}
+
+test('a resubscription in the Play Store is granted and acknowledged without her phone', async () => {
+	const links = [
+		(token) => ({ linkedPurchaseToken: token }),
+		(token) => ({ outOfAppPurchaseContext: { expiredPurchaseToken: token } }),
+		(token, id) => ({
+			outOfAppPurchaseContext: { expiredExternalAccountIdentifiers: { obfuscatedExternalAccountId: id } },
+		}),
+	];
+	for (const linkTo of links) {
+		const her = await backend.signIn();
+		const lapsed = sellMonth({ lineItems: monthEnding(-5, 'GPA.2') });
+		await verify(her, lapsed.token);
+		const { token, resource } = sellMonth(linkTo(lapsed.token, her.user.id));
+
+		assert.deepEqual([await notify(token, 'wrong'), (await planOf(her)).tier], [403, 'free']);
+		assert.deepEqual(
+			[await notify(token), await notify(token), (await planOf(her)).tier],
+			[204, 204, 'plus'],
+		);
+		assert.equal(resource.acknowledgementState, 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED');
+	}
+});
+
+test('a notification is taken once it is dealt with, and nobody’s purchase is never acknowledged', async () => {
+	const { token, resource } = sellMonth();
+	assert.deepEqual(
+		[await notify(token), await notify(randomUUID()), await notify(undefined)],
+		[204, 204, 204],
+	);
+	assert.equal(resource.acknowledgementState, 'ACKNOWLEDGEMENT_STATE_PENDING');
+
+	resource.externalAccountIdentifiers = { obfuscatedExternalAccountId: (await backend.signIn()).user.id };
+	play.takesWrites = false;
+	assert.equal(await notify(token), 500);
+	play.takesWrites = true;
+	assert.equal(await notify(token), 204);
 });
 
 test('a pending payment is not granted or consumed until it is paid', async () => {

@@ -40,7 +40,9 @@ export function createGoogleStore({ packageName, serviceAccount, apiUrl, accepts
 			paymentKey: paymentKeyOf(token, item.latestSuccessfulOrderId),
 			product: item.productId,
 			status: UNPAID_STATUSES[found.subscriptionState] ?? 'paid',
-			accountId: found.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? expiredExternalAccountIdentifiers?.obfuscatedExternalAccountId,
+			accountId:
+				found.externalAccountIdentifiers?.obfuscatedExternalAccountId ??
+				expiredExternalAccountIdentifiers?.obfuscatedExternalAccountId,
 			boughtAt: Date.parse(found.startTime),
 			endsAt: endOf(item),
 			renews: item.autoRenewingPlan?.autoRenewEnabled,

@@ -106,6 +106,15 @@ test('a time-out returns the credit', async () => {
 	assert.deepEqual(await ledgerOf(her), [1, 'failed']);
 });
 
+test('a report that is being worked out can be stopped, and the next one is made', async () => {
+	const her = await herWith(['report_single']);
+	const endless = (input, signal) => composeReport({ ...input, days: 700_000 }, signal);
+	Object.assign(services, { composeReport: endless, reportTimeoutMs: 100 });
+	assert.equal((await askForReport(her)).body.error, 'report_failed');
+	Object.assign(services, { composeReport, reportTimeoutMs: undefined });
+	assert.equal((await askForReport(her)).body.status, 'ready');
+});
+
 test('after a crash the credit returns once, and a late result is not a free report', async () => {
 	const her = await herWith(['report_single']);
 	const reserved = await crashDuring(her, 'crashed');

@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { HER_ENTITIES } from '@evenkeel/core/sync/entities';
 import * as fc from 'fast-check';
 import { sql } from 'kysely';
+import { symptomsUpload } from '../../../test/support/abuses.js';
 import { startBackend } from '../../../test/support/backend.js';
 import { aCheckIn, anEpisode, aSymptom } from '../../../test/support/records.js';
 
@@ -82,6 +83,86 @@ test('a body that is too large is told the limit', async () => {
 		assert.equal(status, 413);
 		assert.match(message, limit);
 	}
+});
+
+test('a body with too many values is refused unparsed, and punctuation in her words is not counted', async () => {
+	const her = await backend.signIn();
+	// Neither is JSON, so parsing first would answer 400.
+	for (const [body, limit] of [
+		['['.repeat(250_001), /250,000 lists and objects/],
+		['0,'.repeat(1_000_001), /1,000,000 values/],
+	]) {
+		const { status, message } = await postText(her, '/sync', body);
+		assert.equal(status, 413);
+		assert.match(message, limit);
+	}
+	const words = `\\"${'[{,'.repeat(30_000)}\\`;
+	await her.upload({ walks: [...'abcdefghij'].map((id) => ({ id, words, updatedAt: good.updatedAt })) });
+});
+
+test('a full account refuses only what would add to it, and a deletion makes room', async () => {
+	const her = await backend.signIn();
+	const { symptomDefs } = symptomsUpload(0);
+	await her.upload({ symptomDefs });
+	const [extra, updatedAt] = [aSymptom('Itch'), `${DAY}T10:00:00.000Z`];
+
+	const { body } = await her.call('POST', '/sync', {
+		symptomDefs: [extra, { ...symptomDefs[0], active: false, updatedAt }],
+		checkIns: [good],
+	});
+	assert.deepEqual(
+		body.rejected.map(({ id }) => id),
+		[extra.id],
+	);
+	assert.match(body.rejected[0].reason, /limit of 1,000 entries/);
+	await her.upload({ symptomDefs: [{ id: symptomDefs[1].id, updatedAt, deleted: true }, extra] });
+});
+
+test('bytes have a quota too, for each entity, for an unknown one and for the account', async () => {
+	const { db } = backend.services;
+	const walk = { id: 'walk', updatedAt: good.updatedAt };
+	for (const [entity, megabytes, upload] of [
+		['symptomDefs', 2, { symptomDefs: [aSymptom('Itch')] }],
+		['walks', 100, { walks: [walk] }],
+		['reports', 250, { checkIns: [good] }],
+	]) {
+		const her = await backend.signIn();
+		const used = { user_id: her.user.id, entity, records: 1, bytes: megabytes * 2 ** 20 };
+		await db.insertInto('record_usage').values(used).execute();
+		assert.match(
+			(await her.call('POST', '/sync', upload)).body.rejected[0].reason,
+			new RegExp(` ${megabytes} MB`),
+		);
+		await her.upload({ walks: [{ ...walk, deleted: true }] });
+	}
+
+	const kinds = Object.fromEntries(Array.from({ length: 101 }, (_, index) => [`kind${index}`, [walk]]));
+	const { body } = await (await backend.signIn()).call('POST', '/sync', kinds);
+	assert.deepEqual(
+		body.rejected.map(({ entity }) => entity),
+		['kind100'],
+	);
+});
+
+test('after any writes and deletions, her counted usage is what she holds', async () => {
+	const her = await backend.signIn();
+	const change = fc.record({
+		id: fc.constantFrom(...'abcde'),
+		words: fc.string({ unit: 'binary' }),
+		deleted: fc.boolean(),
+	});
+	let time = Date.parse(DAY);
+
+	async function isCounted(changes) {
+		await her.upload({ walks: changes.map((walk) => ({ ...walk, updatedAt: new Date((time += 1)) })) });
+		const { walks } = await her.download();
+		const usage = backend.services.db.selectFrom('record_usage').select(['records', 'bytes']);
+		assert.deepEqual(await usage.where('user_id', '=', her.user.id).executeTakeFirst(), {
+			records: walks.filter(({ deleted }) => !deleted).length,
+			bytes: Buffer.byteLength(walks.map((walk) => JSON.stringify(walk)).join('')),
+		});
+	}
+	await fc.assert(fc.asyncProperty(fc.array(change, { minLength: 1 }), isCounted), { seed: 1, numRuns: 20 });
 });
 
 test('broken, poisoned and deeply nested JSON each get a clear answer', async () => {

@@ -171,3 +171,34 @@ test('her plan and what the server writes cannot be uploaded', async () => {
 	const { user, purchases } = await her.download();
 	assert.deepEqual([user.tier, user.plusExpiresAt, user.reportCredits, purchases], ['free', null, 0, []]);
 });
+
+test('a page ends at its size in bytes, and neither a pull nor an export misses a record', async () => {
+	const her = await backend.signIn();
+	const { since } = await her.download();
+	const episodes = [...'abcdefg'].map((id) => anEpisode(at(10), { id, padding: '熱'.repeat(99_000) }));
+	await her.upload({ episodes });
+
+	for (const cursor of ['', since]) {
+		const countOf = async (query) =>
+			(await her.call('GET', `/sync?since=${cursor}&${query}`)).body.episodes.length;
+		assert.deepEqual(
+			[await countOf('bytes=1'), await countOf(''), await countOf('bytes=9999999')],
+			[1, 4, 4],
+		);
+		assert.equal((await her.download(cursor)).episodes.length, episodes.length);
+	}
+	assert.deepEqual((await her.call('GET', '/export')).body.episodes, episodes);
+});
+
+test('uploads that race each keep their own answer', async () => {
+	const her = await backend.signIn();
+	const flags = ['alcohol', 'caffeine', 'exercise', 'lateEvening'];
+	const tick = (flag) =>
+		her.upload({ checkIns: [version(10, { [flag]: true, changedAt: { [flag]: at(10) } })] });
+	await Promise.all(flags.map(tick));
+	const [checkIn] = (await her.download()).checkIns;
+	assert.deepEqual(
+		flags.filter((flag) => checkIn[flag]),
+		flags,
+	);
+});

@@ -4,15 +4,17 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after } from 'node:test';
+import { sql } from 'kysely';
 import { startMailInbox } from '../../../dev/mail-inbox.js';
 import { inProject } from '../../../dev/paths.js';
 import { accountAt, httpClient, newEmail } from '../../support/backend.js';
+import { openTestDatabase } from '../../support/database.js';
 import { eventually } from '../../support/eventually.js';
 
 export const scratchFolder = mkdtempSync(path.join(tmpdir(), 'evenkeel-'));
 after(() => rmSync(scratchFolder, { recursive: true }));
 
-const [keyFile, certificateFile] = ['key.pem', 'certificate.pem'].map((name) =>
+export const [keyFile, certificateFile] = ['key.pem', 'certificate.pem'].map((name) =>
 	path.join(scratchFolder, name),
 );
 const SELF_SIGNED =
@@ -27,29 +29,37 @@ export function startInbox({ port, withTls = true } = {}) {
 	return startMailInbox((email, code) => codes.set(email, code), { port, tls });
 }
 
-/** `npm run server`'s own process, with only these settings. */
-export function spawnProduction(settings) {
-	const child = spawn(process.execPath, [inProject('server/main.js')], {
-		env: { NODE_EXTRA_CA_CERTS: certificateFile, ...settings },
+/** `npm run server`'s own process, with only these settings and a heap of 512 MB. */
+export function spawnProduction(
+	settings,
+	[program, ...args] = [process.execPath, inProject('server/main.js')],
+) {
+	const child = spawn(program, args, {
+		env: { NODE_EXTRA_CA_CERTS: certificateFile, NODE_OPTIONS: '--max-old-space-size=512', ...settings },
 	});
-	const run = { output: '', exited: once(child, 'close').then(([exitCode]) => exitCode) };
+	const run = { child, output: '', exited: once(child, 'close').then(([exitCode]) => exitCode) };
 	for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (run.output += chunk));
 	run.stop = () => {
 		child.kill('SIGTERM');
+		child.kill('SIGCONT');
 		return run.exited;
 	};
 	return run;
 }
 
 /** A listening production process, which is stopped when the test ends. */
-export async function startProduction(context, { database, inbox }) {
-	const run = spawnProduction({
-		DATABASE_URL: database.url,
-		SMTP_URL: `smtp://127.0.0.1:${inbox.port}`,
-		MAIL_FROM: 'hello@example.com',
-		SECRET: 'a-secret-for-tests-of-32-characters',
-		PORT: '0',
-	});
+export async function startProduction(context, { database, inbox, settings, command }) {
+	const run = spawnProduction(
+		{
+			DATABASE_URL: database.url,
+			SMTP_URL: `smtp://127.0.0.1:${inbox.port}`,
+			MAIL_FROM: 'hello@example.com',
+			SECRET: 'a-secret-for-tests-of-32-characters',
+			PORT: '0',
+			...settings,
+		},
+		command,
+	);
 	context.after(run.stop);
 	const url = await eventually(() => /listening at (http:[^"]+)/.exec(run.output)[1]);
 	const call = httpClient(url);
@@ -59,4 +69,16 @@ export async function startProduction(context, { database, inbox }) {
 		return accountAt(url, (await call('POST', '/auth/verify', { email, code: codes.get(email) })).body);
 	}
 	return Object.assign(run, { url, call, signIn });
+}
+
+/** An empty database and an inbox, which last for one test. */
+export async function surroundings(context, inboxOptions) {
+	const [database, inbox] = await Promise.all([openTestDatabase(), startInbox(inboxOptions)]);
+	context.after(() => Promise.all([database.close(), inbox.close()]));
+	return { database, inbox };
+}
+
+export async function countWaitingForLocks(db) {
+	const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+	return (await waiting.execute(db)).rows.length;
 }
