@@ -1,28 +1,38 @@
 // A date is a YYYY-MM-DD string in her local time. Sums on it run in UTC, where no day is short or long.
+import { tzOffset } from '@date-fns/tz/tzOffset';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { addMonths as addCalendarMonths } from 'date-fns/addMonths';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+
 export const DAY_MS = 86_400_000;
+const MINUTE_MS = 60_000;
 
-const formatters = new Map();
+// tzOffset keeps a formatter for every name that it is given. Each zone therefore reaches it in one spelling,
+// and the thousands of fixed offsets that Intl also takes, such as "+05:30", never do.
+const spellings = new Map();
+const FIXED_OFFSET = /^([+−-])(\d\d):?(\d\d)?$/;
 
-function wallClock(instant, timeZone) {
-	if (!formatters.has(timeZone)) {
-		const fields = { year: 'numeric', month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
-		formatters.set(timeZone, new Intl.DateTimeFormat('en-US', { ...fields, hourCycle: 'h23', timeZone }));
-	}
-	const parts = formatters.get(timeZone).formatToParts(new Date(instant));
-	return Object.fromEntries(parts.map(({ type, value }) => [type, value]));
+/** How many milliseconds a zone's clocks are ahead of UTC at an instant. */
+export function offsetAt(instant, timeZone) {
+	const [, sign, hours, minutes = 0] = FIXED_OFFSET.exec(timeZone) ?? [];
+	if (sign) return (sign === '+' ? 1 : -1) * (hours * 60 + Number(minutes)) * MINUTE_MS;
+
+	const key = timeZone?.toLowerCase();
+	const offset = tzOffset(spellings.get(key) ?? timeZone, new Date(instant));
+	if (Number.isNaN(offset)) throw new RangeError('Unknown time zone, or not an instant.');
+	if (!spellings.has(key)) spellings.set(key, timeZone);
+	return offset * MINUTE_MS;
 }
+
+const wallClock = (instant, timeZone) =>
+	new Date(new Date(instant).getTime() + offsetAt(instant, timeZone)).toISOString();
 
 /** The YYYY-MM-DD on which an instant falls in an IANA time zone. */
-export function localDate(instant, timeZone) {
-	const { year, month, day } = wallClock(instant, timeZone);
-	return `${year}-${month}-${day}`;
-}
+export const localDate = (instant, timeZone) => wallClock(instant, timeZone).slice(0, 10);
 
 /** The HH:mm of an instant in an IANA time zone. */
-export function localTime(instant, timeZone) {
-	const { hour, minute } = wallClock(instant, timeZone);
-	return `${hour}:${minute}`;
-}
+export const localTime = (instant, timeZone) => wallClock(instant, timeZone).slice(11, 16);
 
 export function isTimeZone(name) {
 	try {
@@ -32,10 +42,14 @@ export function isTimeZone(name) {
 	}
 }
 
+const written = (value) => value.toISOString().slice(0, 10);
+
+// Sums in days run for every day of a diary, so they are plain arithmetic (docs/speed.md#dates).
+
 /** Whole days from 1970-01-01 to a date. */
 export const dayNumber = (date) => Date.parse(date) / DAY_MS;
 
-export const dateOfDay = (number) => new Date(number * DAY_MS).toISOString().slice(0, 10);
+export const dateOfDay = (number) => written(new Date(number * DAY_MS));
 
 export const addDays = (date, days) => dateOfDay(dayNumber(date) + days);
 
@@ -48,23 +62,21 @@ export const rangeEnding = (to, days) => ({ from: addDays(to, 1 - days), to });
 /** The YYYY-MM of a date. */
 export const monthOf = (date) => date.slice(0, 7);
 
-const monthAfter = (month) => monthOf(addDays(`${month}-01`, 31));
+const firstDayOf = (month) => new UTCDateMini(`${month}-01`);
 
 /** The first and last date of a YYYY-MM. */
-export const rangeOfMonth = (month) => ({ from: `${month}-01`, to: addDays(`${monthAfter(month)}-01`, -1) });
+export const rangeOfMonth = (month) => ({
+	from: `${month}-01`,
+	to: written(lastDayOfMonth(firstDayOf(month))),
+});
 
 /** The same day some months on, or the last day of a month that is too short for it. */
-export function addMonths(date, months) {
-	const [year, month, day] = date.split('-').map(Number);
-	const [same, last] = [Date.UTC(year, month - 1 + months, day), Date.UTC(year, month + months, 0)];
-	return dateOfDay(Math.min(same, last) / DAY_MS);
-}
+export const addMonths = (date, months) => written(addCalendarMonths(new UTCDateMini(date), months));
 
 /** Every YYYY-MM that a range touches, oldest first. */
 export function monthsIn({ from, to }) {
-	const months = [];
-	for (let month = monthOf(from); month <= monthOf(to); month = monthAfter(month)) months.push(month);
-	return months;
+	const [start, end] = [from, to].map((date) => firstDayOf(monthOf(date)));
+	return end < start ? [] : eachMonthOfInterval({ start, end }).map((first) => monthOf(written(first)));
 }
 
 /** Whether text is a real date, written YYYY-MM-DD. */

@@ -1,16 +1,12 @@
-import { DAY_MS, localDate, localTime } from './dates.js';
-
-const asIfUtc = (date, time) => Date.parse(`${date}T${time}:00Z`);
-
-const offsetAt = (instant, timeZone) =>
-	asIfUtc(localDate(instant, timeZone), localTime(instant, timeZone)) - instant;
+import { DAY_MS, offsetAt } from './dates.js';
 
 /**
  * The instant, in milliseconds, at which a zone's clocks show a date and an HH:mm.
  * A time that comes twice is taken the first time. One that the clocks skip moves forward with them.
+ * TZDate cannot do this: which of the two it takes depends on the zone of the machine that runs it.
  */
 export function instantOf(date, time, timeZone) {
-	const shown = asIfUtc(date, time);
+	const shown = Date.parse(`${date}T${time}:00Z`);
 	const before = offsetAt(shown - DAY_MS, timeZone);
 	const after = offsetAt(shown + DAY_MS, timeZone);
 	const holds = (offset) => offsetAt(shown - offset, timeZone) === offset;

@@ -1,4 +1,7 @@
+import { localTime } from '@evenkeel/core/dates';
+
 // Dates and times in her locale. A YYYY-MM-DD parses as UTC midnight, so it is also written in UTC.
+// Formatters are kept, which date-fns's intlFormat does not do (docs/speed.md#dates).
 const formatters = new Map();
 
 function write(value, options) {
@@ -29,9 +32,8 @@ export const monthTitle = (month) => write(`${month}-01`, { year: 'numeric', mon
 /** "Sun" for 0. The 4th of January 1970 was a Sunday. */
 export const weekdayName = (weekday) => write(Date.UTC(1970, 0, 4 + weekday), { weekday: 'short' });
 
-/** "3:10 AM", from an instant. */
-export const timeOfDay = (instant, timeZone) =>
-	write(instant, { hour: 'numeric', minute: '2-digit', timeZone });
-
 /** "8:00 PM", from an HH:mm. */
-export const clockTime = (time) => timeOfDay(`1970-01-01T${time}:00Z`, 'UTC');
+export const clockTime = (time) => write(`1970-01-01T${time}:00Z`, { hour: 'numeric', minute: '2-digit' });
+
+/** "3:10 AM", from an instant. */
+export const timeOfDay = (instant, timeZone) => clockTime(localTime(instant, timeZone));
