@@ -41,6 +41,20 @@ module.exports = defineConfig([
 		files: ['*.config.js', '{server,dev,test,bench,plugins}/**', '**/__tests__/**'],
 		languageOptions: { globals: globals.node },
 	},
+	{
+		files: ['{app,components}/**'],
+		ignores: ['components/ui/pressable.jsx'],
+		rules: {
+			'no-restricted-imports': [
+				'error',
+				{
+					name: 'react-native',
+					importNames: ['Pressable', 'TouchableOpacity'],
+					message: 'Use components/ui/pressable, which takes a double tap once.',
+				},
+			],
+		},
+	},
 	{ files: ['**/__tests__/**'], rules: { 'import/no-restricted-paths': 'off' } },
 	{ files: ['test/native/**'], languageOptions: { globals: globals.jest } },
 ]);

@@ -1,12 +1,12 @@
 import { Stack } from 'expo-router';
 import PrivacySheet from '@/components/privacy/PrivacySheet';
-import { SHEET_OPTIONS } from '@/constants/navigation';
+import { useSheetOptions } from '@/hooks/useSheetOptions';
 
 // Outside (sheets), so that she can read it before she has an account.
 export default function PrivacyRoute() {
 	return (
 		<>
-			<Stack.Screen options={SHEET_OPTIONS} />
+			<Stack.Screen options={useSheetOptions()} />
 			<PrivacySheet />
 		</>
 	);

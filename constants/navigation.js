@@ -1,11 +1,10 @@
-// Sheets are cards that slide up. A native modal would cover the app's dialogs and toasts.
-export const SHEET_OPTIONS = { headerShown: false, animation: 'slide_from_bottom', gestureEnabled: false };
+export const TABS = [
+	{ name: 'index', title: 'Today', icon: 'sun', headerShown: false },
+	{ name: 'calendar', title: 'Calendar', icon: 'calendar' },
+	{ name: 'patterns', title: 'Patterns', icon: 'link-2' },
+	{ name: 'ask', title: 'Ask', icon: 'message-circle' },
+	{ name: 'more', title: 'More', icon: 'grid', headerShown: false },
+];
 
-export const HEADER_OPTIONS = {
-	headerTitleAlign: 'center',
-	headerShadowVisible: false,
-	headerTitleStyle: { fontSize: 18 },
-};
-
-// On a wide screen, content and the tabs keep to a column.
+// On a wide screen, content keeps to a column. Tailwind's `max-w-column` is the same width.
 export const COLUMN_WIDTH = 640;

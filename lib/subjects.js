@@ -1,7 +1,9 @@
+import { EPISODE_ICONS } from '@/constants/episodes';
+
 const ICONS_BY_TONE = {
 	warm: {
 		'hot-flashes': 'thermometer',
-		hot_flash: 'thermometer',
+		hot_flash: EPISODE_ICONS.hot_flash,
 		'night-sweats': 'cloud-drizzle',
 		'joint-aches': 'joint',
 		headaches: 'zap',
@@ -24,7 +26,7 @@ const ICONS_BY_TONE = {
 	mood: {
 		mood: 'smile',
 		lowMood: 'cloud-rain',
-		anxiety: 'activity',
+		anxiety: EPISODE_ICONS.anxiety,
 		'anxious-feelings': 'activity',
 		'mood-swings': 'shuffle',
 	},
@@ -48,8 +50,6 @@ const SUBJECTS = new Map(
 
 const HER_OWN = { icon: 'edit-3', tone: 'primary' };
 
-/** The `{ icon, tone }` of a symptom, flag, episode type or subject, by its own id or an item's `kind:id`. */
-export function subjectOf(id) {
-	const [kind, name] = id.split(':');
-	return SUBJECTS.get(name) ?? SUBJECTS.get(kind) ?? HER_OWN;
-}
+/** The `{ icon, tone }` of a symptom, a flag, an episode type or a subject such as sleep, by its id. */
+export const subjectOf = (id) =>
+	SUBJECTS.get(id) ?? (id.startsWith('trigger-') ? SUBJECTS.get('trigger') : HER_OWN);

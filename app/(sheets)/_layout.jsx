@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
-import { SHEET_OPTIONS } from '@/constants/navigation';
+import { useSheetOptions } from '@/hooks/useSheetOptions';
 
 export default function SheetsLayout() {
-	return <Stack screenOptions={SHEET_OPTIONS} />;
+	return <Stack screenOptions={useSheetOptions()} />;
 }

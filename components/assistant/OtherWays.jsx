@@ -2,8 +2,6 @@ import { CHAT_LIMITS } from '@evenkeel/core/assistant/allowance';
 import { router } from 'expo-router';
 import { ActionRow, List } from '@/components/ui/list';
 
-const open = (page) => router.navigate(page, { withAnchor: true });
-
 /** Where to turn when she cannot send. */
 export default function OtherWays({ allowance: { remaining, isPlus } }) {
 	return (
@@ -12,14 +10,14 @@ export default function OtherWays({ allowance: { remaining, isPlus } }) {
 				icon="book-open"
 				title="Search the library"
 				detail="Always free, and works offline"
-				onPress={() => open('/more/library')}
+				onPress={() => router.navigate('/more/library')}
 			/>
 			{remaining === 0 && !isPlus && (
 				<ActionRow
 					icon="star"
 					title="See Plus"
 					detail={`${CHAT_LIMITS.plusMessages} messages a day`}
-					onPress={() => open('/more/plan')}
+					onPress={() => router.navigate('/more/plan')}
 				/>
 			)}
 		</List>

@@ -9,28 +9,46 @@ import Reply from '@/components/assistant/Reply';
 import UrgentHelpButton from '@/components/assistant/UrgentHelpButton';
 import ArticleList from '@/components/library/ArticleList';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Field } from '@/components/ui/field';
 import { Input } from '@/components/ui/input';
 import { ActionRow, List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { Banner } from '@/components/ui/tile';
 
 const LONGEST_SEARCH = 200;
 
+const TOPIC_TONES = {
+	flashes: 'warm',
+	'sleep-and-mind': 'sleep',
+	periods: 'period',
+	body: 'mood',
+	bones: 'warm',
+	heart: 'warm',
+	'skin-and-hair': 'mood',
+	intimate: 'period',
+	bladder: 'period',
+	hormones: 'treatment',
+	'hrt-products': 'treatment',
+	'other-treatments': 'treatment',
+	remedies: 'treatment',
+};
+
 function Topics() {
 	return (
-		<Field label="Topics" hint="The library is free, and works without a connection.">
+		<Section title="Topics">
 			<List>
 				{TOPICS.map(({ id, icon, title, articles }) => (
 					<ActionRow
 						key={id}
 						icon={icon}
+						tone={TOPIC_TONES[id]}
 						title={title}
 						detail={counted(articles.length, 'answer')}
 						onPress={() => router.navigate(`/more/library/${id}`)}
 					/>
 				))}
 			</List>
-		</Field>
+		</Section>
 	);
 }
 
@@ -52,9 +70,9 @@ function Results({ query }) {
 		<>
 			{safety && <Reply reply={safety} />}
 			{articles.length > 0 && (
-				<Field label="Closest answers">
+				<Section title="Closest answers">
 					<ArticleList articles={articles} />
-				</Field>
+				</Section>
 			)}
 		</>
 	);
@@ -75,7 +93,19 @@ export default function LibraryScreen() {
 				value={typed}
 				onChangeText={setTyped}
 			/>
-			{query.length > 1 ? <Results query={query} /> : <Topics />}
+			{query.length > 1 ? (
+				<Results query={query} />
+			) : (
+				<>
+					<Banner
+						tone="sleep"
+						art="book"
+						title="Short answers, with their sources"
+						detail="The library is free, and works without a connection."
+					/>
+					<Topics />
+				</>
+			)}
 		</Screen>
 	);
 }

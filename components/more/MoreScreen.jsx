@@ -8,22 +8,12 @@ import { Screen } from '@/components/ui/screen';
 import { TileRow } from '@/components/ui/tile';
 import { useHasPlus } from '@/hooks/diary/useUser';
 import { useReportList } from '@/hooks/reports/useReportList';
-import { dayWithYear } from '@/lib/format';
 
 const open = (page) => () => router.navigate(`/more/${page}`);
 
-function ReportsRow() {
-	const latest = useReportList()?.find(({ status }) => status === 'ready');
-	const detail = latest ? `Your latest runs to ${dayWithYear(latest.rangeEnd)}` : 'One page for your doctor';
-	return <ActionRow icon="file-text" title="Reports" detail={detail} onPress={open('reports')} />;
-}
-
-function PlanRow() {
-	const detail = useHasPlus() ? 'Plus, and your purchases' : 'Free, and what Plus adds';
-	return <ActionRow icon="star" title="Plan" detail={detail} onPress={open('plan')} />;
-}
-
 export default function MoreScreen() {
+	const reportCount = useReportList()?.filter(({ status }) => status === 'ready').length;
+	const hasPlus = useHasPlus();
 	return (
 		<Screen className="pt-1">
 			<View className="gap-2">
@@ -33,8 +23,20 @@ export default function MoreScreen() {
 					<LibraryTile />
 				</TileRow>
 				<List>
-					<ReportsRow />
-					<PlanRow />
+					<ActionRow
+						icon="file-text"
+						title="Reports"
+						detail="One page for your doctor"
+						value={reportCount > 0 && `${reportCount} made`}
+						onPress={open('reports')}
+					/>
+					<ActionRow
+						icon="star"
+						title="Plan"
+						detail="Your plan and purchases"
+						value={hasPlus ? 'Plus' : 'Free'}
+						onPress={open('plan')}
+					/>
 					<ActionRow
 						icon="settings"
 						title="Settings"

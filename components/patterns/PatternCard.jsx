@@ -1,9 +1,10 @@
 import { referenceTo } from '@evenkeel/core/patterns/daysBehind';
 import { countsInWords } from '@evenkeel/core/patterns/sentences';
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import StrengthLabel from '@/components/patterns/StrengthLabel';
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 
 export default function PatternCard({ pattern, namesWindow = false }) {

@@ -21,7 +21,7 @@ function Upsell({ window }) {
 			title={`See ${window} days with Plus`}
 			message={plusExpiresAt ? PLUS_ENDED : NEVER_HAD_PLUS}
 		>
-			<Button onPress={() => router.navigate('/more/plan', { withAnchor: true })}>See Plus</Button>
+			<Button onPress={() => router.navigate('/more/plan')}>See Plus</Button>
 		</EmptyState>
 	);
 }

@@ -1,25 +1,25 @@
 import { CHAT_LIMITS } from '@evenkeel/core/assistant/allowance';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { IconDisc } from '@/components/ui/icon-disc';
 import { Text } from '@/components/ui/text';
 
 const BENEFITS = {
 	plus: {
 		title: 'With Plus',
 		lines: [
-			'Patterns over 30 and 90 days',
-			`${CHAT_LIMITS.plusMessages} messages a day in Ask`,
-			'Doctor reports at no extra charge',
+			{ icon: 'link-2', tone: 'warm', text: 'Patterns over 30 and 90 days' },
+			{ icon: 'message-circle', tone: 'sleep', text: `${CHAT_LIMITS.plusMessages} messages a day in Ask` },
+			{ icon: 'file-text', tone: 'treatment', text: 'Doctor reports at no extra charge' },
 		],
 	},
 	free: {
 		title: 'Free for good',
 		lines: [
-			'Check-ins, the calendar and the widget',
-			'Weekly patterns and the cooldown guide',
-			`${CHAT_LIMITS.freeMessages} messages a day in Ask`,
-			'The library, export and past reports',
+			{ icon: 'calendar', text: 'Check-ins, the calendar and the widget' },
+			{ icon: 'wind', text: 'Weekly patterns and the cooldown guide' },
+			{ icon: 'message-circle', text: `${CHAT_LIMITS.freeMessages} messages a day in Ask` },
+			{ icon: 'book-open', text: 'The library, export and past reports' },
 		],
 	},
 };
@@ -29,10 +29,10 @@ export default function Benefits({ tier }) {
 	return (
 		<Card className="gap-2">
 			<Text variant="title">{title}</Text>
-			{lines.map((line) => (
-				<View key={line} className="flex-row items-center gap-3">
-					<Icon name="check" size={18} />
-					<Text className="flex-1">{line}</Text>
+			{lines.map(({ icon, tone, text }) => (
+				<View key={text} className="flex-row items-center gap-3">
+					<IconDisc name={icon} tone={tone} size={32} />
+					<Text className="flex-1">{text}</Text>
 				</View>
 			))}
 		</Card>

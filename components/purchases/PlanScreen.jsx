@@ -3,9 +3,10 @@ import { isSubscription, PRODUCTS } from '@evenkeel/core/diary/plan';
 import Benefits from '@/components/purchases/Benefits';
 import ManageSubscription from '@/components/purchases/ManageSubscription';
 import Offers from '@/components/purchases/Offers';
-import { Field } from '@/components/ui/field';
 import { List, Row } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { Banner } from '@/components/ui/tile';
 import { usePlan } from '@/hooks/purchases/usePlan';
 import { useTimeZone } from '@/hooks/useClock';
 import { dayWithYear } from '@/lib/format';
@@ -31,21 +32,26 @@ export default function PlanScreen() {
 
 	return (
 		<Screen>
-			<Field hint={term?.hint}>
+			<Banner
+				icon="star"
+				label="Your plan"
+				title={plan.hasPlus ? 'Evenkeel Plus' : 'Free'}
+				detail={term?.hint ?? 'Your diary is yours on any plan, with no ads.'}
+			/>
+			{(term || plan.reportCredits > 0) && (
 				<List>
-					<Row icon="star" title="Your plan" value={plan.hasPlus ? 'Evenkeel Plus' : 'Free'} />
 					{term && <Row icon="calendar" title={term.title} value={dayOf(plan.plusExpiresAt)} />}
 					{plan.reportCredits > 0 && (
 						<Row icon="file-text" title="Report credits" value={`${plan.reportCredits}`} />
 					)}
 				</List>
-			</Field>
+			)}
 			<ManageSubscription />
 			<Benefits tier="plus" />
 			<Offers products={plan.hasPlus ? [] : Object.keys(PRODUCTS)} />
 			<Benefits tier="free" />
 			{plan.purchases.length > 0 && (
-				<Field label="Your purchases">
+				<Section title="Your purchases">
 					<List>
 						{plan.purchases.map((purchase) => (
 							<Row
@@ -56,7 +62,7 @@ export default function PlanScreen() {
 							/>
 						))}
 					</List>
-				</Field>
+				</Section>
 			)}
 		</Screen>
 	);

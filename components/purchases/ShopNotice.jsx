@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Live } from '@/components/ui/live';
 import { Failure, Notice } from '@/components/ui/notice';
 
 const NOTICES = {
@@ -26,9 +26,10 @@ const NOTICES = {
 
 export default function ShopNotice({ shop: { outcome, error } }) {
 	if (!outcome) return <Failure error={error} />;
+	if (outcome === 'failed') return <Notice {...NOTICES.failed} />;
 	return (
-		<View role="status" aria-live="polite">
+		<Live role="status" message={NOTICES[outcome].message}>
 			<Notice {...NOTICES[outcome]} />
-		</View>
+		</Live>
 	);
 }

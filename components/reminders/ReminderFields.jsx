@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui/button';
-import { Field } from '@/components/ui/field';
 import { List, Row, SwitchRow } from '@/components/ui/list';
 import { Notice } from '@/components/ui/notice';
+import { Section } from '@/components/ui/section';
 import { TimePicker } from '@/components/ui/time-picker';
 import { useReminder } from '@/hooks/reminders/useReminder';
 
@@ -13,16 +13,17 @@ export default function ReminderFields() {
 	const { time, setTime, access, allow } = useReminder();
 	const isBlocked = access === 'blocked';
 	return (
-		<Field label="Reminder" hint={access === 'unavailable' ? IN_A_BROWSER : ON_A_PHONE}>
+		<Section title="Reminder" hint={access === 'unavailable' ? IN_A_BROWSER : ON_A_PHONE}>
 			<List>
 				<SwitchRow
 					icon="bell"
+					tone="mood"
 					title="Daily reminder"
 					checked={time !== null}
 					onChange={(on) => setTime(on ? EVENING : null)}
 				/>
 				{time !== null && (
-					<Row icon="clock" title="Time">
+					<Row icon="clock" tone="mood" title="Time">
 						<TimePicker label="Reminder time" value={time} onChange={setTime} />
 					</Row>
 				)}
@@ -39,6 +40,6 @@ export default function ReminderFields() {
 					</Button>
 				</Notice>
 			)}
-		</Field>
+		</Section>
 	);
 }

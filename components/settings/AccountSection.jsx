@@ -1,8 +1,8 @@
 import { counted } from '@evenkeel/core/words';
 import { router } from 'expo-router';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { Field } from '@/components/ui/field';
 import { ActionRow, List, Row } from '@/components/ui/list';
+import { Section } from '@/components/ui/section';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { useUser } from '@/hooks/diary/useUser';
 
@@ -10,7 +10,7 @@ export default function AccountSection() {
 	const { email } = useUser();
 	const signOut = useSignOut();
 	return (
-		<Field label="Account">
+		<Section title="Account">
 			<List>
 				<Row icon="mail" title="Signed in as" detail={email} />
 				<ActionRow
@@ -35,6 +35,6 @@ export default function AccountSection() {
 				onConfirm={signOut.leaveAnyway}
 				onCancel={signOut.stay}
 			/>
-		</Field>
+		</Section>
 	);
 }

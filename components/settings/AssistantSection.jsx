@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
-import { Field } from '@/components/ui/field';
 import { ActionRow, List, SwitchRow } from '@/components/ui/list';
+import { Section } from '@/components/ui/section';
 import { useProfileChange, useUser } from '@/hooks/diary/useUser';
 
 export default function AssistantSection() {
 	const { shareHistoryDefault } = useUser();
 	const changeProfile = useProfileChange();
 	return (
-		<Field label="Ask">
+		<Section title="Ask">
 			<List>
 				<SwitchRow
 					icon="message-circle"
@@ -18,6 +18,6 @@ export default function AssistantSection() {
 				/>
 				<ActionRow icon="eye" title="See what is shared" onPress={() => router.navigate('/shared-history')} />
 			</List>
-		</Field>
+		</Section>
 	);
 }

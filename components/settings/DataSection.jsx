@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import SyncRow from '@/components/sync/SyncRow';
-import { Field } from '@/components/ui/field';
 import { ActionRow, List } from '@/components/ui/list';
+import { Section } from '@/components/ui/section';
 
 export default function DataSection() {
 	return (
-		<Field label="Your data">
+		<Section title="Your data">
 			<List>
 				<SyncRow />
 				<ActionRow icon="share" title="Export your data" onPress={() => router.navigate('/more/export')} />
@@ -15,6 +15,6 @@ export default function DataSection() {
 					onPress={() => router.navigate('/more/import')}
 				/>
 			</List>
-		</Field>
+		</Section>
 	);
 }

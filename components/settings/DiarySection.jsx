@@ -1,8 +1,8 @@
 import { STAGES } from '@evenkeel/core/diary/vocabulary';
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { Field } from '@/components/ui/field';
 import { ActionRow, List, Row } from '@/components/ui/list';
+import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';
 import { useSymptomDefs } from '@/hooks/diary/useSymptomDefs';
 import { useFirstDayOfWeek, useProfileChange, useUser } from '@/hooks/diary/useUser';
@@ -20,16 +20,18 @@ export default function DiarySection() {
 	const changeProfile = useProfileChange();
 
 	return (
-		<Field label="Your diary">
+		<Section title="Your diary">
 			<List>
 				<ActionRow
 					icon="list"
+					tone="warm"
 					title="Symptoms"
 					detail={`${trackedCount} tracked`}
 					onPress={() => router.navigate('/more/symptoms')}
 				/>
 				<ActionRow
 					icon="user"
+					tone="period"
 					title="About you"
 					detail={STAGES[stage]}
 					onPress={() => router.navigate('/more/about-you')}
@@ -46,6 +48,6 @@ export default function DiarySection() {
 					</View>
 				</View>
 			</List>
-		</Field>
+		</Section>
 	);
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { Field } from '@/components/ui/field';
 import { ActionRow, List, SwitchRow } from '@/components/ui/list';
+import { Section } from '@/components/ui/section';
 import { useLockSettings } from '@/hooks/privacy/useAppLock';
 
 function coverDetail({ blocksScreenshots }, isLockOn) {
@@ -11,10 +11,11 @@ function coverDetail({ blocksScreenshots }, isLockOn) {
 export default function PrivacySection() {
 	const { canLock, isLockOn, setLockOn, cover, setCoverOn } = useLockSettings();
 	return (
-		<Field label="Privacy">
+		<Section title="Privacy">
 			<List>
 				<SwitchRow
 					icon="lock"
+					tone="treatment"
 					title="App lock"
 					detail={canLock === false ? 'Needs a screen lock on this device' : 'Face, fingerprint or passcode'}
 					checked={isLockOn}
@@ -24,6 +25,7 @@ export default function PrivacySection() {
 				{cover && (
 					<SwitchRow
 						icon="eye-off"
+						tone="treatment"
 						title="Hide in the app switcher"
 						detail={coverDetail(cover, isLockOn)}
 						checked={cover.isOn}
@@ -31,8 +33,13 @@ export default function PrivacySection() {
 						onChange={setCoverOn}
 					/>
 				)}
-				<ActionRow icon="shield" title="How your data is kept" onPress={() => router.navigate('/privacy')} />
+				<ActionRow
+					icon="shield"
+					tone="treatment"
+					title="How your data is kept"
+					onPress={() => router.navigate('/privacy')}
+				/>
 			</List>
-		</Field>
+		</Section>
 	);
 }

@@ -1,3 +1,4 @@
+import { useIsLateInView } from '@/components/ui/late-scope';
 import Feather from '@expo/vector-icons/Feather';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
@@ -37,6 +38,7 @@ function SessionGate() {
 
 export default function AppShell() {
 	const colors = useColors();
+	const isLate = useIsLateInView();
 	const [hasFonts, fontError] = useFonts(FONT_FILES);
 	useTickingClock();
 	useSessionStart();
@@ -45,7 +47,7 @@ export default function AppShell() {
 		<ThemeProvider value={navigationTheme(colors)}>
 			<QueryClientProvider client={queryClient}>
 				<View className="flex-1 bg-background">
-					<StatusBar style="auto" />
+					<StatusBar style={isLate ? 'light' : 'auto'} />
 					{(hasFonts || fontError) && <SessionGate />}
 					<Toaster />
 				</View>

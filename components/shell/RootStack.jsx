@@ -1,9 +1,10 @@
 import { Stack } from 'expo-router';
 import { usePrefetch } from '@/components/entry/usePrefetch';
-import { SHEET_OPTIONS } from '@/constants/navigation';
+import { useSheetOptions } from '@/hooks/useSheetOptions';
 
 /** Only the routes of her `place` exist, so any other address leads to its first screen. */
 export default function RootStack({ place }) {
+	const sheetOptions = useSheetOptions();
 	usePrefetch();
 	return (
 		<Stack screenOptions={{ headerShown: false }}>
@@ -15,7 +16,7 @@ export default function RootStack({ place }) {
 			</Stack.Protected>
 			<Stack.Protected guard={place === 'diary'}>
 				<Stack.Screen name="(tabs)" />
-				<Stack.Screen name="(sheets)" options={SHEET_OPTIONS} />
+				<Stack.Screen name="(sheets)" options={sheetOptions} />
 			</Stack.Protected>
 		</Stack>
 	);

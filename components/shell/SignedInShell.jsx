@@ -1,6 +1,6 @@
-import { PortalHost } from '@rn-primitives/portal';
 import AppLock from '@/components/privacy/AppLock';
 import RootStack from '@/components/shell/RootStack';
+import { DialogHost } from '@/components/ui/confirm-dialog';
 import { useUser } from '@/hooks/diary/useUser';
 import { usePurchaseUpkeep } from '@/hooks/purchases/usePurchaseUpkeep';
 import { useNotificationUpkeep } from '@/hooks/reminders/useNotificationUpkeep';
@@ -15,8 +15,9 @@ export default function SignedInShell() {
 	usePurchaseUpkeep();
 	return (
 		<AppLock>
-			<RootStack place={stage ? 'diary' : 'onboarding'} />
-			<PortalHost />
+			<DialogHost>
+				<RootStack place={stage ? 'diary' : 'onboarding'} />
+			</DialogHost>
 		</AppLock>
 	);
 }

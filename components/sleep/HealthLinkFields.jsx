@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui/button';
-import { Field } from '@/components/ui/field';
 import { List, Row, SwitchRow } from '@/components/ui/list';
 import { Notice } from '@/components/ui/notice';
+import { Section } from '@/components/ui/section';
 import { useHealthLink } from '@/hooks/sleep/useHealthLink';
 
 const PURPOSE =
@@ -10,10 +10,10 @@ const PURPOSE =
 export default function HealthLinkFields() {
 	const { storeName, isOn, setIsOn, access, refusal, wasRefused, openSettings } = useHealthLink();
 	const isUnavailable = access === 'unavailable';
-	const row = { icon: 'moon', title: `Sleep from ${storeName}` };
+	const row = { icon: 'moon', tone: 'sleep', title: `Sleep from ${storeName}` };
 
 	return (
-		<Field label="Sleep" hint={isUnavailable ? undefined : PURPOSE}>
+		<Section title="Sleep" hint={isUnavailable ? undefined : PURPOSE}>
 			<List>
 				{isUnavailable && !isOn ? (
 					<Row {...row} detail={refusal} />
@@ -36,6 +36,6 @@ export default function HealthLinkFields() {
 					</Button>
 				</Notice>
 			)}
-		</Field>
+		</Section>
 	);
 }

@@ -15,11 +15,23 @@ function Shortcut({ today, hasYesterday }) {
 	const isSmallHours = useClockValue(({ now, timeZone }) => localTime(now, timeZone) < '05:00');
 	if (!hasYesterday && !isSmallHours) return null;
 	return hasYesterday ? (
-		<Button variant="ghost" icon="repeat" className="-my-2" onPress={() => open(today, '?repeat=1')}>
+		<Button
+			variant="ghost"
+			size="small"
+			icon="repeat"
+			className="-my-2"
+			onPress={() => open(today, '?repeat=1')}
+		>
 			Same as yesterday
 		</Button>
 	) : (
-		<Button variant="ghost" icon="moon" className="-my-2" onPress={() => open(addDays(today, -1))}>
+		<Button
+			variant="ghost"
+			size="small"
+			icon="moon"
+			className="-my-2"
+			onPress={() => open(addDays(today, -1))}
+		>
 			Add yesterday instead
 		</Button>
 	);
@@ -33,7 +45,7 @@ export default function CheckInPrompt({ today }) {
 	if (checkIn) {
 		return (
 			<Card className="flex-row flex-wrap items-center justify-end gap-y-0 py-3 pr-1">
-				<IconDisc name="check" size={36} />
+				<IconDisc name="check" tone="treatment" size={38} />
 				<Text variant="strong" className="min-w-36 flex-1">
 					Check-in done
 				</Text>
@@ -45,7 +57,9 @@ export default function CheckInPrompt({ today }) {
 	}
 	return (
 		<Card>
-			<Text variant="title">How are you today?</Text>
+			<Text variant="title" className="text-xl">
+				How are you today?
+			</Text>
 			<Button onPress={() => open(today)}>Check in</Button>
 			<Shortcut today={today} hasYesterday={Boolean(yesterday)} />
 		</Card>

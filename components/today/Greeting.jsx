@@ -23,9 +23,12 @@ export default function Greeting({ today }) {
 	const isBoatBelow = useIsBoatBelow();
 	return (
 		<Seascape time={sky}>
-			<Text variant="muted">{longDay(today)}</Text>
+			<Text variant="dayNumber" tone="other">
+				{longDay(today)}
+			</Text>
 			<Text variant="heading">{greeting}</Text>
-			<View className={isBoatBelow ? 'min-h-[76px] pt-1' : 'min-h-[76px] pr-[112px] pt-1'}>
+			{/* The room is kept while it loads, so that Check in does not move under her thumb. */}
+			<View className={isBoatBelow ? 'min-h-[76px] pt-1' : 'min-h-[100px] pr-[112px] pt-1'}>
 				<Summary />
 			</View>
 		</Seascape>

@@ -2,7 +2,7 @@ import { addDays, rangeEnding } from '@evenkeel/core/dates';
 import { markDays, markInWords } from '@evenkeel/core/diary/calendarMarks';
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import DayMark from '@/components/calendar/DayMark';
+import DayMark, { DAY_TINTS } from '@/components/calendar/DayMark';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useDiaryRange } from '@/hooks/patterns/useDiaryRange';
@@ -18,18 +18,23 @@ function Day({ date, mark, isToday }) {
 			role="button"
 			aria-label={`${weekday} ${dayOfMonth(date)}, ${markInWords(mark)}`}
 			onPress={() => router.navigate(mark ? `/day/${date}` : `/check-in/${date}`)}
-			className={cn(
-				'flex-1 items-center rounded-lg pb-2.5 pt-1.5 active:opacity-60',
-				isToday ? 'bg-accent' : 'bg-card',
-			)}
+			className="flex-1 items-center gap-1 px-0.5 active:opacity-60"
 		>
 			<Text variant="caption" maxFontSizeMultiplier={1.2} className="text-[13px] leading-[20px]">
 				{weekday}
 			</Text>
-			<Text variant="dayNumber" className="mb-1 font-strong">
-				{dayOfMonth(date)}
-			</Text>
-			<DayMark {...mark} />
+			<View
+				className={cn(
+					'w-full items-center rounded-md border-2 pb-2 pt-1',
+					mark?.isCheckedIn ? DAY_TINTS[mark.dots] : 'bg-card',
+					isToday ? 'border-primary' : 'border-transparent',
+				)}
+			>
+				<Text variant="dayNumber" className="mb-0.5 font-strong">
+					{dayOfMonth(date)}
+				</Text>
+				<DayMark {...mark} />
+			</View>
 		</Pressable>
 	);
 }
@@ -41,7 +46,7 @@ export default function WeekStrip({ today }) {
 	const marks = diary ? markDays(diary, range) : {};
 	const dates = Array.from({ length: DAYS }, (_, index) => addDays(range.from, index));
 	return (
-		<View className="flex-row p-1.5">
+		<View className="flex-row px-2 py-3">
 			{dates.map((date) => (
 				<Day key={date} date={date} mark={marks[date]} isToday={date === today} />
 			))}

@@ -10,6 +10,9 @@ export const nameProps = (name) => (isWeb ? { 'aria-label': name } : { accessibi
 /** `aria-modal`, for a View. VoiceOver then skips the View's siblings. */
 export const modalProps = isWeb ? {} : { accessibilityViewIsModal: true };
 
+/** The rest of `aria-modal`, for what lies behind. Android has no modal views, and a browser needs no help. */
+export const behindModalProps = (isCovered) => (isWeb ? {} : { 'aria-hidden': isCovered });
+
 /** `aria-live`, for a Text. Only Android has live regions, so on iOS `LiveText` announces instead. */
 export const liveProps = (manner) => (isWeb ? {} : { accessibilityLiveRegion: manner });
 

@@ -1,3 +1,4 @@
+import { useKeepClear } from '@/components/ui/keep-clear';
 import { cva } from 'class-variance-authority';
 import { ActivityIndicator } from 'react-native';
 import { Icon } from '@/components/ui/icon';
@@ -43,8 +44,10 @@ export function Button({
 	...props
 }) {
 	const color = useColors()[LABEL_COLORS[variant]];
+	const keptClear = useKeepClear();
 	return (
 		<Pressable
+			ref={variant === 'primary' ? keptClear : undefined}
 			role="button"
 			aria-busy={busy}
 			disabled={disabled || busy}

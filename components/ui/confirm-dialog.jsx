@@ -1,3 +1,7 @@
+import { PortalHost } from '@rn-primitives/portal';
+import { create } from 'zustand';
+import { behindModalProps, modalProps } from '@/components/ui/aria';
+import { MatchScreen } from '@/components/ui/late-scope';
 import * as AlertDialog from '@rn-primitives/alert-dialog';
 import { useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
@@ -6,6 +10,21 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 
 const MARGIN = 20;
+
+const useOpenDialogs = create(() => 0);
+
+/** Draws dialogs above its children, and keeps a screen reader out of the children while one is open. */
+export function DialogHost({ children }) {
+	const isCovered = useOpenDialogs((count) => count > 0);
+	return (
+		<>
+			<View className="flex-1" collapsable={false} {...behindModalProps(isCovered)}>
+				{children}
+			</View>
+			<PortalHost />
+		</>
+	);
+}
 
 /** Asks before something that cannot be undone. It stays open until its owner sets `open` to false. */
 export function ConfirmDialog({
@@ -28,9 +47,12 @@ export function ConfirmDialog({
 		paddingBottom: bottom + MARGIN,
 	};
 
-	// Otherwise she would go on typing into the form behind it.
 	useEffect(() => {
-		if (open) Keyboard.dismiss();
+		if (!open) return undefined;
+		// Otherwise she would go on typing into the form behind it.
+		Keyboard.dismiss();
+		useOpenDialogs.setState((count) => count + 1);
+		return () => useOpenDialogs.setState((count) => count - 1);
 	}, [open]);
 
 	if (!open) return null;
@@ -40,28 +62,30 @@ export function ConfirmDialog({
 				<AlertDialog.Overlay style={StyleSheet.absoluteFill}>
 					<KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/60">
 						<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={backdrop}>
-							<AlertDialog.Content>
-								<View className="w-full max-w-[400px] gap-3 self-center rounded-xl bg-card p-5">
-									<AlertDialog.Title asChild>
-										<Text variant="title">{title}</Text>
-									</AlertDialog.Title>
-									<AlertDialog.Description asChild>
-										<Text variant="muted">{message}</Text>
-									</AlertDialog.Description>
-									{children}
-									<Button
-										variant="destructive"
-										className="mt-2"
-										busy={busy}
-										disabled={!canConfirm}
-										onPress={onConfirm}
-									>
-										{confirmLabel}
-									</Button>
-									<AlertDialog.Cancel asChild>
-										<Button variant="outline">Cancel</Button>
-									</AlertDialog.Cancel>
-								</View>
+							<AlertDialog.Content {...modalProps}>
+								<MatchScreen>
+									<View className="w-full max-w-[400px] gap-3 self-center rounded-xl bg-card p-5">
+										<AlertDialog.Title asChild>
+											<Text variant="title">{title}</Text>
+										</AlertDialog.Title>
+										<AlertDialog.Description asChild>
+											<Text variant="muted">{message}</Text>
+										</AlertDialog.Description>
+										{children}
+										<Button
+											variant="destructive"
+											className="mt-2"
+											busy={busy}
+											disabled={!canConfirm}
+											onPress={onConfirm}
+										>
+											{confirmLabel}
+										</Button>
+										<AlertDialog.Cancel asChild>
+											<Button variant="outline">Cancel</Button>
+										</AlertDialog.Cancel>
+									</View>
+								</MatchScreen>
 							</AlertDialog.Content>
 						</ScrollView>
 					</KeyboardAvoidingView>

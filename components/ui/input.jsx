@@ -1,3 +1,4 @@
+import { errorProps } from '@/components/ui/aria';
 import { useController } from 'react-hook-form';
 import { TextInput } from 'react-native';
 import { Field } from '@/components/ui/field';
@@ -10,7 +11,7 @@ export function Input({ label, hint, error, multiline, className, ...props }) {
 		<Field label={label} hint={hint} error={error}>
 			<TextInput
 				aria-label={label}
-				aria-invalid={Boolean(error)}
+				{...errorProps(error)}
 				multiline={multiline}
 				textAlignVertical={multiline ? 'top' : 'center'}
 				placeholderTextColor={colors['muted-foreground']}

@@ -7,9 +7,9 @@ const wordsIn = (children) =>
 		.map((child) => (typeof child === 'object' ? wordsIn(child.props.children) : child))
 		.join('');
 
-/** iOS has no live regions. As one would, this says each change, and an alert also when it first appears. */
+/** iOS has no live regions. As one would, this says each change, and an alert or a status when it appears. */
 function useVoiceOver(message, role) {
-	const said = useRef(role === 'alert' ? null : message);
+	const said = useRef(role === 'alert' || role === 'status' ? null : message);
 	useEffect(() => {
 		if (Platform.OS === 'ios' && message && message !== said.current)
 			AccessibilityInfo.announceForAccessibility(message);

@@ -1,3 +1,4 @@
+import { Live } from '@/components/ui/live';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -16,11 +17,8 @@ const TONES = {
 
 /** A message in place. Its children, such as a button, sit under the text. */
 export function Notice({ tone = 'info', icon = TONES[tone].icon, title, message, children }) {
-	return (
-		<View
-			role={tone === 'error' ? 'alert' : undefined}
-			className={cn('gap-1.5 rounded-xl p-4', TONES[tone].surface)}
-		>
+	const notice = (
+		<View className={cn('gap-1.5 rounded-xl p-4', TONES[tone].surface)}>
 			<View className={cn('flex-row gap-2.5', title && 'items-center')}>
 				<View className="py-0.5">
 					<Icon name={icon} color={TONES[tone].color} />
@@ -32,6 +30,12 @@ export function Notice({ tone = 'info', icon = TONES[tone].icon, title, message,
 			{title && message ? <Text>{message}</Text> : null}
 			{children}
 		</View>
+	);
+	if (tone !== 'error') return notice;
+	return (
+		<Live role="alert" message={[title, message].filter(Boolean).join('. ')}>
+			{notice}
+		</Live>
 	);
 }
 

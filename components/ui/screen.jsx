@@ -1,3 +1,4 @@
+import { KeepClear } from '@/components/ui/keep-clear';
 import { HeaderHeightContext } from 'expo-router/react-navigation';
 import { use } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
@@ -33,9 +34,9 @@ export function Screen({ header, footer, edges = [], glow, sky, roomy, scrollPro
 					{children}
 				</Scroller>
 				{footer && (
-					<View className="border-t border-border">
+					<KeepClear className="border-t border-border">
 						<View className={cn(COLUMN, 'gap-2 py-3', roomy ? 'px-5' : 'px-4')}>{footer}</View>
-					</View>
+					</KeepClear>
 				)}
 			</SafeAreaView>
 		</KeyboardAvoidingView>

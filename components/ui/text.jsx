@@ -6,6 +6,8 @@ import { cn } from '@/lib/cn';
 const textClasses = cva('text-foreground', {
 	variants: {
 		variant: {
+			pageTitle:
+				'font-strong text-3xl tracking-[-0.4px] web:leading-[1.2] web:[font-size:min(1.875rem,34px)]',
 			display: 'font-strong text-[56px] leading-[68px] tracking-[-1px]',
 			heading: 'font-strong text-3xl tracking-[-0.4px] web:leading-[1.2] web:[font-size:min(1.875rem,45px)]',
 			question:
@@ -41,6 +43,7 @@ const textClasses = cva('text-foreground', {
 const VARIANT_PROPS = {
 	heading: { role: 'heading', 'aria-level': 1, maxFontSizeMultiplier: 1.5 },
 	question: { role: 'heading', 'aria-level': 2, maxFontSizeMultiplier: 1.3 },
+	pageTitle: { role: 'heading', 'aria-level': 1, maxFontSizeMultiplier: 1.15 },
 	display: { role: 'heading', 'aria-level': 1, maxFontSizeMultiplier: 1 },
 	headline: { maxFontSizeMultiplier: 1.5 },
 	barTitle: { role: 'heading', 'aria-level': 1, maxFontSizeMultiplier: 1.3 },

@@ -1,14 +1,18 @@
-import { Field } from '@/components/ui/field';
 import { ActionRow, List, Row } from '@/components/ui/list';
+import { Section } from '@/components/ui/section';
 import { useWidgetOffer } from '@/hooks/widget/useWidget';
 
 const STEPS = 'touch and hold an empty part of your home screen, choose Widgets, then Evenkeel.';
 
 export default function WidgetHelp() {
 	const offer = useWidgetOffer();
-	const row = { icon: 'layout', detail: 'Log a hot flash or anxiety with one tap, without opening the app.' };
+	const row = {
+		icon: 'layout',
+		tone: 'warm',
+		detail: 'Log a hot flash or anxiety with one tap, without opening the app.',
+	};
 	return (
-		<Field label="Widget" hint={offer ? `Or ${STEPS}` : `Only the Android app has it. There, ${STEPS}`}>
+		<Section title="Widget" hint={offer ? `Or ${STEPS}` : `Only the Android app has it. There, ${STEPS}`}>
 			<List>
 				{offer ? (
 					<ActionRow {...row} title="Add to your home screen" endIcon="plus" onPress={offer} />
@@ -16,6 +20,6 @@ export default function WidgetHelp() {
 					<Row {...row} title="Home-screen widget" />
 				)}
 			</List>
-		</Field>
+		</Section>
 	);
 }

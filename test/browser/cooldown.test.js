@@ -11,7 +11,7 @@ const NIGHT = { time: '2026-11-10T03:10:00Z' };
 
 const breathe = (page, seconds) => page.clock.fastForward(seconds * 1000);
 
-const circleWidth = async (page) => (await page.locator('svg:has(circle)').boundingBox()).width;
+const circleWidth = async (page) => (await page.locator('svg:has(circle):visible').boundingBox()).width;
 
 test('acceptance check 12: six breathing cycles and a rating of 2 are saved on the episode', async () => {
 	const { page, her } = await app.openDiary({}, NIGHT);

@@ -82,3 +82,6 @@ export async function startApp(serverOptions) {
 
 	return { backend, browser, openPhone, signInOn, openDiary };
 }
+
+/** A clock for `startApp` that runs on from `time`, to match a phone that is opened at that time. */
+export const clockFrom = (time) => () => Date.parse(time) + Math.round(performance.now());

@@ -51,7 +51,7 @@ export function Seascape({ time = 'day', children }) {
 	return (
 		<View className="-mt-4" style={{ marginHorizontal: -16 - sideRoom, marginBottom: -DEPTH - 16 }}>
 			<View
-				style={{ paddingTop: 28, paddingBottom: isBoatBelow ? 76 : 56, paddingHorizontal: 16 + sideRoom }}
+				style={{ paddingTop: 28, paddingBottom: isBoatBelow ? 76 : 52, paddingHorizontal: 16 + sideRoom }}
 			>
 				<LinearGradient
 					colors={[colors.glow, colors.horizon]}

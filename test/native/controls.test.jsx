@@ -1,0 +1,53 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
+import { launchApp, press, signInWith } from '@/test/native/support/phone';
+import { setClock } from '@/test/native/support/time';
+
+const openTab = (name) => (Platform.OS === 'ios' ? press(new RegExp(`^${name}, tab`)) : press(name, 'tab'));
+
+test('a double tap on Hot flash logs one, and a later tap logs another', async () => {
+	const diary = await signInWith();
+	launchApp();
+	const tile = await screen.findByRole('button', { name: /^Log hot flash/ });
+	for (const timestamp of [1000, 1150, 2000])
+		fireEvent.press(tile, { nativeEvent: { pageX: 70, pageY: 500, timestamp } });
+	await screen.findByLabelText('Log hot flash, 2 logged today');
+	expect(await diary.read('episodes')).toHaveLength(2);
+});
+
+test('a switch has a native name, and a dialog keeps a screen reader out of the page behind it', async () => {
+	await signInWith();
+	launchApp('/more/settings');
+	expect((await screen.findByLabelText('App lock')).props.accessibilityLabel).toBe('App lock');
+	await press(/Delete account/);
+	await press(/^Delete my account/);
+	await screen.findByText('Cancel');
+	expect(screen.UNSAFE_getAllByProps({ accessibilityViewIsModal: true })).not.toHaveLength(0);
+	expect(screen.queryByText('Everything goes, at once')).toBeNull();
+	await press('Cancel');
+	expect(await screen.findByText('Everything goes, at once')).toBeTruthy();
+});
+
+test('live text is a live region on Android, and is announced on iOS', async () => {
+	setClock('2026-11-10T08:00:00Z', 'Europe/Berlin');
+	await signInWith();
+	launchApp('/add-episodes/2026-11-08');
+	await press('More times');
+	const count = await screen.findByText('2 times');
+	if (Platform.OS === 'ios')
+		expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2 times');
+	else expect(count.props.accessibilityLiveRegion).toBe('polite');
+});
+
+test('Back from See Plus returns to Patterns, also after she has been to More', async () => {
+	await signInWith();
+	launchApp();
+	await openTab('More');
+	await openTab('Patterns');
+	await press(/^30 days/, 'tab');
+	await press('See Plus');
+	await screen.findByText('Free for good');
+	if (Platform.OS === 'android') await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+	else await press('Back');
+	expect(screen).toHavePathname('/patterns');
+});
