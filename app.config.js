@@ -34,7 +34,7 @@ const BADGE_PERMISSIONS = [
 const WIDGET = {
 	name: 'QuickLog',
 	label: 'Quick log',
-	description: 'Log a hot flash or anxiety with one tap',
+	description: 'Log a wave of heat or anxiety with one tap',
 	previewImage: './assets/images/widget-preview.png',
 	minWidth: '180dp',
 	minHeight: '60dp',

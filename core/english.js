@@ -45,3 +45,8 @@ export function englishFor(region, herNames = []) {
 			? unmarked(text.replace(words, (found, word) => (word ? respelled(word) : found)))
 			: text;
 }
+
+const inBritish = englishFor('GB');
+
+/** Whether two texts differ at most in which English they are in. */
+export const isSameInEitherEnglish = (one, other) => inBritish(one) === inBritish(other);

@@ -1,6 +1,8 @@
 'use no memo';
 
 // The widget library calls these components as plain functions, so the React Compiler must leave them alone.
+import { phoneRegion } from '@/device/locale';
+import { englishFor } from '@evenkeel/core/english';
 import { EPISODE_TYPES } from '@evenkeel/core/diary/vocabulary';
 import Feather from '@expo/vector-icons/Feather';
 import { FlexWidget, IconWidget, TextWidget } from 'react-native-android-widget';
@@ -23,7 +25,7 @@ function Label({ text, color, maxLines = 1 }) {
 }
 
 function LogButton({ type, outcome, drawingId, colors }) {
-	const name = EPISODE_TYPES[type];
+	const name = englishFor(phoneRegion())(EPISODE_TYPES[type]);
 	const look = OUTCOME_LOOKS[outcome];
 	return (
 		<FlexWidget

@@ -1,3 +1,4 @@
+import { asTyped } from '@evenkeel/core/english';
 import { FLAGS, FLOWS, MOOD_TAGS, MOODS, SEVERITIES, SLEEP_QUALITIES } from '@evenkeel/core/diary/vocabulary';
 import { capitalised, counted } from '@evenkeel/core/words';
 import { View } from 'react-native';
@@ -46,7 +47,7 @@ export default function CheckInDetails({ checkIn }) {
 			{note ? (
 				<View className="gap-1 px-4 py-3">
 					<Text variant="caption">Note</Text>
-					<Text selectable>{note}</Text>
+					<Text selectable>{asTyped(note)}</Text>
 				</View>
 			) : null}
 		</List>

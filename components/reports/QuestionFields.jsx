@@ -1,3 +1,4 @@
+import { inHerEnglish } from '@/services/english';
 import { REPORT_LIMITS } from '@evenkeel/core/reports/rules';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -13,7 +14,7 @@ export default function QuestionFields({ control, suggested }) {
 	const { field, fieldState } = useController({ control, name: 'questions' });
 	const { value: questions, onChange } = field;
 	const [hasAdded, setHasAdded] = useState(false);
-	const suggestions = suggested.filter((question) => !questions.includes(question));
+	const suggestions = suggested.filter((question) => !questions.includes(inHerEnglish(question)));
 	const hasRoom = questions.length < REPORT_LIMITS.questions;
 
 	function add(question) {
@@ -61,7 +62,12 @@ export default function QuestionFields({ control, suggested }) {
 				>
 					<List>
 						{suggestions.map((question) => (
-							<ActionRow key={question} title={question} endIcon="plus" onPress={() => add(question)} />
+							<ActionRow
+								key={question}
+								title={question}
+								endIcon="plus"
+								onPress={() => add(inHerEnglish(question))}
+							/>
 						))}
 					</List>
 				</Field>

@@ -1,3 +1,4 @@
+import { asTyped } from '@evenkeel/core/english';
 import { joinNotes } from '@evenkeel/core/sync/notes';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -23,7 +24,7 @@ export default function SavedNotes({ date }) {
 		>
 			{savedNotes.map((savedNote) => (
 				<Card key={savedNote.id}>
-					<Text selectable>{savedNote.text}</Text>
+					<Text selectable>{asTyped(savedNote.text)}</Text>
 					<View className="flex-row flex-wrap gap-2">
 						<Button
 							variant="secondary"

@@ -1,3 +1,4 @@
+import { inHerEnglish } from '@/services/english';
 import { useWindowDimensions, View } from 'react-native';
 import { MOOD_SKIES, MoodArt } from '@/components/ui/art/mood-art';
 import { SLEEP_SKIES, SleepArt } from '@/components/ui/art/sleep-art';
@@ -19,7 +20,7 @@ export function AnswerTiles({ label, scale, options, value, onChange }) {
 	const hasLargeText = useHasLargeText();
 	const { width } = useWindowDimensions();
 	return (
-		<View role="radiogroup" aria-label={label} className="gap-2">
+		<View role="radiogroup" aria-label={inHerEnglish(label)} className="gap-2">
 			{options.map((option) => {
 				const selected = option.value === value;
 				const paints = skies[theme][option.value];

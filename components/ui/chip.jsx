@@ -1,3 +1,4 @@
+import { inHerEnglish } from '@/services/english';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
@@ -33,7 +34,7 @@ export function Chip({ label, selected, role = 'checkbox', onPress }) {
 
 export function ChipRow({ label, role = 'group', children }) {
 	return (
-		<View role={role} aria-label={label} className="flex-row flex-wrap gap-2">
+		<View role={role} aria-label={inHerEnglish(label)} className="flex-row flex-wrap gap-2">
 			{children}
 		</View>
 	);

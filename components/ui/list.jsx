@@ -1,3 +1,4 @@
+import { inHerEnglish } from '@/services/english';
 import { Children } from 'react';
 import { Switch, View } from 'react-native';
 import { nameProps } from '@/components/ui/aria';
@@ -86,7 +87,7 @@ export function SwitchRow({ checked, onChange, disabled, ...text }) {
 				<RowText {...text} />
 			</Pressable>
 			<Switch
-				{...nameProps(text.title)}
+				{...nameProps(inHerEnglish(text.title))}
 				value={checked}
 				onValueChange={onChange}
 				disabled={disabled}
@@ -102,7 +103,7 @@ export function SwitchRow({ checked, onChange, disabled, ...text }) {
 /** One choice among `{ value, label, detail, picture }` options, as full-width rows. */
 export function RadioList({ label, options, value, onChange }) {
 	return (
-		<List role="radiogroup" aria-label={label}>
+		<List role="radiogroup" aria-label={inHerEnglish(label)}>
 			{options.map((option) => {
 				const selected = option.value === value;
 				return (

@@ -1,3 +1,4 @@
+import { inHerEnglish } from '@/services/english';
 import { Pressable as NativePressable } from 'react-native';
 import { admitTap } from '@/lib/admitTap';
 
@@ -8,5 +9,12 @@ export function Pressable({ onPress, repeatable, ...props }) {
 	function press(event) {
 		if (admitTap(event, repeatable ?? TOGGLES.includes(props.role))) return onPress(event);
 	}
-	return <NativePressable onPress={onPress && press} {...props} />;
+	return (
+		<NativePressable
+			onPress={onPress && press}
+			{...props}
+			aria-label={inHerEnglish(props['aria-label'])}
+			accessibilityHint={inHerEnglish(props.accessibilityHint)}
+		/>
+	);
 }

@@ -1,3 +1,4 @@
+import { inHerEnglish } from '@/services/english';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
@@ -11,7 +12,7 @@ export function Segments({ label, options, value, onChange, tone, asTabs = false
 	return (
 		<View
 			role={asTabs ? 'tablist' : 'radiogroup'}
-			aria-label={label}
+			aria-label={inHerEnglish(label)}
 			className={cn('flex-row flex-wrap', tone ? 'gap-1' : 'rounded-lg bg-muted p-0.5')}
 		>
 			{options.map((option) => {

@@ -8,6 +8,7 @@ test('spellings of one name give one symptom', () => {
 	assert.equal(symptomNamed(' Restless   LEGS ').id, symptomNamed('restless legs').id);
 	assert.notEqual(symptomNamed('Restless legs').id, symptomNamed('Restless arms').id);
 	assert.equal(symptomNamed('hot FLASHES').id, 'hot-flashes');
+	assert.equal(symptomNamed('Hot flushes').id, 'hot-flashes');
 	assert.equal(symptomNamed('tiredness', [{ id: 'hers', name: 'Tiredness' }]).id, 'hers');
 });
 

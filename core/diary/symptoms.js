@@ -1,3 +1,4 @@
+import { isSameInEitherEnglish } from '../english.js';
 import fnv1a from '@sindresorhus/fnv1a';
 
 /** Offered in onboarding. `episodeType` names the episode that is the same thing, logged another way. */
@@ -31,8 +32,10 @@ export const foldName = (name) => tidyName(name).toLowerCase();
  */
 export function symptomNamed(name, symptomDefs = []) {
 	const folded = foldName(name);
-	const hasThatName = (symptom) => foldName(symptom.name) === folded;
-	const hers = symptomDefs.find(hasThatName);
+	// She may know "Hot flashes" only as "Hot flushes".
+	const hasThatName = (symptom) => isSameInEitherEnglish(foldName(symptom.name), folded);
+	const hers =
+		symptomDefs.find((symptom) => foldName(symptom.name) === folded) ?? symptomDefs.find(hasThatName);
 	if (hers) return hers;
 
 	const order = DEFAULT_SYMPTOMS.findIndex(hasThatName);

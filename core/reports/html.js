@@ -1,3 +1,4 @@
+import { englishFor } from '../english.js';
 import { rectOf } from './strips.js';
 import { REPORT_STYLES } from './styles.js';
 
@@ -53,7 +54,9 @@ const questions = ({ title, lines }) => [tag('h2', {}, title), tag('ol', {}, lin
 const SECTIONS = { text, attention: text, trends, questions };
 
 /** The printable document for a page from `layOutReport`. It loads nothing and runs no script. */
-export function reportHtml({ title, facts, sections, footer }, documentTitle) {
+export function reportHtml(page, documentTitle, inHerEnglish = englishFor(null)) {
+	const eachText = (_, value) => (typeof value === 'string' ? inHerEnglish(value) : value);
+	const { title, facts, sections, footer } = JSON.parse(JSON.stringify(page, eachText));
 	const blocks = [
 		tag(
 			'header',

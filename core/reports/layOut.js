@@ -1,3 +1,4 @@
+import { asTyped, isSameInEitherEnglish } from '../english.js';
 import { pageHeight } from './pageHeight.js';
 import { PAGE } from './paper.js';
 import { reportSections } from './sections.js';
@@ -22,11 +23,29 @@ const ECONOMIES = [
 	['symptoms', 0],
 ];
 
+/** What she wrote stays as it is in any English. A question that she only picked is still ours. */
+function withHerWordsMarked({ concern, questions, content, ...report }) {
+	const ours = (question) =>
+		content.suggestedQuestions.find((suggested) => isSameInEitherEnglish(suggested, question));
+	const treatments = content.treatments.map((treatment) => ({
+		...treatment,
+		name: asTyped(treatment.name),
+		dose: asTyped(treatment.dose),
+	}));
+	return {
+		...report,
+		concern: asTyped(concern),
+		questions: questions.map((question) => ours(question) ?? asTyped(question)),
+		content: { ...content, treatments },
+	};
+}
+
 /**
  * A ready report as the words and strips of one page, for the PDF and the preview alike.
  * @param {(date: string) => string} writeDate Writes a YYYY-MM-DD in her locale.
  */
-export function layOutReport(report, writeDate) {
+export function layOutReport(stored, writeDate) {
+	const report = withHerWordsMarked(stored);
 	const most = { ...ROOMY };
 	let page = reportSections(report, most, writeDate);
 	for (const [list, fewest] of ECONOMIES) {

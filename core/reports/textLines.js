@@ -1,6 +1,7 @@
 // Android prints with scripts off, so the page cannot measure itself. These widths, in ems, are the most that
 // a character takes in Arial, Helvetica or Roboto, as [regular, bold].
 const WIDTHS = [
+	[/\u2060/, [0, 0]],
 	[/[ijl.,'’ ]/, [0.28, 0.3]],
 	[/[frtI:;!()-]/, [0.35, 0.39]],
 	[/[aceksvxyz\d“”]/, [0.57, 0.58]],

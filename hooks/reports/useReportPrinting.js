@@ -1,3 +1,4 @@
+import { inHerEnglish } from '@/services/english';
 import { reportHtml } from '@evenkeel/core/reports/html';
 import { paperFor } from '@evenkeel/core/reports/paper';
 import { useMutation } from '@tanstack/react-query';
@@ -8,7 +9,11 @@ import { PRINT_ACTION, printPage } from '@/device/print';
 export function useReportPrinting({ fileUri: name }, page) {
 	const { mutate, isPending, error } = useMutation({
 		mutationFn: () =>
-			printPage({ name, html: reportHtml(page, name.replace(/\.pdf$/, '')), paper: paperFor(phoneRegion()) }),
+			printPage({
+				name,
+				html: reportHtml(page, name.replace(/\.pdf$/, ''), inHerEnglish),
+				paper: paperFor(phoneRegion()),
+			}),
 	});
 	return { ...PRINT_ACTION, start: () => mutate(), isBusy: isPending, hasFailed: Boolean(error) };
 }

@@ -1,3 +1,4 @@
+import { inHerEnglish } from '@/services/english';
 import { planNotifications } from '@evenkeel/core/reminders/planNotifications';
 import { createLocks } from '@/device/locks';
 import { notifier } from '@/device/notifier';
@@ -46,7 +47,7 @@ export const scheduleNotifications = (diary, wishes) =>
 		// All are set again, because Android drops an app's alarms on a force stop and still lists them.
 		await Promise.all(
 			upcoming.map((next) =>
-				notifier.schedule(next.at, next.text, idOf(next), { isDose: next.kind === 'dose' }),
+				notifier.schedule(next.at, inHerEnglish(next.text), idOf(next), { isDose: next.kind === 'dose' }),
 			),
 		);
 	});

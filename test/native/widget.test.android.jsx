@@ -1,3 +1,4 @@
+import { getLocales } from 'expo-localization';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from 'expo-router/testing-library';
 import { signedInAccount } from '@/device/signedInAccount';
@@ -65,6 +66,14 @@ test("acceptance check 3: a tap with the app closed and offline becomes an episo
 		},
 	]);
 	expect(await widgetTaps.list(USER_ID)).toEqual([]);
+});
+
+test('in Britain the button says hot flush', async () => {
+	const [usual] = getLocales();
+	getLocales.mockReturnValue([{ regionCode: 'GB' }]);
+	await widget.redraw();
+	getLocales.mockReturnValue([usual]);
+	expect(home.texts()).toEqual(['Hot flush', 'Anxiety']);
 });
 
 test('three taps make three episodes, and each shows a tick for 2 seconds', async () => {

@@ -1,3 +1,4 @@
+import { inHerEnglish } from '@/services/english';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
@@ -10,7 +11,7 @@ export function Figure({ summary, className, children }) {
 		<View
 			accessible
 			role="img"
-			aria-label={summary}
+			aria-label={inHerEnglish(summary)}
 			onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
 		>
 			<View aria-hidden className={cn('gap-1', className)}>

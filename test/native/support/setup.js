@@ -12,7 +12,7 @@ jest.mock('expo-constants', () => {
 
 jest.mock('expo-localization', () => ({
 	getCalendars: jest.fn(() => [{ timeZone: 'UTC', firstWeekday: 2 }]),
-	getLocales: jest.fn(() => [{ languageTag: 'en-GB', regionCode: 'GB' }]),
+	getLocales: jest.fn(() => [{ languageTag: 'en-US', regionCode: 'US' }]),
 }));
 
 jest.mock('expo-network', () => ({
