@@ -62,16 +62,10 @@ const isPlanned = (day) =>
 const isApart = (earlier, later, most) =>
 	later.number - earlier.number >= LONGEST_EXPECTED_DAYS && later.number - earlier.number <= most;
 
-/** Of two bleeds that are too close to both be planned, spotting gives way to flow, and else the later gives way. */
-const givesWayTo = (day, other) =>
-	isSpotting(day)
-		? isApart(other, day, TOO_SOON_DAYS) || (!isSpotting(other) && isApart(day, other, TOO_SOON_DAYS))
-		: !isSpotting(other) && isApart(other, day, TOO_SOON_DAYS);
-
 function kindOf(day, planned) {
 	if (day.isAfterHysterectomy) return 'bleed';
 	if (isPlanned(day)) {
-		const isExtra = day.run.length > LONGEST_EXPECTED_DAYS || planned.some((other) => givesWayTo(day, other));
+		const isExtra = day.run.length > LONGEST_EXPECTED_DAYS || planned.some((other) => isApart(other, day, TOO_SOON_DAYS));
 		return isExtra ? 'unscheduled' : 'withdrawal';
 	}
 	if (day.isPlanKnown || planned.some((other) => isApart(other, day, BETWEEN_BLEEDS_DAYS)))

@@ -17,10 +17,9 @@ function inflationOf(residuals) {
 }
 
 function countsIn({ first, last, start, end }, answers) {
-	const [inside, outside] = [0, 1].map(() => ({ support: 0, total: 0, dates: 0 }));
+	const [inside, outside] = [0, 1].map(() => ({ support: 0, total: 0 }));
 	for (let day = start; day <= end; day++) {
 		const side = day >= first && day <= last ? inside : outside;
-		side.dates += 1;
 		if (answers[day] === null) continue;
 		side.total += 1;
 		if (answers[day]) side.support += 1;
@@ -28,17 +27,36 @@ function countsIn({ first, last, start, end }, answers) {
 	return { inside, outside };
 }
 
-/** The Cochran–Mantel–Haenszel score of some cycles, out of each side's `total` known days or all its `dates`. */
-function scoreOf(cycles, outOf) {
+/** The Cochran–Mantel–Haenszel score of some cycles, from the `support` and `total` of their two sides. */
+function scoreOf(cycles) {
 	let excess = 0;
 	let variance = 0;
-	for (const { inside, outside } of cycles) {
-		const days = inside[outOf] + outside[outOf];
+	for (let index = 0; index < cycles.length; index++) {
+		const { inside, outside } = cycles[index];
+		const days = inside.total + outside.total;
 		const share = (inside.support + outside.support) / days;
-		excess += inside.support - inside[outOf] * share;
-		if (days > 1) variance += (inside[outOf] * outside[outOf] * share * (1 - share)) / (days - 1);
+		excess += inside.support - inside.total * share;
+		if (days > 1) variance += (inside.total * outside.total * share * (1 - share)) / (days - 1);
 	}
 	return variance > 0 ? (excess - 0.5) / Math.sqrt(variance) : 0;
+}
+
+/**
+ * The score with unlogged days taken as clear, from the indexes of the days on which an item `came`. Some women log
+ * only days with something on them, so a link must reach this too. It is quick, so it is asked first.
+ */
+export function calendarScore(cycles, came) {
+	let next = 0;
+	const counted = cycles.map(({ first, last, start, end }) => {
+		const inside = { support: 0, total: Math.min(last, end) - Math.max(first, start) + 1 };
+		const outside = { support: 0, total: end - start + 1 - inside.total };
+		for (; next < came.length && came[next] <= end; next++) {
+			const day = came[next];
+			if (day >= start) (day >= first && day <= last ? inside : outside).support += 1;
+		}
+		return { inside, outside };
+	});
+	return scoreOf(counted);
 }
 
 /**
@@ -68,10 +86,8 @@ export function evidenceFor(cycles, answers) {
 		}
 	}
 
-	// Some women log only days with something on them, so a link must also hold with unlogged days taken as clear.
-	const score = Math.min(scoreOf(known, 'total'), scoreOf(known, 'dates'));
 	return {
-		score: score / Math.sqrt(inflationOf(residuals)),
+		score: scoreOf(known) / Math.sqrt(inflationOf(residuals)),
 		total: known.length,
 		support: known.filter((cycle) => cycle.inside.support > 0).length,
 		raised: known.filter(

@@ -2,7 +2,7 @@ import { addDays, isDate, rangeEnding } from '../dates.js';
 import { POOR, ratingOn, readDays } from '../diary/days.js';
 import { phraseFor } from '../patterns/phrases.js';
 import { capitalised } from '../words.js';
-import { evidenceFor } from './evidence.js';
+import { calendarScore, evidenceFor } from './evidence.js';
 import { phasesIn } from './phases.js';
 
 /** How many days of check-ins `findCyclePatterns` reads. */
@@ -12,10 +12,13 @@ const MOST_SHOWN = 5;
 
 // A score must reach √(bar + 2 ln m), where m pairs of an item and a phase were looked at. See docs/patterns.md.
 const GRADES = [
-	{ strength: 'steady', cycles: 3, times: 1.6, bar: 4.5 },
-	{ strength: 'early', cycles: 2, times: 1.6, bar: 2 },
+	{ strength: 'steady', cycles: 3, bar: 5.5 },
+	{ strength: 'early', cycles: 2, bar: 1.5 },
 ];
 const LEAST = GRADES.at(-1);
+
+// More than a symptom of working days can reach by falling in step with a 28-day cycle.
+const TIMES_AS_OFTEN = 1.6;
 
 // The days on each side of a phase that its picture shows.
 const PICTURE_MARGIN_DAYS = 7;
@@ -49,32 +52,19 @@ function itemsIn(days, symptomDefs = []) {
 	return items.filter(({ came }) => came.length >= LEAST.cycles);
 }
 
-/** The items that came on more than their share of a phase's dates. Only these are worth the full test. */
-function likelyItems(items, { cycles }, days) {
-	const isInside = new Uint8Array(days.length);
-	for (const { first, last } of cycles) isInside.fill(1, Math.max(0, first), last + 1);
-	return items.filter(({ came }) => {
-		let inside = 0;
-		for (let each = 0; each < came.length; each++) inside += isInside[came[each]];
-		if (inside < LEAST.cycles) return false;
-		let byChance = 0;
-		let next = 0;
-		for (const { first, last, start, end } of cycles) {
-			const share = (Math.min(last, end) - Math.max(first, start) + 1) / (end - start + 1);
-			for (; came[next] <= end; next++) if (came[next] >= start) byChance += share;
-		}
-		return inside >= byChance + Math.sqrt(byChance);
-	});
-}
+/** An item's link with a phase, or null when it is not even an early sign. */
+function linkOf(item, phase, days, pairCount) {
+	const needed = ({ bar }) => Math.sqrt(bar + 2 * Math.log(pairCount));
+	const byCalendar = calendarScore(phase.cycles, item.came);
+	if (byCalendar < needed(LEAST)) return null;
 
-function strengthOf({ score, total, raised, inside, outside }, pairCount) {
+	const evidence = evidenceFor(phase.cycles, days.map((day) => answerOn(day, item)));
+	const { score, total, raised, inside, outside } = evidence;
+	if (inside.support * outside.total < TIMES_AS_OFTEN * outside.support * inside.total) return null;
 	const grade = GRADES.find(
-		({ cycles, times, bar }) =>
-			raised >= Math.max(cycles, (2 * total) / 3) &&
-			inside.support * outside.total >= times * outside.support * inside.total &&
-			score >= Math.sqrt(bar + 2 * Math.log(pairCount)),
+		(each) => raised >= Math.max(each.cycles, (2 * total) / 3) && Math.min(score, byCalendar) >= needed(each),
 	);
-	return grade?.strength;
+	return grade ? { item, phase, evidence, strength: grade.strength } : null;
 }
 
 function wordsFor(item, { name, noun, cycles }, { support, total, inside, outside }) {
@@ -116,14 +106,8 @@ export function findCyclePatterns(diary) {
 	if (phases.length === 0) return [];
 	const items = itemsIn(days, diary.symptomDefs);
 	const links = phases
-		.flatMap((phase) =>
-			likelyItems(items, phase, days).map((item) => {
-				item.answers ??= days.map((day) => answerOn(day, item));
-				const evidence = evidenceFor(phase.cycles, item.answers);
-				return { item, phase, evidence, strength: strengthOf(evidence, items.length * phases.length) };
-			}),
-		)
-		.filter(({ strength }) => strength)
+		.flatMap((phase) => items.map((item) => linkOf(item, phase, days, items.length * phases.length)))
+		.filter(Boolean)
 		.sort((a, b) => isSteady(b) - isSteady(a) || claimOf(b) - claimOf(a));
 	return links
 		.filter((link) => link === links.find(({ item }) => item === link.item))
