@@ -65,7 +65,8 @@ const isApart = (earlier, later, most) =>
 function kindOf(day, planned) {
 	if (day.isAfterHysterectomy) return 'bleed';
 	if (isPlanned(day)) {
-		const isExtra = day.run.length > LONGEST_EXPECTED_DAYS || planned.some((other) => isApart(other, day, TOO_SOON_DAYS));
+		const isExtra =
+			day.run.length > LONGEST_EXPECTED_DAYS || planned.some((other) => isApart(other, day, TOO_SOON_DAYS));
 		return isExtra ? 'unscheduled' : 'withdrawal';
 	}
 	if (day.isPlanKnown || planned.some((other) => isApart(other, day, BETWEEN_BLEEDS_DAYS)))

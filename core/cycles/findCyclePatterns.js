@@ -58,7 +58,10 @@ function linkOf(item, phase, days, pairCount) {
 	const byCalendar = calendarScore(phase.cycles, item.came);
 	if (byCalendar < needed(LEAST)) return null;
 
-	const evidence = evidenceFor(phase.cycles, days.map((day) => answerOn(day, item)));
+	const evidence = evidenceFor(
+		phase.cycles,
+		days.map((day) => answerOn(day, item)),
+	);
 	const { score, total, raised, inside, outside } = evidence;
 	if (inside.support * outside.total < TIMES_AS_OFTEN * outside.support * inside.total) return null;
 	const grade = GRADES.find(

@@ -32,7 +32,7 @@ export function useRecords(entity, { from, to, last } = {}) {
 	}, [diary, onUnreadable, entity, range, shards]);
 
 	// A month that joins an open-ended view must not blank the screen while it loads.
-	const [latest, setLatest] = useState(records);
+	const [latest, setLatest] = useState(fixedNames ? undefined : records);
 	if (!fixedNames && records && records !== latest) setLatest(records);
 	return fixedNames ? records : (records ?? latest);
 }

@@ -10,7 +10,9 @@ import { askForReport, verify } from '../support/paying.js';
 
 const AFTERNOON = { time: `${TODAY}T15:00:00Z` };
 const startedAt = performance.now();
-const app = await startApp({ now: () => Date.parse(AFTERNOON.time) + Math.round(performance.now() - startedAt) });
+const app = await startApp({
+	now: () => Date.parse(AFTERNOON.time) + Math.round(performance.now() - startedAt),
+});
 const MARK = 'No bleeding logged for 12 months';
 const CARD = 'Please see a doctor';
 
@@ -29,11 +31,16 @@ async function logBleeding(page, flow) {
 }
 
 test('forgotten periods mend her cycles, which are then described without a label', async () => {
-	const checkIns = ['2026-04-01', '2026-08-10', '2026-10-05', '2026-11-02'].flatMap((start) => bleedFrom(start));
+	const checkIns = ['2026-04-01', '2026-08-10', '2026-10-05', '2026-11-02'].flatMap((start) =>
+		bleedFrom(start),
+	);
 	const { page, her } = await app.openDiary({ checkIns }, AFTERNOON);
 	const cyclesAre = (...lengths) =>
 		eventually(async () =>
-			assert.deepEqual(await page.getByText(/-day cycle$/).allTextContents(), lengths.map((days) => `${days}-day cycle`)),
+			assert.deepEqual(
+				await page.getByText(/-day cycle$/).allTextContents(),
+				lengths.map((days) => `${days}-day cycle`),
+			),
 		);
 	await tap(page, 'More', 'tab');
 	await sees(page, '8 days ago');
@@ -61,7 +68,10 @@ test('forgotten periods mend her cycles, which are then described without a labe
 	await inspect(page, 'periods');
 	await eventually(async () => {
 		const { user, checkIns: stored } = await her.download();
-		assert.deepEqual([user.pastPeriods, user.birthYear, stored.length], [['2026-07-06', '2026-09-07'], 1976, 12]);
+		assert.deepEqual(
+			[user.pastPeriods, user.birthYear, stored.length],
+			[['2026-07-06', '2026-09-07'], 1976, 12],
+		);
 	});
 });
 
@@ -85,7 +95,10 @@ test('after menopause the card comes for a recent last period, and returns with 
 });
 
 for (const [checkIns, words] of [
-	[[...bled(9, 2, 'light', MARKED), ...bled(1, 1, 'heavy')], 'on 3 days, 1 marked heavy, 2 marked as expected'],
+	[
+		[...bled(9, 2, 'light', MARKED), ...bled(1, 1, 'heavy')],
+		'on 3 days, 1 marked heavy, 2 marked as expected',
+	],
 	[[...bled(25, 4, 'light', MARKED), ...bled(21, 21)], 'on 25 days, none marked heavy, 4 marked as expected'],
 ])
 	test(`bleeding ${words} brings the card and leads her report`, async () => {
@@ -125,7 +138,11 @@ test('on sequential HRT withdrawal bleeds need no mark, and spotting between the
 	const { page } = await app.openDiary({ checkIns, treatments: sequentialHrt(100) }, AFTERNOON);
 	await sees(page, /Unscheduled bleeding on HRT, on Oct 13, 2026. This is common/);
 	await tap(page, 'See the days');
-	for (const words of ['Your last withdrawal bleed began', 'Withdrawal bleed, 4 days', '2 days, spotting only'])
+	for (const words of [
+		'Your last withdrawal bleed began',
+		'Withdrawal bleed, 4 days',
+		'2 days, spotting only',
+	])
 		await sees(page, words);
 	await isGone(page, '-day cycle');
 	await inspect(page, 'periods-on-hrt');
