@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import TreatmentSheet from '@/components/treatments/TreatmentSheet';
+import TreatmentForm from '@/components/treatments/TreatmentForm';
+import WithTreatment from '@/components/treatments/WithTreatment';
 
 export default function TreatmentRoute() {
 	const { id } = useLocalSearchParams();
-	return <TreatmentSheet id={id} />;
+	return <WithTreatment key={id} id={id} isOptional>{(treatment) => <TreatmentForm treatment={treatment}  />}</WithTreatment>;
 }

@@ -1,4 +1,5 @@
 import DayCheckIn from '@/components/calendar/DayCheckIn';
+import DayDoses from '@/components/doses/DayDoses';
 import DayEpisodes from '@/components/episodes/DayEpisodes';
 import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import SavedNotes from '@/components/sync/SavedNotes';
@@ -16,6 +17,7 @@ export default function DaySheet({ date }) {
 			{!hasWholeDiary && <DiaryOnItsWay />}
 			<DayCheckIn date={date} today={today} />
 			<SavedNotes date={date} />
+			<DayDoses date={date} today={today} />
 			<DayTreatments date={date} />
 			<DayEpisodes date={date} />
 		</Sheet>

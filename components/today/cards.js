@@ -1,3 +1,10 @@
+import DueDoses from '@/components/doses/DueDoses';
+import LowSupplies from '@/components/doses/LowSupplies';
+import Cautions from '@/components/treatments/Cautions';
+import NearChecks from '@/components/treatments/NearChecks';
+import { useDueDoses } from '@/hooks/doses/useDoses';
+import { useLowSupplies } from '@/hooks/doses/useSupplies';
+import { useNearChecks, useNewCautions } from '@/hooks/treatments/useTreatmentNotices';
 import RecentConcerns from '@/components/bleeding/RecentConcerns';
 import QuickLog from '@/components/episodes/QuickLog';
 import CheckInPrompt from '@/components/today/CheckInPrompt';
@@ -13,6 +20,10 @@ const everyDay = () => true;
 export const CARDS = [
 	todayCard('seeADoctor', 'safety', useUnseenConcerns, RecentConcerns),
 	todayCard('checkIn', 'checkIn', everyDay, CheckInPrompt),
+	todayCard('treatmentCautions', 'safety', useNewCautions, Cautions),
+	todayCard('dueDoses', 'due', useDueDoses, DueDoses),
+	todayCard('lowSupplies', 'timely', useLowSupplies, LowSupplies),
+	todayCard('nearChecks', 'timely', useNearChecks, NearChecks),
 	todayCard('quickLog', 'quickLog', everyDay, QuickLog),
 	todayCard('headsUp', 'headsUp', useHeadsUp, HeadsUp),
 	todayCard('week', 'week', everyDay, YourWeek),

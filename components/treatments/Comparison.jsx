@@ -1,42 +1,31 @@
 import { VERDICTS } from '@evenkeel/core/treatments/compare';
-import { View } from 'react-native';
-import { Icon } from '@/components/ui/icon';
+import { listed } from '@evenkeel/core/words';
+import { turnInWords, VERDICT_ICONS } from '@/components/treatments/treatmentWords';
+import { ToneLabel } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { useDoseTotals } from '@/hooks/doses/useDoses';
 import { useComparison } from '@/hooks/treatments/useComparison';
-import { dayWithYear } from '@/lib/format';
 
-const VERDICT_ICONS = {
-	too_early: 'clock',
-	too_few: 'calendar',
-	unchanged: 'minus-circle',
-	easier: 'sunrise',
-	harder: 'cloud',
-	mixed: 'shuffle',
-};
-
-function titleOf({ type, date, isOver, since }) {
-	if (type === 'doseChange') return `Dose changed on ${dayWithYear(date)}`;
-	return isOver ? `${dayWithYear(date)} to ${dayWithYear(since.to)}` : `Started on ${dayWithYear(date)}`;
-}
-
+/** An earlier regimen against the one before it. */
 export default function Comparison({ turn }) {
 	const comparison = useComparison(turn);
-	if (!comparison) return <Skeleton cards={1} />;
-	const { verdict, sentences, caveats } = comparison;
+	const totals = useDoseTotals(turn.since);
+	if (!comparison || !totals) return <Skeleton cards={1} />;
+	const { verdict, sentences, stillHard, caveats } = comparison;
+	const ticked = totals.filter(({ due }) => due > 0).map(({ treatment, taken, due }) => `${taken} of ${due} for ${treatment.name}`);
+	const notes = ticked.length > 0 ? [`Doses ticked: ${listed(ticked)}.`, ...caveats] : caveats;
 	return (
-		<View className="gap-1.5 p-4">
-			<Text variant="label">{titleOf(turn)}</Text>
-			<View className="flex-row items-center gap-2">
-				<Icon name={VERDICT_ICONS[verdict]} size={18} />
-				<Text variant="strong" className="flex-1">
-					{VERDICTS[verdict]}
-				</Text>
-			</View>
-			{sentences.map((sentence) => (
+		<Card className="gap-1.5">
+			<Text variant="label">{turnInWords(turn)}</Text>
+			<ToneLabel icon={VERDICT_ICONS[verdict]} tone="treatment">
+				{VERDICTS[verdict]}
+			</ToneLabel>
+			{[...sentences, stillHard].filter(Boolean).map((sentence) => (
 				<Text key={sentence}>{sentence}</Text>
 			))}
-			{caveats.length > 0 && <Text variant="caption">{caveats.join(' ')}</Text>}
-		</View>
+			{notes.length > 0 && <Text variant="caption">{notes.join(' ')}</Text>}
+		</Card>
 	);
 }

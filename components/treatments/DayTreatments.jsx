@@ -1,9 +1,8 @@
+import { eventInWords } from '@/components/treatments/treatmentWords';
 import { Field } from '@/components/ui/field';
 import { ActionRow, List } from '@/components/ui/list';
 import { useTreatmentEvents } from '@/hooks/treatments/useTreatments';
 import { openTreatment } from '@/lib/treatmentRoutes';
-
-const EVENT_NAMES = { start: 'Started', doseChange: 'Dose changed', stop: 'Stopped' };
 
 export default function DayTreatments({ date }) {
 	const events = useTreatmentEvents({ from: date, to: date });
@@ -16,7 +15,7 @@ export default function DayTreatments({ date }) {
 						key={index}
 						icon="flag"
 						title={treatment.name}
-						detail={dose ? `${EVENT_NAMES[type]}: ${dose}` : EVENT_NAMES[type]}
+						detail={eventInWords({ type, dose })}
 						onPress={() => openTreatment(treatment)}
 					/>
 				))}

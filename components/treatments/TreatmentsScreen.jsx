@@ -1,103 +1,116 @@
-import { TREATMENT_KINDS } from '@evenkeel/core/diary/vocabulary';
-import { turnsOf } from '@evenkeel/core/treatments/compare';
-import { doseOn, isOngoing } from '@evenkeel/core/treatments/events';
-import { router } from 'expo-router';
+import { isOngoing } from '@evenkeel/core/treatments/events';
+import { isCoil } from '@evenkeel/core/treatments/hormones';
+import { turnsOfRegimens } from '@evenkeel/core/treatments/regimens';
+import { Stack } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
+import DoseFacts from '@/components/doses/DoseFacts';
+import NoRemindersNotice from '@/components/reminders/NoRemindersNotice';
 import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
+import CalendarDownload from '@/components/treatments/CalendarDownload';
+import Cautions from '@/components/treatments/Cautions';
+import Checks from '@/components/treatments/Checks';
 import Comparison from '@/components/treatments/Comparison';
+import Outcome from '@/components/treatments/Outcome';
+import TreatmentCard from '@/components/treatments/TreatmentCard';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Field } from '@/components/ui/field';
-import { IconButton } from '@/components/ui/icon-button';
-import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { useNotificationAccess } from '@/hooks/reminders/useNotificationAccess';
 import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
+import { useCautions } from '@/hooks/treatments/useTreatmentNotices';
 import { useTreatments } from '@/hooks/treatments/useTreatments';
 import { useToday } from '@/hooks/useClock';
 import { openTreatment } from '@/lib/treatmentRoutes';
 
-// Each card loads its own weeks, so a long history shows a few at a time.
-const PER_PAGE = 5;
+// Each comparison loads its own weeks, so a long history shows a few at a time.
+const PER_PAGE = 3;
 
-function TreatmentCard({ treatment }) {
-	const today = useToday();
-	return (
-		<List>
-			<View className="flex-row items-center py-3 pl-4 pr-1">
-				<View className="flex-1">
-					<Text variant="title">{treatment.name}</Text>
-					<Text variant="caption">
-						{[TREATMENT_KINDS[treatment.kind], doseOn(treatment, today)].filter(Boolean).join(' · ')}
-					</Text>
-				</View>
-				<IconButton
-					icon="edit-2"
-					size={20}
-					label={`Edit ${treatment.name}`}
-					onPress={() => openTreatment(treatment)}
-				/>
-			</View>
-			{turnsOf(treatment, today).map((turn) => (
-				<Comparison key={turn.date} turn={turn} />
-			))}
-		</List>
-	);
-}
+const add = () => openTreatment({});
 
-function Group({ label, treatments }) {
+const headerRight = () => (
+	<Button variant="secondary" size="small" icon="plus" aria-label="Add a treatment" onPress={add}>
+		Add
+	</Button>
+);
+
+const hasTimes = (treatment) => !isCoil(treatment) && treatment.schedules?.at(-1)?.times?.length > 0;
+
+function PagedSection({ title, children }) {
 	const [shownCount, setShownCount] = useState(PER_PAGE);
-	if (treatments.length === 0) return null;
+	if (children.length === 0) return null;
 	return (
-		<Field label={label}>
-			{treatments.slice(0, shownCount).map((treatment) => (
-				<TreatmentCard key={treatment.id} treatment={treatment} />
-			))}
-			{treatments.length > shownCount && (
+		<Section title={title}>
+			{children.slice(0, shownCount)}
+			{children.length > shownCount && (
 				<Button variant="ghost" onPress={() => setShownCount(shownCount + PER_PAGE)}>
 					Show more
 				</Button>
 			)}
-		</Field>
+		</Section>
+	);
+}
+
+function Treatments({ treatments }) {
+	const today = useToday();
+	const cautions = useCautions(today);
+	const { access } = useNotificationAccess();
+	const [turn, ...earlierTurns] = turnsOfRegimens(treatments, today);
+	const ongoing = treatments.filter((treatment) => isOngoing(treatment, today));
+	const cardOf = (treatment) => <TreatmentCard key={treatment.id} treatment={treatment} today={today} />;
+	return (
+		<Screen className="gap-5 pt-1">
+			<Cautions value={{ cautions }} />
+			{ongoing.some(({ remind }) => remind) && <NoRemindersNotice />}
+			{turn && (
+				<View className="gap-2">
+					<Outcome turn={turn} treatments={treatments} today={today} />
+					<DoseFacts range={turn.since} today={today} />
+				</View>
+			)}
+			{ongoing.length > 0 && <Section title="What you take">{ongoing.map(cardOf)}</Section>}
+			<Checks today={today} />
+			{access === 'unavailable' && ongoing.some(hasTimes) && <CalendarDownload treatments={ongoing} />}
+			<PagedSection title="Earlier changes">
+				{earlierTurns.map((each) => (
+					<Comparison key={each.date} turn={each} />
+				))}
+			</PagedSection>
+			<PagedSection title="Stopped">{treatments.filter((each) => !ongoing.includes(each)).map(cardOf)}</PagedSection>
+			<Text variant="caption">
+				Each comparison sets up to six weeks before a change against the latest six weeks after it. Symptoms also
+				change by themselves, so please talk to your doctor before you change a treatment.
+			</Text>
+		</Screen>
 	);
 }
 
 export default function TreatmentsScreen() {
-	const today = useToday();
 	const treatments = useTreatments();
 	const hasWholeDiary = useHasWholeDiary();
-	const addButton = (
-		<Button icon="plus" onPress={() => router.navigate('/treatment')}>
-			Add a treatment
-		</Button>
-	);
-
-	if (!hasWholeDiary || !treatments) {
-		return <Screen>{hasWholeDiary ? <Skeleton /> : <DiaryOnItsWay />}</Screen>;
-	}
-	if (treatments.length === 0) {
-		return (
-			<Screen>
-				<EmptyState
-					icon="clipboard"
-					title="Is it helping?"
-					message="Add hormone therapy, a medicine, a supplement or any other change. Evenkeel compares the weeks before and since."
-				>
-					{addButton}
-				</EmptyState>
-			</Screen>
-		);
-	}
+	if (!hasWholeDiary || !treatments) return <Screen>{hasWholeDiary ? <Skeleton /> : <DiaryOnItsWay />}</Screen>;
+	const hasAny = treatments.length > 0;
 	return (
-		<Screen footer={addButton}>
-			<Group label="Now" treatments={treatments.filter((treatment) => isOngoing(treatment, today))} />
-			<Group label="Stopped" treatments={treatments.filter((treatment) => !isOngoing(treatment, today))} />
-			<Text variant="caption">
-				Each compares up to six weeks before with your latest six weeks on it. Symptoms also change by
-				themselves, so please talk to your doctor before you change a treatment.
-			</Text>
-		</Screen>
+		<>
+			<Stack.Screen options={{ headerRight: hasAny ? headerRight : undefined }} />
+			{hasAny ? (
+				<Treatments treatments={treatments} />
+			) : (
+				<Screen>
+					<EmptyState
+						icon="pill"
+						title="Is it helping?"
+						message="Add hormone therapy, a medicine, a supplement or any other change. Evenkeel shows what is due, reminds you, and compares the weeks before and since."
+					>
+						<Button icon="plus" onPress={add}>
+							Add a treatment
+						</Button>
+					</EmptyState>
+				</Screen>
+			)}
+		</>
 	);
 }

@@ -6,9 +6,12 @@ import { medicineOf } from './medicineOf.js';
 import { courseOn, dayOfCycle, scheduleOn } from './schedules.js';
 import { FORMS } from './vocabulary.js';
 
-/** "5 patches", "20 capsules", "3 doses". */
-export const countedUnits = (count, treatment) =>
-	counted(count, ...(FORMS[medicineOf(treatment).form]?.unit ?? ['dose']));
+/** What to call some `count` of her doses: "patches" or "capsules" where a dose is one of them, or else "doses". */
+export function unitOf(treatment, count) {
+	const isOneEach = (treatment.supply?.perDose ?? 1) === 1;
+	const [one, many = `${one}s`] = (isOneEach && FORMS[medicineOf(treatment).form]?.unit) || ['dose'];
+	return count === 1 ? one : many;
+}
 
 /** "night 9 of 14", "day 17 of 28" or "week 3 of 4", for a dose that is part of a course or a pack. */
 export function placeInCourse({ treatment, date, extra }) {

@@ -74,25 +74,28 @@ function recognise({ name, dose, kind }) {
 	};
 }
 
-const known = new WeakMap();
+// Every dose on Today asks, and a form may go on changing the object that it asks about.
+const recognised = new WeakMap();
+
+function recogniseOnce(treatment) {
+	const from = [treatment.name, treatment.dose, treatment.kind].join();
+	if (recognised.get(treatment)?.from !== from) recognised.set(treatment, { from, ...recognise(treatment) });
+	return recognised.get(treatment);
+}
 
 /**
  * What a treatment is: as she confirmed it, or else as its name says. Anything that is not known is undefined.
  * @returns {{ medicineClass?: string, form?: string, ingredient?: string, combinedDays?: { first: number, last: number } }}
  */
 export function medicineOf(treatment) {
-	if (!known.has(treatment)) {
-		const found = recognise(treatment);
-		const stored = (field, words) =>
-			Object.hasOwn(words, treatment[field]) ? treatment[field] : found[field];
-		const medicineClass = stored('medicineClass', MEDICINE_CLASSES);
-		known.set(treatment, {
-			medicineClass,
-			form: stored('form', FORMS),
-			ingredient: found.ingredient,
-			combinedDays:
-				medicineClass === 'combinedSequential' ? (treatment.combinedDays ?? found.combinedDays) : undefined,
-		});
-	}
-	return known.get(treatment);
+	const found = recogniseOnce(treatment);
+	const stored = (field, words) => (Object.hasOwn(words, treatment[field]) ? treatment[field] : found[field]);
+	const medicineClass = stored('medicineClass', MEDICINE_CLASSES);
+	const isPack = medicineClass === 'combinedSequential';
+	return {
+		medicineClass,
+		form: stored('form', FORMS),
+		ingredient: found.ingredient,
+		combinedDays: isPack ? (treatment.combinedDays ?? found.combinedDays) : undefined,
+	};
 }

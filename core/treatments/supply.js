@@ -47,13 +47,13 @@ function supplyOf(treatment, records, today) {
 	const runsOutOn = firstDayWithout(treatment, records, dosesLeft, today);
 	const reorderOn = runsOutOn && addDays(runsOutOn, -DAYS_TO_REORDER);
 	const isLow = reorderOn ? reorderOn <= today : !treatment.stopDate && dosesLeft <= FEW_DOSES;
-	return { treatment, left, runsOutOn, reorderOn, isLow, mayBeRefilled: balance < 0 };
+	return { treatment, left, dosesLeft, runsOutOn, reorderOn, isLow, mayBeRefilled: balance < 0 };
 }
 
 /**
  * What is left of each treatment that she has counted: her count, less the doses taken since.
  * `mayBeRefilled` says that she has taken more than she had.
- * @returns {{ treatment: object, left: number, runsOutOn?: string, reorderOn?: string, isLow: boolean, mayBeRefilled: boolean }[]}
+ * @returns {{ treatment: object, left: number, dosesLeft: number, runsOutOn?: string, reorderOn?: string, isLow: boolean, mayBeRefilled: boolean }[]}
  */
 export const suppliesOf = (treatments, records, today) =>
 	treatments.filter((each) => isCounted(each, today)).map((each) => supplyOf(each, records, today));

@@ -8,7 +8,7 @@ import { FORMS, MEDICINE_CLASSES } from './vocabulary.js';
 const COLUMNS = 12;
 const COLUMNS_BEFORE = 2;
 const SPANS = { 7: 'by week', 14: 'by two weeks', 28: 'by four weeks' };
-const MOST_SYMPTOMS = 3;
+const MOST_SYMPTOMS = 2;
 
 /** Twelve weeks up to today, or longer where that brings the days before a change into view. */
 export function timelineRange(changedOn, today) {

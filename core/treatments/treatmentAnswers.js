@@ -1,5 +1,6 @@
 // A treatment as its form asks for it, and back again.
 import * as z from 'zod';
+import { scaleField } from '../schemas/fields.js';
 import { scheduleSchema } from '../schemas/schedule.js';
 import { checkTreatmentDates, newDoseField, treatmentSchema } from '../schemas/treatment.js';
 import { isSameValue } from '../sync/answers.js';
@@ -12,6 +13,8 @@ const OWN_FIELDS = ['name', 'kind', 'startDate', 'stopDate', 'doseChanges'];
 
 // Stored only once she changes them, so that until then the name goes on deciding.
 const OPTIONAL_FIELDS = ['medicineClass', 'form', 'combinedDays', 'remind', 'remindByName'];
+
+const loadingField = scaleField('The number of days', 90);
 
 const laterOf = (a, b) => (a > b ? a : b);
 
@@ -69,6 +72,10 @@ function startingOn(saved, startDate) {
 
 /** Why the form's schedule cannot be right, as a message for each field at fault. */
 export function routineFaults(answers, saved, today) {
+	const { rhythm, loadingDays } = answers.routine;
+	const { error } = rhythm === 'weekdays' && loadingDays !== 0 ? loadingField.safeParse(loadingDays) : {};
+	if (error && !isCoil(answers)) return { loadingDays: error.issues[0].message };
+
 	const issues = newSchedules(answers, saved, today).flatMap(
 		(schedule) => scheduleSchema.safeParse(schedule).error?.issues ?? [],
 	);

@@ -1,14 +1,19 @@
 import { useAccount } from '@/hooks/account/useAccount';
 import { showFailure, showToast } from '@/lib/toast';
 
-/** Deletes a record of an entity, and offers to undo it. A day's saved notes go and return with its check-in. */
+// What goes and returns with a record, as `[entity, records]`.
+const BELONGINGS = {
+	checkIns: async (diary, { date }) => ['savedNotes', await diary.read('savedNotes', { from: date, to: date })],
+	treatments: async (diary, { id }) => ['doses', (await diary.read('doses')).filter(({ treatmentId }) => treatmentId === id)],
+};
+
+/** Deletes a record of an entity, and offers to undo it. */
 export function useRemoval(entity, message) {
 	const { diary } = useAccount();
 
 	async function remove(record) {
-		const notes =
-			entity === 'checkIns' ? await diary.read('savedNotes', { from: record.date, to: record.date }) : [];
-		const both = (write) => write(entity, [record]).then(() => write('savedNotes', notes));
+		const belongings = await BELONGINGS[entity]?.(diary, record);
+		const both = (write) => write(entity, [record]).then(() => belongings && write(...belongings));
 		await both(diary.remove);
 		showToast(message, { label: 'Undo', onPress: () => both(diary.save).catch(showFailure) });
 	}

@@ -1,6 +1,7 @@
 import { notifier } from '@/device/notifier';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useDeviceAccess } from '@/hooks/useDeviceAccess';
+import { showFailure } from '@/lib/toast';
 
 const HAS_ASKED = 'hasAskedToNotify';
 
@@ -18,5 +19,6 @@ export function useNotificationAccess() {
 		if (!(await diary.local.get(HAS_ASKED))) await ask();
 	}
 
-	return { access, ask, askOnce };
+	const allow = () => (access === 'blocked' ? notifier.openSettings() : ask()).catch(showFailure);
+	return { access, ask, askOnce, allow };
 }

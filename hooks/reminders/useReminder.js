@@ -1,4 +1,3 @@
-import { notifier } from '@/device/notifier';
 import { useProfileChange, useUser } from '@/hooks/diary/useUser';
 import { useNotificationAccess } from '@/hooks/reminders/useNotificationAccess';
 import { showFailure } from '@/lib/toast';
@@ -14,6 +13,5 @@ export function useReminder() {
 		changeProfile({ reminderTime: time });
 	}
 
-	const allow = () => (access === 'blocked' ? notifier.openSettings() : ask()).catch(showFailure);
-	return { time: reminderTime, setTime, access, allow };
+	return { time: reminderTime, setTime, access };
 }

@@ -1,35 +1,56 @@
-import { checkTreatmentDates, treatmentSchema } from '@evenkeel/core/schemas/treatment';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
+import { whyFields } from '@evenkeel/core/schemas/treatmentChange';
+import { isSameValue } from '@evenkeel/core/sync/answers';
+import { fieldsAfter } from '@evenkeel/core/treatments/changes';
+import { answersFor, answersFromName, answersSchema, treatmentFrom } from '@evenkeel/core/treatments/treatmentAnswers';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { newId } from '@/device/ids';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useSavingForm } from '@/hooks/treatments/useSavingForm';
 import { useToday } from '@/hooks/useClock';
 
-const resolver = zodResolver(
-	treatmentSchema.omit({ id: true, updatedAt: true }).superRefine(checkTreatmentDates),
-);
-
-/** The form for a `saved` treatment, or for a new one. */
-export function useTreatmentForm(saved) {
-	const { diary } = useAccount();
-	const today = useToday();
-	const [opened] = useState(saved);
-	const blank = { name: '', kind: null, startDate: today, stopDate: null, doseChanges: [] };
-	const form = useForm({ resolver, defaultValues: { ...blank, ...saved, dose: saved?.dose ?? '' } });
-	const saving = useMutation({
-		mutationFn: (values) =>
-			diary.saveForm('treatments', {
-				opened,
-				values: { ...values, id: opened?.id ?? newId(), dose: values.dose || null },
-			}),
+const switchSchema = (schema, { name, startDate }) =>
+	schema.safeExtend(whyFields).refine((answers) => answers.startDate >= startDate, {
+		path: ['startDate'],
+		error: `This is before ${name} started.`,
 	});
-	return {
-		form,
-		save: form.handleSubmit((values) => saving.mutate(values)),
-		isSaving: saving.isPending,
-		isSaved: saving.isSuccess,
-		error: saving.error,
-	};
+
+/** Stops one treatment and starts another in a single write. */
+function saveSwitch(diary, replaced, treatment, why) {
+	const change = { ...why, type: 'switch', date: treatment.startDate };
+	return diary.edit('treatments', [replaced, treatment], (stored, { id }) => {
+		if (id === treatment.id) return { ...treatment, switchedFrom: replaced.id };
+		return stored.deleted ? null : { ...stored, ...fieldsAfter(stored, change) };
+	});
+}
+
+/** The form for a `saved` treatment, or for a new one, which may take over from one that is `replaced`. */
+export function useTreatmentForm({ saved, replaced, reason = '' }) {
+	const { diary } = useAccount();
+	const [{ id, today }] = useState({ id: saved?.id ?? newId(), today: useToday() });
+	const schema = answersSchema(saved, today);
+	const carriedOver = replaced && { reason, sideEffects: [], otherEffect: '', remind: replaced.remind ?? null };
+
+	const sheet = useSavingForm({
+		schema: replaced ? switchSchema(schema, replaced) : schema,
+		defaultValues: { ...answersFor(saved, today), ...carriedOver },
+		write(answers) {
+			const values = { ...treatmentFrom(answers, saved, today), id };
+			return replaced
+				? saveSwitch(diary, replaced, values, answers)
+				: diary.saveForm('treatments', { opened: saved, values });
+		},
+	});
+
+	/** Just before the name or the start changes, renews each answer that they filled in and she has left alone. */
+	function fillIn(field, value) {
+		const { getValues, setValue, formState } = sheet.form;
+		const options = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+		const answers = getValues();
+		const [before, after] = [answers, { ...answers, [field]: value }].map(answersFromName);
+		for (const name of saved ? [] : Object.keys(after)) {
+			if (isSameValue(answers[name], before[name])) setValue(name, after[name], options);
+		}
+	}
+
+	return { ...sheet, fillIn, today };
 }

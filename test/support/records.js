@@ -28,6 +28,19 @@ export const anEpisode = (at, fields) => ({
 
 export const aSymptom = (name, fields) => ({ ...symptomNamed(name), updatedAt, deleted: false, ...fields });
 
+export const aTreatment = (name, fields) => ({
+	id: name.toLowerCase(),
+	name,
+	kind: 'other',
+	dose: null,
+	startDate: fields?.schedules?.[0].from ?? '2026-11-01',
+	stopDate: null,
+	doseChanges: [],
+	updatedAt,
+	deleted: false,
+	...fields,
+});
+
 /** The upload that leaves an account as onboarding would. */
 export const afterOnboarding = (profile) => ({
 	user: { stage: 'perimenopause', hasPeriods: true, updatedAt, ...profile },

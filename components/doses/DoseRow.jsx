@@ -1,0 +1,85 @@
+import { isTaken } from '@evenkeel/core/treatments/doses';
+import { doseTitle, placeInCourse } from '@evenkeel/core/treatments/doseWords';
+import { doseOn } from '@evenkeel/core/treatments/events';
+import { DOSE_STATUSES, PATCH_SITES } from '@evenkeel/core/treatments/vocabulary';
+import { useState } from 'react';
+import { View } from 'react-native';
+import DoseDetails from '@/components/doses/DoseDetails';
+import { doseIcon } from '@/components/doses/doseIcon';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { IconDisc } from '@/components/ui/icon-disc';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { useDoseActions } from '@/hooks/doses/useDoseActions';
+import { useToday } from '@/hooks/useClock';
+import { cn } from '@/lib/cn';
+import { clockTime, shortDay } from '@/lib/format';
+import { useHasLargeText } from '@/lib/theme';
+
+const dotted = (parts) => parts.filter(Boolean).join(' · ');
+
+function answerOf({ record, date }) {
+	const { status, takenOn = date, takenTime, site } = record;
+	const when = [takenOn !== date && shortDay(takenOn), takenTime && `at ${clockTime(takenTime)}`];
+	return dotted([[DOSE_STATUSES[status], ...when].filter(Boolean).join(' '), PATCH_SITES[site]]);
+}
+
+function detailOf(dose, { title, today, isFillingIn, isByDate }) {
+	const { treatment, date, time, record, site } = dose;
+	const name = !isByDate && !title.includes(treatment.name) && treatment.name;
+	if (record) return dotted([name, answerOf(dose)]);
+	if (isFillingIn) return dotted([name, clockTime(time), 'Not recorded']);
+	const when = date < today ? `Due ${shortDay(date)}` : !site && clockTime(time);
+	return dotted([name, when, site ? `${PATCH_SITES[site]} this time` : doseOn(treatment, date)]);
+}
+
+/** One dose, with one tap to take it. In a treatment's own list it `isByDate`. Tapping its words unfolds the rest. */
+export default function DoseRow({ dose, isFillingIn, isByDate }) {
+	const today = useToday();
+	const hasLargeText = useHasLargeText();
+	const actions = useDoseActions({ isFillingIn });
+	const [isOpen, setIsOpen] = useState(false);
+	const { date, time, record } = dose;
+	const title = isByDate ? [shortDay(date), placeInCourse(dose)].filter(Boolean).join(', ') : doseTitle(dose);
+	const action = record ? 'Undo' : 'Taken';
+	const day = date === today || isByDate ? '' : `${shortDay(date)}, `;
+
+	return (
+		<View className="gap-2 px-4 py-2.5">
+			<View className={cn('gap-2', !hasLargeText && 'flex-row items-center')}>
+				<Pressable
+					role="button"
+					aria-expanded={isOpen}
+					onPress={() => setIsOpen(!isOpen)}
+					className={cn('min-h-11 flex-row items-center active:opacity-60', !hasLargeText && 'flex-1')}
+				>
+					{!hasLargeText && (
+						<IconDisc
+							name={isTaken(dose) ? 'check' : doseIcon(dose)}
+							tone={record && !isTaken(dose) ? 'other' : 'treatment'}
+							size={40}
+						/>
+					)}
+					<View className={cn('flex-1', !hasLargeText && 'pl-3')}>
+						<Text variant="strong">{title}</Text>
+						<Text variant="caption" tone={isTaken(dose) ? 'treatment' : undefined} aria-live="polite">
+							{detailOf(dose, { title, today, isFillingIn, isByDate })}
+						</Text>
+					</View>
+					<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} color="muted-foreground" />
+				</Pressable>
+				<Button
+					size="small"
+					variant={record ? 'ghost' : 'secondary'}
+					icon={record ? undefined : 'circle'}
+					aria-label={`${action}: ${title}, ${day}${clockTime(time)}`}
+					onPress={() => (record ? actions.undo(record) : actions.take(dose))}
+				>
+					{action}
+				</Button>
+			</View>
+			{isOpen && <DoseDetails dose={dose} actions={actions} />}
+		</View>
+	);
+}

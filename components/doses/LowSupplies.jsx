@@ -1,0 +1,23 @@
+import { supplyInWords } from '@/components/doses/supplyWords';
+import { Button } from '@/components/ui/button';
+import { PromptCard } from '@/components/ui/prompt-card';
+import { openSupply } from '@/lib/treatmentRoutes';
+
+export default function LowSupplies({ value: { supplies, dismiss }, today }) {
+	return (
+		<PromptCard
+			icon="package"
+			tone="treatment"
+			title={supplies.every(({ mayBeRefilled }) => mayBeRefilled) ? 'Time for a new count' : 'Time to reorder'}
+			message={supplies.map((supply) => `${supply.treatment.name}: ${supplyInWords(supply, today)}`).join('\n')}
+			onDismiss={dismiss}
+			dismissLabel="Put away the note about your supply"
+		>
+			{supplies.map(({ treatment }) => (
+				<Button key={treatment.id} variant="secondary" size="small" onPress={() => openSupply(treatment)}>
+					I have more {treatment.name}
+				</Button>
+			))}
+		</PromptCard>
+	);
+}

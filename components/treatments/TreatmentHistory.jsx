@@ -1,0 +1,32 @@
+import { asTyped } from '@evenkeel/core/english';
+import { sideEffectsIn, treatmentEvents } from '@evenkeel/core/treatments/events';
+import { eventInWords } from '@/components/treatments/treatmentWords';
+import { List, Row } from '@/components/ui/list';
+import { Section } from '@/components/ui/section';
+import { dayWithYear } from '@/lib/format';
+
+const ALWAYS = { from: '1900-01-01', to: '2199-12-31' };
+const ICONS = { start: 'play', doseChange: 'sliders', stop: 'pause-circle' };
+
+export default function TreatmentHistory({ treatment }) {
+	const events = treatmentEvents([treatment], ALWAYS).map((event) => ({
+		...event,
+		icon: ICONS[event.type],
+		title: eventInWords(event),
+	}));
+	const effects = sideEffectsIn([treatment], ALWAYS).map(({ date, name }) => ({
+		date,
+		icon: 'edit-3',
+		title: `Side effect: ${asTyped(name)}`,
+	}));
+	const rows = [...effects, ...events].sort((a, b) => a.date.localeCompare(b.date)).reverse();
+	return (
+		<Section title="Changes">
+			<List>
+				{rows.map(({ icon, title, date, reason }, index) => (
+					<Row key={index} icon={icon} tone="treatment" title={title} detail={[dayWithYear(date), asTyped(reason)].filter(Boolean).join(' · ')} />
+				))}
+			</List>
+		</Section>
+	);
+}

@@ -1,0 +1,28 @@
+import { listed } from '@evenkeel/core/words';
+import { dayWithYear } from '@/lib/format';
+
+const EVENT_NAMES = { start: 'Started', doseChange: 'Dose changed', stop: 'Stopped', mixed: 'Changed' };
+const VERBS = { stop: 'stopped', start: 'started', doseChange: 'a new dose of' };
+
+export const VERDICT_ICONS = {
+	too_early: 'clock',
+	too_few: 'calendar',
+	unchanged: 'minus-circle',
+	easier: 'sunrise',
+	harder: 'cloud',
+	mixed: 'shuffle',
+};
+
+/** "Dose changed: 75 mcg" */
+export const eventInWords = ({ type, dose }) => [EVENT_NAMES[type], dose].filter(Boolean).join(': ');
+
+/** "Started on Oct 12, 2026: Estradot and Utrogestan." */
+export function turnInWords({ type, date, events }) {
+	const namesOf = (wanted) =>
+		listed([...new Set(events.filter((event) => event.type === wanted).map(({ treatment }) => treatment.name))]);
+	const what =
+		type === 'mixed'
+			? Object.keys(VERBS).filter(namesOf).map((each) => `${VERBS[each]} ${namesOf(each)}`).join(', ')
+			: namesOf(type);
+	return `${EVENT_NAMES[type]} on ${dayWithYear(type === 'stop' ? events[0].date : date)}: ${what}.`;
+}
