@@ -4,5 +4,9 @@ import WithTreatment from '@/components/treatments/WithTreatment';
 
 export default function DosesRoute() {
 	const { id } = useLocalSearchParams();
-	return <WithTreatment key={id} id={id} >{(treatment) => <DosesSheet treatment={treatment}  />}</WithTreatment>;
+	return (
+		<WithTreatment key={id} id={id}>
+			{(treatment) => <DosesSheet treatment={treatment} />}
+		</WithTreatment>
+	);
 }

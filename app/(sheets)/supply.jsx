@@ -4,5 +4,9 @@ import WithTreatment from '@/components/treatments/WithTreatment';
 
 export default function SupplyRoute() {
 	const { id } = useLocalSearchParams();
-	return <WithTreatment key={id} id={id} >{(treatment) => <SupplySheet treatment={treatment}  />}</WithTreatment>;
+	return (
+		<WithTreatment key={id} id={id}>
+			{(treatment) => <SupplySheet treatment={treatment} />}
+		</WithTreatment>
+	);
 }

@@ -4,5 +4,9 @@ import WithTreatment from '@/components/treatments/WithTreatment';
 
 export default function TreatmentRoute() {
 	const { id } = useLocalSearchParams();
-	return <WithTreatment key={id} id={id} isOptional>{(treatment) => <TreatmentForm treatment={treatment}  />}</WithTreatment>;
+	return (
+		<WithTreatment key={id} id={id} isOptional>
+			{(treatment) => <TreatmentForm treatment={treatment} />}
+		</WithTreatment>
+	);
 }

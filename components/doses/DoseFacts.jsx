@@ -51,7 +51,11 @@ export default function DoseFacts({ range, today }) {
 			{supplies.length > 0 && (
 				<FactTile icon="package" tone="treatment" title="Supply left">
 					<Figures
-						figures={supplies.map(({ treatment, dosesLeft }) => ({ treatment, figure: dosesLeft, rest: unitOf(treatment, dosesLeft) }))}
+						figures={supplies.map(({ treatment, dosesLeft }) => ({
+							treatment,
+							figure: dosesLeft,
+							rest: unitOf(treatment, dosesLeft),
+						}))}
 						caption={reorderInWords(supplies)}
 					/>
 				</FactTile>

@@ -14,7 +14,13 @@ export default function DoseList({ doses, asNeeded = [], date, isFillingIn }) {
 				<DoseRow key={doseId(dose.treatment.id, dose)} dose={dose} isFillingIn={isFillingIn} />
 			))}
 			{asNeeded.map((treatment) => (
-				<Row key={treatment.id} icon={doseIcon({ treatment })} tone="treatment" title={treatment.name} detail="As needed">
+				<Row
+					key={treatment.id}
+					icon={doseIcon({ treatment })}
+					tone="treatment"
+					title={treatment.name}
+					detail="As needed"
+				>
 					<Button
 						variant="secondary"
 						size="small"

@@ -1,3 +1,5 @@
+import { addDays } from '@evenkeel/core/dates';
+import { EVENING } from '@evenkeel/core/treatments/dueToday';
 import { isTaken } from '@evenkeel/core/treatments/doses';
 import { doseTitle, placeInCourse } from '@evenkeel/core/treatments/doseWords';
 import { doseOn } from '@evenkeel/core/treatments/events';
@@ -19,19 +21,28 @@ import { useHasLargeText } from '@/lib/theme';
 
 const dotted = (parts) => parts.filter(Boolean).join(' · ');
 
-function answerOf({ record, date }) {
+function answerOf({ record, date }, impliedDay) {
 	const { status, takenOn = date, takenTime, site } = record;
-	const when = [takenOn !== date && shortDay(takenOn), takenTime && `at ${clockTime(takenTime)}`];
+	const when = [
+		![date, impliedDay].includes(takenOn) && shortDay(takenOn),
+		takenTime && `at ${clockTime(takenTime)}`,
+	];
 	return dotted([[DOSE_STATUSES[status], ...when].filter(Boolean).join(' '), PATCH_SITES[site]]);
 }
 
+/** A line for where the dose stands, and one for whatever its title leaves out. */
 function detailOf(dose, { title, today, isFillingIn, isByDate }) {
 	const { treatment, date, time, record, site } = dose;
-	const name = !isByDate && !title.includes(treatment.name) && treatment.name;
-	if (record) return dotted([name, answerOf(dose)]);
-	if (isFillingIn) return dotted([name, clockTime(time), 'Not recorded']);
-	const when = date < today ? `Due ${shortDay(date)}` : !site && clockTime(time);
-	return dotted([name, when, site ? `${PATCH_SITES[site]} this time` : doseOn(treatment, date)]);
+	const name = !isByDate && !title.startsWith(treatment.name) && treatment.name;
+	const isLate = date < today && !isFillingIn;
+	const late = date === addDays(today, -1) && time >= EVENING ? 'Due last night' : `Due ${shortDay(date)}`;
+	const amount = doseOn(treatment, date);
+
+	let lines = [dotted([isLate ? late : clockTime(time), amount]), name];
+	if (record) lines = [answerOf(dose, isLate && today), dotted([name, isLate && late])];
+	else if (isFillingIn) lines = [dotted([clockTime(time), 'Not recorded']), name];
+	else if (site) lines = [`${PATCH_SITES[site]} this time`, dotted([name, isLate ? late : amount])];
+	return lines.filter(Boolean).join('\n');
 }
 
 /** One dose, with one tap to take it. In a treatment's own list it `isByDate`. Tapping its words unfolds the rest. */

@@ -8,8 +8,12 @@ export default function LowSupplies({ value: { supplies, dismiss }, today }) {
 		<PromptCard
 			icon="package"
 			tone="treatment"
-			title={supplies.every(({ mayBeRefilled }) => mayBeRefilled) ? 'Time for a new count' : 'Time to reorder'}
-			message={supplies.map((supply) => `${supply.treatment.name}: ${supplyInWords(supply, today)}`).join('\n')}
+			title={
+				supplies.every(({ mayBeRefilled }) => mayBeRefilled) ? 'Time for a new count' : 'Time to reorder'
+			}
+			message={supplies
+				.map((supply) => `${supply.treatment.name}: ${supplyInWords(supply, today)}`)
+				.join('\n')}
 			onDismiss={dismiss}
 			dismissLabel="Put away the note about your supply"
 		>

@@ -13,7 +13,9 @@ import { useToday } from '@/hooks/useClock';
 function Amount({ control, name, ...props }) {
 	const { field, fieldState } = useController({ control, name });
 	const error = fieldState.error?.message;
-	return <NumberInput inputMode="decimal" value={field.value} onChange={field.onChange} error={error} {...props} />;
+	return (
+		<NumberInput inputMode="decimal" value={field.value} onChange={field.onChange} error={error} {...props} />
+	);
 }
 
 function SupplyForm({ treatment, supply, today }) {

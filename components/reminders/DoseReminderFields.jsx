@@ -5,7 +5,8 @@ import { List, SwitchRow } from '@/components/ui/list';
 import { useNotificationAccess } from '@/hooks/reminders/useNotificationAccess';
 import { showFailure } from '@/lib/toast';
 
-const IN_A_BROWSER = 'Only the phone app can send reminders. Here, Treatments offers a file for your calendar.';
+const IN_A_BROWSER =
+	'Only the phone app can send reminders. Here, Treatments offers a file for your calendar.';
 
 export default function DoseReminderFields({ control }) {
 	const { access, ask } = useNotificationAccess();
@@ -20,7 +21,13 @@ export default function DoseReminderFields({ control }) {
 	return (
 		<Field hint={access === 'unavailable' && IN_A_BROWSER}>
 			<List>
-				<SwitchRow icon="bell" tone="treatment" title="Remind me" checked={Boolean(remind.value)} onChange={setRemind} />
+				<SwitchRow
+					icon="bell"
+					tone="treatment"
+					title="Remind me"
+					checked={Boolean(remind.value)}
+					onChange={setRemind}
+				/>
 				{remind.value && (
 					<SwitchRow
 						icon="eye"

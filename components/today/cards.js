@@ -1,18 +1,18 @@
+import RecentConcerns from '@/components/bleeding/RecentConcerns';
 import DueDoses from '@/components/doses/DueDoses';
 import LowSupplies from '@/components/doses/LowSupplies';
-import Cautions from '@/components/treatments/Cautions';
-import NearChecks from '@/components/treatments/NearChecks';
-import { useDueDoses } from '@/hooks/doses/useDoses';
-import { useLowSupplies } from '@/hooks/doses/useSupplies';
-import { useNearChecks, useNewCautions } from '@/hooks/treatments/useTreatmentNotices';
-import RecentConcerns from '@/components/bleeding/RecentConcerns';
 import QuickLog from '@/components/episodes/QuickLog';
 import CheckInPrompt from '@/components/today/CheckInPrompt';
 import HeadsUp from '@/components/today/HeadsUp';
 import { todayCard } from '@/components/today/todayCard';
 import YourWeek from '@/components/today/YourWeek';
+import Cautions from '@/components/treatments/Cautions';
+import NearChecks from '@/components/treatments/NearChecks';
 import { useUnseenConcerns } from '@/hooks/bleeding/useUnseenConcerns';
+import { useDueDoses } from '@/hooks/doses/useDoses';
+import { useLowSupplies } from '@/hooks/doses/useSupplies';
 import { useHeadsUp } from '@/hooks/patterns/useHeadsUp';
+import { useNearChecks, useNewCautions } from '@/hooks/treatments/useTreatmentNotices';
 
 const everyDay = () => true;
 

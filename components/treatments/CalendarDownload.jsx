@@ -21,7 +21,8 @@ export default function CalendarDownload({ treatments }) {
 				<SwitchRow title="Say which medicine" checked={namesMedicines} onChange={setNamesMedicines} />
 			</List>
 			<Text variant="caption">
-				A browser cannot send reminders, but your calendar can. Add the file as a calendar of its own, so that it is easy to replace after a change.
+				A browser cannot send reminders, but your calendar can. Add the file as a calendar of its own, so that
+				it is easy to replace after a change.
 			</Text>
 		</Section>
 	);

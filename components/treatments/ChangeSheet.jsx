@@ -30,7 +30,12 @@ function ChangeForm({ treatment, change: { type, title, dateLabel }, reason }) {
 	return (
 		<TreatmentFormSheet title={title} subtitle={treatment.name} savedMessage="Change saved" sheet={sheet}>
 			{type === 'dose' && (
-				<FormInput control={control} name="dose" label="New dose" hint={`As your prescription says.${dose ? ` Until now: ${dose}.` : ''}`} />
+				<FormInput
+					control={control}
+					name="dose"
+					label="New dose"
+					hint={`As your prescription says.${dose ? ` Until now: ${dose}.` : ''}`}
+				/>
 			)}
 			<TreatmentDate
 				control={control}
@@ -57,11 +62,18 @@ export default function ChangeSheet({ treatment, type: givenType, reason }) {
 		<Sheet title="What has changed?" subtitle={treatment.name} onClose={() => goBack('/more/treatments')}>
 			<List>
 				{CHANGES.filter((each) => !leftOut.includes(each.type)).map((each) => (
-					<ActionRow key={each.type} icon={each.icon} tone="treatment" title={each.title} onPress={() => setType(each.type)} />
+					<ActionRow
+						key={each.type}
+						icon={each.icon}
+						tone="treatment"
+						title={each.title}
+						onPress={() => setType(each.type)}
+					/>
 				))}
 			</List>
 			<Text variant="caption">
-				Everything before the change stays as it was. Please talk to your doctor before you change or stop a medicine.
+				Everything before the change stays as it was. Please talk to your doctor before you change or stop a
+				medicine.
 			</Text>
 		</Sheet>
 	);

@@ -14,7 +14,9 @@ export default function Comparison({ turn }) {
 	const totals = useDoseTotals(turn.since);
 	if (!comparison || !totals) return <Skeleton cards={1} />;
 	const { verdict, sentences, stillHard, caveats } = comparison;
-	const ticked = totals.filter(({ due }) => due > 0).map(({ treatment, taken, due }) => `${taken} of ${due} for ${treatment.name}`);
+	const ticked = totals
+		.filter(({ due }) => due > 0)
+		.map(({ treatment, taken, due }) => `${taken} of ${due} for ${treatment.name}`);
 	const notes = ticked.length > 0 ? [`Doses ticked: ${listed(ticked)}.`, ...caveats] : caveats;
 	return (
 		<Card className="gap-1.5">

@@ -40,7 +40,13 @@ export default function MedicineFields({ control }) {
 			{isOpen && (
 				<View className="gap-4 p-4">
 					<Choice control={control} name="form" label="Form" options={FORM_OPTIONS} value={form} />
-					<Choice control={control} name="medicineClass" label="Type" options={CLASS_OPTIONS} value={medicineClass} />
+					<Choice
+						control={control}
+						name="medicineClass"
+						label="Type"
+						options={CLASS_OPTIONS}
+						value={medicineClass}
+					/>
 				</View>
 			)}
 		</List>

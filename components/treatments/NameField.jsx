@@ -10,7 +10,9 @@ import { ActionRow, List } from '@/components/ui/list';
 import { inHerEnglish } from '@/services/english';
 
 function detailOf({ name, ingredient, medicineClass, form }) {
-	const what = name.toLowerCase().includes(ingredient) ? MEDICINE_CLASSES[medicineClass] : capitalised(ingredient);
+	const what = name.toLowerCase().includes(ingredient)
+		? MEDICINE_CLASSES[medicineClass]
+		: capitalised(ingredient);
 	return `${what} · ${FORMS[form].label}`;
 }
 

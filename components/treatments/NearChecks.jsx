@@ -9,7 +9,9 @@ export default function NearChecks({ value: { checks, dismiss } }) {
 			icon="calendar"
 			tone="treatment"
 			title={checks.every(({ isHers }) => isHers) ? 'On your list' : 'Worth booking soon'}
-			message={checks.map(({ title, date, isHers }) => `${title}, ${isHers ? 'on' : 'due around'} ${monthAndDay(date)}.`).join('\n')}
+			message={checks
+				.map(({ title, date, isHers }) => `${title}, ${isHers ? 'on' : 'due around'} ${monthAndDay(date)}.`)
+				.join('\n')}
 			onDismiss={dismiss}
 			dismissLabel="Put away the note about booking"
 		>

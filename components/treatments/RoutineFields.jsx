@@ -12,7 +12,9 @@ import { TimePicker } from '@/components/ui/time-picker';
 import { useFirstDayOfWeek } from '@/hooks/diary/useUser';
 import { weekdayName } from '@/lib/format';
 
-const SPARE_TIMES = [20, 8, 14, 22, 12, 18, 10, 16, 6, 21, 9, 15].map((hour) => `${String(hour).padStart(2, '0')}:00`);
+const SPARE_TIMES = [20, 8, 14, 22, 12, 18, 10, 16, 6, 21, 9, 15].map(
+	(hour) => `${String(hour).padStart(2, '0')}:00`,
+);
 const SHORTEST_MONTH = 28;
 const USUAL_LOADING_DAYS = 14;
 
@@ -28,7 +30,12 @@ function Weekdays({ routine: { weekdays, loadingDays }, faults, canLoad, onChang
 	return (
 		<>
 			<Field label="On these days" error={faults.weekdays}>
-				<ChipToggles label="On these days" options={options} values={weekdays} onChange={(days) => onChange({ weekdays: [...days].sort() })} />
+				<ChipToggles
+					label="On these days"
+					options={options}
+					values={weekdays}
+					onChange={(days) => onChange({ weekdays: [...days].sort() })}
+				/>
 			</Field>
 			{(canLoad || isLoading) && (
 				<List>
@@ -40,7 +47,12 @@ function Weekdays({ routine: { weekdays, loadingDays }, faults, canLoad, onChang
 				</List>
 			)}
 			{isLoading && (
-				<NumberInput label="For how many days?" value={loadingDays} error={faults.loadingDays} onChange={(days) => onChange({ loadingDays: days })} />
+				<NumberInput
+					label="For how many days?"
+					value={loadingDays}
+					error={faults.loadingDays}
+					onChange={(days) => onChange({ loadingDays: days })}
+				/>
 			)}
 		</>
 	);
@@ -52,7 +64,11 @@ function DaySpan({ labels, days, error, hint, onChange }) {
 			<View className="flex-row items-end gap-3">
 				{['first', 'last'].map((end, index) => (
 					<View key={end} className="flex-1">
-						<NumberInput label={labels[index]} value={days?.[end] ?? null} onChange={(day) => onChange({ [end]: day })} />
+						<NumberInput
+							label={labels[index]}
+							value={days?.[end] ?? null}
+							onChange={(day) => onChange({ [end]: day })}
+						/>
 					</View>
 				))}
 			</View>
@@ -124,7 +140,9 @@ export default function RoutineFields({ control, answers, start, faults, onChang
 	const dayOneLabel = DAY_ONE_LABELS[rhythm] ?? (isPack && DAY_ONE_LABELS.pack);
 	return (
 		<>
-			{rhythm === 'weekdays' && <Weekdays routine={routine} faults={faults} canLoad={form !== 'patch'} onChange={onChange} />}
+			{rhythm === 'weekdays' && (
+				<Weekdays routine={routine} faults={faults} canLoad={form !== 'patch'} onChange={onChange} />
+			)}
 			{['every', 'cycle'].includes(rhythm) && (
 				<NumberInput
 					label={rhythm === 'cycle' ? 'Days in a cycle' : 'Days from one to the next'}
@@ -138,7 +156,11 @@ export default function RoutineFields({ control, answers, start, faults, onChang
 					labels={['From day', 'To day']}
 					days={routine}
 					error={faults.first ?? faults.last}
-					hint={rhythm === 'monthly' && routine.last > SHORTEST_MONTH && 'A month that lacks a day has no dose for it.'}
+					hint={
+						rhythm === 'monthly' &&
+						routine.last > SHORTEST_MONTH &&
+						'A month that lacks a day has no dose for it.'
+					}
 					onChange={onChange}
 				/>
 			)}

@@ -1,7 +1,12 @@
 import { usualRhythmsOf } from '@evenkeel/core/treatments/catalogue';
 import { coilDates, isCoil } from '@evenkeel/core/treatments/hormones';
 import { NO_ROUTINE } from '@evenkeel/core/treatments/routine';
-import { isRoutineChanged, routineFaults, routineStart, treatmentFrom } from '@evenkeel/core/treatments/treatmentAnswers';
+import {
+	isRoutineChanged,
+	routineFaults,
+	routineStart,
+	treatmentFrom,
+} from '@evenkeel/core/treatments/treatmentAnswers';
 import { RHYTHMS } from '@evenkeel/core/treatments/vocabulary';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -86,7 +91,12 @@ export default function ScheduleFields({ control, saved, today }) {
 		);
 	return (
 		<Section title="When do you take it?" className="gap-4">
-			<RhythmChoice answers={answers} start={start} hasSchedule={saved?.schedules?.length > 0} onChange={field.onChange} />
+			<RhythmChoice
+				answers={answers}
+				start={start}
+				hasSchedule={saved?.schedules?.length > 0}
+				onChange={field.onChange}
+			/>
 			{hasTimes && (
 				<RoutineFields
 					control={control}
@@ -97,9 +107,16 @@ export default function ScheduleFields({ control, saved, today }) {
 				/>
 			)}
 			{saved && isRoutineChanged(answers, saved, today) && (
-				<TreatmentDate control={control} name="routineFrom" label="This schedule starts on" hint="Earlier days stay as they were." />
+				<TreatmentDate
+					control={control}
+					name="routineFrom"
+					label="This schedule starts on"
+					hint="Earlier days stay as they were."
+				/>
 			)}
-			{hasTimes && treatment && <SchedulePreview treatment={treatment} from={start > today ? start : today} />}
+			{hasTimes && treatment && (
+				<SchedulePreview treatment={treatment} from={start > today ? start : today} />
+			)}
 			{hasTimes && <DoseReminderFields control={control} />}
 		</Section>
 	);

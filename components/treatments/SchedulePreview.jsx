@@ -14,7 +14,9 @@ const COLUMNS = [0, 1, 2, 3, 4, 5, 6];
 
 function Day({ date, isDue }) {
 	return (
-		<View className={cn('h-8 w-8 items-center justify-center rounded-full', isDue ? 'bg-treatment' : 'bg-card')}>
+		<View
+			className={cn('h-8 w-8 items-center justify-center rounded-full', isDue ? 'bg-treatment' : 'bg-card')}
+		>
 			<PinnedText className={isDue && 'font-strong text-primary-foreground'}>{dayOfMonth(date)}</PinnedText>
 		</View>
 	);
@@ -35,11 +37,18 @@ export default function SchedulePreview({ treatment, from }) {
 			<View>
 				<Text variant="strong">The next four weeks</Text>
 				<Text variant="caption">
-					{doses.length > 0 ? `${counted(doses.length, 'dose')}, from ${shortDay(doses[0].date)}.` : 'Nothing is due.'}{' '}
+					{doses.length > 0
+						? `${counted(doses.length, 'dose')}, from ${shortDay(doses[0].date)}.`
+						: 'Nothing is due.'}{' '}
 					Please check this against your prescription.
 				</Text>
 			</View>
-			<View accessible role="img" aria-label={`Due on ${[...dates].map(monthAndDay).join(', ') || 'no day'}`} className="gap-1">
+			<View
+				accessible
+				role="img"
+				aria-label={`Due on ${[...dates].map(monthAndDay).join(', ') || 'no day'}`}
+				className="gap-1"
+			>
 				<View className="flex-row">
 					{COLUMNS.map((column) => (
 						<PinnedText key={column} className="flex-1 text-center text-[13px]">

@@ -24,7 +24,9 @@ function linesOf(treatment, today) {
 	const times = routine.rhythm === 'asNeeded' ? '' : `, at ${listed(routine.times.map(clockTime))}`;
 	const planned = doseChangesOf(treatment).find(({ date, dose }) => date > today && dose);
 	return [
-		routine.rhythm ? routineInWords(routine) + times : startDate <= today && `Since ${dayWithYear(startDate)}`,
+		routine.rhythm
+			? routineInWords(routine) + times
+			: startDate <= today && `Since ${dayWithYear(startDate)}`,
 		startDate > today && `Starts on ${dayWithYear(startDate)}`,
 		planned && `${planned.dose} from ${dayWithYear(planned.date)}`,
 		stopDate && `Until ${dayWithYear(stopDate)}`,
@@ -49,7 +51,12 @@ export default function TreatmentCard({ treatment, today }) {
 	return (
 		<Card>
 			<View className="flex-row gap-3">
-				{!hasLargeText && <IconDisc name={doseIcon({ treatment })} tone={isOngoing(treatment, today) ? 'treatment' : 'other'} />}
+				{!hasLargeText && (
+					<IconDisc
+						name={doseIcon({ treatment })}
+						tone={isOngoing(treatment, today) ? 'treatment' : 'other'}
+					/>
+				)}
 				<View className="flex-1">
 					<Text variant="title" aria-level={3}>
 						{name}
@@ -66,7 +73,14 @@ export default function TreatmentCard({ treatment, today }) {
 			)}
 			<View className="flex-row flex-wrap gap-2">
 				{actionsFor(treatment, today).map(([label, open]) => (
-					<Button key={label} variant="secondary" size="small" className="grow" aria-label={`${label}: ${name}`} onPress={() => open(treatment)}>
+					<Button
+						key={label}
+						variant="secondary"
+						size="small"
+						className="grow"
+						aria-label={`${label}: ${name}`}
+						onPress={() => open(treatment)}
+					>
 						{label}
 					</Button>
 				))}

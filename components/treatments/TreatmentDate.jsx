@@ -13,5 +13,13 @@ export default function TreatmentDate({ control, name, onBeforeChange, error, ..
 		field.onChange(date);
 	}
 
-	return <DateField allowsFuture value={field.value} onChange={change} error={error ?? fieldState.error?.message} {...props} />;
+	return (
+		<DateField
+			allowsFuture
+			value={field.value}
+			onChange={change}
+			error={error ?? fieldState.error?.message}
+			{...props}
+		/>
+	);
 }

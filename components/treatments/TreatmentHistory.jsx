@@ -24,7 +24,13 @@ export default function TreatmentHistory({ treatment }) {
 		<Section title="Changes">
 			<List>
 				{rows.map(({ icon, title, date, reason }, index) => (
-					<Row key={index} icon={icon} tone="treatment" title={title} detail={[dayWithYear(date), asTyped(reason)].filter(Boolean).join(' · ')} />
+					<Row
+						key={index}
+						icon={icon}
+						tone="treatment"
+						title={title}
+						detail={[dayWithYear(date), asTyped(reason)].filter(Boolean).join(' · ')}
+					/>
 				))}
 			</List>
 		</Section>

@@ -23,7 +23,10 @@ const chartRow = (row) => ({
 	tone: subjectOf(row.id).tone,
 	max: row.max,
 	height: 64,
-	columns: row.columns.map((column) => ({ ...column, label: row.isCount ? valueInWords(column, row) : undefined })),
+	columns: row.columns.map((column) => ({
+		...column,
+		label: row.isCount ? valueInWords(column, row) : undefined,
+	})),
 });
 
 /** Her treatments above one of her symptoms, on one time axis. */

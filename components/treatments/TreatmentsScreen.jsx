@@ -79,10 +79,12 @@ function Treatments({ treatments }) {
 					<Comparison key={each.date} turn={each} />
 				))}
 			</PagedSection>
-			<PagedSection title="Stopped">{treatments.filter((each) => !ongoing.includes(each)).map(cardOf)}</PagedSection>
+			<PagedSection title="Stopped">
+				{treatments.filter((each) => !ongoing.includes(each)).map(cardOf)}
+			</PagedSection>
 			<Text variant="caption">
-				Each comparison sets up to six weeks before a change against the latest six weeks after it. Symptoms also
-				change by themselves, so please talk to your doctor before you change a treatment.
+				Each comparison sets up to six weeks before a change against the latest six weeks after it. Symptoms
+				also change by themselves, so please talk to your doctor before you change a treatment.
 			</Text>
 		</Screen>
 	);
@@ -91,7 +93,8 @@ function Treatments({ treatments }) {
 export default function TreatmentsScreen() {
 	const treatments = useTreatments();
 	const hasWholeDiary = useHasWholeDiary();
-	if (!hasWholeDiary || !treatments) return <Screen>{hasWholeDiary ? <Skeleton /> : <DiaryOnItsWay />}</Screen>;
+	if (!hasWholeDiary || !treatments)
+		return <Screen>{hasWholeDiary ? <Skeleton /> : <DiaryOnItsWay />}</Screen>;
 	const hasAny = treatments.length > 0;
 	return (
 		<>

@@ -9,17 +9,36 @@ const asOptions = (labels) => labels.map((label) => ({ value: label, label }));
 /** Why she changed the treatment with some `name`, and any side effects. All of it is optional. */
 export default function WhyFields({ control, name, asksReason = true }) {
 	const { field: reason } = useController({ control, name: 'reason' });
-	const { field: effects } = useController({ control, name: 'sideEffects', rules: { deps: ['otherEffect'] } });
+	const { field: effects } = useController({
+		control,
+		name: 'sideEffects',
+		rules: { deps: ['otherEffect'] },
+	});
 	return (
 		<>
 			{asksReason && (
 				<Field>
-					<FormInput control={control} name="reason" label="Why?" placeholder="Choose one, or use your own words" />
-					<ChipChoice label="Common reasons" options={asOptions(COMMON_REASONS)} value={reason.value} onChange={reason.onChange} />
+					<FormInput
+						control={control}
+						name="reason"
+						label="Why?"
+						placeholder="Choose one, or use your own words"
+					/>
+					<ChipChoice
+						label="Common reasons"
+						options={asOptions(COMMON_REASONS)}
+						value={reason.value}
+						onChange={reason.onChange}
+					/>
 				</Field>
 			)}
 			<Field label={`Any side effects on ${name}?`}>
-				<ChipToggles label="Common side effects" options={asOptions(COMMON_SIDE_EFFECTS)} values={effects.value} onChange={effects.onChange} />
+				<ChipToggles
+					label="Common side effects"
+					options={asOptions(COMMON_SIDE_EFFECTS)}
+					values={effects.value}
+					onChange={effects.onChange}
+				/>
 			</Field>
 			<FormInput
 				control={control}

@@ -19,10 +19,15 @@ export const eventInWords = ({ type, dose }) => [EVENT_NAMES[type], dose].filter
 /** "Started on Oct 12, 2026: Estradot and Utrogestan." */
 export function turnInWords({ type, date, events }) {
 	const namesOf = (wanted) =>
-		listed([...new Set(events.filter((event) => event.type === wanted).map(({ treatment }) => treatment.name))]);
+		listed([
+			...new Set(events.filter((event) => event.type === wanted).map(({ treatment }) => treatment.name)),
+		]);
 	const what =
 		type === 'mixed'
-			? Object.keys(VERBS).filter(namesOf).map((each) => `${VERBS[each]} ${namesOf(each)}`).join(', ')
+			? Object.keys(VERBS)
+					.filter(namesOf)
+					.map((each) => `${VERBS[each]} ${namesOf(each)}`)
+					.join(', ')
 			: namesOf(type);
 	return `${EVENT_NAMES[type]} on ${dayWithYear(type === 'stop' ? events[0].date : date)}: ${what}.`;
 }

@@ -14,5 +14,14 @@ export function NumberInput({ value, onChange, ...props }) {
 
 	// What she typed stays while it means the value, so that "0." is not tidied away under her thumb.
 	const text = Object.is(numberIn(typed), value) ? typed : String(value ?? '');
-	return <Input inputMode="numeric" maxLength={6} selectTextOnFocus value={text} onChangeText={change} {...props} />;
+	return (
+		<Input
+			inputMode="numeric"
+			maxLength={6}
+			selectTextOnFocus
+			value={text}
+			onChangeText={change}
+			{...props}
+		/>
+	);
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { doseSince } from '../treatments/events.js';
 import { dateField } from './fields.js';
 import { newDoseField, reasonField, sideEffectField } from './treatment.js';
 
@@ -9,13 +10,23 @@ export const whyFields = {
 	otherEffect: sideEffectField,
 };
 
+/** A stop or a switch cannot be dated so early that it would undo a dose that she has been on. */
+export const endDateField = (treatment, today) =>
+	dateField.refine(
+		(date) => date >= doseSince(treatment, today),
+		`This is before your present dose of ${treatment.name} began.`,
+	);
+
+const dateWhileOn = ({ startDate, stopDate }) =>
+	dateField
+		.refine((date) => date >= startDate, 'This is before the treatment started.')
+		.refine((date) => !stopDate || date <= stopDate, 'This is after it stopped.');
+
 /** The form for a change of some `type` to a treatment. */
-export const changeSchema = ({ startDate, stopDate }, type) =>
+export const changeSchema = (treatment, type, today) =>
 	z
 		.object({
-			date: dateField
-				.refine((date) => date >= startDate, 'This is before the treatment started.')
-				.refine((date) => type !== 'dose' || !stopDate || date <= stopDate, 'This is after it stopped.'),
+			date: type === 'stop' ? endDateField(treatment, today) : dateWhileOn(treatment),
 			dose: type === 'dose' ? newDoseField : z.string(),
 			...whyFields,
 		})

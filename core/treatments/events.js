@@ -13,6 +13,10 @@ export const isTakenOn = ({ deleted, startDate, stopDate }, date) =>
 export const doseOn = (treatment, date) =>
 	(doseChangesOf(treatment).findLast((change) => change.date <= date) ?? treatment).dose || null;
 
+/** The day on which her present dose began. */
+export const doseSince = (treatment, today) =>
+	doseChangesOf(treatment).findLast(({ date }) => date <= today)?.date ?? treatment.startDate;
+
 /** The starts, dose changes and stops within a range, as `{ date, type, dose, reason, treatment }`. */
 export function treatmentEvents(treatments, { from, to }) {
 	return treatments

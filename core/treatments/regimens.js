@@ -14,18 +14,18 @@ const firstDayOf = ({ type, date }) => (type === 'stop' ? addDays(date, 1) : dat
  * @returns {{ from: string, to: string, events: object[], items: { treatment: object, dose: string | null }[] }[]}
  */
 export function regimensOf(treatments, today) {
-	const events = treatmentEvents(treatments, { from: '', to: today })
-		.filter((event) => firstDayOf(event) <= today)
-		.sort((a, b) => firstDayOf(a).localeCompare(firstDayOf(b)));
+	const all = treatmentEvents(treatments, { from: '', to: today });
+	const dates = [...new Set(all.map(firstDayOf))].filter((date) => date <= today).sort();
 
 	const groups = [];
-	for (const event of events) {
+	for (const from of dates) {
+		const events = all.filter((event) => firstDayOf(event) === from);
 		const group = groups.at(-1);
-		const isTogether = group && daysBetween(group.from, firstDayOf(event)) <= DAYS_TOGETHER;
-		const endsIt =
-			event.type === 'stop' && group?.events.some(({ treatment }) => treatment === event.treatment);
-		if (isTogether && (!endsIt || group.from === firstDayOf(event))) group.events.push(event);
-		else groups.push({ from: firstDayOf(event), events: [event] });
+		const undoes = ({ type, treatment }) =>
+			type === 'stop' && group.events.some((each) => each.treatment === treatment);
+		if (group && daysBetween(group.from, from) <= DAYS_TOGETHER && !events.some(undoes))
+			group.events.push(...events);
+		else groups.push({ from, events });
 	}
 
 	return groups.map((group, index) => {

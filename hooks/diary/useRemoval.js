@@ -3,8 +3,14 @@ import { showFailure, showToast } from '@/lib/toast';
 
 // What goes and returns with a record, as `[entity, records]`.
 const BELONGINGS = {
-	checkIns: async (diary, { date }) => ['savedNotes', await diary.read('savedNotes', { from: date, to: date })],
-	treatments: async (diary, { id }) => ['doses', (await diary.read('doses')).filter(({ treatmentId }) => treatmentId === id)],
+	checkIns: async (diary, { date }) => [
+		'savedNotes',
+		await diary.read('savedNotes', { from: date, to: date }),
+	],
+	treatments: async (diary, { id }) => [
+		'doses',
+		(await diary.read('doses')).filter(({ treatmentId }) => treatmentId === id),
+	],
 };
 
 /** Deletes a record of an entity, and offers to undo it. */

@@ -9,9 +9,12 @@ export function useChangeForm(treatment, { type, reason = '' }) {
 	const { diary } = useAccount();
 	const today = useToday();
 	return useSavingForm({
-		schema: changeSchema(treatment, type),
+		schema: changeSchema(treatment, type, today),
 		defaultValues: { date: today, dose: '', reason, sideEffects: [], otherEffect: '' },
 		write: (change) =>
-			diary.saveForm('treatments', { opened: treatment, values: fieldsAfter(treatment, { ...change, type }) }),
+			diary.saveForm('treatments', {
+				opened: treatment,
+				values: fieldsAfter(treatment, { ...change, type }),
+			}),
 	});
 }

@@ -9,7 +9,8 @@ export function useCheckDates({ kind, treatment }, user) {
 	const { diary } = useAccount();
 	const today = useToday();
 	const [dueField, doneField] = FIELDS[kind];
-	const write = (changes) => (treatment ? diary.update('treatments', treatment, changes) : diary.updateProfile(changes));
+	const write = (changes) =>
+		treatment ? diary.update('treatments', treatment, changes) : diary.updateProfile(changes);
 
 	async function markDone() {
 		const { [dueField]: due = null, [doneField]: done = null } = treatment ?? user;

@@ -1,18 +1,17 @@
-import { whyFields } from '@evenkeel/core/schemas/treatmentChange';
+import { endDateField, whyFields } from '@evenkeel/core/schemas/treatmentChange';
 import { isSameValue } from '@evenkeel/core/sync/answers';
 import { fieldsAfter } from '@evenkeel/core/treatments/changes';
-import { answersFor, answersFromName, answersSchema, treatmentFrom } from '@evenkeel/core/treatments/treatmentAnswers';
+import {
+	answersFor,
+	answersFromName,
+	answersSchema,
+	treatmentFrom,
+} from '@evenkeel/core/treatments/treatmentAnswers';
 import { useState } from 'react';
 import { newId } from '@/device/ids';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useSavingForm } from '@/hooks/treatments/useSavingForm';
 import { useToday } from '@/hooks/useClock';
-
-const switchSchema = (schema, { name, startDate }) =>
-	schema.safeExtend(whyFields).refine((answers) => answers.startDate >= startDate, {
-		path: ['startDate'],
-		error: `This is before ${name} started.`,
-	});
 
 /** Stops one treatment and starts another in a single write. */
 function saveSwitch(diary, replaced, treatment, why) {
@@ -26,12 +25,19 @@ function saveSwitch(diary, replaced, treatment, why) {
 /** The form for a `saved` treatment, or for a new one, which may take over from one that is `replaced`. */
 export function useTreatmentForm({ saved, replaced, reason = '' }) {
 	const { diary } = useAccount();
-	const [{ id, today }] = useState({ id: saved?.id ?? newId(), today: useToday() });
+	const [id] = useState(() => saved?.id ?? newId());
+	// Her answers are compared with the first ones, so midnight must not move those.
+	const [today] = useState(useToday());
 	const schema = answersSchema(saved, today);
-	const carriedOver = replaced && { reason, sideEffects: [], otherEffect: '', remind: replaced.remind ?? null };
+	const carriedOver = replaced && {
+		reason,
+		sideEffects: [],
+		otherEffect: '',
+		remind: replaced.remind ?? null,
+	};
 
 	const sheet = useSavingForm({
-		schema: replaced ? switchSchema(schema, replaced) : schema,
+		schema: replaced ? schema.safeExtend({ ...whyFields, startDate: endDateField(replaced, today) }) : schema,
 		defaultValues: { ...answersFor(saved, today), ...carriedOver },
 		write(answers) {
 			const values = { ...treatmentFrom(answers, saved, today), id };

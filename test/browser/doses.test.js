@@ -111,7 +111,9 @@ test('three months of a twice-weekly patch, with progesterone on 14 nights of 28
 	await live(85, 90);
 
 	const checkIns = daysEnding(times(112, having('hot-flashes', 'brain-fog')), addDays(MONDAY, 90));
-	const episodes = checkIns.flatMap((checkIn, day) => hotFlashesOn([checkIn], day < 21 ? 9 : day < 70 ? 7 : 3));
+	const episodes = checkIns.flatMap((checkIn, day) =>
+		hotFlashesOn([checkIn], day < 21 ? 9 : day < 70 ? 7 : 3),
+	);
 	for (const checkIn of checkIns.slice(70)) Object.assign(checkIn, having('brain-fog'));
 	const onTheServer = await app.backend.signIn(her.email);
 	await onTheServer.upload({ checkIns, episodes });
@@ -156,7 +158,10 @@ test('a dose ticked after midnight is last night’s, and she can skip, undo, sw
 	await tap(page, 'Drowsiness', 'checkbox');
 	await tap(page, 'Save');
 	await tap(page, /^Liver blood test Around Dec 11, 2026/);
-	const [download] = await Promise.all([page.waitForEvent('download'), tap(page, /^Download a calendar file/)]);
+	const [download] = await Promise.all([
+		page.waitForEvent('download'),
+		tap(page, /^Download a calendar file/),
+	]);
 	const calendar = await readFile(await download.path(), 'utf8');
 	assert.match(calendar, /DTSTART:20261111T080000\r\n/);
 	assert.doesNotMatch(calendar, /Veozah/);
@@ -165,8 +170,14 @@ test('a dose ticked after midnight is last night’s, and she can skip, undo, sw
 	const stored = async (entity) => (await her.download())[entity].filter(({ deleted }) => !deleted);
 	await eventually(async () => {
 		const old = (await stored('treatments')).find(({ name }) => name === 'Gabapentin');
-		assert.deepEqual([old.stopDate, old.stopReason, old.sideEffects[0].name], ['2026-11-10', 'Side effects', 'Drowsiness']);
-		assert.deepEqual((await stored('doses')).map(({ date }) => date), ['2026-11-10']);
+		assert.deepEqual(
+			[old.stopDate, old.stopReason, old.sideEffects[0].name],
+			['2026-11-10', 'Side effects', 'Drowsiness'],
+		);
+		assert.deepEqual(
+			(await stored('doses')).map(({ date }) => date),
+			['2026-11-10'],
+		);
 	});
 	await tap(page, 'Edit Gabapentin');
 	await tap(page, 'Delete treatment');
