@@ -1,6 +1,6 @@
 import AppLock from '@/components/privacy/AppLock';
 import RootStack from '@/components/shell/RootStack';
-import { DialogHost } from '@/components/ui/confirm-dialog';
+import { DialogHost } from '@/components/ui/dialog-host';
 import { useUser } from '@/hooks/diary/useUser';
 import { usePurchaseUpkeep } from '@/hooks/purchases/usePurchaseUpkeep';
 import { useNotificationUpkeep } from '@/hooks/reminders/useNotificationUpkeep';

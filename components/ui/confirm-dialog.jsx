@@ -1,6 +1,5 @@
-import { PortalHost } from '@rn-primitives/portal';
-import { create } from 'zustand';
-import { behindModalProps, modalProps } from '@/components/ui/aria';
+import { modalProps } from '@/components/ui/aria';
+import { coverPage } from '@/components/ui/dialog-host';
 import { MatchScreen } from '@/components/ui/late-scope';
 import * as AlertDialog from '@rn-primitives/alert-dialog';
 import { useEffect } from 'react';
@@ -10,21 +9,6 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 
 const MARGIN = 20;
-
-const useOpenDialogs = create(() => 0);
-
-/** Draws dialogs above its children, and keeps a screen reader out of the children while one is open. */
-export function DialogHost({ children }) {
-	const isCovered = useOpenDialogs((count) => count > 0);
-	return (
-		<>
-			<View className="flex-1" collapsable={false} {...behindModalProps(isCovered)}>
-				{children}
-			</View>
-			<PortalHost />
-		</>
-	);
-}
 
 /** Asks before something that cannot be undone. It stays open until its owner sets `open` to false. */
 export function ConfirmDialog({
@@ -51,8 +35,7 @@ export function ConfirmDialog({
 		if (!open) return undefined;
 		// Otherwise she would go on typing into the form behind it.
 		Keyboard.dismiss();
-		useOpenDialogs.setState((count) => count + 1);
-		return () => useOpenDialogs.setState((count) => count - 1);
+		return coverPage();
 	}, [open]);
 
 	if (!open) return null;
