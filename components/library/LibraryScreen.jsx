@@ -31,6 +31,10 @@ const TOPIC_TONES = {
 	'hrt-products': 'treatment',
 	'other-treatments': 'treatment',
 	remedies: 'treatment',
+	'breast-cancer': 'sleep',
+	'womb-tests': 'period',
+	'womb-and-ovaries': 'period',
+	operations: 'period',
 };
 
 function Topics() {

@@ -1,3 +1,4 @@
+import { asTyped } from '@evenkeel/core/english';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
@@ -16,9 +17,7 @@ export default function SourceLinks({ sources }) {
 					onPress={() => openLink(url, 'That page could not be opened.')}
 					className="min-h-11 flex-row items-center gap-2 py-1 active:opacity-60"
 				>
-					<Text className="flex-1 text-sm text-primary">
-						{publisher}: {title}
-					</Text>
+					<Text className="flex-1 text-sm text-primary">{asTyped(`${publisher}: ${title}`)}</Text>
 					<Icon name="external-link" size={16} />
 				</Pressable>
 			))}

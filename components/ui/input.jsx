@@ -1,17 +1,19 @@
 import { errorProps } from '@/components/ui/aria';
+import { inHerEnglish } from '@/services/english';
 import { useController } from 'react-hook-form';
 import { TextInput } from 'react-native';
 import { Field } from '@/components/ui/field';
 import { cn } from '@/lib/cn';
 import { useColors } from '@/lib/theme';
 
-export function Input({ label, hint, error, multiline, className, ...props }) {
+export function Input({ label, hint, error, placeholder, multiline, className, ...props }) {
 	const colors = useColors();
 	return (
 		<Field label={label} hint={hint} error={error}>
 			<TextInput
-				aria-label={label}
-				{...errorProps(error)}
+				aria-label={inHerEnglish(label)}
+				placeholder={inHerEnglish(placeholder)}
+				{...errorProps(inHerEnglish(error))}
 				multiline={multiline}
 				textAlignVertical={multiline ? 'top' : 'center'}
 				placeholderTextColor={colors['muted-foreground']}

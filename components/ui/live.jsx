@@ -1,3 +1,4 @@
+import { inHerEnglish } from '@/services/english';
 import { Children, useEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform, Text, View } from 'react-native';
 import { liveProps } from '@/components/ui/aria';
@@ -24,7 +25,7 @@ export function LiveText(props) {
 
 /** A group that a screen reader says when it changes. `message` is what it says on iOS. */
 export function Live({ message, role, ...props }) {
-	useVoiceOver(message, role);
+	useVoiceOver(inHerEnglish(message), role);
 	return (
 		<View role={role} aria-live={role === 'alert' ? 'assertive' : 'polite'} collapsable={false} {...props} />
 	);

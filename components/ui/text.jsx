@@ -1,3 +1,5 @@
+import { Children } from 'react';
+import { inHerEnglish } from '@/services/english';
 import { cva } from 'class-variance-authority';
 import { Text as NativeText } from 'react-native';
 import { LiveText } from '@/components/ui/live';
@@ -53,9 +55,20 @@ const VARIANT_PROPS = {
 	error: { role: 'alert' },
 };
 
+const worded = (children) =>
+	Array.isArray(children) ? Children.map(children, inHerEnglish) : inHerEnglish(children);
+
 /** `tone` gives it a subject's colour. With `aria-live`, or as an alert, a screen reader says it when it changes. */
-export function Text({ variant = 'body', tone, className, ...ownProps }) {
+export function Text({ variant = 'body', tone, className, children, ...ownProps }) {
 	const props = { ...VARIANT_PROPS[variant], ...ownProps };
 	const Words = props['aria-live'] || props.role === 'alert' ? LiveText : NativeText;
-	return <Words className={cn(textClasses({ variant, tone }), className)} {...props} />;
+	return (
+		<Words
+			className={cn(textClasses({ variant, tone }), className)}
+			{...props}
+			aria-label={inHerEnglish(props['aria-label'])}
+		>
+			{worded(children)}
+		</Words>
+	);
 }
