@@ -26,8 +26,8 @@ export function createPublicClient({ baseURL, usesCookie = false, adapter }) {
 }
 
 /**
- * The client for one account. It refreshes once on a 401, and calls `onEnded` with the code
- * "signed_out" or "account_deleted" when the server has ended the session.
+ * The client for one account. It refreshes once on a 401. When the server has ended the session, it calls
+ * `onEnded` with "signed_out", "signed_out_elsewhere" or "account_deleted".
  * `inTurn(action)` makes browser tabs, which share one refresh token, renew it one at a time.
  */
 export function createAccountClient({
@@ -64,7 +64,8 @@ export function createAccountClient({
 
 	return (request) =>
 		sendSignedIn(request).catch((error) => {
-			if (error.code === 'signed_out' || error.code === 'account_deleted') onEnded(error.code);
+			if (error.code === 'signed_out' || error.code === 'account_deleted')
+ onEnded(error.details.clear ? 'signed_out_elsewhere' : error.code);
 			throw error;
 		});
 }

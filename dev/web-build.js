@@ -4,6 +4,7 @@ import path from 'node:path';
 import { runExpo } from './expo.js';
 import { inProject } from './paths.js';
 import { precompress } from './precompress.js';
+import { writeServiceWorker } from './service-worker.js';
 
 export const WEB_ROOT = inProject('.build/web');
 
@@ -26,6 +27,7 @@ const SOURCE_FOLDERS = [
 const SOURCE_FILES = [
 	'app.config.js',
 	'babel.config.js',
+	'dev/service-worker.js',
 	'global.css',
 	'index.js',
 	'metro.config.js',
@@ -55,6 +57,7 @@ function addCompileHint(folder) {
 async function exportWeb(folder, settings) {
 	await runExpo(['export', '--platform', 'web', '--output-dir', folder], settings);
 	addCompileHint(folder);
+	await writeServiceWorker(folder);
 	await precompress(folder);
 }
 

@@ -15,3 +15,6 @@ export const accountToErase = storedId('evenkeel:erasing');
 
 /** The account that has signed out here, while the server has yet to hear of it. */
 export const sessionToClose = storedId('evenkeel:signing-out');
+
+/** Like `accountToErase`, for a diary that is to keep what it has not sent. */
+export const accountToClear = storedId('evenkeel:clearing');

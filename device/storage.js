@@ -8,6 +8,8 @@ export const storage = {
 	multiRemove: (keys) => AsyncStorage.multiRemove(keys),
 	getAllKeys: () => AsyncStorage.getAllKeys(),
 	exclusive: createLocks(),
+	// A phone never evicts an app's storage.
+	persist() {},
 	// A phone has no other tabs.
 	onChangeElsewhere: () => () => {},
 };

@@ -10,6 +10,8 @@ export const storage = {
 	removeItem: (key) => del(key, values).then(() => otherTabs.postMessage(key)),
 	multiRemove: (names) => delMany(names, values),
 	getAllKeys: () => keys(values),
+	/** Asks the browser not to evict her diary when space runs low. It may say no. */
+	persist: () => navigator.storage?.persist?.().catch(() => {}),
 	// Web Locks hold across tabs, which share this storage.
 	exclusive: async (name, action) => navigator.locks.request(name, () => action()),
 	/** Calls back with each key that another tab sets or removes. Returns the function that stops it. */

@@ -1,8 +1,9 @@
-const NOTHING_YET = { since: undefined, hasHistory: false, seen: '0', serverTime: 0, clockError: 0 };
+const NOTHING_YET = { since: undefined, hasHistory: false, seen: '0', serverTime: 0, clockError: 0, wasRestored: false };
 
 /**
  * How far sync has come, on disk and in `state`: the cursor `since`, whether a first sync has finished,
  * the last stamp `seen`, the `serverTime` at the last pull, and how far ahead of it this phone's clock was.
+ * `wasRestored` is set from finding the server restored until the phone has given back all that it knows.
  */
 export function openProgress(disk, state, now) {
 	async function reload() {

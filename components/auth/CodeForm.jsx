@@ -1,9 +1,10 @@
+import { asTyped } from '@evenkeel/core/english';
+import CodeInput from '@/components/auth/CodeInput';
 import { codeAnswerSchema } from '@evenkeel/core/schemas/signIn';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { FormInput } from '@/components/ui/input';
 import { Failure } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useCodeAnswer, useCodeRequest } from '@/hooks/auth/useSignIn';
@@ -13,7 +14,10 @@ export default function CodeForm({ email, onChangeEmail }) {
 	const form = useForm({ resolver: zodResolver(codeAnswerSchema), defaultValues: { email, code: '' } });
 	const answer = useCodeAnswer();
 	const request = useCodeRequest();
-	const submit = form.handleSubmit((values) => answer.mutate(values));
+	const submit = form.handleSubmit((values) => {
+ if (!answer.isPending) answer.mutate(values);
+});
+	const isEarlier = request.data?.earlier;
 	useBackButton(onChangeEmail);
 
 	function sendAgain() {
@@ -29,18 +33,15 @@ export default function CodeForm({ email, onChangeEmail }) {
 					Check your email
 				</Text>
 				<Text aria-live="polite">
-					We sent {request.isSuccess ? 'a new' : 'a 6-digit'} code to <Text variant="strong">{email}</Text>.
+					We sent {request.isSuccess && !isEarlier ? 'another email' : 'a 6-digit code'} to <Text variant="strong">{asTyped(email)}</Text>.
 				</Text>
 			</View>
-			<FormInput
+			<CodeInput
 				control={form.control}
 				name="code"
 				label="Code"
-				hint="If it has not arrived, look in your spam folder."
-				inputMode="numeric"
-				autoComplete="one-time-code"
+				hint={isEarlier ? 'The email from a few minutes ago still works. Look in your spam folder too.' : 'If it has not arrived, look in your spam folder.'}
 				autoFocus
-				className="text-xl tracking-widest"
 				onSubmitEditing={submit}
 			/>
 			<Failure error={answer.error ?? request.error} />

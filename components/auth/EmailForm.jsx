@@ -5,22 +5,21 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { FormInput } from '@/components/ui/input';
 import { Failure } from '@/components/ui/notice';
-import { useCodeRequest } from '@/hooks/auth/useSignIn';
 
-export default function EmailForm({ email, onSent }) {
+/** Asks for an address, and hands it to the mutation `request`, which mails it a code. */
+export default function EmailForm({ email = '', label, hint, action, request, onSent }) {
 	const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email } });
-	const request = useCodeRequest();
-	const submit = form.handleSubmit((values) =>
-		request.mutate(values, { onSuccess: () => onSent(values.email) }),
-	);
+	const submit = form.handleSubmit((values) => {
+		if (!request.isPending) request.mutate(values, { onSuccess: () => onSent?.(values.email) });
+	});
 
 	return (
 		<View className="gap-4">
 			<FormInput
 				control={form.control}
 				name="email"
-				label="Email"
-				hint="New here or coming back, a code signs you in. There is no password to remember."
+				label={label}
+				hint={hint}
 				inputMode="email"
 				autoComplete="email"
 				autoCapitalize="none"
@@ -30,7 +29,7 @@ export default function EmailForm({ email, onSent }) {
 			/>
 			<Failure error={request.error} />
 			<Button busy={request.isPending} onPress={submit}>
-				{request.error ? 'Try again' : 'Email me a code'}
+				{request.error ? 'Try again' : action}
 			</Button>
 		</View>
 	);

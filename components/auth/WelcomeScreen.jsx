@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCodeRequest, useSignInStep } from '@/hooks/auth/useSignIn';
 import { Image, View } from 'react-native';
 import CodeForm from '@/components/auth/CodeForm';
 import EmailForm from '@/components/auth/EmailForm';
@@ -18,6 +18,8 @@ const PROMISES = [
 
 const ENDINGS = {
 	signed_out: 'You have been signed out. Your entries are safe. Sign in with the same email to carry on.',
+	signed_out_elsewhere:
+		'This device was signed out from another one, and your diary has been removed from it. Sign in to bring it back.',
 	account_deleted: 'Your account has been deleted, and your diary has been removed from this phone.',
 };
 
@@ -60,23 +62,20 @@ function Introduction() {
 }
 
 export default function WelcomeScreen() {
-	const [email, setEmail] = useState('');
-	const [isCodeSent, setIsCodeSent] = useState(false);
+	const { step, awaitCode, changeEmail } = useSignInStep();
+	const request = useCodeRequest();
+	if (!step) return null;
 
-	function awaitCode(sentTo) {
-		setEmail(sentTo);
-		setIsCodeSent(true);
-	}
-
+	const { email, isCodeSent } = step;
 	return (
 		<Screen glow edges={['top', 'bottom']} className="max-w-[480px] justify-center gap-7 p-6">
 			{isCodeSent ? (
-				<CodeForm email={email} onChangeEmail={() => setIsCodeSent(false)} />
+				<CodeForm email={email} onChangeEmail={changeEmail} />
 			) : (
 				<>
 					<Introduction />
 					<View className="gap-2">
-						<EmailForm email={email} onSent={awaitCode} />
+						<EmailForm email={email} label="Email" hint="New here or coming back, a code signs you in. There is no password to remember." action="Email me a code" request={request} onSent={awaitCode} />
 						<PrivacyLink />
 					</View>
 				</>

@@ -1,3 +1,4 @@
+import WrongClockNotice from '@/components/sync/WrongClockNotice';
 import { useEffect, useState } from 'react';
 import DraftNotice from '@/components/checkIn/DraftNotice';
 import MoodStep from '@/components/checkIn/MoodStep';
@@ -67,6 +68,7 @@ export default function CheckInSteps({ start, repeat, onDiscard, onRestart }) {
 			footer={footer}
 			scrollProps={scrollProps}
 		>
+			<WrongClockNotice isBrief />
 			{isEdit ? (
 				<Segments asTabs label="Part of the check-in" options={STEPS} value={step} onChange={goToStep} />
 			) : (

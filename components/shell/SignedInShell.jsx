@@ -1,3 +1,4 @@
+import { usePutBack } from '@/hooks/account/usePutBack';
 import AppLock from '@/components/privacy/AppLock';
 import RootStack from '@/components/shell/RootStack';
 import { DialogHost } from '@/components/ui/dialog-host';
@@ -10,6 +11,7 @@ import { useWidgetUpkeep } from '@/hooks/widget/useWidget';
 export default function SignedInShell() {
 	const { stage } = useUser();
 	useAutoSync();
+	usePutBack();
 	useWidgetUpkeep();
 	useNotificationUpkeep();
 	usePurchaseUpkeep();

@@ -1,3 +1,4 @@
+import WrongClockNotice from '@/components/sync/WrongClockNotice';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import RefusedChange from '@/components/sync/RefusedChange';
@@ -69,6 +70,7 @@ export default function SyncScreen() {
 	const isDamaged = status.error?.code === 'damaged';
 	return (
 		<Screen className="gap-6">
+			<WrongClockNotice />
 			<View className="gap-3" aria-live="polite">
 				<Notice
 					tone={state === 'attention' ? 'warm' : 'info'}

@@ -1,3 +1,4 @@
+import WrongClockNotice from '@/components/sync/WrongClockNotice';
 import Greeting from '@/components/today/Greeting';
 import TodayCards from '@/components/today/TodayCards';
 import { Screen } from '@/components/ui/screen';
@@ -8,6 +9,7 @@ export default function TodayScreen() {
 	return (
 		<Screen sky>
 			<Greeting today={today} />
+			<WrongClockNotice />
 			<TodayCards today={today} />
 		</Screen>
 	);

@@ -3,8 +3,6 @@ import * as z from 'zod';
 const EMAIL_ERROR = 'Enter an email address, like name@example.com.';
 const CODE_ERROR = 'Enter the 6 digits from the email.';
 
-export const CODE_MINUTES = 10;
-
 /** The most that a phone may tell the server of itself in one call. */
 export const MOST_HELD = { accounts: 50, proofs: 10 };
 

@@ -1,7 +1,7 @@
 // Every email holds a code in two lengths. Wrong guesses can switch the short one off, which keeps guessing hopeless.
 // The long one is too long to guess, so it needs no limit, and nobody else can use up her tries.
 import { randomBytes, timingSafeEqual } from 'node:crypto';
-import { CODE_MINUTES } from '@evenkeel/core/schemas/signIn';
+import { CODE_MINUTES } from '@evenkeel/core/signInCodes';
 import { sql } from 'kysely';
 import { Refusal } from '../http/refusal.js';
 import { giveBack, takeAll } from './rateLimits.js';

@@ -1,4 +1,4 @@
-import { CODE_MINUTES } from '@evenkeel/core/schemas/signIn';
+import { CODE_MINUTES } from '@evenkeel/core/signInCodes';
 import { Refusal } from '../http/refusal.js';
 import { describeFault } from '../http/replyToError.js';
 import { openCode, prolongCode } from './codes.js';

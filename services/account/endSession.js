@@ -1,5 +1,5 @@
 import Toast from 'react-native-toast-message';
-import { accountToErase, signedInAccount } from '@/device/signedInAccount';
+import { accountToClear, accountToErase, signedInAccount } from '@/device/signedInAccount';
 import { storage } from '@/device/storage';
 import { tokens } from '@/device/tokens';
 import { widgetTaps } from '@/device/widgetTaps';
@@ -7,23 +7,34 @@ import { clearPhone } from '@/services/account/clearPhone';
 import { closeMarkedSession, markSessionToClose } from '@/services/account/pendingSignOut';
 import { closeCurrentDiary, session, showSession, withSessionLock } from '@/services/account/session';
 import { openDisk } from '@/store/disk';
+import { keepOnlyUnsent } from '@/store/keptDiaries';
 
-async function removeTraces({ userId, erase }) {
+/** Removes an account's tokens, files and reminders, and with `erase` its diary too. */
+export async function removeTraces({ userId, erase }) {
 	await openDisk(storage, userId).close({ erase });
 	try {
 		await Promise.all([tokens.clear(userId), clearPhone({ userId, erase })]);
 	} finally {
 		// The diary is gone, and a lesser failure must not block every later launch.
+		await accountToClear.clear();
 		if (erase) await accountToErase.clear();
 	}
 }
 
+/** Leaves only what the server lacks, and resolves to whether that is nothing. */
+async function clearDiary(userId) {
+	await accountToClear.save(userId).catch(() => {});
+	await signedInAccount.clear();
+	const hasUnsent = await keepOnlyUnsent({ storage, userId });
+	return !hasUnsent && (await widgetTaps.list(userId)).length === 0;
+}
+
 /** Completes an erasure that a kill cut short. */
 export async function finishErasing() {
-	const userId = await accountToErase.read();
-	if (!userId) return;
+	const [erased, cleared] = await Promise.all([accountToErase.read(), accountToClear.read()]);
+	if (!erased && !cleared) return;
 	await signedInAccount.clear();
-	await removeTraces({ userId, erase: true });
+	await removeTraces({ userId: erased ?? cleared, erase: Boolean(erased) || (await clearDiary(cleared)) });
 }
 
 async function closeAccountHere(endedBy, shouldErase) {
@@ -43,6 +54,9 @@ async function closeAccountHere(endedBy, shouldErase) {
 
 /** Ends a session that the server has already ended. Without `erase` her diary stays, for her next sign-in. */
 export const endSession = ({ erase, endedBy = null }) => closeAccountHere(endedBy, async () => erase);
+
+/** For a phone that she has signed out from another, and may have lost. */
+export const endSessionAndClear = () => closeAccountHere('signed_out_elsewhere', ({ userId }) => clearDiary(userId));
 
 /** Signs out by choice. A change or a widget tap that has not synced keeps the diary from being erased. */
 export async function signOut({ erase }) {

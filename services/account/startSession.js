@@ -7,7 +7,7 @@ import { privacyChoices } from '@/device/privacyChoices';
 import { signedInAccount } from '@/device/signedInAccount';
 import { storage } from '@/device/storage';
 import { tokens } from '@/device/tokens';
-import { endSession, finishErasing } from '@/services/account/endSession';
+import { endSession, endSessionAndClear, finishErasing } from '@/services/account/endSession';
 import { addressError, publicClient } from '@/services/account/publicClient';
 import {
 	closeCurrentDiary,
@@ -24,12 +24,13 @@ import { startSyncing } from '@/store/startSyncing';
 
 function showAccount(diary, savedChoices) {
 	const whileCurrent = (action) => (value) => session.getState().account?.diary === diary && action(value);
-	const onEnded = whileCurrent((endedBy) => endSession({ erase: endedBy === 'account_deleted', endedBy }));
+	const onEnded = whileCurrent((endedBy) => endedBy === 'signed_out_elsewhere' ? endSessionAndClear() : endSession({ erase: endedBy === 'account_deleted', endedBy }));
 	const onUnreadable = whileCurrent((error) => showSession({ error }));
 	const inTurn = (action) => diary.exclusive('renewal', action);
 	const client = createAccountClient({ publicClient, userId: diary.userId, tokens, onEnded, inTurn });
 	const sync = startSyncing(diary, syncTransport(client));
 	showSession({ account: { diary, sync, client, onUnreadable, savedChoices }, endedBy: null });
+	storage.persist();
 }
 
 // So that Today is drawn once, ready for a tap. A month that cannot be read is left for its screen to report.

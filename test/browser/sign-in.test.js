@@ -7,7 +7,7 @@ import { inspect } from '../support/inspect.js';
 
 const app = await startApp();
 
-test('a bad address, an unreachable server and a wrong code each get a message, and keep what she typed', async () => {
+test('a bad address, an unreachable server and a wrong code each get a message, and a restart keeps her place', async () => {
 	const page = await app.openPhone();
 	const email = newEmail();
 	await sees(page, 'A steadier way');
@@ -33,7 +33,9 @@ test('a bad address, an unreachable server and a wrong code each get a message, 
 	await sees(page, 'wrong or has expired');
 	await inspect(page, 'wrong-code');
 
-	await page.getByLabel('Code').fill(code);
+	await page.reload();
+	await sees(page, email);
+	await page.getByLabel('Code').fill(`${code.slice(0, 3)} ${code.slice(3)}`.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]));
 	await tap(page, 'Sign in');
 	await sees(page, 'Where are you now?');
 });

@@ -1,0 +1,31 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+	<head>
+		<meta charset="utf-8" />
+		<meta name="viewport" content="width=device-width, initial-scale=1, shrink-to-fit=no" />
+		<meta name="theme-color" content="#F2F2F7" media="(prefers-color-scheme: light)" />
+		<meta name="theme-color" content="#1C1C1E" media="(prefers-color-scheme: dark)" />
+		<title>%WEB_TITLE%</title>
+		<link rel="manifest" href="/manifest.json" />
+		<link rel="apple-touch-icon" href="/icons/icon-192.png" />
+		<!-- react-native-web fills the window, and does its own scrolling. -->
+		<style id="expo-reset">
+			html,
+			body {
+				height: 100%;
+			}
+			body {
+				overflow: hidden;
+			}
+			#root {
+				display: flex;
+				height: 100%;
+				flex: 1;
+			}
+		</style>
+	</head>
+	<body>
+		<noscript>Evenkeel needs JavaScript. Turn it on in your browser’s settings.</noscript>
+		<div id="root"></div>
+	</body>
+</html>
