@@ -11,4 +11,5 @@ export const requestChangeCodes = (client, { email }) =>
 
 export const changeEmail = (client, data) => client({ method: 'POST', url: '/account/email', data });
 
-export const sendProofs = (client, proofs) => client({ method: 'POST', url: '/account/proofs', data: { proofs } });
+export const sendProofs = (client, proofs) =>
+	client({ method: 'POST', url: '/account/proofs', data: { proofs } });

@@ -65,7 +65,7 @@ export function createAccountClient({
 	return (request) =>
 		sendSignedIn(request).catch((error) => {
 			if (error.code === 'signed_out' || error.code === 'account_deleted')
- onEnded(error.details.clear ? 'signed_out_elsewhere' : error.code);
+				onEnded(error.details.clear ? 'signed_out_elsewhere' : error.code);
 			throw error;
 		});
 }

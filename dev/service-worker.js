@@ -10,8 +10,14 @@ const NAMED_BY_CONTENT = /^(_expo|assets)\//;
 // `integrity` fails an install that meets another version's file, as it can in the middle of a release.
 // A file that is named by its content needs no `revision`, and then comes from the browser's cache.
 function entryFor(folder, name) {
-	const hash = createHash('sha256').update(readFileSync(path.join(folder, name))).digest('base64');
-	return { url: `/${name}`, revision: NAMED_BY_CONTENT.test(name) ? null : hash, integrity: `sha256-${hash}` };
+	const hash = createHash('sha256')
+		.update(readFileSync(path.join(folder, name)))
+		.digest('base64');
+	return {
+		url: `/${name}`,
+		revision: NAMED_BY_CONTENT.test(name) ? null : hash,
+		integrity: `sha256-${hash}`,
+	};
 }
 
 /** Writes the service worker that keeps a finished web build for use offline. */

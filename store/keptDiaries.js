@@ -5,7 +5,14 @@ import { createStore } from 'zustand/vanilla';
 import { openDisk } from '@/store/disk';
 import { migrate } from '@/store/migrations';
 import { repairDiary } from '@/store/repairDiary';
-import { entityOfShard, isShard, isShardName, openShards, readUnsyncedIndex, UNSYNCED_INDEX } from '@/store/shards';
+import {
+	entityOfShard,
+	isShard,
+	isShardName,
+	openShards,
+	readUnsyncedIndex,
+	UNSYNCED_INDEX,
+} from '@/store/shards';
 
 const DIARY_KEY = /^evenkeel:([\da-f-]{36}):/;
 const BOOKKEEPING = ['version', 'progress', UNSYNCED_INDEX];
@@ -17,7 +24,10 @@ export const PROOFS = 'proofs';
 export async function keptDiaries(storage) {
 	const ids = new Set((await storage.getAllKeys()).flatMap((key) => DIARY_KEY.exec(key)?.[1] ?? []));
 	async function describe(userId) {
-		const read = (name) => openDisk(storage, userId).read(name).catch(() => null);
+		const read = (name) =>
+			openDisk(storage, userId)
+				.read(name)
+				.catch(() => null);
 		const [users, proofs] = await Promise.all([read('user'), read(`local:${PROOFS}`)]);
 		return { userId, email: users?.[`#${userId}`]?.record?.email, proofs: proofs?.value ?? [] };
 	}
@@ -64,7 +74,10 @@ export async function moveDiary({ storage, fromId, user }) {
 	await Promise.all([from, to].map(migrate));
 	await to.write('progress', { ...(await to.read('progress')), wasRestored: true });
 
-	const shards = openShards(to, createStore(() => ({ shards: {} })));
+	const shards = openShards(
+		to,
+		createStore(() => ({ shards: {} })),
+	);
 	const account = Object.fromEntries(aboutEntity('user').serverFields.map((field) => [field, user[field]]));
 
 	function merge(entry, { entity, record: moved }, keepNotes) {

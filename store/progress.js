@@ -1,4 +1,11 @@
-const NOTHING_YET = { since: undefined, hasHistory: false, seen: '0', serverTime: 0, clockError: 0, wasRestored: false };
+const NOTHING_YET = {
+	since: undefined,
+	hasHistory: false,
+	seen: '0',
+	serverTime: 0,
+	clockError: 0,
+	wasRestored: false,
+};
 
 /**
  * How far sync has come, on disk and in `state`: the cursor `since`, whether a first sync has finished,

@@ -75,7 +75,7 @@ export function syncOnce(diary, transport) {
 		} catch (error) {
 			if (error.code !== 'history_lost') throw error;
 			await diary.outbox.queueEverything();
-			await diary.progress.update({ since: undefined, seen: '0' });
+			await diary.progress.update({ since: undefined, seen: '0', wasRestored: true });
 			await exchange(diary, transport);
 		}
 	});

@@ -31,7 +31,11 @@ export default function ChangeCodesForm({ currentEmail, newEmail, request, answe
 
 	return (
 		<>
-			<Notice icon="mail" title="Check both inboxes" message="Each has its own code. You can leave the app and come back." />
+			<Notice
+				icon="mail"
+				title="Check both inboxes"
+				message="Each has its own code. You can leave the app and come back."
+			/>
 			<CodeInput
 				control={form.control}
 				name="currentCode"

@@ -15,7 +15,11 @@ export default function DevicesScreen() {
 	if (list.error) {
 		return (
 			<Screen>
-				<EmptyState icon="cloud-off" title="Your devices could not be listed" message={failureMessage(list.error)}>
+				<EmptyState
+					icon="cloud-off"
+					title="Your devices could not be listed"
+					message={failureMessage(list.error)}
+				>
 					<Button variant="secondary" busy={list.isFetching} onPress={() => list.refetch()}>
 						Try again
 					</Button>
@@ -36,7 +40,12 @@ export default function DevicesScreen() {
 		<Screen className="gap-6">
 			<Section title="This device">
 				<List>
-					<Row icon={iconOfDevice(thisOne)} tone="treatment" title={nameOfDevice(thisOne)} detail="In use now" />
+					<Row
+						icon={iconOfDevice(thisOne)}
+						tone="treatment"
+						title={nameOfDevice(thisOne)}
+						detail="In use now"
+					/>
 					<SignOutRow title="Sign out here" />
 				</List>
 			</Section>

@@ -15,8 +15,8 @@ export default function CodeForm({ email, onChangeEmail }) {
 	const answer = useCodeAnswer();
 	const request = useCodeRequest();
 	const submit = form.handleSubmit((values) => {
- if (!answer.isPending) answer.mutate(values);
-});
+		if (!answer.isPending) answer.mutate(values);
+	});
 	const isEarlier = request.data?.earlier;
 	useBackButton(onChangeEmail);
 
@@ -33,14 +33,19 @@ export default function CodeForm({ email, onChangeEmail }) {
 					Check your email
 				</Text>
 				<Text aria-live="polite">
-					We sent {request.isSuccess && !isEarlier ? 'another email' : 'a 6-digit code'} to <Text variant="strong">{asTyped(email)}</Text>.
+					We sent {request.isSuccess && !isEarlier ? 'another email' : 'a 6-digit code'} to{' '}
+					<Text variant="strong">{asTyped(email)}</Text>.
 				</Text>
 			</View>
 			<CodeInput
 				control={form.control}
 				name="code"
 				label="Code"
-				hint={isEarlier ? 'The email from a few minutes ago still works. Look in your spam folder too.' : 'If it has not arrived, look in your spam folder.'}
+				hint={
+					isEarlier
+						? 'The email from a few minutes ago still works. Look in your spam folder too.'
+						: 'If it has not arrived, look in your spam folder.'
+				}
 				autoFocus
 				onSubmitEditing={submit}
 			/>

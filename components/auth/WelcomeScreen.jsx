@@ -75,7 +75,14 @@ export default function WelcomeScreen() {
 				<>
 					<Introduction />
 					<View className="gap-2">
-						<EmailForm email={email} label="Email" hint="New here or coming back, a code signs you in. There is no password to remember." action="Email me a code" request={request} onSent={awaitCode} />
+						<EmailForm
+							email={email}
+							label="Email"
+							hint="New here or coming back, a code signs you in. There is no password to remember."
+							action="Email me a code"
+							request={request}
+							onSent={awaitCode}
+						/>
 						<PrivacyLink />
 					</View>
 				</>

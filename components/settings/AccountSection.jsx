@@ -11,8 +11,16 @@ export default function AccountSection() {
 		<Section title="Account">
 			<List>
 				<Row icon="mail" title="Signed in as" detail={asTyped(email)} />
-				<ActionRow icon="at-sign" title="Change email" onPress={() => router.navigate('/more/change-email')} />
-				<ActionRow icon="smartphone" title="Signed-in devices" onPress={() => router.navigate('/more/devices')} />
+				<ActionRow
+					icon="at-sign"
+					title="Change email"
+					onPress={() => router.navigate('/more/change-email')}
+				/>
+				<ActionRow
+					icon="smartphone"
+					title="Signed-in devices"
+					onPress={() => router.navigate('/more/devices')}
+				/>
 				<SignOutRow />
 				<ActionRow
 					icon="trash-2"

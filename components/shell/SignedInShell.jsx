@@ -1,7 +1,7 @@
-import { usePutBack } from '@/hooks/account/usePutBack';
 import AppLock from '@/components/privacy/AppLock';
 import RootStack from '@/components/shell/RootStack';
 import { DialogHost } from '@/components/ui/dialog-host';
+import { usePutBack } from '@/hooks/account/usePutBack';
 import { useUser } from '@/hooks/diary/useUser';
 import { usePurchaseUpkeep } from '@/hooks/purchases/usePurchaseUpkeep';
 import { useNotificationUpkeep } from '@/hooks/reminders/useNotificationUpkeep';

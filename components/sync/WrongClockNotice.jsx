@@ -8,5 +8,9 @@ const ADVICE = 'Correct it in the phone’s settings, so that what you log goes 
 /** Draws nothing while the date looks right. */
 export default function WrongClockNotice({ isBrief }) {
 	const fault = useWrongClock();
-	return fault && <Notice tone="warm" icon="clock" title={WRONG_CLOCK} message={isBrief ? fault : `${fault} ${ADVICE}`} />;
+	return (
+		fault && (
+			<Notice tone="warm" icon="clock" title={WRONG_CLOCK} message={isBrief ? fault : `${fault} ${ADVICE}`} />
+		)
+	);
 }

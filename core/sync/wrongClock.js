@@ -25,10 +25,15 @@ export function describeWrongClock({ now, timeZone, serverTime, clockError, isUn
 	const error = wasSetBack ? Math.min(now - serverTime, 0) : clockError;
 	const size = Math.abs(error);
 
-	if (size >= ALWAYS_TOLD_MS || (size >= NEVER_TOLD_MS && localDate(now, timeZone) !== localDate(now - error, timeZone)))
+	if (
+		size >= ALWAYS_TOLD_MS ||
+		(size >= NEVER_TOLD_MS && localDate(now, timeZone) !== localDate(now - error, timeZone))
+	)
 		return `It is about ${roughly(size)} ${error > 0 ? 'ahead' : 'behind'}.`;
 
 	// A date that is far ahead makes every certificate look expired, so no pull can measure it.
 	const silence = now - serverTime;
-	return isUnreachable && silence > LONG_SILENCE_MS ? `It has moved on ${roughly(silence)} since the last sync.` : null;
+	return isUnreachable && silence > LONG_SILENCE_MS
+		? `It has moved on ${roughly(silence)} since the last sync.`
+		: null;
 }

@@ -21,14 +21,15 @@ async function signTokens({ keys, now }, { sub, sid, secret }) {
 	};
 }
 
-/** The refusal for a session that is over. `clear` tells a phone that she signed it out from another device. */
-async function endedSession(db, sessionId) {
+/** Adds `clear` to a "signed_out" refusal, if she signed this phone out from another device. */
+async function withClearing(db, sessionId, error) {
+	if (error.code !== 'signed_out') return error;
 	const cleared = await db
 		.selectFrom('cleared_sessions')
 		.select('id_hash')
 		.where('id_hash', '=', idHash(sessionId))
 		.executeTakeFirst();
-	return Object.assign(signedOut(), cleared && { details: { clear: true } });
+	return Object.assign(error, cleared && { details: { clear: true } });
 }
 
 /** @param {{ name: string, kind: string }} [device] */
@@ -75,10 +76,12 @@ export async function renewSession(services, refreshToken, device) {
 			.where('expires_at', '>', new Date(now()))
 			.where('secret_hash', 'in', [keys.hash('session', secret), keys.hash('session', successor)])
 			.executeTakeFirst(),
-	);
+	).catch(async (error) => {
+		throw await withClearing(db, sid, error);
+	});
 	if (!numUpdatedRows) {
 		await endSession(services, refreshToken);
-		throw await endedSession(db, sid);
+		throw await withClearing(db, sid, signedOut());
 	}
 	return { ...(await signTokens(services, { sub, sid, secret: successor })), userId: sub };
 }
@@ -99,7 +102,6 @@ export async function authenticate({ db, keys, now }, authorization = '') {
 		where users.id = $1`,
 		[sub, sid],
 	);
-	if (!user) throw await missingAccount(db, sub);
-	if (!user.session_id) throw await endedSession(db, sid);
-	return user;
+	if (user?.session_id) return user;
+	throw await withClearing(db, sid, user ? signedOut() : await missingAccount(db, sub));
 }

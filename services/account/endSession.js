@@ -56,7 +56,8 @@ async function closeAccountHere(endedBy, shouldErase) {
 export const endSession = ({ erase, endedBy = null }) => closeAccountHere(endedBy, async () => erase);
 
 /** For a phone that she has signed out from another, and may have lost. */
-export const endSessionAndClear = () => closeAccountHere('signed_out_elsewhere', ({ userId }) => clearDiary(userId));
+export const endSessionAndClear = () =>
+	closeAccountHere('signed_out_elsewhere', ({ userId }) => clearDiary(userId));
 
 /** Signs out by choice. A change or a widget tap that has not synced keeps the diary from being erased. */
 export async function signOut({ erase }) {

@@ -24,7 +24,11 @@ import { startSyncing } from '@/store/startSyncing';
 
 function showAccount(diary, savedChoices) {
 	const whileCurrent = (action) => (value) => session.getState().account?.diary === diary && action(value);
-	const onEnded = whileCurrent((endedBy) => endedBy === 'signed_out_elsewhere' ? endSessionAndClear() : endSession({ erase: endedBy === 'account_deleted', endedBy }));
+	const onEnded = whileCurrent((endedBy) =>
+		endedBy === 'signed_out_elsewhere'
+			? endSessionAndClear()
+			: endSession({ erase: endedBy === 'account_deleted', endedBy }),
+	);
 	const onUnreadable = whileCurrent((error) => showSession({ error }));
 	const inTurn = (action) => diary.exclusive('renewal', action);
 	const client = createAccountClient({ publicClient, userId: diary.userId, tokens, onEnded, inTurn });

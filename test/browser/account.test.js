@@ -17,7 +17,10 @@ const stores = (page, pattern) => eventually(async () => assert.match(await stor
 
 async function holdsNothingOf(page, her) {
 	const keys = await onStorage(page, 'getAllKeys');
-	assert.deepEqual(keys.filter((key) => key.startsWith(keyOf(her, ''))), []);
+	assert.deepEqual(
+		keys.filter((key) => key.startsWith(keyOf(her, ''))),
+		[],
+	);
 }
 
 test('she signs out a lost phone, which keeps only what it had not sent, and then changes her email', async () => {
@@ -47,7 +50,9 @@ test('she signs out a lost phone, which keeps only what it had not sent, and the
 
 	await lost.context().setOffline(false);
 	await sees(lost, 'signed out from another one');
-	await eventually(async () => assert.doesNotMatch(await storedText(lost), new RegExp(`A private note|${her.email}`)));
+	await eventually(async () =>
+		assert.doesNotMatch(await storedText(lost), new RegExp(`A private note|${her.email}`)),
+	);
 
 	const email = newEmail();
 	await tap(page, 'Back');

@@ -17,15 +17,23 @@ after(() => rmSync(webRoot, { recursive: true }));
 cpSync(WEB_ROOT, webRoot, { recursive: true, filter: (file) => !/\.(br|gz)$/.test(file) });
 const app = await startApp({ webRoot });
 
-const isKept = (page) => eventually(async () => assert.ok(await page.evaluate(() => Boolean(navigator.serviceWorker.controller))));
+const isKept = (page) =>
+	eventually(async () => assert.ok(await page.evaluate(() => Boolean(navigator.serviceWorker.controller))));
 
-const scriptsOf = (page) => page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name).filter((name) => name.endsWith('.js')));
+const scriptsOf = (page) =>
+	page.evaluate(() =>
+		performance
+			.getEntriesByType('resource')
+			.map(({ name }) => name)
+			.filter((name) => name.endsWith('.js')),
+	);
 
 /** Replaces the build with one whose scripts have new names, as a release does. */
 async function release() {
 	const scripts = path.join(webRoot, '_expo/static/js/web');
 	const names = readdirSync(scripts);
-	const renamed = (text) => text.replace(new RegExp(names.join('|'), 'g'), (name) => name.replace('.js', 'next.js'));
+	const renamed = (text) =>
+		text.replace(new RegExp(names.join('|'), 'g'), (name) => name.replace('.js', 'next.js'));
 	for (const file of [path.join(webRoot, 'index.html'), ...names.map((name) => path.join(scripts, name))]) {
 		writeFileSync(file, renamed(readFileSync(file, 'utf8')));
 		renameSync(file, renamed(file));
@@ -47,7 +55,8 @@ test('the app opens offline on every route, can be installed, and keeps no API r
 	const devTools = await page.context().newCDPSession(page);
 	const { errors, data } = await devTools.send('Page.getAppManifest');
 	assert.deepEqual([errors, JSON.parse(data).display], [[], 'standalone']);
-	for (const { src } of JSON.parse(data).icons) assert.equal((await fetch(app.backend.url + src, { method: 'HEAD' })).status, 200);
+	for (const { src } of JSON.parse(data).icons)
+		assert.equal((await fetch(app.backend.url + src, { method: 'HEAD' })).status, 200);
 
 	await devTools.send('Network.clearBrowserCache');
 	await page.context().setOffline(true);
@@ -64,17 +73,24 @@ test('the app opens offline on every route, can be installed, and keeps no API r
 	const routes = readdirSync(inProject('app'), { recursive: true })
 		.filter((file) => file.endsWith('.jsx') && !/[_+]/.test(file))
 		.map((file) => `/${file.replace(/\(\w+\)\/|(index)?\.jsx/g, '').replace(/\[\w+\]/, '2026-11-10')}`);
-	for (const route of routes) assert.ok((await page.goto(route, { waitUntil: 'commit' })).fromServiceWorker(), route);
+	for (const route of routes)
+		assert.ok((await page.goto(route, { waitUntil: 'commit' })).fromServiceWorker(), route);
 	await devTools.send('Emulation.setScriptExecutionDisabled', { value: false });
 
 	await page.context().setOffline(false);
 	await page.goto('/');
 	await eventually(async () => assert.equal((await her.download()).checkIns.length, 1));
 	const kept = await page.evaluate(async () => {
-		const lists = await Promise.all((await caches.keys()).map(async (name) => (await caches.open(name)).keys()));
+		const lists = await Promise.all(
+			(await caches.keys()).map(async (name) => (await caches.open(name)).keys()),
+		);
 		return lists.flat().map(({ url }) => new URL(url).pathname);
 	});
-	assert.deepEqual(kept.filter((file) => !/^\/(_expo|assets)\//.test(file)).sort(), ['/favicon.ico', '/index.html', '/manifest.json']);
+	assert.deepEqual(kept.filter((file) => !/^\/(_expo|assets)\//.test(file)).sort(), [
+		'/favicon.ico',
+		'/index.html',
+		'/manifest.json',
+	]);
 });
 
 test('an update leaves a half-filled form alone, refuses a mixed release, and arrives whole at a reload', async () => {
@@ -84,7 +100,10 @@ test('an update leaves a half-filled form alone, refuses a mixed release, and ar
 	const showsVersion = (tab, isNext) =>
 		eventually(async () => {
 			const scripts = await scriptsOf(tab);
-			assert.ok(scripts.length > 1 && scripts.every((name) => name.endsWith('next.js') === isNext), String(scripts));
+			assert.ok(
+				scripts.length > 1 && scripts.every((name) => name.endsWith('next.js') === isNext),
+				String(scripts),
+			);
 		});
 
 	await release();

@@ -35,7 +35,9 @@ test('a bad address, an unreachable server and a wrong code each get a message, 
 
 	await page.reload();
 	await sees(page, email);
-	await page.getByLabel('Code').fill(`${code.slice(0, 3)} ${code.slice(3)}`.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]));
+	await page
+		.getByLabel('Code')
+		.fill(`${code.slice(0, 3)} ${code.slice(3)}`.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]));
 	await tap(page, 'Sign in');
 	await sees(page, 'Where are you now?');
 });

@@ -27,7 +27,10 @@ async function runThroughKills(storage, job) {
 	for (let writes = 0, wasKilled = true; wasKilled; writes += 1) {
 		const copy = createPhoneStorage(new Map(before));
 		copy.dieAfter(writes);
-		wasKilled = await job(copy).then(() => false, () => true);
+		wasKilled = await job(copy).then(
+			() => false,
+			() => true,
+		);
 		copy.heal();
 		await job(copy);
 		assert.deepEqual(copy.values, storage.values);
@@ -45,7 +48,11 @@ test('a cleared phone holds only what it had not sent, and is whole again after 
 	await phone.signIn().then(phone.sync);
 	const other = await startPhone(server, email);
 	for (const each of [phone, other])
-		assert.deepEqual(await each.valuesOf('checkIns', 'note'), ['Synced in October', 'Synced in November', 'Waiting']);
+		assert.deepEqual(await each.valuesOf('checkIns', 'note'), [
+			'Synced in October',
+			'Synced in November',
+			'Waiting',
+		]);
 });
 
 test('the diary of a lost account joins what she has logged since in her new one', async () => {
@@ -63,7 +70,12 @@ test('the diary of a lost account joins what she has logged since in her new one
 	await syncInTurn(phone, tablet);
 
 	for (const each of [phone, tablet]) {
-		assert.deepEqual(await each.valuesOf('checkIns', 'note'), ['Synced in October', 'Synced in November', 'Waiting', 'Since']);
+		assert.deepEqual(await each.valuesOf('checkIns', 'note'), [
+			'Synced in October',
+			'Synced in November',
+			'Waiting',
+			'Since',
+		]);
 		assert.deepEqual(await each.valuesOf('user', 'stage'), ['menopause']);
 	}
 	assert.deepEqual(await phone.diary.local.get('draft:2026-11-03'), { note: 'Half written' });

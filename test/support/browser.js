@@ -6,7 +6,12 @@ import { launchChromium } from './chromium.js';
 import { afterOnboarding } from './records.js';
 
 // A service worker would answer requests before `page.route` could.
-export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US', timezoneId: 'UTC', serviceWorkers: 'block' };
+export const PHONE = {
+	viewport: { width: 390, height: 844 },
+	locale: 'en-US',
+	timezoneId: 'UTC',
+	serviceWorkers: 'block',
+};
 
 // The browser's own line for a refused or unreachable request, which tests cause on purpose.
 const NETWORK_NOTE = /^Failed to load resource/;

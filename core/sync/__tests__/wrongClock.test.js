@@ -8,13 +8,21 @@ const [DAY, YEAR] = [24 * HOUR, 365 * 24 * HOUR];
 /** The phone was `measured` ahead at a pull at this time, and now reads `reads` past that pull. */
 function told(time, { measured = 0, reads = measured, isUnreachable }) {
 	const serverTime = Date.parse(`2026-11-10T${time}Z`);
-	return describeWrongClock({ now: serverTime + reads, timeZone: 'UTC', serverTime, clockError: measured, isUnreachable });
+	return describeWrongClock({
+		now: serverTime + reads,
+		timeZone: 'UTC',
+		serverTime,
+		clockError: measured,
+		isUnreachable,
+	});
 }
 
 test('a date that is a day or a year wrong is told, either way', () => {
 	assert.deepEqual(
 		[DAY - 900, -DAY, YEAR, -YEAR, -12 * HOUR].map((measured) => told('20:00', { measured })),
-		['1 day ahead', '1 day behind', '1 year ahead', '1 year behind', '12 hours behind'].map((by) => `It is about ${by}.`),
+		['1 day ahead', '1 day behind', '1 year ahead', '1 year behind', '12 hours behind'].map(
+			(by) => `It is about ${by}.`,
+		),
 	);
 });
 

@@ -68,7 +68,7 @@ export async function startProduction(context, { database, inbox, settings, comm
 		await call('POST', '/auth/code', { email });
 		return accountAt(url, (await call('POST', '/auth/verify', { email, code: codes.get(email) })).body);
 	}
-	return Object.assign(run, { url, call, signIn });
+	return Object.assign(run, { url, call, signIn, codeFor: (email) => codes.get(email) });
 }
 
 /** An empty database and an inbox, which last for one test. */
