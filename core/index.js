@@ -4,6 +4,7 @@ export { bleedingConcerns } from './bleeding/concerns.js';
 export { findCyclePatterns } from './cycles/findCyclePatterns.js';
 export { localDate } from './dates.js';
 export { DEFAULT_SYMPTOMS } from './diary/symptoms.js';
+export { findAmountPatterns } from './patterns/amounts/findAmountPatterns.js';
 export { findPatterns } from './patterns/findPatterns.js';
 export { sleepHoursFor } from './sleep/sleepHoursFor.js';
 export { readDiaryFile } from './transfer/readDiaryFile.js';

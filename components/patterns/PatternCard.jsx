@@ -1,27 +1,26 @@
-import { referenceTo } from '@evenkeel/core/patterns/daysBehind';
-import { countsInWords } from '@evenkeel/core/patterns/sentences';
-import { router } from 'expo-router';
 import { View } from 'react-native';
+import { strengthToneOf } from '@/components/patterns/findingTone';
+import { openFinding } from '@/components/patterns/openFinding';
 import StrengthLabel from '@/components/patterns/StrengthLabel';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 
-export default function PatternCard({ pattern, namesWindow = false }) {
-	const { window, strength, sentence } = pattern;
+/** A finding as a row of a List. An early sign is set in plain, smaller type. */
+export default function PatternCard({ finding, namesWindow = false }) {
+	const { window, strength, sentence, detail, caution } = finding;
+	const isSteady = strength === 'steady';
 	return (
 		<Pressable
 			role="button"
 			accessibilityHint="Shows the days behind it"
-			onPress={() => router.navigate(`/pattern?days=${window}&which=${referenceTo(pattern)}`)}
-			className="flex-row items-center gap-3 rounded-xl bg-card p-4 active:opacity-70"
+			onPress={() => openFinding(finding)}
+			className="flex-row items-center gap-3 bg-card px-4 py-3 active:bg-muted"
 		>
-			<View className="flex-1 gap-1">
-				<StrengthLabel strength={strength} window={namesWindow && window} />
-				<Text variant="strong" className="text-lg leading-6">
-					{sentence}
-				</Text>
-				<Text variant="caption">{countsInWords(pattern)}</Text>
+			<View className="flex-1 gap-0.5">
+				<StrengthLabel strength={strength} tone={strengthToneOf(finding)} window={namesWindow && window} />
+				<Text className={isSteady && 'font-strong text-lg leading-6'}>{sentence}</Text>
+				<Text variant="caption">{caution ? `${detail}. ${caution}` : detail}</Text>
 			</View>
 			<Icon name="chevron-right" color="muted-foreground" />
 		</Pressable>

@@ -1,72 +1,119 @@
-import { countsInWords } from '@evenkeel/core/patterns/sentences';
-import { router } from 'expo-router';
-import StrengthLabel from '@/components/patterns/StrengthLabel';
-import { Card } from '@/components/ui/card';
+import { referenceTo } from '@evenkeel/core/patterns/findings';
+import { isLonger } from '@evenkeel/core/patterns/rules';
+import { STRENGTHS } from '@evenkeel/core/patterns/sentences';
+import { trialOffer } from '@evenkeel/core/trials/offer';
+import { useState } from 'react';
+import { View } from 'react-native';
+import LinedUpCycles from '@/components/cycles/LinedUpCycles';
+import DaysBehind from '@/components/patterns/DaysBehind';
+import EvidencePicture from '@/components/patterns/EvidencePicture';
+import { strengthToneOf } from '@/components/patterns/findingTone';
+import { STRENGTH_ICONS } from '@/components/patterns/StrengthLabel';
+import TrialOffer from '@/components/trials/TrialOffer';
+import { Badge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Field } from '@/components/ui/field';
 import { ActionRow, List } from '@/components/ui/list';
+import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { usePatternDays } from '@/hooks/patterns/usePatternDays';
-import { shortDay } from '@/lib/format';
+import { useCycleLinks } from '@/hooks/patterns/useCycleLinks';
+import { useEvidence } from '@/hooks/patterns/useEvidence';
 
 const HOW_SURE = {
 	early: 'This could still be chance. More days will show whether it holds.',
 	steady:
 		'This happened too often for chance to be a likely reason. It does not show that one led to the other.',
 };
+const WEEKLY = 'These were nearly always the same days of the week, which may differ in other ways too.';
 
-function Days({ title, days }) {
-	if (days.length === 0) return null;
+function Statement({ finding, sentence = finding.sentence, caution = finding.caution }) {
 	return (
-		<Field label={title}>
-			<List>
-				{days.map(({ date, outcomeDate }) => (
-					<ActionRow
-						key={date}
-						title={date === outcomeDate ? shortDay(date) : `${shortDay(date)} into ${shortDay(outcomeDate)}`}
-						onPress={() => router.navigate(`/day/${outcomeDate}`)}
-					/>
-				))}
-			</List>
-		</Field>
+		<View className="gap-2">
+			<Badge icon={STRENGTH_ICONS[finding.strength]} tone={strengthToneOf(finding)}>
+				{STRENGTHS[finding.strength]}
+			</Badge>
+			<Text variant="question">{sentence}</Text>
+			{caution ? <Notice tone="treatment" message={caution} /> : null}
+		</View>
 	);
 }
 
-function Evidence({ pattern, seen, missed, otherwise }) {
+function Evidence({ evidence }) {
+	const { finding, groups, otherwise } = evidence;
+	const [showsDays, setShowsDays] = useState(false);
+	const foldsDays = isLonger(finding.window);
+	const isAmount = finding.kind === 'amount';
+	const offer = trialOffer(evidence);
 	return (
 		<>
-			<Card className="gap-2">
-				<StrengthLabel strength={pattern.strength} />
-				<Text variant="question">{pattern.sentence}</Text>
-				<Text>
-					{countsInWords({ ...pattern, comparison: null })}. {otherwise}
+			<Statement finding={finding} />
+			<List>
+				<EvidencePicture {...evidence} />
+				{foldsDays && (
+					<ActionRow
+						title={showsDays ? 'Hide these days' : 'See these days'}
+						endIcon={showsDays ? 'chevron-up' : 'chevron-down'}
+						onPress={() => setShowsDays(!showsDays)}
+					/>
+				)}
+			</List>
+			{showsDays && <DaysBehind groups={groups} />}
+			{offer && <TrialOffer offer={offer} />}
+			<View className="gap-2">
+				{!isAmount && (
+					<Text>
+						Seen {finding.support} of {finding.total} times. {otherwise}
+					</Text>
+				)}
+				<Text variant="muted">
+					{HOW_SURE[finding.strength]} {finding.isWeekly ? WEEKLY : null}
 				</Text>
-				<Text variant="muted">{HOW_SURE[pattern.strength]}</Text>
-			</Card>
-			<Days {...seen} />
-			<Days {...missed} />
+			</View>
+			{!foldsDays && <DaysBehind groups={groups} />}
 			<Text variant="caption">
-				A symptom counts when it was moderate or severe. Anything that was not recorded is left out.
+				{isAmount ? null : 'A symptom counts when it was moderate or severe. '}Anything that was not recorded
+				is left out.
 			</Text>
 		</>
 	);
 }
 
-export default function PatternSheet({ window, reference }) {
-	const evidence = usePatternDays(window, reference);
+function CycleEvidence({ diary, link }) {
 	return (
-		<Sheet title="The days behind it" subtitle={`Your last ${window} days`}>
-			{evidence === undefined && <Skeleton />}
-			{evidence === null && (
+		<>
+			<Statement finding={link} sentence={link.finding} caution={link.advice && `${link.advice}.`} />
+			<LinedUpCycles diary={diary} pattern={link} />
+			<View className="gap-2">
+				<Text>{link.detail}.</Text>
+				<Text variant="muted">{HOW_SURE[link.strength]}</Text>
+			</View>
+			<Text variant="caption">Here a symptom counts at any severity.</Text>
+		</>
+	);
+}
+
+export default function PatternSheet({ window, reference }) {
+	const evidence = useEvidence(window, reference);
+	const cycles = useCycleLinks(evidence === null && isLonger(window));
+	const link = cycles?.links.find((found) => referenceTo(found) === reference);
+	const isLoading = evidence === undefined || !cycles;
+	return (
+		<Sheet
+			title="Pattern"
+			subtitle={link ? 'Your last 12 months' : `Your last ${window} days`}
+			className="gap-4 pt-2"
+		>
+			{isLoading && <Skeleton />}
+			{evidence && <Evidence evidence={evidence} />}
+			{link && <CycleEvidence diary={cycles.diary} link={link} />}
+			{!isLoading && !evidence && !link && (
 				<EmptyState
 					icon="link-2"
 					title="This pattern no longer shows"
 					message="Patterns follow your diary as it changes. The Patterns tab has your latest."
 				/>
 			)}
-			{evidence && <Evidence {...evidence} />}
 		</Sheet>
 	);
 }

@@ -2,33 +2,37 @@ import { counted } from '@evenkeel/core/words';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { EPISODE_ICONS } from '@/constants/episodes';
+import { subjectOf } from '@/lib/subjects';
+import { inkOf } from '@/lib/theme';
 
-const TOPIC_ICONS = {
-	...EPISODE_ICONS,
-	symptoms: 'list',
-	timeOfDay: 'clock',
-	sleep: 'moon',
-	mood: 'heart',
-	easier: 'sunrise',
+const TOPICS = {
+	symptoms: { icon: 'list', tone: 'primary' },
+	timeOfDay: { icon: 'clock', tone: 'warm' },
+	easier: { icon: 'sunrise', tone: 'treatment' },
 };
+
+export const subjectOfLine = ({ topic }) => TOPICS[topic] ?? subjectOf(topic);
 
 export default function PeriodCard({ window, checkInCount, lines }) {
 	return (
-		<Card>
-			<View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-				<Text variant="title">Your last {window} days</Text>
-				<Text variant="caption">{counted(checkInCount, 'check-in')}</Text>
-			</View>
-			{lines.map(({ topic, text }) => (
-				<View key={topic} className="flex-row gap-3">
-					<View className="pt-0.5">
-						<Icon name={TOPIC_ICONS[topic]} size={18} />
+		<Section
+			title={`Your last ${window} days`}
+			action={<Text variant="caption">{counted(checkInCount, 'check-in')}</Text>}
+		>
+			<Card>
+				{lines.map((line) => (
+					<View key={line.topic} className="flex-row gap-3">
+						<View className="pt-0.5">
+							<Icon name={subjectOfLine(line).icon} size={18} color={inkOf(subjectOfLine(line).tone)} />
+						</View>
+						<Text variant="muted" className="flex-1">
+							{line.text}
+						</Text>
 					</View>
-					<Text className="flex-1">{text}</Text>
-				</View>
-			))}
-		</Card>
+				))}
+			</Card>
+		</Section>
 	);
 }

@@ -2,14 +2,15 @@ import { STRENGTHS } from '@evenkeel/core/patterns/sentences';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { cn } from '@/lib/cn';
+import { inkOf } from '@/lib/theme';
 
-export default function StrengthLabel({ strength, window }) {
-	const isSteady = strength === 'steady';
+export const STRENGTH_ICONS = { early: 'eye', steady: 'anchor' };
+
+export default function StrengthLabel({ strength, tone, window }) {
 	return (
 		<View className="flex-row items-center gap-1.5">
-			<Icon name={isSteady ? 'anchor' : 'eye'} size={14} color={isSteady ? 'primary' : 'muted-foreground'} />
-			<Text variant="label" className={cn('shrink', isSteady && 'text-primary')}>
+			<Icon name={STRENGTH_ICONS[strength]} size={14} color={inkOf(tone)} />
+			<Text variant={strength === 'steady' ? 'label' : 'caption'} tone={tone} className="shrink">
 				{STRENGTHS[strength]}
 				{window ? ` in your last ${window} days` : ''}
 			</Text>

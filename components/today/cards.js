@@ -8,11 +8,13 @@ import { todayCard } from '@/components/today/todayCard';
 import YourWeek from '@/components/today/YourWeek';
 import Cautions from '@/components/treatments/Cautions';
 import NearChecks from '@/components/treatments/NearChecks';
+import TrialCard from '@/components/trials/TrialCard';
 import { useUnseenConcerns } from '@/hooks/bleeding/useUnseenConcerns';
 import { useDueDoses } from '@/hooks/doses/useDoses';
 import { useLowSupplies } from '@/hooks/doses/useSupplies';
 import { useHeadsUp } from '@/hooks/patterns/useHeadsUp';
 import { useNearChecks, useNewCautions } from '@/hooks/treatments/useTreatmentNotices';
+import { useCurrentTrial } from '@/hooks/trials/useTrials';
 
 const everyDay = () => true;
 
@@ -27,4 +29,5 @@ export const CARDS = [
 	todayCard('quickLog', 'quickLog', everyDay, QuickLog),
 	todayCard('headsUp', 'headsUp', useHeadsUp, HeadsUp),
 	todayCard('week', 'week', everyDay, YourWeek),
+	todayCard('trial', 'ongoing', useCurrentTrial, TrialCard),
 ];

@@ -2,13 +2,16 @@ import { rememberedPeriods } from '../bleeding/bleedingDays.js';
 import { counted } from '../words.js';
 import { readDays, symptomsOn } from './days.js';
 
-// The summed severity at which a day earns its first, second and third dot.
+// One severe symptom is enough to make a day more than a lighter one.
+const WEIGHTS = { 1: 1, 2: 2, 3: 4 };
+
+// The summed weight at which a day earns its first, second and third dot.
 const DOT_THRESHOLDS = [1, 4, 8];
 const DOT_MEANINGS = ['no symptoms', 'lighter symptoms', 'some symptoms', 'harder symptoms'];
 
 function markOf(day, symptomDefs) {
 	const { checkIn, episodes } = day;
-	const load = symptomsOn(day, symptomDefs).reduce((sum, { severity }) => sum + severity, 0);
+	const load = symptomsOn(day, symptomDefs).reduce((sum, { severity }) => sum + WEIGHTS[severity], 0);
 	return {
 		isCheckedIn: Boolean(checkIn),
 		areSymptomsKnown: load > 0 || checkIn.tracked?.length !== 0,

@@ -6,8 +6,11 @@ export const DAYS_TO_COMPARE = 7;
 // The smallest difference in a measure's mean that she would notice.
 const NOTICEABLE = { severity: 0.3, share: 0.2, hours: 0.5, wakings: 0.5, episodes: 0.3 };
 
-// The more things are compared, the more chances there are of a fluke: 1.9 for one, 2.9 for ten and 3.3 for forty.
-const clarityNeeded = (comparisons) => Math.sqrt(3.7 + 2 * Math.log(comparisons));
+// The more things are compared, the more chances there are of a fluke. Among ten, hot flashes need 2.9, being what
+// most treatments are for, and anything else needs 3.1.
+function clarityNeeded({ id, thing = id }, comparisons) {
+	return Math.sqrt((thing === 'hot_flash' ? 3.7 : 5) + 2 * Math.log(comparisons));
+}
 
 const riseOf = ([before, after]) => after.mean - before.mean;
 
@@ -18,7 +21,7 @@ const riseOf = ([before, after]) => after.mean - before.mean;
 export const isClearChange = (before, after, comparisons = 1) =>
 	Math.min(before.knownDays, after.knownDays) >= DAYS_TO_COMPARE &&
 	Math.abs(after.mean - before.mean) >= NOTICEABLE[after.kind] &&
-	clarityOf(before, after) >= clarityNeeded(comparisons);
+	clarityOf(before, after) >= clarityNeeded(after, comparisons);
 
 /** Each symptom that is known in both ranges, as `[before, after]`. */
 export const symptomPairs = (earlier, later) =>

@@ -8,11 +8,16 @@ for (let bits = 1; bits < ONES.length; bits++) ONES[bits] = ONES[bits >> 1] + (b
 export const noDays = (window) => new Array(Math.ceil(window / WORD_DAYS)).fill(0);
 
 /** Where a day sits in a set: `days[word] |= bit` adds it. Day 0 is the window's first. */
-export const placeOf = (day) => ({ word: Math.floor(day / WORD_DAYS), bit: 1 << (day % WORD_DAYS) });
+export const placeOf = (day) => ({ day, word: Math.floor(day / WORD_DAYS), bit: 1 << (day % WORD_DAYS) });
 
-export function hasDay(days, day) {
-	const { word, bit } = placeOf(day);
-	return (days[word] & bit) !== 0;
+export const hasDay = (days, day) => (days[Math.floor(day / WORD_DAYS)] & (1 << (day % WORD_DAYS))) !== 0;
+
+/** Writes a value into a list by day, on each day of a set. */
+export function markOn(list, days, value) {
+	for (let word = 0; word < days.length; word++)
+		for (let bits = days[word], day = word * WORD_DAYS; bits > 0; bits >>= 1, day++)
+			if (bits & 1) list[day] = value;
+	return list;
 }
 
 export const both = (a, b) => a.map((bits, word) => bits & b[word]);
@@ -36,3 +41,21 @@ export function countBoth(a, b) {
 }
 
 export const countOf = (days) => countBoth(days, days);
+
+/** Many sets, laid out for `countEach`. */
+export const stacked = (sets) => sets[0].map((_, word) => sets.map((days) => days[word]));
+
+/** How many days a set shares with each of the first `count` of a stack. Without a JIT, one call beats many. */
+export function countEach(days, stack, count) {
+	const ones = ONES;
+	const counts = new Uint8Array(count);
+	for (let word = 0; word < days.length; word++) {
+		const mine = days[word];
+		const theirs = stack[word];
+		for (let index = 0; index < count; index++) {
+			const bits = mine & theirs[index];
+			if (bits) counts[index] += ones[bits & 1023] + ones[(bits >> 10) & 1023] + ones[bits >> 20];
+		}
+	}
+	return counts;
+}

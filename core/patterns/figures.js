@@ -40,7 +40,7 @@ function symptomMeasure(symptom, days) {
 	return {
 		...measure(id, 'symptom', name, severities.map(Math.sign)),
 		load: sumOf(severities),
-		ratings: measure(id, 'severity', name, ratings),
+		ratings: { ...measure(id, 'severity', name, ratings), thing: sameThing },
 		unticked: readings.filter((severity, day) => severity > 0 && answers[day] === 0),
 		strong,
 		strongDays: strong.days,

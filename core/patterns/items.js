@@ -1,26 +1,34 @@
 import { rangeEnding } from '../dates.js';
 import { MODERATE, POOR, readDays } from '../diary/days.js';
+import { flagOn, flagsOf } from '../diary/flags.js';
 import { loggedAlsoAs } from '../diary/symptoms.js';
-import { EPISODE_TYPES, FLAGS } from '../diary/vocabulary.js';
-import { countOf, either, noDays, placeOf } from './daySets.js';
+import { EPISODE_TYPES } from '../diary/vocabulary.js';
+import { countOf, either, noDays, placeOf, without } from './daySets.js';
 
-const FLAG_IDS = Object.keys(FLAGS);
+/**
+ * @typedef {object} Item One thing over a window's days, as `readDays` reads them, in a form that is quick to pair.
+ * @property {string} id
+ * @property {'flag' | 'rating' | 'symptom' | 'episodes' | 'hours' | 'wakings'} kind
+ * @property {string} [name] Hers, for a symptom or a trigger.
+ * @property {string} thing Two items with one `thing` are the same thing, logged two ways.
+ * @property {boolean} isFelt Whether it is something that she felt, and so can make a day hard.
+ * @property {number[]} present A set of days. `days` is its size.
+ * @property {number[]} known A set of days. `knownDays` is its size.
+ * @property {{ day: number, amount: number }[]} amounts Its severity, count or hours, on the days when above 0.
+ */
 
-/** Whether an item is something that she felt, and so makes a day hard. The others are flags. */
-export const isFelt = (id) => !FLAG_IDS.includes(id);
-
-function blankItem(window, id, symptom) {
-	const thing = (symptom && loggedAlsoAs(symptom)) ?? id;
-	return {
-		id,
-		name: symptom?.name,
-		thing,
-		present: noDays(window),
-		known: noDays(window),
-		days: 0,
-		knownDays: 0,
-	};
-}
+const blankItem = (window, kind, id, name) => ({
+	id,
+	kind,
+	name,
+	thing: name === undefined ? id : (loggedAlsoAs({ id, name }) ?? name.toLowerCase()),
+	isFelt: kind !== 'flag',
+	present: noDays(window),
+	known: noDays(window),
+	days: 0,
+	knownDays: 0,
+	amounts: [],
+});
 
 function answer(item, { word, bit }, value, isPresent) {
 	if (value === null || value === undefined) return;
@@ -28,59 +36,79 @@ function answer(item, { word, bit }, value, isPresent) {
 	if (isPresent) item.present[word] |= bit;
 }
 
-function answerSymptoms(itemsById, { word, bit }, { symptoms, tracked }) {
-	tracked?.forEach((id) => {
-		const item = itemsById.get(id);
+function answerAmount(item, place, amount) {
+	answer(item, place, amount, amount > 0);
+	if (amount > 0) item.amounts.push({ day: place.day, amount });
+}
+
+function answerSymptoms(itemsById, { day, word, bit }, { symptoms = [], tracked }) {
+	for (let index = 0; index < tracked?.length; index++) {
+		const item = itemsById.get(tracked[index]);
 		if (item) item.known[word] |= bit;
-	});
-	symptoms?.forEach(({ symptomId, severity }) => {
+	}
+	for (let index = 0; index < symptoms.length; index++) {
+		const { symptomId, severity } = symptoms[index];
 		const item = itemsById.get(symptomId);
-		if (!item) return;
+		if (!item) continue;
 		item.known[word] |= bit;
 		if (severity >= MODERATE) item.present[word] |= bit;
-	});
+		item.amounts.push({ day, amount: severity });
+	}
+}
+
+/** A day with episodes and no tick is not a day without the symptom, but its severity is not known. */
+function forgetUnrated(symptom, episodes) {
+	const unrated = [...episodes.present];
+	for (const { word, bit } of symptom.amounts.map(({ day }) => placeOf(day))) unrated[word] &= ~bit;
+	symptom.known = without(symptom.known, unrated);
 }
 
 /**
- * Every item of the window that ends today, with the sets of days on which it was `present` and `known`.
- * Two items with one `thing` are the same thing, logged two ways.
+ * The `window` of days that ends today. `items` can join a pattern, and `sleep` holds two more that have amounts.
+ * @returns {{ window: number, items: Item[], sleep: Item[], checkedIn: number[], checkInCount: number }}
  */
 export function itemsIn(diary, window) {
-	const [roughNight, lowMood, ...flags] = ['roughNight', 'lowMood', ...FLAG_IDS].map((id) =>
-		blankItem(window, id),
+	const blank = (kind, id, name) => blankItem(window, kind, id, name);
+	const flags = flagsOf(diary).map(({ id, name, isCustom }) =>
+		blank('flag', id, isCustom ? name : undefined),
 	);
-	const episodeTypes = new Map(Object.keys(EPISODE_TYPES).map((id) => [id, blankItem(window, id)]));
+	const [roughNight, lowMood] = [blank('rating', 'roughNight'), blank('rating', 'lowMood')];
+	const sleep = [blank('hours', 'sleepHours'), blank('wakings', 'timesWoken')];
+	const episodeTypes = Object.keys(EPISODE_TYPES).map((id) => blank('episodes', id));
 	const symptoms = new Map();
-	diary.symptomDefs?.forEach((symptom) => {
-		if (!symptom.deleted) symptoms.set(symptom.id, blankItem(window, symptom.id, symptom));
+	diary.symptomDefs?.forEach(({ id, name, deleted }) => {
+		if (!deleted) symptoms.set(id, blank('symptom', id, name));
 	});
-	const logged = noDays(window);
-	const trackingAll = noDays(window);
-	let checkInCount = 0;
+	const [checkedIn, trackingAll] = [noDays(window), noDays(window)];
 
-	readDays(diary, rangeEnding(diary.today, window)).forEach(({ checkIn, episodes }, day) => {
-		if (!checkIn && episodes.length === 0) return;
+	readDays(diary, rangeEnding(diary.today, window)).forEach(({ checkIn, counts }, day) => {
 		const place = placeOf(day);
-		logged[place.word] |= place.bit;
-		episodes.forEach(({ type }) => {
-			const item = episodeTypes.get(type);
-			if (item) item.present[place.word] |= place.bit;
-		});
+		episodeTypes.forEach((item) => answerAmount(item, place, counts[item.id]));
 		if (!checkIn) return;
-		checkInCount += 1;
+		checkedIn[place.word] |= place.bit;
+		if (!checkIn.tracked) trackingAll[place.word] |= place.bit;
 		answer(roughNight, place, checkIn.sleepQuality, checkIn.sleepQuality <= POOR);
 		answer(lowMood, place, checkIn.mood, checkIn.mood <= POOR);
-		flags.forEach((flag) => answer(flag, place, checkIn[flag.id], checkIn[flag.id]));
+		sleep.forEach((item) => answerAmount(item, place, checkIn[item.id]));
+		for (let index = 0; index < flags.length; index++) {
+			const isSet = flagOn(checkIn, flags[index].id);
+			answer(flags[index], place, isSet, isSet);
+		}
 		answerSymptoms(symptoms, place, checkIn);
-		if (!checkIn.tracked) trackingAll[place.word] |= place.bit;
 	});
 
-	episodeTypes.forEach((item) => (item.known = logged));
-	symptoms.forEach((item) => (item.known = either(item.known, trackingAll)));
-	const items = [...flags, roughNight, lowMood, ...symptoms.values(), ...episodeTypes.values()];
-	items.forEach((item) => {
+	symptoms.forEach((item) => {
+		item.known = either(item.known, trackingAll);
+		const episodes = episodeTypes.find(({ id }) => id === item.thing);
+		if (episodes) forgetUnrated(item, episodes);
+	});
+	const items = [...flags, roughNight, lowMood, ...symptoms.values(), ...episodeTypes];
+	items.concat(sleep).forEach((item) => {
 		item.days = countOf(item.present);
 		item.knownDays = countOf(item.known);
 	});
-	return { items, checkInCount };
+	return { window, items, sleep, checkedIn, checkInCount: countOf(checkedIn) };
 }
+
+/** One of a window's items or measures of sleep. */
+export const itemWithId = ({ items, sleep }, id) => [...items, ...sleep].find((item) => item.id === id);

@@ -113,9 +113,15 @@ function easierSentence({ now, before, beforeName, canCompare, window }) {
 		: `You did not log ${name} at all, down from ${daysInWords(was)} in ${beforeName}.`;
 }
 
+/** The line to open with: what got easier, or else whatever weighed on the most days. */
+function headlineAmong(lines, { symptoms, roughNight, lowMood }) {
+	const weights = { easier: 2, symptoms: symptoms[0]?.mean, sleep: roughNight.mean, mood: lowMood.mean };
+	return [...lines].sort((a, b) => (weights[b.topic] ?? 0) - (weights[a.topic] ?? 0))[0];
+}
+
 /**
  * A few true sentences about the window that ends today, against the window before it, which `diary` should hold too.
- * @returns {{ checkInCount: number, lines: { topic: string, text: string }[] }}
+ * @returns {{ checkInCount: number, lines: { topic: string, text: string }[], headline?: object }}
  */
 export function periodInWords(diary, window, timeZone) {
 	const range = rangeEnding(diary.today, window);
@@ -133,10 +139,11 @@ export function periodInWords(diary, window, timeZone) {
 		hot_flash: episodesSentence('hot_flash', period),
 		timeOfDay: timeOfDaySentence(period),
 		anxiety: episodesSentence('anxiety', period),
-		sleep: [nightsSentence(period), hoursSentence(period)].filter(Boolean).join(' '),
+		sleep: nightsSentence(period),
+		sleepHours: hoursSentence(period),
 		mood: moodSentence(period),
 		easier: easierSentence(period),
 	};
 	const lines = Object.entries(texts).flatMap(([topic, text]) => (text ? { topic, text } : []));
-	return { checkInCount: period.now.checkInCount, lines };
+	return { checkInCount: period.now.checkInCount, lines, headline: headlineAmong(lines, period.now) };
 }

@@ -21,7 +21,9 @@ const NOT_A_NOUN = [
 
 /** Capitals stay in "IBS", "vitamin D" and "Raynaud's". */
 const lowered = (name) =>
-	name.replace(/[^\s-]+/g, (word) => (/^\p{Lu}\p{Ll}+$/u.test(word) ? word.toLowerCase() : word));
+	name
+		.replace(/^A (?=\p{L})/u, 'a ')
+		.replace(/[^\s-]+/g, (word) => (/^\p{Lu}\p{Ll}+$/u.test(word) ? word.toLowerCase() : word));
 
 const isNoun = (name) => !NOT_A_NOUN.some((sign) => sign.test(name));
 

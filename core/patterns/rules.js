@@ -1,9 +1,19 @@
+import { isDate } from '../dates.js';
+
 /** The check-ins that each window needs, by its length in days. */
 export const CHECK_INS_NEEDED = { 7: 5, 30: 14, 90: 30 };
 
 export const WINDOWS = Object.keys(CHECK_INS_NEEDED).map(Number);
 
+export function checkWindow(window, today) {
+	if (!WINDOWS.includes(window)) throw new RangeError(`The window must be one of: ${WINDOWS.join(', ')}.`);
+	if (!isDate(today)) throw new RangeError('Today must be a real date, written YYYY-MM-DD.');
+}
+
 const FREE_WINDOWS = [7];
+
+/** Whether a window is one of Plus's, which can hold amounts and steady patterns. */
+export const isLonger = (window) => !FREE_WINDOWS.includes(window);
 
 export const windowsFor = (hasPlus) => (hasPlus ? WINDOWS : FREE_WINDOWS);
 

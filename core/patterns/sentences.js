@@ -1,13 +1,12 @@
 import { capitalised } from '../words.js';
-import { isFelt } from './items.js';
 import { phraseFor } from './phrases.js';
 
 export const STRENGTHS = { early: 'An early sign', steady: 'A steady pattern' };
 
 // Sleep belongs to the date she woke, so a rough night comes before everything else on its date.
 function sameDay(a, b) {
-	if (a.id === 'roughNight' && !isFelt(b.id)) return `${phraseFor(b)} often came after rough nights`;
-	if (b.id === 'roughNight' && !isFelt(a.id)) return `${phraseFor(a)} often came after rough nights`;
+	if (a.id === 'roughNight' && !b.isFelt) return `${phraseFor(b)} often came after rough nights`;
+	if (b.id === 'roughNight' && !a.isFelt) return `${phraseFor(a)} often came after rough nights`;
 	const [first, second] = a.name !== undefined && b.name === undefined ? [b, a] : [a, b];
 	return `${phraseFor(first)} and ${phraseFor(second)} often went together`;
 }

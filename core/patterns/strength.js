@@ -1,6 +1,5 @@
 import { both, countBoth, countOf, daysAfter, without } from './daySets.js';
 import { chanceOfOverlap } from './exactTest.js';
-import { isFelt } from './items.js';
 import { isWellKnown } from './rules.js';
 
 // The most that a pair's chance, times the pairs of its family, may be. An exact test on few days is cautious,
@@ -10,20 +9,20 @@ const ALLOWANCES = {
 	90: { wellKnown: 0.02, flagToFelt: 0.08, other: 0.03 },
 };
 
-/** How many pairs each family holds, from the ids of the items frequent enough to be an A, and to be a B. */
-export function familySizes(aIds, bIds) {
-	const flagToFelt = 2 * aIds.filter((id) => !isFelt(id)).length * bIds.filter(isFelt).length;
-	return { wellKnown: 2, flagToFelt, other: 2 * aIds.length * (bIds.length - 1) - flagToFelt };
+/** How many pairs each family holds, from the items frequent enough to be an A, and to be a B. */
+export function familySizes(leads, outcomes) {
+	const flagToFelt = 2 * leads.filter((a) => !a.isFelt).length * outcomes.filter((b) => b.isFelt).length;
+	return { wellKnown: 2, flagToFelt, other: 2 * leads.length * (outcomes.length - 1) - flagToFelt };
 }
 
-function familyOf(kind, aId, bId) {
-	if (isWellKnown(kind, aId, bId)) return 'wellKnown';
-	return !isFelt(aId) && isFelt(bId) ? 'flagToFelt' : 'other';
+function familyOf(kind, a, b) {
+	if (isWellKnown(kind, a.id, b.id)) return 'wellKnown';
+	return !a.isFelt && b.isFelt ? 'flagToFelt' : 'other';
 }
 
 /** `steady` when chance is an unlikely reason for a pair, given how many like it were looked at. */
-export function strengthOf({ window, kind, aId, bId }, strata, sizes) {
-	const family = familyOf(kind, aId, bId);
+export function strengthOf({ window, kind, a, b }, strata, sizes) {
+	const family = familyOf(kind, a, b);
 	const allowance = ALLOWANCES[window]?.[family];
 	return allowance && chanceOfOverlap(strata) * sizes[family] <= allowance ? 'steady' : 'early';
 }

@@ -4,8 +4,8 @@ import { readDays, withEarlierTaps } from '../diary/days.js';
 import { TREATMENT_KINDS } from '../diary/vocabulary.js';
 import { clearChanges, clearestEachWay, DAYS_TO_COMPARE } from '../patterns/changes.js';
 import { figuresFor } from '../patterns/figures.js';
-import { findPatterns } from '../patterns/findPatterns.js';
 import { CHECK_INS_NEEDED } from '../patterns/rules.js';
+import { steadyFindings } from '../patterns/steadyFindings.js';
 import { bleedingFigures } from './bleeding.js';
 import { suggestQuestions } from './questions.js';
 import { rounded, trendsIn } from './trends.js';
@@ -87,10 +87,18 @@ function steadyPatterns(diary, checkIns, days) {
 	const { from } = rangeEnding(diary.today, 90);
 	const fills90 = days >= 90 && checkIns.filter(({ date }) => date >= from).length >= CHECK_INS_NEEDED[90];
 	const patternWindow = fills90 ? 90 : 30;
-	const patterns = findPatterns(diary, patternWindow)
-		.filter(({ strength }) => strength === 'steady')
-		.map(({ sentence, support, total, comparison }) => ({ sentence, support, total, comparison }));
-	return { patternWindow, patterns };
+	const steady = steadyFindings(diary, [patternWindow]);
+	const isPattern = ({ kind }) => kind === 'co_occur' || kind === 'follows';
+	return {
+		patternWindow,
+		patterns: steady
+			.filter(isPattern)
+			.map(({ sentence, support, total, comparison }) => ({ sentence, support, total, comparison })),
+		// Amounts and cycle links are kept apart, since an older app lays out `patterns` by their counts.
+		findings: steady
+			.filter((found) => !isPattern(found))
+			.map(({ kind, sentence, detail }) => ({ kind, sentence, detail })),
+	};
 }
 
 /**

@@ -48,14 +48,16 @@ function trendsSection({ trends, symptomCount, treatmentDates }, most, range, wr
 	return { kind: 'trends', title, axis, rows, note: STRIP_KEY };
 }
 
-function patternsSection({ patterns, patternWindow }, most) {
+function patternsSection({ findings = [], patternWindow, ...content }, most) {
+	const patterns = [...findings, ...content.patterns];
+	const cycles = findings.some(({ kind }) => kind === 'cycle') ? ', and 12 months for cycles' : '';
 	const title = 'Steady patterns';
 	if (patterns.length === 0)
 		return { title, lines: [{ text: `None found in the last ${patternWindow} days.` }] };
 	return {
 		title,
 		lines: patterns.slice(0, most).map(words.patternLine),
-		note: `From the last ${patternWindow} days. A pattern does not show a cause.`,
+		note: `From the last ${patternWindow} days${cycles}. A pattern does not show a cause.`,
 	};
 }
 

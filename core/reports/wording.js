@@ -57,7 +57,7 @@ const shareWords = ({ days, knownDays }) => `${days} of ${counted(knownDays, 'da
 
 export function changeLine(change) {
 	const { kind, before, after } = change;
-	const unit = { episodes: ' logged a day', hours: ' a night' }[kind];
+	const unit = { episodes: ' logged a day', hours: ' a night', wakings: ' a night' }[kind];
 	const [was, is] = [before, after].map((side) => (unit ? oneDecimal(side.mean) : shareWords(side)));
 	const direction = after.mean > before.mean ? 'up' : 'down';
 	return { lead: `${nameOf(change)}:`, text: `${direction} from ${was} to ${is}${unit ?? ''}.` };
@@ -85,4 +85,6 @@ export function trendWords(trend) {
 	return { name, figure: `${total} logged`, detail };
 }
 
-export const patternLine = (pattern) => ({ text: `${pattern.sentence}. ${countsInWords(pattern)}.` });
+export const patternLine = (pattern) => ({
+	text: `${pattern.sentence}. ${pattern.detail ?? countsInWords(pattern)}.`,
+});

@@ -34,7 +34,7 @@ const notBefore = ({ from, to }, first) => ({ from: first > from ? first : from,
 /**
  * A `date` to compare around: up to six weeks `before` it, back to `previousDate` at most, and up to the latest six
  * weeks `since`, through `lastDate`. It `isOver` if what began then has ended. `treatmentIds` are the treatments that
- * it is about, and any other that changed meanwhile is named in a caveat.
+ * it is about, and any other that changed meanwhile is named in a caveat. A `focusId` is always told.
  */
 export const turnOn = ({ date, previousDate, lastDate, isOver = false, treatmentIds = [], ...rest }) => ({
 	...rest,
@@ -69,7 +69,7 @@ export function turnsOf(treatment, today) {
 
 /** What to call the later side. */
 function sinceInWords({ type, isOver }) {
-	if (type === 'trial') return 'during the trial';
+	if (type === 'trial') return 'during the break';
 	if (type === 'stop') return isOver ? 'after' : 'since';
 	return isOver ? 'while on it' : 'since';
 }
@@ -104,6 +104,15 @@ function mainTroubles(earlier, later) {
 	return [symptom, [earlier.roughNight, later.roughNight]]
 		.map(([before, after]) => ({ before, after }))
 		.filter(({ before, after }) => before?.days > 0 && after.knownDays > 0);
+}
+
+/** The thing that a turn is about, if it has one, to show with its counts whether or not it changed. */
+function focusOf({ focusId }, earlier, later) {
+	const symptom = symptomPairs(earlier, later).find(([{ id }]) => id === focusId);
+	const [before, after] =
+		symptom?.map((side) => (symptom[0].strongDays > 0 ? side.strong : side)) ??
+		[earlier, later].map((figures) => figures.episodes[focusId] ?? figures[focusId]);
+	return before?.knownDays > 0 && after?.knownDays > 0 ? { before, after } : null;
 }
 
 function unconfirmedTaps(changes, before, since) {
@@ -141,13 +150,20 @@ export function compareAround(diary, turn) {
 	const days = daysBetween(turn.date, turn.since.to) + 1;
 	const lack = shortfall(turn, { days, today: diary.today }, before, since);
 	const changes = lack ? [] : clearChanges(before, since);
-	const shown = changes.length > 0 ? clearestEachWay(changes, MOST_SENTENCES) : mainTroubles(before, since);
+	const focus = !changes.some(({ id }) => id === turn.focusId) && focusOf(turn, before, since);
+	const unchanged = focus ? [focus] : mainTroubles(before, since);
+	const shown = changes.length > 0 ? clearestEachWay(changes, MOST_SENTENCES) : unchanged;
+	const inWords = (sides) => beforeAndAfterInWords(sides, sinceInWords(turn));
 	const stillHard = days >= DAYS_TO_SEE_CHANGE && stillHardInWords(since, shown);
 	if (lack) return { ...lack, caveats: [], ...(stillHard && { stillHard }) };
 	return {
 		verdict: verdictOn(changes, days < DAYS_TO_SEE_NONE && !turn.isOver),
-		sentences: shown.map((sides) => beforeAndAfterInWords(sides, sinceInWords(turn))),
-		caveats: [...unconfirmedTaps(changes, before, since), ...otherTreatments(diary, turn)],
+		sentences: shown.map(inWords),
+		caveats: [
+			...(focus && changes.length > 0 ? [inWords(focus)] : []),
+			...unconfirmedTaps(changes, before, since),
+			...otherTreatments(diary, turn),
+		],
 		...(stillHard && { stillHard }),
 	};
 }

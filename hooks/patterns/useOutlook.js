@@ -1,5 +1,7 @@
 import { rangeEnding } from '@evenkeel/core/dates';
-import { headsUpFor, patternsForTier } from '@evenkeel/core/patterns/headsUp';
+import { outlookFor } from '@evenkeel/core/patterns/findings';
+import { RECORD_DAYS, warningsAmong } from '@evenkeel/core/patterns/headsUp';
+import { itemsIn } from '@evenkeel/core/patterns/items';
 import { windowsFor } from '@evenkeel/core/patterns/rules';
 import { useMemo } from 'react';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -13,20 +15,30 @@ const latestOutlooks = new WeakMap();
 const isSameList = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
 
 function sharedOutlook(account, diary, hasPlus) {
-	const inputs = [hasPlus, diary.today].concat(diary.symptomDefs, diary.checkIns, diary.episodes);
+	const { today, symptomDefs, triggerDefs, checkIns, episodes } = diary;
+	const inputs = [hasPlus, today].concat(symptomDefs, triggerDefs, checkIns, episodes);
 	const latest = latestOutlooks.get(account);
 	if (latest && isSameList(latest.inputs, inputs)) return latest.outlook;
 
-	const patterns = patternsForTier(diary, hasPlus);
-	const outlook = { patterns, headsUp: headsUpFor(diary, patterns) };
+	const outlook = outlookFor(diary, hasPlus);
 	latestOutlooks.set(account, { inputs, outlook });
 	return outlook;
 }
 
-/** The `{ patterns, headsUp }` of her tier, or undefined while they load. */
+/**
+ * The `{ findings, headsUp }` of her tier, or undefined while they load.
+ * The free tier reads past its week only when there is a heads-up, whose record needs it.
+ */
 export function useOutlook() {
 	const account = useAccount();
+	const today = useToday();
 	const hasPlus = useHasPlus();
-	const diary = useDiaryRange(rangeEnding(useToday(), windowsFor(hasPlus).at(-1)));
+	const window = windowsFor(hasPlus).at(-1);
+	const recent = useDiaryRange(rangeEnding(today, window));
+	const needsRecord = useMemo(
+		() => recent && window < RECORD_DAYS && warningsAmong(itemsIn(recent, window)).length > 0,
+		[recent, window],
+	);
+	const diary = useDiaryRange(rangeEnding(today, needsRecord ? RECORD_DAYS : window));
 	return useMemo(() => diary && sharedOutlook(account, diary, hasPlus), [account, diary, hasPlus]);
 }

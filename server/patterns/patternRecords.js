@@ -1,5 +1,6 @@
 import { rangeEnding } from '@evenkeel/core/dates';
-import { windowsFor } from '@evenkeel/core/patterns/rules';
+import { withEarlierTaps } from '@evenkeel/core/diary/days';
+import { RECORD_DAYS } from '@evenkeel/core/patterns/headsUp';
 import { listRecords } from '../db/records.js';
 import { runInWorker } from '../workers/runInWorker.js';
 
@@ -9,13 +10,14 @@ const TIMEOUT_MS = 30_000;
 /** The entries for `writeRecords` that replace her stored patterns and forecast with today's, for her tier. */
 export async function patternRecords(db, user, { today, now }) {
 	const hasPlus = user.tier === 'plus';
-	const range = rangeEnding(today, windowsFor(hasPlus).at(-1));
+	const range = rangeEnding(today, RECORD_DAYS);
 	const hers = (entity, within) => listRecords(db, user.id, entity, within);
 	const diary = {
 		today,
 		checkIns: await hers('checkIns', range),
-		episodes: await hers('episodes', range),
+		episodes: await hers('episodes', withEarlierTaps(range)),
 		symptomDefs: await hers('symptomDefs'),
+		triggerDefs: await hers('triggerDefs'),
 	};
 	const { patterns, headsUp } = await runInWorker(
 		'outlook',

@@ -1,6 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { daysEnding, LATE_WEEK, times, TODAY } from '../../core/patterns/__tests__/diaries.js';
+import {
+	daysEnding,
+	daysOfChance,
+	diaryWithFlashes,
+	having,
+	hotFlashesOn,
+	LATE_WEEK,
+	rating,
+	times,
+	TODAY,
+} from '../../core/patterns/__tests__/diaries.js';
 import { sampleDiary } from '../../dev/sample-diary.js';
 import { returnToApp, sees, startApp, tap } from '../support/browser.js';
 import { inspect } from '../support/inspect.js';
@@ -11,6 +21,13 @@ const EMPTY_LINE = 'Log a few days and patterns will appear';
 const LATE_SENTENCE = 'Rough nights often came after late evenings';
 
 const isGone = (page, text) => page.getByText(text).filter({ visible: true }).waitFor({ state: 'detached' });
+
+const givePlus = (her) =>
+	app.backend.services.db
+		.updateTable('users')
+		.set({ plus_expires_at: '2090-01-01' })
+		.where('id', '=', her.user.id)
+		.execute();
 
 test('acceptance check 1: a new account sees the empty state and how much data patterns need', async () => {
 	const { page } = await app.openDiary({}, MORNING);
@@ -58,11 +75,7 @@ test('acceptance check 5: the 30-day tab shows a free user the upsell and no pat
 
 test('Plus opens the longer windows, and a lapse locks them again', async () => {
 	const { page, her } = await app.openDiary(sampleDiary(TODAY), MORNING);
-	await app.backend.services.db
-		.updateTable('users')
-		.set({ plus_expires_at: '2090-01-01' })
-		.where('id', '=', her.user.id)
-		.execute();
+	await givePlus(her);
 	await page.goto('/patterns');
 	await tap(page, '90 days', 'tab');
 	await sees(page, 'Your last 90 days');
@@ -78,6 +91,66 @@ test('Plus opens the longer windows, and a lapse locks them again', async () => 
 	await returnToApp(page);
 	await sees(page, 'See 90 days with Plus');
 	await sees(page, 'Your Plus has ended.');
+});
+
+test('a heads-up opens its pattern when others fill the list, and unticked hot flashes count on Today', async () => {
+	const symptoms = having('joint-aches', 'tiredness', 'brain-fog');
+	const week = LATE_WEEK.map((day, index) => ({
+		...day,
+		...(day.sleepQuality <= 2 && symptoms),
+		flashes: index === 3 ? 8 : 0,
+	}));
+	const { checkIns, episodes } = diaryWithFlashes(week);
+	const { page } = await app.openDiary({ checkIns, episodes }, MORNING);
+	await page.getByRole('button', { name: 'Sat 7, checked in, some symptoms, 8 episodes' }).waitFor();
+	await tap(page, 'See the pattern');
+	await page.getByRole('heading', { name: LATE_SENTENCE }).waitFor();
+	await tap(page, 'Try two weeks without');
+	await sees(page, 'Two weeks without late evenings, from tomorrow');
+	await tap(page, 'See how it is going');
+	await tap(page, 'Stop this break');
+	await sees(page, 'Would a break help?');
+	await tap(page, 'Undo');
+	await sees(page, 'See how it is going');
+});
+
+test('an amount and a cycle link open their pictures, and two weeks without end in a before-and-since', async () => {
+	const days = daysOfChance(150, (alcohol, wasDayBefore, day) => ({
+		alcohol: alcohol && day < 149,
+		flashes: day < 50 ? 0 : (alcohol ? 7 : 3) + (day % 3),
+		period: day % 29 >= 10 && day % 29 < 14,
+		...rating('brain-fog', Number(day % 29 >= 6 && day % 29 < 10)),
+	}));
+	const { checkIns, episodes } = diaryWithFlashes(days);
+	const { page, her } = await app.openDiary({ checkIns, episodes }, MORNING);
+	await givePlus(her);
+	await page.goto('/patterns');
+	await tap(page, '90 days', 'tab');
+	await sees(page, 'About 8 hot flashes on days with alcohol, and 4 on other days');
+	await inspect(page, 'patterns-amount');
+	await tap(page, /Brain fog came in the five days before 5 of your 5 periods/);
+	await sees(page, 'Your cycles, lined up');
+	await inspect(page, 'pattern-cycle');
+	await tap(page, 'Close');
+
+	await tap(page, 'Today', 'tab');
+	await tap(page, /^A steady pattern in your last 90 days About 8 hot flashes/);
+	await sees(page, 'Would a break help?');
+	await inspect(page, 'pattern-amount');
+	await tap(page, 'Try two weeks without');
+	await tap(page, 'See how it is going');
+	await sees(page, 'You went without alcohol on 1 of 1 recorded day.');
+	await inspect(page, 'trial-running');
+
+	const later = daysEnding(times(13, {}), '2026-11-23');
+	await her.upload({ checkIns: later, episodes: hotFlashesOn(later, 1) });
+	await page.clock.setSystemTime(new Date('2026-11-24T08:00:00Z'));
+	await page.goto('/');
+	await tap(page, 'Your two weeks without alcohol See what changed');
+	await sees(page, 'You logged about 5 hot flashes a day before, and about 1 during the break.');
+	await inspect(page, 'trial-result');
+	await tap(page, 'Done');
+	await isGone(page, 'Your two weeks without alcohol');
 });
 
 test('the summary and the heads-up follow a check-in', async () => {

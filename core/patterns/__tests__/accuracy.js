@@ -1,8 +1,12 @@
 // How often the grade and the before-and-since comparison are right, for their tests and their benchmark.
 import { simulatedDiary } from '../../../dev/simulated-diary.js';
+import { findCyclePatterns } from '../../cycles/findCyclePatterns.js';
 import { addDays } from '../../dates.js';
 import { compareAround, turnsOf } from '../../treatments/compare.js';
-import { findPatterns } from '../findPatterns.js';
+import { amountsAmong } from '../amounts/findAmountPatterns.js';
+import { findingOf } from '../findings.js';
+import { findPatterns, patternsAmong } from '../findPatterns.js';
+import { itemsIn } from '../items.js';
 
 /** The share of `count` seeded diaries for which `holds(diary)`. */
 function shareOf(count, options, holds) {
@@ -22,9 +26,21 @@ export function shareSteady(count, options) {
 	return shareOf(count, options, (diary) => findPatterns(diary, days).some(counts));
 }
 
+/** Which kinds of steady link a window holds to a flag, trigger or period. What she felt may be linked within itself. */
+export function steadyKindsIn(diary, window) {
+	const period = itemsIn(diary, window);
+	const withFlags = patternsAmong(period).filter((found) => findingOf(found, period).topic !== 'feelings');
+	const [pattern, amount, cycle] = [withFlags, amountsAmong(period), findCyclePatterns(diary)].map((found) =>
+		found.some(({ strength }) => strength === 'steady'),
+	);
+	return { pattern, amount, cycle, any: pattern || amount || cycle };
+}
+
+export const isCalledChanged = ({ verdict }) => ['easier', 'harder', 'mixed'].includes(verdict);
+
 /** How often a treatment that does nothing, begun halfway through the diary, is said to go with a change. */
 export const shareFalselyChanged = (count, options) =>
 	shareOf(count, options, (diary) => {
 		const [turn] = turnsOf({ startDate: addDays(diary.today, 1 - options.days / 2) }, diary.today);
-		return ['easier', 'harder', 'mixed'].includes(compareAround(diary, turn).verdict);
+		return isCalledChanged(compareAround(diary, turn));
 	});

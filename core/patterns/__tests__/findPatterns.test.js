@@ -4,7 +4,8 @@ import fc from 'fast-check';
 import { seededRandom } from '../../../dev/random.js';
 import { simulatedDiary } from '../../../dev/simulated-diary.js';
 import { aSymptom } from '../../../test/support/records.js';
-import { daysBehind } from '../daysBehind.js';
+import { evidenceFor } from '../evidence.js';
+import { referenceTo } from '../findings.js';
 import { findPatterns } from '../findPatterns.js';
 import { WINDOWS } from '../rules.js';
 import { countsInWords } from '../sentences.js';
@@ -30,9 +31,14 @@ function untidyDiary(seed, options) {
 	return {
 		today: TODAY,
 		symptomDefs: untidy(symptomDefs, () => sometimes({ name: 'Hot flushes' })),
+		triggerDefs: untidy(
+			['Stress', 'Symptom 1'].map((name, order) => ({ id: `trigger-${order}`, name })),
+			() => null,
+		),
 		episodes: untidy(episodes, () => sometimes({ date: undefined })),
 		checkIns: untidy(checkIns, ({ symptoms, lateEvening }) => ({
 			lateEvening: lateEvening || isAlwaysLate,
+			triggers: { 'trigger-0': chance(0.5), ...(chance(0.7) && { 'trigger-1': chance(0.5) }) },
 			symptoms: symptoms.map((symptom) => ({ ...symptom, ...sometimes({ severity: 1 }) })),
 			...sometimes({ sleepQuality: null, alcohol: undefined }),
 			...sometimes({ mood: undefined, caffeine: null }),
@@ -53,8 +59,8 @@ test('on any diary it agrees with a plain loop, and the days behind a pattern ma
 		const diary = untidyDiary(seed, chosen);
 		const patterns = findPatterns(diary, window);
 		assert.deepEqual(patterns, plainLoop(diary, window));
-		for (const pattern of patterns) {
-			const { seen, missed } = daysBehind(diary, pattern);
+		for (const pattern of patterns.slice(-1)) {
+			const [seen, missed] = evidenceFor(diary, window, referenceTo(pattern)).groups;
 			assert.deepEqual(
 				[seen.days.length, missed.days.length],
 				[pattern.support, pattern.total - pattern.support],

@@ -1,5 +1,6 @@
 // findPatterns as a plain loop over pairs and days: the oracle of its property test, and its benchmark's baseline.
-import { addDays } from '../../dates.js';
+import { rangeEnding } from '../../dates.js';
+import { ratingOn, readDays } from '../../diary/days.js';
 import { loggedAlsoAs } from '../../diary/symptoms.js';
 import { sentenceFor } from '../sentences.js';
 import { familySizes, strengthOf } from '../strength.js';
@@ -8,27 +9,32 @@ const FLAGS = ['period', 'lateEvening', 'alcohol', 'caffeine', 'exercise'];
 
 const atMost2 = (rating) => (typeof rating === 'number' ? rating <= 2 : null);
 
-function symptomOn(checkIn, id) {
-	if (!checkIn) return null;
-	const entry = checkIn.symptoms?.find(({ symptomId }) => symptomId === id);
-	if (entry) return entry.severity >= 2;
-	return !checkIn.tracked || checkIn.tracked.includes(id) ? false : null;
+function symptomOn(day, symptom) {
+	const rating = ratingOn(day, symptom);
+	return rating === null || (rating === 0 && day.counts[loggedAlsoAs(symptom)] > 0) ? null : rating >= 2;
 }
 
 /** Each item with its `values`: true, false, or null for unknown, on each day. */
-function itemsOn(days, symptomDefs) {
-	const item = (id, valueOn) => ({ id, thing: id, values: days.map(valueOn) });
+function itemsOn(days, symptomDefs, triggerDefs) {
+	const item = (id, valueOn, isFelt = true) => ({ id, thing: id, isFelt, values: days.map(valueOn) });
+	const named = (definition) => ({
+		name: definition.name,
+		thing: loggedAlsoAs(definition) ?? definition.name.toLowerCase(),
+	});
 	return [
-		...FLAGS.map((flag) => item(flag, ({ checkIn }) => checkIn?.[flag] ?? null)),
+		...FLAGS.map((flag) => item(flag, ({ checkIn }) => checkIn?.[flag] ?? null, false)),
+		...triggerDefs.map((trigger) => ({
+			...item(trigger.id, ({ checkIn }) => checkIn?.triggers?.[trigger.id] ?? null, false),
+			...named(trigger),
+		})),
 		item('roughNight', ({ checkIn }) => atMost2(checkIn?.sleepQuality)),
 		item('lowMood', ({ checkIn }) => atMost2(checkIn?.mood)),
 		...['hot_flash', 'anxiety'].map((id) =>
-			item(id, ({ checkIn, types }) => (checkIn || types.length > 0 ? types.includes(id) : null)),
+			item(id, ({ counts }) => (counts[id] === null ? null : counts[id] > 0)),
 		),
 		...symptomDefs.map((symptom) => ({
-			...item(symptom.id, ({ checkIn }) => symptomOn(checkIn, symptom.id)),
-			name: symptom.name,
-			thing: loggedAlsoAs(symptom) ?? symptom.id,
+			...item(symptom.id, (day) => symptomOn(day, symptom)),
+			...named(symptom),
 		})),
 	];
 }
@@ -86,26 +92,16 @@ function passingPairs(items, checkInCount) {
 	return pairs;
 }
 
-export function plainLoop({ checkIns, episodes, symptomDefs, today }, window) {
-	const live = (records) => records.filter(({ deleted }) => !deleted);
-	const byDate = new Map(
-		Array.from({ length: window }, (_, day) => [addDays(today, day + 1 - window), { types: [] }]),
-	);
-	for (const checkIn of live(checkIns))
-		if (byDate.has(checkIn.date)) byDate.get(checkIn.date).checkIn = checkIn;
-	for (const { date, at, type } of live(episodes)) byDate.get(date ?? at.slice(0, 10))?.types.push(type);
-	const days = [...byDate.values()];
+export function plainLoop(diary, window) {
+	const live = (records = []) => records.filter(({ deleted }) => !deleted);
+	const days = readDays(diary, rangeEnding(diary.today, window));
 	const checkInCount = days.filter(({ checkIn }) => checkIn).length;
 	if (checkInCount < { 7: 5, 30: 14, 90: 30 }[window]) return [];
 
-	const items = itemsOn(days, live(symptomDefs));
-	const idsSeen = (times) => items.filter((item) => daysWith(item) >= times).map(({ id }) => id);
+	const items = itemsOn(days, live(diary.symptomDefs), live(diary.triggerDefs));
+	const seen = (times) => items.filter((item) => daysWith(item) >= times);
 	const ranked = passingPairs(items, checkInCount).sort(
-		(x, y) =>
-			y.score - x.score ||
-			FLAGS.includes(y.a.id) - FLAGS.includes(x.a.id) ||
-			x.total - y.total ||
-			(x.key < y.key ? -1 : 1),
+		(x, y) => y.score - x.score || x.a.isFelt - y.a.isFelt || x.total - y.total || (x.key < y.key ? -1 : 1),
 	);
 	const shown = [];
 	for (const pair of ranked) {
@@ -118,7 +114,7 @@ export function plainLoop({ checkIns, episodes, symptomDefs, today }, window) {
 		return {
 			...pattern,
 			comparison: otherTotal > 0 ? { support: otherSupport, total: otherTotal } : null,
-			strength: strengthOf(pattern, strataOf(a, b, lag), familySizes(idsSeen(4), idsSeen(3))),
+			strength: strengthOf({ window, kind, a, b }, strataOf(a, b, lag), familySizes(seen(4), seen(3))),
 			sentence: sentenceFor(kind, a, b),
 		};
 	});

@@ -56,8 +56,8 @@ test('a week is described against the week before, in her time zone', () => {
 		symptoms: 'Hot flashes came most often, on all 6 days.',
 		hot_flash: 'You logged about 2 hot flashes a day, compared with about 5 in the week before.',
 		timeOfDay: 'Hot flashes were most common in the evening: 12 of 12.',
-		sleep:
-			'Sleep was rough on 1 of 5 nights, compared with all 7 in the week before. You slept about 7 hours a night, up from about 6.',
+		sleep: 'Sleep was rough on 1 of 5 nights, compared with all 7 in the week before.',
+		sleepHours: 'You slept about 7 hours a night, up from about 6.',
 		mood: 'Your mood was good on 4 of 6 days, and low on 1.',
 		easier: 'Brain fog eased to 1 of 6 days, from all 7 in the week before.',
 	});
