@@ -1,5 +1,6 @@
 import { addDays } from '@evenkeel/core/dates';
 import { symptomNamed } from '@evenkeel/core/diary/symptoms';
+import { doseId } from '@evenkeel/core/treatments/doses';
 import { seededRandom } from './random.js';
 
 const DAYS = 182;
@@ -113,6 +114,12 @@ export function sampleDiary(today) {
 		symptomDefs: stamped(SYMPTOM_NAMES.map((name) => symptomNamed(name))),
 		checkIns: stamped(days.map(({ checkIn }) => checkIn)),
 		episodes: stamped(days.flatMap(({ episodes }) => episodes)),
+		doses: stamped(
+			[10, 9, 8, 7, 5, 4, 3, 2, 1].map((daysAgo) => {
+				const dose = { treatmentId: 'sample-gel', date: ago(daysAgo), time: '22:00', status: 'taken' };
+				return { ...dose, id: doseId(dose.treatmentId, dose) };
+			}),
+		),
 		treatments: stamped([
 			{
 				id: 'sample-gel',
@@ -121,6 +128,7 @@ export function sampleDiary(today) {
 				dose: 'One pump, one capsule',
 				startDate: ago(GEL_STARTED),
 				doseChanges: [{ date: ago(10), dose: 'Two pumps, one capsule' }],
+				schedules: [{ from: ago(10), rhythm: 'daily', times: ['22:00'] }],
 			},
 			{
 				id: 'sample-magnesium',

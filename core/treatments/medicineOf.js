@@ -63,11 +63,11 @@ function recognise({ name, dose, kind }) {
 	const products = productsNamed(words);
 	if (products.length === 0 && (kind === 'supplement' || NO_MEDICINE.test(text))) return { form: saidForm };
 
-	const product = products[0] ?? PRODUCTS.find(({ ingredient }) => words.includes(ingredient));
-	const isSexHormone = ['oestrogen', 'progestogen', 'vaginal'].includes(product?.medicineClass);
+	const product = products[0] ?? PRODUCTS.findLast(({ ingredient }) => words.includes(ingredient));
+	const dependsOnForm = product?.medicineClass === 'progestogen';
 	const form = products[0]?.form ?? saidForm;
 	return {
-		medicineClass: classOf(text, products, form) ?? (isSexHormone ? undefined : product?.medicineClass),
+		medicineClass: classOf(text, products, form) ?? (dependsOnForm ? undefined : product?.medicineClass),
 		form,
 		ingredient: product?.ingredient,
 		combinedDays: products[0]?.combinedDays,

@@ -21,8 +21,9 @@ export function regimensOf(treatments, today) {
 	for (const from of dates) {
 		const events = all.filter((event) => firstDayOf(event) === from);
 		const group = groups.at(-1);
+		// Building up to a first dose is part of starting, but a second change of mind is a new regimen.
 		const undoes = ({ type, treatment }) =>
-			type === 'stop' && group.events.some((each) => each.treatment === treatment);
+			group.events.some((each) => each.treatment === treatment && (type === 'stop' || each.type !== 'start'));
 		if (group && daysBetween(group.from, from) <= DAYS_TOGETHER && !events.some(undoes))
 			group.events.push(...events);
 		else groups.push({ from, events });

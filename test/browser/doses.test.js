@@ -141,7 +141,7 @@ test('a dose ticked after midnight is last night’s, and she can skip, undo, sw
 	const treatments = [aTreatment('Gabapentin', { startDate: MONDAY, schedules })];
 	const { page, her } = await openAt('2026-11-11T00:20:00Z', { treatments });
 	await page.getByLabel('Taken: Gabapentin, Tue, Nov 10').dblclick();
-	await sees(page, /Taken Wed, Nov 11 at 12:20/);
+	await sees(page, /Taken at 12:20.*\sDue last night/);
 	await tap(page, /^Gabapentin 11:00/);
 	await sees(page, 'The leaflet in the box says what to do');
 	await inspect(page, 'dose-unfolded');

@@ -1,4 +1,5 @@
 import { addDays } from '@evenkeel/core/dates';
+import { scheduled } from '@evenkeel/core/treatments/__tests__/regimen';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { endSession } from '@/services/account/endSession';
 import { session } from '@/services/account/session';
@@ -133,6 +134,26 @@ test.each(['running', 'closed'])(
 		expect(notificationCentre.lastResponse).toBeNull();
 	},
 );
+
+test('a dose reminder is snoozed, covers only what is left, and its Taken button ticks that', async () => {
+	const treatments = ['Progesterone', 'Gabapentin'].map((name) =>
+		scheduled(name, { times: ['16:00'] }, { remind: true }),
+	);
+	const diary = await open({ treatments });
+	expect(nextTwo()[0]).toEqual(['2026-11-10T16:00', '2 things on your list are due.']);
+
+	jest.setSystemTime(new Date('2026-11-10T16:00:10Z'));
+	act(() => notificationCentre.tap(notificationCentre.list()[0], 'Snooze'));
+	await settle();
+	await press(/^Taken: Gabapentin/);
+	await settle();
+	expect(nextTwo()[0]).toEqual(['2026-11-10T17:00', 'Something on your list is due.']);
+
+	act(() => notificationCentre.tap(notificationCentre.list()[0], 'Taken'));
+	await settle();
+	expect(nextTwo()[0][0]).toBe('2026-11-11T16:00');
+	expect(await diary.read('doses')).toMatchObject(Array(2).fill({ date: '2026-11-10', status: 'taken' }));
+});
 
 test('signing out cancels every notification', async () => {
 	await open({ user: AT_EIGHT });

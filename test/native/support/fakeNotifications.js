@@ -1,6 +1,7 @@
 const IOS_LIMIT = 64;
 
 const responseListeners = new Set();
+const buttons = new Map();
 
 /** The phone's notification centre. `answer` is what she says when she is asked for permission. */
 export const notificationCentre = {
@@ -21,8 +22,16 @@ export const notificationCentre = {
 				request,
 			})),
 
-	tap({ request }) {
-		notificationCentre.lastResponse = { notification: { date: request.trigger.timestamp, request } };
+	/** Taps a notification, or the button on it with some `title`. */
+	tap({ request }, title) {
+		const actionIdentifier = title
+			? buttons.get(request.content.categoryIdentifier).find(({ buttonTitle }) => buttonTitle === title)
+					.identifier
+			: 'expo.modules.notifications.actions.DEFAULT';
+		notificationCentre.lastResponse = {
+			actionIdentifier,
+			notification: { date: request.trigger.timestamp, request },
+		};
 		responseListeners.forEach((listener) => listener(notificationCentre.lastResponse));
 	},
 };
@@ -35,6 +44,9 @@ async function getPermissionsAsync() {
 
 /** expo-notifications' native modules. */
 export const notificationModules = {
+	ExpoNotificationCategoriesModule: {
+		setNotificationCategoryAsync: async (identifier, actions) => void buttons.set(identifier, actions),
+	},
 	ExpoNotificationChannelGroupManager: {},
 	ExpoNotificationChannelManager: {
 		setNotificationChannelAsync: async (id, channel) => ({ id, ...channel }),

@@ -1,0 +1,137 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { daysBetween } from '../../dates.js';
+import { planImport } from '../../transfer/planImport.js';
+import { doseTotals } from '../doses.js';
+import { doseTitle } from '../doseWords.js';
+import { daysBehindDoses, dueToday } from '../dueToday.js';
+import { dosesDue } from '../schedules.js';
+import { daysBehindSupplies, suppliesOf } from '../supply.js';
+import { CAPSULES, PATCH, scheduled, ticked } from './regimen.js';
+
+const listAt = (moment, treatment, records = []) => {
+	const [today, time] = moment.split(' ');
+	return dueToday([treatment], records, { today, time });
+};
+const shownAt = (...given) =>
+	listAt(...given).map(({ date, record }) => `${date.slice(5)} ${record?.status ?? 'due'}`);
+
+test('the 10th’s 23:00 dose, ticked at 00:20, belongs to the 10th, and the 11th’s is still due', () => {
+	const late = scheduled('Gabapentin', { times: ['23:00'] });
+	assert.deepEqual(shownAt('2026-11-11 00:20', late), ['11-10 due', '11-11 due']);
+	const records = [ticked(late, '2026-11-10', { takenOn: '2026-11-11' })];
+	assert.deepEqual(shownAt('2026-11-11 00:21', late, records), ['11-10 taken', '11-11 due']);
+	assert.deepEqual(shownAt('2026-11-11 08:00', late), ['11-11 due']);
+});
+
+test('nothing is due or unrecorded before a schedule starts, or before she set it up', () => {
+	const nextWeek = scheduled('Gel', { from: '2026-11-17' });
+	const range = { from: '2026-11-01', to: '2026-11-10' };
+	assert.deepEqual([shownAt('2026-11-10 12:00', nextWeek), doseTotals(nextWeek, [], range).due], [[], 0]);
+	const justAdded = { ...PATCH, scheduledOn: '2026-11-10' };
+	assert.deepEqual([shownAt('2026-11-10 12:00', justAdded), doseTotals(justAdded, [], range).due], [[], 0]);
+});
+
+test('days off are not counted, an unticked dose is not recorded, and tonight’s waits', () => {
+	const records = [ticked(CAPSULES, '2026-11-01'), ticked(CAPSULES, '2026-11-02', { status: 'skipped' })];
+	assert.deepEqual(doseTotals(CAPSULES, records, { from: '2026-11-01', to: '2026-11-29' }, '2026-11-29'), {
+		due: 14,
+		taken: 1,
+		skipped: 1,
+		notRecorded: 12,
+		extra: 0,
+	});
+});
+
+test('a patch changed a day late stays Monday’s, and the next is on Thursday', () => {
+	assert.deepEqual(shownAt('2026-11-10 09:00', PATCH), ['11-09 due']);
+	const records = [ticked(PATCH, '2026-11-09', { takenOn: '2026-11-10' })];
+	assert.deepEqual(
+		['10', '11', '12'].map((day) => shownAt(`2026-11-${day} 09:00`, PATCH, records)),
+		[['11-09 taken'], [], ['11-12 due']],
+	);
+	assert.deepEqual(shownAt('2026-11-12 09:00', PATCH), ['11-12 due']);
+});
+
+test('moving a dose from 08:00 to 21:00 keeps earlier ticks, and this morning’s is not due again', () => {
+	const morning = scheduled('Gel', { times: ['08:00'] });
+	const records = ['08', '09', '10'].map((day) => ticked(morning, `2026-11-${day}`));
+	const moved = {
+		...morning,
+		schedules: [...morning.schedules, { from: '2026-11-10', rhythm: 'daily', times: ['21:00'] }],
+	};
+	const range = { from: '2026-11-01', to: '2026-11-10' };
+	assert.deepEqual(doseTotals(moved, records, range), doseTotals(morning, records, range));
+	assert.deepEqual(shownAt('2026-11-10 20:00', moved, records), ['11-10 taken']);
+});
+
+test('a dose says where it is in its course or pack', () => {
+	const sequi = scheduled('Evorel Sequi', PATCH.schedules[0]);
+	const titleOn = (treatment, day) => doseTitle({ treatment, date: `2026-11-${day}` });
+	assert.deepEqual(
+		[
+			titleOn(CAPSULES, '09'),
+			titleOn(PATCH, '09'),
+			titleOn(scheduled('Femoston'), '30'),
+			titleOn(sequi, '16'),
+		],
+		[
+			'Progesterone, night 9 of 14',
+			'Change your patch',
+			'Femoston, day 2 of 28',
+			'Change your patch, week 3 of 4',
+		],
+	);
+});
+
+test('a suggested site has rested for a week, and her own round is followed', () => {
+	const own = ['leftThigh', 'rightBelly', 'rightThigh', 'leftBelly'];
+	for (const first of [[], own]) {
+		const records = [];
+		for (const { date } of dosesDue(PATCH, { from: '2026-11-01', to: '2027-01-31' })) {
+			const loaded = records.filter((record) => record.date >= daysBehindDoses(date).from);
+			const site = first[records.length] ?? listAt(`${date} 09:00`, PATCH, loaded)[0].site;
+			const lastUse = records.findLastIndex((record) => record.site === site);
+			if (lastUse >= 0) assert.ok(daysBetween(records[lastUse + 1].date, date) >= 7);
+			records.push(ticked(PATCH, date, { site }));
+		}
+		assert.equal(new Set(records.map(({ site }) => site)).size, 4);
+	}
+});
+
+const counted = (treatment, count, perDose = 1) => ({
+	...treatment,
+	supply: { count, perDose, countedOn: '2026-11-10', countedAt: '2026-11-10T12:00:00.000Z' },
+});
+
+test('a supply lasts through days off, and is to be reordered ten days before it ends', () => {
+	const [{ runsOutOn, reorderOn, isLow }] = suppliesOf([counted(CAPSULES, 12, 2)], [], '2026-11-10');
+	assert.deepEqual([runsOutOn, reorderOn, isLow], ['2026-11-30', '2026-11-20', false]);
+});
+
+test('a skipped dose, and one filled in from before the count, leave the supply alone', () => {
+	const records = [
+		ticked(CAPSULES, '2026-11-08', { tickedAt: '2026-11-11T09:00:00.000Z' }),
+		ticked(CAPSULES, '2026-11-10', { status: 'skipped' }),
+		ticked(CAPSULES, '2026-11-11'),
+	];
+	assert.equal(suppliesOf([counted(CAPSULES, 30)], records, '2026-11-11')[0].left, 29);
+});
+
+test('a count from years ago is dropped, so that no years of doses are read', () => {
+	const treatments = [counted(CAPSULES, 30)];
+	assert.deepEqual(suppliesOf(treatments, [], '2036-11-10'), []);
+	assert.deepEqual(daysBehindSupplies(treatments, '2036-11-10'), daysBehindDoses('2036-11-10'));
+});
+
+test('restored doses join a treatment that she has typed in again', () => {
+	const hers = { ...PATCH, id: 'typed-again' };
+	const doses = ['02', '05'].map((day) => ticked(PATCH, `2026-11-${day}`));
+	const file = { checkIns: [], episodes: [], treatments: [PATCH], doses };
+	const { additions } = planImport(file, {
+		user: {},
+		treatments: [hers],
+		doses: [ticked(hers, '2026-11-05')],
+	});
+	assert.deepEqual([additions.treatments, additions.doses], [[], [ticked(hers, '2026-11-02')]]);
+});
