@@ -28,6 +28,11 @@ export const PRIVACY_FACTS = {
 			title: 'On Evenkeel’s server',
 			text: 'A second copy, so that a lost phone does not lose your diary. It is encrypted on the way there and back.',
 		},
+		{
+			icon: 'archive',
+			title: 'In backups',
+			text: 'The server is backed up in case it fails. Each backup is deleted within 30 days, and anything that you have deleted goes with it.',
+		},
 	],
 	'Who can see it': [
 		{
@@ -60,7 +65,7 @@ export const PRIVACY_FACTS = {
 		{
 			icon: 'trash-2',
 			title: 'Leave for good',
-			text: 'Deleting your account removes it from the server and this phone at once. Your other phones clear themselves when Evenkeel next connects on them. Only a scrambled mark of each payment stays, tied to no account, so that it cannot be used twice.',
+			text: 'Deleting your account removes it from the server and this phone at once, and from backups within 30 days. Your other phones clear themselves when Evenkeel next connects on them. Only a scrambled mark of each payment stays, tied to no account, so that it cannot be used twice.',
 		},
 	],
 };
@@ -69,7 +74,7 @@ export const DELETION_FACTS = [
 	{
 		icon: 'server',
 		title: 'Everything goes, at once',
-		text: 'Your diary, treatments, chat and reports are removed from the server and this phone. This cannot be undone.',
+		text: 'Your diary, treatments, chat and reports are removed from the server and this phone, and leave the backups within 30 days. This cannot be undone.',
 	},
 	{
 		icon: 'smartphone',

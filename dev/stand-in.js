@@ -33,7 +33,7 @@ export async function startStandIn({
 		secret,
 		mailer: inbox.mailer,
 		secureCookies: 'auto',
-		operator: { name: 'Evenkeel', email: 'hello@evenkeel.test' },
+		operator: { name: 'The Evenkeel team', email: 'hello@evenkeel.test' },
 		...chat.services,
 		...paying.services,
 		...serverOptions,

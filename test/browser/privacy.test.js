@@ -55,6 +55,9 @@ test('the privacy page can be read before signing in, from Welcome and by its ad
 	assert.equal(await page.getByLabel('Email', { exact: true }).inputValue(), 'her@example.com');
 
 	await page.goto('/privacy');
+	await page.getByText('Each backup is deleted within 30 days').waitFor();
+	await page.getByText('write to hello@evenkeel.test').scrollIntoViewIfNeeded();
+	await inspect(page, 'privacy-operator');
 	await sees(page, 'What is stored');
 	await tap(page, 'Close');
 	await sees(page, 'A steadier way');

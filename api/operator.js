@@ -1,0 +1,1 @@
+export const fetchOperator = (client) => client({ method: 'GET', url: '/operator' });
