@@ -17,6 +17,7 @@ import { NEEDS_TOKEN, OPEN_API } from './http/openApi.js';
 import { operationsRoutes } from './http/operations.js';
 import { Refusal } from './http/refusal.js';
 import { replyToError } from './http/replyToError.js';
+import { LOG_SERIALIZERS, RequestLog } from './http/requestLog.js';
 import { addSecurityHeaders } from './http/securityHeaders.js';
 import { replyNotFound, serveWebApp } from './http/serveWebApp.js';
 import { storeNotificationRoutes } from './purchases/notifications.js';
@@ -29,9 +30,6 @@ const BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
 const CALLS_PER_MINUTE = 1200;
 const SIGNED_IN_ROUTES = [syncRoutes, chatRoutes, reportsRoutes, purchasesRoutes, accountRoutes];
-
-// A request is logged by its route alone: its address and query can say who she is and what she logs.
-const LOG_SERIALIZERS = { req: ({ method, routeOptions }) => ({ method, route: routeOptions.url }) };
 
 async function signedInApi(app, { services }) {
 	app.decorateRequest('user', null);
@@ -96,6 +94,7 @@ export async function buildServer({
 
 	const app = Fastify({
 		logger: logger && { ...logger, serializers: LOG_SERIALIZERS },
+		logController: new RequestLog(),
 		trustProxy,
 		bodyLimit: BODY_BYTES,
 		requestTimeout: REQUEST_TIMEOUT_MS,

@@ -12,18 +12,29 @@ const DATE = /^\d{4}-\d\d-\d\d/;
 
 const isContainer = (value) => typeof value === 'object' && value !== null;
 
-export const later = (a, b) => (a > b ? a : b);
+export const later = (a, b) => (a !== b && a > b ? a : b);
 
 export const isSameValue = (a, b) => a === b || JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
 
-export const fieldOf = (key) => key.split(/[.~]/, 1)[0];
+export function fieldOf(key) {
+	const dot = key.indexOf('.');
+	const field = dot < 0 ? key : key.slice(0, dot);
+	const tilde = field.indexOf('~');
+	return tilde < 0 ? field : field.slice(0, tilde);
+}
 
 const isEntryKey = (key, field) => key[field.length] === '.';
 
+// Comparing values first spares looking up each entry's key, which is the slow part.
+function isUnanswered(key, value, { unanswered }) {
+	for (const field in unanswered) if (value === unanswered[field] && key === field) return true;
+	return false;
+}
+
 export const isBlank = (key, value, rule) =>
 	(!value && value !== 0) ||
-	value === rule.unanswered?.[key] ||
-	(isContainer(value) && Object.keys(value).length === 0);
+	isUnanswered(key, value, rule) ||
+	(isContainer(value) && (Array.isArray(value) ? value : Object.keys(value)).length === 0);
 
 /** When the record was last deleted, which a record that was made anew remembers. */
 export const deletionTime = (record) =>
@@ -66,19 +77,20 @@ function entriesOf(container, property) {
 
 /** An answer, or its absence. An entry that is missing from a list was left out when the whole list was last set. */
 export function answerTo(answers, key) {
-	if (answers.has(key)) return answers.get(key);
+	const answer = answers.get(key);
+	if (answer) return answer;
 	const field = fieldOf(key);
 	return { at: (isEntryKey(key, field) && answers.get(field)?.at) || '' };
 }
 
+const ifEver = (at) => (at > NEVER ? at : '');
+
 /** Takes a live record apart. Without `changedAt`, all that it holds dates from `updatedAt`. */
 export function answersOf(record, rule, byEntry) {
-	const named = new Map(Object.entries(record.changedAt ?? {}));
+	const named = new Map(Object.entries(record.changedAt ?? {}).map(([key, at]) => [key, ifEver(at)]));
+	const restAt = ifEver(record.changedAt ? record.changedAt[THE_REST] : record.updatedAt);
 	function timeOf(key, value) {
-		const at = record.changedAt
-			? (named.get(key) ?? (isBlank(key, value, rule) ? '' : named.get(THE_REST)))
-			: record.updatedAt;
-		return at > NEVER ? at : '';
+		return named.get(key) ?? (record.changedAt && isBlank(key, value, rule) ? '' : restAt);
 	}
 
 	const answers = new Map();
@@ -103,22 +115,26 @@ export function answersOf(record, rule, byEntry) {
 	return answers;
 }
 
+function containerOf(keys, answers) {
+	const start = keys[0].indexOf('.') + 1;
+	if (keys.every((key) => DATE.test(key.slice(start)))) keys.sort();
+	return answers.get(keys[0]).inList
+		? keys.map((key) => answers.get(key).value)
+		: Object.fromEntries(keys.map((key) => [key.slice(start), answers.get(key).value]));
+}
+
 function fieldsOf(answers) {
-	const fields = new Map();
-	const entriesByField = new Map();
-	for (const [key, answer] of answers) {
-		if (answer.value === undefined) continue;
+	const fields = {};
+	const entryKeys = new Map();
+	answers.forEach(({ value }, key) => {
+		if (value === undefined) return;
 		const field = fieldOf(key);
-		if (key === field) fields.set(field, answer.value);
-		else if (entriesByField.has(field)) entriesByField.get(field).push([key.slice(field.length + 1), answer]);
-		else entriesByField.set(field, [[key.slice(field.length + 1), answer]]);
-	}
-	for (const [field, entries] of entriesByField) {
-		if (entries.every(([name]) => DATE.test(name))) entries.sort(([a], [b]) => (a > b) - (a < b));
-		const pairs = entries.map(([name, { value }]) => [name, value]);
-		fields.set(field, entries[0][1].inList ? pairs.map(([, value]) => value) : Object.fromEntries(pairs));
-	}
-	return Object.fromEntries(fields);
+		if (key === field) fields[field] = value;
+		else if (entryKeys.has(field)) entryKeys.get(field).push(key);
+		else entryKeys.set(field, [key]);
+	});
+	for (const [field, keys] of entryKeys) fields[field] = containerOf(keys, answers);
+	return fields;
 }
 
 function commonest(times) {
@@ -128,17 +144,12 @@ function commonest(times) {
 }
 
 function timesOf(answers, rule, isBrief) {
-	const parts = [...answers].map(([key, { value, at }]) => {
+	const parts = [];
+	answers.forEach(({ value, at }, key) => {
 		const field = fieldOf(key);
 		const isEntry = isEntryKey(key, field);
 		const setAt = isEntry ? answerTo(answers, field).at : '';
-		return {
-			key,
-			at,
-			setAt,
-			isGiven: !isBlank(key, value, rule),
-			isWholeList: !isEntry && isContainer(value),
-		};
+		parts.push({ key, at, setAt, isGiven: !isBlank(key, value, rule), isWholeList: !isEntry && isContainer(value) });
 	});
 	const restAt = isBrief
 		? commonest(parts.filter(({ at, setAt, isGiven }) => isGiven && at > setAt).map(({ at }) => at))
@@ -159,13 +170,12 @@ function timesOf(answers, rule, isBrief) {
 export function recordOf(answers, rule, { deletedAt = '', isBrief, isPatch }) {
 	let updatedAt = later(deletedAt, NEVER);
 	for (const { at } of answers.values()) updatedAt = later(updatedAt, at);
-	const fields = { ...fieldsOf(answers), updatedAt };
+	const fields = Object.assign(fieldsOf(answers), { updatedAt });
 
 	const mayBeBrief = isBrief && !rule.namesEveryTime;
 	const isImplied = ([key, { at }]) => at === updatedAt && !key.includes('~') && fieldOf(key) in fields;
 	if (mayBeBrief && !isPatch && !deletedAt && [...answers].every(isImplied)) return fields;
-	return {
-		...fields,
-		changedAt: { ...timesOf(answers, rule, mayBeBrief), ...(deletedAt && { deleted: deletedAt }) },
-	};
+	fields.changedAt = timesOf(answers, rule, mayBeBrief);
+	if (deletedAt) fields.changedAt.deleted = deletedAt;
+	return fields;
 }

@@ -84,10 +84,10 @@ function lostNotes(merged, sides, rule, date) {
 
 // The first stays, because it may be the one that the server still holds.
 function forgetOldNotes(merged) {
-	const replaced = [...merged]
-		.filter(([key]) => key.includes('~'))
-		.sort(([, a], [, b]) => Date.parse(a.at) - Date.parse(b.at));
-	for (const [key] of replaced.slice(1, -REMEMBERED_NOTES)) merged.delete(key);
+	const replaced = [...merged.keys()]
+		.filter((key) => key.includes('~'))
+		.sort((a, b) => Date.parse(merged.get(a).at) - Date.parse(merged.get(b).at));
+	for (const key of replaced.slice(1, -REMEMBERED_NOTES)) merged.delete(key);
 }
 
 /**
@@ -117,19 +117,17 @@ export function mergeRecords(entity, held, incoming) {
 
 	const [mine, theirs = new Map()] = whole.map((answers) => since(answers, deletedAt, rule));
 	// The later version gives a list its order.
-	const keys =
-		incoming.updatedAt > held.updatedAt
-			? [...theirs.keys(), ...mine.keys()]
-			: [...mine.keys(), ...theirs.keys()];
 	const merged = new Map();
-	for (const key of keys)
-		if (!merged.has(key)) merged.set(key, laterAnswer(answerTo(mine, key), answerTo(theirs, key)));
+	for (const side of incoming.updatedAt > held.updatedAt ? [theirs, mine] : [mine, theirs]) {
+		for (const key of side.keys())
+			if (!merged.has(key)) merged.set(key, laterAnswer(answerTo(mine, key), answerTo(theirs, key)));
+	}
 	keepTogether(merged, [mine, theirs], rule);
 	const savedNotes = lostNotes(merged, [mine, theirs], rule, date);
 
-	const isHeld = ([key, { value, at }]) =>
-		at === answerTo(mine, key).at && isSameValue(value, answerTo(mine, key).value);
-	if (!held.deleted && isSameDeletion && [...merged].every(isHeld)) return { record: held, savedNotes };
+	const isHeld = (key) =>
+		merged.get(key).at === answerTo(mine, key).at && isSameValue(merged.get(key).value, answerTo(mine, key).value);
+	if (!held.deleted && isSameDeletion && [...merged.keys()].every(isHeld)) return { record: held, savedNotes };
 
 	forgetOldNotes(merged);
 	for (const [field, value] of defaultsOf(entity)) {

@@ -13,9 +13,10 @@ import {
 import { aboutEntity } from './entities.js';
 import { replacedNoteKey } from './notes.js';
 
-function takeApart(entity, records) {
+function takeApart(entity, records, staysWhole) {
 	const { serverFields = [], merge: rule = {} } = aboutEntity(entity);
 	const byEntry = fieldsByEntry(rule, records);
+	for (const field of byEntry) if (staysWhole?.(field)) byEntry.delete(field);
 	const sides = records.map((record) =>
 		record && !record.deleted ? answersOf(record, rule, byEntry) : new Map(),
 	);
@@ -47,11 +48,12 @@ export const deletionOf = ({ id, date }, stored, now) => ({
  * Its time is `now`, or later if it would not beat `stored`. A backdated one need only beat the answers that it replaces.
  */
 export function patchOf(entity, { opened, values, stored }, { now, isBackdated }) {
+	const isAnew = !stored || (stored.deleted && !opened?.updatedAt);
+	const isUntouched = (field) => !isAnew && opened && isSameValue(opened[field], values[field]);
 	const {
 		rule,
 		sides: [before, after, present],
-	} = takeApart(entity, [opened, values, stored]);
-	const isAnew = !stored || (stored.deleted && !opened?.updatedAt);
+	} = takeApart(entity, [opened, values, stored], isUntouched);
 	const isChanged = (key) => {
 		const { value } = answerTo(after, key);
 		const was = answerTo(before, key).value;

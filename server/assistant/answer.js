@@ -5,6 +5,7 @@ import { localDate, rangeEnding } from '@evenkeel/core/dates';
 import { findRecords, listRecords, writeRecords } from '../db/records.js';
 import { presentUser, withLockedUser } from '../db/users.js';
 import { Refusal } from '../http/refusal.js';
+import { hasRoomFor } from '../sync/usage.js';
 import { reworded } from './wording.js';
 
 const FOLLOW_UP_MS = 30 * 60_000;
@@ -81,7 +82,9 @@ export async function answer(services, user, { id = randomUUID(), message, summa
 		refuseIfSpent(allowance, reply);
 		const count = allowance.usage.count + (isUrgent(reply) ? 0 : 1);
 		const usage = { ...allowance.usage, count, updatedAt: new Date(now).toISOString() };
-		const entries = exchange.map((record) => ({ entity: 'chatMessages', record }));
+		// Past her quota she is still answered, and only her phone keeps the exchange.
+		const kept = (await hasRoomFor(trx, user.id, 'chatMessages', exchange)) ? exchange : [];
+		const entries = kept.map((record) => ({ entity: 'chatMessages', record }));
 		await writeRecords(trx, user.id, [...entries, { entity: 'chatUsage', record: usage }], now);
 		return present(exchange, { ...allowance, usage });
 	});

@@ -1,6 +1,9 @@
 import { createHmac, webcrypto } from 'node:crypto';
 import { jwtVerify, SignJWT } from 'jose';
+import { LruMap } from 'toad-cache';
 import { signedOut } from '../http/refusal.js';
+
+const TOKENS_REMEMBERED = 10_000;
 
 /** Everything that the server's secret does: keyed hashes and signed tokens. */
 export async function createKeys(secret) {
@@ -12,14 +15,20 @@ export async function createKeys(secret) {
 		'verify',
 	]);
 
+	// A phone sends the same session token for an hour. Its signature need be checked only once.
+	const checked = new LruMap(TOKENS_REMEMBERED);
+
 	return {
 		hash,
 		sign: (audience, claims) =>
 			new SignJWT(claims).setProtectedHeader({ alg: 'HS256' }).setAudience(audience).sign(key),
 		async verify(audience, token, now) {
+			const known = checked.get(token);
+			if (known?.aud === audience && now < known.exp * 1000) return known;
 			try {
-				return (await jwtVerify(token, key, { audience, algorithms: ['HS256'], currentDate: new Date(now) }))
-					.payload;
+				const { payload } = await jwtVerify(token, key, { audience, algorithms: ['HS256'], currentDate: new Date(now) });
+				if (payload.exp) checked.set(token, payload);
+				return payload;
 			} catch {
 				throw signedOut();
 			}

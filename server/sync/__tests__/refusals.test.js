@@ -144,6 +144,14 @@ test('bytes have a quota too, for each entity, for an unknown one and for the ac
 	);
 });
 
+test('with her chat at its quota she is still answered, and nothing more is stored', async () => {
+	const her = await backend.signIn();
+	const used = { user_id: her.user.id, entity: 'chatMessages', records: 500_000, bytes: 0 };
+	await backend.services.db.insertInto('record_usage').values(used).execute();
+	assert.equal((await her.call('POST', '/chat', { message: 'Is HRT safe?' })).body.chatMessages.length, 2);
+	assert.deepEqual((await her.download()).chatMessages, []);
+});
+
 test('after any writes and deletions, her counted usage is what she holds', async () => {
 	const her = await backend.signIn();
 	const change = fc.record({
