@@ -10,7 +10,9 @@ function operatorFact({ data: operator, isError }) {
 		const text = `They are responsible for your data. For a question or a request about it, write to ${operator.email}.`;
 		return { icon: 'at-sign', title: operator.name, text };
 	}
-	const text = isError ? 'Open this page with a connection to see their name and email address.' : 'Looking them up…';
+	const text = isError
+		? 'Open this page with a connection to see their name and email address.'
+		: 'Looking them up…';
 	return { icon: 'at-sign', title: 'Contact details', text };
 }
 

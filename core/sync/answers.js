@@ -149,7 +149,13 @@ function timesOf(answers, rule, isBrief) {
 		const field = fieldOf(key);
 		const isEntry = isEntryKey(key, field);
 		const setAt = isEntry ? answerTo(answers, field).at : '';
-		parts.push({ key, at, setAt, isGiven: !isBlank(key, value, rule), isWholeList: !isEntry && isContainer(value) });
+		parts.push({
+			key,
+			at,
+			setAt,
+			isGiven: !isBlank(key, value, rule),
+			isWholeList: !isEntry && isContainer(value),
+		});
 	});
 	const restAt = isBrief
 		? commonest(parts.filter(({ at, setAt, isGiven }) => isGiven && at > setAt).map(({ at }) => at))

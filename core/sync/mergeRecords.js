@@ -126,8 +126,10 @@ export function mergeRecords(entity, held, incoming) {
 	const savedNotes = lostNotes(merged, [mine, theirs], rule, date);
 
 	const isHeld = (key) =>
-		merged.get(key).at === answerTo(mine, key).at && isSameValue(merged.get(key).value, answerTo(mine, key).value);
-	if (!held.deleted && isSameDeletion && [...merged.keys()].every(isHeld)) return { record: held, savedNotes };
+		merged.get(key).at === answerTo(mine, key).at &&
+		isSameValue(merged.get(key).value, answerTo(mine, key).value);
+	if (!held.deleted && isSameDeletion && [...merged.keys()].every(isHeld))
+		return { record: held, savedNotes };
 
 	forgetOldNotes(merged);
 	for (const [field, value] of defaultsOf(entity)) {

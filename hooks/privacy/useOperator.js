@@ -3,4 +3,5 @@ import { fetchOperator } from '@/api/operator';
 import { publicClient } from '@/services/account/publicClient';
 
 /** The query for who runs the server, as `{ name, email }`. */
-export const useOperator = () => useQuery({ queryKey: ['operator'], queryFn: () => fetchOperator(publicClient) });
+export const useOperator = () =>
+	useQuery({ queryKey: ['operator'], queryFn: () => fetchOperator(publicClient) });

@@ -26,7 +26,11 @@ export async function createKeys(secret) {
 			const known = checked.get(token);
 			if (known?.aud === audience && now < known.exp * 1000) return known;
 			try {
-				const { payload } = await jwtVerify(token, key, { audience, algorithms: ['HS256'], currentDate: new Date(now) });
+				const { payload } = await jwtVerify(token, key, {
+					audience,
+					algorithms: ['HS256'],
+					currentDate: new Date(now),
+				});
 				if (payload.exp) checked.set(token, payload);
 				return payload;
 			} catch {
