@@ -1,3 +1,4 @@
+import { asTyped } from '@evenkeel/core/english';
 import WrongClockNotice from '@/components/sync/WrongClockNotice';
 import { router } from 'expo-router';
 import { View } from 'react-native';
@@ -46,7 +47,7 @@ function SavedNoteList({ notes }) {
 					<ActionRow
 						key={id}
 						title={dayWithYear(date)}
-						detail={text}
+						detail={asTyped(text)}
 						onPress={() => router.navigate(`/day/${date}`)}
 					/>
 				))}
