@@ -41,6 +41,9 @@ export async function up(db) {
 			return null;
 		end
 	$$`.execute(db);
-	await sql`create trigger count_usage after insert or update or delete on records
+	await sql`create trigger count_usage after insert or update on records
 		for each row execute function count_usage()`.execute(db);
+	// Rows that go with their account need no counting, which would slow its deletion.
+	await sql`create trigger count_removals after delete on records
+		for each row when (pg_trigger_depth() = 0) execute function count_usage()`.execute(db);
 }
