@@ -72,6 +72,7 @@ test('in Britain the button says hot flush', async () => {
 	const [usual] = getLocales();
 	getLocales.mockReturnValue([{ regionCode: 'GB' }]);
 	await widget.redraw();
+	await wait(0);
 	getLocales.mockReturnValue([usual]);
 	expect(home.texts()).toEqual(['Hot flush', 'Anxiety']);
 });
