@@ -1,19 +1,15 @@
 import { DOUBLE_TAP } from '@/constants/doubleTap';
 
-let shield = null;
+const { ms, radius } = DOUBLE_TAP;
 
-function shieldAt(x, y) {
-	const { ms, radius } = DOUBLE_TAP;
-	const disc = document.body.appendChild(document.createElement('div'));
-	disc.dataset.tapShield = '';
-	disc.style.cssText = `position: fixed; z-index: 9999; left: ${x - radius}px; top: ${y - radius}px;
-		padding: ${radius}px; border-radius: 50%; cursor: pointer; pointer-events: auto; touch-action: manipulation`;
-	// Otherwise the second tap would take the focus, or select a word.
-	disc.onmousedown = (event) => event.preventDefault();
-	// Unlike a timer, an animation starts with the next frame, so a slow redraw does not use up its time.
-	disc.animate(null, ms).onfinish = () => disc.remove();
-	return disc;
-}
+const shield = document.body.appendChild(document.createElement('div'));
+shield.style.cssText = `position: fixed; z-index: 9999; margin: ${-radius}px; padding: ${radius}px;
+	border-radius: 50%; cursor: pointer; pointer-events: auto; touch-action: manipulation`;
+shield.hidden = true;
+// Otherwise the second tap would take the focus, or select a word.
+shield.onmousedown = (event) => event.preventDefault();
+
+let countdown = null;
 
 /**
  * Lays an unseen disc under her finger for a moment, which takes the second half of a double tap.
@@ -21,7 +17,13 @@ function shieldAt(x, y) {
  */
 export function admitTap(event, isRepeatable) {
 	const { clientX, clientY, detail } = event?.nativeEvent ?? {};
-	shield?.remove();
-	shield = detail && !isRepeatable ? shieldAt(clientX, clientY) : null;
+	countdown?.cancel();
+	shield.hidden = !detail || isRepeatable;
+	if (shield.hidden) return true;
+
+	Object.assign(shield.style, { left: `${clientX}px`, top: `${clientY}px` });
+	// Unlike a timer, an animation starts with the next frame, so a slow redraw does not use up its time.
+	countdown = shield.animate(null, { delay: ms });
+	countdown.onfinish = () => (shield.hidden = true);
 	return true;
 }

@@ -1,20 +1,22 @@
 import { CHAT_LIMITS } from '@evenkeel/core/assistant/allowance';
 import { View } from 'react-native';
+import { Live } from '@/components/ui/live';
 import { Text } from '@/components/ui/text';
 import { useTimeZone } from '@/hooks/useClock';
 import { failureMessage } from '@/lib/failureMessage';
 import { timeOfDay } from '@/lib/format';
 
 const NEARLY_FULL = CHAT_LIMITS.messageLength - 200;
+const OFFLINE = 'You are offline. Connect to send.';
 
 export default function AskStatus({ asking: { draft, isOnline, error, allowance } }) {
 	const timeZone = useTimeZone();
 	const { limit, remaining, resetsAt } = allowance;
 	return (
-		<View aria-live="polite" className="gap-1">
+		<Live message={isOnline ? null : OFFLINE} className="gap-1">
 			{!isOnline && (
 				<Text variant="label" className="text-notice-foreground">
-					You are offline. Connect to send.
+					{OFFLINE}
 				</Text>
 			)}
 			{isOnline && error && <Text variant="error">{failureMessage(error)}</Text>}
@@ -29,6 +31,6 @@ export default function AskStatus({ asking: { draft, isOnline, error, allowance 
 					</Text>
 				)}
 			</View>
-		</View>
+		</Live>
 	);
 }

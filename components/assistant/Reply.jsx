@@ -7,21 +7,24 @@ import SourceLinks from '@/components/library/SourceLinks';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Field } from '@/components/ui/field';
+import { Live } from '@/components/ui/live';
 import { Text } from '@/components/ui/text';
 
 /** The numbers come straight after the first paragraph, so that they are on screen without scrolling. */
 function SafetyReply({ reply: { kind, text, sources } }) {
 	const [first, ...rest] = text.split('\n\n');
 	return (
-		<Card role="alert" className="border border-destructive">
-			<Text variant="strong">{first}</Text>
-			<Helplines purpose={kind} />
-			<Text>{rest.join('\n\n')}</Text>
-			<Button variant="ghost" icon="globe" onPress={() => router.navigate('/urgent-help')}>
-				Numbers for another country
-			</Button>
-			<SourceLinks sources={sources} />
-		</Card>
+		<Live role="alert" message={first}>
+			<Card className="border border-destructive">
+				<Text variant="strong">{first}</Text>
+				<Helplines purpose={kind} />
+				<Text>{rest.join('\n\n')}</Text>
+				<Button variant="ghost" icon="globe" onPress={() => router.navigate('/urgent-help')}>
+					Numbers for another country
+				</Button>
+				<SourceLinks sources={sources} />
+			</Card>
+		</Live>
 	);
 }
 

@@ -1,13 +1,13 @@
 import { asTyped } from '@evenkeel/core/english';
 import WrongClockNotice from '@/components/sync/WrongClockNotice';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import RefusedChange from '@/components/sync/RefusedChange';
 import RepairOffer from '@/components/sync/RepairOffer';
 import { SYNC_ICONS } from '@/components/sync/syncIcons';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { ActionRow, List } from '@/components/ui/list';
+import { Live } from '@/components/ui/live';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
@@ -72,7 +72,7 @@ export default function SyncScreen() {
 	return (
 		<Screen className="gap-6">
 			<WrongClockNotice />
-			<View className="gap-3" aria-live="polite">
+			<Live className="gap-3" message={title}>
 				<Notice
 					tone={state === 'attention' ? 'warm' : 'info'}
 					icon={SYNC_ICONS[state]}
@@ -88,7 +88,7 @@ export default function SyncScreen() {
 				>
 					Sync now
 				</Button>
-			</View>
+			</Live>
 			{refused.length > 0 && <RefusedChanges refused={refused} />}
 			{savedNotes.length > 0 && <SavedNoteList notes={savedNotes} />}
 			<Text variant="caption">
