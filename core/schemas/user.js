@@ -5,6 +5,7 @@ import { LIMITS } from '../limits.js';
 import { openChoiceField, dateField, orUnknown, timeFields } from './fields.js';
 
 const ZONE_ERROR = 'That time zone is not known.';
+const HOURS_ERROR = 'Write your sleeping hours as HH:mm.';
 const YEAR_ERROR = 'Write the year in full, such as 1974.';
 
 const fields = {
@@ -28,6 +29,10 @@ const fields = {
 	// Her next treatment review, if she has set one, and her last.
 	reviewOn: dateField.nullish(),
 	reviewedOn: dateField.nullish(),
+	// Absent until she has answered the offer.
+	nightScreen: z.boolean().nullish(),
+	sleepsFrom: z.iso.time({ precision: -1, error: HOURS_ERROR }).nullish(),
+	sleepsUntil: z.iso.time({ precision: -1, error: HOURS_ERROR }).nullish(),
 	healthLinkOn: z.boolean().default(false),
 	shareHistoryDefault: z.boolean().default(false),
 	// 0 is Sunday, and null follows her locale.
