@@ -20,7 +20,7 @@ import { useBleedingWords } from '@/hooks/bleeding/useBleedingWords';
 import { usePastPeriods } from '@/hooks/bleeding/usePastPeriods';
 import { useCycles } from '@/hooks/cycles/useCycles';
 import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
-import { monthAndDay } from '@/lib/format';
+import { dayWithYear, monthAndDay } from '@/lib/format';
 
 /** The card, with what she can put right if it rests on something that Evenkeel does not know. */
 function Concerns({ concerns, diary }) {
@@ -52,7 +52,7 @@ function LastBleed({ bleed, nextPeriod, today }) {
 			icon="droplet"
 			label={lead}
 			title={capitalised(when)}
-			detail={range && `The next may begin between ${range}. Do not rely on this for contraception.`}
+			detail={range ? `The next may begin between ${range}. Do not rely on this for contraception.` : `On ${dayWithYear(bleed.firstDay)}`}
 		/>
 	);
 }

@@ -58,8 +58,8 @@ export default function WhatCyclesShow({ cycles, sentences, confirmGap, ...guida
 				<PromptCard
 					icon="help-circle"
 					tone="period"
-					title={`Any period between ${monthAndDay(unsure.from)} and ${monthAndDay(unsure.to)}?`}
-					message={`Some of those ${unsure.length} days are not recorded, so that gap is not counted yet. If you had one, add it below.`}
+					title="Any period in this gap?"
+					message={`Some days from ${monthAndDay(unsure.from)} to ${monthAndDay(unsure.to)} are not recorded. If you had one then, add it below.`}
 				>
 					<Button size="small" variant="secondary" onPress={() => confirmGap(unsure)}>
 						I had none

@@ -6,7 +6,9 @@ import { Field } from '@/components/ui/field';
 import { useProfileChange, useUser } from '@/hooks/diary/useUser';
 import { optionsOf } from '@/lib/options';
 
-const OPTIONS = optionsOf(MEDICAL_CONTEXT);
+// Hysterectomy comes last, so that its question appears right under it.
+const { hysterectomy, ...others } = MEDICAL_CONTEXT;
+const OPTIONS = optionsOf({ ...others, hysterectomy });
 
 export default function MedicalContextField() {
 	const user = useUser();

@@ -41,7 +41,8 @@ function onHrt(days, prolongedDays) {
 	const isCommon = days.every(
 		(day) => day.hrt && day.isSettling && !isHeavy(day) && !prolongedDays.includes(day),
 	);
-	const name = days.at(-1)?.kind === 'unscheduled' ? 'Unscheduled bleeding on HRT' : 'Bleeding on HRT';
+	const what = days.every(isSpotting) ? 'spotting' : 'bleeding';
+	const name = days.at(-1)?.kind === 'unscheduled' ? `Unscheduled ${what} on HRT` : 'Bleeding on HRT';
 	const finding = days.at(-1)?.isAfterMenopause ? `${name}, after menopause` : name;
 	return concern('on_hrt', days, finding, isCommon ? 'mention' : 'book');
 }

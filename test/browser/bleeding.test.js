@@ -3,16 +3,13 @@ import { test } from 'node:test';
 import { ago, bled, MARKED, POST, sequentialHrt } from '../../core/bleeding/__tests__/support.js';
 import { bleedFrom, daysEnding, times, TODAY } from '../../core/patterns/__tests__/diaries.js';
 import { newEmail } from '../support/backend.js';
-import { sees, startApp, tap } from '../support/browser.js';
+import { clockFrom, sees, startApp, tap } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
 import { inspect } from '../support/inspect.js';
 import { askForReport, verify } from '../support/paying.js';
 
 const AFTERNOON = { time: `${TODAY}T15:00:00Z` };
-const startedAt = performance.now();
-const app = await startApp({
-	now: () => Date.parse(AFTERNOON.time) + Math.round(performance.now() - startedAt),
-});
+const app = await startApp({ now: clockFrom(AFTERNOON.time) });
 const MARK = 'No bleeding logged for 12 months';
 const CARD = 'Please see a doctor';
 
@@ -136,7 +133,7 @@ test('a slip over her stage changes nothing, and a hysterectomy leaves earlier p
 test('on sequential HRT withdrawal bleeds need no mark, and spotting between them is mentioned', async () => {
 	const checkIns = [...[71, 43, 15].flatMap((age) => bled(age, 4)), ...bled(28, 2, 'spotting')];
 	const { page } = await app.openDiary({ checkIns, treatments: sequentialHrt(100) }, AFTERNOON);
-	await sees(page, /Unscheduled bleeding on HRT, on Oct 13, 2026. This is common/);
+	await sees(page, /Unscheduled spotting on HRT, on Oct 13, 2026. This is common/);
 	await tap(page, 'See the days');
 	for (const words of [
 		'Your last withdrawal bleed began',
