@@ -4,6 +4,7 @@ import { capitalised } from '@evenkeel/core/words';
 import { router } from 'expo-router';
 import { lastBegan } from '@/components/bleeding/lastBegan';
 import { HubTile } from '@/components/ui/tile';
+import { useBleedingHistoryAhead } from '@/hooks/bleeding/useBleedingHistory';
 import { useBleedingWords } from '@/hooks/bleeding/useBleedingWords';
 import { useBleedWithin } from '@/hooks/bleeding/useLastBleed';
 import { useUser } from '@/hooks/diary/useUser';
@@ -12,6 +13,7 @@ import { useUser } from '@/hooks/diary/useUser';
 export default function PeriodsTile() {
 	const { title } = useBleedingWords();
 	const { bleed, diary } = useBleedWithin() ?? {};
+	useBleedingHistoryAhead(Boolean(bleed));
 	if (havePeriodsEnded(useUser()) && !bleed) return null;
 	return (
 		<HubTile

@@ -1,7 +1,8 @@
 import { bleedsIn } from '@evenkeel/core/bleeding/bleeds';
 import { bleedingConcerns } from '@evenkeel/core/bleeding/concerns';
 import { addDays } from '@evenkeel/core/dates';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useBleedingDiary } from '@/hooks/bleeding/useBleedingDiary';
 
 const FIRST_CHECK_INS = 366;
@@ -31,4 +32,12 @@ export function useBleedingHistory() {
 		() => diary && { ...historyOf(diary, wanted), loadEarlier: () => setWanted(Number.MAX_SAFE_INTEGER) },
 		[diary, wanted],
 	);
+}
+
+/** Reads that year in the background, for a screen that leads to it. The sheet itself reports a failed read. */
+export function useBleedingHistoryAhead(isLikely) {
+	const { diary } = useAccount();
+	useEffect(() => {
+		if (isLikely) diary.load('checkIns', { last: FIRST_CHECK_INS }).catch(() => {});
+	}, [diary, isLikely]);
 }
