@@ -52,7 +52,11 @@ function LastBleed({ bleed, nextPeriod, today }) {
 			icon="droplet"
 			label={lead}
 			title={capitalised(when)}
-			detail={range ? `The next may begin between ${range}. Do not rely on this for contraception.` : `On ${dayWithYear(bleed.firstDay)}`}
+			detail={
+				range
+					? `The next may begin between ${range}. Do not rely on this for contraception.`
+					: `On ${dayWithYear(bleed.firstDay)}`
+			}
 		/>
 	);
 }

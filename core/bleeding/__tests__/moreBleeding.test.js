@@ -54,7 +54,8 @@ test('another day of bleeding, or a heavier one, never removes a concern or soft
 				date: ago(age),
 				period: true,
 				flow,
-				bleedExpected: held?.bleedExpected ?? chance(marks),
+				// Marking a day that she had already given is not more bleeding.
+				bleedExpected: held?.bleedExpected ?? (chance(marks) && ago(age) !== woman.user.lastPeriodDate),
 			});
 			const after = bleedingConcerns({ ...woman, checkIns: [...days.values()], today: TODAY });
 
