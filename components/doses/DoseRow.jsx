@@ -1,3 +1,4 @@
+import { capitalised } from '@evenkeel/core/words';
 import { addDays } from '@evenkeel/core/dates';
 import { EVENING } from '@evenkeel/core/treatments/dueToday';
 import { isTaken } from '@evenkeel/core/treatments/doses';
@@ -33,15 +34,15 @@ function answerOf({ record, date }, impliedDay) {
 /** A line for where the dose stands, and one for whatever its title leaves out. */
 function detailOf(dose, { title, today, isFillingIn, isByDate }) {
 	const { treatment, date, time, record, site } = dose;
-	const name = !isByDate && !title.startsWith(treatment.name) && treatment.name;
+	const which = isByDate ? capitalised(placeInCourse(dose) ?? '') : !title.startsWith(treatment.name) && treatment.name;
 	const isLate = date < today && !isFillingIn;
 	const late = date === addDays(today, -1) && time >= EVENING ? 'Due last night' : `Due ${shortDay(date)}`;
 	const amount = doseOn(treatment, date);
 
-	let lines = [dotted([isLate ? late : clockTime(time), amount]), name];
-	if (record) lines = [answerOf(dose, isLate && today), dotted([name, isLate && late])];
-	else if (isFillingIn) lines = [dotted([clockTime(time), 'Not recorded']), name];
-	else if (site) lines = [`${PATCH_SITES[site]} this time`, dotted([name, isLate ? late : amount])];
+	let lines = [dotted([isLate ? late : clockTime(time), amount]), which];
+	if (record) lines = [answerOf(dose, isLate && today), dotted([which, isLate && late])];
+	else if (isFillingIn) lines = [dotted([clockTime(time), 'Not recorded']), which];
+	else if (site) lines = [`${PATCH_SITES[site]} this time`, dotted([which, isLate ? late : amount])];
 	return lines.filter(Boolean).join('\n');
 }
 
@@ -52,7 +53,7 @@ export default function DoseRow({ dose, isFillingIn, isByDate }) {
 	const actions = useDoseActions({ isFillingIn });
 	const [isOpen, setIsOpen] = useState(false);
 	const { date, time, record } = dose;
-	const title = isByDate ? [shortDay(date), placeInCourse(dose)].filter(Boolean).join(', ') : doseTitle(dose);
+	const title = isByDate ? shortDay(date) : doseTitle(dose);
 	const action = record ? 'Undo' : 'Taken';
 	const day = date === today || isByDate ? '' : `${shortDay(date)}, `;
 

@@ -13,15 +13,16 @@ export default function Outcome({ turn, treatments, today }) {
 	const comparison = useComparison(turn);
 	if (!comparison) return <Skeleton cards={2} />;
 	const { verdict, sentences, stillHard, caveats } = comparison;
-	const rest = [...sentences.slice(1), stillHard].filter(Boolean);
+	const finding = !['too_few', 'too_early'].includes(verdict) && sentences[0];
+	const rest = [...sentences, stillHard].filter((sentence) => sentence && sentence !== finding);
 	return (
 		<View className="overflow-hidden rounded-xl bg-card">
 			<Banner
 				tone="treatment"
 				className="rounded-none"
 				icon={VERDICT_ICONS[verdict]}
-				label={VERDICTS[verdict]}
-				title={sentences[0] ?? VERDICTS[verdict]}
+				label={finding ? VERDICTS[verdict] : 'Before and since'}
+				title={finding || VERDICTS[verdict]}
 				detail={turnInWords(turn)}
 			/>
 			<List>

@@ -1,3 +1,5 @@
+import { IconButton } from '@/components/ui/icon-button';
+import { useHasLargeText } from '@/lib/theme';
 import { isOngoing } from '@evenkeel/core/treatments/events';
 import { isCoil } from '@evenkeel/core/treatments/hormones';
 import { turnsOfRegimens } from '@evenkeel/core/treatments/regimens';
@@ -31,11 +33,16 @@ const PER_PAGE = 3;
 
 const add = () => openTreatment({});
 
-const headerRight = () => (
-	<Button variant="secondary" size="small" icon="plus" aria-label="Add a treatment" onPress={add}>
-		Add
-	</Button>
-);
+function AddButton() {
+	if (useHasLargeText()) return <IconButton icon="plus" label="Add a treatment" onPress={add} />;
+	return (
+		<Button variant="secondary" size="small" icon="plus" aria-label="Add a treatment" onPress={add}>
+			Add
+		</Button>
+	);
+}
+
+const headerRight = () => <AddButton />;
 
 const hasTimes = (treatment) => !isCoil(treatment) && treatment.schedules?.at(-1)?.times?.length > 0;
 

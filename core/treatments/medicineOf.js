@@ -65,7 +65,8 @@ function recognise({ name, dose, kind }) {
 
 	const product = products[0] ?? PRODUCTS.findLast(({ ingredient }) => words.includes(ingredient));
 	const dependsOnForm = product?.medicineClass === 'progestogen';
-	const form = products[0]?.form ?? saidForm;
+	const swallowedAs = ['tablet', 'capsule'].find((each) => each === product?.form);
+	const form = products[0]?.form ?? saidForm ?? swallowedAs;
 	return {
 		medicineClass: classOf(text, products, form) ?? (dependsOnForm ? undefined : product?.medicineClass),
 		form,

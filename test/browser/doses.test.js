@@ -124,9 +124,10 @@ test('three months of a twice-weekly patch, with progesterone on 14 nights of 28
 	await inspect(page, 'today-doses');
 
 	await tap(page, 'More', 'tab');
-	for (const text of ['Some things got easier', '11 of 11 patches', '20 of 21 doses', '22 patches'])
+	for (const text of ['Some things got easier', '11 of 11 patches', '20 of 21 capsules', '22 patches'])
 		await sees(page, text);
 	await sees(page, /Started on Nov 2, 2026: (Estradot and Progesterone|Progesterone and Estradot)/);
+	await page.getByText('Some things got easier').first().scrollIntoViewIfNeeded();
 	await inspect(page, 'treatments-regimen');
 	await tap(page, 'History: Progesterone');
 	await tap(page, 'Show earlier doses');
