@@ -9,7 +9,7 @@ export const PRIVACY_FACTS = {
 		{
 			icon: 'book',
 			title: 'Your diary',
-			text: 'Check-ins, notes, episodes and treatments, and the patterns found in them. If you link your health data, only sleep is read, and only the hours that you save are kept.',
+			text: 'Check-ins, notes, episodes, treatments and doses, and the patterns found in them. If you link your health data, only sleep is read, and only the hours that you save are kept.',
 		},
 		{
 			icon: 'message-circle',
@@ -53,7 +53,7 @@ export const PRIVACY_FACTS = {
 		{
 			icon: 'eye-off',
 			title: 'No one else',
-			text: 'The mail service sees your address and sign-in code, and the app store sees your purchases and a random account number. Neither gets your diary. Reminders, emails and file names say nothing about your health.',
+			text: 'The mail service sees your address and sign-in code, and the app store sees your purchases and a random account number. Neither gets your diary. Reminders, emails and file names say nothing about your health, unless you ask a reminder to name a medicine.',
 		},
 	],
 	'Your choices': [
