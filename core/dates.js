@@ -1,8 +1,8 @@
-// A date is a YYYY-MM-DD string in her local time. Sums on it run in UTC, where no day is short or long.
+// A date is a YYYY-MM-DD string in her local time. Sums in days run in UTC, where no day is short or long.
 import { tzOffset } from '@date-fns/tz/tzOffset';
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addMonths as addCalendarMonths } from 'date-fns/addMonths';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { formatISO } from 'date-fns/formatISO';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
 export const DAY_MS = 86_400_000;
@@ -62,21 +62,25 @@ export const rangeEnding = (to, days) => ({ from: addDays(to, 1 - days), to });
 /** The YYYY-MM of a date. */
 export const monthOf = (date) => date.slice(0, 7);
 
-const firstDayOf = (month) => new UTCDateMini(`${month}-01`);
+// date-fns works in this device's zone, so a date goes in and comes out in it. A UTC subclass of Date would lose
+// its methods wherever Date is replaced, as it is under a browser's moved clock.
+const noonOn = (date) => new Date(`${date}T12:00:00`);
+const dateHere = (value) => formatISO(value, { representation: 'date' });
+const firstDayOf = (month) => noonOn(`${month}-01`);
 
 /** The first and last date of a YYYY-MM. */
 export const rangeOfMonth = (month) => ({
 	from: `${month}-01`,
-	to: written(lastDayOfMonth(firstDayOf(month))),
+	to: dateHere(lastDayOfMonth(firstDayOf(month))),
 });
 
 /** The same day some months on, or the last day of a month that is too short for it. */
-export const addMonths = (date, months) => written(addCalendarMonths(new UTCDateMini(date), months));
+export const addMonths = (date, months) => dateHere(addCalendarMonths(noonOn(date), months));
 
 /** Every YYYY-MM that a range touches, oldest first. */
 export function monthsIn({ from, to }) {
 	const [start, end] = [from, to].map((date) => firstDayOf(monthOf(date)));
-	return end < start ? [] : eachMonthOfInterval({ start, end }).map((first) => monthOf(written(first)));
+	return end < start ? [] : eachMonthOfInterval({ start, end }).map((first) => monthOf(dateHere(first)));
 }
 
 /** Whether text is a real date, written YYYY-MM-DD. */

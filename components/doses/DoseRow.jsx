@@ -34,7 +34,9 @@ function answerOf({ record, date }, impliedDay) {
 /** A line for where the dose stands, and one for whatever its title leaves out. */
 function detailOf(dose, { title, today, isFillingIn, isByDate }) {
 	const { treatment, date, time, record, site } = dose;
-	const which = isByDate ? capitalised(placeInCourse(dose) ?? '') : !title.startsWith(treatment.name) && treatment.name;
+	const which = isByDate
+		? capitalised(placeInCourse(dose) ?? '')
+		: !title.startsWith(treatment.name) && treatment.name;
 	const isLate = date < today && !isFillingIn;
 	const late = date === addDays(today, -1) && time >= EVENING ? 'Due last night' : `Due ${shortDay(date)}`;
 	const amount = doseOn(treatment, date);
