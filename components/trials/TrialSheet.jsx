@@ -18,7 +18,7 @@ import { longDay, monthAndDay } from '@/lib/format';
 import { goBack } from '@/lib/goBack';
 
 function Result({ diary, trial }) {
-	const { verdict, sentences, caveats, stillHard, kept } = trialResult(diary, trial);
+	const { verdict, sentences, caveats, kept } = trialResult(diary, trial);
 	return (
 		<>
 			<Banner
@@ -32,7 +32,7 @@ function Result({ diary, trial }) {
 						{sentence}
 					</Text>
 				))}
-				{[kept, stillHard, ...caveats].filter(Boolean).map((sentence) => (
+				{[kept, ...caveats].filter(Boolean).map((sentence) => (
 					<Text key={sentence} variant="muted">
 						{sentence}
 					</Text>

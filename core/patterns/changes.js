@@ -6,11 +6,12 @@ export const DAYS_TO_COMPARE = 7;
 // The smallest difference in a measure's mean that she would notice.
 const NOTICEABLE = { severity: 0.3, share: 0.2, hours: 0.5, wakings: 0.5, episodes: 0.3 };
 
-// The more things are compared, the more chances there are of a fluke. Among ten, hot flashes need 2.9, being what
-// most treatments are for, and anything else needs 3.1.
-function clarityNeeded({ id, thing = id }, comparisons) {
-	return Math.sqrt((thing === 'hot_flash' ? 3.7 : 5) + 2 * Math.log(comparisons));
-}
+// What most treatments are for, and so needs less proof.
+const MAIN_TROUBLES = ['hot_flash', 'night-sweats'];
+
+// The more things are compared, the more chances there are of a fluke. Among ten, the bar is 2.9 or 3.1.
+const clarityNeeded = ({ id, thing = id }, comparisons) =>
+	Math.sqrt((MAIN_TROUBLES.includes(thing) ? 3.7 : 5) + 2 * Math.log(comparisons));
 
 const riseOf = ([before, after]) => after.mean - before.mean;
 
@@ -65,10 +66,10 @@ function symptomChange(pair, comparisons) {
 /**
  * What clearly changed between two results of `figuresFor`, clearest first: symptoms, episodes, rough nights, low mood,
  * hours of sleep and times woken. People tire of tapping, so where she also rates a symptom, its episodes only put
- * a number to a change that her ratings show.
+ * a number to a change that her ratings show. `caution` sets the bar as if that many times more were compared.
  * @returns {{ id: string, kind: string, name: string, before: object, after: object, isEasier: boolean }[]}
  */
-export function clearChanges(earlier, later) {
+export function clearChanges(earlier, later, caution = 1) {
 	const symptoms = symptomPairs(earlier, later).filter((pair) =>
 		pair.some(({ ratings }) => ratings.total > 0),
 	);
@@ -76,7 +77,7 @@ export function clearChanges(earlier, later) {
 		.map((id) => [earlier[id], later[id]])
 		.filter((pair) => pair.some(({ total }) => total > 0));
 	// Episodes always count as one, so that tapping does not move the bar for anything else.
-	const comparisons = symptoms.length + others.length + 1;
+	const comparisons = caution * (symptoms.length + others.length + 1);
 	const changes = [
 		...symptoms.flatMap((pair) => symptomChange(pair, comparisons) ?? []),
 		...others.filter((pair) => isClearChange(...pair, comparisons)).map((pair) => changeOf(pair)),

@@ -17,6 +17,7 @@ import { beforeAndAfterInWords, stillHardInWords } from './sentences.js';
 const DAYS_EACH_SIDE = 42;
 const DAYS_TO_SEE_CHANGE = 14;
 const DAYS_TO_SEE_NONE = 28;
+const MOST_WEEKS_OF_DRIFT = 12;
 const MOST_SENTENCES = 4;
 const CATCH_UP = 'If you remember those days, you can add them in the calendar.';
 
@@ -134,6 +135,10 @@ function otherTreatments({ treatments = [] }, { treatmentIds, before, since }) {
 	return names.length > 0 ? [`${listed(names)} also changed in this time.`] : [];
 }
 
+/** Symptoms drift by themselves, so each week between the two sides is as many chances of a fluke again. */
+const cautionFor = ({ before, since }) =>
+	1 + Math.min((daysBetween(before.to, since.from) - 1) / 7, MOST_WEEKS_OF_DRIFT);
+
 function verdictOn(changes, isEarly) {
 	if (changes.length === 0) return isEarly ? 'too_early' : 'unchanged';
 	if (changes.every(({ isEasier }) => isEasier)) return 'easier';
@@ -142,19 +147,19 @@ function verdictOn(changes, isEarly) {
 
 /**
  * The weeks before and since a turn, in words. It says what changed, and never why or what to take.
- * `stillHard` is there when something weighs on at least half of her days since.
+ * `stillHard` is there when something weighs on at least half of her days since, and the turn is not over.
  * @returns {{ verdict: keyof VERDICTS, sentences: string[], caveats: string[], stillHard?: string }}
  */
 export function compareAround(diary, turn) {
 	const [before, since] = [figuresFor(diary, turn.before), figuresFor(diary, turn.since)];
 	const days = daysBetween(turn.date, turn.since.to) + 1;
 	const lack = shortfall(turn, { days, today: diary.today }, before, since);
-	const changes = lack ? [] : clearChanges(before, since);
+	const changes = lack ? [] : clearChanges(before, since, cautionFor(turn));
 	const focus = !changes.some(({ id }) => id === turn.focusId) && focusOf(turn, before, since);
 	const unchanged = focus ? [focus] : mainTroubles(before, since);
 	const shown = changes.length > 0 ? clearestEachWay(changes, MOST_SENTENCES) : unchanged;
 	const inWords = (sides) => beforeAndAfterInWords(sides, sinceInWords(turn));
-	const stillHard = days >= DAYS_TO_SEE_CHANGE && stillHardInWords(since, shown);
+	const stillHard = !turn.isOver && days >= DAYS_TO_SEE_CHANGE && stillHardInWords(since, shown);
 	if (lack) return { ...lack, caveats: [], ...(stillHard && { stillHard }) };
 	return {
 		verdict: verdictOn(changes, days < DAYS_TO_SEE_NONE && !turn.isOver),

@@ -1,5 +1,7 @@
 // How often the grade and the before-and-since comparison are right, for their tests and their benchmark.
+import { seededRandom } from '../../../dev/random.js';
 import { simulatedDiary } from '../../../dev/simulated-diary.js';
+import { withInventedHabits } from '../../../dev/simulated-life.js';
 import { findCyclePatterns } from '../../cycles/findCyclePatterns.js';
 import { addDays } from '../../dates.js';
 import { compareAround, turnsOf } from '../../treatments/compare.js';
@@ -7,6 +9,7 @@ import { amountsAmong } from '../amounts/findAmountPatterns.js';
 import { findingOf } from '../findings.js';
 import { findPatterns, patternsAmong } from '../findPatterns.js';
 import { itemsIn } from '../items.js';
+import { steadyFindings } from '../steadyFindings.js';
 
 /** The share of `count` seeded diaries for which `holds(diary)`. */
 function shareOf(count, options, holds) {
@@ -34,6 +37,14 @@ export function steadyKindsIn(diary, window) {
 		found.some(({ strength }) => strength === 'steady'),
 	);
 	return { pattern, amount, cycle, any: pattern || amount || cycle };
+}
+
+/** How often half a year with seven triggers and periods, and no link at all, has a steady finding of any kind. */
+export function shareWithAnyFinding(count, { days, ...options }) {
+	const random = seededRandom(count);
+	return shareOf(count, { ...options, days: 180 }, (diary) => {
+		return steadyFindings(withInventedHabits(random, diary, { habits: true, periods: true }), [days]).length > 0;
+	});
 }
 
 export const isCalledChanged = ({ verdict }) => ['easier', 'harder', 'mixed'].includes(verdict);
