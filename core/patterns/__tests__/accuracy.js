@@ -43,7 +43,9 @@ export function steadyKindsIn(diary, window) {
 export function shareWithAnyFinding(count, { days, ...options }) {
 	const random = seededRandom(count);
 	return shareOf(count, { ...options, days: 180 }, (diary) => {
-		return steadyFindings(withInventedHabits(random, diary, { habits: true, periods: true }), [days]).length > 0;
+		return (
+			steadyFindings(withInventedHabits(random, diary, { habits: true, periods: true }), [days]).length > 0
+		);
 	});
 }
 
