@@ -4,7 +4,7 @@ export const PRIVACY_FACTS = {
 		{
 			icon: 'user',
 			title: 'Your account',
-			text: 'Your email address, time zone and settings, and what you enter under About you. Evenkeel never asks for your name, birthday, contacts or location.',
+			text: 'Your email address, time zone and settings, the model or browser of each signed-in device, and what you enter under About you. Evenkeel never asks for your name, birthday, contacts or location.',
 		},
 		{
 			icon: 'book',

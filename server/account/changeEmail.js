@@ -27,6 +27,7 @@ export async function mailChangeCodes(services, request) {
 			advice: `It moves your account to ${body.email}. If you did not ask for that, keep the code to yourself, and sign out your other devices in Settings.`,
 		});
 	} catch (error) {
+		// A request counts only once it has reached her inbox.
 		await giveBack(services, [['emailChangesPerAccount', user.id]]);
 		throw error;
 	}
