@@ -17,7 +17,7 @@ export default function SyncRow() {
 			icon={SYNC_ICONS[state]}
 			title={state === 'done' || !title ? 'Sync' : title}
 			value={state === 'done' && title}
-			detail={state === 'done' ? aboutClock || aboutNotes : detail}
+			detail={state === 'done' ? [aboutClock, aboutNotes].filter(Boolean).join('\n') : detail}
 			onPress={() => router.navigate('/more/sync')}
 		/>
 	);
