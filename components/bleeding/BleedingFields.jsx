@@ -25,7 +25,6 @@ export default function BleedingFields({ form }) {
 				<Text>Flow, if you want to say</Text>
 				<Segments
 					label="Flow"
-					tone="period"
 					options={FLOW_OPTIONS}
 					value={flow}
 					onChange={(chosen) => form.setValue('flow', chosen === flow ? null : chosen)}
