@@ -64,9 +64,8 @@ export const monthOf = (date) => date.slice(0, 7);
 
 // date-fns works in this device's zone, so a date goes in and comes out in it. A UTC subclass of Date would lose
 // its methods wherever Date is replaced, as it is under a browser's moved clock.
-const noonOn = (date) => new Date(`${date}T12:00:00`);
+const firstDayOf = (month) => new Date(`${month}-01T12:00:00`);
 const dateHere = (value) => formatISO(value, { representation: 'date' });
-const firstDayOf = (month) => noonOn(`${month}-01`);
 
 /** The first and last date of a YYYY-MM. */
 export const rangeOfMonth = (month) => ({
@@ -75,7 +74,10 @@ export const rangeOfMonth = (month) => ({
 });
 
 /** The same day some months on, or the last day of a month that is too short for it. */
-export const addMonths = (date, months) => dateHere(addCalendarMonths(noonOn(date), months));
+export function addMonths(date, months) {
+	const month = monthOf(dateHere(addCalendarMonths(firstDayOf(monthOf(date)), months)));
+	return [month + date.slice(7), rangeOfMonth(month).to].sort()[0];
+}
 
 /** Every YYYY-MM that a range touches, oldest first. */
 export function monthsIn({ from, to }) {
