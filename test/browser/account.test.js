@@ -114,6 +114,7 @@ test('a wrong date is told without getting in her way, and a kept diary goes onc
 	await inspect(page, 'wrong-date');
 	await tap(page, 'Check in');
 	await sees(page, /^It is about 1 year behind\.$/);
+	await inspect(page, 'wrong-date-check-in');
 	await tap(page, 'Close');
 	await page.context().setOffline(true);
 	await submitCheckIn(page);
