@@ -19,6 +19,7 @@ export const LIMITS = {
 	dosesPerDay: 12,
 	daysBetweenDoses: 4400,
 	supply: 9999,
+	placeLength: 80,
 	choicesPerList: 50,
 	valuesPerRecord: 2000,
 	recordCharacters: 100_000,

@@ -1,9 +1,12 @@
 import { foldName } from '../diary/symptoms.js';
 import { EPISODE_TYPES, FLOWS, STAGES } from '../diary/vocabulary.js';
+import { appointmentSchema, savedQuestionSchema } from '../schemas/appointment.js';
 import { checkInSchema } from '../schemas/checkIn.js';
+import { checkUpSchema } from '../schemas/checkUp.js';
 import { doseSchema } from '../schemas/dose.js';
 import { episodeSchema } from '../schemas/episode.js';
 import { unknownRecordSchema } from '../schemas/fields.js';
+import { checkPressure, measurementSchema } from '../schemas/measurement.js';
 import { savedNoteSchema } from '../schemas/savedNote.js';
 import { symptomDefSchema } from '../schemas/symptomDef.js';
 import { checkTreatmentDates, treatmentSchema } from '../schemas/treatment.js';
@@ -100,6 +103,36 @@ export const ENTITIES = {
 		schema: () => trialSchema,
 		label: 'two-week trial',
 		route: () => '/patterns',
+	},
+	appointments: {
+		hers: true,
+		dated: false,
+		schema: () => appointmentSchema,
+		label: 'appointment',
+		route: () => '/more/appointments',
+		merge: { notes: ['agreed'] },
+	},
+	savedQuestions: {
+		hers: true,
+		dated: false,
+		schema: () => savedQuestionSchema,
+		label: 'saved question',
+		route: () => '/more/appointments',
+	},
+	checkUps: {
+		hers: true,
+		dated: true,
+		schema: () => checkUpSchema,
+		label: 'check-up',
+		route: () => '/more/check-ups',
+		merge: { byEntry: { intimate: true } },
+	},
+	measurements: {
+		hers: true,
+		dated: true,
+		schema: () => measurementSchema.superRefine(checkPressure),
+		label: 'measurement',
+		route: () => '/more/measurements',
 	},
 	savedNotes: {
 		hers: true,
