@@ -2,6 +2,7 @@
 import { monthOf, monthsIn } from '@evenkeel/core/dates';
 import { aboutEntity, isEntityName } from '@evenkeel/core/sync/entities';
 import { isObject } from '@/store/disk';
+import { createShardCache } from '@/store/shardCache';
 
 /** The value that names the shards with unsynced entries. */
 export const UNSYNCED_INDEX = 'unsynced';
@@ -69,6 +70,7 @@ const changesIn = (name, shard) =>
  * some `shards`, all their `storedNames`, and the `unsyncedChanges` of each.
  */
 export function openShards(disk, state) {
+	const cache = createShardCache(disk);
 	const read = async (name) => (await disk.read(name, isShard)) ?? {};
 	const unsyncedNames = () => readUnsyncedIndex(disk);
 	const names = async () => (await disk.names()).filter(isShardName).sort();
@@ -83,14 +85,14 @@ export function openShards(disk, state) {
 		});
 	}
 
-	const readAll = (names) => Promise.all(names.map(async (name) => [name, await read(name)]));
+	const readAll = (names) => Promise.all(names.map(async (name) => [name, (await cache.read(name)) ?? (await read(name))]));
 
 	// The index gains a name before the shard is written and loses it after, so a kill never hides a change.
 	async function write(name, shard) {
 		const index = await unsyncedNames();
 		const hasUnsynced = Object.values(shard).some(({ unsynced }) => unsynced);
 		if (hasUnsynced && !index.includes(name)) await disk.write(UNSYNCED_INDEX, [...index, name]);
-		await disk.write(name, shard);
+		await cache.write(name, shard);
 		mirror(name, shard);
 		if (!hasUnsynced && index.includes(name))
 			await disk.write(

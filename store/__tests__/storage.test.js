@@ -163,6 +163,19 @@ test('two tabs that write to one month at once lose nothing', async () => {
 	assert.equal((await tabs[0].outbox.list()).length, 10);
 });
 
+test("a tab that has just written a month still sees another tab's change to it, and damage", async () => {
+	const storage = await storageWith(1);
+	const [tab, otherTab] = [await open(storage), await open(storage)];
+	await tab.update('checkIns', aCheckIn(DAY), { mood: 5 });
+	await otherTab.update('checkIns', aCheckIn(DAY), { sleepQuality: 1 });
+	await tab.update('checkIns', aCheckIn(DAY), { alcohol: true });
+	const [{ mood, sleepQuality, alcohol }] = await otherTab.read('checkIns');
+	assert.deepEqual([mood, sleepQuality, alcohol], [5, 1, true]);
+
+	storage.values.set(NOVEMBER, storage.values.get(NOVEMBER).slice(0, -1));
+	await assert.rejects(tab.update('checkIns', aCheckIn(DAY), { mood: 1 }), { code: 'damaged' });
+});
+
 test("erasing removes her values alone, and another tab's late write leaves nothing behind", async () => {
 	const storage = await storageWith(3);
 	const before = new Map(storage.values);
