@@ -1,3 +1,4 @@
+import { holdsValuesOf } from '@evenkeel/core/sync/answers';
 import { believableChange, believableStored } from '@evenkeel/core/sync/clocks';
 import { entitiesIn } from '@evenkeel/core/sync/entities';
 import { mergeRecords } from '@evenkeel/core/sync/mergeRecords';
@@ -13,7 +14,9 @@ export function openInbox(shards, serverNow) {
 		const hers = believableChange(onlyKeys(entity, entry.record, entry.unsynced.keys), serverNow());
 		const { record, savedNotes } = mergeRecords(entity, theirs, hers);
 		keepNotes(savedNotes);
-		return record === theirs ? { record: sent } : { record, unsynced: entry.unsynced };
+		// A 1.0.0 server keeps no `changedAt`, so only the values can show that it has her change.
+		const isEchoed = !theirs.changedAt && holdsValuesOf(theirs, entry.record);
+		return record === theirs || isEchoed ? { record: sent } : { record, unsynced: entry.unsynced };
 	}
 
 	function store(delivery, versionToKeep) {

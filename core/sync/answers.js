@@ -1,20 +1,34 @@
-// A record as a Map of answers, each `{ value, at }`. The keys are those of `changedAt`:
-// `mood` for a field, `symptoms.headache` for an entry, and `note~n123` for a note that she replaced.
-// An empty `at` marks a default that she left.
+// To be merged, a record is taken apart into a Map of answers, each `{ value, at }`, under the keys of `changedAt`:
+//
+//   mood                 a field
+//   symptoms             a list that merges by entry. Its value is empty, and `at` is when it was last set as a whole.
+//   symptoms.headaches   an entry of it, with no value once removed. `inList` tells an array's from an object's.
+//   note~n123            a note that she replaced, by its fingerprint. It has no value.
+//
+// An empty `at` marks a default that she left, and loses to any time. recordOf.js puts the answers together again.
+// A `rule` is an entity's `merge` in entities.js.
 
 /** In `changedAt`, the time of every answer that is not blank and is not named. */
 export const THE_REST = '*';
 
+/** How an empty `at` is written in a record, where every time must be a valid one. */
 export const NEVER = new Date(0).toISOString();
 
-const ENVELOPE = new Set(['id', 'date', 'updatedAt', 'changedAt', 'deleted']);
-const DATE = /^\d{4}-\d\d-\d\d/;
+/** The fields that file and date a record. They are no answers. */
+export const ENVELOPE = new Set(['id', 'date', 'updatedAt', 'changedAt', 'deleted']);
 
-const isContainer = (value) => typeof value === 'object' && value !== null;
+export const isContainer = (value) => typeof value === 'object' && value !== null;
 
 export const later = (a, b) => (a !== b && a > b ? a : b);
 
-export const isSameValue = (a, b) => a === b || JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
+/** Absent and null count as the same. */
+export const isSameValue = (a, b) =>
+	(a ?? null) === (b ?? null) ||
+	(isContainer(a) && isContainer(b) && JSON.stringify(a) === JSON.stringify(b));
+
+/** Whether a record has every value of another version, `updatedAt` too, whatever the times of its answers. */
+export const holdsValuesOf = (record, { changedAt, noteEdits, ...version }) =>
+	Object.keys(version).every((field) => isSameValue(version[field], record[field]));
 
 export function fieldOf(key) {
 	const dot = key.indexOf('.');
@@ -23,7 +37,7 @@ export function fieldOf(key) {
 	return tilde < 0 ? field : field.slice(0, tilde);
 }
 
-const isEntryKey = (key, field) => key[field.length] === '.';
+export const isEntryKey = (key, field) => key[field.length] === '.';
 
 // Comparing values first spares looking up each entry's key, which is the slow part.
 function isUnanswered(key, value, { unanswered }) {
@@ -31,6 +45,7 @@ function isUnanswered(key, value, { unanswered }) {
 	return false;
 }
 
+/** Whether a value is one that a form starts with: null, false, empty, or the rule's `unanswered`. */
 export const isBlank = (key, value, rule) =>
 	(!value && value !== 0) ||
 	isUnanswered(key, value, rule) ||
@@ -83,12 +98,12 @@ export function answerTo(answers, key) {
 	return { at: (isEntryKey(key, field) && answers.get(field)?.at) || '' };
 }
 
-const ifEver = (at) => (at > NEVER ? at : '');
+const unlessNever = (at) => (at > NEVER ? at : '');
 
 /** Takes a live record apart. Without `changedAt`, all that it holds dates from `updatedAt`. */
 export function answersOf(record, rule, byEntry) {
-	const named = new Map(Object.entries(record.changedAt ?? {}).map(([key, at]) => [key, ifEver(at)]));
-	const restAt = ifEver(record.changedAt ? record.changedAt[THE_REST] : record.updatedAt);
+	const named = new Map(Object.entries(record.changedAt ?? {}).map(([key, at]) => [key, unlessNever(at)]));
+	const restAt = unlessNever(record.changedAt ? record.changedAt[THE_REST] : record.updatedAt);
 	function timeOf(key, value) {
 		return named.get(key) ?? (record.changedAt && isBlank(key, value, rule) ? '' : restAt);
 	}
@@ -113,75 +128,4 @@ export function answersOf(record, rule, byEntry) {
 			answers.set(key, { at: later(timeOf(key), answerTo(answers, key).at) });
 	}
 	return answers;
-}
-
-function containerOf(keys, answers) {
-	const start = keys[0].indexOf('.') + 1;
-	if (keys.every((key) => DATE.test(key.slice(start)))) keys.sort();
-	return answers.get(keys[0]).inList
-		? keys.map((key) => answers.get(key).value)
-		: Object.fromEntries(keys.map((key) => [key.slice(start), answers.get(key).value]));
-}
-
-function fieldsOf(answers) {
-	const fields = {};
-	const entryKeys = new Map();
-	answers.forEach(({ value }, key) => {
-		if (value === undefined) return;
-		const field = fieldOf(key);
-		if (key === field) fields[field] = value;
-		else if (entryKeys.has(field)) entryKeys.get(field).push(key);
-		else entryKeys.set(field, [key]);
-	});
-	for (const [field, keys] of entryKeys) fields[field] = containerOf(keys, answers);
-	return fields;
-}
-
-function commonest(times) {
-	const counts = new Map();
-	for (const at of times) counts.set(at, (counts.get(at) ?? 0) + 1);
-	return [...counts].sort((a, b) => b[1] - a[1])[0]?.[0] ?? '';
-}
-
-function timesOf(answers, rule, isBrief) {
-	const parts = [];
-	answers.forEach(({ value, at }, key) => {
-		const field = fieldOf(key);
-		const isEntry = isEntryKey(key, field);
-		const setAt = isEntry ? answerTo(answers, field).at : '';
-		parts.push({
-			key,
-			at,
-			setAt,
-			isGiven: !isBlank(key, value, rule),
-			isWholeList: !isEntry && isContainer(value),
-		});
-	});
-	const restAt = isBrief
-		? commonest(parts.filter(({ at, setAt, isGiven }) => isGiven && at > setAt).map(({ at }) => at))
-		: '';
-	const named = parts.filter(({ at, setAt, isGiven, isWholeList }) =>
-		isGiven && restAt ? isWholeList || at !== later(setAt, restAt) : at !== setAt,
-	);
-	return Object.fromEntries([
-		...(restAt ? [[THE_REST, restAt]] : []),
-		...named.map(({ key, at }) => [key, at || NEVER]),
-	]);
-}
-
-/**
- * Puts answers together as a record's fields and times. `isBrief` lets one time stand for many,
- * and lets `updatedAt` stand for all unless the record `isPatch`.
- */
-export function recordOf(answers, rule, { deletedAt = '', isBrief, isPatch }) {
-	let updatedAt = later(deletedAt, NEVER);
-	for (const { at } of answers.values()) updatedAt = later(updatedAt, at);
-	const fields = Object.assign(fieldsOf(answers), { updatedAt });
-
-	const mayBeBrief = isBrief && !rule.namesEveryTime;
-	const isImplied = ([key, { at }]) => at === updatedAt && !key.includes('~') && fieldOf(key) in fields;
-	if (mayBeBrief && !isPatch && !deletedAt && [...answers].every(isImplied)) return fields;
-	fields.changedAt = timesOf(answers, rule, mayBeBrief);
-	if (deletedAt) fields.changedAt.deleted = deletedAt;
-	return fields;
 }

@@ -7,11 +7,11 @@ import {
 	isBlank,
 	isSameValue,
 	later,
-	recordOf,
 	THE_REST,
 } from './answers.js';
 import { aboutEntity } from './entities.js';
 import { noteFingerprint, replacedNoteKey } from './notes.js';
+import { recordOf } from './recordOf.js';
 
 const REMEMBERED_NOTES = 50;
 
@@ -25,6 +25,7 @@ function laterAnswer(held, incoming) {
 	return incoming.value === false && (held.value ?? null) === null ? incoming : held;
 }
 
+/** A detail answers its field again: choosing a flow says that she bled. */
 function withConfirmedFields(answers, rule) {
 	for (const [field, details] of Object.entries(rule.details ?? {})) {
 		const answer = answerTo(answers, field);
@@ -34,7 +35,8 @@ function withConfirmedFields(answers, rule) {
 	return answers;
 }
 
-function outlives(answers, deletedAt, rule) {
+/** Whether a version that has not heard of a deletion stands all the same. */
+function outlivesDeletion(answers, deletedAt, rule) {
 	const given = [...answers]
 		.filter(([key, { value }]) => !isBlank(key, value, rule))
 		.map(([, answer]) => answer);
@@ -43,7 +45,8 @@ function outlives(answers, deletedAt, rule) {
 	return isMadeAnew || (Boolean(rule.outlivesDeletion) && given.some(isNewer));
 }
 
-const since = (answers, deletedAt, rule) =>
+/** The answers given since a deletion, and the blank defaults. */
+const leftByDeletion = (answers, deletedAt, rule) =>
 	deletedAt
 		? new Map(
 				[...answers].filter(([key, { value, at }]) => (at ? at >= deletedAt : isBlank(key, value, rule))),
@@ -90,8 +93,34 @@ function forgetOldNotes(merged) {
 	for (const key of replaced.slice(1, -REMEMBERED_NOTES)) merged.delete(key);
 }
 
+/** The later answer to each question. The `first` side gives a list its order. */
+function laterAnswers(mine, theirs, first) {
+	const merged = new Map();
+	for (const side of first === mine ? [mine, theirs] : [theirs, mine]) {
+		for (const key of side.keys())
+			if (!merged.has(key)) merged.set(key, laterAnswer(answerTo(mine, key), answerTo(theirs, key)));
+	}
+	return merged;
+}
+
+function addsNothing(merged, mine) {
+	for (const [key, { value, at }] of merged) {
+		const held = answerTo(mine, key);
+		if (at !== held.at || !isSameValue(value, held.value)) return false;
+	}
+	return true;
+}
+
+function fillInDefaults(merged, entity) {
+	for (const [field, value] of defaultsOf(entity)) {
+		const answer = answerTo(merged, field);
+		if (answer.value === undefined) merged.set(field, { ...answer, value });
+	}
+}
+
 /**
  * Merges two versions of a record, answer by answer. Phone and server both use it, for every entity.
+ * docs/sync.md has a worked example.
  * @returns {{ record: object, savedNotes: object[] }} `record` is `held` itself when `incoming` adds nothing
  */
 export function mergeRecords(entity, held, incoming) {
@@ -102,45 +131,35 @@ export function mergeRecords(entity, held, incoming) {
 
 	const live = [held, incoming].filter(({ deleted }) => !deleted);
 	const byEntry = fieldsByEntry(rule, live);
-	const whole = live.map((record) => withConfirmedFields(answersOf(record, rule, byEntry), rule));
-	for (const answers of whole) for (const field of serverFields) answers.delete(field);
+	const liveAnswers = live.map((record) => withConfirmedFields(answersOf(record, rule, byEntry), rule));
+	for (const answers of liveAnswers) for (const field of serverFields) answers.delete(field);
 
 	const date = held.date ?? incoming.date;
 	const filing = { ...(held.id && { id: held.id }), ...(date && { date }) };
 	const deletedAt = later(deletionTime(held), deletionTime(incoming));
-	const isSameDeletion = deletedAt === deletionTime(held) && date === held.date;
-	if (
-		live.length < 2 &&
-		!(live.length === 1 && (deletionTime(live[0]) === deletedAt || outlives(whole[0], deletedAt, rule)))
-	)
-		return only(held.deleted && isSameDeletion ? held : { ...filing, updatedAt: deletedAt, deleted: true });
+	const isFiledAsBefore = deletedAt === deletionTime(held) && date === held.date;
+	const staysLive =
+		live.length === 2 ||
+		live.some((record) => deletionTime(record) === deletedAt) ||
+		liveAnswers.some((answers) => outlivesDeletion(answers, deletedAt, rule));
+	if (!staysLive)
+		return only(held.deleted && isFiledAsBefore ? held : { ...filing, updatedAt: deletedAt, deleted: true });
 
-	const [mine, theirs = new Map()] = whole.map((answers) => since(answers, deletedAt, rule));
-	// The later version gives a list its order.
-	const merged = new Map();
-	for (const side of incoming.updatedAt > held.updatedAt ? [theirs, mine] : [mine, theirs]) {
-		for (const key of side.keys())
-			if (!merged.has(key)) merged.set(key, laterAnswer(answerTo(mine, key), answerTo(theirs, key)));
-	}
+	// Against a tombstone there is one side, whichever version it came from.
+	const [mine, theirs = new Map()] = liveAnswers.map((answers) => leftByDeletion(answers, deletedAt, rule));
+	const merged = laterAnswers(mine, theirs, incoming.updatedAt > held.updatedAt ? theirs : mine);
 	keepTogether(merged, [mine, theirs], rule);
 	const savedNotes = lostNotes(merged, [mine, theirs], rule, date);
-
-	const isHeld = (key) =>
-		merged.get(key).at === answerTo(mine, key).at &&
-		isSameValue(merged.get(key).value, answerTo(mine, key).value);
-	if (!held.deleted && isSameDeletion && [...merged.keys()].every(isHeld))
-		return { record: held, savedNotes };
+	if (!held.deleted && isFiledAsBefore && addsNothing(merged, mine)) return { record: held, savedNotes };
 
 	forgetOldNotes(merged);
-	for (const [field, value] of defaultsOf(entity)) {
-		const answer = answerTo(merged, field);
-		if (answer.value === undefined) merged.set(field, { ...answer, value });
-	}
-	const isBrief = live.some(({ changedAt }) => !changedAt || THE_REST in changedAt);
+	fillInDefaults(merged, entity);
+	// A client that names each time gets them back that way.
+	const sharesTimes = live.some(({ changedAt }) => !changedAt || THE_REST in changedAt);
 	const record = {
 		...filing,
 		...Object.fromEntries(serverFields.filter((field) => field in held).map((field) => [field, held[field]])),
-		...recordOf(merged, rule, { deletedAt, isBrief }),
+		...recordOf(merged, rule, { deletedAt, sharesTimes }),
 		...(entity !== 'user' && { deleted: false }),
 	};
 	return { record, savedNotes };

@@ -3,16 +3,19 @@ import {
 	answersOf,
 	answerTo,
 	deletionTime,
+	fieldOf,
 	fieldsByEntry,
 	isBlank,
+	isContainer,
 	isSameValue,
 	later,
 	NEVER,
-	recordOf,
 } from './answers.js';
 import { aboutEntity } from './entities.js';
 import { replacedNoteKey } from './notes.js';
+import { fieldsOf, recordOf } from './recordOf.js';
 
+/** The answers of each record, as `sides`. A list that `staysWhole` is one answer, which is quicker. */
 function takeApart(entity, records, staysWhole) {
 	const { serverFields = [], merge: rule = {} } = aboutEntity(entity);
 	const byEntry = fieldsByEntry(rule, records);
@@ -24,12 +27,12 @@ function takeApart(entity, records, staysWhole) {
 	return { rule, sides };
 }
 
-const withAnswers = ({ changedAt, ...record }, answers, rule, options) => ({
+const asPatch = ({ changedAt, ...record }, answers, rule, options) => ({
 	...record,
 	...recordOf(answers, rule, { ...options, isPatch: true }),
 });
 
-const timed = (answers, timeOf) =>
+const retimed = (answers, timeOf) =>
 	new Map([...answers].map(([key, answer]) => [key, { ...answer, at: timeOf(key, answer) }]));
 
 const justAfter = (instant, now) => new Date(Math.max(now, Date.parse(instant || NEVER) + 1)).toISOString();
@@ -48,23 +51,23 @@ export const deletionOf = ({ id, date }, stored, now) => ({
  * Its time is `now`, or later if it would not beat `stored`. A backdated one need only beat the answers that it replaces.
  */
 export function patchOf(entity, { opened, values, stored }, { now, isBackdated }) {
-	const isAnew = !stored || (stored.deleted && !opened?.updatedAt);
-	const isUntouched = (field) => !isAnew && opened && isSameValue(opened[field], values[field]);
+	const isNew = !stored || (stored.deleted && !opened?.updatedAt);
+	const isUntouched = (field) => !isNew && opened && isSameValue(opened[field], values[field]);
 	const {
 		rule,
 		sides: [before, after, present],
 	} = takeApart(entity, [opened, values, stored], isUntouched);
+	const isEmptyList = (key, value) => typeof (value ?? null) === 'object' && isBlank(key, value, rule);
 	const isChanged = (key) => {
 		const { value } = answerTo(after, key);
 		const was = answerTo(before, key).value;
-		if ((!opened || isAnew) && !isBlank(key, value, rule)) return true;
-		const isEmptyList = (each) => typeof (each ?? null) === 'object' && isBlank(key, each, rule);
+		if ((!opened || isNew) && !isBlank(key, value, rule)) return true;
 		// A list's own time would speak for entries that she has not seen.
-		if (!opened || (isEmptyList(value) && isEmptyList(was))) return false;
+		if (!opened || (isEmptyList(key, value) && isEmptyList(key, was))) return false;
 		return !isSameValue(value, was ?? rule.unanswered?.[key]);
 	};
 	const changed = new Set([...after.keys(), ...before.keys()].filter(isChanged));
-	if (changed.size === 0 && !isAnew) return null;
+	if (changed.size === 0 && !isNew) return null;
 
 	for (const field of rule.notes ?? []) {
 		if (changed.has(field) && opened?.[field]) changed.add(replacedNoteKey(field, opened[field]));
@@ -77,10 +80,10 @@ export function patchOf(entity, { opened, values, stored }, { now, isBackdated }
 		: stored?.updatedAt;
 	const at = justAfter(toBeat, now);
 	// Naming the deletion says that she has seen it.
-	const options = { deletedAt: isAnew ? deletedAt : '', isBrief: isAnew };
-	const patch = withAnswers(
+	const options = { deletedAt: isNew ? deletedAt : '', sharesTimes: isNew };
+	const patch = asPatch(
 		values,
-		timed(after, (key) => (changed.has(key) ? at : '')),
+		retimed(after, (key) => (changed.has(key) ? at : '')),
 		rule,
 		options,
 	);
@@ -103,9 +106,9 @@ export function onlyKeys(entity, record, keys) {
 		rule,
 		sides: [answers],
 	} = takeApart(entity, [record]);
-	if (!keys) return withAnswers(record, answers, rule, { isBrief: true });
-	const own = timed(answers, (key, { at }) => (keys.includes(key) ? at : ''));
-	return withAnswers(record, own, rule, { deletedAt: keys.includes('deleted') ? deletionTime(record) : '' });
+	if (!keys) return asPatch(record, answers, rule, { sharesTimes: true });
+	const own = retimed(answers, (key, { at }) => (keys.includes(key) ? at : ''));
+	return asPatch(record, own, rule, { deletedAt: keys.includes('deleted') ? deletionTime(record) : '' });
 }
 
 /**
@@ -119,9 +122,22 @@ export function wholePatch(entity, record, { fields, replacedNotes = [] }) {
 		rule,
 		sides: [answers],
 	} = takeApart(entity, [record]);
-	const given = timed(answers, (key, { at }) => (fields.includes(key.split('.', 1)[0]) ? at : ''));
+	const given = retimed(answers, (key, { at }) => (fields.includes(fieldOf(key)) ? at : ''));
 	for (const key of replacedNotes) given.set(key, { at: record.updatedAt });
-	return withAnswers(record, given, rule, { isBrief: true });
+	return asPatch(record, given, rule, { sharesTimes: true });
+}
+
+/** A whole record whose entries have regained what its sender left out, such as a dose change's `reason`. */
+export function withStoredDetails(entity, record, stored) {
+	const {
+		sides: [sent, held],
+	} = takeApart(entity, [record, stored], (field) => isSameValue(record[field], stored[field]));
+	for (const [key, answer] of sent) {
+		const { value } = answerTo(held, key);
+		if (answer.inList && [answer.value, value].every((entry) => isContainer(entry) && !Array.isArray(entry)))
+			sent.set(key, { ...answer, value: { ...value, ...answer.value } });
+	}
+	return { ...record, ...fieldsOf(sent) };
 }
 
 /** Whether she gave an answer under a key of `changedAt`, such as "alcohol", as opposed to leaving a default. */

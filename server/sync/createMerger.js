@@ -1,13 +1,10 @@
 import { idField } from '@evenkeel/core/schemas/fields';
-import { deletionTime, isSameValue } from '@evenkeel/core/sync/answers';
+import { deletionTime, holdsValuesOf } from '@evenkeel/core/sync/answers';
 import { findWithUsage, takeRoom } from './usage.js';
 
 const isId = (id) => idField.safeParse(id).success;
 
 const liveCount = (record) => (record && !record.deleted ? 1 : 0);
-
-const holdsOtherValues = ({ changedAt, noteEdits, ...input }, record) =>
-	Object.keys(input).some((field) => !isSameValue(input[field], record[field]));
 
 /** Merges uploaded records with her stored ones. It gathers the `receipt`, and the changes that are to be written. */
 export function createMerger({ db, userId, admit, giveWay }) {
@@ -31,7 +28,7 @@ export function createMerger({ db, userId, admit, giveWay }) {
 			if (reason) return reason;
 
 			// A stored winner is written again too, so that the phone that lost gets it in its next pull.
-			if (record !== stored || holdsOtherValues(input, record)) {
+			if (record !== stored || !holdsValuesOf(record, input)) {
 				const bytes = Buffer.byteLength(JSON.stringify(record));
 				const added = { records: liveCount(record) - liveCount(stored), bytes: bytes - storedBytes };
 				const noRoom = takeRoom(usage, entity, added, { mayUseReserve: mayUseReserve || record.deleted });

@@ -1,11 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { parseRecord } from '@evenkeel/core/schemas/parseRecord';
-import { fieldOf, isSameValue, THE_REST } from '@evenkeel/core/sync/answers';
+import { ENVELOPE, fieldOf, isSameValue, THE_REST } from '@evenkeel/core/sync/answers';
 import { aboutEntity } from '@evenkeel/core/sync/entities';
-import { wholePatch } from '@evenkeel/core/sync/patches';
+import { wholePatch, withStoredDetails } from '@evenkeel/core/sync/patches';
 import * as z from 'zod';
-
-const FILING = ['id', 'date', 'updatedAt', 'changedAt', 'deleted'];
 
 const noteEditsSchema = z.object({ replaced: z.array(z.string().regex(/^n\d{1,10}$/)) });
 
@@ -48,7 +46,7 @@ export function readPatch(entity, { noteEdits, ...input }, stored) {
 		fields = namedFields(entity, changedAt).filter(
 			(field) => Object.hasOwn(input, field) || Object.hasOwn(changedAt, field),
 		);
-	fields = [...fields, ...FILING];
+	fields = [...fields, ...ENVELOPE];
 
 	// A time for the rest would claim stored answers too, so such a record must stand alone.
 	const completed =
@@ -62,5 +60,7 @@ export function readPatch(entity, { noteEdits, ...input }, stored) {
 	const replaced = noteEdits && noteEditsSchema.safeParse(noteEdits).data?.replaced;
 	if (!replaced && record.updatedAt < rest?.updatedAt) return { patch: rest, keepsLostNotes: false };
 	const replacedNotes = (replaced || []).map((fingerprint) => `note~${fingerprint}`);
-	return { patch: wholePatch(entity, record, { fields, replacedNotes }), keepsLostNotes: Boolean(replaced) };
+	// A download that is sent back held every detail, so what it lacks was removed.
+	const whole = rest && !isStale ? withStoredDetails(entity, record, rest) : record;
+	return { patch: wholePatch(entity, whole, { fields, replacedNotes }), keepsLostNotes: Boolean(replaced) };
 }

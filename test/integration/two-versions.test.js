@@ -8,7 +8,7 @@ import { syncTransport } from '@/api/sync';
 import { readEntities } from '@/services/transfer/readEntities';
 import { saveImport } from '@/services/transfer/saveImport';
 import { nextVersion } from '../support/nextVersion.js';
-import { aCheckIn } from '../support/records.js';
+import { aCheckIn, aTreatment } from '../support/records.js';
 import { startTwoPhones, syncInTurn } from '../support/syncingPhone.js';
 import { MINUTE_MS, startSyncServer } from '../support/syncServer.js';
 import * as thisVersion from '../support/thisVersion.js';
@@ -46,6 +46,24 @@ test('a 1.0.0 phone, which sends whole records, wins with what it knows and leav
 	const [{ energy, triggers, alcohol }] = await newer.diary.read('checkIns');
 	assert.deepEqual([energy, triggers, alcohol], [2, { stress: true }, false]);
 	assert.deepEqual(await newer.valuesOf('savedNotes', 'text'), ['Unseen']);
+});
+
+test('a 1.0.0 phone edits a treatment, and a dose change keeps the reason that it cannot read', async () => {
+	const [older, newer] = await startTwoPhones(server);
+	const [raised, lowered] = [
+		{ date: '2026-11-05', dose: '2 pumps' },
+		{ date: '2026-11-08', dose: '1 pump' },
+	];
+	const doseChanges = [raised, lowered].map((change) => ({ ...change, reason: 'Headaches' }));
+	await newer.diary.save('treatments', [aTreatment('Gel', { doseChanges })]).then(newer.sync);
+
+	const updatedAt = new Date(server.clock.now() + MINUTE_MS).toISOString();
+	const edited = aTreatment('Gel', { doseChanges: [{ ...raised, dose: '3 pumps' }], updatedAt });
+	await syncTransport(older.client).push({ treatments: [edited] }, '0');
+	await newer.sync();
+	assert.deepEqual(await newer.valuesOf('treatments', 'doseChanges'), [
+		[{ ...raised, dose: '3 pumps', reason: 'Headaches' }],
+	]);
 });
 
 test('an older app that pulled a newer entity has it once upgraded, with no network', async () => {
@@ -91,6 +109,24 @@ test('what a 1.0.0 server drops without a word stays queued, and goes up once th
 
 	await syncInTurn(phone, other);
 	assert.deepEqual(await other.valuesOf('walks', 'minutes'), [20]);
+});
+
+test('a reworded note leaves the queue when a 1.0.0 server sends it back without its times', async () => {
+	const [phone] = await startTwoPhones(server);
+	await phone.checkIn({ note: 'Tired' }).then(phone.sync);
+	await phone.checkIn({ note: 'Rested' });
+	const { push, pull } = syncTransport(phone.client);
+	await thisVersion.syncOnce(phone.diary, {
+		push: (...call) => push(...call).then(({ stored, ...reply }) => reply),
+		async pull(...call) {
+			const page = await pull(...call);
+			return { ...page, checkIns: page.checkIns.map(({ changedAt, ...checkIn }) => checkIn) };
+		},
+	});
+	assert.deepEqual(
+		[await phone.diary.outbox.list(), await phone.valuesOf('checkIns', 'note')],
+		[[], ['Rested']],
+	);
 });
 
 test("an older app's backup, and the server's, restore newer fields, choices and entities", async () => {
