@@ -28,8 +28,6 @@ const withoutExtension = (file = '') => file.replace(/\.\w+$/, '');
 const ZOD_TRANSLATIONS = withoutExtension(require.resolve('zod/v4/locales'));
 
 function resolveRequest(context, moduleName, platform) {
-	// An optional dependency of react-native-calendars, for an agenda that the app does not show.
-	if (moduleName === 'moment') return EMPTY;
 	// The app imports it and its resolvers require it, which would bundle two copies.
 	if (moduleName === 'react-hook-form')
 		return context.resolveRequest({ ...context, isESMImport: true }, moduleName, platform);

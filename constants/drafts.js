@@ -2,3 +2,8 @@
 export const checkInDraftName = (date) => `draft:${date}`;
 
 export const REPORT_DRAFT = 'draft:report';
+
+export const ONBOARDING_DRAFT = 'draft:onboarding';
+
+/** The dates whose check-ins have a draft. */
+export const UNFINISHED_DATES = 'draft:dates';

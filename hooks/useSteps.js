@@ -10,5 +10,5 @@ export function useSteps(firstStep) {
 		scroller?.scrollTo({ y: 0, animated: false });
 	}
 
-	return { step, goToStep, scrollProps: { ref: setScroller } };
+	return { step, goToStep, scroller, scrollProps: { ref: setScroller } };
 }

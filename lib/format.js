@@ -1,13 +1,14 @@
 import { localTime } from '@evenkeel/core/dates';
 
 // Dates and times in her locale. A YYYY-MM-DD parses as UTC midnight, so it is also written in UTC.
+// Months and years are Gregorian, as the grid is, also where her locale has a calendar of its own.
 // Formatters are kept, which date-fns's intlFormat does not do (docs/speed.md#dates).
 const formatters = new Map();
 
 function write(value, options) {
 	const key = JSON.stringify(options);
 	if (!formatters.has(key))
-		formatters.set(key, new Intl.DateTimeFormat(undefined, { timeZone: 'UTC', ...options }));
+		formatters.set(key, new Intl.DateTimeFormat(undefined, { timeZone: 'UTC', calendar: 'gregory', ...options }));
 	return formatters.get(key).format(new Date(value));
 }
 
@@ -28,6 +29,9 @@ export const dayOfMonth = (date) => Number(date.slice(8));
 
 /** "November 2026", from a YYYY-MM. */
 export const monthTitle = (month) => write(`${month}-01`, { year: 'numeric', month: 'long' });
+
+/** "Nov 2026" */
+export const monthAndYear = (date) => write(date, { year: 'numeric', month: 'short' });
 
 /** "Sun" for 0. The 4th of January 1970 was a Sunday. */
 export const weekdayName = (weekday) => write(Date.UTC(1970, 0, 4 + weekday), { weekday: 'short' });

@@ -23,6 +23,15 @@ export function openLocalValues(disk, state, now) {
 		/** Null removes the value. */
 		set: (name, value) => disk.writing(() => write(name, value)),
 
+		/** Sets a value to `revise(stored)`, with no other write in between. It resolves to what was stored. */
+		update: (name, revise) =>
+			disk.writing(async () => {
+				const stored = await get(name).catch(() => null);
+				const value = revise(stored);
+				if (value !== stored) await write(name, value);
+				return stored;
+			}),
+
 		/** Catches up with a stored value that another tab has written. */
 		async reload(storedName) {
 			const name = storedName.slice(PREFIX.length);

@@ -1,1 +1,1 @@
-export { default } from '@/components/profile/SymptomsSheet';
+export { SymptomsSheet as default } from '@/components/lists/ListSheet';

@@ -1,36 +1,47 @@
-import { markInWords } from '@evenkeel/core/diary/calendarMarks';
+import { levelWords, markInWords } from '@evenkeel/core/diary/calendarMarks';
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import DayCell from '@/components/calendar/DayCell';
 import DayMark from '@/components/calendar/DayMark';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { cn } from '@/lib/cn';
+import { NOT_RECORDED } from '@/constants/wording';
 import { dayOfMonth, longDay } from '@/lib/format';
 
-export default function CalendarDay({ date, today, mark }) {
+/** With a filter, the dots and the tint speak for that subject alone. */
+const filtered = (mark) => ({ isCheckedIn: Number.isInteger(mark?.level), dots: mark?.level ?? 0 });
+
+const subjectInBrief = (subject, mark) =>
+	`, ${subject.name}: ${(levelWords(subject)[mark?.level] ?? NOT_RECORDED).toLowerCase()}`;
+
+export default function CalendarDay({ date, today, mark, subject, isLoading }) {
+	const shown = subject ? filtered(mark) : mark;
 	// After a flight west, a day that she has logged can lie ahead of her.
-	const isOutOfReach = date > today && !mark;
+	const isToCome = date > today && !mark;
+	const blank = isToCome || isLoading ? 'plain' : 'unrecorded';
 	return (
 		<Pressable
 			role="button"
-			aria-label={`${longDay(date)}, ${markInWords(mark)}`}
-			disabled={isOutOfReach}
+			aria-label={`${longDay(date)}, ${markInWords(mark)}${subject ? subjectInBrief(subject, mark) : ''}`}
 			onPress={() => router.navigate(`/day/${date}`)}
-			className={cn(
-				'min-h-[58px] w-full items-center gap-0.5 rounded-lg border pt-1 active:opacity-60',
-				date === today ? 'border-primary bg-accent' : 'border-card bg-card',
-				isOutOfReach && 'opacity-40',
-			)}
+			className="flex-1 active:opacity-60"
 		>
-			<Text variant="dayNumber" className={date === today && 'font-strong'}>
-				{dayOfMonth(date)}
-			</Text>
-			<DayMark {...mark} />
-			<View className="h-4 flex-row items-center">
-				{mark?.hasPeriod && <Icon name="droplet" size={13} color="period" />}
-				{mark?.hasTreatmentEvent && <Icon name="flag" size={13} color="foreground" />}
-			</View>
+			<DayCell
+				level={shown?.isCheckedIn ? shown.dots : blank}
+				isToday={date === today}
+				className="m-0.5 min-h-[50px] gap-0.5 rounded-md pb-1"
+			>
+				<Text variant="dayNumber" className={isToCome ? 'text-muted-foreground' : 'font-strong'}>
+					{dayOfMonth(date)}
+				</Text>
+				<DayMark {...shown} />
+			</DayCell>
+			{mark?.hasTreatmentEvent && (
+				<View className="absolute -top-0.5 right-0 rounded-full bg-treatment p-[3px]">
+					<Icon name="flag" size={9} color="card" />
+				</View>
+			)}
 		</Pressable>
 	);
 }

@@ -1,3 +1,4 @@
+import { useDraftRemoval } from '@/hooks/checkIn/useDraftRemoval';
 import { entryRefusal } from '@evenkeel/core/diary/checkIns';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -6,7 +7,7 @@ import CheckInDetails from '@/components/calendar/CheckInDetails';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { Field } from '@/components/ui/field';
+import { Section } from '@/components/ui/section';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useCheckIn } from '@/hooks/diary/useDay';
@@ -15,6 +16,7 @@ import { useRemoval } from '@/hooks/diary/useRemoval';
 export default function DayCheckIn({ date, today }) {
 	const checkIn = useCheckIn(date);
 	const remove = useRemoval('checkIns', 'Check-in deleted');
+	const draft = useDraftRemoval(date);
 	const [isConfirming, setIsConfirming] = useState(false);
 	const refusal = entryRefusal(date, today);
 	const openForm = () => router.navigate(`/check-in/${date}`);
@@ -22,11 +24,12 @@ export default function DayCheckIn({ date, today }) {
 	function confirmRemoval() {
 		setIsConfirming(false);
 		remove(checkIn);
+		draft.remove();
 	}
 
 	if (checkIn === undefined) return <Skeleton cards={1} />;
 	return (
-		<Field label="Check-in">
+		<Section title="Check-in">
 			{checkIn ? (
 				<>
 					<CheckInDetails checkIn={checkIn} />
@@ -53,6 +56,6 @@ export default function DayCheckIn({ date, today }) {
 					{!refusal && <Button onPress={openForm}>Add a check-in</Button>}
 				</Card>
 			)}
-		</Field>
+		</Section>
 	);
 }

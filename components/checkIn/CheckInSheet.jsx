@@ -9,17 +9,21 @@ import { longDay } from '@/lib/format';
 
 export default function CheckInSheet({ date, repeat }) {
 	const start = useCheckInStart(date);
-	const removeDraft = useDraftRemoval(date);
-	const [hasRestarted, setHasRestarted] = useState(false);
+	const [restart, setRestart] = useState(null);
+	const { remove, removeWithUndo } = useDraftRemoval(date, (draft) =>
+		setRestart((last) => ({ draft, count: (last?.count ?? 0) + 1 })),
+	);
 
 	if (start && !start.refusal) {
+		const { draft } = restart ?? start;
+		const wantsRepeat = Boolean(draft?.isRepeat) || (repeat && !restart);
 		return (
 			<CheckInSteps
-				key={hasRestarted}
-				start={hasRestarted ? { ...start, draft: null } : start}
-				repeat={repeat && Boolean(start.dayBefore)}
-				onDiscard={removeDraft}
-				onRestart={() => removeDraft().then(() => setHasRestarted(true))}
+				key={restart?.count}
+				start={{ ...start, draft }}
+				isRepeat={wantsRepeat && !start.saved && Boolean(start.dayBefore)}
+				onDiscard={remove}
+				onRestart={removeWithUndo}
 			/>
 		);
 	}

@@ -1,10 +1,11 @@
-import WrongClockNotice from '@/components/sync/WrongClockNotice';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import DraftNotice from '@/components/checkIn/DraftNotice';
 import MoodStep from '@/components/checkIn/MoodStep';
+import NoteField from '@/components/checkIn/NoteField';
 import RepeatNotice from '@/components/checkIn/RepeatNotice';
 import SleepStep from '@/components/checkIn/SleepStep';
 import SymptomsStep from '@/components/checkIn/SymptomsStep';
+import WrongClockNotice from '@/components/sync/WrongClockNotice';
 import { LeaveQuestion } from '@/components/ui/leave-question';
 import { Failure } from '@/components/ui/notice';
 import { Segments } from '@/components/ui/segments';
@@ -21,28 +22,33 @@ import { showToast } from '@/lib/toast';
 const STEPS = optionsOf(['Sleep', 'Mood', 'Symptoms']);
 const LAST_STEP = STEPS.length - 1;
 
-export default function CheckInSteps({ start, repeat, onDiscard, onRestart }) {
-	const firstStep = repeat ? LAST_STEP : 0;
-	const { step, goToStep, scrollProps } = useSteps(firstStep);
-	const { isClosing, close } = useClosing();
-	const { form, offered, healthHours, save, isSaving, error } = useCheckInForm(start, {
-		repeat,
-		onSaved() {
-			showToast('Check-in saved');
-			close();
-		},
-	});
-	const [isEdit] = useState(Boolean(start.saved));
-	const [hasChanges, setHasChanges] = useState(Boolean(start.draft));
-	useEffect(
-		() =>
-			form.subscribe({ formState: { values: true }, callback: ({ name }) => name && setHasChanges(true) }),
-		[form],
-	);
+// Of all that the form can hold, only the note can be refused.
+const isAboutNote = (error) => error?.code === 'invalid';
 
-	// Only the note can be refused, so that is where she is taken.
-	const saveFromAnyStep = () =>
-		save().then(() => form.getFieldState('note').invalid && step !== LAST_STEP && goToStep(LAST_STEP));
+export default function CheckInSteps({ start, isRepeat, onDiscard, onRestart }) {
+	const { date, saved, draft } = start;
+	const isEdit = Boolean(saved);
+	const isFreshCopy = isRepeat && !draft?.isRepeat;
+	const firstStep = isFreshCopy ? LAST_STEP : (draft?.step ?? 0);
+	const { step, goToStep, scroller, scrollProps } = useSteps(firstStep);
+	const { isClosing, close } = useClosing();
+	const { form, questions, repeated, healthHours, hasChanges, save, isSaving, error, clearError } =
+		useCheckInForm(start, {
+			isRepeat,
+			step,
+			onSaved() {
+				showToast('Check-in saved');
+				close();
+			},
+			onFailure: (failure) => isAboutNote(failure) && step !== LAST_STEP && goToStep(LAST_STEP),
+		});
+
+	const showsNoteError = isAboutNote(error) && step === LAST_STEP;
+	const revealNote = () => showsNoteError && scroller?.scrollToEnd({ animated: false });
+	useEffect(() => {
+		if (showsNoteError) scroller?.scrollToEnd({ animated: false });
+	}, [showsNoteError, error, scroller]);
+
 	// A new check-in saved early would answer "no" to symptoms that she was never shown.
 	const canSave = !isSaving && (step === LAST_STEP || isEdit);
 	const footer = (
@@ -62,11 +68,12 @@ export default function CheckInSteps({ start, repeat, onDiscard, onRestart }) {
 	return (
 		<Sheet
 			title="Check-in"
-			subtitle={longDay(start.date)}
-			onSave={saveFromAnyStep}
+			subtitle={longDay(date)}
+			onSave={save}
 			canSave={canSave}
 			footer={footer}
-			scrollProps={scrollProps}
+			className="gap-4 pt-1"
+			scrollProps={showsNoteError ? { ...scrollProps, onContentSizeChange: revealNote } : scrollProps}
 		>
 			<WrongClockNotice isBrief />
 			{isEdit ? (
@@ -74,15 +81,18 @@ export default function CheckInSteps({ start, repeat, onDiscard, onRestart }) {
 			) : (
 				<StepProgress step={step} count={STEPS.length} />
 			)}
-			{start.draft && step === firstStep && <DraftNotice isEdit={isEdit} onRestart={onRestart} />}
-			{step === 0 && (
-				<SleepStep form={form} date={start.date} dayBefore={start.dayBefore} healthHours={healthHours} />
-			)}
+			{draft && !isFreshCopy && step === firstStep && <DraftNotice isEdit={isEdit} onRestart={onRestart} />}
+			{step === 0 && <SleepStep form={form} start={start} healthHours={healthHours} />}
 			{step === 1 && <MoodStep form={form} />}
-			{step === 2 && repeat && <RepeatNotice form={form} healthHours={healthHours} />}
-			{step === 2 && <SymptomsStep form={form} offered={offered} />}
+			{step === LAST_STEP && (
+				<>
+					{repeated && <RepeatNotice form={form} repeated={repeated} healthHours={healthHours} />}
+					<SymptomsStep form={form} date={date} saved={saved} questions={questions} />
+					<NoteField form={form} onType={showsNoteError ? clearError : undefined} />
+				</>
+			)}
 			{/* A new check-in waits as a draft. An edit left that way would look saved, so she is asked. */}
-			<LeaveQuestion hasChanges={isEdit && hasChanges && !isClosing} onDiscard={onDiscard} />
+			{isEdit && <LeaveQuestion hasChanges={hasChanges && !isClosing} onDiscard={onDiscard} />}
 		</Sheet>
 	);
 }

@@ -7,7 +7,7 @@ export default function DraftNotice({ isEdit, onRestart }) {
 			icon="edit-2"
 			message={isEdit ? 'This shows changes that you have not saved.' : 'Your answers so far were kept.'}
 		>
-			<Button variant="outline" className="mt-1" onPress={onRestart}>
+			<Button variant="ghost" size="small" className="-my-2 ml-4 self-start" onPress={onRestart}>
 				{isEdit ? 'Go back to what I saved' : 'Start again'}
 			</Button>
 		</Notice>

@@ -1,8 +1,8 @@
 import { MOOD_TAGS, MOODS } from '@evenkeel/core/diary/vocabulary';
 import { useWatch } from 'react-hook-form';
-import ScaleList from '@/components/checkIn/ScaleList';
+import ScaleTiles from '@/components/checkIn/ScaleTiles';
 import { ChipToggles } from '@/components/ui/chip';
-import { Field } from '@/components/ui/field';
+import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { optionsOf } from '@/lib/options';
 
@@ -13,15 +13,15 @@ export default function MoodStep({ form }) {
 	return (
 		<>
 			<Text variant="question">How has your mood been?</Text>
-			<ScaleList form={form} name="mood" label="Mood" words={MOODS} />
-			<Field label="Any of these too?">
+			<ScaleTiles form={form} name="mood" label="Mood" scale="mood" words={MOODS} />
+			<Section title="Any of these too?">
 				<ChipToggles
 					label="Feelings"
 					options={TAG_OPTIONS}
 					values={moodTags}
 					onChange={(tags) => form.setValue('moodTags', tags)}
 				/>
-			</Field>
+			</Section>
 		</>
 	);
 }

@@ -2,21 +2,18 @@ import { SLEEP_QUALITIES } from '@evenkeel/core/diary/vocabulary';
 import { LIMITS } from '@evenkeel/core/limits';
 import { counted } from '@evenkeel/core/words';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import LastEvening from '@/components/checkIn/LastEvening';
-import ScaleList from '@/components/checkIn/ScaleList';
-import { Button } from '@/components/ui/button';
-import { Field } from '@/components/ui/field';
-import { Stepper } from '@/components/ui/stepper';
+import ScaleTiles from '@/components/checkIn/ScaleTiles';
+import { List } from '@/components/ui/list';
+import { StepperRow } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
-import { NOT_RECORDED } from '@/constants/wording';
+import { subjectOf } from '@/lib/subjects';
 
 const USUAL_HOURS = 7;
 
-const describeHours = (hours) => (hours === null ? NOT_RECORDED : counted(hours, 'hour'));
-
-export default function SleepStep({ form, date, dayBefore, healthHours }) {
-	const enteredHours = useWatch({ control: form.control, name: 'sleepHours' });
-	const sleepHours = healthHours ?? enteredHours;
+export default function SleepStep({ form, start: { date, dayBefore, lastNight }, healthHours }) {
+	const [enteredHours, timesWoken] = useWatch({ control: form.control, name: ['sleepHours', 'timesWoken'] });
 
 	function setHours(hours) {
 		form.setValue('sleepHours', hours);
@@ -27,29 +24,39 @@ export default function SleepStep({ form, date, dayBefore, healthHours }) {
 	return (
 		<>
 			<Text variant="question">How did you sleep?</Text>
-			<ScaleList form={form} name="sleepQuality" label="Sleep quality" words={SLEEP_QUALITIES} />
-			<Field label="Hours asleep, if you know">
-				<Stepper
-					label="hours"
-					value={sleepHours}
-					onChange={setHours}
-					describe={describeHours}
-					min={0}
-					max={LIMITS.sleepHours}
-					step={0.5}
-					start={USUAL_HOURS}
-				/>
+			<View className="gap-2">
+				<ScaleTiles form={form} name="sleepQuality" label="Sleep quality" scale="sleep" words={SLEEP_QUALITIES} />
+				<List>
+					<StepperRow
+						{...subjectOf('sleepHours')}
+						title="Hours asleep"
+						label="hours"
+						value={healthHours ?? enteredHours}
+						onChange={setHours}
+						describe={(hours) => counted(hours, 'hour')}
+						min={0}
+						max={LIMITS.sleepHours}
+						step={0.5}
+						start={USUAL_HOURS}
+					/>
+					<StepperRow
+						{...subjectOf('timesWoken')}
+						title="Times woken"
+						label="times woken"
+						value={timesWoken ?? null}
+						onChange={(times) => form.setValue('timesWoken', times)}
+						describe={(times) => counted(times, 'time')}
+						min={0}
+						max={LIMITS.timesWoken}
+						start={1}
+						lowStart={0}
+					/>
+				</List>
 				{healthHours !== null && (
-					<Text variant="caption" className="text-center">
-						From your health data. Change it if it looks wrong.
-					</Text>
+					<Text variant="caption">From your health data. Change it if it looks wrong.</Text>
 				)}
-				{sleepHours !== null && (
-					<Button variant="ghost" className="self-center" onPress={() => setHours(null)}>
-						Clear hours
-					</Button>
-				)}
-			</Field>
+				{lastNight && <Text variant="caption">{lastNight.sentence}</Text>}
+			</View>
 			{dayBefore && <LastEvening form={form} date={date} dayBefore={dayBefore} />}
 		</>
 	);

@@ -1,13 +1,13 @@
 import DoseList from '@/components/doses/DoseList';
-import { Field } from '@/components/ui/field';
+import { Section } from '@/components/ui/section';
 import { useDosesOn } from '@/hooks/doses/useDoses';
 
 export default function DayDoses({ date, today }) {
 	const day = useDosesOn(date);
 	if (!day || date > today) return null;
 	return (
-		<Field label="Doses">
+		<Section title="Doses">
 			<DoseList {...day} date={date} isFillingIn={date < today} />
-		</Field>
+		</Section>
 	);
 }

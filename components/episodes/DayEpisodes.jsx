@@ -3,10 +3,10 @@ import { entryRefusal } from '@evenkeel/core/diary/checkIns';
 import { AFTER_RATINGS, EPISODE_TYPES } from '@evenkeel/core/diary/vocabulary';
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/button';
-import { Field } from '@/components/ui/field';
+import { Section } from '@/components/ui/section';
 import { IconButton } from '@/components/ui/icon-button';
 import { List, Row } from '@/components/ui/list';
-import { EPISODE_ICONS } from '@/constants/episodes';
+import { subjectOf } from '@/lib/subjects';
 import { useEpisodesOn } from '@/hooks/diary/useDay';
 import { useRemoval } from '@/hooks/diary/useRemoval';
 import { useTimeZone, useToday } from '@/hooks/useClock';
@@ -31,7 +31,7 @@ export default function DayEpisodes({ date }) {
 	if (!episodes) return null;
 
 	return (
-		<Field label="Episodes">
+		<Section title="Episodes">
 			<List>
 				{episodes.length === 0 && <Row title="None logged" />}
 				{episodes.map((episode) => {
@@ -40,7 +40,7 @@ export default function DayEpisodes({ date }) {
 					return (
 						<Row
 							key={episode.id}
-							icon={EPISODE_ICONS[episode.type]}
+							{...subjectOf(episode.type)}
 							title={name}
 							detail={[time, describeCooldown(episode)].filter(Boolean).join('\n')}
 						>
@@ -60,6 +60,6 @@ export default function DayEpisodes({ date }) {
 					Add episodes
 				</Button>
 			)}
-		</Field>
+		</Section>
 	);
 }

@@ -1,3 +1,4 @@
+import AnswersForYou from '@/components/library/AnswersForYou';
 import { safetyReply } from '@evenkeel/core/assistant/safetyReply';
 import { triage } from '@evenkeel/core/assistant/triage';
 import { TOPICS } from '@evenkeel/core/library/articles';
@@ -107,6 +108,7 @@ export default function LibraryScreen() {
 						title="Short answers, with their sources"
 						detail="The library is free, and works without a connection."
 					/>
+					<AnswersForYou />
 					<Topics />
 				</>
 			)}

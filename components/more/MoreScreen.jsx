@@ -1,3 +1,4 @@
+import TrendsTile from '@/components/more/TrendsTile';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import LibraryTile from '@/components/more/LibraryTile';
@@ -19,6 +20,7 @@ export default function MoreScreen() {
 			<View className="gap-2">
 				<TileRow>
 					<TreatmentsTile />
+					<TrendsTile />
 					<PeriodsTile />
 					<LibraryTile />
 				</TileRow>

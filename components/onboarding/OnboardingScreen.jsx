@@ -1,29 +1,46 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
+import ListChooser from '@/components/lists/ListChooser';
 import MissingAnswer from '@/components/onboarding/MissingAnswer';
 import RoutineStep from '@/components/onboarding/RoutineStep';
 import StageStep from '@/components/onboarding/StageStep';
-import SymptomChooser from '@/components/profile/SymptomChooser';
+import { Seascape, useIsBoatBelow } from '@/components/ui/art/seascape';
 import { Failure } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { Skeleton } from '@/components/ui/skeleton';
 import { StepButtons } from '@/components/ui/step-buttons';
 import { StepProgress } from '@/components/ui/step-progress';
 import { Text } from '@/components/ui/text';
-import { useOnboarding } from '@/hooks/useOnboarding';
+import { ONBOARDING_DRAFT } from '@/constants/drafts';
+import { useLocalValue } from '@/hooks/diary/useLocalValue';
+import { useOnboarding } from '@/hooks/onboarding/useOnboarding';
 import { useSteps } from '@/hooks/useSteps';
 
 const STEPS = [
-	{ title: 'Where are you now?', lead: 'Pick whichever is closest.' },
-	{
-		title: 'What would you like to track?',
-		lead: 'These appear in your check-in. You can change them any time.',
-	},
-	{ title: 'Make it easy', lead: 'All of this is optional.' },
+	{ title: 'Where are you now?', lead: 'Pick whichever is closest.', sky: 'day' },
+	{ title: 'What would you like to track?', lead: 'You can change these any time.', sky: 'day' },
+	{ title: 'Make it easy', lead: 'All of this is optional.', sky: 'evening' },
 ];
 
-export default function OnboardingScreen() {
-	const { step, goToStep, scrollProps } = useSteps(0);
-	const { form, symptoms, changeSymptom, hasAnsweredStage, finish, isFinishing, error } = useOnboarding();
+function StepHeading({ step }) {
+	const { title, lead, sky } = STEPS[step];
+	const isBoatBelow = useIsBoatBelow();
+	return (
+		<Seascape time={sky}>
+			<View className={isBoatBelow ? 'gap-1' : 'min-h-[120px] gap-1 pr-[120px]'}>
+				<View className="mb-3 w-28">
+					<StepProgress step={step} count={STEPS.length} />
+				</View>
+				<Text variant="heading">{title}</Text>
+				<Text>{lead}</Text>
+			</View>
+		</Seascape>
+	);
+}
+
+function Steps({ draft }) {
+	const { step, goToStep, scrollProps } = useSteps(draft?.step ?? 0);
+	const { form, symptomList, hasAnsweredStage, finish, isFinishing, error } = useOnboarding(draft, step);
 	const chooser = useRef(null);
 	const [wasHeldBack, setWasHeldBack] = useState(false);
 
@@ -49,15 +66,22 @@ export default function OnboardingScreen() {
 	);
 
 	return (
-		<Screen edges={['top', 'bottom']} roomy footer={footer} scrollProps={scrollProps}>
-			<StepProgress step={step} count={STEPS.length} />
-			<View className="gap-1">
-				<Text variant="heading">{STEPS[step].title}</Text>
-				<Text variant="muted">{STEPS[step].lead}</Text>
-			</View>
+		<Screen sky edges={['bottom']} footer={footer} scrollProps={scrollProps}>
+			<StepHeading step={step} />
 			{step === 0 && <StageStep form={form} />}
-			{step === 1 && <SymptomChooser ref={chooser} symptoms={symptoms} onChange={changeSymptom} />}
+			{step === 1 && <ListChooser ref={chooser} list={symptomList} />}
 			{step === 2 && <RoutineStep />}
 		</Screen>
+	);
+}
+
+export default function OnboardingScreen() {
+	const draft = useLocalValue(ONBOARDING_DRAFT);
+	return draft === undefined ? (
+		<Screen edges={['top', 'bottom']}>
+			<Skeleton />
+		</Screen>
+	) : (
+		<Steps draft={draft} />
 	);
 }

@@ -1,14 +1,14 @@
 import { DISCLAIMER } from '@evenkeel/core/diary/vocabulary';
 import ReminderFields from '@/components/reminders/ReminderFields';
 import HealthLinkFields from '@/components/sleep/HealthLinkFields';
-import { Notice } from '@/components/ui/notice';
+import { PromptCard } from '@/components/ui/prompt-card';
 
 export default function RoutineStep() {
 	return (
 		<>
+			<PromptCard icon="heart" tone="period" title="A diary, not a doctor" message={DISCLAIMER} />
 			<ReminderFields />
 			<HealthLinkFields />
-			<Notice icon="heart" title="A diary, not a doctor" message={DISCLAIMER} />
 		</>
 	);
 }

@@ -1,3 +1,4 @@
+import TrendsRow from '@/components/trends/TrendsRow';
 import { WINDOWS, windowsFor } from '@evenkeel/core/patterns/rules';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -38,6 +39,7 @@ export default function PatternsScreen() {
 		<Screen>
 			<Segments asTabs label="How far back" options={options} value={window} onChange={setWindow} />
 			{open.includes(window) ? <WindowPatterns window={window} /> : <Upsell window={window} />}
+			<TrendsRow />
 		</Screen>
 	);
 }

@@ -1,3 +1,4 @@
+import GoalField from '@/components/profile/GoalField';
 import { bleedingConcerns } from '@evenkeel/core/bleeding/concerns';
 import { lastPeriodChange, saysPeriodsEnded } from '@evenkeel/core/bleeding/datedFacts';
 import { router } from 'expo-router';
@@ -53,6 +54,7 @@ export default function AboutYouScreen() {
 			)}
 			<BirthYearField />
 			<MedicalContextField />
+			<GoalField />
 		</Screen>
 	);
 }

@@ -30,6 +30,12 @@ export default function DiarySection() {
 					onPress={() => router.navigate('/more/symptoms')}
 				/>
 				<ActionRow
+					icon="tag"
+					title="Triggers"
+					detail="Such as stress or spicy food"
+					onPress={() => router.navigate('/triggers')}
+				/>
+				<ActionRow
 					icon="user"
 					tone="period"
 					title="About you"

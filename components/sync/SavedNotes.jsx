@@ -3,7 +3,7 @@ import { joinNotes } from '@evenkeel/core/sync/notes';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Field } from '@/components/ui/field';
+import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useCheckIn } from '@/hooks/diary/useDay';
 import { useRecords } from '@/hooks/diary/useRecords';
@@ -18,8 +18,8 @@ export default function SavedNotes({ date }) {
 
 	if (!savedNotes?.length) return null;
 	return (
-		<Field
-			label={savedNotes.length > 1 ? 'Saved notes' : 'Saved note'}
+		<Section
+			title={savedNotes.length > 1 ? 'Saved notes' : 'Saved note'}
 			hint="This day was changed in two places. The later change was kept, and your words from the other are here."
 		>
 			{savedNotes.map((savedNote) => (
@@ -41,6 +41,6 @@ export default function SavedNotes({ date }) {
 					</View>
 				</Card>
 			))}
-		</Field>
+		</Section>
 	);
 }

@@ -1,4 +1,4 @@
-import { addDays, localTime } from '@evenkeel/core/dates';
+import { addDays } from '@evenkeel/core/dates';
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -6,33 +6,21 @@ import { IconDisc } from '@/components/ui/icon-disc';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useCheckIn } from '@/hooks/diary/useDay';
-import { useClockValue } from '@/hooks/useClock';
+import { useDraft } from '@/hooks/checkIn/useDrafts';
 
 const open = (date, query = '') => router.navigate(`/check-in/${date}${query}`);
 
-/** A quicker way than starting afresh. After midnight, the day that she means may be the one just gone. */
+/** A quicker way than starting afresh. After midnight or a night shift, she may mean the day just gone. */
 function Shortcut({ today, hasYesterday }) {
-	const isSmallHours = useClockValue(({ now, timeZone }) => localTime(now, timeZone) < '05:00');
-	if (!hasYesterday && !isSmallHours) return null;
-	return hasYesterday ? (
+	return (
 		<Button
 			variant="ghost"
 			size="small"
-			icon="repeat"
+			icon={hasYesterday ? 'repeat' : 'corner-up-left'}
 			className="-my-2"
-			onPress={() => open(today, '?repeat=1')}
+			onPress={() => (hasYesterday ? open(today, '?repeat=1') : open(addDays(today, -1)))}
 		>
-			Same as yesterday
-		</Button>
-	) : (
-		<Button
-			variant="ghost"
-			size="small"
-			icon="moon"
-			className="-my-2"
-			onPress={() => open(addDays(today, -1))}
-		>
-			Add yesterday instead
+			{hasYesterday ? 'Same as yesterday' : 'Add yesterday instead'}
 		</Button>
 	);
 }
@@ -40,6 +28,7 @@ function Shortcut({ today, hasYesterday }) {
 export default function CheckInPrompt({ today }) {
 	const checkIn = useCheckIn(today);
 	const yesterday = useCheckIn(addDays(today, -1));
+	const draft = useDraft(today);
 	if (checkIn === undefined || yesterday === undefined) return <Skeleton cards={1} />;
 
 	if (checkIn) {
@@ -60,6 +49,11 @@ export default function CheckInPrompt({ today }) {
 			<Text variant="title" className="text-xl">
 				How are you today?
 			</Text>
+			{draft && (
+				<Text variant="muted" className="-mt-2">
+					You made a start. Carry on where you left off.
+				</Text>
+			)}
 			<Button onPress={() => open(today)}>Check in</Button>
 			<Shortcut today={today} hasYesterday={Boolean(yesterday)} />
 		</Card>

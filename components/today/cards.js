@@ -1,3 +1,8 @@
+import UnfinishedCheckIn from '@/components/checkIn/UnfinishedCheckIn';
+import GoalCard from '@/components/onboarding/GoalCard';
+import QuestionsOffer from '@/components/onboarding/QuestionsOffer';
+import { useUnfinishedCheckIn } from '@/hooks/checkIn/useDrafts';
+import { useGoalCard, useQuestionsOffer } from '@/hooks/onboarding/useWelcomeCards';
 import RecentConcerns from '@/components/bleeding/RecentConcerns';
 import DueDoses from '@/components/doses/DueDoses';
 import LowSupplies from '@/components/doses/LowSupplies';
@@ -22,6 +27,8 @@ const everyDay = () => true;
 export const CARDS = [
 	todayCard('seeADoctor', 'safety', useUnseenConcerns, RecentConcerns),
 	todayCard('checkIn', 'checkIn', everyDay, CheckInPrompt),
+	todayCard('unfinishedCheckIn', 'unfinished', useUnfinishedCheckIn, UnfinishedCheckIn),
+	todayCard('questions', 'offer', useQuestionsOffer, QuestionsOffer),
 	todayCard('treatmentCautions', 'safety', useNewCautions, Cautions),
 	todayCard('dueDoses', 'due', useDueDoses, DueDoses),
 	todayCard('lowSupplies', 'timely', useLowSupplies, LowSupplies),
@@ -30,4 +37,5 @@ export const CARDS = [
 	todayCard('headsUp', 'headsUp', useHeadsUp, HeadsUp),
 	todayCard('week', 'week', everyDay, YourWeek),
 	todayCard('trial', 'ongoing', useCurrentTrial, TrialCard),
+	todayCard('goal', 'ongoing', useGoalCard, GoalCard),
 ];

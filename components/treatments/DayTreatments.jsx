@@ -1,5 +1,5 @@
 import { eventInWords } from '@/components/treatments/treatmentWords';
-import { Field } from '@/components/ui/field';
+import { Section } from '@/components/ui/section';
 import { ActionRow, List } from '@/components/ui/list';
 import { useTreatmentEvents } from '@/hooks/treatments/useTreatments';
 import { openTreatment } from '@/lib/treatmentRoutes';
@@ -8,18 +8,19 @@ export default function DayTreatments({ date }) {
 	const events = useTreatmentEvents({ from: date, to: date });
 	if (!events?.length) return null;
 	return (
-		<Field label="Treatments">
+		<Section title="Treatments">
 			<List>
 				{events.map(({ type, dose, treatment }, index) => (
 					<ActionRow
 						key={index}
 						icon="flag"
+ tone="treatment"
 						title={treatment.name}
 						detail={eventInWords({ type, dose })}
 						onPress={() => openTreatment(treatment)}
 					/>
 				))}
 			</List>
-		</Field>
+		</Section>
 	);
 }

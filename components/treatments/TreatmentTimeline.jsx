@@ -1,3 +1,4 @@
+import { columnInWords } from '@/lib/columnWords';
 import { symptomRows, timelineRange, treatmentRows } from '@evenkeel/core/treatments/timeline';
 import { listed } from '@evenkeel/core/words';
 import { useState } from 'react';
@@ -10,14 +11,6 @@ import { useDiaryRange } from '@/hooks/patterns/useDiaryRange';
 import { monthAndDay } from '@/lib/format';
 import { subjectOf } from '@/lib/subjects';
 
-const STRENGTHS = ['little or none', 'mild', 'moderate', 'severe'];
-
-function valueInWords({ value }, { isCount }) {
-	if (value === null) return 'not recorded';
-	if (!isCount) return STRENGTHS[Math.round(value)];
-	return value > 0 && value < 0.5 ? '<1' : String(Math.round(value));
-}
-
 const chartRow = (row) => ({
 	label: row.label,
 	tone: subjectOf(row.id).tone,
@@ -25,7 +18,7 @@ const chartRow = (row) => ({
 	height: 64,
 	columns: row.columns.map((column) => ({
 		...column,
-		label: row.isCount ? valueInWords(column, row) : undefined,
+		label: row.isCount ? columnInWords(column, row) : undefined,
 	})),
 });
 
@@ -41,7 +34,7 @@ export default function TreatmentTimeline({ treatments, changedOn, today }) {
 	const felt = choices.find(({ id }) => id === chosenId) ?? choices[0];
 	const summary = [
 		`From ${monthAndDay(range.from)} to now: ${listed(taken.map(({ label }) => label)) || 'no treatment'}.`,
-		felt && `${felt.label}: ${felt.columns.map((column) => valueInWords(column, felt)).join(', ')}.`,
+		felt && `${felt.label}: ${felt.columns.map((column) => columnInWords(column, felt)).join(', ')}.`,
 	];
 	return (
 		<View className="gap-2 px-4 pb-4 pt-2">

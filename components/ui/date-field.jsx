@@ -21,7 +21,7 @@ function DayChoice({ date, selected, disabled, onChoose }) {
 			disabled={disabled}
 			onPress={() => onChoose(date)}
 			className={cn(
-				'min-h-11 w-full items-center justify-center rounded-lg active:opacity-60',
+				'min-h-11 flex-1 items-center justify-center rounded-lg active:opacity-60',
 				selected ? 'bg-primary' : 'bg-card',
 				disabled && 'opacity-40',
 			)}

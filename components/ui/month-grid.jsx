@@ -1,22 +1,22 @@
 import { addDays, monthOf, rangeOfMonth } from '@evenkeel/core/dates';
-import { createContext, use, useState } from 'react';
+import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 import { Pressable } from '@/components/ui/pressable';
-import { Calendar } from 'react-native-calendars';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { monthTitle, weekdayName } from '@/lib/format';
 
-const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
-const FLUSH = { paddingLeft: 0, paddingRight: 0 };
+const WEEK = [0, 1, 2, 3, 4, 5, 6];
 
-// The library memoises each day on its own marks. Through a context, days follow ours.
-const DayRenderer = createContext(null);
-
-const GridDay = ({ date }) => use(DayRenderer)(date.dateString);
-
-const NoHeader = () => null;
+/** A month's weeks, each as seven dates with null for the days outside it. */
+function weeksOf({ from, to }, firstDayOfWeek) {
+	const daysBefore = (new Date(from).getUTCDay() - firstDayOfWeek + 7) % 7;
+	const weeks = [];
+	for (let start = addDays(from, -daysBefore); start <= to; start = addDays(start, 7))
+		weeks.push(WEEK.map((day) => addDays(start, day)).map((date) => (date < from || date > to ? null : date)));
+	return weeks;
+}
 
 const shiftYears = (month, years) => `${Number(month.slice(0, 4)) + years}${month.slice(4)}`;
 
@@ -36,8 +36,8 @@ function Turner({ unit, onEarlier, onLater, isLatest, children }) {
 	);
 }
 
-/** A YYYY-MM as a grid, with `renderDay(date)` in each cell. Tapping its title lets her turn whole years. */
-export function MonthGrid({ month, onMonthChange, latestMonth = '2199-12', firstDayOfWeek, renderDay }) {
+/** A YYYY-MM as a grid, of cells from `renderDay(date)` that share a row by `flex-1`. Tapping its title lets her turn whole years. */
+export function MonthGrid({ month, onMonthChange, latestMonth = '2199-12', firstDayOfWeek, renderDay, renderUnderWeek, children }) {
 	const [showsYears, setShowsYears] = useState(false);
 	const { from, to } = rangeOfMonth(month);
 	const isLatest = month >= latestMonth;
@@ -76,7 +76,7 @@ export function MonthGrid({ month, onMonthChange, latestMonth = '2199-12', first
 				</Turner>
 			)}
 			<View aria-hidden className="flex-row pb-1">
-				{Array.from({ length: 7 }, (_, column) => (
+				{WEEK.map((column) => (
 					<Text
 						key={column}
 						variant="caption"
@@ -87,18 +87,17 @@ export function MonthGrid({ month, onMonthChange, latestMonth = '2199-12', first
 					</Text>
 				))}
 			</View>
-			<DayRenderer value={renderDay}>
-				<Calendar
-					key={month}
-					current={from}
-					firstDay={firstDayOfWeek}
-					hideExtraDays
-					customHeader={NoHeader}
-					dayComponent={GridDay}
-					theme={THEME}
-					style={FLUSH}
-				/>
-			</DayRenderer>
+			{weeksOf({ from, to }, firstDayOfWeek).map((dates, row) => (
+				<Fragment key={row}>
+					<View className="flex-row">
+						{dates.map((date, column) =>
+							date ? <Fragment key={column}>{renderDay(date)}</Fragment> : <View key={column} className="flex-1" />,
+						)}
+					</View>
+					{renderUnderWeek?.(dates)}
+				</Fragment>
+			))}
+			{children}
 		</View>
 	);
 }

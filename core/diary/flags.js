@@ -1,7 +1,6 @@
 // A flag is a yes or no about a day. Five are built in, and the others are her own triggers.
-import fnv1a from '@sindresorhus/fnv1a';
 import { LIMITS } from '../limits.js';
-import { byOrder, foldName, tidyName } from './symptoms.js';
+import { byOrder, foldName, idForName, tidyName } from './symptoms.js';
 import { FLAGS } from './vocabulary.js';
 
 export const SUGGESTED_TRIGGERS = ['Stress', 'Spicy food', 'Sugar', 'A warm room', 'A night shift'];
@@ -38,18 +37,29 @@ export function triggerNamed(name, triggerDefs = []) {
 	const folded = foldName(name);
 	const hers = triggerDefs.find((trigger) => foldName(trigger.name) === folded);
 	if (hers) return hers;
-	let id = `trigger-${fnv1a(folded, { size: 64 }).toString(36)}`;
-	// One that she has renamed keeps the id of its first name.
-	while (triggerDefs.some((trigger) => trigger.id === id)) id += '-';
+	const id = idForName('trigger', name, triggerDefs);
 	return { id, name: tidyName(name), active: true, order: triggerDefs.length };
 }
 
+/** The id of the built-in flag that has a name, if one has. */
+export const builtInFlagNamed = (name) => Object.keys(FLAGS).find((id) => foldName(FLAGS[id]) === foldName(name));
+
 /** Why she cannot add a trigger by this name, or null when she can. */
 export function triggerRefusal(name, triggerDefs) {
-	const builtIn = Object.values(FLAGS).find((flag) => foldName(flag) === foldName(name));
+	const builtIn = FLAGS[builtInFlagNamed(name)];
 	if (builtIn) return `${builtIn} is already on your list.`;
 	const isNew = !triggerDefs.includes(triggerNamed(name, triggerDefs));
 	return isNew && triggerDefs.length >= LIMITS.triggers
 		? `You can have up to ${LIMITS.triggers} triggers of your own. Remove one to add another.`
 		: null;
+}
+
+/** What she can switch on: the built-in flags but bleeding, the suggestions, and then those in her own words. */
+export function triggerChoices({ triggerDefs, user }) {
+	const suggested = SUGGESTED_TRIGGERS.map((name) => triggerNamed(name, triggerDefs));
+	return [
+		...flagsOf({ user }).filter(({ id }) => id !== 'period'),
+		...suggested.map((trigger) => (triggerDefs.includes(trigger) ? trigger : { ...trigger, active: false })),
+		...triggerDefs.filter((trigger) => !suggested.includes(trigger)),
+	];
 }

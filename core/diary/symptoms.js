@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits.js';
 import { isSameInEitherEnglish } from '../english.js';
 import fnv1a from '@sindresorhus/fnv1a';
 
@@ -21,10 +22,22 @@ export const DEFAULT_SYMPTOMS = [
 	{ id: 'dizziness', name: 'Dizziness' },
 ];
 
+/** The days over which a symptom counts as one of her usual ones. */
+export const USUAL_DAYS = 28;
+
 export const tidyName = (name) => name.normalize('NFC').trim().replace(/\s+/g, ' ');
 
-/** The form in which two spellings of one symptom's name are equal. */
-export const foldName = (name) => tidyName(name).toLowerCase();
+/** The form in which two spellings of one symptom's name are equal. Turkish has a dotted İ and a dotless ı. */
+export const foldName = (name) => tidyName(name).toLowerCase().replace(/i\u0307|ı/g, 'i');
+
+const hasId = (records, id) => records.some((record) => record.id === id);
+
+/** A new id that follows from a name. One of `records` that she has renamed keeps the id of its first name. */
+export function idForName(prefix, name, records) {
+	let id = `${prefix}-${fnv1a(foldName(name), { size: 64 }).toString(36)}`;
+	while (hasId(records, id)) id += '-';
+	return id;
+}
 
 /**
  * The definition for a name: the one she has, else a default, else a new custom one.
@@ -39,7 +52,7 @@ export function symptomNamed(name, symptomDefs = []) {
 	if (hers) return hers;
 
 	const order = DEFAULT_SYMPTOMS.findIndex(hasThatName);
-	if (order >= 0) {
+	if (order >= 0 && !hasId(symptomDefs, DEFAULT_SYMPTOMS[order].id)) {
 		return {
 			id: DEFAULT_SYMPTOMS[order].id,
 			name: DEFAULT_SYMPTOMS[order].name,
@@ -48,8 +61,16 @@ export function symptomNamed(name, symptomDefs = []) {
 			order,
 		};
 	}
-	const id = `custom-${fnv1a(folded, { size: 64 }).toString(36)}`;
+	const id = idForName('custom', name, symptomDefs);
 	return { id, name: tidyName(name), isCustom: true, active: true, order: 100 + symptomDefs.length };
+}
+
+/** Why she cannot add a symptom by this name, or null when she can. */
+export function symptomRefusal(name, symptomDefs) {
+	const isNew = !symptomDefs.includes(symptomNamed(name, symptomDefs));
+	return isNew && symptomDefs.length >= LIMITS.symptomsPerDay
+		? `You can have up to ${LIMITS.symptomsPerDay} symptoms. Remove one to add another.`
+		: null;
 }
 
 const OTHER_NAMES = {
@@ -81,8 +102,18 @@ export const byOrder = (a, b) => a.order - b.order || (a.id < b.id ? -1 : 1);
 
 /** Her symptoms, and the defaults that she has never chosen, switched off. */
 export function symptomChoices(symptomDefs) {
-	const unchosen = DEFAULT_SYMPTOMS.map(({ name }) => symptomNamed(name, symptomDefs))
-		.filter(({ id }) => !symptomDefs.some((hers) => hers.id === id))
+	const isUnchosen = ({ id }) => !hasId(symptomDefs, id);
+	const unchosen = DEFAULT_SYMPTOMS.filter(isUnchosen)
+		.map(({ name }) => symptomNamed(name, symptomDefs))
+		.filter(isUnchosen)
 		.map((symptom) => ({ ...symptom, active: false }));
 	return [...symptomDefs, ...unchosen].sort(byOrder);
+}
+
+/** Symptoms by how many of some check-ins hold them. A tie keeps the order of her list. */
+export function usualFirst(symptomDefs, checkIns) {
+	const days = new Map();
+	for (const { symptoms } of checkIns)
+		for (const { symptomId } of symptoms) days.set(symptomId, (days.get(symptomId) ?? 0) + 1);
+	return [...symptomDefs].sort((a, b) => (days.get(b.id) ?? 0) - (days.get(a.id) ?? 0));
 }

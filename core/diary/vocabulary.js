@@ -8,6 +8,15 @@ export const STAGES = {
 	not_sure: 'Not sure',
 };
 
+export const GOALS = {
+	hotFlashes: 'Hot flashes and sweats',
+	sleep: 'Sleeping better',
+	mood: 'Mood and anxiety',
+	periods: 'Changing periods',
+	treatment: 'Whether a treatment helps',
+	doctor: 'Talking to my doctor',
+};
+
 export const SLEEP_QUALITIES = { 1: 'Very poor', 2: 'Poor', 3: 'Okay', 4: 'Good', 5: 'Very good' };
 
 export const MOODS = { 1: 'Very low', 2: 'Low', 3: 'Okay', 4: 'Good', 5: 'Very good' };

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { isTimeZone } from '../dates.js';
-import { FLAGS, MEDICAL_CONTEXT, STAGES } from '../diary/vocabulary.js';
+import { FLAGS, GOALS, MEDICAL_CONTEXT, STAGES } from '../diary/vocabulary.js';
 import { LIMITS } from '../limits.js';
 import { openChoiceField, dateField, orUnknown, timeFields } from './fields.js';
 
@@ -19,6 +19,8 @@ const fields = {
 		.nullish(),
 	hysterectomyDate: dateField.nullish(),
 	birthYear: z.int(YEAR_ERROR).min(1900, YEAR_ERROR).max(2199, YEAR_ERROR).nullish(),
+	// What she most wants help with.
+	goal: openChoiceField('The goal', GOALS).nullish(),
 	medicalContext: z
 		.array(openChoiceField('Medical context', MEDICAL_CONTEXT))
 		.max(LIMITS.choicesPerList)

@@ -50,7 +50,7 @@ export const ENTITIES = {
 		dated: false,
 		schema: () => triggerDefSchema,
 		label: 'trigger',
-		route: () => '/more/symptoms',
+		route: () => '/triggers',
 		quota: { records: 1000, megabytes: 2 },
 	},
 	checkIns: {

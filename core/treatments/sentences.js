@@ -26,6 +26,9 @@ function sidesOf(before, after) {
 	return [`You logged ${rate}`, later];
 }
 
+/** "You logged brain fog on 12 of 28 days." */
+export const measureInWords = (measure) => `${sidesOf(measure, measure)[0]}.`;
+
 /** "You logged about 6 hot flashes a day before, and about 2 since." `when` is the last word or two. */
 export function beforeAndAfterInWords({ before, after }, when) {
 	const [earlier, later] = sidesOf(before, after);

@@ -1,70 +1,77 @@
-import { blankCheckIn, repeatableParts, trackedOnSave } from '@evenkeel/core/diary/checkIns';
-import { checkInSchema } from '@evenkeel/core/schemas/checkIn';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { checkInToSave, resumeDraft } from '@evenkeel/core/diary/checkInForm';
+import { repeatableParts } from '@evenkeel/core/diary/checkIns';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { checkInDraftName } from '@/constants/drafts';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useSymptomDefs } from '@/hooks/diary/useSymptomDefs';
+import { useCheckInQuestions } from '@/hooks/checkIn/useCheckInQuestions';
 import { useHealthHours } from '@/hooks/sleep/useHealthHours';
+import { dropDraft, keepDraft } from '@/services/checkIn/drafts';
 
-const resolver = zodResolver(checkInSchema.omit({ updatedAt: true }), undefined, { raw: true });
+function openForm({ date, saved, dayBefore, draft, lastNight }, isRepeat, offeredIds) {
+	const { opened, values } = resumeDraft(date, saved, draft);
+	const repeated = isRepeat ? repeatableParts(dayBefore, offeredIds) : null;
+	const overnight = !saved && !draft && lastNight ? { timesWoken: lastNight.timesWoken } : null;
+	// A draft that began as a repeat already holds the copy, with her changes to it.
+	const defaultValues = { lastEvening: {}, ...values, ...overnight, ...(!draft?.isRepeat && repeated) };
+	return { opened, repeated, defaultValues };
+}
 
 /**
- * The check-in's form. `lastEvening` holds her corrections to the flags of the day before.
- * `healthHours` prefills a new check-in, and turns null once she sets or clears the hours herself.
+ * The check-in's form, which keeps a draft from her first change. `lastEvening` holds her corrections to the flags of
+ * the day before. `healthHours` prefills a new check-in, and turns null once she sets or clears the hours herself.
  */
-export function useCheckInForm({ date, saved, dayBefore, draft }, { repeat, onSaved }) {
+export function useCheckInForm(start, { isRepeat, step, onSaved, onFailure }) {
+	const { date, saved, dayBefore, draft } = start;
 	const { diary } = useAccount();
-	const wasLogged = (id) => saved?.symptoms.some(({ symptomId }) => symptomId === id);
-	const offered = useSymptomDefs().filter(({ id, active }) => active || wasLogged(id));
-	const offeredIds = offered.map(({ id }) => id);
-
-	const repeated = repeat && dayBefore ? repeatableParts(dayBefore, offeredIds) : null;
-	const form = useForm({
-		resolver,
-		defaultValues: { ...(saved ?? blankCheckIn(date)), lastEvening: {}, ...repeated, ...draft },
-	});
+	const questions = useCheckInQuestions(start);
+	const offeredIds = questions.offered.map(({ id }) => id);
+	const [{ opened, repeated, defaultValues }] = useState(() => openForm(start, isRepeat, offeredIds));
+	const form = useForm({ defaultValues });
 
 	const hasEditedHours = useWatch({ control: form.control, name: 'hasEditedHours' });
 	const healthHours = useHealthHours(date, { isWanted: !saved && !hasEditedHours });
 
+	const [hasChanges, setHasChanges] = useState(Boolean(draft));
+	const isDrafting = useRef(false);
 	useEffect(() => {
-		// The draft holds only what she changed, so it does not undo what another phone saves meanwhile.
-		const changes = { ...draft };
+		// A draft is a convenience. If storage is failing, Save says so.
+		const keep = () =>
+			keepDraft(diary, date, { opened, values: form.getValues(), isRepeat, step }).catch(() => {});
+		if (isDrafting.current) keep();
 		return form.subscribe({
 			formState: { values: true },
-			callback({ name, values }) {
+			callback({ name }) {
 				if (!name) return;
-				changes[name] = values[name];
-				// A draft is a convenience. If storage is failing, Save says so.
-				diary.local.set(checkInDraftName(date), changes).catch(() => {});
+				isDrafting.current = true;
+				setHasChanges(true);
+				keep();
 			},
 		});
-	}, [form, diary, date, draft]);
+	}, [form, diary, date, opened, isRepeat, step]);
 
 	const saving = useMutation({
 		async mutationFn({ lastEvening, hasEditedHours: edited, ...checkIn }) {
-			const tracked = trackedOnSave(checkIn, saved, offeredIds);
 			const prefilled = healthHours !== null && { sleepHours: healthHours, sleepSource: 'health' };
-			await diary.saveForm('checkIns', {
-				opened: saved ?? blankCheckIn(date),
-				values: { ...checkIn, ...prefilled, tracked, note: checkIn.note?.trim() || null },
-			});
+			const values = { ...checkIn, ...prefilled };
+			await diary.saveForm('checkIns', checkInToSave({ opened, values, offeredIds, flags: questions.flags }));
 			if (dayBefore && Object.keys(lastEvening).length > 0)
 				await diary.update('checkIns', dayBefore, lastEvening);
-			await diary.local.set(checkInDraftName(date), null);
+			if (hasChanges) await dropDraft(diary, date);
 		},
 		onSuccess: onSaved,
+		onError: onFailure,
 	});
 
 	return {
 		form,
-		offered,
+		questions,
+		repeated,
 		healthHours,
-		save: form.handleSubmit((values) => saving.mutate(values)),
+		hasChanges,
+		save: () => saving.mutate(form.getValues()),
 		isSaving: saving.isPending || saving.isSuccess,
 		error: saving.error,
+		clearError: saving.reset,
 	};
 }

@@ -1,21 +1,29 @@
-import { addDays } from '@evenkeel/core/dates';
+import { addDays, rangeEnding } from '@evenkeel/core/dates';
 import { entryRefusal } from '@evenkeel/core/diary/checkIns';
+import { USUAL_DAYS } from '@evenkeel/core/diary/symptoms';
 import { useState } from 'react';
-import { checkInDraftName } from '@/constants/drafts';
-import { useCheckIn } from '@/hooks/diary/useDay';
-import { useLocalValue } from '@/hooks/diary/useLocalValue';
+import { useDraft } from '@/hooks/checkIn/useDrafts';
+import { useEpisodesOn } from '@/hooks/diary/useDay';
+import { useRecords } from '@/hooks/diary/useRecords';
+import { useLastNight } from '@/hooks/night/useLastNight';
 import { useToday } from '@/hooks/useClock';
 
 /** What the check-in for a date starts from, or undefined while it loads. */
 export function useCheckInStart(date) {
 	const today = useToday();
-	const saved = useCheckIn(date);
-	const dayBefore = useCheckIn(addDays(date, -1));
-	const draft = useLocalValue(checkInDraftName(date));
+	const recent = useRecords('checkIns', rangeEnding(date, USUAL_DAYS));
+	const episodes = useEpisodesOn(date);
+	const draft = useDraft(date);
+	const lastNight = useLastNight(date);
 
 	// Read once: saving compares the form with this, and midnight takes nothing away.
 	const [start, setStart] = useState();
-	if (!start && [saved, dayBefore, draft].every((value) => value !== undefined))
-		setStart({ date, saved, dayBefore, draft, refusal: saved ? null : entryRefusal(date, today) });
+	if (!start && ![recent, episodes, draft, lastNight].includes(undefined)) {
+		const [saved, dayBefore] = [date, addDays(date, -1)].map(
+			(day) => recent.find((checkIn) => checkIn.date === day) ?? null,
+		);
+		const refusal = saved ? null : entryRefusal(date, today);
+		setStart({ date, saved, dayBefore, recent, episodes, draft, lastNight, refusal });
+	}
 	return start;
 }

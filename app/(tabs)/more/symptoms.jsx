@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import SymptomsScreen from '@/components/settings/SymptomsScreen';
+import SymptomsScreen from '@/components/lists/SymptomsScreen';
 
 export default function SymptomsRoute() {
 	return (

@@ -1,0 +1,1 @@
+export { TriggersSheet as default } from '@/components/lists/ListSheet';
