@@ -1,3 +1,4 @@
+import { useEpisodesOn } from '@/hooks/diary/useDay';
 import { ratingOn, readDays, symptomsOn } from '@evenkeel/core/diary/days';
 import { flagOn } from '@evenkeel/core/diary/flags';
 import { usualFirst } from '@evenkeel/core/diary/symptoms';
@@ -9,7 +10,8 @@ import { useTrials } from '@/hooks/trials/useTrials';
  * What a day's check-in asks. `offered` is her symptoms, the usual ones first. Before them come those whose episodes
  * she logged, with the `tapped` count and severity. `unlisted` are episodes whose symptom is not hers to rate.
  */
-export function useCheckInQuestions({ date, saved, recent, episodes }) {
+export function useCheckInQuestions({ date, saved, recent }) {
+	const episodes = useEpisodesOn(date);
 	const symptomDefs = useSymptomDefs();
 	const allFlags = useFlags();
 	const trials = useTrials(date) ?? [];

@@ -23,7 +23,7 @@ export function useCheckInStart(date) {
 			(day) => recent.find((checkIn) => checkIn.date === day) ?? null,
 		);
 		const refusal = saved ? null : entryRefusal(date, today);
-		setStart({ date, saved, dayBefore, recent, episodes, draft, lastNight, refusal });
+		setStart({ date, saved, dayBefore, recent, draft, lastNight, refusal });
 	}
 	return start;
 }

@@ -1,13 +1,11 @@
 import { test } from 'node:test';
-import { sees, startApp, tap } from '../support/browser.js';
+import { isChosen, sees, startApp, tap } from '../support/browser.js';
 import { inspect } from '../support/inspect.js';
 import { aCheckIn, anEpisode } from '../support/records.js';
 
 const app = await startApp();
 const MORNING = { time: '2026-11-10T08:00:00Z' };
 const EDIT = "Edit today's check-in";
-
-const isChosen = (page, name) => page.getByRole('radio', { name, exact: true, checked: true }).waitFor();
 
 async function startAnEdit() {
 	const { page } = await app.openDiary({ checkIns: [aCheckIn('2026-11-10')] }, MORNING);
@@ -85,9 +83,8 @@ test('Today leads to the days of her week, and after midnight to the day just go
 test('what she changed after "Same as yesterday" survives a restart', async () => {
 	const { page } = await app.openDiary({ checkIns: [aCheckIn('2026-11-09')] }, MORNING);
 	await tap(page, 'Same as yesterday');
-	await tap(page, 'Brain fog', 'checkbox');
-	await tap(page, 'Severe', 'radio');
+	await tap(page, 'Brain fog: Severe', 'radio');
 	await inspect(page, 'check-in-repeat');
 	await page.reload();
-	await isChosen(page, 'Severe');
+	await isChosen(page, 'Brain fog: Severe');
 });

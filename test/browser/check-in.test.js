@@ -23,8 +23,8 @@ test('acceptance check 2: a check-in of 8 taps in airplane mode shows as done, a
 		['Next'],
 		['Good', 'radio'],
 		['Next'],
-		['Hot flashes', 'checkbox'],
-		['Brain fog', 'checkbox'],
+		['Hot flashes: Severe', 'radio'],
+		['Brain fog: Mild', 'radio'],
 		['Save'],
 	];
 	for (const [name, role] of taps) await tap(page, name, role);
@@ -34,8 +34,8 @@ test('acceptance check 2: a check-in of 8 taps in airplane mode shows as done, a
 	await page.context().setOffline(false);
 	const { sleepQuality, mood, symptoms } = await syncedCheckIn(her, '2026-11-10');
 	assert.deepEqual(
-		[sleepQuality, mood, symptoms.map(({ symptomId }) => symptomId)],
-		[2, 4, ['hot-flashes', 'brain-fog']],
+		[sleepQuality, mood, symptoms.map(Object.values)],
+		[2, 4, [['hot-flashes', 3], ['brain-fog', 1]]],
 	);
 });
 
@@ -79,9 +79,16 @@ test('a half-finished check-in survives a restart, and can correct yesterday eve
 	await tap(page, 'Next');
 	await inspect(page, 'check-in-mood');
 	await tap(page, 'Next');
-	await page.getByLabel('Note').fill('x'.repeat(501));
+	await page.getByLabel('Note').fill('x'.repeat(550));
+	await page.getByText('Any symptoms?').scrollIntoViewIfNeeded();
 	await tap(page, 'Save');
 	await sees(page, 'A note can have up to 500 characters.');
+	await eventually(async () => {
+		const [field, error] = await Promise.all(
+			[page.getByLabel('Note'), page.getByText('A note can have')].map((part) => part.boundingBox()),
+		);
+		assert.ok(field.y > 0 && field.y + field.height < error.y, 'The note is out of view');
+	});
 	await page.getByLabel('Note').fill('Shorter');
 	await tap(page, 'Save');
 

@@ -1,6 +1,6 @@
 import { test } from 'node:test';
 import { newEmail } from '../support/backend.js';
-import { sees, startApp, tap } from '../support/browser.js';
+import { isChosen, sees, startApp, tap } from '../support/browser.js';
 import { inspect } from '../support/inspect.js';
 
 const app = await startApp();
@@ -37,3 +37,35 @@ for (const canSync of [true, false]) {
 		await sees(page, 'Email me a code');
 	});
 }
+
+test('onboarding carries on after a restart, and each optional answer afterwards changes what she sees', async () => {
+	const page = await app.openPhone();
+	await app.signInOn(page, newEmail());
+	await tap(page, /^Perimenopause/, 'radio');
+	await tap(page, 'Yes, or sometimes', 'radio');
+	await tap(page, 'Next');
+	await tap(page, 'Headaches', 'checkbox');
+	await inspect(page, 'onboarding-list');
+	await tap(page, 'Next');
+	await inspect(page, 'onboarding-last-step');
+	await page.reload();
+	await sees(page, 'Make it easy');
+	await tap(page, 'Back');
+	await isChosen(page, 'Headaches', 'checkbox');
+	for (const name of ['Next', 'Start my diary', 'Answer a few questions']) await tap(page, name);
+
+	await tap(page, 'Sleeping better', 'radio');
+	await inspect(page, 'onboarding-questions');
+	await page.getByLabel('Year you were born').fill('1950');
+	await tap(page, 'Blood clots', 'checkbox');
+	for (const question of ['How can I sleep better?', 'keep my bones strong', 'risk of blood clots'])
+		await sees(page, question);
+	await tap(page, /^Bring your history/);
+	await sees(page, 'Choose a file');
+	await tap(page, 'Today', 'tab');
+	for (const name of ['Answer a few questions', 'Done', 'See your trend']) await tap(page, name);
+	await page.getByRole('button', { name: 'Showing Sleep' }).waitFor();
+	await sees(page, 'Not recorded in this time');
+	await inspect(page, 'trends-empty');
+	await page.getByText('Make Evenkeel yours').waitFor({ state: 'detached' });
+});

@@ -19,6 +19,10 @@ const NETWORK_NOTE = /^Failed to load resource/;
 /** Taps a control by its accessible name: a whole string, or a pattern. */
 export const tap = (page, name, role = 'button') => page.getByRole(role, { name, exact: true }).click();
 
+/** Waits until a control is chosen or ticked. */
+export const isChosen = (page, name, role = 'radio') =>
+	page.getByRole(role, { name, exact: true, checked: true }).waitFor();
+
 /** Waits until some text is on screen. */
 export const sees = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
 

@@ -1,3 +1,4 @@
+import { triggerNamed } from '@evenkeel/core/diary/flags';
 import { blankCheckIn } from '@evenkeel/core/diary/checkIns';
 import { DEFAULT_SYMPTOMS, symptomNamed } from '@evenkeel/core/diary/symptoms';
 
@@ -27,6 +28,8 @@ export const anEpisode = (at, fields) => ({
 });
 
 export const aSymptom = (name, fields) => ({ ...symptomNamed(name), updatedAt, deleted: false, ...fields });
+
+export const aTrigger = (name) => ({ ...triggerNamed(name), updatedAt, deleted: false });
 
 export const aTreatment = (name, fields) => ({
 	id: name.toLowerCase(),
