@@ -27,7 +27,7 @@ function Band({ bleed, room }) {
 		(words) => words && ICON_ROOM + words.length * LETTER_WIDTH <= room,
 	);
 	return (
-		<View className="mx-0.5 h-5 flex-row items-center justify-center gap-1 rounded-full bg-period">
+		<View className="mx-0.5 h-5 flex-row items-center justify-center gap-1 rounded-b-md bg-period">
 			<Icon name="droplet" size={12} color="primary-foreground" />
 			{label && <PinnedText className="font-strong text-primary-foreground">{label}</PinnedText>}
 		</View>
@@ -40,7 +40,7 @@ export default function BleedBands({ dates, bleeds }) {
 	const runs = runsOf(dates, bleeds);
 	if (!runs.some(({ bleed }) => bleed)) return null;
 	return (
-		<View aria-hidden className="mb-1 flex-row">
+		<View aria-hidden className="pointer-events-none -mt-2 mb-1 flex-row">
 			{runs.map(({ bleed, length }, index) => (
 				<View key={index} style={{ flex: length }}>
 					{bleed && <Band bleed={bleed} room={length * dayWidth} />}

@@ -1,3 +1,4 @@
+import { cn } from '@/lib/cn';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
@@ -10,7 +11,7 @@ export function PromptCard({ icon, tone, title, message, onDismiss, dismissLabel
 	const hasLargeText = useHasLargeText();
 	return (
 		<Card>
-			<View className="flex-row gap-3">
+			<View className={cn('flex-row gap-3', onDismiss && '-mr-2.5')}>
 				{!hasLargeText && <IconDisc name={icon} tone={tone} />}
 				<View className="flex-1 justify-center">
 					<Text variant="strong" role="heading" aria-level={2}>
@@ -24,7 +25,7 @@ export function PromptCard({ icon, tone, title, message, onDismiss, dismissLabel
 						size={20}
 						color="muted-foreground"
 						label={dismissLabel}
-						className="-m-2.5"
+						className="-my-2.5 -ml-2.5"
 						onPress={onDismiss}
 					/>
 				)}
