@@ -6,4 +6,3 @@ export function columnInWords({ value }, { isCount }) {
 	if (!isCount) return STRENGTHS[Math.round(value)];
 	return value > 0 && value < 0.5 ? '<1' : String(Math.round(value));
 }
-

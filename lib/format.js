@@ -8,7 +8,10 @@ const formatters = new Map();
 function write(value, options) {
 	const key = JSON.stringify(options);
 	if (!formatters.has(key))
-		formatters.set(key, new Intl.DateTimeFormat(undefined, { timeZone: 'UTC', calendar: 'gregory', ...options }));
+		formatters.set(
+			key,
+			new Intl.DateTimeFormat(undefined, { timeZone: 'UTC', calendar: 'gregory', ...options }),
+		);
 	return formatters.get(key).format(new Date(value));
 }
 

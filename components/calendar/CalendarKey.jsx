@@ -32,9 +32,13 @@ function Swatch({ label, level = 'unrecorded', ...mark }) {
 /** What the marks mean. The rarer ones are explained only in a month that has them. */
 export default function CalendarKey({ subject, marks }) {
 	return (
-		<View aria-hidden className="mx-2 mt-2 flex-row flex-wrap justify-center gap-x-3 gap-y-1.5 border-t border-muted py-2.5">
+		<View
+			aria-hidden
+			className="mx-2 mt-2 flex-row flex-wrap justify-center gap-x-3 gap-y-1.5 border-t border-muted py-2.5"
+		>
 			{(subject ? levelWords(subject) : WHOLE_DAY).map(
-				(label, level) => label && <Swatch key={level} label={label} level={level} isCheckedIn dots={level} />,
+				(label, level) =>
+					label && <Swatch key={level} label={label} level={level} isCheckedIn dots={level} />,
 			)}
 			<Swatch label={NOT_RECORDED} />
 			{!subject && marks.some(({ isCheckedIn, episodeCount }) => !isCheckedIn && episodeCount > 0) && (

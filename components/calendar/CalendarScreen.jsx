@@ -50,9 +50,17 @@ export default function CalendarScreen() {
 				onMonthChange={(next) => setEarlierMonth(next === thisMonth ? null : next)}
 				firstDayOfWeek={firstDayOfWeek}
 				renderDay={(date) => (
-					<CalendarDay date={date} today={today} mark={shown?.marks[date]} subject={subject} isLoading={isLoading} />
+					<CalendarDay
+						date={date}
+						today={today}
+						mark={shown?.marks[date]}
+						subject={subject}
+						isLoading={isLoading}
+					/>
 				)}
-				renderUnderWeek={(dates) => shown?.bleeds.length > 0 && <BleedBands dates={dates} bleeds={shown.bleeds} />}
+				renderUnderWeek={(dates) =>
+					shown?.bleeds.length > 0 && <BleedBands dates={dates} bleeds={shown.bleeds} />
+				}
 			>
 				<CalendarKey subject={subject} marks={Object.values(shown?.marks ?? {})} />
 			</MonthGrid>

@@ -49,8 +49,18 @@ export default function CheckInDetails({ checkIn }) {
 	return (
 		<>
 			<TileRow>
-				<Rating subject="sleep" title="Sleep" word={SLEEP_QUALITIES[sleepQuality]} details={sleepDetails(checkIn)} />
-				<Rating subject="mood" title="Mood" word={MOODS[mood]} details={moodTags.map((tag) => MOOD_TAGS[tag])} />
+				<Rating
+					subject="sleep"
+					title="Sleep"
+					word={SLEEP_QUALITIES[sleepQuality]}
+					details={sleepDetails(checkIn)}
+				/>
+				<Rating
+					subject="mood"
+					title="Mood"
+					word={MOODS[mood]}
+					details={moodTags.map((tag) => MOOD_TAGS[tag])}
+				/>
 			</TileRow>
 			<List>
 				{felt.length === 0 && <Row title="Symptoms" value={tracked?.length === 0 ? NOT_RECORDED : 'None'} />}

@@ -8,7 +8,9 @@ export default function DayMark({ isCheckedIn, areSymptomsKnown = true, dots = 0
 	return (
 		<View className="h-2 flex-row items-center gap-0.5">
 			{!isCheckedIn && episodeCount > 0 && <View className="h-1 w-3 rounded-full bg-day-dot" />}
-			{isCheckedIn && areSymptomsKnown && dots === 0 && <View className="h-2 w-2 rounded-full border border-muted-foreground" />}
+			{isCheckedIn && areSymptomsKnown && dots === 0 && (
+				<View className="h-2 w-2 rounded-full border border-muted-foreground" />
+			)}
 			{Array.from({ length: isCheckedIn ? dots : 0 }, (_, index) => (
 				<View key={index} className="h-2 w-2 rounded-full bg-day-dot" />
 			))}

@@ -22,7 +22,12 @@ export default function DaySheet({ date }) {
 	if (date > today && !checkIn && !episodes?.length) {
 		return (
 			<Sheet {...frame}>
-				<Banner tone="warm" art="sunrise" title="This day has not come yet" detail="You can check in when it does." />
+				<Banner
+					tone="warm"
+					art="sunrise"
+					title="This day has not come yet"
+					detail="You can check in when it does."
+				/>
 			</Sheet>
 		);
 	}

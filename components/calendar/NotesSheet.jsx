@@ -18,14 +18,23 @@ import { dayWithYear } from '@/lib/format';
 const PAGE = 20;
 const LONGEST_SEARCH = 100;
 
-const NO_NOTES = { icon: 'edit-3', title: 'No notes yet', message: 'You can add one at the end of any check-in.' };
-const NO_MATCH = { icon: 'search', title: 'No note has those words', message: 'Try fewer words, or part of one.' };
+const NO_NOTES = {
+	icon: 'edit-3',
+	title: 'No notes yet',
+	message: 'You can add one at the end of any check-in.',
+};
+const NO_MATCH = {
+	icon: 'search',
+	title: 'No note has those words',
+	message: 'Try fewer words, or part of one.',
+};
 
 function FoundNotes({ checkIns, query }) {
 	const hasWholeDiary = useHasWholeDiary();
 	const [most, setMost] = useState(PAGE);
 	const found = searchNotes(checkIns, query);
-	if (found.length === 0) return hasWholeDiary ? <EmptyState {...(query ? NO_MATCH : NO_NOTES)} /> : <DiaryOnItsWay />;
+	if (found.length === 0)
+		return hasWholeDiary ? <EmptyState {...(query ? NO_MATCH : NO_NOTES)} /> : <DiaryOnItsWay />;
 	return (
 		<>
 			{!hasWholeDiary && <DiaryOnItsWay />}

@@ -17,7 +17,9 @@ function isBeforeEveningOf(date) {
 export default function LastEvening({ form, date, dayBefore }) {
 	const corrections = useWatch({ control: form.control, name: 'lastEvening' });
 	const [isOffered] = useState(() => isBeforeEveningOf(date) || Object.keys(corrections).length > 0);
-	const flags = useFlags().filter(({ id, active }) => EVENING_FLAGS.includes(id) && (active || id in corrections));
+	const flags = useFlags().filter(
+		({ id, active }) => EVENING_FLAGS.includes(id) && (active || id in corrections),
+	);
 	if (!isOffered || flags.length === 0) return null;
 
 	// A second tap takes the correction back, and leaves yesterday untouched.

@@ -6,7 +6,10 @@ import { Input } from '@/components/ui/input';
 export default function NoteField({ form, onType }) {
 	const note = useWatch({ control: form.control, name: 'note' }) ?? '';
 	const excess = note.trim().length - LIMITS.noteLength;
-	const count = excess > 0 ? `${counted(excess, 'character')} too many` : `${note.length} of ${LIMITS.noteLength} characters`;
+	const count =
+		excess > 0
+			? `${counted(excess, 'character')} too many`
+			: `${note.length} of ${LIMITS.noteLength} characters`;
 
 	function type(text) {
 		form.setValue('note', text);

@@ -18,7 +18,9 @@ export default function RepeatNotice({ form, repeated, healthHours }) {
 	return (
 		<Notice
 			icon="repeat"
-			title={isSameValue({ sleepQuality, mood, symptoms }, repeated) ? 'Same as yesterday' : 'Based on yesterday'}
+			title={
+				isSameValue({ sleepQuality, mood, symptoms }, repeated) ? 'Same as yesterday' : 'Based on yesterday'
+			}
 			message={`Sleep ${sleepWord}, mood ${moodWord}. Change anything that differs, then save.`}
 		>
 			{healthHours !== null && (

@@ -25,7 +25,13 @@ export default function SleepStep({ form, start: { date, dayBefore, lastNight },
 		<>
 			<Text variant="question">How did you sleep?</Text>
 			<View className="gap-2">
-				<ScaleTiles form={form} name="sleepQuality" label="Sleep quality" scale="sleep" words={SLEEP_QUALITIES} />
+				<ScaleTiles
+					form={form}
+					name="sleepQuality"
+					label="Sleep quality"
+					scale="sleep"
+					words={SLEEP_QUALITIES}
+				/>
 				<List>
 					<StepperRow
 						{...subjectOf('sleepHours')}

@@ -35,7 +35,11 @@ export default function SymptomsStep({ form, date, saved, questions: { offered, 
 					))}
 				</List>
 			)}
-			{offered.length > 0 ? <SymptomRatings form={form} saved={saved} offered={offered} /> : <NothingOffered />}
+			{offered.length > 0 ? (
+				<SymptomRatings form={form} saved={saved} offered={offered} />
+			) : (
+				<NothingOffered />
+			)}
 			<DayFlags form={form} date={date} saved={saved} flags={flags} />
 		</>
 	);

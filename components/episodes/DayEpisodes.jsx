@@ -3,14 +3,14 @@ import { entryRefusal } from '@evenkeel/core/diary/checkIns';
 import { AFTER_RATINGS, EPISODE_TYPES } from '@evenkeel/core/diary/vocabulary';
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/button';
-import { Section } from '@/components/ui/section';
 import { IconButton } from '@/components/ui/icon-button';
 import { List, Row } from '@/components/ui/list';
-import { subjectOf } from '@/lib/subjects';
+import { Section } from '@/components/ui/section';
 import { useEpisodesOn } from '@/hooks/diary/useDay';
 import { useRemoval } from '@/hooks/diary/useRemoval';
 import { useTimeZone, useToday } from '@/hooks/useClock';
 import { timeOfDay } from '@/lib/format';
+import { subjectOf } from '@/lib/subjects';
 
 function describeTime({ at, timeUnknown, source }, timeZone) {
 	if (timeUnknown) return 'Time not recorded';

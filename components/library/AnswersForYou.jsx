@@ -8,7 +8,10 @@ export default function AnswersForYou() {
 	const articles = answersFor(useUser(), useToday());
 	if (articles.length === 0) return null;
 	return (
-		<Section title="Answers for you" hint="Chosen by what you want help with, your medical context and your age.">
+		<Section
+			title="Answers for you"
+			hint="Chosen by what you want help with, your medical context and your age."
+		>
 			<ArticleList articles={articles} />
 		</Section>
 	);

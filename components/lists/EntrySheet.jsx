@@ -16,7 +16,7 @@ import { useRenaming } from '@/hooks/lists/useRenaming';
 import { useTurningIntoTrigger } from '@/hooks/lists/useTurningIntoTrigger';
 import { useClosing } from '@/hooks/useClosing';
 
-function TriggerOffer({ symptom, onDone }) {
+function TriggerOffer({ symptom, isRenaming, onDone }) {
 	const { refusal, turn, isTurning } = useTurningIntoTrigger(symptom, { onDone });
 	return (
 		<PromptCard
@@ -24,8 +24,8 @@ function TriggerOffer({ symptom, onDone }) {
 			title="Is it really a trigger?"
 			message="Each day that you logged it becomes a yes, and it no longer counts as a symptom."
 		>
-			{refusal ? (
-				<Text className="shrink">{refusal}</Text>
+			{refusal || isRenaming ? (
+				<Text className="shrink">{refusal ?? 'Save its new name first.'}</Text>
 			) : (
 				<Button variant="secondary" size="small" busy={isTurning} onPress={turn}>
 					Make it a trigger
@@ -65,7 +65,7 @@ function EntryForm({ entity, entry }) {
 				enterKeyHint="done"
 				onSubmitEditing={save}
 			/>
-			{entity === 'symptomDefs' && <TriggerOffer symptom={entry} onDone={close} />}
+			{entity === 'symptomDefs' && <TriggerOffer symptom={entry} isRenaming={hasChanges} onDone={close} />}
 			<Button variant="danger" icon="trash-2" onPress={() => setIsConfirming(true)}>
 				{`Remove this ${noun}`}
 			</Button>

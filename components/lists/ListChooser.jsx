@@ -45,7 +45,12 @@ export default function ListChooser({ ref, list: { entity, choices, named, refus
 			<Card className="p-3">
 				<ChipRow label={group}>
 					{choices.map((choice) => (
-						<Chip key={choice.id} label={choice.name} selected={choice.active} onPress={() => toggle(choice)} />
+						<Chip
+							key={choice.id}
+							label={choice.name}
+							selected={choice.active}
+							onPress={() => toggle(choice)}
+						/>
 					))}
 				</ChipRow>
 			</Card>

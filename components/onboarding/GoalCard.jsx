@@ -8,8 +8,16 @@ import { subjectOf } from '@/lib/subjects';
 const TREND = { action: 'See your trend', route: '/trends' };
 
 const STEPS = {
-	hotFlashes: { ...subjectOf('hot-flashes'), ...TREND, message: 'Log each one as it comes, to see what goes with them.' },
-	sleep: { ...subjectOf('sleep'), ...TREND, message: 'Add your hours and times woken, to see what goes with better nights.' },
+	hotFlashes: {
+		...subjectOf('hot-flashes'),
+		...TREND,
+		message: 'Log each one as it comes, to see what goes with them.',
+	},
+	sleep: {
+		...subjectOf('sleep'),
+		...TREND,
+		message: 'Add your hours and times woken, to see what goes with better nights.',
+	},
 	mood: { ...subjectOf('mood'), ...TREND, message: 'Check in on good days too, to see what goes with them.' },
 	periods: {
 		...subjectOf('period'),
@@ -39,7 +47,11 @@ export default function GoalCard({ value: { goal, dismiss } }) {
 			<Button variant="secondary" size="small" onPress={() => router.navigate(route)}>
 				{action}
 			</Button>
-			<Button variant="ghost" size="small" onPress={() => router.navigate(`/answer/${GOAL_STARTS[goal].answer}`)}>
+			<Button
+				variant="ghost"
+				size="small"
+				onPress={() => router.navigate(`/answer/${GOAL_STARTS[goal].answer}`)}
+			>
 				Read about it
 			</Button>
 		</PromptCard>

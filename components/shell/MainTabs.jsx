@@ -18,7 +18,11 @@ export default function MainTabs() {
 	return (
 		<Tabs backBehavior={BACK_BEHAVIOR} screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
 			{TABS.map(({ name, title, headerShown }) => (
-				<Tabs.Screen key={name} name={name} options={{ title, headerShown, headerRight: HEADER_ACTIONS[name] }} />
+				<Tabs.Screen
+					key={name}
+					name={name}
+					options={{ title, headerShown, headerRight: HEADER_ACTIONS[name] }}
+				/>
 			))}
 		</Tabs>
 	);

@@ -5,8 +5,8 @@ import { Card } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useCheckIn } from '@/hooks/diary/useDay';
 import { useDraft } from '@/hooks/checkIn/useDrafts';
+import { useCheckIn } from '@/hooks/diary/useDay';
 
 const open = (date, query = '') => router.navigate(`/check-in/${date}${query}`);
 

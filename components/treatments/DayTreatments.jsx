@@ -1,6 +1,6 @@
 import { eventInWords } from '@/components/treatments/treatmentWords';
-import { Section } from '@/components/ui/section';
 import { ActionRow, List } from '@/components/ui/list';
+import { Section } from '@/components/ui/section';
 import { useTreatmentEvents } from '@/hooks/treatments/useTreatments';
 import { openTreatment } from '@/lib/treatmentRoutes';
 
@@ -14,7 +14,7 @@ export default function DayTreatments({ date }) {
 					<ActionRow
 						key={index}
 						icon="flag"
- tone="treatment"
+						tone="treatment"
 						title={treatment.name}
 						detail={eventInWords({ type, dose })}
 						onPress={() => openTreatment(treatment)}

@@ -6,7 +6,13 @@ export default function SubjectChoices({ label, subjects, chosen, onChoose }) {
 		<Card className="p-3">
 			<ChipRow role="radiogroup" label={label}>
 				{subjects.map(({ id, name }) => (
-					<Chip key={id} role="radio" label={name} selected={id === chosen?.id} onPress={() => onChoose(id)} />
+					<Chip
+						key={id}
+						role="radio"
+						label={name}
+						selected={id === chosen?.id}
+						onPress={() => onChoose(id)}
+					/>
 				))}
 			</ChipRow>
 		</Card>

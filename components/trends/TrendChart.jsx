@@ -68,7 +68,11 @@ export default function TrendChart({ trends, diary, range }) {
 					...taken,
 					...(bleeds.length > 0 ? [{ label: 'Bleeding', tone: 'period', bands: bleeds }] : []),
 				]}
-				ticks={[tickAt(range), { date: range.to, label: 'Now' }, tickAt(columns[Math.floor(columns.length / 2)])]}
+				ticks={[
+					tickAt(range),
+					{ date: range.to, label: 'Now' },
+					tickAt(columns[Math.floor(columns.length / 2)]),
+				]}
 			/>
 			<Text variant="caption">Each bar is an average of the days that you recorded. A gap has none.</Text>
 		</Card>

@@ -9,7 +9,9 @@ export default function TrendsRow({ subject }) {
 				tone="warm"
 				title="Trends"
 				detail={`${subject?.name ?? 'Your record'}, over months and years`}
-				onPress={() => router.navigate({ pathname: '/trends', params: subject ? { subject: subject.id } : {} })}
+				onPress={() =>
+					router.navigate({ pathname: '/trends', params: subject ? { subject: subject.id } : {} })
+				}
 			/>
 		</List>
 	);

@@ -1,9 +1,9 @@
 import { addDays, monthOf, rangeOfMonth } from '@evenkeel/core/dates';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
-import { Pressable } from '@/components/ui/pressable';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
+import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { monthTitle, weekdayName } from '@/lib/format';
 
@@ -14,7 +14,9 @@ function weeksOf({ from, to }, firstDayOfWeek) {
 	const daysBefore = (new Date(from).getUTCDay() - firstDayOfWeek + 7) % 7;
 	const weeks = [];
 	for (let start = addDays(from, -daysBefore); start <= to; start = addDays(start, 7))
-		weeks.push(WEEK.map((day) => addDays(start, day)).map((date) => (date < from || date > to ? null : date)));
+		weeks.push(
+			WEEK.map((day) => addDays(start, day)).map((date) => (date < from || date > to ? null : date)),
+		);
 	return weeks;
 }
 
@@ -37,7 +39,15 @@ function Turner({ unit, onEarlier, onLater, isLatest, children }) {
 }
 
 /** A YYYY-MM as a grid, of cells from `renderDay(date)` that share a row by `flex-1`. Tapping its title lets her turn whole years. */
-export function MonthGrid({ month, onMonthChange, latestMonth = '2199-12', firstDayOfWeek, renderDay, renderUnderWeek, children }) {
+export function MonthGrid({
+	month,
+	onMonthChange,
+	latestMonth = '2199-12',
+	firstDayOfWeek,
+	renderDay,
+	renderUnderWeek,
+	children,
+}) {
 	const [showsYears, setShowsYears] = useState(false);
 	const { from, to } = rangeOfMonth(month);
 	const isLatest = month >= latestMonth;
@@ -91,7 +101,11 @@ export function MonthGrid({ month, onMonthChange, latestMonth = '2199-12', first
 				<Fragment key={row}>
 					<View className="flex-row">
 						{dates.map((date, column) =>
-							date ? <Fragment key={column}>{renderDay(date)}</Fragment> : <View key={column} className="flex-1" />,
+							date ? (
+								<Fragment key={column}>{renderDay(date)}</Fragment>
+							) : (
+								<View key={column} className="flex-1" />
+							),
 						)}
 					</View>
 					{renderUnderWeek?.(dates)}

@@ -8,7 +8,9 @@ export function Pill({ label, spokenLabel, selected = false, isOpen, onPress }) 
 	const unfolds = isOpen !== undefined;
 	return (
 		<Pressable
-			{...(unfolds ? { role: 'button', 'aria-expanded': isOpen } : { role: 'radio', 'aria-checked': selected })}
+			{...(unfolds
+				? { role: 'button', 'aria-expanded': isOpen }
+				: { role: 'radio', 'aria-checked': selected })}
 			aria-label={spokenLabel ?? label}
 			onPress={onPress}
 			className={cn(
@@ -21,7 +23,11 @@ export function Pill({ label, spokenLabel, selected = false, isOpen, onPress }) 
 				{label}
 			</Text>
 			{unfolds && (
-				<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} color={selected ? 'primary' : 'foreground'} />
+				<Icon
+					name={isOpen ? 'chevron-up' : 'chevron-down'}
+					size={16}
+					color={selected ? 'primary' : 'foreground'}
+				/>
 			)}
 		</Pressable>
 	);

@@ -38,7 +38,11 @@ export function Stepper({ describe, ...steps }) {
 	return (
 		<View className="flex-row items-center gap-2 rounded-xl bg-card p-2">
 			<Fewer {...steps} />
-			<Text variant={steps.value === null ? 'muted' : 'strong'} aria-live="polite" className="flex-1 text-center">
+			<Text
+				variant={steps.value === null ? 'muted' : 'strong'}
+				aria-live="polite"
+				className="flex-1 text-center"
+			>
 				{describe(steps.value)}
 			</Text>
 			<More {...steps} />
@@ -56,7 +60,11 @@ export function StepperRow({ icon, tone, title, describe, ...steps }) {
 			{!hasLargeText && width >= WIDTH_FOR_ICON && <IconDisc name={icon} tone={tone} size={36} />}
 			<View className={hasLargeText ? 'w-full' : 'flex-1 pl-1'}>
 				<Text variant="strong">{title}</Text>
-				<Text variant={value === null ? 'muted' : 'strong'} tone={value === null ? 'other' : tone} aria-live="polite">
+				<Text
+					variant={value === null ? 'muted' : 'strong'}
+					tone={value === null ? 'other' : tone}
+					aria-live="polite"
+				>
 					{value === null ? NOT_RECORDED : describe(value)}
 				</Text>
 			</View>

@@ -27,7 +27,12 @@ function patchAt(hour, { opened, values }, stored) {
 /** What a phone holds after she opens a day, changes some fields and saves. */
 function savedAt(hour, stored, changes) {
 	const opened = stored ?? BLANK;
-	const form = checkInToSave({ opened, values: { ...opened, ...changes }, offeredIds: ['fog', 'aches'], flags: FLAGS });
+	const form = checkInToSave({
+		opened,
+		values: { ...opened, ...changes },
+		offeredIds: ['fog', 'aches'],
+		flags: FLAGS,
+	});
 	return merged(stored, patchAt(hour, form, stored));
 }
 
@@ -53,7 +58,13 @@ test('what she left, or ticked and took back, never beats another phone’s yes'
 	for (const stored of [null, imported]) {
 		const yes = savedAt(8, stored, { ...answers, triggers: { stress: true } });
 		const off = stored ? null : false;
-		const takenBack = { period: off, flow: 'light', bleedExpected: false, alcohol: off, triggers: { stress: off } };
+		const takenBack = {
+			period: off,
+			flow: 'light',
+			bleedExpected: false,
+			alcohol: off,
+			triggers: { stress: off },
+		};
 		const later = savedAt(9, stored, { ...takenBack, mood: 4 });
 		for (const both of [merged(yes, later), merged(later, yes)]) {
 			assert.deepEqual(both, { ...both, ...answers, mood: 4, exercise: off });
@@ -64,7 +75,9 @@ test('what she left, or ticked and took back, never beats another phone’s yes'
 });
 
 test('unticking a saved bleed clears its flow', () => {
-	const saved = savedAt(9, savedAt(8, null, { period: true, flow: 'heavy', bleedExpected: true }), { period: false });
+	const saved = savedAt(9, savedAt(8, null, { period: true, flow: 'heavy', bleedExpected: true }), {
+		period: false,
+	});
 	assert.deepEqual([saved.period, saved.flow ?? null, Boolean(saved.bleedExpected)], [false, null, false]);
 });
 
@@ -78,7 +91,10 @@ test('a draft carries on over what another phone saved, whose note can still be 
 		assert.deepEqual(new Set(form.values.symptoms), new Set([rated('aches'), rated('fog')]));
 		assert.deepEqual([form.values.alcohol, form.values.note], [true, 'Mine']);
 		const { savedNotes } = mergeRecords('checkIns', theirs, patchAt(9, form, theirs));
-		assert.deepEqual(savedNotes.map(({ text }) => text), ['Theirs']);
+		assert.deepEqual(
+			savedNotes.map(({ text }) => text),
+			['Theirs'],
+		);
 	}
 });
 

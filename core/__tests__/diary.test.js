@@ -57,7 +57,9 @@ test('a renamed symptom is not overwritten by a new one with its first name', ()
 });
 
 test('notes are found by all of their words, whatever the case or accents, newest first', () => {
-	const checkIns = ['Café with Jo', null, 'Couldn’t sleep (again)', 'jo rang from the CAFE'].map((note) => ({ note }));
+	const checkIns = ['Café with Jo', null, 'Couldn’t sleep (again)', 'jo rang from the CAFE'].map((note) => ({
+		note,
+	}));
 	const found = (query) => searchNotes(checkIns, query).map((checkIn) => checkIns.indexOf(checkIn));
 	assert.deepEqual(['cafe  Jo', "couldn't", '(', '.*', ''].map(found), [[3, 0], [2], [2], [], [3, 2, 0]]);
 });

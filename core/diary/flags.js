@@ -42,7 +42,8 @@ export function triggerNamed(name, triggerDefs = []) {
 }
 
 /** The id of the built-in flag that has a name, if one has. */
-export const builtInFlagNamed = (name) => Object.keys(FLAGS).find((id) => foldName(FLAGS[id]) === foldName(name));
+export const builtInFlagNamed = (name) =>
+	Object.keys(FLAGS).find((id) => foldName(FLAGS[id]) === foldName(name));
 
 /** Why she cannot add a trigger by this name, or null when she can. */
 export function triggerRefusal(name, triggerDefs) {

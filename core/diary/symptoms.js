@@ -28,7 +28,10 @@ export const USUAL_DAYS = 28;
 export const tidyName = (name) => name.normalize('NFC').trim().replace(/\s+/g, ' ');
 
 /** The form in which two spellings of one symptom's name are equal. Turkish has a dotted İ and a dotless ı. */
-export const foldName = (name) => tidyName(name).toLowerCase().replace(/i\u0307|ı/g, 'i');
+export const foldName = (name) =>
+	tidyName(name)
+		.toLowerCase()
+		.replace(/i\u0307|ı/g, 'i');
 
 const hasId = (records, id) => records.some((record) => record.id === id);
 

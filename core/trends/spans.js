@@ -14,7 +14,9 @@ const UNITS = [
 export function trendRange(period, today, firstDate = today) {
 	if (period === 'year') return { from: addMonths(`${monthOf(today)}-01`, -11), to: today };
 	const shortest = rangeEnding(today, SHORTEST_DAYS);
-	return period === 'all' && firstDate < shortest.from ? { from: `${monthOf(firstDate)}-01`, to: today } : shortest;
+	return period === 'all' && firstDate < shortest.from
+		? { from: `${monthOf(firstDate)}-01`, to: today }
+		: shortest;
 }
 
 function startOfSpan(to, { months }) {

@@ -34,13 +34,16 @@ function changeInWords(diary, subject, knownDates, writeDate) {
  */
 export function trendOf(diary, subject, range, writeDate) {
 	// Her other symptoms change nothing here, and ten years of them would be slow.
-	const symptomDefs = diary.symptomDefs.filter((symptom) => symptom.id === subject.id || loggedAlsoAs(symptom));
+	const symptomDefs = diary.symptomDefs.filter(
+		(symptom) => symptom.id === subject.id || loggedAlsoAs(symptom),
+	);
 	const narrowed = { ...diary, symptomDefs, triggerDefs: [] };
 	const days = readDays(narrowed, range);
 	const values = days.map((day) => valueOn(day, subject));
 	const knownDates = days.filter((day, index) => values[index] !== null).map(({ date }) => date);
 	const { unit, spans } = spansOf(range);
-	const valuesIn = ({ from, to }) => values.slice(daysBetween(range.from, from), daysBetween(range.from, to) + 1);
+	const valuesIn = ({ from, to }) =>
+		values.slice(daysBetween(range.from, from), daysBetween(range.from, to) + 1);
 	return {
 		subject,
 		unit,

@@ -23,7 +23,8 @@ export function useCheckInQuestions({ date, saved, recent }) {
 		.filter((symptom) => symptom.active || symptom.tapped || ratingOn({ checkIn: saved }, symptom) > 0)
 		.sort((a, b) => Boolean(b.tapped) - Boolean(a.tapped));
 
-	const isOnTrial = (id) => trials.some((trial) => trial.record.flagId === id && trial.day >= 1 && !trial.isOver);
+	const isOnTrial = (id) =>
+		trials.some((trial) => trial.record.flagId === id && trial.day >= 1 && !trial.isOver);
 	return {
 		offered,
 		unlisted: tapped.filter(({ id }) => !symptomDefs.some((symptom) => symptom.id === id)),

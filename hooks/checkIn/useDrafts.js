@@ -24,7 +24,8 @@ export function useUnfinishedCheckIn(today) {
 	const draft = useDraft(date ?? today);
 
 	const isLoaded = Boolean(date) && draft !== undefined;
-	const isBeyondSaving = isLoaded && (!draft || (!saved && date < today && entryRefusal(date, today) !== null));
+	const isBeyondSaving =
+		isLoaded && (!draft || (!saved && date < today && entryRefusal(date, today) !== null));
 	useEffect(() => {
 		if (isBeyondSaving) dropDraft(diary, date).catch(() => {});
 	}, [diary, date, isBeyondSaving]);

@@ -33,7 +33,8 @@ export function useTriggerList() {
 		entity: 'triggerDefs',
 		hers,
 		choices: triggerChoices({ triggerDefs: hers, user }),
-		named: (name) => (builtInFlagNamed(name) ? { id: builtInFlagNamed(name), name } : triggerNamed(name, hers)),
+		named: (name) =>
+			builtInFlagNamed(name) ? { id: builtInFlagNamed(name), name } : triggerNamed(name, hers),
 		refusalOf: (name) => (builtInFlagNamed(name) ? null : triggerRefusal(name, hers)),
 		onChange: (trigger) => switchTrigger(diary, trigger).catch(showFailure),
 	};

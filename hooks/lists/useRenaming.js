@@ -29,7 +29,10 @@ export function useRenaming(entity, entry, { onSaved }) {
 	const saving = useMutation({
 		// A custom name is shown exactly as she typed it.
 		mutationFn: ({ name }) =>
-			diary.update(entity, entry, { name: tidyName(name), ...(entry.isCustom === false && { isCustom: true }) }),
+			diary.update(entity, entry, {
+				name: tidyName(name),
+				...(entry.isCustom === false && { isCustom: true }),
+			}),
 		onSuccess: onSaved,
 	});
 	return {

@@ -17,7 +17,10 @@ export function useTurningIntoTrigger(symptom, { onDone }) {
 			const trigger = { ...named(symptom.name), active: true };
 			const undo = await turnIntoTrigger(diary, symptom, trigger);
 			await switchTrigger(diary, trigger);
-			showToast(`${symptom.name} is now a trigger`, { label: 'Undo', onPress: () => undo().catch(showFailure) });
+			showToast(`${symptom.name} is now a trigger`, {
+				label: 'Undo',
+				onPress: () => undo().catch(showFailure),
+			});
 		},
 		onSuccess: onDone,
 		onError: showFailure,

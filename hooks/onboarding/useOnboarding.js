@@ -1,5 +1,10 @@
 import { periodsAnswer } from '@evenkeel/core/bleeding/datedFacts';
-import { DEFAULT_SYMPTOMS, symptomChoices, symptomNamed, symptomRefusal } from '@evenkeel/core/diary/symptoms';
+import {
+	DEFAULT_SYMPTOMS,
+	symptomChoices,
+	symptomNamed,
+	symptomRefusal,
+} from '@evenkeel/core/diary/symptoms';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';

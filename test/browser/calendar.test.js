@@ -38,7 +38,10 @@ const DIARY = {
 		.map(dayAgo),
 	episodes: [anEpisode('2026-11-20T14:00:00Z')],
 	triggerDefs: [STRESS],
-	treatments: [aTreatment('Estradiol gel', { startDate: '2026-10-05' }), aTreatment('Yoga', { startDate: '2026-11-04' })],
+	treatments: [
+		aTreatment('Estradiol gel', { startDate: '2026-10-05' }),
+		aTreatment('Yoga', { startDate: '2026-11-04' }),
+	],
 };
 
 const hasDay = (page, name) => page.getByRole('button', { name }).waitFor();
@@ -89,11 +92,13 @@ test('Trends is free, opens with a sentence, and sets one thing beside another',
 	await tap(page, 'Hours asleep', 'radio');
 	await tap(page, 'A year', 'tab');
 	await sees(page, 'You slept about 6.5 hours a night.');
-	await page.getByRole('img', { name: /Hours asleep, by month.*Estradiol gel and Yoga\. Bleeding 5 times/ }).waitFor();
+	await page
+		.getByRole('img', { name: /Hours asleep, by month.*Estradiol gel and Yoga\. Bleeding 5 times/ })
+		.waitFor();
 	await inspect(page, 'trends-beside');
 	await tap(page, 'All time', 'tab');
 	await page.getByRole('img', { name: /^From Jul 1 to now/ }).waitFor();
-	await sees(page, 'of 126 days.');
+	await sees(page, '109 of 127 days.');
 });
 
 test('in Iran and Thailand, months and years match the Gregorian grid', async () => {

@@ -46,7 +46,15 @@ test('an unsaved edit goes with its deleted check-in, and after a night shift ye
 	await page.goto('/');
 	await sees(page, 'A change is not saved yet');
 
-	for (const name of [/^Tue 10,/, 'Delete check-in', 'Delete it', 'Close', 'Add yesterday instead', 'Next', 'Next'])
+	for (const name of [
+		/^Tue 10,/,
+		'Delete check-in',
+		'Delete it',
+		'Close',
+		'Add yesterday instead',
+		'Next',
+		'Next',
+	])
 		await tap(page, name);
 	assert.equal(await page.getByLabel('Note').inputValue(), '');
 });

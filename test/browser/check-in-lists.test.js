@@ -12,7 +12,17 @@ import { TODAY } from '../support/syncSteps.js';
 const EVENING = { time: `${TODAY}T19:00:00Z` };
 const app = await startApp({ now: clockFrom(EVENING.time) });
 
-const HER_OWN = ['Tinnitus', 'Dry eyes', 'Restless legs', 'Nausea', 'Cramps', 'Back pain', 'Chills', 'Acne', 'Migraine'];
+const HER_OWN = [
+	'Tinnitus',
+	'Dry eyes',
+	'Restless legs',
+	'Nausea',
+	'Cramps',
+	'Back pain',
+	'Chills',
+	'Acne',
+	'Migraine',
+];
 const STRESS = aTrigger('Stress');
 
 test('with 25 symptoms, a trigger and a trial, a full day takes 8 taps, and logged hot flashes come first', async () => {
@@ -69,7 +79,8 @@ test('her lists change in the middle of a check-in, which saves only what it sho
 	const { page, her } = await app.openDiary({}, EVENING);
 	for (const name of ['Check in', 'Next', 'Next']) await tap(page, name);
 	for (const name of ['Brain fog', 'Caffeine']) await tap(page, name, 'checkbox');
-	const inList = (list, name) => page.getByRole('group', { name: list }).getByRole('checkbox', { name }).click();
+	const inList = (list, name) =>
+		page.getByRole('group', { name: list }).getByRole('checkbox', { name }).click();
 	await tap(page, 'Edit list');
 	await inList('Symptoms to track', 'Brain fog');
 	await tap(page, 'Done');

@@ -35,7 +35,14 @@ test('acceptance check 2: a check-in of 8 taps in airplane mode shows as done, a
 	const { sleepQuality, mood, symptoms } = await syncedCheckIn(her, '2026-11-10');
 	assert.deepEqual(
 		[sleepQuality, mood, symptoms.map(Object.values)],
-		[2, 4, [['hot-flashes', 3], ['brain-fog', 1]]],
+		[
+			2,
+			4,
+			[
+				['hot-flashes', 3],
+				['brain-fog', 1],
+			],
+		],
 	);
 });
 

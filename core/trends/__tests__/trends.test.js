@@ -17,7 +17,8 @@ const TAPS = FIXED_SUBJECTS.find(({ id }) => id === 'hot_flash');
 
 const withFlashes = (date, severity, fields) =>
 	aCheckIn(date, { symptoms: severity ? [{ symptomId: FLASHES.id, severity }] : [], ...fields });
-const tapsOn = (date, count) => Array.from({ length: count }, (_, hour) => anEpisode(`${date}T0${hour}:00:00Z`));
+const tapsOn = (date, count) =>
+	Array.from({ length: count }, (_, hour) => anEpisode(`${date}T0${hour}:00:00Z`));
 
 test('columns cover any range exactly once, and stay few', () => {
 	const { between } = seededRandom(1);
@@ -61,7 +62,10 @@ test('starting to tap is no change, and the weeks before it are gaps', () => {
 	};
 	const taps = trendOf(diary, TAPS, RANGE, String);
 	assert.equal(taps.sentence, 'You logged about 3 hot flashes a day.');
-	assert.deepEqual(taps.columns.map(({ value }) => value), [...Array(10).fill(null), 3, 3, 3]);
+	assert.deepEqual(
+		taps.columns.map(({ value }) => value),
+		[...Array(10).fill(null), 3, 3, 3],
+	);
 	for (const subject of [TAPS, FLASHES])
 		assert.match(trendOf(diary, subject, RANGE, String).change, /not clearly changed/);
 });
