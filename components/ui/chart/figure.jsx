@@ -1,12 +1,21 @@
 import { inHerEnglish } from '@/services/english';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 
+// Most figures fill a card in a sheet. On a phone that width is known, which saves drawing them twice.
+const AROUND_A_CARD = 72;
+const WIDEST_PHONE = 480;
+
+function likelyWidth() {
+	const { width } = Dimensions.get('window');
+	return width <= WIDEST_PHONE ? Math.max(0, width - AROUND_A_CARD) : 0;
+}
+
 /** A picture that a screen reader meets as one sentence, its `summary`. `children` draws it for a width. */
 export function Figure({ summary, className, children }) {
-	const [width, setWidth] = useState(0);
+	const [width, setWidth] = useState(likelyWidth);
 	return (
 		<View
 			accessible
