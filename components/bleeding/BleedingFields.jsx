@@ -10,7 +10,17 @@ import { optionsOf } from '@/lib/options';
 
 const FLOW_OPTIONS = optionsOf(FLOWS);
 
-const PLANS = { due: 'A withdrawal bleed is due around this day', notDue: 'No bleed is due on this day' };
+const PLANS = {
+	due: {
+		title: 'A withdrawal bleed is due around this day',
+		detail: 'Going by your HRT in Treatments. If this is unlike your usual one, please tell your doctor.',
+	},
+	notDue: { title: 'No bleed is due on this day', detail: 'Going by your HRT in Treatments' },
+	none: {
+		title: 'No bleed is due on what you take',
+		detail: 'If you also take a progestogen, add it in Treatments.',
+	},
+};
 
 export default function BleedingFields({ form }) {
 	const [date, flow, isExpected] = useWatch({
@@ -30,7 +40,7 @@ export default function BleedingFields({ form }) {
 					onChange={(chosen) => form.setValue('flow', chosen === flow ? null : chosen)}
 				/>
 			</View>
-			{PLANS[plan] && <Row title={PLANS[plan]} detail="Going by your HRT in Treatments" />}
+			{PLANS[plan] && <Row {...PLANS[plan]} />}
 			{(plan === 'ask' || isExpected) && (
 				<SwitchRow
 					title="Expected on hormone therapy"

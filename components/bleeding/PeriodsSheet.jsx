@@ -22,15 +22,16 @@ import { useCycles } from '@/hooks/cycles/useCycles';
 import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 import { dayWithYear, monthAndDay } from '@/lib/format';
 
+const IF_PLANNED = { ask: 'edit that day and mark it as expected', none: 'add that to Treatments' };
+
 /** The card, with what she can put right if it rests on something that Evenkeel does not know. */
 function Concerns({ concerns, diary }) {
 	const unexplained = concerns.find(({ kind }) => kind.startsWith('after_') || kind === 'on_hrt');
+	const remedy = unexplained && IF_PLANNED[bleedPlanOn(diary, unexplained.lastDate)];
 	return (
 		<ConcernCard concerns={concerns}>
-			{unexplained && bleedPlanOn(diary, unexplained.lastDate) === 'ask' && (
-				<Text variant="caption">
-					If it was the planned bleed on cyclical hormone therapy, edit that day and mark it as expected.
-				</Text>
+			{remedy && (
+				<Text variant="caption">If it was the planned bleed on cyclical hormone therapy, {remedy}.</Text>
 			)}
 			{['after_menopause', 'after_periods_stopped'].includes(unexplained?.kind) &&
 				diary.user.stage !== 'post_menopause' && (

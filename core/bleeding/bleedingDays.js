@@ -53,8 +53,8 @@ function numberedDays(checkIns, user) {
 }
 
 /** Whether her own "expected" mark is heeded on a day: only where nothing else that she has said rules it out. */
-export const isMarkHeeded = ({ isPlanKnown, isOnTamoxifen, isAfterHysterectomy }) =>
-	!isPlanKnown && !isOnTamoxifen && !isAfterHysterectomy;
+export const isMarkHeeded = ({ isPlanKnown, hasNoCyclicalHrt, isOnTamoxifen, isAfterHysterectomy }) =>
+	!isPlanKnown && !hasNoCyclicalHrt && !isOnTamoxifen && !isAfterHysterectomy;
 
 const isPlanned = (day) =>
 	day.isBleedDue ? !day.isOnTamoxifen && !day.isAfterHysterectomy : day.isMarked && isMarkHeeded(day);
@@ -93,8 +93,8 @@ export function bleedingDays({ checkIns = [], treatments = [], user = {}, today 
 
 /**
  * What the check-in should do about bleeding on a date: `ask` whether it was expected, say that it is `due` or
- * `notDue` on her HRT, or neither.
- * @returns {'ask' | 'due' | 'notDue' | null}
+ * `notDue` on her HRT, that `none` of her treatments brings one, or nothing.
+ * @returns {'ask' | 'due' | 'notDue' | 'none' | null}
  */
 export function bleedPlanOn({ treatments = [], user = {}, today }, date) {
 	const facts = {
@@ -103,5 +103,6 @@ export function bleedPlanOn({ treatments = [], user = {}, today }, date) {
 	};
 	if (isPlanned(facts)) return 'due';
 	if (isMarkHeeded(facts)) return 'ask';
-	return facts.isPlanKnown && !facts.isBleedDue ? 'notDue' : null;
+	if (facts.isPlanKnown) return facts.isBleedDue ? null : 'notDue';
+	return facts.hadPeriods || facts.isOnTamoxifen || facts.isAfterHysterectomy ? null : 'none';
 }

@@ -29,9 +29,11 @@ function concern(kind, days, finding, level = 'book') {
 }
 
 /** Why a day should not have had bleeding, if it should not. Oestrogen alone never explains any. */
-function reasonAgainst({ kind, hrt, isAfterHysterectomy, isAfterMenopause, hasNoLastPeriod }) {
+function reasonAgainst(day) {
+	const { kind, hrt, isAfterMenopause, hasNoLastPeriod } = day;
+	if (day.isAfterHysterectomy || (day.mayFollowHysterectomy && !day.isRemembered))
+		return 'after_hysterectomy';
 	if (kind === 'withdrawal') return null;
-	if (isAfterHysterectomy) return 'after_hysterectomy';
 	if (!isAfterMenopause && !hasNoLastPeriod) return kind === 'unscheduled' ? 'on_hrt' : null;
 	if (hrt && hrt !== 'oestrogenOnly') return 'on_hrt';
 	return isAfterMenopause ? 'after_menopause' : 'after_periods_stopped';
@@ -47,13 +49,20 @@ function onHrt(days, prolongedDays) {
 	return concern('on_hrt', days, finding, isCommon ? 'mention' : 'book');
 }
 
-/** The first bleeding after a year with no period, and all since. Spotting does not end such a year. */
+/**
+ * The first bleeding after a year with no period, and all since. Spotting does not end such a year. Half of all days
+ * are due on sequential HRT, so her schedule alone does not explain a bleed after a logged year without any.
+ */
 function afterTwelveMonths(allDays, checkIns, from) {
-	let since = [bleedingAnswers(checkIns)[0]?.date, allDays[0].date].filter(Boolean).sort()[0];
+	const loggedFrom = bleedingAnswers(checkIns)[0]?.date;
+	let since = [loggedFrom, allDays[0].date].filter(Boolean).sort()[0];
+	const isLateOnSchedule = ({ date, isBleedDue, isSettling }) =>
+		isBleedDue && !isSettling && daysBetween(loggedFrom, date) >= YEAR_DAYS;
 	const counts = (day) =>
-		day.kind !== 'withdrawal' && !day.isAfterMenopause && !day.isAfterHysterectomy && !day.hasNoLastPeriod;
+		!day.isAfterHysterectomy &&
+		(isLateOnSchedule(day) || (day.kind !== 'withdrawal' && !day.isAfterMenopause && !day.hasNoLastPeriod));
 	for (const [index, day] of allDays.entries()) {
-		if (day.date >= from && counts(day) && daysBetween(since, day.date) >= YEAR_DAYS) {
+		if (day.date >= from && daysBetween(since, day.date) >= YEAR_DAYS && counts(day)) {
 			const days = allDays.slice(index).filter(counts);
 			const hadSpotting = index > 0 && daysBetween(allDays[index - 1].date, day.date) < YEAR_DAYS;
 			const name = days.at(-1).run === day.run ? 'Bleeding' : 'Repeated bleeding';
@@ -123,7 +132,12 @@ export function bleedingConcerns(diary) {
 	const long = prolonged(allDays, from);
 	return [
 		because('after_menopause', 'Bleeding logged after menopause'),
-		because('after_hysterectomy', 'Bleeding logged after a hysterectomy'),
+		because(
+			'after_hysterectomy',
+			recent.at(-1).isAfterHysterectomy
+				? 'Bleeding logged after a hysterectomy'
+				: 'Bleeding that may have followed a hysterectomy',
+		),
 		because('after_periods_stopped', 'Bleeding logged after periods had stopped'),
 		afterTwelveMonths(allDays, checkIns, from),
 		concern(

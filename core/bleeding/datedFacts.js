@@ -14,6 +14,9 @@ const DAYS_TO_KNOW = { post_menopause: 365, menopause: 60 };
 // An answer given this long after her first ones replaced another.
 const FIRST_ANSWERS_DAYS = 7;
 
+// She may tick a hysterectomy long after it, so without its date the bleeding just before her tick is in doubt.
+const DAYS_IN_DOUBT = 42;
+
 const MENOPAUSE_STAGES = ['menopause', 'post_menopause', 'surgical'];
 
 export const hasHadHysterectomy = ({ medicalContext }) => Boolean(medicalContext?.includes('hysterectomy'));
@@ -29,7 +32,7 @@ export const periodsAnswer = ({ stage, hasPeriods }) =>
 export const havePeriodsEnded = (user) => saysPeriodsEnded(user) || hasHadHysterectomy(user);
 
 /** The dates on which she gave her answers, where they are known. */
-function answerDates({ changedAt = {}, createdAt, lastPeriodDate, timezone = 'UTC' }) {
+function answerDates({ changedAt = {}, createdAt, updatedAt, lastPeriodDate, timezone = 'UTC' }) {
 	const dateOf = (at) => (at > NEVER ? localDate(at, timezone) : undefined);
 	// Nobody gives a date before it has come, so such times are from a wrong clock.
 	const givenOn = lastPeriodDate && dateOf(changedAt.lastPeriodDate);
@@ -39,7 +42,7 @@ function answerDates({ changedAt = {}, createdAt, lastPeriodDate, timezone = 'UT
 		stage: dateOf(changedAt.stage),
 		hasPeriods: dateOf(changedAt.hasPeriods),
 		lastPeriodDate: givenOn,
-		hysterectomy: dateOf(changedAt['medicalContext.hysterectomy'] ?? changedAt.medicalContext),
+		hysterectomy: dateOf(changedAt['medicalContext.hysterectomy'] ?? changedAt.medicalContext ?? updatedAt),
 	};
 }
 
@@ -62,22 +65,25 @@ function endOfPeriods(user, said, today) {
 }
 
 /** Without a date, earlier bleeding is let stand only as far as she has said that she had periods. */
-function startOfHysterectomy(user, said, periodsEnd) {
+function startOfHysterectomy(user, tickedOn, periodsEnd) {
 	if (user.hysterectomyDate) return user.hysterectomyDate;
-	if (periodsEnd === undefined) return (user.hasPeriods && said.hysterectomy) || ALWAYS;
-	return periodsEnd && earliest(addDays(periodsEnd, 1), said.hysterectomy);
+	if (periodsEnd === undefined) return user.hasPeriods ? tickedOn : ALWAYS;
+	return periodsEnd && earliest(addDays(periodsEnd, 1), tickedOn);
 }
 
 /**
  * A function from a date to what was true of her then. `hasNoLastPeriod` is for a woman who says that she has no
  * periods, and not since when.
- * @returns {(date: string) => { hadPeriods, isAfterMenopause, isAfterHysterectomy, hasNoLastPeriod }}
+ * @returns {(date: string) => { hadPeriods, isAfterMenopause, isAfterHysterectomy, mayFollowHysterectomy,
+ *   hasNoLastPeriod }}
  */
 export function datedFacts(user, today) {
 	if (!havePeriodsEnded(user)) return () => ({ hadPeriods: true });
 	const said = answerDates(user);
 	const periodsEnd = saysPeriodsEnded(user) ? endOfPeriods(user, said, today) : undefined;
-	const hysterectomy = hasHadHysterectomy(user) ? startOfHysterectomy(user, said, periodsEnd) : undefined;
+	const tickedOn = said.hysterectomy ?? today;
+	const hysterectomy = hasHadHysterectomy(user) ? startOfHysterectomy(user, tickedOn, periodsEnd) : undefined;
+	const isUndated = hasHadHysterectomy(user) && !user.hysterectomyDate;
 	return (date) => {
 		const isAfterPeriods = date > periodsEnd;
 		const isAfterHysterectomy = date >= hysterectomy;
@@ -85,6 +91,7 @@ export function datedFacts(user, today) {
 			hadPeriods: !isAfterPeriods && !isAfterHysterectomy,
 			isAfterMenopause: isAfterPeriods && MENOPAUSE_STAGES.includes(user.stage),
 			isAfterHysterectomy,
+			mayFollowHysterectomy: isUndated && daysBetween(date, tickedOn) <= DAYS_IN_DOUBT,
 			hasNoLastPeriod: periodsEnd === ALWAYS,
 		};
 	};

@@ -20,7 +20,7 @@ export function useBleedingDiary(last) {
 	const looksFurther =
 		near?.length >= last &&
 		near.length < BLEEDING_HISTORY_DAYS &&
-		user.stage !== 'post_menopause' &&
+		(user.stage !== 'post_menopause' || near.some(({ period }) => period)) &&
 		!near.some((checkIn) => checkIn.period && checkIn.date < from && !isSpotting(checkIn));
 	const far = useRecords('checkIns', looksFurther ? { last: BLEEDING_HISTORY_DAYS } : todayAlone);
 	const checkIns = looksFurther ? far : near;

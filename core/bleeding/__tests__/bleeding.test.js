@@ -9,6 +9,7 @@ import { bleedPlanOn } from '../bleedingDays.js';
 import { bleedsIn } from '../bleeds.js';
 import { bleedingConcerns, sightingsOf } from '../concerns.js';
 import { lastPeriodChange } from '../datedFacts.js';
+import { readBleedingHistory } from '../readBleedingHistory.js';
 import { hasTwelveMonthMark } from '../twelveMonths.js';
 import { ago, bled, MARKED, PERI, POST, sequentialHrt, taking } from './support.js';
 
@@ -145,6 +146,7 @@ test('a hysterectomy covers the days from its date, or else from when she ticked
 	const ticked = { ...PERI, medicalContext: ['hysterectomy'] };
 	for (const user of [
 		{ ...ticked, hysterectomyDate: ago(30) },
+		ticked,
 		{ ...ticked, ...said({ medicalContext: 10 }) },
 		{ ...ticked, ...said({ 'medicalContext.hysterectomy': 10 }) },
 		{ ...ticked, stage: 'surgical', hasPeriods: false, hysterectomyDate: ago(30) },
@@ -162,8 +164,24 @@ test('a hysterectomy covers the days from its date, or else from when she ticked
 		);
 		assert.deepEqual(concerns([...periods, ...bled(3, 1, 'light', MARKED)], user), ['after_hysterectomy']);
 	}
-	for (const inDoubt of [ticked, { ...ticked, hasPeriods: false, ...said({ medicalContext: 10 }) }])
+	for (const inDoubt of [
+		{ ...ticked, updatedAt: `${ago(200)}T12:00:00.000Z` },
+		{ ...ticked, hasPeriods: false, ...said({ medicalContext: 10 }) },
+	])
 		assert.deepEqual(concerns(periods, inDoubt), ['after_hysterectomy']);
+});
+
+test('bleeding just before she ticks a hysterectomy brings the card, until she gives its date', () => {
+	const ticked = { ...PERI, medicalContext: ['hysterectomy'], ...said({ medicalContext: 0 }) };
+	const ended = {
+		stage: 'surgical',
+		hasPeriods: false,
+		...said({ stage: 0, hasPeriods: 0, medicalContext: 0 }),
+	};
+	for (const user of [ticked, { ...ticked, ...ended }]) {
+		assert.match(bleedingConcerns(diaryOf(bled(20), user))[0].finding, /may have followed a hysterectomy/);
+		assert.deepEqual(concerns(bled(20), { ...user, hysterectomyDate: ago(10) }), []);
+	}
 });
 
 test('the end of her periods covers the days after it, and a slip that she takes back hides nothing', () => {
@@ -191,6 +209,17 @@ test('bleeding after 12 months without a period is a concern at every stage, and
 	]);
 	const [{ finding, lastDate }] = bleedingConcerns(diaryOf([...bled(500), ...bled(60), ...now]));
 	assert.deepEqual([finding, lastDate], ['Repeated bleeding after 12 months with none logged', TODAY]);
+});
+
+test('check-ins from before two years are read only across a break in her diary', async () => {
+	const historyIn = (checkIns) =>
+		readBleedingHistory(
+			(_, { from, to }) => checkIns.filter(({ date }) => date >= from && date <= to),
+			TODAY,
+		);
+	const withBreak = [...bled(800), ...bled(5)];
+	assert.deepEqual(concerns(await historyIn(withBreak)), ['after_12_months']);
+	assert.equal((await historyIn([aCheckIn(ago(700)), ...withBreak]))[0].date, ago(700));
 });
 
 test('heavy flow is a concern once it repeats, or at once on HRT', () => {
@@ -253,6 +282,51 @@ test('oestrogen alone explains no bleeding, and on tamoxifen nothing does', () =
 	const tamoxifen = [taking('Tamoxifen 20 mg', 30, { kind: 'medicine' })];
 	assert.deepEqual(concerns(bled(2, 1, 'spotting', MARKED), PERI, tamoxifen), ['on_tamoxifen']);
 	assert.deepEqual(concerns(bled(40), PERI, tamoxifen), []);
+});
+
+test('her mark is not heeded when nothing that she lists could bring a planned bleed', () => {
+	const marked = bled(3, 2, 'light', MARKED);
+	const stopped = (age) => [taking('Evorel Sequi', 400, { stopDate: ago(age) })];
+	for (const treatments of [
+		stopped(100),
+		...['Oestrogel', 'Vagifem', 'Letrozole'].map((name) => [taking(name, 300)]),
+	]) {
+		assert.deepEqual(concerns(marked, POST, treatments), ['after_menopause']);
+		assert.deepEqual(
+			[POST, PERI].map((user) => bleedPlanOn(diaryOf([], user, treatments), TODAY)),
+			['none', null],
+		);
+	}
+	for (const treatments of [
+		stopped(5),
+		[taking('Oestrogel', 300), taking('Utrogestan', 300)],
+		[taking('HRT', 300)],
+	])
+		assert.deepEqual(concerns(marked, POST, treatments), []);
+});
+
+test('a schedule does not explain a bleed after a logged year of none, or once her oestrogen has stopped', () => {
+	const hrt = sequentialHrt(100 + 28 * 20);
+	const user = { ...POST, lastPeriodDate: ago(900) };
+	assert.deepEqual(concerns(bled(15), user, hrt), []);
+	const afterAYear = [aCheckIn(ago(400)), ...bled(15)];
+	assert.deepEqual(concerns(afterAYear, user, hrt), ['after_12_months']);
+	assert.deepEqual(concerns(afterAYear, user, sequentialHrt(100)), []);
+	const [oestrogen, progestogen] = hrt;
+	assert.deepEqual(concerns(bled(15), user, [{ ...oestrogen, stopDate: ago(200) }, progestogen]), ['on_hrt']);
+});
+
+test('bleeding is never called common on a coil that is past its five years', () => {
+	assert.deepEqual(concerns(bled(2, 1), POST, [taking('Mirena', 2400), taking('Oestrogel', 120)]), [
+		'on_hrt',
+	]);
+});
+
+test('a treatment without a start date counts from its first schedule, or else always', () => {
+	const bare = sequentialHrt(100).map(({ name, kind, schedules }) => ({ name, kind, schedules }));
+	assert.deepEqual(concerns(bled(15), POST, bare), []);
+	assert.match(concerns(bled(28, 2, 'light', MARKED), PERI, bare).join(), /^on_hrt/);
+	assert.deepEqual(concerns(bled(2), PERI, [{ name: 'Tamoxifen' }, { name: 'Mirena' }]), ['on_tamoxifen']);
 });
 
 test('more or heavier bleeding is news after she has put the card away', () => {
