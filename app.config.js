@@ -62,6 +62,7 @@ module.exports = {
 	version,
 	icon: './assets/images/icon.png',
 	userInterfaceStyle: 'automatic',
+	backgroundColor: PALETTE.late.background,
 	ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
 	android: {
 		package: APP_ID,
@@ -94,8 +95,8 @@ module.exports = {
 			{
 				image: './assets/images/splash.png',
 				imageWidth: 120,
-				backgroundColor: PALETTE.light.background,
-				dark: { backgroundColor: PALETTE.dark.background },
+				// Dark in both themes, because it cannot know whether it is 3 am.
+				backgroundColor: PALETTE.late.background,
 			},
 		],
 	],

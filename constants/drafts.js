@@ -7,3 +7,7 @@ export const ONBOARDING_DRAFT = 'draft:onboarding';
 
 /** The dates whose check-ins have a draft. */
 export const UNFINISHED_DATES = 'draft:dates';
+
+export const answerDraftName = (id) => `draft:answer:${id}`;
+
+export const lessonPlaceName = (id) => `draft:lesson:${id}`;

@@ -9,7 +9,7 @@ export const PRIVACY_FACTS = {
 		{
 			icon: 'book',
 			title: 'Your diary',
-			text: 'Check-ins, notes, episodes, treatments and doses, and the patterns found in them. If you link your health data, only sleep is read, and only the hours that you save are kept.',
+			text: 'Check-ins, notes, episodes, treatments and doses, and the patterns found in them. What you write in the course is as private as a note. If you link your health data, only sleep is read, and only the hours that you save are kept.',
 		},
 		{
 			icon: 'message-circle',

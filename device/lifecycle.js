@@ -20,3 +20,9 @@ export function watchConnection(listener) {
 	const subscription = addNetworkStateListener(report);
 	return () => subscription.remove();
 }
+
+/** Calls back each time the app goes out of sight, which a prompt over it on iOS does not do. */
+export function onHidingApp(listener) {
+	const subscription = AppState.addEventListener('change', (state) => state === 'background' && listener());
+	return () => subscription.remove();
+}

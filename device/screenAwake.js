@@ -1,4 +1,8 @@
-import { useKeepAwake } from 'expo-keep-awake';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-/** Keeps the screen on while a component is mounted. A browser may refuse, and then has nothing to release. */
-export const useScreenAwake = () => useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+/** Keeps the screen on. Returns the function that lets it sleep. A browser may refuse, and then has nothing to release. */
+export function keepScreenAwake() {
+	const lock = activateKeepAwakeAsync();
+	lock.catch(() => {});
+	return () => void lock.then(() => deactivateKeepAwake()).catch(() => {});
+}

@@ -136,8 +136,11 @@ PALETTE.late = {
 	moon: '#9A6A3C',
 };
 
-// The cooldown is dim in both themes, because she may open it at 3 am.
-const NIGHT = {
+// Guides are dim in both themes, because she may open one at 3 am.
+PALETTE.dusk = {
+	...PALETTE.dark,
+	input: '#6B86A6',
+	muted: '#2C4059',
 	background: '#0C1420',
 	card: '#1A2A3F',
 	foreground: '#D5DFEC',
@@ -151,4 +154,4 @@ const NIGHT = {
 const FONTS = { regular: 'Figtree-Regular', strong: 'Figtree-SemiBold' };
 
 // CommonJS, because the Tailwind and Expo configs load it too.
-module.exports = { FONTS, NIGHT, PALETTE };
+module.exports = { FONTS, PALETTE };

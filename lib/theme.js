@@ -3,12 +3,13 @@ import { FONTS, PALETTE } from '@/lib/palette';
 import { useColorScheme } from '@/lib/useColorScheme';
 import { useTextScale } from '@/lib/useTextScale';
 
-export const IsLateContext = createContext(false);
+/** The name of a palette that replaces the phone's light or dark one, or null. */
+export const PaletteContext = createContext(null);
 
 /** The current palette, for props that take a colour and no class. */
 export function useColors() {
 	const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-	return PALETTE[use(IsLateContext) ? 'late' : scheme];
+	return PALETTE[use(PaletteContext) ?? scheme];
 }
 
 const TONE_COLORS = {
@@ -37,7 +38,7 @@ export function navigationTheme(colors) {
 	const regular = { fontFamily: FONTS.regular, fontWeight: 'normal' };
 	const strong = { fontFamily: FONTS.strong, fontWeight: 'normal' };
 	return {
-		dark: colors === PALETTE.dark,
+		dark: colors !== PALETTE.light,
 		fonts: { regular, medium: strong, bold: strong, heavy: strong },
 		colors: {
 			primary: colors.primary,

@@ -22,6 +22,10 @@
 				height: 100%;
 				flex: 1;
 			}
+			/* As dark as the night screen, so that opening the app at 3 am shows no white. */
+			#root:empty {
+				background: #110b08;
+			}
 		</style>
 	</head>
 	<body>

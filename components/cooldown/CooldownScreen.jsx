@@ -1,34 +1,71 @@
-import { useEffect } from 'react';
-import Toast from 'react-native-toast-message';
-import BreathingStage from '@/components/cooldown/BreathingStage';
-import CoolingStage from '@/components/cooldown/CoolingStage';
-import DoneStage from '@/components/cooldown/DoneStage';
-import IntroStage from '@/components/cooldown/IntroStage';
-import NightFrame from '@/components/cooldown/NightFrame';
-import RatingStage from '@/components/cooldown/RatingStage';
+import { guideWithId } from '@evenkeel/core/guides/catalogue';
+import { View } from 'react-native';
+import GuideButton from '@/components/guides/GuideButton';
+import GuideFrame from '@/components/guides/GuideFrame';
+import Player from '@/components/guides/Player';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import { useCooldown } from '@/hooks/cooldown/useCooldown';
+import { useRecentHotFlash } from '@/hooks/cooldown/useRecentHotFlash';
+import { useCalmingPhrase } from '@/hooks/course/useCalmingPhrase';
+import { useTimeZone } from '@/hooks/useClock';
+import { timeOfDay } from '@/lib/format';
 
-const STAGES = {
-	intro: IntroStage,
-	breathing: BreathingStage,
-	paused: BreathingStage,
-	cooling: CoolingStage,
-	rating: RatingStage,
-	done: DoneStage,
-};
+function WaysToStart({ hotFlash, begin, logAndBegin }) {
+	// After a cooldown that she left early, this may be the same flash or a new one.
+	const mayBeNew = !hotFlash || hotFlash.cooldownCycles !== undefined;
+	return (
+		<>
+			{hotFlash && <GuideButton onPress={() => begin(hotFlash)}>Start breathing</GuideButton>}
+			{mayBeNew && (
+				<GuideButton isQuiet={Boolean(hotFlash)} onPress={logAndBegin}>
+					Log a hot flash and start
+				</GuideButton>
+			)}
+			{!hotFlash && (
+				<GuideButton isQuiet onPress={() => begin(null)}>
+					Just practise
+				</GuideButton>
+			)}
+		</>
+	);
+}
+
+function UndoLog({ onUndo }) {
+	return (
+		<View className="flex-row flex-wrap items-center justify-center">
+			<Text variant="muted" className="max-w-full text-center">
+				Hot flash logged
+			</Text>
+			<Button variant="ghost" size="small" onPress={onUndo}>
+				Undo
+			</Button>
+		</View>
+	);
+}
 
 export default function CooldownScreen() {
-	const cooldown = useCooldown();
-	const CurrentStage = STAGES[cooldown.stage];
-
-	// The toast for the hot flash that she just logged would glare on the dim page.
-	useEffect(() => {
-		Toast.hide();
-	}, []);
+	const { player, isPractice, undoLog, ...starts } = useCooldown();
+	const hotFlash = useRecentHotFlash();
+	const phrase = useCalmingPhrase();
+	const timeZone = useTimeZone();
+	const isLoading = hotFlash === undefined && player.state.stage === 'intro';
 
 	return (
-		<NightFrame>
-			<CurrentStage {...cooldown} />
-		</NightFrame>
+		<GuideFrame title="Cooldown" exitLabel="Exit cooldown">
+			{!isLoading && (
+				<Player
+					{...player}
+					guide={guideWithId('cooldown')}
+					occasion={hotFlash && `For your hot flash at ${timeOfDay(hotFlash.at, timeZone)}.`}
+					waysToStart={<WaysToStart hotFlash={hotFlash} {...starts} />}
+					phrase={phrase}
+					aside={undoLog && <UndoLog onUndo={undoLog} />}
+					outcome={
+						isPractice ? 'That was practice, so nothing was logged.' : 'This is saved with your hot flash.'
+					}
+				/>
+			)}
+		</GuideFrame>
 	);
 }

@@ -1,6 +1,7 @@
 import { EPISODE_TYPES } from '@evenkeel/core/diary/vocabulary';
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import AnxietyOffer from '@/components/guides/AnxietyOffer';
 import { Icon } from '@/components/ui/icon';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { KeepClear } from '@/components/ui/keep-clear';
@@ -10,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useRecentHotFlash } from '@/hooks/cooldown/useRecentHotFlash';
 import { useEpisodesOn } from '@/hooks/diary/useDay';
 import { useQuickLog } from '@/hooks/episodes/useQuickLog';
+import { useRecentAnxiety } from '@/hooks/guides/useRecentAnxiety';
 import { cn } from '@/lib/cn';
 import { subjectOf } from '@/lib/subjects';
 import { useHasLargeText } from '@/lib/theme';
@@ -46,10 +48,10 @@ function QuickTile({ icon, tone, endIcon, title, detail, isFilled, className, ..
 
 export default function QuickLog({ today }) {
 	const episodes = useEpisodesOn(today) ?? [];
-	const hotFlash = useRecentHotFlash();
+	const isOffered = Boolean(useRecentHotFlash());
+	const anxiety = useRecentAnxiety();
 	const log = useQuickLog();
 	const hasLargeText = useHasLargeText();
-	const isOffered = Boolean(hotFlash) && !hotFlash.cooldownCompleted;
 	return (
 		<Section title={isOffered ? 'Need a minute?' : 'Happening now?'}>
 			<KeepClear className={cn('gap-2', hasLargeText ? 'flex-col' : 'flex-row')}>
@@ -76,6 +78,7 @@ export default function QuickLog({ today }) {
 					onPress={() => router.navigate('/cooldown')}
 				/>
 			</KeepClear>
+			{anxiety && <AnxietyOffer episode={anxiety} />}
 		</Section>
 	);
 }

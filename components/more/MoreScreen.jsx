@@ -1,6 +1,8 @@
 import TrendsTile from '@/components/more/TrendsTile';
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import CourseTile from '@/components/more/CourseTile';
+import GuidesTile from '@/components/more/GuidesTile';
 import LibraryTile from '@/components/more/LibraryTile';
 import PeriodsTile from '@/components/more/PeriodsTile';
 import TreatmentsTile from '@/components/more/TreatmentsTile';
@@ -20,6 +22,8 @@ export default function MoreScreen() {
 			<View className="gap-2">
 				<TileRow>
 					<TreatmentsTile />
+					<CourseTile />
+					<GuidesTile />
 					<TrendsTile />
 					<PeriodsTile />
 					<LibraryTile />

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import NightFields from '@/components/night/NightFields';
 import ReminderFields from '@/components/reminders/ReminderFields';
 import AccountSection from '@/components/settings/AccountSection';
 import AssistantSection from '@/components/settings/AssistantSection';
@@ -15,6 +16,7 @@ export default function SettingsScreen() {
 		<Screen className="gap-6">
 			<DiarySection />
 			<ReminderFields />
+			<NightFields />
 			<HealthLinkFields />
 			<WidgetHelp />
 			<AssistantSection />

@@ -1,17 +1,17 @@
-import { useIsLateInView } from '@/components/ui/late-scope';
 import Feather from '@expo/vector-icons/Feather';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { View } from 'react-native';
 import RootStack from '@/components/shell/RootStack';
 import SignedInShell from '@/components/shell/SignedInShell';
 import TroubleScreen from '@/components/shell/TroubleScreen';
+import { PaletteScope } from '@/components/ui/palette-scope';
 import { Toaster } from '@/components/ui/toaster';
 import { AccountContext } from '@/hooks/account/useAccount';
 import { useSession } from '@/hooks/account/useSession';
 import { useSessionStart } from '@/hooks/account/useSessionStart';
+import { useIsCurtained, useNightScreen } from '@/hooks/night/useNightScreen';
 import { useTickingClock } from '@/hooks/useClock';
 import { FONTS } from '@/lib/palette';
 import { navigationTheme, useColors } from '@/lib/theme';
@@ -25,8 +25,7 @@ const FONT_FILES = {
 };
 
 function SessionGate() {
-	const { isStarting, account, error } = useSession();
-	if (isStarting) return null;
+	const { account, error } = useSession();
 	if (error) return <TroubleScreen error={error} retry={resumeSession} />;
 	if (!account) return <RootStack place="welcome" />;
 	return (
@@ -36,22 +35,32 @@ function SessionGate() {
 	);
 }
 
-export default function AppShell() {
+function NavigationTheme({ children }) {
 	const colors = useColors();
-	const isLate = useIsLateInView();
+	return <ThemeProvider value={navigationTheme(colors)}>{children}</ThemeProvider>;
+}
+
+function Curtain() {
+	const isCurtained = useIsCurtained();
+	return isCurtained && <PaletteScope name="late" className="absolute inset-0 bg-background" />;
+}
+
+export default function AppShell() {
 	const [hasFonts, fontError] = useFonts(FONT_FILES);
+	const isReady = !useSession().isStarting && Boolean(hasFonts || fontError);
+	// Until her diary says whether it is night, the app stays as dark as its splash.
+	const isDim = useNightScreen().isShown || !isReady;
 	useTickingClock();
 	useSessionStart();
 
 	return (
-		<ThemeProvider value={navigationTheme(colors)}>
-			<QueryClientProvider client={queryClient}>
-				<View className="flex-1 bg-background">
-					<StatusBar style={isLate ? 'light' : 'auto'} />
-					{(hasFonts || fontError) && <SessionGate />}
-					<Toaster />
-				</View>
-			</QueryClientProvider>
-		</ThemeProvider>
+		<QueryClientProvider client={queryClient}>
+			<PaletteScope name={isDim ? 'late' : null} className="flex-1 bg-background">
+				<StatusBar style={isDim ? 'light' : 'auto'} />
+				<NavigationTheme>{isReady && <SessionGate />}</NavigationTheme>
+				<Toaster />
+				<Curtain />
+			</PaletteScope>
+		</QueryClientProvider>
 	);
 }

@@ -1,6 +1,5 @@
 import { Platform, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { MatchScreen } from '@/components/ui/late-scope';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { TABS } from '@/constants/navigation';
@@ -16,42 +15,40 @@ const roleOf = (title, place) =>
 export default function TabBar({ state, navigation, insets }) {
 	const openTab = useTabOpening(state, navigation);
 	return (
-		<MatchScreen>
-			<View className="border-t border-border bg-background" style={{ paddingBottom: insets.bottom }}>
-				<View role="tablist" className="w-full max-w-column flex-row self-center px-1">
-					{TABS.map(({ name, title, icon }, place) => {
-						const selected = state.routes[state.index].name === name;
-						return (
-							<Pressable
-								key={name}
-								repeatable
-								aria-selected={selected}
-								accessibilityShowsLargeContentViewer
-								accessibilityLargeContentTitle={title}
-								onPress={() => openTab(name)}
-								className="flex-1 items-center py-1.5 active:opacity-60"
-								{...roleOf(title, place)}
+		<View className="border-t border-border bg-background" style={{ paddingBottom: insets.bottom }}>
+			<View role="tablist" className="w-full max-w-column flex-row self-center px-1">
+				{TABS.map(({ name, title, icon }, place) => {
+					const selected = state.routes[state.index].name === name;
+					return (
+						<Pressable
+							key={name}
+							repeatable
+							aria-selected={selected}
+							accessibilityShowsLargeContentViewer
+							accessibilityLargeContentTitle={title}
+							onPress={() => openTab(name)}
+							className="flex-1 items-center py-1.5 active:opacity-60"
+							{...roleOf(title, place)}
+						>
+							<View
+								className={cn(
+									'h-[30px] w-[54px] items-center justify-center rounded-full',
+									selected ? 'bg-accent' : 'bg-background',
+								)}
 							>
-								<View
-									className={cn(
-										'h-[30px] w-[54px] items-center justify-center rounded-full',
-										selected ? 'bg-accent' : 'bg-background',
-									)}
-								>
-									<Icon name={icon} size={22} color={selected ? 'primary' : 'muted-foreground'} />
-								</View>
-								<Text
-									variant="caption"
-									maxFontSizeMultiplier={1}
-									className={cn('text-[13px] leading-[18px]', selected && 'font-strong text-primary')}
-								>
-									{title}
-								</Text>
-							</Pressable>
-						);
-					})}
-				</View>
+								<Icon name={icon} size={22} color={selected ? 'primary' : 'muted-foreground'} />
+							</View>
+							<Text
+								variant="caption"
+								maxFontSizeMultiplier={1}
+								className={cn('text-[13px] leading-[18px]', selected && 'font-strong text-primary')}
+							>
+								{title}
+							</Text>
+						</Pressable>
+					);
+				})}
 			</View>
-		</MatchScreen>
+		</View>
 	);
 }

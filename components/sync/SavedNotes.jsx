@@ -11,7 +11,7 @@ import { useRemoval } from '@/hooks/diary/useRemoval';
 import { useNoteRestoring } from '@/hooks/sync/useNoteRestoring';
 
 export default function SavedNotes({ date }) {
-	const savedNotes = useRecords('savedNotes', { from: date, to: date });
+	const savedNotes = useRecords('savedNotes', { from: date, to: date })?.filter(({ answerId }) => !answerId);
 	const checkIn = useCheckIn(date);
 	const restoring = useNoteRestoring();
 	const discard = useRemoval('savedNotes', 'Saved note discarded');

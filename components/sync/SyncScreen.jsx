@@ -1,5 +1,6 @@
 import { asTyped } from '@evenkeel/core/english';
 import WrongClockNotice from '@/components/sync/WrongClockNotice';
+import { ENTITIES } from '@evenkeel/core/sync/entities';
 import { router } from 'expo-router';
 import RefusedChange from '@/components/sync/RefusedChange';
 import RepairOffer from '@/components/sync/RepairOffer';
@@ -40,15 +41,15 @@ function SavedNoteList({ notes }) {
 	return (
 		<Field
 			label="Saved notes"
-			hint="These days were changed in two places. Open one to restore or discard its note."
+			hint="These were changed in two places. Open one to restore or discard its note."
 		>
 			<List>
-				{notes.map(({ id, date, text }) => (
+				{notes.map((note) => (
 					<ActionRow
-						key={id}
-						title={dayWithYear(date)}
-						detail={asTyped(text)}
-						onPress={() => router.navigate(`/day/${date}`)}
+						key={note.id}
+						title={note.answerId ? 'Your course' : dayWithYear(note.date)}
+						detail={asTyped(note.text)}
+						onPress={() => router.navigate(ENTITIES.savedNotes.route(note))}
 					/>
 				))}
 			</List>

@@ -1,8 +1,10 @@
 import RecentConcerns from '@/components/bleeding/RecentConcerns';
 import UnfinishedCheckIn from '@/components/checkIn/UnfinishedCheckIn';
+import CourseCard from '@/components/course/CourseCard';
 import DueDoses from '@/components/doses/DueDoses';
 import LowSupplies from '@/components/doses/LowSupplies';
 import QuickLog from '@/components/episodes/QuickLog';
+import NightOffer from '@/components/night/NightOffer';
 import GoalCard from '@/components/onboarding/GoalCard';
 import QuestionsOffer from '@/components/onboarding/QuestionsOffer';
 import CheckInPrompt from '@/components/today/CheckInPrompt';
@@ -14,8 +16,10 @@ import NearChecks from '@/components/treatments/NearChecks';
 import TrialCard from '@/components/trials/TrialCard';
 import { useUnseenConcerns } from '@/hooks/bleeding/useUnseenConcerns';
 import { useUnfinishedCheckIn } from '@/hooks/checkIn/useDrafts';
+import { useCourseOffer, useIsOnCourse } from '@/hooks/course/useCourseCards';
 import { useDueDoses } from '@/hooks/doses/useDoses';
 import { useLowSupplies } from '@/hooks/doses/useSupplies';
+import { useNightOffer } from '@/hooks/night/useNightOffer';
 import { useGoalCard, useQuestionsOffer } from '@/hooks/onboarding/useWelcomeCards';
 import { useHeadsUp } from '@/hooks/patterns/useHeadsUp';
 import { useNearChecks, useNewCautions } from '@/hooks/treatments/useTreatmentNotices';
@@ -38,4 +42,7 @@ export const CARDS = [
 	todayCard('week', 'week', everyDay, YourWeek),
 	todayCard('trial', 'ongoing', useCurrentTrial, TrialCard),
 	todayCard('goal', 'ongoing', useGoalCard, GoalCard),
+	todayCard('nightOffer', 'tonight', useNightOffer, NightOffer),
+	todayCard('course', 'ongoing', useIsOnCourse, CourseCard),
+	todayCard('courseOffer', 'offer', useCourseOffer, CourseCard),
 ];

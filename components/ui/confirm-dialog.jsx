@@ -1,6 +1,6 @@
 import { modalProps } from '@/components/ui/aria';
 import { coverPage } from '@/components/ui/dialog-host';
-import { MatchScreen } from '@/components/ui/late-scope';
+import { PaletteView } from '@/components/ui/palette-scope';
 import * as AlertDialog from '@rn-primitives/alert-dialog';
 import { useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
@@ -46,7 +46,7 @@ export function ConfirmDialog({
 					<KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/60">
 						<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={backdrop}>
 							<AlertDialog.Content {...modalProps}>
-								<MatchScreen>
+								<PaletteView>
 									<View className="w-full max-w-[400px] gap-3 self-center rounded-xl bg-card p-5">
 										<AlertDialog.Title asChild>
 											<Text variant="title">{title}</Text>
@@ -68,7 +68,7 @@ export function ConfirmDialog({
 											<Button variant="outline">Cancel</Button>
 										</AlertDialog.Cancel>
 									</View>
-								</MatchScreen>
+								</PaletteView>
 							</AlertDialog.Content>
 						</ScrollView>
 					</KeyboardAvoidingView>

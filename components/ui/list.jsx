@@ -75,6 +75,7 @@ export function ActionRow({ onPress, disabled, endIcon = 'chevron-right', ...tex
 
 export function SwitchRow({ checked, onChange, disabled, ...text }) {
 	const colors = useColors();
+	const thumb = colors === PALETTE.late ? colors.foreground : PALETTE.light.card;
 	return (
 		<View className="flex-row items-center pr-4">
 			{/* The words are a larger target for her thumb. A screen reader needs only the switch. */}
@@ -93,8 +94,8 @@ export function SwitchRow({ checked, onChange, disabled, ...text }) {
 				disabled={disabled}
 				trackColor={{ false: colors.input, true: colors.primary }}
 				ios_backgroundColor={colors.input}
-				thumbColor={PALETTE.light.card}
-				activeThumbColor={PALETTE.light.card}
+				thumbColor={thumb}
+				activeThumbColor={thumb}
 			/>
 		</View>
 	);

@@ -6,7 +6,6 @@ import { create } from 'zustand';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { measureZones } from '@/components/ui/keep-clear';
-import { MatchScreen } from '@/components/ui/late-scope';
 import { Text } from '@/components/ui/text';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { toastPlace } from '@/lib/toastPlace';
@@ -89,7 +88,7 @@ export function Toaster() {
 	const lowerEdge = useLowerEdge();
 	const isStill = useReducedMotion();
 	return (
-		<MatchScreen style={[styles.reach, { height: lowerEdge ?? '88%' }]}>
+		<View style={[styles.reach, { height: lowerEdge ?? '88%' }]}>
 			<Toast
 				config={CONFIG}
 				position="bottom"
@@ -97,6 +96,6 @@ export function Toaster() {
 				avoidKeyboard={false}
 				animationConfig={isStill ? AT_ONCE : undefined}
 			/>
-		</MatchScreen>
+		</View>
 	);
 }

@@ -1,68 +1,36 @@
-export const BREATH_SECONDS = { in: 4, out: 6 };
 export const CYCLE_COUNT = 6;
 
-const CYCLE_SECONDS = BREATH_SECONDS.in + BREATH_SECONDS.out;
-const BREATHING_SECONDS = CYCLE_COUNT * CYCLE_SECONDS;
-
-/** `second` counts the whole seconds breathed, and `zeroAt` is the instant from which they are counted. */
-export const NEW_COOLDOWN = { stage: 'intro', second: 0, zeroAt: null, pauses: 0, rating: null };
-
-const breatheOn = (state, { now }) => ({ ...state, stage: 'breathing', zeroAt: now - state.second * 1000 });
-
-const TRANSITIONS = {
-	intro: { begin: breatheOn },
-	breathing: {
-		tick(state, { now }) {
-			const second = Math.min(Math.floor((now - state.zeroAt) / 1000), BREATHING_SECONDS);
-			// The phone's clock was set back.
-			if (second < state.second) return breatheOn(state, { now });
-			if (second === state.second) return state;
-			return { ...state, second, stage: second === BREATHING_SECONDS ? 'cooling' : 'breathing' };
-		},
-		// Nobody picks up half a breath, so the cycle starts again.
-		pause: (state) => ({
-			...state,
-			stage: 'paused',
-			second: state.second - (state.second % CYCLE_SECONDS),
-			pauses: state.pauses + 1,
-		}),
+/** The cooldown's script. Unlike the other guides' it is never loaded apart, because a flash will not wait. */
+export const COOLDOWN = {
+	intro: {
+		title: 'This will pass',
+		lead: 'We will take six slow breaths, then try three small things to cool you.',
+		note: 'It is a comfort, not a treatment.',
 	},
-	paused: { resume: breatheOn },
-	cooling: { next: (state) => ({ ...state, stage: 'rating' }) },
-	rating: { rate: (state, { rating }) => ({ ...state, stage: 'done', rating }) },
-	done: {},
+	steps: [{ breaths: CYCLE_COUNT }],
+	closing: {
+		title: 'Now cool down',
+		lead: 'Do whichever you can.',
+		items: [
+			{ icon: 'layers', title: 'Loosen your layers', detail: 'Open a collar, or lift the covers.' },
+			{ icon: 'droplet', title: 'Sip cool water', detail: 'A few small sips are enough.' },
+			{ icon: 'watch', title: 'Cool your wrists', detail: 'Use the cold tap, or a damp cloth.' },
+		],
+	},
+	ifNoBetter: {
+		guideId: 'cool-water',
+		advice:
+			'Most hot flashes ease within a few minutes. If you have chest pain, feel faint or are short of breath, call your emergency number.',
+	},
 };
 
-/** The state after an event `{ type, now, rating }`. An event that its stage does not take changes nothing. */
-export const advanceCooldown = (state, event) =>
-	TRANSITIONS[state.stage][event.type]?.(state, event) ?? state;
-
-/** Where she is in the breathing. `cycle` counts from 0. */
-export function breathOf({ second }) {
-	const intoCycle = second % CYCLE_SECONDS;
-	const isIn = intoCycle < BREATH_SECONDS.in;
-	return {
-		cycle: Math.floor(second / CYCLE_SECONDS),
-		direction: isIn ? 'in' : 'out',
-		secondsLeft: (isIn ? BREATH_SECONDS.in : CYCLE_SECONDS) - intoCycle,
-	};
-}
-
-/** How far a run has come, which is all that is kept of it if she leaves now. */
-export const runOf = (state) => ({
-	cycles: breathOf(state).cycle,
-	pauses: state.pauses,
-	isCompleted: state.stage === 'rating' || state.stage === 'done',
-	rating: state.rating,
-});
-
 /** An episode with a run saved on it, or null when it already holds a completed run and this one is not. */
-export function withRun(episode, { cycles, pauses, isCompleted, rating }) {
+export function withRun(episode, { stepsDone, pauses, isCompleted, rating }) {
 	if (episode.cooldownCompleted && !isCompleted) return null;
 	return {
 		...episode,
 		cooldownCompleted: isCompleted,
-		cooldownCycles: cycles,
+		cooldownCycles: stepsDone,
 		cooldownPauses: pauses,
 		afterRating: rating ?? episode.afterRating,
 	};

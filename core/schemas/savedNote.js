@@ -7,5 +7,7 @@ export const savedNoteSchema = z.looseObject({
 	id: idField,
 	date: dateField,
 	text: textField('A note', LIMITS.noteLength),
+	// Set when the words were an answer in the course, and so belong to no day.
+	answerId: idField.optional(),
 	...syncFields,
 });

@@ -35,6 +35,8 @@ const fields = {
 	nightScreen: z.boolean().nullish(),
 	sleepsFrom: z.iso.time({ precision: -1, error: HOURS_ERROR }).nullish(),
 	sleepsUntil: z.iso.time({ precision: -1, error: HOURS_ERROR }).nullish(),
+	// Absent until she has begun the course or declined it.
+	courseOnToday: z.boolean().nullish(),
 	healthLinkOn: z.boolean().default(false),
 	shareHistoryDefault: z.boolean().default(false),
 	// 0 is Sunday, and null follows her locale.

@@ -3,10 +3,12 @@ import { EPISODE_TYPES, FLOWS, STAGES } from '../diary/vocabulary.js';
 import { appointmentSchema, savedQuestionSchema } from '../schemas/appointment.js';
 import { checkInSchema } from '../schemas/checkIn.js';
 import { checkUpSchema } from '../schemas/checkUp.js';
+import { botherRatingSchema, courseAnswerSchema, finishedLessonSchema } from '../schemas/course.js';
 import { doseSchema } from '../schemas/dose.js';
 import { episodeSchema } from '../schemas/episode.js';
 import { unknownRecordSchema } from '../schemas/fields.js';
 import { checkPressure, measurementSchema } from '../schemas/measurement.js';
+import { guideRunSchema } from '../schemas/guideRun.js';
 import { savedNoteSchema } from '../schemas/savedNote.js';
 import { symptomDefSchema } from '../schemas/symptomDef.js';
 import { checkTreatmentDates, treatmentSchema } from '../schemas/treatment.js';
@@ -15,6 +17,8 @@ import { triggerDefSchema } from '../schemas/triggerDef.js';
 import { profileSchema } from '../schemas/user.js';
 
 const dayRoute = ({ date }) => `/day/${date}`;
+
+const courseRoute = () => '/more/course';
 
 /**
  * Every kind of record that syncs, beside the user. Only the server writes those that are not `hers`.
@@ -33,6 +37,7 @@ const dayRoute = ({ date }) => `/day/${date}`;
  * - `details`: fields that describe another. Giving one confirms that field, and clearing the field clears them.
  * - `follows`: fields whose earlier answers no longer hold once another field has changed.
  * - `notes`: her own words, which become a saved note when they lose.
+ * - `isAnswer`: such a note belongs to no day, and names this record as its `answerId`.
  * - `unanswered`: a default that is not empty.
  * - `outlivesDeletion`: an answer given after a deletion stands alone. Other records stay deleted until made anew.
  */
@@ -134,12 +139,41 @@ export const ENTITIES = {
 		label: 'measurement',
 		route: () => '/more/measurements',
 	},
+	guideRuns: {
+		hers: true,
+		dated: true,
+		schema: () => guideRunSchema,
+		label: 'guide rating',
+		route: () => '/more/guides',
+	},
+	finishedLessons: {
+		hers: true,
+		dated: false,
+		schema: () => finishedLessonSchema,
+		label: 'finished lesson',
+		route: courseRoute,
+	},
+	courseAnswers: {
+		hers: true,
+		dated: false,
+		schema: () => courseAnswerSchema,
+		label: 'course answer',
+		route: courseRoute,
+		merge: { byEntry: { choices: true }, notes: ['text'], isAnswer: true },
+	},
+	botherRatings: {
+		hers: true,
+		dated: false,
+		schema: () => botherRatingSchema,
+		label: 'weekly rating',
+		route: courseRoute,
+	},
 	savedNotes: {
 		hers: true,
 		dated: true,
 		schema: () => savedNoteSchema,
 		label: 'saved note',
-		route: dayRoute,
+		route: (note) => (note.answerId ? courseRoute() : dayRoute(note)),
 	},
 	patterns: { hers: false, dated: false },
 	forecasts: { hers: false, dated: false },

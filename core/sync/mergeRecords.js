@@ -10,7 +10,7 @@ import {
 	THE_REST,
 } from './answers.js';
 import { aboutEntity } from './entities.js';
-import { noteFingerprint, replacedNoteKey } from './notes.js';
+import { replacedNoteKey, savedNoteOf } from './notes.js';
 import { recordOf } from './recordOf.js';
 
 const REMEMBERED_NOTES = 50;
@@ -72,16 +72,17 @@ function keepTogether(merged, sides, rule) {
 }
 
 /** Her words that lost, unless she replaced them herself or the winner holds them too. */
-function lostNotes(merged, sides, rule, date) {
+function lostNotes(merged, sides, rule, { id, date }) {
 	return (rule.notes ?? []).flatMap((field) =>
 		sides
 			.map((side) => answerTo(side, field))
 			.filter(({ value }) => value && !answerTo(merged, field).value?.includes(value))
 			.filter(({ value, at }) => at > answerTo(merged, replacedNoteKey(field, value)).at)
-			.map(({ value: text, at }) => {
-				const day = date ?? at.slice(0, 10);
-				return { id: `${day}@${noteFingerprint(text)}`, date: day, text, updatedAt: at, deleted: false };
-			}),
+			.map(({ value: text, at }) => ({
+				...savedNoteOf(text, { date: date ?? at.slice(0, 10), answerId: rule.isAnswer && id }),
+				updatedAt: at,
+				deleted: false,
+			})),
 	);
 }
 
@@ -149,7 +150,7 @@ export function mergeRecords(entity, held, incoming) {
 	const [mine, theirs = new Map()] = liveAnswers.map((answers) => leftByDeletion(answers, deletedAt, rule));
 	const merged = laterAnswers(mine, theirs, incoming.updatedAt > held.updatedAt ? theirs : mine);
 	keepTogether(merged, [mine, theirs], rule);
-	const savedNotes = lostNotes(merged, [mine, theirs], rule, date);
+	const savedNotes = lostNotes(merged, [mine, theirs], rule, filing);
 	if (!held.deleted && isFiledAsBefore && addsNothing(merged, mine)) return { record: held, savedNotes };
 
 	forgetOldNotes(merged);

@@ -1,8 +1,17 @@
 import fnv1a from '@sindresorhus/fnv1a';
 import { LIMITS } from '../limits.js';
 
+/** Begins the id of a saved note from the course, which stays when the day of its `date` is deleted. */
+export const ANSWER_NOTE_PREFIX = 'answer@';
+
 /** Names a note without keeping its words. */
 export const noteFingerprint = (note) => `n${fnv1a(note, { size: 32 })}`;
+
+/** The saved note for some words of hers. The same words make the same one, whichever side saves them. */
+export const savedNoteOf = (text, { date, answerId }) =>
+	answerId
+		? { id: ANSWER_NOTE_PREFIX + noteFingerprint(answerId + text), date, text, answerId }
+		: { id: `${date}@${noteFingerprint(text)}`, date, text };
 
 /** The key under which `changedAt` remembers when she replaced a note. */
 export const replacedNoteKey = (field, note) => `${field}~${noteFingerprint(note)}`;

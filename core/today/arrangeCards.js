@@ -8,6 +8,7 @@ const ORDER = [
 	'checkedIn',
 	'quickLog',
 	'headsUp',
+	'tonight',
 	'timely',
 	'week',
 	'ongoing',

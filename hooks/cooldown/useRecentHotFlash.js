@@ -1,5 +1,5 @@
 import { rangeEnding } from '@evenkeel/core/dates';
-import { recentHotFlash } from '@evenkeel/core/episodes/recentHotFlash';
+import { recentHotFlash } from '@evenkeel/core/episodes/recentEpisode';
 import { useRecords } from '@/hooks/diary/useRecords';
 import { useClockValue, useToday } from '@/hooks/useClock';
 

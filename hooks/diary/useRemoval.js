@@ -5,7 +5,7 @@ import { showFailure, showToast } from '@/lib/toast';
 const BELONGINGS = {
 	checkIns: async (diary, { date }) => [
 		'savedNotes',
-		await diary.read('savedNotes', { from: date, to: date }),
+		(await diary.read('savedNotes', { from: date, to: date })).filter(({ answerId }) => !answerId),
 	],
 	treatments: async (diary, { id }) => [
 		'doses',

@@ -1,5 +1,6 @@
 import { deletionTime } from '@evenkeel/core/sync/answers';
 import { herEntitiesIn } from '@evenkeel/core/sync/entities';
+import { ANSWER_NOTE_PREFIX } from '@evenkeel/core/sync/notes';
 import { sql } from 'kysely';
 import { recordsOf, writeRecords } from '../db/records.js';
 import { withLockedUser } from '../db/users.js';
@@ -20,6 +21,7 @@ async function deletionsOfNotes(db, userId, days) {
 		.select(['id', dateOfNote.as('date')])
 		.where('entity', '=', 'savedNotes')
 		.where('deleted', '=', false)
+		.where('id', 'not like', `${ANSWER_NOTE_PREFIX}%`)
 		.where(dateOfNote, 'in', [...deletedAt.keys()])
 		.execute();
 	return notes.map(({ id, date }) => ({ id, date, updatedAt: deletedAt.get(date), deleted: true }));

@@ -41,6 +41,19 @@ test('acceptance check 12: six breathing cycles and a rating of 2 are saved on t
 	await sees(page, 'A little better after the cooldown');
 });
 
+test('a second cooldown 9 minutes later logs a new hot flash, which can be undone, and keeps the first rating', async () => {
+	const rated = { cooldownCompleted: true, cooldownCycles: 6, afterRating: 3 };
+	const { page, her } = await app.openDiary({ episodes: [anEpisode('2026-11-10T03:01:30Z', rated)] }, NIGHT);
+	await tap(page, 'Start cooldown');
+	await tap(page, 'Log a hot flash and start');
+	await serverHoldsEpisodes(her, [rated, { cooldownCompleted: false }]);
+	await tap(page, 'Undo');
+	await breathe(page, 60);
+	for (const name of ['Next', 'No better']) await tap(page, name);
+	await sees(page, 'That was practice');
+	await serverHoldsEpisodes(her, [rated]);
+});
+
 test('with no recent hot flash the intro logs one, and a pause and an exit are saved on it', async () => {
 	const { page, her } = await app.openDiary({ episodes: [anEpisode('2026-11-10T02:55:00Z')] }, NIGHT);
 	await tap(page, 'Start cooldown');

@@ -1,4 +1,6 @@
 import { screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+import { speech } from '@/test/native/support/fakeSpeech';
 import { launchApp, press, signInWith } from '@/test/native/support/phone';
 import { moveApp, setClock, wait } from '@/test/native/support/time';
 
@@ -12,6 +14,7 @@ Object.assign(globalThis.expo.modules, {
 beforeEach(() => {
 	setClock('2026-11-10T03:10:00Z');
 	touches.length = 0;
+	speech.reset();
 });
 
 async function startBreathing() {
@@ -48,4 +51,27 @@ test('leaving the app pauses it, and the run so far is already on the episode', 
 	]);
 	await press('Resume');
 	expect(screen.getByText('Breath 3 of 6')).toBeTruthy();
+});
+
+test('the voice waits to be asked, is one on the phone, and stops for a call', async () => {
+	await startBreathing();
+	await breathe(10);
+	expect(speech.said).toEqual([]);
+
+	await press('Read it aloud', 'checkbox');
+	await breathe(6);
+	const voice = Platform.OS === 'ios' ? { language: 'en-US' } : { voice: 'en-us-x-iob-local' };
+	expect(speech.said).toMatchObject([{ text: 'Breathe in', ...voice }, { text: 'Breathe out' }]);
+	await moveApp('background');
+	expect(speech.isSpeaking).toBe(false);
+	await moveApp('active');
+	expect(speech.said).toHaveLength(2);
+});
+
+test('a phone with no voice offers none, and the cooldown goes on in silence', async () => {
+	speech.voices = [];
+	await startBreathing();
+	await breathe(12);
+	expect(screen.getByText('Breath 2 of 6')).toBeTruthy();
+	expect(screen.queryByText('Read it aloud')).toBeNull();
 });

@@ -2,25 +2,27 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { anEpisode } from '../../../test/support/records.js';
+import { advancePlayer, momentOf, newPlayer, runOf } from '../../guides/player.js';
 import { parseRecord } from '../../schemas/parseRecord.js';
-import { advanceCooldown, breathOf, NEW_COOLDOWN, runOf, withRun } from '../cooldown.js';
+import { COOLDOWN, withRun } from '../cooldown.js';
 
 const at = (type, seconds) => ({ type, now: seconds * 1000 });
-const after = (...events) => [at('begin', 0), ...events].reduce(advanceCooldown, NEW_COOLDOWN);
+const after = (...events) => [at('begin', 0), ...events].reduce(advancePlayer, newPlayer(COOLDOWN));
 const EPISODE = anEpisode('2026-11-10T03:10:00Z');
 
 test('each of six cycles is 4 seconds in and 6 out', () => {
 	const directions = Array.from(
 		{ length: 60 },
-		(_, second) => breathOf(after(at('tick', second))).direction[0],
+		(_, second) => momentOf(after(at('tick', second))).direction[0],
 	);
 	assert.equal(directions.join(''), 'iiiioooooo'.repeat(6));
-	assert.deepEqual([after(at('tick', 59.9)).stage, after(at('tick', 60)).stage], ['breathing', 'cooling']);
+	assert.deepEqual([after(at('tick', 59.9)).stage, after(at('tick', 60)).stage], ['playing', 'closing']);
 });
 
 test('time spent paused does not count, and the breath starts again', () => {
 	const resumed = after(at('tick', 27), at('pause'), at('tick', 200), at('resume', 300), at('tick', 301));
-	assert.deepEqual(breathOf(resumed), { cycle: 2, direction: 'in', secondsLeft: 3 });
+	const { breath, direction, secondsLeft } = momentOf(resumed);
+	assert.deepEqual([breath, direction, secondsLeft], [3, 'in', 3]);
 });
 
 test('the breathing carries on when the clock is set back', () => {

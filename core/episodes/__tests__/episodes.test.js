@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { anEpisode } from '../../../test/support/records.js';
-import { recentHotFlash } from '../recentHotFlash.js';
+import { recentHotFlash } from '../recentEpisode.js';
 import { rememberedTime } from '../rememberedTime.js';
 
 test('a cooldown attaches to the latest hot flash of the last 10 minutes, across midnight too', () => {
@@ -13,6 +13,14 @@ test('a cooldown attaches to the latest hot flash of the last 10 minutes, across
 	];
 	assert.equal(recentHotFlash(episodes, Date.parse('2026-11-10T00:03:00Z')), episodes[1]);
 	assert.equal(recentHotFlash(episodes, Date.parse('2026-11-10T00:08:01Z')), null);
+});
+
+test('a hot flash whose cooldown is finished takes no second one, and nor does the flash before it', () => {
+	const episodes = [
+		anEpisode('2026-11-10T03:00:00Z'),
+		anEpisode('2026-11-10T03:01:00Z', { cooldownCompleted: true }),
+	];
+	assert.equal(recentHotFlash(episodes, Date.parse('2026-11-10T03:09:00Z')), null);
 });
 
 test('an episode added afterwards falls on its own date, and never in the future', () => {

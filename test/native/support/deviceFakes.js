@@ -3,8 +3,9 @@ const { NativeModules, Platform } = require('react-native');
 const { healthConnectModule, healthKitObject } = require('./fakeHealthStore');
 const { androidWidgetModule } = require('./fakeLauncher');
 const { notificationModules } = require('./fakeNotifications');
+const { speechModule } = require('./fakeSpeech');
 
-Object.assign(globalThis.expo.modules, notificationModules);
+Object.assign(globalThis.expo.modules, notificationModules, { ExpoSpeech: speechModule });
 Object.assign(
 	NativeModules,
 	Platform.OS === 'android'
