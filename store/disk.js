@@ -13,6 +13,13 @@ async function attempt(code, action) {
 	}
 }
 
+/** Text that is not JSON, or whose value fails `isSound`, is "damaged". */
+async function parse(text, isSound) {
+	const value = await attempt('damaged', () => JSON.parse(text));
+	if (!isSound(value)) throw new StoreError('damaged');
+	return value;
+}
+
 /** One account's JSON values in the phone's storage. Each account has its own keys. */
 export function openDisk(storage, userId) {
 	const prefix = `evenkeel:${userId}:`;
@@ -23,13 +30,10 @@ export function openDisk(storage, userId) {
 	const readRaw = (name) => attempt('unreadable', () => readText(storage, prefix + name));
 	const writeRaw = (name, text) => attempt('unwritable', () => writeText(storage, prefix + name, text));
 
-	/** A value, or null when there is none. One that is not JSON, or fails `isSound`, is "damaged". */
+	/** A value, or null when there is none. */
 	async function read(name, isSound = isObject) {
 		const text = await readRaw(name);
-		if (text === null) return null;
-		const value = await attempt('damaged', () => JSON.parse(text));
-		if (!isSound(value)) throw new StoreError('damaged');
-		return value;
+		return text === null ? null : parse(text, isSound);
 	}
 
 	/** The version of the store's layout, or null when there is no store. A later one is refused. */
@@ -45,6 +49,7 @@ export function openDisk(storage, userId) {
 	return {
 		nameOf,
 		exclusive,
+		parse,
 		read,
 		readRaw,
 		write,

@@ -6,20 +6,27 @@ function textOf([key, entry]) {
 	return `${JSON.stringify(key)}:${entryTexts.get(entry)}`;
 }
 
-/** Writes shards and remembers the last one, so that changing one day does not parse and print its whole month. */
-export function createShardCache(disk) {
-	let last;
+/**
+ * Reads and writes shards, and remembers each entity's latest, so that changing one day does not parse
+ * and print its whole month.
+ */
+export function createShardCache(disk, { entityOfShard, isShard }) {
+	const latest = new Map();
 	return {
 		async write(name, shard) {
 			const text = `{${Object.entries(shard).map(textOf).join(',')}}`;
 			await disk.writeRaw(name, text);
-			last = { name, shard, text };
+			latest.set(entityOfShard(name), { shard, text });
 		},
 
-		/** A copy of a shard, or null. It is compared with the disk each time, because another tab may have written. */
+		/** A copy of a shard. The disk is read each time, because another tab may have written. */
 		async read(name) {
-			const known = last;
-			return known?.name === name && (await disk.readRaw(name)) === known.text ? { ...known.shard } : null;
+			const text = await disk.readRaw(name);
+			if (text === null) return {};
+			const known = latest.get(entityOfShard(name));
+			const shard = known?.text === text ? known.shard : await disk.parse(text, isShard);
+			latest.set(entityOfShard(name), { shard, text });
+			return { ...shard };
 		},
 	};
 }

@@ -70,7 +70,7 @@ const changesIn = (name, shard) =>
  * some `shards`, all their `storedNames`, and the `unsyncedChanges` of each.
  */
 export function openShards(disk, state) {
-	const cache = createShardCache(disk);
+	const cache = createShardCache(disk, { entityOfShard, isShard });
 	const read = async (name) => (await disk.read(name, isShard)) ?? {};
 	const unsyncedNames = () => readUnsyncedIndex(disk);
 	const names = async () => (await disk.names()).filter(isShardName).sort();
@@ -86,7 +86,7 @@ export function openShards(disk, state) {
 	}
 
 	const readAll = (names) =>
-		Promise.all(names.map(async (name) => [name, (await cache.read(name)) ?? (await read(name))]));
+		Promise.all(names.map(async (name) => [name, await cache.read(name)]));
 
 	// The index gains a name before the shard is written and loses it after, so a kill never hides a change.
 	async function write(name, shard) {
