@@ -85,8 +85,7 @@ export function openShards(disk, state) {
 		});
 	}
 
-	const readAll = (names) =>
-		Promise.all(names.map(async (name) => [name, await cache.read(name)]));
+	const readAll = (names) => Promise.all(names.map(async (name) => [name, await cache.read(name)]));
 
 	// The index gains a name before the shard is written and loses it after, so a kill never hides a change.
 	async function write(name, shard) {
