@@ -39,7 +39,7 @@ test('a repeat left at 23:58 is offered after midnight as she left it, and start
 
 test('an unsaved edit goes with its deleted check-in, and after a night shift yesterday is offered', async () => {
 	const { page } = await app.openDiary({ checkIns: [aCheckIn(TODAY)] }, { time: '2026-11-11T07:45:00Z' });
-	for (const name of [/^Tue 10,/, 'Edit check-in']) await tap(page, name);
+	for (const name of [/^Tue 10, checked in/, 'Edit check-in']) await tap(page, name);
 	await tap(page, 'Symptoms', 'tab');
 	await page.getByLabel('Note').fill('Never saved');
 	await page.getByText('A change is not saved yet').waitFor({ state: 'attached' });
@@ -47,7 +47,7 @@ test('an unsaved edit goes with its deleted check-in, and after a night shift ye
 	await sees(page, 'A change is not saved yet');
 
 	for (const name of [
-		/^Tue 10,/,
+		/^Tue 10, checked in/,
 		'Delete check-in',
 		'Delete it',
 		'Close',

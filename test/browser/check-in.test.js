@@ -76,6 +76,7 @@ test('"Same as yesterday" takes 2 taps, and leaves bleeding, flags, hours and th
 
 test('a half-finished check-in survives a restart, and can correct yesterday evening', async () => {
 	const { page, her } = await app.openDiary({ checkIns: [aCheckIn('2026-11-09')] }, MORNING);
+	await sees(page, 'Same as yesterday');
 	await tap(page, 'Check in');
 	await tap(page, 'Very poor', 'radio');
 	await tap(page, 'More hours');
