@@ -6,10 +6,10 @@ import { daysBetween } from '../dates.js';
 import { counted, listed } from '../words.js';
 
 /** Bleeding within a range. Give it her earlier check-ins too, since a cycle can begin before the range. */
-export function bleedingFigures(diary, { from, to }) {
+export function bleedingFigures(diary, { from, to }, allBleeds = bleedsIn(diary)) {
 	const { checkIns = [], user } = diary;
 	const isInRange = ({ date }) => date >= from && date <= to;
-	const bleeds = bleedsIn(diary).filter(({ firstDay }) => firstDay <= to);
+	const bleeds = allBleeds.filter(({ firstDay }) => firstDay <= to);
 	const last = lastBleedAmong(bleeds);
 	const days = bleeds.flatMap((bleed) => bleed.days).filter((day) => isInRange(day) && !day.isRemembered);
 	const count = (holds) => days.filter(holds).length;
@@ -36,6 +36,25 @@ export function bleedingFigures(diary, { from, to }) {
 		spottingDays: count((day) => day.kind !== 'unscheduled' && spottingAlone.includes(day)),
 	};
 }
+
+/** Each day of a range: 0 for no bleeding logged, 1 for spotting, 3 for heavy flow and 2 for any other. */
+export function flowByDay(bleeds, { from, to }) {
+	const flows = new Array(daysBetween(from, to) + 1).fill(0);
+	for (const { date, flow } of bleeds.flatMap(({ days }) => days))
+		if (date >= from && date <= to) flows[daysBetween(from, date)] = { spotting: 1, heavy: 3 }[flow] ?? 2;
+	return flows;
+}
+
+/** Each bleed's unscheduled days within a range, oldest first. */
+export const unscheduledBleeds = (bleeds, { from, to }) =>
+	bleeds
+		.map(({ days }) => days.filter(({ kind, date }) => kind === 'unscheduled' && date >= from && date <= to))
+		.filter((days) => days.length > 0)
+		.map((days) => ({
+			from: days[0].date,
+			to: days.at(-1).date,
+			flow: days.every(isSpotting) ? 'spotting' : (days.find(({ flow }) => flow === 'heavy')?.flow ?? null),
+		}));
 
 function daysWords({ bleedingDays, heavyDays, expectedDays, scheduledDays, knownDays }) {
 	if (knownDays === 0) return 'Bleeding was not recorded in this range.';

@@ -1,93 +1,61 @@
+import { bleedsIn } from '../bleeding/bleeds.js';
 import { BLEEDING_HISTORY_DAYS, bleedingConcerns } from '../bleeding/concerns.js';
+import { linedUpCycles } from '../cycles/findCyclePatterns.js';
+import { whatCyclesShow } from '../cycles/whatCyclesShow.js';
 import { rangeEnding } from '../dates.js';
 import { readDays, withEarlierTaps } from '../diary/days.js';
-import { TREATMENT_KINDS } from '../diary/vocabulary.js';
-import { clearChanges, clearestEachWay, DAYS_TO_COMPARE } from '../patterns/changes.js';
+import { sleepingHoursOf } from '../night/sleepingHours.js';
 import { figuresFor } from '../patterns/figures.js';
 import { CHECK_INS_NEEDED } from '../patterns/rules.js';
 import { steadyFindings } from '../patterns/steadyFindings.js';
-import { bleedingFigures } from './bleeding.js';
+import { DAYS_EACH_SIDE } from '../treatments/compare.js';
+import { bleedingFigures, flowByDay } from './bleeding.js';
+import { comparisonOf } from './comparison.js';
+import { alertsIn, latestCheckUp, measurementsIn } from './health.js';
 import { suggestQuestions } from './questions.js';
+import { columnsOf, experienceIn, regimensIn } from './regimens.js';
+import { rowChoices, rowsNamedIn } from './rows.js';
+import { treatmentsIn, usualPurpose } from './treatments.js';
 import { rounded, trendsIn } from './trends.js';
 
-const MOST_CHANGES = 3;
-const MOST_TREATMENTS = 12;
-const CHECK_INS_FOR_THIRDS = 60;
+/** The range of each entity that a report reads. Bleeding, and the weeks before a change, look further back. */
+export function rangesToRead(today, days) {
+	const range = rangeEnding(today, days + DAYS_EACH_SIDE);
+	return {
+		checkIns: rangeEnding(today, BLEEDING_HISTORY_DAYS),
+		episodes: withEarlierTaps(range),
+		doses: range,
+		checkUps: range,
+		measurements: range,
+	};
+}
 
-/** Reads what a report needs through `read(entity, range)`. Bleeding looks further back than the range. */
+/** Reads what a report needs through `read(entity, range)`. */
 export async function readReportDiary(read, today, days) {
-	const [checkIns, episodes, symptomDefs, triggerDefs, treatments] = await Promise.all([
-		read('checkIns', rangeEnding(today, BLEEDING_HISTORY_DAYS)),
-		read('episodes', withEarlierTaps(rangeEnding(today, days))),
-		read('symptomDefs'),
-		read('triggerDefs'),
-		read('treatments'),
-	]);
-	return { checkIns, episodes, symptomDefs, triggerDefs, treatments, today };
+	const ranges = rangesToRead(today, days);
+	const entities = [...Object.keys(ranges), 'symptomDefs', 'triggerDefs', 'treatments'];
+	const lists = await Promise.all(entities.map(async (entity) => [entity, await read(entity, ranges[entity])]));
+	return { ...Object.fromEntries(lists), today };
 }
 
-const sideOf = ({ days, knownDays, mean }) => ({ days, knownDays, mean: rounded(mean) });
-
-/** Her first check-ins against her last, so that a diary begun late in the range still has two ends. */
-function comparisonOf(diary, checkIns) {
-	const each = Math.floor(checkIns.length / (checkIns.length >= CHECK_INS_FOR_THIRDS ? 3 : 2));
-	if (each < DAYS_TO_COMPARE) return null;
-	const earlier = { from: checkIns[0].date, to: checkIns[each - 1].date };
-	const later = { from: checkIns.at(-each).date, to: checkIns.at(-1).date };
-	const clear = clearChanges(figuresFor(diary, earlier), figuresFor(diary, later));
-	const changes = clearestEachWay(clear, MOST_CHANGES).map(({ id, kind, name, before, after }) => ({
-		id,
-		kind,
-		name,
-		before: sideOf(before),
-		after: sideOf(after),
-	}));
-	return { earlier, later, changes };
+/** The share of cycles in which a link's item came, on each day around the `anchor`: day 1. */
+function shareByCycleDay(diary, link) {
+	const { anchor, noun, rows } = linedUpCycles(diary, link);
+	const shares = rows[0].answers.map((_, day) => {
+		const known = rows.map(({ answers }) => answers[day]).filter((answer) => answer !== null);
+		return known.length > 0 ? rounded(known.filter(Boolean).length / known.length) : null;
+	});
+	return { anchor, noun, shares };
 }
 
-function treatmentOn(date, { name, kind, dose, startDate, stopDate, doseChanges = [] }) {
-	const changes = doseChanges
-		.filter((change) => change.date <= date)
-		.sort((a, b) => a.date.localeCompare(b.date));
-	const [latest, previous] = [{ dose }, ...changes].reverse();
-	return {
-		name,
-		kind,
-		dose: latest.dose ?? null,
-		startDate,
-		stopDate: stopDate && stopDate <= date ? stopDate : null,
-		lastChange: previous ? { date: latest.date, doseBefore: previous.dose ?? null } : null,
-	};
-}
-
-const kindRank = ({ kind }) => Object.keys(TREATMENT_KINDS).indexOf(kind);
-
-/** What she takes now comes first, and hormones and medicines before the rest. */
-const byImportance = (a, b) =>
-	Boolean(a.stopDate) - Boolean(b.stopDate) ||
-	kindRank(a) - kindRank(b) ||
-	b.startDate.localeCompare(a.startDate);
-
-function treatmentsIn({ treatments = [] }, { from, to }) {
-	const taken = treatments.filter(({ startDate, stopDate }) => startDate <= to && (stopDate ?? to) >= from);
-	const ranked = taken.map((treatment) => treatmentOn(to, treatment)).sort(byImportance);
-	const dates = taken.flatMap(({ startDate, stopDate, doseChanges = [] }) => [
-		startDate,
-		stopDate,
-		...doseChanges.map(({ date }) => date),
-	]);
-	return {
-		treatments: ranked.slice(0, MOST_TREATMENTS),
-		treatmentCounts: { all: ranked.length, current: ranked.filter(({ stopDate }) => !stopDate).length },
-		treatmentDates: [...new Set(dates)].filter((date) => date >= from && date <= to).sort(),
-	};
-}
-
-function steadyPatterns(diary, checkIns, days) {
+function steadyPatterns(diary, checkIns, days, { concernIds, leftOut }) {
 	const { from } = rangeEnding(diary.today, 90);
 	const fills90 = days >= 90 && checkIns.filter(({ date }) => date >= from).length >= CHECK_INS_NEEDED[90];
 	const patternWindow = fills90 ? 90 : 30;
-	const steady = steadyFindings(diary, [patternWindow]);
+	const isAbout = (ids, { aId, bId, itemId }) => [aId, bId, itemId].some((id) => ids.includes(id));
+	const steady = steadyFindings(diary, [patternWindow])
+		.filter((found) => !isAbout(leftOut, found))
+		.sort((a, b) => isAbout(concernIds, b) - isAbout(concernIds, a));
 	const isPattern = ({ kind }) => kind === 'co_occur' || kind === 'follows';
 	return {
 		patternWindow,
@@ -97,31 +65,64 @@ function steadyPatterns(diary, checkIns, days) {
 		// Amounts and cycle links are kept apart, since an older app lays out `patterns` by their counts.
 		findings: steady
 			.filter((found) => !isPattern(found))
-			.map(({ kind, sentence, detail }) => ({ kind, sentence, detail })),
+			.map((found) => ({
+				kind: found.kind,
+				// The page is read by her doctor.
+				sentence: (found.finding ?? found.sentence).replace(' of your ', ' of '),
+				detail: found.detail.replace(' of your ', ' '),
+				isConcern: isAbout(concernIds, found),
+				...(found.kind === 'cycle' && shareByCycleDay(diary, found)),
+			})),
 	};
 }
 
 /**
  * The figures of a report on the `days` that end on `diary.today`. The server stores them, and every later
  * release must be able to lay them out, so fields are only ever added. Notes and chat are never read.
+ * @param {{ purpose?: string, rows?: string[], concern?: string, concernIds?: string[] }} [wishes]
  */
-export function reportContent(diary, days) {
-	const range = rangeEnding(diary.today, days);
+export function reportContent(diary, days, wishes = {}) {
+	const { user, today } = diary;
+	const range = rangeEnding(today, days);
 	const checkIns = readDays(diary, range).flatMap(({ checkIn }) => checkIn ?? []);
 	const figures = figuresFor(diary, range);
+	const bleeds = bleedsIn(diary);
+	const regimens = regimensIn(diary, range);
+
+	const concernIds = wishes.concernIds ?? rowsNamedIn(wishes.concern, diary.symptomDefs);
+	const usualRows = rowChoices(diary, figures).flatMap(({ id, isUsual }) => (isUsual ? id : []));
+	const rows = wishes.rows ?? usualRows;
+	const leftOut = usualRows.filter((id) => !rows.includes(id) && !concernIds.includes(id));
+	const { from: firstTap } = withEarlierTaps(range);
+	const recent = { ...diary, checkIns: diary.checkIns?.filter(({ date }) => date >= firstTap) };
+	const trends = trendsIn(recent, range, figures, { rows, concernIds });
+	const withCheckUp = rows.includes('checkUp');
+	const { cycles, sentences } = whatCyclesShow(diary, bleeds);
+
 	const content = {
-		version: 1,
+		version: 2,
 		days,
+		purpose: wishes.purpose ?? usualPurpose(diary, range),
 		checkInCount: checkIns.length,
-		stage: diary.user.stage,
-		medicalContext: diary.user.medicalContext ?? [],
+		stage: user.stage,
+		ageThisYear: user.birthYear ? Number(today.slice(0, 4)) - user.birthYear : null,
+		medicalContext: user.medicalContext ?? [],
 		attention: bleedingConcerns(diary).map(({ days: _days, ...concern }) => concern),
+		alerts: alertsIn(diary, range),
 		...treatmentsIn(diary, range),
-		bleeding: bleedingFigures(diary, range),
-		comparison: comparisonOf(diary, checkIns),
+		...experienceIn(diary, range, bleeds),
+		regimens: regimens.map(({ letter, from, changes, items }) => ({ letter, from, changes, item: items.first[0] ?? null })),
+		columns: regimens.length > 1 ? columnsOf(diary, range, { regimens, trends, bleeds, withCheckUp }) : [],
+		checkUp: withCheckUp ? latestCheckUp(diary, range) : null,
+		...measurementsIn(diary, range, rows.includes('weight')),
+		bleeding: bleedingFigures(diary, range, bleeds),
+		flows: flowByDay(bleeds, range),
+		cycles: { lengths: cycles.map(({ length, isUnsure }) => ({ length, isUnsure })), sentences },
+		comparison: comparisonOf(diary, checkIns, { regimens, concernIds, leftOut }),
 		symptomCount: figures.symptoms.filter((symptom) => symptom.days > 0).length,
-		trends: trendsIn({ ...diary, checkIns }, range, figures),
-		...steadyPatterns(diary, checkIns, days),
+		sleepingHours: sleepingHoursOf(user),
+		trends,
+		...steadyPatterns(diary, checkIns, days, { concernIds, leftOut }),
 	};
 	return { ...content, suggestedQuestions: suggestQuestions(content) };
 }

@@ -6,33 +6,56 @@ const sum = (heights) => heights.reduce((total, height) => total + height, 0);
 const textHeight = (lines, width) =>
 	PAGE.line * sum(lines.map((line) => countLines(line, width / PAGE.type)));
 
-function rowHeight({ name, figure, detail }) {
+const BESIDE_LABEL = PAGE.width - PAGE.labelColumn;
+
+const rowNameHeight = (name) => textHeight([{ text: name }], PAGE.rowNameColumn - PAGE.gap);
+
+function figuresHeight({ name, figure, detail }) {
 	const nameColumn = PAGE.width - PAGE.figureColumn - PAGE.detailColumn - PAGE.stripColumn - PAGE.gap;
-	const cells = [
+	return Math.max(
 		textHeight([{ text: name }], nameColumn),
 		textHeight([{ lead: figure }], PAGE.figureColumn),
 		textHeight([{ text: detail }], PAGE.detailColumn),
-		PAGE.strip + 2 * PAGE.stripMargin,
-	];
-	return Math.max(...cells) + PAGE.rule;
+	);
 }
 
-const BESIDE_LABEL = PAGE.width - PAGE.labelColumn;
+function trendsHeight({ axis, labels, rows, note, isWide, stripHeight }) {
+	const rowHeight = (row) =>
+		Math.max(isWide ? rowNameHeight(row.name) : figuresHeight(row), stripHeight + 2 * PAGE.stripMargin);
+	return (
+		Math.max(...axis.map((text) => textHeight([{ text }], PAGE.stripColumn / 2))) +
+		(labels ? PAGE.line : 0) +
+		sum(rows.map((row) => rowHeight(row) + PAGE.rule)) +
+		textHeight([{ text: note }], PAGE.width)
+	);
+}
+
+function regimensHeight({ heads, rows, note }) {
+	const width = (PAGE.width - PAGE.rowNameColumn) / heads.length - PAGE.gap;
+	const rowHeight = ({ name, cells }) =>
+		Math.max(rowNameHeight(name), ...cells.map((cell) => textHeight([cell], width))) + PAGE.rule;
+	return (
+		Math.max(...heads.map(({ lead, dates }) => textHeight([{ lead }, { text: dates }], width))) +
+		sum(rows.map(rowHeight)) +
+		textHeight([{ text: note }], PAGE.width)
+	);
+}
 
 const SECTION_HEIGHTS = {
 	text: ({ lines, note }) => textHeight([...lines, { text: note }], BESIDE_LABEL),
+	opening: ({ lines }) => textHeight(lines, BESIDE_LABEL) + (lines.length - 1) * PAGE.padding,
 	attention: ({ lines }) => textHeight(lines, BESIDE_LABEL - PAGE.gap - PAGE.boxRule) + 2 * PAGE.boxRule,
-	trends: ({ axis, rows, note }) =>
-		Math.max(...axis.map((text) => textHeight([{ text }], PAGE.stripColumn / 2))) +
-		sum(rows.map(rowHeight)) +
-		textHeight([{ text: note }], PAGE.width),
+	cycleLink: (section) => SECTION_HEIGHTS.text(section) + PAGE.line + section.stripHeight + 2 * PAGE.stripMargin,
+	regimens: regimensHeight,
+	trends: trendsHeight,
 	questions: ({ lines }) => PAGE.line + textHeight(lines, PAGE.width - PAGE.numberColumn),
 };
 
 /** The most height, in points, that a report's sections take when printed. */
-export function pageHeight({ facts, sections, footer }) {
+export function pageHeight({ identity, facts, sections, footer }) {
 	const blocks = [
-		PAGE.titleLine + textHeight([{ lead: facts.join(' · ') }], PAGE.width),
+		Math.max(PAGE.titleLine, textHeight([{ text: identity }], PAGE.width - PAGE.titleColumn)) +
+			textHeight([{ lead: facts.join(' · ') }], PAGE.width),
 		...sections.map((section) => SECTION_HEIGHTS[section.kind](section)),
 		textHeight([{ text: footer }], PAGE.width),
 	];

@@ -26,7 +26,11 @@ footer, .quiet { color: #444 }
 .air:last-of-type { align-items: end; max-height: none }
 .air:has(+ .attention), .attention + .air { visibility: hidden }
 .ends { display: flex; justify-content: space-between; align-items: baseline }
-.text, .attention { display: grid; grid-template-columns: ${size.labelColumn} minmax(0, 1fr) }
+.title { display: grid; grid-template-columns: ${size.titleColumn} minmax(0, 1fr); align-items: center }
+.title p { text-align: right }
+.opening { row-gap: ${size.padding} }
+.opening + .air::before { border-color: #000 }
+.text, .attention, .opening, .cycleLink { display: grid; grid-template-columns: ${size.labelColumn} minmax(0, 1fr) }
 .attention { padding: ${size.padding} ${size.gap}; border: ${size.boxRule} solid #000;
 	grid-template-columns: calc(${size.labelColumn} - ${size.gap} - ${size.boxRule}) minmax(0, 1fr) }
 ol { padding-left: ${size.numberColumn} }
@@ -37,7 +41,16 @@ tbody th { padding-right: ${size.gap} }
 .figures { width: ${size.figureColumn} }
 .details { width: ${size.detailColumn} }
 .strips { width: ${size.stripColumn} }
-svg { display: block; width: 100%; height: ${size.strip}; margin: ${size.stripMargin} 0 }
-.pale { fill: #b4b4b4 }
-.solid { fill: #222 }
+.row-names { width: ${size.rowNameColumn} }
+.regimens th, .regimens td { vertical-align: top; padding: 0 calc(${size.gap} / 2) }
+.regimens tr > :first-child { padding-left: 0 }
+.regimens tr > :last-child { background: #f0f0f0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+.labels { display: flex; white-space: nowrap }
+.labels b { min-width: 1rem }
+.cycleLink .labels b { font-weight: normal }
+svg { display: block; width: 100%; margin: ${size.stripMargin} 0 }
+.blank { fill: #fff }
+.pale { fill: #c8c8c8 }
+.mid { fill: #808080 }
+.solid { fill: #000 }
 `;

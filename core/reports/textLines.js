@@ -1,10 +1,10 @@
 // Android prints with scripts off, so the page cannot measure itself. These widths, in ems, are the most that
 // a character takes in Arial, Helvetica or Roboto, as [regular, bold].
 const WIDTHS = [
-	[/\u2060/, [0, 0]],
+	[/[\u200e\u2060\u2068\u2069]/, [0, 0]],
 	[/[ijl.,'’ ]/, [0.28, 0.3]],
 	[/[frtI:;!()-]/, [0.35, 0.39]],
-	[/[aceksvxyz\d“”]/, [0.57, 0.58]],
+	[/[aceksvxyz\d“”_]/, [0.57, 0.58]],
 	[/[mw]/, [0.88, 0.89]],
 	[/[a-z?]/, [0.58, 0.62]],
 	[/[MW@%]/, [1.02, 1.02]],

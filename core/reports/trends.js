@@ -1,7 +1,8 @@
 import { addDays, daysBetween } from '../dates.js';
+import { readDays } from '../diary/days.js';
+import { nightAt, sleepingHoursOf } from '../night/sleepingHours.js';
 import { figuresFor } from '../patterns/figures.js';
-
-const MAIN_SYMPTOMS = 6;
+import { symptomsAmong } from './rows.js';
 
 export const rounded = (value) => (value === null ? null : Math.round(value * 100) / 100);
 
@@ -11,39 +12,56 @@ export function weeksOf({ from, to }) {
 	return [...weeksOf({ from, to: addDays(to, -7) }), { from: addDays(to, -6), to }];
 }
 
-function trendOf({ id, kind, name, days, knownDays, total }, weekly) {
-	return { id, kind, name, days, knownDays, total, weeks: weekly.map((week) => rounded(week?.mean ?? null)) };
-}
-
-function symptomTrend(symptom, weeks) {
-	const weekly = weeks.map(({ symptoms }) => symptoms.find(({ id }) => id === symptom.id));
+/** How many of a range's hot flashes came in her sleeping hours, and how many have no time. */
+function flashTimes(diary, range) {
+	const flashes = readDays(diary, range).flatMap(({ episodes }) =>
+		episodes.filter(({ type }) => type === 'hot_flash'),
+	);
+	const timed = flashes.filter(({ at, timeUnknown }) => at && !timeUnknown);
+	const hours = sleepingHoursOf(diary.user);
 	return {
-		...trendOf(symptom, weekly),
-		strongDays: symptom.strongDays,
-		unratedDays: symptom.days - symptom.ratings.days,
-		strongWeeks: weekly.map((week) => (week ? rounded(week.strongDays / week.knownDays) : null)),
+		atNight: timed.filter(({ at }) => nightAt(at, diary.user.timezone ?? 'UTC', hours)).length,
+		untimed: flashes.length - timed.length,
 	};
 }
 
-/**
- * Her main symptoms, episodes, sleep and mood, each with its value in every week, or null where it was not
- * recorded. The main symptoms are those with the most summed severity.
- */
-export function trendsIn(diary, range, figures) {
-	const symptomDefs = figures.symptoms
-		.filter(({ days }) => days > 0)
-		.sort((a, b) => b.load - a.load)
-		.slice(0, MAIN_SYMPTOMS);
-	// A tick without a tap leaves a day uncounted, so the episodes' own symptoms are read too.
-	const needed = figures.symptoms.filter((symptom) => symptom.loggedAlsoAs || symptomDefs.includes(symptom));
-	const weeks = weeksOf(range).map((week) => figuresFor({ ...diary, symptomDefs: needed }, week));
-	const trend = (pick) => trendOf(pick(figures), weeks.map(pick));
-	const episodeTypes = Object.keys(figures.episodes).filter((type) => figures.episodes[type].total > 0);
+/** A row's counts in a range, from that range's `figures`. Null for a symptom that was not recorded in it. */
+export function countsOf({ id, kind }, diary, range, figures) {
+	const measure =
+		kind === 'symptom' ? figures.symptoms.find((each) => each.id === id) : (figures.episodes[id] ?? figures[id]);
+	if (!measure) return null;
+	const { days, knownDays, total, strongDays, severe, ratings } = measure;
+	if (kind === 'symptom')
+		return { days, knownDays, total, strongDays, severeDays: severe.days, unratedDays: days - ratings.days };
+	return { days, knownDays, total, ...(id === 'hot_flash' && flashTimes(diary, range)) };
+}
 
-	return [
-		...symptomDefs.map((symptom) => symptomTrend(symptom, weeks)),
-		...episodeTypes.map((type) => trend(({ episodes }) => episodes[type])),
-		{ ...trend(({ roughNight }) => roughNight), meanHours: rounded(figures.sleepHours.mean) },
-		{ ...trend(({ lowMood }) => lowMood), meanRating: rounded(figures.mood.mean) },
-	];
+/** Each of her `rows`, with its counts and its value in every week, or null where it was not recorded. */
+export function trendsIn(diary, range, figures, { rows, concernIds }) {
+	const symptoms = symptomsAmong(rows, concernIds, figures);
+	// A tick without a tap leaves a day uncounted, so the episodes' own symptoms are read too.
+	const symptomDefs = figures.symptoms.filter((symptom) => symptom.loggedAlsoAs || symptoms.includes(symptom));
+	const weeks = weeksOf(range).map((week) => [week, figuresFor({ ...diary, symptomDefs }, week)]);
+	const others = [
+		...Object.values(figures.episodes).filter(({ total }) => total > 0),
+		figures.roughNight,
+		figures.lowMood,
+	].filter(({ id }) => rows.includes(id) || concernIds.includes(id));
+
+	return [...symptoms, ...others].map(({ id, kind, name }) => {
+		const weekly = weeks.map((week) => countsOf({ id, kind }, diary, ...week));
+		const perDay = (count) => weekly.map((week) => (week?.knownDays ? rounded(week[count] / week.knownDays) : null));
+		return {
+			id,
+			kind,
+			name,
+			isConcern: concernIds.includes(id),
+			...countsOf({ id, kind }, diary, range, figures),
+			weeks: perDay('total'),
+			...(kind === 'symptom' && { strongWeeks: perDay('strongDays'), severeWeeks: perDay('severeDays') }),
+			...(id === 'hot_flash' && { nightWeeks: perDay('atNight') }),
+			...(id === 'roughNight' && { meanHours: rounded(figures.sleepHours.mean) }),
+			...(id === 'lowMood' && { meanRating: rounded(figures.mood.mean) }),
+		};
+	});
 }

@@ -1,7 +1,8 @@
 // A report's figures in words. A line is `{ lead, text }`, and its lead is set in bold.
+import { IMPACTS } from '../checkUps/questions.js';
 import { MEDICAL_CONTEXT, STAGES } from '../diary/vocabulary.js';
 import { countsInWords } from '../patterns/sentences.js';
-import { counted } from '../words.js';
+import { capitalised, counted } from '../words.js';
 
 const STAGE_WORDS = {
 	...STAGES,
@@ -9,11 +10,23 @@ const STAGE_WORDS = {
 	not_sure: 'Not sure of menopause stage',
 };
 
+export const NO_TREATMENT = 'No treatment';
+
+export const TOO_FEW_TO_COMPARE = 'Too few check-ins to compare yet.';
+
 const oneDecimal = (value) => value.toFixed(1);
 
-const joined = (parts, separator) => parts.filter(Boolean).join(separator);
+export const joined = (parts, separator) => parts.filter(Boolean).join(separator);
 
-const nameOf = ({ kind, name }) => (kind === 'episodes' ? `${name} episodes` : name);
+export const sentences = (parts) => joined(parts.map((part) => part && `${part}.`), ' ');
+
+/** Up to `most` of a stored `{ count, first }` list in words, and how many more there are. */
+export function someOf({ count, first }, most, inWords, separator = ', ') {
+	const shown = first.slice(0, most).map((entry) => inWords(entry));
+	return `${shown.join(separator)}${count > shown.length ? ` and ${count - shown.length} more` : ''}`;
+}
+
+export const nameOf = ({ kind, name }) => (kind === 'episodes' ? `${name} episodes` : name);
 
 export const stageWords = (stage) => STAGE_WORDS[stage] ?? 'Stage not recorded';
 
@@ -25,14 +38,14 @@ export const attentionLine = ({ finding, date, lastDate }, writeDate) => ({
 	text: `Most recently ${spanWords({ from: date, to: lastDate }, writeDate)}.`,
 });
 
-export function treatmentLine({ name, dose, startDate, stopDate, lastChange }, writeDate) {
+export function treatmentLine({ name, dose, routine, startDate, stopDate, lastChange }, writeDate) {
 	const before = lastChange?.doseBefore ? ` (was: ${lastChange.doseBefore})` : '';
 	const dates = [
 		`Started ${writeDate(startDate)}`,
 		lastChange && `dose changed ${writeDate(lastChange.date)}${before}`,
 		stopDate && `stopped ${writeDate(stopDate)}`,
 	];
-	return { lead: `${name}:`, text: `${joined([dose?.replace(/\.$/, ''), joined(dates, ', ')], '. ')}.` };
+	return { lead: `${name}:`, text: `${joined([dose?.replace(/\.$/, ''), routine, joined(dates, ', ')], '. ')}.` };
 }
 
 export const treatmentNamesLine = (treatments) => ({
@@ -45,26 +58,80 @@ export function unlistedTreatmentsLine({ all, current }, shown) {
 	return { text: `No room here for ${count} (${stillTaken}). The full list is in the app.` };
 }
 
-export const contextWords = (medicalContext) =>
-	`${
-		joined(
-			medicalContext.map((condition) => MEDICAL_CONTEXT[condition]),
-			'. ',
-		) || 'None recorded'
-	}.`;
+export const itemWords = ({ name, dose }) => joined([name, dose], ' ');
 
-const shareWords = ({ days, knownDays }) => `${days} of ${counted(knownDays, 'day')}`;
+const TURNS = {
+	start: (change) => `started ${itemWords(change)}`,
+	stop: ({ name }) => `stopped ${name}`,
+	doseChange: ({ name, dose, doseBefore }) => joined([name, doseBefore, 'to', dose ?? 'a new dose'], ' '),
+};
 
-export function changeLine(change) {
-	const { kind, before, after } = change;
+export const turnWords = (changes, most) => someOf(changes, most, (change) => TURNS[change.type](change));
+
+export const dosesWords = (doses, most) =>
+	someOf(
+		doses,
+		most,
+		({ name, due, taken, skipped, extra }) =>
+			`${name} ${joined([due > 0 && `${taken} of ${due}`, skipped > 0 && `${skipped} skipped`, extra > 0 && `${extra} ${due > 0 ? 'extra' : 'as needed'}`], ', ')}`,
+		'; ',
+	);
+
+export const sideEffectWords = (sideEffects, most, writeDay) =>
+	someOf(sideEffects, most, ({ name, date }) => `${name} (${writeDay(date)})`);
+
+export const unscheduledWords = (bleeds, most, writeDay) =>
+	someOf(bleeds, most, (bleed) => joined([spanWords(bleed, writeDay), bleed.flow && `(${bleed.flow})`], ' '), '; ');
+
+/** On hormones with no bleeding beyond the scheduled, "none" is worth saying. */
+export const isClearOnHormones = ({ treatments, bleeding }) =>
+	treatments.some(({ kind }) => kind === 'hormone') && bleeding.bleedingDays === bleeding.scheduledDays;
+
+export function impactWords(impacts) {
+	const answered = Object.entries(IMPACTS).filter(([id]) => Number.isInteger(impacts[id]));
+	return capitalised(answered.map(([id, name]) => `${name.toLowerCase()} ${impacts[id]}`).join(', '));
+}
+
+export function phq4Words({ total, anxiety, depression }) {
+	const pairs = joined([anxiety !== null && `anxiety ${anxiety}`, depression !== null && `depression ${depression}`], ', ');
+	return total === null ? pairs && `Incomplete (${pairs})` : `${total} (${pairs})`;
+}
+
+export const knownContext = (medicalContext) =>
+	joined(medicalContext.map((condition) => MEDICAL_CONTEXT[condition]), '. ');
+
+export const shareWords = ({ days, knownDays }) => `${days} of ${counted(knownDays, 'day')}`;
+
+function movementWords({ kind, before, after }) {
 	const unit = { episodes: ' logged a day', hours: ' a night', wakings: ' a night' }[kind];
 	const [was, is] = [before, after].map((side) => (unit ? oneDecimal(side.mean) : shareWords(side)));
 	const direction = after.mean > before.mean ? 'up' : 'down';
-	return { lead: `${nameOf(change)}:`, text: `${direction} from ${was} to ${is}${unit ?? ''}.` };
+	return `${direction} from ${was} to ${is}${unit ?? ''}`;
 }
 
-function trendDetail({ strongDays, unratedDays, meanHours, meanRating }) {
+export const changeWords = (change) => `${nameOf(change)} ${movementWords(change)}`;
+
+export const changeLine = (change) => ({ lead: `${nameOf(change)}:`, text: `${movementWords(change)}.` });
+
+export const perDay = (count, { knownDays }) => oneDecimal(count / knownDays);
+
+/** A day's average of hot flashes, split by when they came. */
+export function dayAndNightWords(counts) {
+	const { total, atNight, untimed } = counts;
+	const timed = `${perDay(total - atNight - untimed, counts)} by day, ${perDay(atNight, counts)} a night`;
+	return perDay(untimed, counts) > 0 ? `${timed}, ${perDay(untimed, counts)} untimed` : timed;
+}
+
+export const flowWords = ({ bleedingDays, knownDays }) => ({
+	name: 'Bleeding',
+	figure: shareWords({ days: bleedingDays, knownDays }),
+	detail: 'Taller is heavier',
+});
+
+function trendDetail({ kind, days, strongDays, severeDays, unratedDays, meanHours, meanRating }) {
+	if (kind === 'symptom' && days === 0) return null;
 	if (strongDays === 0 && unratedDays > 0) return `${unratedDays} not rated`;
+	if (strongDays > 0 && severeDays !== undefined) return `${strongDays - severeDays} moderate, ${severeDays} severe`;
 	if (strongDays !== undefined) return strongDays > 0 ? `${strongDays} moderate or severe` : 'Always mild';
 	if (meanHours) return `Average sleep ${oneDecimal(meanHours)} h`;
 	return meanRating ? `Average mood ${oneDecimal(meanRating)} of 5` : null;
@@ -82,7 +149,11 @@ export function trendWords(trend) {
 	const { total, knownDays } = trend;
 	const detail =
 		total >= knownDays ? `Average ${oneDecimal(total / knownDays)} a day` : `On ${shareWords(trend)}`;
-	return { name, figure: `${total} logged`, detail };
+	const { atNight, untimed } = trend;
+	const byTime = total >= knownDays
+		? dayAndNightWords(trend)
+		: joined([`${total - atNight - untimed} by day, ${atNight} at night`, untimed > 0 && `${untimed} untimed`], ', ');
+	return { name, figure: `${total} logged`, detail: untimed < total ? byTime : detail };
 }
 
 export const patternLine = (pattern) => ({

@@ -14,7 +14,7 @@ import { counted, listed } from '../words.js';
 import { doseChangesOf, isOngoing, treatmentEvents } from './events.js';
 import { beforeAndAfterInWords, stillHardInWords } from './sentences.js';
 
-const DAYS_EACH_SIDE = 42;
+export const DAYS_EACH_SIDE = 42;
 const DAYS_TO_SEE_CHANGE = 14;
 const DAYS_TO_SEE_NONE = 28;
 const MOST_WEEKS_OF_DRIFT = 12;

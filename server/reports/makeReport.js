@@ -20,7 +20,8 @@ const inTurn = pLimit(2);
 
 export const composeInWorker = (input, signal) => runInWorker('report', input, signal);
 
-async function compose({ db, composeReport = composeInWorker }, user, { rangeStart, rangeEnd }, signal) {
+async function compose({ db, composeReport = composeInWorker }, user, report, signal) {
+	const { rangeStart, rangeEnd, purpose, rows, concern } = report;
 	signal.throwIfAborted();
 	const days = daysBetween(rangeStart, rangeEnd) + 1;
 	const diary = await db
@@ -28,7 +29,7 @@ async function compose({ db, composeReport = composeInWorker }, user, { rangeSta
 		.execute((connection) =>
 			readReportDiary((entity, range) => listRecords(connection, user.id, entity, range), rangeEnd, days),
 		);
-	return composeReport({ diary: { ...diary, user: user.profile }, days }, signal);
+	return composeReport({ diary: { ...diary, user: user.profile }, days, wishes: { purpose, rows, concern } }, signal);
 }
 
 /** Runs `work(signal)`, and gives up on it when the time is over. */

@@ -23,7 +23,7 @@ async function checkRange(trx, userId, range, days) {
 }
 
 /** Her report with this id if it is pending or ready. Otherwise a new pending one, with its credit set aside. */
-export async function reserveReport(services, userId, { id, days, concern, questions }) {
+export async function reserveReport(services, userId, { id, days, purpose, rows, concern, questions }) {
 	const { db, now } = services;
 	await releaseAbandonedReports(services, userId);
 
@@ -45,6 +45,8 @@ export async function reserveReport(services, userId, { id, days, concern, quest
 			attempt: (held?.attempt ?? 0) + 1,
 			rangeStart: range.from,
 			rangeEnd: range.to,
+			purpose: purpose ?? null,
+			rows: rows ?? null,
 			concern: concern || null,
 			questions,
 			status: 'pending',

@@ -2,6 +2,6 @@
 import { nightlyOutlook } from '@evenkeel/core/patterns/findings';
 import { reportContent } from '@evenkeel/core/reports/content';
 
-export const report = ({ diary, days }) => reportContent(diary, days);
+export const report = ({ diary, days, wishes }) => reportContent(diary, days, wishes);
 
 export const outlook = ({ diary, hasPlus }) => nightlyOutlook(diary, hasPlus);

@@ -1,4 +1,5 @@
 import { triggerNamed } from '@evenkeel/core/diary/flags';
+import { IMPACTS, PHQ4 } from '@evenkeel/core/checkUps/questions';
 import { blankCheckIn } from '@evenkeel/core/diary/checkIns';
 import { DEFAULT_SYMPTOMS, symptomNamed } from '@evenkeel/core/diary/symptoms';
 
@@ -41,6 +42,15 @@ export const aTreatment = (name, fields) => ({
 	doseChanges: [],
 	updatedAt,
 	deleted: false,
+	...fields,
+});
+
+/** A check-up that gives one `answer` to every question. */
+export const aCheckUp = (date, answer, fields) => ({
+	id: date,
+	date,
+	...Object.fromEntries(Object.keys({ ...IMPACTS, ...PHQ4.items }).map((name) => [name, answer])),
+	updatedAt,
 	...fields,
 });
 

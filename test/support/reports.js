@@ -1,8 +1,9 @@
+import { INTIMATE_SYMPTOMS } from '@evenkeel/core/checkUps/questions';
 import { addDays, rangeEnding } from '@evenkeel/core/dates';
 import { MEDICAL_CONTEXT } from '@evenkeel/core/diary/vocabulary';
 import { reportContent } from '@evenkeel/core/reports/content';
 import { REPORT_LIMITS } from '@evenkeel/core/reports/rules';
-import { aCheckIn, afterOnboarding, anEpisode, aSymptom } from './records.js';
+import { aCheckIn, aCheckUp, afterOnboarding, anEpisode, aSymptom } from './records.js';
 
 export const REPORT_DAY = '2026-11-30';
 
@@ -11,10 +12,10 @@ export const daysAgo = (days) => addDays(REPORT_DAY, -days);
 export const several = (length, make) => Array.from({ length }, (_, index) => make(index));
 
 /** The ready report that the server would make from a diary on `REPORT_DAY`. */
-export function aReport({ user, ...records }, { days = 180, concern = null, questions = [] } = {}) {
+export function aReport({ user, ...records }, { days = 180, concern = null, questions = [], ...wishes } = {}) {
 	const diary = { ...afterOnboarding(user), episodes: [], ...records, today: REPORT_DAY };
 	const { from, to } = rangeEnding(REPORT_DAY, days);
-	return { rangeStart: from, rangeEnd: to, concern, questions, content: reportContent(diary, days) };
+	return { rangeStart: from, rangeEnd: to, concern, questions, content: reportContent(diary, days, { concern, ...wishes }) };
 }
 
 /** A report with every list full, and every text at its limit and made of `filler`. */
@@ -44,6 +45,7 @@ export function fullestReport(filler) {
 		startDate: daysAgo(170 - 5 * index),
 		stopDate: index % 3 ? null : daysAgo(3),
 		doseChanges: [{ date: daysAgo(10), dose: text(index + 1, 80) }],
+		sideEffects: [{ id: 'felt', name: text(index, 60), date: daysAgo(5 + index) }],
 	}));
 	return aReport(
 		{
@@ -52,6 +54,8 @@ export function fullestReport(filler) {
 			checkIns,
 			episodes,
 			treatments,
+			checkUps: [aCheckUp(daysAgo(1), 3, { intimate: Object.keys(INTIMATE_SYMPTOMS) })],
+			measurements: [100, 1].map((age) => ({ date: daysAgo(age), systolic: 200, diastolic: 125, weightKg: 120 })),
 		},
 		{
 			concern: text(0, REPORT_LIMITS.concernLength),

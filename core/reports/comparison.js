@@ -1,0 +1,55 @@
+import { clearChanges, clearestEachWay, DAYS_TO_COMPARE } from '../patterns/changes.js';
+import { figuresFor } from '../patterns/figures.js';
+import { rounded } from './trends.js';
+
+const MOST_CHANGES = 3;
+const CHECK_INS_FOR_THIRDS = 60;
+
+const sideOf = ({ days, knownDays, mean }) => ({ days, knownDays, mean: rounded(mean) });
+
+/** Her first check-ins against her last, within the regimen that has most, so that neither end straddles a change. */
+function twoEnds(diary, checkIns, regimens) {
+	const [logged] = regimens
+		.map(({ from, to }) => checkIns.filter(({ date }) => date >= from && date <= to))
+		.sort((a, b) => b.length - a.length);
+	const each = Math.floor(logged.length / (logged.length >= CHECK_INS_FOR_THIRDS ? 3 : 2));
+	if (each < DAYS_TO_COMPARE) return [];
+	return [logged.slice(0, each), logged.slice(-each)]
+		.map((end) => ({ from: end[0].date, to: end.at(-1).date }))
+		.map((span) => ({ span, figures: figuresFor(diary, span) }));
+}
+
+/**
+ * What changed at her latest change of treatment that has enough days on each side, which is then its `turn`.
+ * Without one, it is what changed over the range. `stillHard` is what weighs on at least half of the later days.
+ * Rows that she has `leftOut` are not spoken of.
+ */
+export function comparisonOf(diary, checkIns, { regimens, concernIds, leftOut }) {
+	const comparable = regimens.filter(({ figures }) => figures.checkInCount >= DAYS_TO_COMPARE);
+	const [earlier, later] = comparable.length > 1 ? comparable.slice(-2) : twoEnds(diary, checkIns, regimens);
+	if (!later) return null;
+
+	const concernFirst = (list) =>
+		list
+			.filter(({ id }) => !leftOut.includes(id))
+			.sort((a, b) => concernIds.includes(b.id) - concernIds.includes(a.id));
+	const clear = concernFirst(clearChanges(earlier.figures, later.figures));
+	const [hard] = concernFirst(
+		later.figures.symptoms
+			.filter(({ strong }) => strong.mean >= 0.5 && strong.knownDays >= DAYS_TO_COMPARE)
+			.sort((a, b) => b.ratings.mean - a.ratings.mean),
+	);
+	return {
+		earlier: earlier.span,
+		later: later.span,
+		turn: later.changes ? { date: later.from, changes: later.changes } : null,
+		changes: clearestEachWay(clear, MOST_CHANGES).map(({ id, kind, name, before, after }) => ({
+			id,
+			kind,
+			name,
+			before: sideOf(before),
+			after: sideOf(after),
+		})),
+		stillHard: hard ? { name: hard.name, ...sideOf(hard.strong) } : null,
+	};
+}
