@@ -7,8 +7,8 @@ import { openLink } from '@/lib/openLink';
 const call = (number) =>
 	openLink(`tel:${number.replaceAll(' ', '')}`, `This device cannot make calls. Dial ${number} on a phone.`);
 
-/** Her country's numbers, led by the one for `purpose`. */
-export default function Helplines({ purpose = 'emergency' }) {
+/** Her country's numbers, led by the one for `purpose`, which is red unless the moment `isCalm`. */
+export default function Helplines({ purpose = 'emergency', isCalm = false }) {
 	const { helplines } = useHelplines();
 	if (!helplines)
 		return <Text variant="strong">Call your local emergency number, or go to the nearest hospital.</Text>;
@@ -21,7 +21,7 @@ export default function Helplines({ purpose = 'emergency' }) {
 				.map((line) => (
 					<Button
 						key={line.purpose}
-						variant={leads(line) ? 'destructive' : 'outline'}
+						variant={leads(line) && !isCalm ? 'destructive' : 'outline'}
 						icon="phone"
 						onPress={() => call(line.number)}
 					>

@@ -1,7 +1,7 @@
 import { DAYS_TO_REORDER } from '@evenkeel/core/treatments/supply';
 import { useController } from 'react-hook-form';
 import { supplyInWords } from '@/components/doses/supplyWords';
-import TreatmentFormSheet from '@/components/treatments/TreatmentFormSheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { Notice } from '@/components/ui/notice';
 import { NumberInput } from '@/components/ui/number-input';
 import { Sheet } from '@/components/ui/sheet';
@@ -22,7 +22,13 @@ function SupplyForm({ treatment, supply, today }) {
 	const sheet = useSupplyForm(treatment, supply?.left);
 	const { control } = sheet.form;
 	return (
-		<TreatmentFormSheet title="Supply" subtitle={treatment.name} savedMessage="Supply saved" sheet={sheet}>
+		<FormSheet
+			home="/more/treatments"
+			title="Supply"
+			subtitle={treatment.name}
+			savedMessage="Supply saved"
+			sheet={sheet}
+		>
 			<Notice
 				tone="treatment"
 				icon="package"
@@ -41,7 +47,7 @@ function SupplyForm({ treatment, supply, today }) {
 				label="How many of those are one dose?"
 				hint="For a gel or a spray, count in pumps or sachets."
 			/>
-		</TreatmentFormSheet>
+		</FormSheet>
 	);
 }
 

@@ -1,3 +1,4 @@
+import SaveQuestion from '@/components/appointments/SaveQuestion';
 import { useUser } from '@/hooks/diary/useUser';
 import { DISCLAIMER } from '@evenkeel/core/diary/vocabulary';
 import { cancerCautionFor, textOf } from '@evenkeel/core/library/articles';
@@ -25,6 +26,7 @@ export default function ArticleSheet({ article }) {
 			<Notice tone="warm" icon="user-check" title="When to see a doctor" message={article.seeDoctor}>
 				{caution && <Text className="mt-1">{caution}</Text>}
 			</Notice>
+			<SaveQuestion text={article.question} />
 			<Card>
 				<SourceLinks sources={sourcesNamed(article.sources)} />
 				<Text variant="caption">

@@ -1,6 +1,7 @@
 import TrendsTile from '@/components/more/TrendsTile';
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import AppointmentTile from '@/components/more/AppointmentTile';
 import CourseTile from '@/components/more/CourseTile';
 import GuidesTile from '@/components/more/GuidesTile';
 import LibraryTile from '@/components/more/LibraryTile';
@@ -23,6 +24,7 @@ export default function MoreScreen() {
 				<TileRow>
 					<TreatmentsTile />
 					<CourseTile />
+					<AppointmentTile />
 					<GuidesTile />
 					<TrendsTile />
 					<PeriodsTile />

@@ -1,9 +1,11 @@
+import { questionAbout } from '@evenkeel/core/appointments/savedQuestions';
 import { referenceTo } from '@evenkeel/core/patterns/findings';
 import { isLonger } from '@evenkeel/core/patterns/rules';
 import { STRENGTHS } from '@evenkeel/core/patterns/sentences';
 import { trialOffer } from '@evenkeel/core/trials/offer';
 import { useState } from 'react';
 import { View } from 'react-native';
+import SaveQuestion from '@/components/appointments/SaveQuestion';
 import LinedUpCycles from '@/components/cycles/LinedUpCycles';
 import DaysBehind from '@/components/patterns/DaysBehind';
 import EvidencePicture from '@/components/patterns/EvidencePicture';
@@ -107,6 +109,9 @@ export default function PatternSheet({ window, reference }) {
 			{isLoading && <Skeleton />}
 			{evidence && <Evidence evidence={evidence} />}
 			{link && <CycleEvidence diary={cycles.diary} link={link} />}
+			{(evidence || link) && (
+				<SaveQuestion text={questionAbout(link?.finding ?? evidence.finding.sentence)} />
+			)}
 			{!isLoading && !evidence && !link && (
 				<EmptyState
 					icon="link-2"

@@ -6,16 +6,15 @@ import { Text } from '@/components/ui/text';
 
 const REPORT_FIRST = ['report_single', 'plus_month', 'plus_year'];
 
-export default function PurchaseSheet() {
+/** Its children show what she would get. */
+export default function PurchaseSheet({ children }) {
 	return (
 		<Sheet title="Get a report">
 			<View className="gap-2">
 				<Text variant="question">One page for your doctor</Text>
-				<Text variant="muted">
-					Your symptoms over time, what has changed, and questions worth asking. Buy one now, or get reports
-					included with Plus.
-				</Text>
+				<Text variant="muted">Buy one now, or get reports included with Plus.</Text>
 			</View>
+			{children}
 			<Offers products={REPORT_FIRST} />
 			<Benefits tier="plus" />
 			<Benefits tier="free" />

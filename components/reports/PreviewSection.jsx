@@ -1,21 +1,31 @@
+import { View } from 'react-native';
+import RegimenRows from '@/components/reports/RegimenRows';
+import ReportStrip from '@/components/reports/ReportStrip';
 import TrendRows from '@/components/reports/TrendRows';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 
-export default function PreviewSection({ section: { kind, title, lines = [], rows, axis, note } }) {
+const FIGURES = { trends: TrendRows, regimens: RegimenRows, cycleLink: ReportStrip };
+
+export default function PreviewSection({ section }) {
+	const { kind, title, lines = [], note } = section;
+	const Figure = FIGURES[kind];
 	return (
 		<Card className={kind === 'attention' ? 'gap-2 bg-notice' : 'gap-2'}>
 			<Text variant="title" aria-level={3}>
 				{title}
 			</Text>
-			{lines.map(({ lead, text }, index) => (
-				<Text key={index}>
-					{kind === 'questions' ? `${index + 1}. ` : null}
-					{lead ? <Text variant="strong">{lead} </Text> : null}
-					{text}
-				</Text>
+			{lines.map(({ label, lead, text }, index) => (
+				<View key={index}>
+					{label ? <Text variant="label">{label}</Text> : null}
+					<Text>
+						{kind === 'questions' ? `${index + 1}. ` : null}
+						{lead ? <Text variant="strong">{lead} </Text> : null}
+						{text}
+					</Text>
+				</View>
 			))}
-			{rows && <TrendRows rows={rows} axis={axis} />}
+			{Figure && <Figure {...section} />}
 			{note ? <Text variant="caption">{note}</Text> : null}
 		</Card>
 	);

@@ -1,21 +1,24 @@
 import { layOutReport } from '@evenkeel/core/reports/layOut';
 import { View } from 'react-native';
+import IdentityFields from '@/components/reports/IdentityFields';
 import PreviewSection from '@/components/reports/PreviewSection';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { usePrintedIdentity } from '@/hooks/reports/usePrintedIdentity';
 import { useReportList } from '@/hooks/reports/useReportList';
 import { useReportPrinting } from '@/hooks/reports/useReportPrinting';
-import { dayWithYear } from '@/lib/format';
+import { dayWithYear, monthAndDay } from '@/lib/format';
 import { goBack } from '@/lib/goBack';
 
-// The page has no control of its own, so a keyboard needs to be able to land on it to scroll.
-const FRAME = { title: 'Your report', onClose: () => goBack('/more/reports'), scrollProps: { tabIndex: 0 } };
+const FRAME = { title: 'Your report', onClose: () => goBack('/more/reports') };
 
-function ReadyReport({ report }) {
-	const page = layOutReport(report, dayWithYear);
+function ReadyReport({ report, isEarlier }) {
+	const [identity, setIdentity] = usePrintedIdentity();
+	const page = layOutReport(report, dayWithYear, { writeDay: monthAndDay, ...identity });
 	const printing = useReportPrinting(report, page);
 	const footer = (
 		<>
@@ -32,6 +35,13 @@ function ReadyReport({ report }) {
 
 	return (
 		<Sheet {...FRAME} footer={footer} className="gap-3 pt-2">
+			{isEarlier && (
+				<Notice
+					tone="warm"
+					title="This is the report you first asked for"
+					message="It had already been made when the connection dropped, so your later changes are not in it. They are kept for your next report."
+				/>
+			)}
 			<View className="pb-1">
 				<Text variant="question">{page.title}</Text>
 				{page.facts.map((fact) => (
@@ -40,18 +50,19 @@ function ReadyReport({ report }) {
 					</Text>
 				))}
 			</View>
-			{page.sections.map((section) => (
-				<PreviewSection key={section.title} section={section} />
+			<IdentityFields identity={identity} onChange={setIdentity} />
+			{page.sections.map((section, index) => (
+				<PreviewSection key={index} section={section} />
 			))}
 			<Text variant="caption">{page.footer}</Text>
 		</Sheet>
 	);
 }
 
-export default function PreviewSheet({ id }) {
+export default function PreviewSheet({ id, isEarlier }) {
 	const reports = useReportList();
 	const report = reports?.find((candidate) => candidate.id === id && candidate.status === 'ready');
-	if (report) return <ReadyReport report={report} />;
+	if (report) return <ReadyReport report={report} isEarlier={isEarlier} />;
 	return (
 		<Sheet {...FRAME}>
 			{reports ? (

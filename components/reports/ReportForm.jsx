@@ -1,12 +1,16 @@
+import { PURPOSES } from '@evenkeel/core/appointments/appointments';
 import { REPORT_LIMITS, REPORT_RANGES, tooFewCheckIns } from '@evenkeel/core/reports/rules';
 import { counted } from '@evenkeel/core/words';
 import { router } from 'expo-router';
 import { useController, useFormState } from 'react-hook-form';
 import PurchaseSheet from '@/components/purchases/PurchaseSheet';
+import PageOutline from '@/components/reports/PageOutline';
 import QuestionFields from '@/components/reports/QuestionFields';
+import RowsField from '@/components/reports/RowsField';
 import TreatmentsField from '@/components/reports/TreatmentsField';
 import MedicalContextField from '@/components/settings/MedicalContextField';
 import { Button } from '@/components/ui/button';
+import { ChipChoice } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { FormInput } from '@/components/ui/input';
 import { Segments } from '@/components/ui/segments';
@@ -17,10 +21,12 @@ import { useReportContent } from '@/hooks/reports/useReportContent';
 import { useReportForm } from '@/hooks/reports/useReportForm';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { failureMessage } from '@/lib/failureMessage';
+import { optionsOf } from '@/lib/options';
 
 const RANGE_OPTIONS = REPORT_RANGES.map((value) => ({ value, label: `${value} days` }));
 
-const openPreview = ({ id }) => router.replace({ pathname: '/report/[id]', params: { id } });
+const openPreview = ({ id, isEarlier }) =>
+	router.replace({ pathname: '/report/[id]', params: { id, ...(isEarlier && { earlier: 'yes' }) } });
 
 function paymentWords({ hasPlus, isPaidFor, reportCredits }) {
 	if (hasPlus) return 'Included with Plus';
@@ -41,9 +47,15 @@ export default function ReportForm({ start }) {
 	const hasPlus = useHasPlus();
 	const isOnline = useIsOnline();
 	const { errors } = useFormState({ control: form.control });
-	const content = useReportContent(start.records, days.value);
+	const { field: purpose } = useController({ control: form.control, name: 'purpose' });
+	const { content, choices, outline } = useReportContent(start.diary, form.control);
 	const payment = paymentWords({ hasPlus, isPaidFor, reportCredits });
-	if (!payment && !isMaking) return <PurchaseSheet />;
+	if (!payment && !isMaking)
+		return (
+			<PurchaseSheet>
+				<PageOutline outline={outline} />
+			</PurchaseSheet>
+		);
 
 	const checkInCount = start.checkInCounts[days.value];
 	const shortfall = tooFewCheckIns(checkInCount, days.value);
@@ -67,6 +79,14 @@ export default function ReportForm({ start }) {
 			canSave={canMake && !isMaking}
 			footer={footer}
 		>
+			<Field label="What it is for">
+				<ChipChoice
+					label="What it is for"
+					options={optionsOf(PURPOSES)}
+					value={purpose.value ?? content.purpose}
+					onChange={purpose.onChange}
+				/>
+			</Field>
 			<Field label="Covers the last" hint={`You logged ${checkInCount} of these days.`} error={shortfall}>
 				<Segments label="Range" options={RANGE_OPTIONS} value={days.value} onChange={days.onChange} />
 			</Field>
@@ -79,8 +99,14 @@ export default function ReportForm({ start }) {
 				multiline
 			/>
 			<QuestionFields control={form.control} suggested={content.suggestedQuestions} />
+			<RowsField
+				control={form.control}
+				choices={choices}
+				concernIds={content.trends.filter(({ isConcern }) => isConcern).map(({ id }) => id)}
+			/>
 			<TreatmentsField treatments={content.treatments} />
 			<MedicalContextField />
+			<PageOutline outline={outline} />
 		</Sheet>
 	);
 }

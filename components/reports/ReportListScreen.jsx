@@ -1,4 +1,5 @@
 import { daysBetween } from '@evenkeel/core/dates';
+import { asTyped } from '@evenkeel/core/english';
 import { counted } from '@evenkeel/core/words';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -12,22 +13,24 @@ import { Text } from '@/components/ui/text';
 import { useHasPlus, useUser } from '@/hooks/diary/useUser';
 import { useReportList } from '@/hooks/reports/useReportList';
 import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
-import { dayWithYear } from '@/lib/format';
+import { useTimeZone } from '@/hooks/useClock';
+import { dayWithYear, timeOfDay } from '@/lib/format';
 
 const AT_A_TIME = 20;
 
-function PastReport({ report: { id, status, paidBy, rangeStart, rangeEnd } }) {
-	const title = dayWithYear(rangeEnd);
+function PastReport({ report: { id, status, paidBy, rangeStart, rangeEnd, createdAt, concern } }) {
+	const title = `${dayWithYear(rangeEnd)}, ${timeOfDay(createdAt, useTimeZone())}`;
 	if (status === 'pending') return <Row icon="clock" title={title} detail="Being made" />;
 	if (status === 'failed') {
 		const detail = paidBy === 'credit' ? 'Failed. Your credit was returned.' : 'Failed. You can try again.';
 		return <Row icon="alert-circle" title={title} detail={detail} />;
 	}
+	const covers = `${daysBetween(rangeStart, rangeEnd) + 1} days, from ${dayWithYear(rangeStart)}`;
 	return (
 		<ActionRow
 			icon="file-text"
 			title={title}
-			detail={`${daysBetween(rangeStart, rangeEnd) + 1} days, from ${dayWithYear(rangeStart)}`}
+			detail={concern ? `${covers}\n“${asTyped(concern)}”` : covers}
 			onPress={() => router.navigate({ pathname: '/report/[id]', params: { id } })}
 		/>
 	);

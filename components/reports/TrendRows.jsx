@@ -1,15 +1,10 @@
-import { rectOf } from '@evenkeel/core/reports/strips';
 import { View } from 'react-native';
-import { Rect, Svg } from 'react-native-svg';
+import ReportStrip from '@/components/reports/ReportStrip';
 import { Text } from '@/components/ui/text';
-import { useColors } from '@/lib/theme';
 
-const OPACITIES = { pale: 0.4, solid: 1 };
-
-export default function TrendRows({ rows, axis }) {
-	const { primary } = useColors();
+export default function TrendRows({ rows, axis, labels }) {
 	return (
-		<View className="gap-5">
+		<View className="gap-4">
 			{rows.map(({ name, figure, detail, bars }, row) => (
 				<View key={row} className="gap-0.5">
 					<View className="flex-row flex-wrap justify-between gap-x-3">
@@ -19,11 +14,7 @@ export default function TrendRows({ rows, axis }) {
 						{figure ? <Text>{figure}</Text> : null}
 					</View>
 					{detail ? <Text variant="caption">{detail}</Text> : null}
-					<Svg width="100%" height={32} aria-hidden>
-						{bars.map((bar, index) => (
-							<Rect key={index} {...rectOf(bar)} fill={primary} fillOpacity={OPACITIES[bar.tone]} />
-						))}
-					</Svg>
+					<ReportStrip bars={bars} labels={labels} />
 				</View>
 			))}
 			<View className="flex-row flex-wrap justify-between gap-x-3">

@@ -3,7 +3,7 @@ import { isCoil } from '@evenkeel/core/treatments/hormones';
 import { useState } from 'react';
 import TreatmentDate from '@/components/treatments/TreatmentDate';
 import TreatmentForm from '@/components/treatments/TreatmentForm';
-import TreatmentFormSheet from '@/components/treatments/TreatmentFormSheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import WhyFields from '@/components/treatments/WhyFields';
 import { FormInput } from '@/components/ui/input';
 import { ActionRow, List } from '@/components/ui/list';
@@ -28,7 +28,13 @@ function ChangeForm({ treatment, change: { type, title, dateLabel }, reason }) {
 	const { control } = sheet.form;
 	const dose = doseOn(treatment, today);
 	return (
-		<TreatmentFormSheet title={title} subtitle={treatment.name} savedMessage="Change saved" sheet={sheet}>
+		<FormSheet
+			home="/more/treatments"
+			title={title}
+			subtitle={treatment.name}
+			savedMessage="Change saved"
+			sheet={sheet}
+		>
 			{type === 'dose' && (
 				<FormInput
 					control={control}
@@ -45,7 +51,7 @@ function ChangeForm({ treatment, change: { type, title, dateLabel }, reason }) {
 				allowsFuture={type !== 'sideEffect'}
 			/>
 			<WhyFields control={control} name={treatment.name} asksReason={['dose', 'stop'].includes(type)} />
-		</TreatmentFormSheet>
+		</FormSheet>
 	);
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import ScheduleFields from '@/components/treatments/ScheduleFields';
 import TreatmentFields from '@/components/treatments/TreatmentFields';
-import TreatmentFormSheet from '@/components/treatments/TreatmentFormSheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import WhyFields from '@/components/treatments/WhyFields';
 import { Button } from '@/components/ui/button';
 import { useRemoval } from '@/hooks/diary/useRemoval';
@@ -23,12 +23,19 @@ export default function TreatmentForm({ treatment, replaced, reason, isScheduleO
 
 	if (isScheduleOnly)
 		return (
-			<TreatmentFormSheet title="Schedule" subtitle={saved.name} savedMessage="Schedule saved" sheet={sheet}>
+			<FormSheet
+				home="/more/treatments"
+				title="Schedule"
+				subtitle={saved.name}
+				savedMessage="Schedule saved"
+				sheet={sheet}
+			>
 				<ScheduleFields control={control} saved={saved} today={today} />
-			</TreatmentFormSheet>
+			</FormSheet>
 		);
 	return (
-		<TreatmentFormSheet
+		<FormSheet
+			home="/more/treatments"
 			title={saved ? 'Edit treatment' : 'New treatment'}
 			subtitle={replaced && `In place of ${replaced.name}`}
 			savedMessage="Treatment saved"
@@ -42,6 +49,6 @@ export default function TreatmentForm({ treatment, replaced, reason, isScheduleO
 					Delete treatment
 				</Button>
 			)}
-		</TreatmentFormSheet>
+		</FormSheet>
 	);
 }

@@ -4,7 +4,6 @@ import { isOngoing } from '@evenkeel/core/treatments/events';
 import { isCoil } from '@evenkeel/core/treatments/hormones';
 import { turnsOfRegimens } from '@evenkeel/core/treatments/regimens';
 import { Stack } from 'expo-router';
-import { useState } from 'react';
 import { View } from 'react-native';
 import DoseFacts from '@/components/doses/DoseFacts';
 import NoRemindersNotice from '@/components/reminders/NoRemindersNotice';
@@ -18,7 +17,7 @@ import TreatmentCard from '@/components/treatments/TreatmentCard';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
+import { PagedSection, Section } from '@/components/ui/section';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useNotificationAccess } from '@/hooks/reminders/useNotificationAccess';
@@ -27,9 +26,6 @@ import { useCautions } from '@/hooks/treatments/useTreatmentNotices';
 import { useTreatments } from '@/hooks/treatments/useTreatments';
 import { useToday } from '@/hooks/useClock';
 import { openTreatment } from '@/lib/treatmentRoutes';
-
-// Each comparison loads its own weeks, so a long history shows a few at a time.
-const PER_PAGE = 3;
 
 const add = () => openTreatment({});
 
@@ -45,21 +41,6 @@ function AddButton() {
 const headerRight = () => <AddButton />;
 
 const hasTimes = (treatment) => !isCoil(treatment) && treatment.schedules?.at(-1)?.times?.length > 0;
-
-function PagedSection({ title, children }) {
-	const [shownCount, setShownCount] = useState(PER_PAGE);
-	if (children.length === 0) return null;
-	return (
-		<Section title={title}>
-			{children.slice(0, shownCount)}
-			{children.length > shownCount && (
-				<Button variant="ghost" onPress={() => setShownCount(shownCount + PER_PAGE)}>
-					Show more
-				</Button>
-			)}
-		</Section>
-	);
-}
 
 function Treatments({ treatments }) {
 	const today = useToday();

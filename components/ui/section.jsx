@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 
@@ -15,5 +17,23 @@ export function Section({ title, action, hint, className, children }) {
 			{children}
 			{hint ? <Text variant="caption">{hint}</Text> : null}
 		</View>
+	);
+}
+
+const PER_PAGE = 3;
+
+/** A section that shows a long list of cards a few at a time, and nothing for an empty one. */
+export function PagedSection({ title, children }) {
+	const [shownCount, setShownCount] = useState(PER_PAGE);
+	if (children.length === 0) return null;
+	return (
+		<Section title={title}>
+			{children.slice(0, shownCount)}
+			{children.length > shownCount && (
+				<Button variant="ghost" onPress={() => setShownCount(shownCount + PER_PAGE)}>
+					Show more
+				</Button>
+			)}
+		</Section>
 	);
 }

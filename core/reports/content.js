@@ -34,7 +34,9 @@ export function rangesToRead(today, days) {
 export async function readReportDiary(read, today, days) {
 	const ranges = rangesToRead(today, days);
 	const entities = [...Object.keys(ranges), 'symptomDefs', 'triggerDefs', 'treatments'];
-	const lists = await Promise.all(entities.map(async (entity) => [entity, await read(entity, ranges[entity])]));
+	const lists = await Promise.all(
+		entities.map(async (entity) => [entity, await read(entity, ranges[entity])]),
+	);
 	return { ...Object.fromEntries(lists), today };
 }
 
@@ -111,7 +113,12 @@ export function reportContent(diary, days, wishes = {}) {
 		alerts: alertsIn(diary, range),
 		...treatmentsIn(diary, range),
 		...experienceIn(diary, range, bleeds),
-		regimens: regimens.map(({ letter, from, changes, items }) => ({ letter, from, changes, item: items.first[0] ?? null })),
+		regimens: regimens.map(({ letter, from, changes, items }) => ({
+			letter,
+			from,
+			changes,
+			item: items.first[0] ?? null,
+		})),
 		columns: regimens.length > 1 ? columnsOf(diary, range, { regimens, trends, bleeds, withCheckUp }) : [],
 		checkUp: withCheckUp ? latestCheckUp(diary, range) : null,
 		...measurementsIn(diary, range, rows.includes('weight')),

@@ -33,8 +33,16 @@ export function measurementsIn({ measurements }, range, withWeight) {
 	const all = within(measurements, range);
 	const weights = all.filter(({ weightKg }) => withWeight && weightKg);
 	return {
-		pressures: lastAndFirst(all.filter(hasPressure)).map(({ date, systolic, diastolic }) => ({ date, systolic, diastolic })),
-		weights: lastAndFirst(weights).map(({ date, weightKg }) => ({ date, weightKg, weightUnit: weights[0].weightUnit })),
+		pressures: lastAndFirst(all.filter(hasPressure)).map(({ date, systolic, diastolic }) => ({
+			date,
+			systolic,
+			diastolic,
+		})),
+		weights: lastAndFirst(weights).map(({ date, weightKg }) => ({
+			date,
+			weightKg,
+			weightUnit: weights[0].weightUnit,
+		})),
 	};
 }
 

@@ -1,5 +1,5 @@
 import { englishFor } from '../english.js';
-import { PAGE } from './paper.js';
+import { PAGE, PAPER_TONES } from './paper.js';
 import { rectOf } from './strips.js';
 import { REPORT_STYLES } from './styles.js';
 
@@ -28,11 +28,15 @@ const strip = (bars, height) =>
 	tag(
 		'svg',
 		{ 'aria-hidden': 'true', style: `height: ${height / PAGE.type}rem` },
-		bars.map((bar) => tag('rect', { class: bar.tone, ...rectOf(bar) })),
+		bars.map((bar) => tag('rect', { fill: PAPER_TONES[bar.tone], ...rectOf(bar) })),
 	);
 
 const labelsOver = (labels) =>
-	tag('div', { class: 'labels' }, labels.map(({ share, text }) => tag('b', { style: `flex: ${Math.round(1000 * share)}` }, text)));
+	tag(
+		'div',
+		{ class: 'labels' },
+		labels.map(({ share, text }) => tag('b', { style: `flex: ${Math.round(1000 * share)}` }, text)),
+	);
 
 function trends({ title, axis, labels, rows, note, isWide, stripHeight }) {
 	const columns = isWide ? ['row-names', 'rest'] : ['rest', 'figures', 'details', 'strips'];
@@ -41,7 +45,8 @@ function trends({ title, axis, labels, rows, note, isWide, stripHeight }) {
 	const heads = isWide
 		? tag('th', { colspan: '2' }, ends(heading, quiet(axis.join(' to '))))
 		: [tag('th', beside, heading), tag('th', {}, ends(...axis.map(quiet)))];
-	const labelRow = labels && tag('tr', {}, tag('th', beside, quiet('Treatment')), tag('th', {}, labelsOver(labels)));
+	const labelRow =
+		labels && tag('tr', {}, tag('th', beside, quiet('Treatment')), tag('th', {}, labelsOver(labels)));
 	const row = ({ name, figure, detail, bars }) =>
 		tag(
 			'tr',

@@ -31,17 +31,17 @@ const ECONOMIES = [
 	['suggestions', 2],
 	['stripSteps', 0],
 	['doses', 6],
-	['patterns', 1],
 	['suggestions', 1],
+	['patterns', 1],
 	['cycleLinks', 1],
 	['wideStrips', 3],
 	['doses', 2],
-	['treatments', 6],
 	['patterns', 0],
 	['changes', 1],
+	['doses', 1],
 	['entries', 2],
 	['symptoms', 4],
-	['doses', 1],
+	['treatments', 6],
 	['wideStrips', 1],
 	['entries', 1],
 	['treatments', 1],
@@ -83,7 +83,10 @@ function withHerWordsMarked({ concern, questions, content, ...report }) {
 		content: {
 			...withNames(rest, hers),
 			trends: withNames(trends, isolated),
-			comparison: comparison && { ...withNames(comparison, isolated), turn: withNames(comparison.turn ?? null, hers) },
+			comparison: comparison && {
+				...withNames(comparison, isolated),
+				turn: withNames(comparison.turn ?? null, hers),
+			},
 		},
 	};
 }

@@ -18,7 +18,10 @@ function firstEdition(report, range, most, dates) {
 		attentionSection(content, dates),
 		{ title: 'Main concern', lines: concern ? [{ lead: `“${concern}”` }] : [] },
 		facts.treatmentsSection(content, most, dates),
-		{ title: 'Medical context', lines: [{ text: `${words.knownContext(content.medicalContext) || 'None recorded'}.` }] },
+		{
+			title: 'Medical context',
+			lines: [{ text: `${words.knownContext(content.medicalContext) || 'None recorded'}.` }],
+		},
 		facts.bleedingSection(report, most, dates),
 		facts.changesSection(content, most, dates),
 		weeksSection(content, { trends: trendsShown(content, most), range, most }, dates),

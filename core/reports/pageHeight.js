@@ -45,7 +45,8 @@ const SECTION_HEIGHTS = {
 	text: ({ lines, note }) => textHeight([...lines, { text: note }], BESIDE_LABEL),
 	opening: ({ lines }) => textHeight(lines, BESIDE_LABEL) + (lines.length - 1) * PAGE.padding,
 	attention: ({ lines }) => textHeight(lines, BESIDE_LABEL - PAGE.gap - PAGE.boxRule) + 2 * PAGE.boxRule,
-	cycleLink: (section) => SECTION_HEIGHTS.text(section) + PAGE.line + section.stripHeight + 2 * PAGE.stripMargin,
+	cycleLink: (section) =>
+		SECTION_HEIGHTS.text(section) + PAGE.line + section.stripHeight + 2 * PAGE.stripMargin,
 	regimens: regimensHeight,
 	trends: trendsHeight,
 	questions: ({ lines }) => PAGE.line + textHeight(lines, PAGE.width - PAGE.numberColumn),

@@ -31,3 +31,5 @@ export const PAGE = {
 	stripStep: 2.25,
 	stripMargin: 1.5,
 };
+
+export const PAPER_TONES = { blank: '#fff', pale: '#c8c8c8', mid: '#808080', solid: '#000' };

@@ -19,23 +19,27 @@ export function suggestQuestions(content) {
 	const has = (...conditions) => conditions.some((condition) => medicalContext.includes(condition));
 
 	return [
-		(attention.length > 0 || hasAlert('bleedingAfterSex')) && 'Does the bleeding I have logged need an examination or tests?',
+		(attention.length > 0 || hasAlert('bleedingAfterSex')) &&
+			'Does the bleeding I have logged need an examination or tests?',
 		hasAlert('pressure') && 'What should be done about my blood pressure?',
 		has('breastCancer', 'bloodClots', 'migraineWithAura') &&
 			'Which treatments are safe with my medical history?',
 		takes('hormone', 'medicine') && 'Is my treatment working as it should, and when should we review it?',
 		sideEffects.count > 0 && 'Could anything ease the side effects I have noted?',
-		findings.some(({ kind }) => kind === 'cycle') && 'What could help with the symptoms that follow my cycle?',
+		findings.some(({ kind }) => kind === 'cycle') &&
+			'What could help with the symptoms that follow my cycle?',
+		stage === 'not_sure' && 'Could these changes be perimenopause?',
 		often('hot-flashes', 'night-sweats', 'hot_flash') &&
 			!takes('hormone') &&
 			'What could help with hot flashes or night sweats, and what are the risks for me?',
-		(hasAlert('phq4') || often('lowMood', 'anxious-feelings', 'anxiety', 'mood-swings')) && 'What support is there for my mood?',
+		(hasAlert('phq4') || often('lowMood', 'anxious-feelings', 'anxiety', 'mood-swings')) &&
+			'What support is there for my mood?',
 		often('palpitations') && 'Should my palpitations be checked?',
 		often('roughNight') && 'What could help me sleep better?',
-		(often('vaginal-dryness', 'bladder-trouble') || checkUp?.intimate.some((id) => id !== 'lowDesire')) && 'What could help with vaginal or bladder symptoms?',
+		(often('vaginal-dryness', 'bladder-trouble') || checkUp?.intimate.some((id) => id !== 'lowDesire')) &&
+			'What could help with vaginal or bladder symptoms?',
 		often('tiredness', 'brain-fog') && 'Could something besides menopause be making me tired or foggy?',
 		stage === 'surgical' && 'What follow-up do I need after my surgery or treatment?',
-		stage === 'not_sure' && 'Could these changes be perimenopause?',
 		stage === 'perimenopause' && !has('hysterectomy') && 'Do I need contraception, and for how long?',
 		'What should I be doing for my bones and heart?',
 	]

@@ -27,14 +27,14 @@ const OTHER_WORDS = new Map([
 	['lowMood', /\b(mood|depress|tearful|feel(ing)? (so |very )?(low|down|flat))/],
 ]);
 
-const singular = (word) => word.replace(/e?s$/, '');
+const singular = (word) => word.replace(/(.{3})e?s$/, '$1');
 
 /** How surely a text names a row: 2 by its whole name, 1 by another word for it or a telling part, or else 0. */
 function mentionOf({ id, name = '' }, text, words) {
 	const has = (part) => words.some((word) => word.startsWith(singular(part)));
 	const parts = foldName(name)
 		.split(/[\s\p{P}]+/u)
-		.filter(singular);
+		.filter(Boolean);
 	// Some scripts put no spaces between words.
 	const isWhole = /[a-z]/i.test(name) ? parts.every(has) : parts.length > 0 && text.includes(foldName(name));
 	if (isWhole) return 2;
@@ -54,12 +54,15 @@ export function rowsNamedIn(concern, symptomDefs = []) {
 	return [...new Set(named.flatMap(({ row }) => [row.id, row.name && loggedAlsoAs(row)]).filter(Boolean))];
 }
 
-const heaviestFirst = ({ symptoms }) => symptoms.filter(({ days }) => days > 0).sort((a, b) => b.load - a.load);
+const heaviestFirst = ({ symptoms }) =>
+	symptoms.filter(({ days }) => days > 0).sort((a, b) => b.load - a.load);
 
 /** Every row that her diary can fill, as `{ id, name, isUsual }`. The usual ones stand until she chooses. */
 export function rowChoices({ checkUps = [], measurements = [] }, figures) {
 	const others = [
-		...Object.values(figures.episodes).map(({ id, name, total }) => total > 0 && { id, name: `${name} episodes` }),
+		...Object.values(figures.episodes).map(
+			({ id, name, total }) => total > 0 && { id, name: `${name} episodes` },
+		),
 		figures.roughNight,
 		figures.lowMood,
 		checkUps.length > 0 && { id: 'checkUp', name: 'Check-up' },

@@ -49,8 +49,4 @@ tbody th { padding-right: ${size.gap} }
 .labels b { min-width: 1rem }
 .cycleLink .labels b { font-weight: normal }
 svg { display: block; width: 100%; margin: ${size.stripMargin} 0 }
-.blank { fill: #fff }
-.pale { fill: #c8c8c8 }
-.mid { fill: #808080 }
-.solid { fill: #000 }
 `;

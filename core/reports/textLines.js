@@ -2,7 +2,7 @@
 // a character takes in Arial, Helvetica or Roboto, as [regular, bold].
 const WIDTHS = [
 	[/[\u200e\u2060\u2068\u2069]/, [0, 0]],
-	[/[ijl.,'’ ]/, [0.28, 0.3]],
+	[/[ijl.,'’ \u00a0]/, [0.28, 0.3]],
 	[/[frtI:;!()-]/, [0.35, 0.39]],
 	[/[aceksvxyz\d“”_]/, [0.57, 0.58]],
 	[/[mw]/, [0.88, 0.89]],

@@ -24,20 +24,25 @@ function treatmentOn(date, treatment) {
 }
 
 /** Hormones and medicines come before the rest. */
-export const byKind = (a, b) => Object.keys(TREATMENT_KINDS).indexOf(a.kind) - Object.keys(TREATMENT_KINDS).indexOf(b.kind);
+export const byKind = (a, b) =>
+	Object.keys(TREATMENT_KINDS).indexOf(a.kind) - Object.keys(TREATMENT_KINDS).indexOf(b.kind);
 
 const byImportance = (a, b) =>
 	Boolean(a.stopDate) - Boolean(b.stopDate) || byKind(a, b) || b.startDate.localeCompare(a.startDate);
 
 export const takenIn = (treatments, { from, to }) =>
-	treatments.filter(({ deleted, startDate, stopDate }) => !deleted && startDate <= to && (stopDate ?? to) >= from);
+	treatments.filter(
+		({ deleted, startDate, stopDate }) => !deleted && startDate <= to && (stopDate ?? to) >= from,
+	);
 
 export const isPrescribed = (treatment) =>
 	['hormone', 'medicine'].includes(treatment.kind) || Boolean(medicineOf(treatment).medicineClass);
 
 /** What a report is for when she has not said: a review if she took anything prescribed, or changed a dose. */
 export const usualPurpose = ({ treatments = [] }, range) =>
-	takenIn(treatments, range).some((each) => isPrescribed(each) || each.doseChanges?.length > 0) ? 'review' : 'first';
+	takenIn(treatments, range).some((each) => isPrescribed(each) || each.doseChanges?.length > 0)
+		? 'review'
+		: 'first';
 
 /** What she took in a range, current treatments first. */
 export function treatmentsIn({ treatments = [] }, range) {

@@ -28,7 +28,9 @@ function flashTimes(diary, range) {
 /** A row's counts in a range, from that range's `figures`. Null for a symptom that was not recorded in it. */
 export function countsOf({ id, kind }, diary, range, figures) {
 	const measure =
-		kind === 'symptom' ? figures.symptoms.find((each) => each.id === id) : (figures.episodes[id] ?? figures[id]);
+		kind === 'symptom'
+			? figures.symptoms.find((each) => each.id === id)
+			: (figures.episodes[id] ?? figures[id]);
 	if (!measure) return null;
 	const { days, knownDays, total, strongDays, severe, ratings } = measure;
 	if (kind === 'symptom')
@@ -40,7 +42,9 @@ export function countsOf({ id, kind }, diary, range, figures) {
 export function trendsIn(diary, range, figures, { rows, concernIds }) {
 	const symptoms = symptomsAmong(rows, concernIds, figures);
 	// A tick without a tap leaves a day uncounted, so the episodes' own symptoms are read too.
-	const symptomDefs = figures.symptoms.filter((symptom) => symptom.loggedAlsoAs || symptoms.includes(symptom));
+	const symptomDefs = figures.symptoms.filter(
+		(symptom) => symptom.loggedAlsoAs || symptoms.includes(symptom),
+	);
 	const weeks = weeksOf(range).map((week) => [week, figuresFor({ ...diary, symptomDefs }, week)]);
 	const others = [
 		...Object.values(figures.episodes).filter(({ total }) => total > 0),
@@ -50,7 +54,8 @@ export function trendsIn(diary, range, figures, { rows, concernIds }) {
 
 	return [...symptoms, ...others].map(({ id, kind, name }) => {
 		const weekly = weeks.map((week) => countsOf({ id, kind }, diary, ...week));
-		const perDay = (count) => weekly.map((week) => (week?.knownDays ? rounded(week[count] / week.knownDays) : null));
+		const perDay = (count) =>
+			weekly.map((week) => (week?.knownDays ? rounded(week[count] / week.knownDays) : null));
 		return {
 			id,
 			kind,

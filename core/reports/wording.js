@@ -18,7 +18,11 @@ const oneDecimal = (value) => value.toFixed(1);
 
 export const joined = (parts, separator) => parts.filter(Boolean).join(separator);
 
-export const sentences = (parts) => joined(parts.map((part) => part && `${part}.`), ' ');
+export const sentences = (parts) =>
+	joined(
+		parts.map((part) => part && `${part}.`),
+		' ',
+	);
 
 /** Up to `most` of a stored `{ count, first }` list in words, and how many more there are. */
 export function someOf({ count, first }, most, inWords, separator = ', ') {
@@ -45,7 +49,10 @@ export function treatmentLine({ name, dose, routine, startDate, stopDate, lastCh
 		lastChange && `dose changed ${writeDate(lastChange.date)}${before}`,
 		stopDate && `stopped ${writeDate(stopDate)}`,
 	];
-	return { lead: `${name}:`, text: `${joined([dose?.replace(/\.$/, ''), routine, joined(dates, ', ')], '. ')}.` };
+	return {
+		lead: `${name}:`,
+		text: `${joined([dose?.replace(/\.$/, ''), routine, joined(dates, ', ')], '. ')}.`,
+	};
 }
 
 export const treatmentNamesLine = (treatments) => ({
@@ -81,7 +88,12 @@ export const sideEffectWords = (sideEffects, most, writeDay) =>
 	someOf(sideEffects, most, ({ name, date }) => `${name} (${writeDay(date)})`);
 
 export const unscheduledWords = (bleeds, most, writeDay) =>
-	someOf(bleeds, most, (bleed) => joined([spanWords(bleed, writeDay), bleed.flow && `(${bleed.flow})`], ' '), '; ');
+	someOf(
+		bleeds,
+		most,
+		(bleed) => joined([spanWords(bleed, writeDay), bleed.flow && `(${bleed.flow})`], ' '),
+		'; ',
+	);
 
 /** On hormones with no bleeding beyond the scheduled, "none" is worth saying. */
 export const isClearOnHormones = ({ treatments, bleeding }) =>
@@ -93,12 +105,18 @@ export function impactWords(impacts) {
 }
 
 export function phq4Words({ total, anxiety, depression }) {
-	const pairs = joined([anxiety !== null && `anxiety ${anxiety}`, depression !== null && `depression ${depression}`], ', ');
+	const pairs = joined(
+		[anxiety !== null && `anxiety ${anxiety}`, depression !== null && `depression ${depression}`],
+		', ',
+	);
 	return total === null ? pairs && `Incomplete (${pairs})` : `${total} (${pairs})`;
 }
 
 export const knownContext = (medicalContext) =>
-	joined(medicalContext.map((condition) => MEDICAL_CONTEXT[condition]), '. ');
+	joined(
+		medicalContext.map((condition) => MEDICAL_CONTEXT[condition]),
+		'. ',
+	);
 
 export const shareWords = ({ days, knownDays }) => `${days} of ${counted(knownDays, 'day')}`;
 
@@ -131,7 +149,14 @@ export const flowWords = ({ bleedingDays, knownDays }) => ({
 function trendDetail({ kind, days, strongDays, severeDays, unratedDays, meanHours, meanRating }) {
 	if (kind === 'symptom' && days === 0) return null;
 	if (strongDays === 0 && unratedDays > 0) return `${unratedDays} not rated`;
-	if (strongDays > 0 && severeDays !== undefined) return `${strongDays - severeDays} moderate, ${severeDays} severe`;
+	if (strongDays > 0 && severeDays !== undefined)
+		return joined(
+			[
+				strongDays > severeDays && `${strongDays - severeDays} moderate`,
+				severeDays > 0 && `${severeDays} severe`,
+			],
+			', ',
+		);
 	if (strongDays !== undefined) return strongDays > 0 ? `${strongDays} moderate or severe` : 'Always mild';
 	if (meanHours) return `Average sleep ${oneDecimal(meanHours)} h`;
 	return meanRating ? `Average mood ${oneDecimal(meanRating)} of 5` : null;
@@ -150,9 +175,13 @@ export function trendWords(trend) {
 	const detail =
 		total >= knownDays ? `Average ${oneDecimal(total / knownDays)} a day` : `On ${shareWords(trend)}`;
 	const { atNight, untimed } = trend;
-	const byTime = total >= knownDays
-		? dayAndNightWords(trend)
-		: joined([`${total - atNight - untimed} by day, ${atNight} at night`, untimed > 0 && `${untimed} untimed`], ', ');
+	const byTime =
+		total >= knownDays
+			? dayAndNightWords(trend)
+			: joined(
+					[`${total - atNight - untimed} by day, ${atNight} at night`, untimed > 0 && `${untimed} untimed`],
+					', ',
+				);
 	return { name, figure: `${total} logged`, detail: untimed < total ? byTime : detail };
 }
 

@@ -9,7 +9,10 @@ export const reportRequestSchema = z.object({
 	id: idField.optional(),
 	days: z.literal(REPORT_RANGES, 'A report covers 30, 90 or 180 days.'),
 	purpose: choiceField('A purpose', PURPOSES).nullish(),
-	rows: z.array(idField, 'Rows must be a list.').max(REPORT_LIMITS.rows, `Choose up to ${REPORT_LIMITS.rows} rows.`).nullish(),
+	rows: z
+		.array(idField, 'Rows must be a list.')
+		.max(REPORT_LIMITS.rows, `Choose up to ${REPORT_LIMITS.rows} rows.`)
+		.nullish(),
 	concern: textField('Your main concern', REPORT_LIMITS.concernLength).overwrite(oneLine).nullish(),
 	questions: z
 		.array(

@@ -1,6 +1,6 @@
 import { supplySchema } from '@evenkeel/core/schemas/treatment';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useSavingForm } from '@/hooks/treatments/useSavingForm';
+import { useSavingForm } from '@/hooks/useSavingForm';
 import { useToday } from '@/hooks/useClock';
 
 const schema = supplySchema.pick({ perDose: true }).extend({ count: supplySchema.shape.count.nullable() });

@@ -1,3 +1,4 @@
+import { appointmentReminders } from '@evenkeel/core/appointments/appointments';
 import { treatmentDates } from '@evenkeel/core/reminders/doseReminders';
 import { useMemo } from 'react';
 import { useRecords } from '@/hooks/diary/useRecords';
@@ -9,8 +10,14 @@ export function useDatedReminders(today) {
 	const treatments = useRecords('treatments');
 	const supplies = useSupplies(today);
 	const checks = useChecks(today);
+	const appointments = useRecords('appointments');
 	return useMemo(
-		() => supplies && treatmentDates({ treatments, supplies, checks }),
-		[treatments, supplies, checks],
+		() =>
+			supplies &&
+			appointments && [
+				...appointmentReminders(appointments),
+				...treatmentDates({ treatments, supplies, checks }),
+			],
+		[appointments, treatments, supplies, checks],
 	);
 }

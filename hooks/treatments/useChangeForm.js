@@ -1,7 +1,7 @@
 import { changeSchema } from '@evenkeel/core/schemas/treatmentChange';
 import { fieldsAfter } from '@evenkeel/core/treatments/changes';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useSavingForm } from '@/hooks/treatments/useSavingForm';
+import { useSavingForm } from '@/hooks/useSavingForm';
 import { useToday } from '@/hooks/useClock';
 
 /** The form for a new dose, a new coil, a stop or a side effect. */

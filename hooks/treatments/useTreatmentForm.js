@@ -10,7 +10,7 @@ import {
 import { useState } from 'react';
 import { newId } from '@/device/ids';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useSavingForm } from '@/hooks/treatments/useSavingForm';
+import { useSavingForm } from '@/hooks/useSavingForm';
 import { useToday } from '@/hooks/useClock';
 
 /** Stops one treatment and starts another in a single write. */

@@ -29,7 +29,10 @@ async function compose({ db, composeReport = composeInWorker }, user, report, si
 		.execute((connection) =>
 			readReportDiary((entity, range) => listRecords(connection, user.id, entity, range), rangeEnd, days),
 		);
-	return composeReport({ diary: { ...diary, user: user.profile }, days, wishes: { purpose, rows, concern } }, signal);
+	return composeReport(
+		{ diary: { ...diary, user: user.profile }, days, wishes: { purpose, rows, concern } },
+		signal,
+	);
 }
 
 /** Runs `work(signal)`, and gives up on it when the time is over. */

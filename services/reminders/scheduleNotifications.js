@@ -12,6 +12,7 @@ const inTurn = (action) => exclusive('notifications', action);
 // A reminder keeps its own day, however late she taps it.
 const ROUTES = {
 	reminder: ({ date }) => `/check-in/${date}`,
+	appointment: () => '/more/appointments',
 	reorder: () => '/more/treatments',
 	check: () => '/more/treatments',
 };

@@ -109,6 +109,25 @@ test('a lost reply costs one credit, and the retry opens the same report without
 	await assertLedger(her, 0, 'ready');
 });
 
+test('after a lost reply and a change of mind, she is told which report she has, and her changes are kept', async () => {
+	const { page, her } = await openFormWith(['report_single', 'report_single']);
+	await page.route(`${backend.url}/reports`, (route) => route.fetch().then(() => route.abort()), {
+		times: 1,
+	});
+	await tap(page, 'Make report');
+	await sees(page, 'could not reach its server');
+	await tap(page, '30 days', 'radio');
+	await page.getByLabel('Your main concern').fill('I wake at three');
+	await tap(page, 'Make report');
+	await sees(page, 'This is the report you first asked for');
+	await assertLedger(her, 1, 'ready');
+	await tap(page, 'Close');
+	await tap(page, 'New report');
+	await tap(page, 'Make report');
+	await sees(page, 'Logged 7 of 30 days');
+	await sees(page, '“I wake at three”');
+});
+
 test('a subscription shows its renewal terms, and its privacy link leads back to the same choice', async () => {
 	const { page } = await app.openDiary({ checkIns: recentCheckIns(7) });
 	await page.goto('/new-report');

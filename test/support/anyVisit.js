@@ -17,7 +17,10 @@ export function anyVisit(seed) {
 	const some = (list) => list.filter(() => chance(0.8 * fullness));
 	const text = (index, most) => `${index} ${filler.repeat(most)}`.slice(0, 4 + upTo(most - 4)).trim();
 
-	const symptomDefs = [...afterOnboarding().symptomDefs, ...several(upTo(8), (index) => aSymptom(text(index, 40)))];
+	const symptomDefs = [
+		...afterOnboarding().symptomDefs,
+		...several(upTo(8), (index) => aSymptom(text(index, 40))),
+	];
 	const [cycle, bleedDays] = [between(9, 70), between(0, 9)];
 	const ages = several(between(7, 220), (age) => age).filter((age) => age < 7 || chance(0.85));
 	const checkIns = ages.map((age) =>
@@ -40,7 +43,10 @@ export function anyVisit(seed) {
 			dose: text(index, 80),
 			schedules: [{ from: daysAgo(age), rhythm: 'daily', times: ['08:00'] }],
 			stopDate: chance(0.3) ? daysAgo(between(0, 9)) : null,
-			doseChanges: several(upTo(2), (change) => ({ date: daysAgo(between(10, age)), dose: text(change, 80) })),
+			doseChanges: several(upTo(2), (change) => ({
+				date: daysAgo(between(10, age)),
+				dose: text(change, 80),
+			})),
 			sideEffects: several(upTo(4), (id) => ({ id, name: text(id, 60), date: daysAgo(between(0, 90)) })),
 		});
 	});
@@ -62,10 +68,18 @@ export function anyVisit(seed) {
 		),
 		treatments,
 		doses: treatments.flatMap(({ id }) =>
-			some(ages).map((age) => ({ treatmentId: id, date: daysAgo(age), time: '08:00', status: pick(['taken', 'skipped']) })),
+			some(ages).map((age) => ({
+				treatmentId: id,
+				date: daysAgo(age),
+				time: '08:00',
+				status: pick(['taken', 'skipped']),
+			})),
 		),
 		checkUps: several(upTo(5), (month) =>
-			aCheckUp(daysAgo(30 * month), between(0, 3), { worrying: pick([null, 2]), intimate: some(Object.keys(INTIMATE_SYMPTOMS)) }),
+			aCheckUp(daysAgo(30 * month), between(0, 3), {
+				worrying: pick([null, 2]),
+				intimate: some(Object.keys(INTIMATE_SYMPTOMS)),
+			}),
 		),
 		measurements: several(upTo(4), (index) => ({
 			date: daysAgo(9 * index),
@@ -81,5 +95,9 @@ export function anyVisit(seed) {
 		concern: text(0, REPORT_LIMITS.concernLength),
 		questions: several(upTo(REPORT_LIMITS.questions), (index) => text(index, REPORT_LIMITS.questionLength)),
 	};
-	return { diary, wishes, identity: { name: text(1, REPORT_LIMITS.nameLength), born: text(2, REPORT_LIMITS.bornLength) } };
+	return {
+		diary,
+		wishes,
+		identity: { name: text(1, REPORT_LIMITS.nameLength), born: text(2, REPORT_LIMITS.bornLength) },
+	};
 }

@@ -12,10 +12,19 @@ export const daysAgo = (days) => addDays(REPORT_DAY, -days);
 export const several = (length, make) => Array.from({ length }, (_, index) => make(index));
 
 /** The ready report that the server would make from a diary on `REPORT_DAY`. */
-export function aReport({ user, ...records }, { days = 180, concern = null, questions = [], ...wishes } = {}) {
+export function aReport(
+	{ user, ...records },
+	{ days = 180, concern = null, questions = [], ...wishes } = {},
+) {
 	const diary = { ...afterOnboarding(user), episodes: [], ...records, today: REPORT_DAY };
 	const { from, to } = rangeEnding(REPORT_DAY, days);
-	return { rangeStart: from, rangeEnd: to, concern, questions, content: reportContent(diary, days, { concern, ...wishes }) };
+	return {
+		rangeStart: from,
+		rangeEnd: to,
+		concern,
+		questions,
+		content: reportContent(diary, days, { concern, ...wishes }),
+	};
 }
 
 /** A report with every list full, and every text at its limit and made of `filler`. */
@@ -55,7 +64,12 @@ export function fullestReport(filler) {
 			episodes,
 			treatments,
 			checkUps: [aCheckUp(daysAgo(1), 3, { intimate: Object.keys(INTIMATE_SYMPTOMS) })],
-			measurements: [100, 1].map((age) => ({ date: daysAgo(age), systolic: 200, diastolic: 125, weightKg: 120 })),
+			measurements: [100, 1].map((age) => ({
+				date: daysAgo(age),
+				systolic: 200,
+				diastolic: 125,
+				weightKg: 120,
+			})),
 		},
 		{
 			concern: text(0, REPORT_LIMITS.concernLength),

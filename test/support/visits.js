@@ -8,7 +8,9 @@ import { daysAgo, several } from './reports.js';
 const { updatedAt } = aSymptom('Any');
 
 const rated = (severities) =>
-	Object.entries(severities).flatMap(([symptomId, severity]) => (severity > 0 ? { symptomId, severity } : []));
+	Object.entries(severities).flatMap(([symptomId, severity]) =>
+		severity > 0 ? { symptomId, severity } : [],
+	);
 
 const flashesOn = (date, byDay, atNight) => [
 	...several(byDay, (index) => anEpisode(`${date}T${10 + index}:15:00Z`)),
@@ -23,7 +25,13 @@ const mostlyTicked = (treatments, { chance }) =>
 	treatments.flatMap((treatment) =>
 		dosesDue(treatment, { from: daysAgo(179), to: daysAgo(1) })
 			.filter(() => chance(0.95))
-			.map((due) => ({ id: doseId(treatment.id, due), treatmentId: treatment.id, ...due, status: 'taken', updatedAt })),
+			.map((due) => ({
+				id: doseId(treatment.id, due),
+				treatmentId: treatment.id,
+				...due,
+				status: 'taken',
+				updatedAt,
+			})),
 	);
 
 /** She switched from gel to a patch 105 days ago, and its dose rose 35 days ago. */
@@ -33,7 +41,12 @@ export function doseReview(seed = 1) {
 	const levelAt = (age) => (age > 105 ? 3 : age > 32 ? 2 : 1);
 	const ages = several(180, (age) => age).filter(() => chance(0.93));
 	const treatments = [
-		aTreatment('Oestrogel', { kind: 'hormone', dose: '2 pumps', schedules: everyDayFrom(300), stopDate: daysAgo(106) }),
+		aTreatment('Oestrogel', {
+			kind: 'hormone',
+			dose: '2 pumps',
+			schedules: everyDayFrom(300),
+			stopDate: daysAgo(106),
+		}),
 		aTreatment('Evorel', {
 			kind: 'hormone',
 			dose: '50 mcg',
@@ -110,12 +123,27 @@ export function onTamoxifen(seed = 2) {
 		}),
 	);
 	const diary = {
-		user: { stage: 'surgical', hasPeriods: false, lastPeriodDate: '2025-04-02', birthYear: 1977, medicalContext: ['breastCancer'] },
+		user: {
+			stage: 'surgical',
+			hasPeriods: false,
+			lastPeriodDate: '2025-04-02',
+			birthYear: 1977,
+			medicalContext: ['breastCancer'],
+		},
 		checkIns,
-		episodes: several(90, (age) => flashesOn(daysAgo(age), between(4, 7) + (age < 40 ? 3 : 0), between(2, 5))).flat(),
+		episodes: several(90, (age) =>
+			flashesOn(daysAgo(age), between(4, 7) + (age < 40 ? 3 : 0), between(2, 5)),
+		).flat(),
 		treatments,
 		doses: mostlyTicked(treatments, random),
-		checkUps: [aCheckUp(daysAgo(3), 2, { sleepImpact: 3, littleInterest: 1, feelingDown: 1, intimate: ['dryness', 'painfulSex'] })],
+		checkUps: [
+			aCheckUp(daysAgo(3), 2, {
+				sleepImpact: 3,
+				littleInterest: 1,
+				feelingDown: 1,
+				intimate: ['dryness', 'painfulSex'],
+			}),
+		],
 		measurements: [aReading(3, { systolic: 134, diastolic: 84 })],
 	};
 	const wishes = {

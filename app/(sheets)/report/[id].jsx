@@ -2,6 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import PreviewSheet from '@/components/reports/PreviewSheet';
 
 export default function ReportRoute() {
-	const { id } = useLocalSearchParams();
-	return <PreviewSheet id={id} />;
+	const { id, earlier } = useLocalSearchParams();
+	return <PreviewSheet id={id} isEarlier={Boolean(earlier)} />;
 }

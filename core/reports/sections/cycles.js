@@ -9,11 +9,13 @@ const STARTS = { periods: 'Period starts', bleeds: 'Bleed starts', courses: 'Pro
 export const linksDrawn = ({ purpose, findings }, most) =>
 	purpose === 'first' ? findings.filter(({ kind }) => kind === 'cycle').slice(0, most.cycleLinks) : [];
 
-/** Her cycles of the last year. They take the place of the range's own. */
+/** Her cycles of the last year. They take the place of the range's own, unless it has more. */
 export function cycleLines({ cycles: { lengths, sentences } }) {
 	if (lengths.length === 0) return [];
-	const days = listed(lengths.map(({ length, isUnsure }) => (isUnsure ? `${length} (with unlogged days)` : length)));
-	return [{ lead: 'Cycles in 12 months, oldest first:', text: words.joined([`${days} days.`, sentences[1]], ' ') }];
+	const daysOf = (cycles) => `${listed(cycles.map(({ length }) => length))} days`;
+	const unsure = lengths.filter(({ isUnsure }) => isUnsure);
+	const remark = unsure.length > 0 ? `Unlogged days could hide a period within the ${daysOf(unsure)}.` : sentences[1];
+	return [{ lead: 'Cycle lengths, oldest first:', text: `${daysOf(lengths)}. ${remark}` }];
 }
 
 /** What follows her cycles: each link, over the share of cycles in which it came on each day. */

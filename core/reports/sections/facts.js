@@ -30,9 +30,13 @@ export function treatmentsSection(content, most, { writeDate, writeDay }, isInCo
 }
 
 export function bleedingSection({ content, rangeEnd }, most, { writeDate, writeDay }, isInColumns) {
-	const cycles = content.purpose === 'first' ? cycleLines(content) : [];
+	const showsYear = content.purpose === 'first' && content.cycles.lengths.length >= content.bleeding.cycleLengths.length;
+	const cycles = showsYear ? cycleLines(content) : [];
 	const bleeding = cycles.length > 0 ? { ...content.bleeding, cycleLengths: [] } : content.bleeding;
-	const byDate = !isInColumns && content.unscheduled && words.unscheduledWords(content.unscheduled, most.entries, writeDay);
+	const byDate =
+		!isInColumns &&
+		content.unscheduled &&
+		words.unscheduledWords(content.unscheduled, most.entries, writeDay);
 	const lines = [
 		...bleedingLines({ ...content, bleeding }, rangeEnd, writeDate),
 		...cycles,
@@ -62,9 +66,13 @@ export function checkUpSection({ checkUp, columns }, { writeDay }, isInColumns) 
 	const lines = labelled({
 		'Effect on life, 0 to 3*': !isScored && words.impactWords(impacts),
 		'PHQ-4, 0 to 12': !isScored && words.phq4Words(phq4),
-		'Intimate symptoms': words.joined(intimate.map((id) => INTIMATE_SYMPTOMS[id]?.toLowerCase()), ', '),
+		'Intimate symptoms': words.joined(
+			intimate.map((id) => INTIMATE_SYMPTOMS[id]?.toLowerCase()),
+			', ',
+		),
 	});
-	const dated = (line, index) => (index === 0 ? { ...line, text: `${line.text} Answered ${writeDay(date)}.` } : line);
+	const dated = (line, index) =>
+		index === 0 ? { ...line, text: `${line.text} Answered ${writeDay(date)}.` } : line;
 	return { title: 'Check-up', lines: lines.map(dated) };
 }
 
@@ -109,5 +117,9 @@ export function questionsSection({ questions, content }, most) {
 		.filter((question) => !questions.includes(question))
 		.slice(0, most.suggestions);
 	const lines = [...questions.map((lead) => ({ lead })), ...suggested.map((text) => ({ text }))];
-	return { kind: 'questions', title: 'Questions worth asking', lines: lines.slice(0, REPORT_LIMITS.questions) };
+	return {
+		kind: 'questions',
+		title: 'Questions worth asking',
+		lines: lines.slice(0, REPORT_LIMITS.questions),
+	};
 }

@@ -3,7 +3,9 @@ import * as words from '../wording.js';
 const COMES_FOR = { first: 'A first visit about these symptoms.', review: 'A review of her treatment.' };
 
 function whoLine({ ageThisYear, stage, medicalContext, treatments }, most) {
-	const taking = treatments.filter(({ kind, stopDate }) => !stopDate && ['hormone', 'medicine'].includes(kind));
+	const taking = treatments.filter(
+		({ kind, stopDate }) => !stopDate && ['hormone', 'medicine'].includes(kind),
+	);
 	const names = { count: taking.length, first: taking.map(({ name }) => name) };
 	const facts = [
 		words.knownContext(medicalContext),
@@ -50,6 +52,9 @@ export const attentionSection = ({ attention, alerts = [] }, { writeDate }) => (
 	title: 'Needs attention',
 	lines: [
 		...attention.map((finding) => words.attentionLine(finding, writeDate)),
-		...alerts.map(({ finding, date }) => ({ lead: `${finding}.`, text: date && `Noted ${writeDate(date)}.` })),
+		...alerts.map(({ finding, date }) => ({
+			lead: `${finding}.`,
+			text: date && `Noted ${writeDate(date)}.`,
+		})),
 	],
 });

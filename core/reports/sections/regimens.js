@@ -1,6 +1,10 @@
 import * as words from '../wording.js';
 
-const NOTE = 'Symptoms are in days, of those logged in each regimen’s last six weeks. Unticked doses are not recorded.';
+const NOTE =
+	'Symptoms are in days, of those logged in each regimen’s last six weeks. Unticked doses are not recorded.';
+
+/** In a narrow column, a line must not break between a name and its count. */
+const withFiguresWhole = (text) => text.replace(/ (?=(of )?\d)/g, '\u00a0');
 
 function countsCell({ kind }, counts) {
 	if (!counts?.knownDays) return { text: 'Not recorded' };
@@ -14,7 +18,8 @@ function countsCell({ kind }, counts) {
 		severeDays > 0 && `${severeDays} severe`,
 	];
 	const isMild = days > 0 && strongDays === 0 && counts.unratedDays === 0;
-	return { lead: `${days} of ${knownDays}`, text: isMild ? 'all mild' : words.joined(levels, ', ') };
+	const text = isMild ? 'all mild' : words.joined(levels, ', ');
+	return { lead: `${days} of ${knownDays}${text ? ':' : ''}`, text };
 }
 
 /** Whether the page sets her regimens side by side. */
@@ -26,7 +31,7 @@ export function regimensSection(content, trends, most, { writeDay }) {
 	const columns = content.columns.slice(-most.columns);
 	const row = (name, wordsOf, otherwise) => {
 		const texts = columns.map(wordsOf);
-		const cells = texts.map((text) => ({ text: text || otherwise || 'Not recorded' }));
+		const cells = texts.map((text) => ({ text: withFiguresWhole(text || otherwise || 'Not recorded') }));
 		return (otherwise || texts.some(Boolean)) && { name, cells };
 	};
 	const rows = [
@@ -37,17 +42,23 @@ export function regimensSection(content, trends, most, { writeDay }) {
 		row('Effect on life, 0 to 3*', ({ checkUp }) => checkUp && words.impactWords(checkUp.impacts)),
 		row('PHQ-4, 0 to 12', ({ checkUp }) => checkUp && words.phq4Words(checkUp.phq4)),
 		row('Doses taken', ({ doses }) => words.dosesWords(doses, most.entries)),
-		row('Side effects', ({ sideEffects }) => words.sideEffectWords(sideEffects, most.entries, writeDay), 'None noted'),
+		row(
+			'Side effects',
+			({ sideEffects }) => words.sideEffectWords(sideEffects, most.entries, writeDay),
+			'None noted',
+		),
 		row(
 			'Unscheduled bleeding',
 			({ unscheduled }) => words.unscheduledWords(unscheduled, most.entries, writeDay),
-			(columns.some(({ unscheduled }) => unscheduled.count > 0) || words.isClearOnHormones(content)) && 'None logged',
+			(columns.some(({ unscheduled }) => unscheduled.count > 0) || words.isClearOnHormones(content)) &&
+				'None logged',
 		),
 	];
 	return {
 		kind: 'regimens',
 		title: 'By regimen',
 		heads: columns.map(({ letter, items, ...span }) => ({
+			letter,
 			lead: `${letter}: ${words.someOf(items, most.entries, words.itemWords, ' + ') || words.NO_TREATMENT}`,
 			dates: words.spanWords(span, writeDay),
 		})),

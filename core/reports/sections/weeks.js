@@ -33,8 +33,13 @@ function keyOf(content, { trends, range, most, lettered }, writeDay) {
 	const { from, until } = content.sleepingHours;
 	const changes = content.regimens
 		.filter((regimen) => regimen.from > range.from && !lettered.includes(regimen.letter))
-		.map((regimen) => `${regimen.letter}, ${writeDay(regimen.from)}: ${words.turnWords(regimen.changes, most.entries)}.`);
-	const night = trends.some(({ nightWeeks }) => nightWeeks) && `Black hot flash episodes came at night, ${from} to ${until}.`;
+		.map(
+			(regimen) =>
+				`${regimen.letter}, ${writeDay(regimen.from)}: ${words.turnWords(regimen.changes, most.entries)}.`,
+		);
+	const night =
+		trends.some(({ nightWeeks }) => nightWeeks) &&
+		`Black hot flash episodes came at night, ${from} to ${until}.`;
 	return words.joined([KEY, night, ...(most.labels > 0 ? changes : [])], ' ');
 }
 
@@ -42,12 +47,20 @@ function keyOf(content, { trends, range, most, lettered }, writeDay) {
 export function weeksSection(content, { trends, range, most, isWide }, { writeDate, writeDay }) {
 	const { symptomCount, treatmentDates, flows = [], regimens = [] } = content;
 	const changes = regimens.filter(({ from }) => from > range.from).map(({ from }) => placeOf(from, range));
-	const drawn = isWide ? [...trends].sort((a, b) => b.isConcern - a.isConcern).slice(0, most.wideStrips) : trends;
-	const rows = trends.filter((trend) => drawn.includes(trend)).map((trend) => ({ ...words.trendWords(trend), bars: trendStrip(trend, range) }));
+	const drawn = isWide
+		? [...trends].sort((a, b) => b.isConcern - a.isConcern).slice(0, most.wideStrips)
+		: trends;
+	const rows = trends
+		.filter((trend) => drawn.includes(trend))
+		.map((trend) => ({ ...words.trendWords(trend), bars: trendStrip(trend, range) }));
 	if (flows.some(Boolean) && most.bleeding > 0)
 		rows.push({ ...words.flowWords(content.bleeding), bars: flowStrip(flows) });
 	if (content.version === 1 && treatmentDates.length > 0)
-		rows.push({ name: 'Treatment changes', detail: 'Start, stop or new dose', bars: dateStrip(treatmentDates, range) });
+		rows.push({
+			name: 'Treatment changes',
+			detail: 'Start, stop or new dose',
+			bars: dateStrip(treatmentDates, range),
+		});
 
 	const isLabelled = changes.length > 0 && most.labels > 0;
 	const stripWidth = isWide ? PAGE.width - PAGE.rowNameColumn : PAGE.stripColumn;

@@ -8,17 +8,18 @@ import { Text } from '@/components/ui/text';
 import { goBack } from '@/lib/goBack';
 import { showToast } from '@/lib/toast';
 
-const close = () => goBack('/more/treatments');
-
-/** The frame of each form about a treatment. `sheet` is from useSavingForm. It closes once saved, or when `isDone`. */
-export default function TreatmentFormSheet({ sheet, savedMessage, isDone, children, ...titles }) {
+/**
+ * The frame of a form, whose `sheet` is from useSavingForm. It closes once saved, or when `isDone`.
+ * With no screen behind it, it closes to `home`.
+ */
+export function FormSheet({ sheet, home, savedMessage, isDone, children, ...titles }) {
 	const { form, save, isSaving, isSaved, error } = sheet;
 	const { isDirty, errors } = useFormState({ control: form.control });
 
 	useEffect(() => {
 		if (isSaved) showToast(savedMessage);
-		if (isSaved || isDone) close();
-	}, [isSaved, isDone, savedMessage]);
+		if (isSaved || isDone) goBack(home);
+	}, [isSaved, isDone, savedMessage, home]);
 
 	const footer = (
 		<>
@@ -30,7 +31,13 @@ export default function TreatmentFormSheet({ sheet, savedMessage, isDone, childr
 		</>
 	);
 	return (
-		<Sheet {...titles} onClose={close} onSave={save} canSave={!isSaving && !isSaved} footer={footer}>
+		<Sheet
+			{...titles}
+			onClose={() => goBack(home)}
+			onSave={save}
+			canSave={!isSaving && !isSaved}
+			footer={footer}
+		>
 			{children}
 			<LeaveQuestion hasChanges={isDirty && !isSaved && !isDone} />
 		</Sheet>

@@ -1,0 +1,17 @@
+import { missingFor } from '@evenkeel/core/appointments/preparation';
+import { BLEEDING_HISTORY_DAYS } from '@evenkeel/core/bleeding/concerns';
+import { rangeEnding } from '@evenkeel/core/dates';
+import { useBleedingDiary } from '@/hooks/bleeding/useBleedingDiary';
+import { useRecords } from '@/hooks/diary/useRecords';
+import { useToday } from '@/hooks/useClock';
+
+/** What her diary lacks for an appointment, or undefined while it loads. */
+export function useMissingAnswers(appointment) {
+	const diary = useBleedingDiary(BLEEDING_HISTORY_DAYS);
+	const month = rangeEnding(useToday(), 30);
+	const appointments = useRecords('appointments');
+	const checkUps = useRecords('checkUps', month);
+	const measurements = useRecords('measurements', month);
+	if (!diary || !appointments || !checkUps || !measurements) return undefined;
+	return missingFor(appointment, { ...diary, appointments, checkUps, measurements });
+}

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+
+export const APPOINTMENTS = '/more/appointments';
+
+const opener =
+	(pathname) =>
+	({ id }) =>
+		router.navigate({ pathname, params: { id } });
+
+export const openAppointment = opener('/appointment');
+
+export const openPreparation = opener('/prepare');
+
+export const openAgreed = opener('/agreed');
+
+/** Opens a saved question by its `id`, or a new one that starts as `text`. Her words stay out of the address. */
+export function openQuestion({ id, text = '' }) {
+	questionStart.text = text;
+	opener('/question')({ id });
+}
+
+export const questionStart = { text: '' };
