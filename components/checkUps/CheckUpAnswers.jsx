@@ -16,8 +16,7 @@ export default function CheckUpAnswers({ checkUp, previous }) {
 			.filter(([name]) => answers[checkUp[name]])
 			.map(([name, title]) => ({
 				title,
-				value: answers[checkUp[name]],
-				detail: changeWords(name, checkUp, previous),
+				detail: [answers[checkUp[name]], changeWords(name, checkUp, previous)].filter(Boolean).join(' · '),
 			}));
 	const groups = {
 		'How much symptoms got in the way': rowsOf(IMPACTS, IMPACT_LEVELS),

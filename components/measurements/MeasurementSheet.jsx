@@ -43,7 +43,7 @@ function MeasurementForm({ earlier }) {
 	const [systolic, diastolic] = useWatch({ control, name: ['systolic', 'diastolic'] });
 	const pressure = { systolic, diastolic };
 	return (
-		<FormSheet home="/more/measurements" title={TITLE} savedMessage="Measurement saved" sheet={sheet}>
+		<FormSheet home="/more/measurements" title={TITLE} sheet={sheet}>
 			<Section title="Blood pressure" hint="In mmHg, after sitting quietly for five minutes.">
 				<TileRow>
 					<Figure control={control} name="systolic" label="Top number" />

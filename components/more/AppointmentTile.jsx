@@ -18,7 +18,7 @@ export default function AppointmentTile() {
 		: {
 				title: 'Appointments',
 				status: questionCount > 0 && counted(questionCount, 'question'),
-				detail: 'And check-ups',
+				detail: 'Get ready for one',
 			};
 	return <HubTile {...words} art="calendar" onPress={() => router.navigate(APPOINTMENTS)} />;
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import ScheduleFields from '@/components/treatments/ScheduleFields';
 import TreatmentFields from '@/components/treatments/TreatmentFields';
-import { FormSheet } from '@/components/ui/form-sheet';
 import WhyFields from '@/components/treatments/WhyFields';
 import { Button } from '@/components/ui/button';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { useRemoval } from '@/hooks/diary/useRemoval';
 import { useTreatmentForm } from '@/hooks/treatments/useTreatmentForm';
 

@@ -17,7 +17,7 @@ export function FormSheet({ sheet, home, savedMessage, isDone, children, ...titl
 	const { isDirty, errors } = useFormState({ control: form.control });
 
 	useEffect(() => {
-		if (isSaved) showToast(savedMessage);
+		if (isSaved && savedMessage) showToast(savedMessage);
 		if (isSaved || isDone) goBack(home);
 	}, [isSaved, isDone, savedMessage, home]);
 

@@ -1,9 +1,13 @@
+import { daysBetween } from '../dates.js';
 import { clearChanges, clearestEachWay, DAYS_TO_COMPARE } from '../patterns/changes.js';
 import { figuresFor } from '../patterns/figures.js';
+import { DAYS_TO_SEE_CHANGE, DAYS_TO_SEE_NONE } from '../treatments/compare.js';
 import { rounded } from './trends.js';
 
 const MOST_CHANGES = 3;
 const CHECK_INS_FOR_THIRDS = 60;
+
+const lengthOf = ({ span }) => daysBetween(span.from, span.to) + 1;
 
 const sideOf = ({ days, knownDays, mean }) => ({ days, knownDays, mean: rounded(mean) });
 
@@ -25,7 +29,9 @@ function twoEnds(diary, checkIns, regimens) {
  * Rows that she has `leftOut` are not spoken of.
  */
 export function comparisonOf(diary, checkIns, { regimens, concernIds, leftOut }) {
-	const comparable = regimens.filter(({ figures }) => figures.checkInCount >= DAYS_TO_COMPARE);
+	const comparable = regimens.filter(
+		(regimen) => regimen.figures.checkInCount >= DAYS_TO_COMPARE && lengthOf(regimen) >= DAYS_TO_SEE_CHANGE,
+	);
 	const [earlier, later] = comparable.length > 1 ? comparable.slice(-2) : twoEnds(diary, checkIns, regimens);
 	if (!later) return null;
 
@@ -42,7 +48,9 @@ export function comparisonOf(diary, checkIns, { regimens, concernIds, leftOut })
 	return {
 		earlier: earlier.span,
 		later: later.span,
-		turn: later.changes ? { date: later.from, changes: later.changes } : null,
+		turn: later.changes
+			? { date: later.from, changes: later.changes, isEarly: lengthOf(later) < DAYS_TO_SEE_NONE }
+			: null,
 		changes: clearestEachWay(clear, MOST_CHANGES).map(({ id, kind, name, before, after }) => ({
 			id,
 			kind,

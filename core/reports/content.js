@@ -1,5 +1,6 @@
 import { bleedsIn } from '../bleeding/bleeds.js';
 import { BLEEDING_HISTORY_DAYS, bleedingConcerns } from '../bleeding/concerns.js';
+import { readBleedingHistory } from '../bleeding/readBleedingHistory.js';
 import { linedUpCycles } from '../cycles/findCyclePatterns.js';
 import { whatCyclesShow } from '../cycles/whatCyclesShow.js';
 import { rangeEnding } from '../dates.js';
@@ -34,9 +35,9 @@ export function rangesToRead(today, days) {
 export async function readReportDiary(read, today, days) {
 	const ranges = rangesToRead(today, days);
 	const entities = [...Object.keys(ranges), 'symptomDefs', 'triggerDefs', 'treatments'];
-	const lists = await Promise.all(
-		entities.map(async (entity) => [entity, await read(entity, ranges[entity])]),
-	);
+	const listOf = (entity) =>
+		entity === 'checkIns' ? readBleedingHistory(read, today) : read(entity, ranges[entity]);
+	const lists = await Promise.all(entities.map(async (entity) => [entity, await listOf(entity)]));
 	return { ...Object.fromEntries(lists), today };
 }
 

@@ -70,19 +70,21 @@ export const itemWords = ({ name, dose }) => joined([name, dose], ' ');
 const TURNS = {
 	start: (change) => `started ${itemWords(change)}`,
 	stop: ({ name }) => `stopped ${name}`,
-	doseChange: ({ name, dose, doseBefore }) => joined([name, doseBefore, 'to', dose ?? 'a new dose'], ' '),
+	doseChange: ({ name, dose, doseBefore }) =>
+		joined([name, doseBefore && `from ${doseBefore}`, 'to', dose ?? 'a new dose'], ' '),
 };
 
 export const turnWords = (changes, most) => someOf(changes, most, (change) => TURNS[change.type](change));
 
-export const dosesWords = (doses, most) =>
-	someOf(
-		doses,
-		most,
-		({ name, due, taken, skipped, extra }) =>
-			`${name} ${joined([due > 0 && `${taken} of ${due}`, skipped > 0 && `${skipped} skipped`, extra > 0 && `${extra} ${due > 0 ? 'extra' : 'as needed'}`], ', ')}`,
-		'; ',
+function ticksWords({ name, due, taken, skipped, notRecorded, extra }) {
+	if (due === 0) return `${name} ${extra} as needed`;
+	const others = Object.entries({ skipped, 'not recorded': notRecorded, extra }).filter(
+		([, count]) => count > 0,
 	);
+	return [`${name} ${taken} of ${due}`, ...others.map(([what, count]) => `${count} ${what}`)].join(', ');
+}
+
+export const dosesWords = (doses, most) => someOf(doses, most, ticksWords, '; ');
 
 export const sideEffectWords = (sideEffects, most, writeDay) =>
 	someOf(sideEffects, most, ({ name, date }) => `${name} (${writeDay(date)})`);

@@ -15,8 +15,8 @@ import { doseChangesOf, isOngoing, treatmentEvents } from './events.js';
 import { beforeAndAfterInWords, stillHardInWords } from './sentences.js';
 
 export const DAYS_EACH_SIDE = 42;
-const DAYS_TO_SEE_CHANGE = 14;
-const DAYS_TO_SEE_NONE = 28;
+export const DAYS_TO_SEE_CHANGE = 14;
+export const DAYS_TO_SEE_NONE = 28;
 const MOST_WEEKS_OF_DRIFT = 12;
 const MOST_SENTENCES = 4;
 const CATCH_UP = 'If you remember those days, you can add them in the calendar.';

@@ -1,7 +1,7 @@
 import { supplySchema } from '@evenkeel/core/schemas/treatment';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useSavingForm } from '@/hooks/useSavingForm';
 import { useToday } from '@/hooks/useClock';
+import { useSavingForm } from '@/hooks/useSavingForm';
 
 const schema = supplySchema.pick({ perDose: true }).extend({ count: supplySchema.shape.count.nullable() });
 

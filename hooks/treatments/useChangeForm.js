@@ -1,8 +1,8 @@
 import { changeSchema } from '@evenkeel/core/schemas/treatmentChange';
 import { fieldsAfter } from '@evenkeel/core/treatments/changes';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useSavingForm } from '@/hooks/useSavingForm';
 import { useToday } from '@/hooks/useClock';
+import { useSavingForm } from '@/hooks/useSavingForm';
 
 /** The form for a new dose, a new coil, a stop or a side effect. */
 export function useChangeForm(treatment, { type, reason = '' }) {

@@ -10,8 +10,8 @@ import {
 import { useState } from 'react';
 import { newId } from '@/device/ids';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useSavingForm } from '@/hooks/useSavingForm';
 import { useToday } from '@/hooks/useClock';
+import { useSavingForm } from '@/hooks/useSavingForm';
 
 /** Stops one treatment and starts another in a single write. */
 function saveSwitch(diary, replaced, treatment, why) {

@@ -80,7 +80,7 @@ test('she adds a review, keeps a question, gets ready and takes one page along',
 	await fill(page, 'Bottom number', '82');
 	await fill(page, 'Weight in pounds', '157');
 	await tap(page, 'Save');
-	await sees(page, 'Measurement saved');
+	await page.getByRole('button', { name: /Blood pressure and weight.*Done/ }).waitFor();
 	await tap(page, 'Save');
 
 	await tap(page, 'Make your page');

@@ -28,8 +28,17 @@ test('reminders come only when she asks, and not to prepare once she has', () =>
 
 test('getting ready asks only what her diary does not hold', () => {
 	const askedOf = (diary) =>
-		Object.entries(missingFor(inDays(3), { ...diary, today })).flatMap(([name, isMissing]) => (isMissing ? name : []));
-	assert.deepEqual(askedOf({ user: {} }), ['birthYear', 'lastPeriod', 'medicalContext', 'treatments', 'checkUp', 'measurements']);
+		Object.entries(missingFor(inDays(3), { ...diary, today })).flatMap(([name, isMissing]) =>
+			isMissing ? name : [],
+		);
+	assert.deepEqual(askedOf({ user: {} }), [
+		'birthYear',
+		'lastPeriod',
+		'medicalContext',
+		'treatments',
+		'checkUp',
+		'measurements',
+	]);
 	const { diary } = doseReview();
 	assert.deepEqual(askedOf(diary), ['medicalContext']);
 	assert.deepEqual(askedOf({ ...diary, appointments: [inDays(-90, { preparedOn: daysAgo(92) })] }), []);

@@ -18,13 +18,21 @@ test('a weight reads back as she typed it, in any unit', () => {
 });
 
 test('either number makes a pressure very high', () => {
-	const readings = [[179, 119], [180, 90], [160, 120]];
-	assert.deepEqual(readings.map(([systolic, diastolic]) => isVeryHigh({ systolic, diastolic })), [false, true, true]);
+	const readings = [
+		[179, 119],
+		[180, 90],
+		[160, 120],
+	];
+	assert.deepEqual(
+		readings.map(([systolic, diastolic]) => isVeryHigh({ systolic, diastolic })),
+		[false, true, true],
+	);
 });
 
 test('an impossible value is questioned', () => {
 	const reasonFor = (fields) =>
-		parseRecord('measurements', { id: 'a', date: '2026-11-30', updatedAt: '2026-11-30T09:00:00Z', ...fields }).reason;
+		parseRecord('measurements', { id: 'a', date: '2026-11-30', updatedAt: '2026-11-30T09:00:00Z', ...fields })
+			.reason;
 	assert.equal(reasonFor({ systolic: 240, diastolic: 140, weightKg: 180 }), undefined);
 	assert.match(reasonFor({ systolic: 1280, diastolic: 80 }), /Is that right/);
 	assert.match(reasonFor({ systolic: 80, diastolic: 120 }), /right way round/);

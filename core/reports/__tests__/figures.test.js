@@ -15,12 +15,22 @@ function recount({ id, kind }, diary, range) {
 	const knownDays = checkIns.length;
 	if (kind === 'episodes') {
 		const hours = within(diary.episodes, range).map(({ at }) => Number(at.slice(11, 13)));
-		return { knownDays, total: hours.length, atNight: count(hours, (hour) => hour >= 23 || hour < 6), untimed: 0 };
+		return {
+			knownDays,
+			total: hours.length,
+			atNight: count(hours, (hour) => hour >= 23 || hour < 6),
+			untimed: 0,
+		};
 	}
 	if (kind === 'share')
-		return { knownDays, days: count(checkIns, (day) => day[id === 'lowMood' ? 'mood' : 'sleepQuality'] <= 2) };
+		return {
+			knownDays,
+			days: count(checkIns, (day) => day[id === 'lowMood' ? 'mood' : 'sleepQuality'] <= 2),
+		};
 	const tapped = new Set(id === 'hot-flashes' ? diary.episodes?.map(({ date }) => date) : []);
-	const ratings = checkIns.map(({ symptoms }) => symptoms.find(({ symptomId }) => symptomId === id)?.severity ?? 0);
+	const ratings = checkIns.map(
+		({ symptoms }) => symptoms.find(({ symptomId }) => symptomId === id)?.severity ?? 0,
+	);
 	return {
 		knownDays,
 		days: count(ratings, (rating, day) => rating > 0 || tapped.has(checkIns[day].date)),
@@ -40,7 +50,8 @@ for (const visit of [doseReview, onTamoxifen, migraineBeforePeriods])
 			between(Math.min(7 * week + 6, content.days - 1), 7 * week),
 		).reverse();
 		const checkIns = within(diary.checkIns, range);
-		const meanOf = (field) => hundredths(checkIns.reduce((sum, day) => sum + day[field], 0) / checkIns.length) || null;
+		const meanOf = (field) =>
+			hundredths(checkIns.reduce((sum, day) => sum + day[field], 0) / checkIns.length) || null;
 
 		assert.equal(content.checkInCount, checkIns.length);
 		for (const trend of content.trends) {
@@ -50,7 +61,11 @@ for (const visit of [doseReview, onTamoxifen, migraineBeforePeriods])
 			assertHolds(
 				trend,
 				{
-					symptom: { weeks: strip('days'), strongWeeks: strip('strongDays'), severeWeeks: strip('severeDays') },
+					symptom: {
+						weeks: strip('days'),
+						strongWeeks: strip('strongDays'),
+						severeWeeks: strip('severeDays'),
+					},
 					episodes: { weeks: strip('total'), nightWeeks: strip('atNight') },
 					share: { weeks: strip('days') },
 				}[trend.kind],
@@ -61,19 +76,36 @@ for (const visit of [doseReview, onTamoxifen, migraineBeforePeriods])
 
 		const { earlier, later, changes, stillHard } = content.comparison;
 		for (const { id, name, before, after } of changes)
-			for (const [side, span] of [[before, earlier], [after, later]]) {
-				const counts = recount(content.trends.find((trend) => trend.id === id), diary, span);
+			for (const [side, span] of [
+				[before, earlier],
+				[after, later],
+			]) {
+				const counts = recount(
+					content.trends.find((trend) => trend.id === id),
+					diary,
+					span,
+				);
 				const level = /moderate/.test(name) ? 'strongDays' : /severe/.test(name) ? 'severeDays' : 'days';
-				assertHolds(side, { knownDays: counts.knownDays, mean: hundredths((counts.total ?? counts[level]) / counts.knownDays) });
+				assertHolds(side, {
+					knownDays: counts.knownDays,
+					mean: hundredths((counts.total ?? counts[level]) / counts.knownDays),
+				});
 			}
 		if (stillHard) {
-			const { strongDays, knownDays } = recount(content.trends.find(({ name }) => name === stillHard.name), diary, later);
+			const { strongDays, knownDays } = recount(
+				content.trends.find(({ name }) => name === stillHard.name),
+				diary,
+				later,
+			);
 			assertHolds(stillHard, { days: strongDays, knownDays });
 		}
 
 		const bled = checkIns.filter(({ period }) => period).map(({ date }) => date);
 		assertHolds(content.bleeding, { bleedingDays: bled.length, knownDays: checkIns.length });
-		assert.deepEqual(content.flows.flatMap((flow, day) => (flow ? daysAgo(content.days - 1 - day) : [])), bled.sort());
+		assert.deepEqual(
+			content.flows.flatMap((flow, day) => (flow ? daysAgo(content.days - 1 - day) : [])),
+			bled.sort(),
+		);
 	});
 
 test('each regimen’s column agrees with a recount', () => {
@@ -93,13 +125,26 @@ test('each regimen’s column agrees with a recount', () => {
 			const isDue = ({ date }) => doses.name !== 'Evorel' || [1, 4].includes(new Date(date).getUTCDay());
 			assertHolds(doses, {
 				due: count(within(pastDays, wholes[place]), isDue),
-				taken: count(within(diary.doses, wholes[place]), ({ treatmentId }) => treatmentId === doses.name.toLowerCase()),
+				taken: count(
+					within(diary.doses, wholes[place]),
+					({ treatmentId }) => treatmentId === doses.name.toLowerCase(),
+				),
 			});
 		}
 	});
 	// The check-up on the day of the rise looks back on the dose before it.
-	assert.deepEqual(columns.map(({ checkUp }) => [checkUp.phq4.total, checkUp.impacts.sleepImpact]), [[6, 3], [4, 2], [1, 1]]);
-	assert.deepEqual(columns.map(({ sideEffects }) => sideEffects.count), [0, 0, 1]);
+	assert.deepEqual(
+		columns.map(({ checkUp }) => [checkUp.phq4.total, checkUp.impacts.sleepImpact]),
+		[
+			[6, 3],
+			[4, 2],
+			[1, 1],
+		],
+	);
+	assert.deepEqual(
+		columns.map(({ sideEffects }) => sideEffects.count),
+		[0, 0, 1],
+	);
 	const spotted = diary.checkIns.filter(({ period }) => period).map(({ date }) => date);
 	assert.deepEqual(
 		columns.map(({ unscheduled }) => unscheduled.first),
@@ -111,10 +156,18 @@ test('her cycles, and the days before them, agree with a recount', () => {
 	const { diary, wishes } = migraineBeforePeriods();
 	const { cycles, findings } = aReport(diary, wishes).content;
 	const { checkIns } = diary;
-	const starts = checkIns.flatMap(({ period }, age) => (period && !checkIns[age + 1]?.period ? age : [])).reverse();
-	assert.deepEqual(cycles.lengths.map(({ length }) => length), starts.slice(1).map((age, index) => starts[index] - age));
+	const starts = checkIns
+		.flatMap(({ period }, age) => (period && !checkIns[age + 1]?.period ? age : []))
+		.reverse();
+	assert.deepEqual(
+		cycles.lengths.map(({ length }) => length),
+		starts.slice(1).map((age, index) => starts[index] - age),
+	);
 	const [{ anchor, shares }] = findings;
 	const hadMigraine = (age) => checkIns[age].symptoms.some(({ symptomId }) => symptomId.startsWith('custom'));
 	for (let ahead = -3; ahead <= 5; ahead += 1)
-		assert.equal(shares[anchor - ahead], hundredths(count(starts, (age) => hadMigraine(age + ahead)) / starts.length));
+		assert.equal(
+			shares[anchor - ahead],
+			hundredths(count(starts, (age) => hadMigraine(age + ahead)) / starts.length),
+		);
 });

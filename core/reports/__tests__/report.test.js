@@ -28,7 +28,10 @@ test('every gap between periods is kept, however long or short', () => {
 	const checkIns = starts.flatMap((start) =>
 		several(3, (day) => aCheckIn(addDays(start, day), { period: true })),
 	);
-	assert.match(linesOf(pageOf({ checkIns }, { days: 30 }), 'Bleeding')[1], /oldest first: 28, 95 and 17 days/);
+	assert.match(
+		linesOf(pageOf({ checkIns }, { days: 30 }), 'Bleeding')[1],
+		/oldest first: 28, 95 and 17 days/,
+	);
 	assert.deepEqual(linesOf(pageOf({ checkIns }, { purpose: 'other' }), 'Bleeding'), [
 		'Last period 2026-10-28, 33 days before this report. Bleeding on 12 days, none marked heavy.',
 		'Cycle lengths, oldest first: 28, 95 and 17 days.',
@@ -42,7 +45,10 @@ test('bleeding after menopause leads the page, even from before the range, and i
 		page.sections.map(({ title }) => title),
 		[
 			'Needs attention',
-'In brief','Treatments','Bleeding','Compared',
+			'In brief',
+			'Treatments',
+			'Bleeding',
+			'Compared',
 			'Week by week',
 			'Steady patterns',
 			'Questions worth asking',

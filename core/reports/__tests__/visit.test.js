@@ -12,20 +12,27 @@ import { PAGE } from '../paper.js';
 import { rowsNamedIn } from '../rows.js';
 import { withNewWishes } from '../wishes.js';
 
-const sectionOf = (report, kind) => layOutReport(report, String).sections.find((section) => section.kind === kind);
+const sectionOf = (report, kind) =>
+	layOutReport(report, String).sections.find((section) => section.kind === kind);
 
 test('her concern is a row, whatever came more often and whichever rows she chose', () => {
 	const { diary, wishes } = migraineBeforePeriods();
-	const rowsOf = (more) => sectionOf(aReport(diary, { ...wishes, ...more }), 'trends').rows.map(({ name }) => name);
+	const rowsOf = (more) =>
+		sectionOf(aReport(diary, { ...wishes, ...more }), 'trends').rows.map(({ name }) => name);
 	assert.ok(!rowsOf({ concern: null }).includes('Migraine'));
 	assert.equal(rowsOf()[0], 'Migraine');
 	assert.deepEqual(rowsOf({ rows: ['brain-fog', 'unknown'] }), ['Migraine', 'Brain fog', 'Bleeding']);
 });
 
 test('a concern names a row in her own words', () => {
-	const symptomDefs = [...afterOnboarding().symptomDefs, ...['Headaches', 'Migraine with aura', '頭痛', 'IBS'].map((name) => aSymptom(name))];
+	const symptomDefs = [
+		...afterOnboarding().symptomDefs,
+		...['Headaches', 'Migraine with aura', '頭痛', 'IBS'].map((name) => aSymptom(name)),
+	];
 	const namesIn = (concern) =>
-		rowsNamedIn(concern, symptomDefs).map((id) => symptomDefs.find((symptom) => symptom.id === id)?.name ?? id);
+		rowsNamedIn(concern, symptomDefs).map(
+			(id) => symptomDefs.find((symptom) => symptom.id === id)?.name ?? id,
+		);
 	assert.deepEqual(namesIn('MIGRAINES!!'), ['Headaches', 'Migraine with aura']);
 	assert.deepEqual(namesIn('the flushes keep me awake'), ['Hot flashes', 'hot_flash', 'roughNight']);
 	assert.deepEqual(namesIn('毎日頭痛がします'), ['頭痛']);
@@ -34,7 +41,11 @@ test('a concern names a row in her own words', () => {
 });
 
 test('a change of dose is compared at the change, even when the days before it are outside the range', () => {
-	for (const [age, days] of [[30, 180], [45, 90], [28, 30]]) {
+	for (const [age, days] of [
+		[30, 180],
+		[45, 90],
+		[28, 30],
+	]) {
 		const checkIns = several(180, (ago) =>
 			aCheckIn(daysAgo(ago), { symptoms: ago > age ? [{ symptomId: 'night-sweats', severity: 2 }] : [] }),
 		);
@@ -47,9 +58,21 @@ test('a change of dose is compared at the change, even when the days before it a
 		const since = Math.min(42, age + 1);
 		assert.equal(
 			`${lead} ${text}`,
-			`Night sweats down from 42 of 42 days to 0 of ${since} days after the change of ${daysAgo(age)} (Patch 50 to 75).`,
+			`Night sweats down from 42 of 42 days to 0 of ${since} days after the change of ${daysAgo(age)} (Patch from 50 to 75).`,
 		);
 	}
+});
+
+test('a recent change is never said to have done nothing', () => {
+	const headlineAfter = (age) => {
+		const treatments = [aTreatment('Patch', { kind: 'hormone', startDate: daysAgo(age) })];
+		const checkIns = several(90, (ago) => aCheckIn(daysAgo(ago)));
+		const { lead, text } = sectionOf(aReport({ checkIns, treatments }), 'opening').lines[2];
+		return `${lead} ${text}`;
+	};
+	assert.match(headlineAfter(10), /before the change of 2026-11-20, which has too few days to judge/);
+	assert.match(headlineAfter(20), /^Too few weeks to tell after/);
+	assert.match(headlineAfter(30), /^No clear change in symptoms after/);
 });
 
 test('night is her own sleeping hours in her own zone, and a flash with no time is neither', () => {
@@ -78,7 +101,12 @@ test('any diary stays on one page, with her words and all that needs attention u
 		const words = JSON.stringify(page);
 		const { attention, alerts, trends } = report.content;
 		const concernRow = trends.find(({ isConcern }) => isConcern)?.name ?? '';
-		for (const text of [wishes.concern, concernRow, ...wishes.questions, ...[...attention, ...alerts].map(({ finding }) => finding)])
+		for (const text of [
+			wishes.concern,
+			concernRow,
+			...wishes.questions,
+			...[...attention, ...alerts].map(({ finding }) => finding),
+		])
 			assert.ok(words.includes(text), text);
 		assert.doesNotMatch(words, /NaN|undefined|Infinity|[^:]null|"(x|width|height|share)":(null|-)/);
 	});
@@ -99,7 +127,14 @@ test('a report made by 1.0.0 has the words that 1.0.0 gave it', () => {
 
 test('a draft takes in a newly saved question, and keeps out one that she removed from it', () => {
 	const basis = { purpose: 'review', concern: 'Sleep', questions: ['Removed?', 'Asked since?'] };
-	const draft = { id: 'a', days: 90, purpose: 'other', concern: 'Fog', questions: ['Asked since?', 'Typed?'], basis };
+	const draft = {
+		id: 'a',
+		days: 90,
+		purpose: 'other',
+		concern: 'Fog',
+		questions: ['Asked since?', 'Typed?'],
+		basis,
+	};
 	const { purpose, concern, questions } = withNewWishes(draft, { ...basis, questions: ['Removed?', 'New?'] });
 	assert.deepEqual([purpose, concern, questions], ['other', 'Fog', ['Typed?', 'New?']]);
 });

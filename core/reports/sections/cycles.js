@@ -14,7 +14,8 @@ export function cycleLines({ cycles: { lengths, sentences } }) {
 	if (lengths.length === 0) return [];
 	const daysOf = (cycles) => `${listed(cycles.map(({ length }) => length))} days`;
 	const unsure = lengths.filter(({ isUnsure }) => isUnsure);
-	const remark = unsure.length > 0 ? `Unlogged days could hide a period within the ${daysOf(unsure)}.` : sentences[1];
+	const remark =
+		unsure.length > 0 ? `Unlogged days could hide a period within the ${daysOf(unsure)}.` : sentences[1];
 	return [{ lead: 'Cycle lengths, oldest first:', text: `${daysOf(lengths)}. ${remark}` }];
 }
 

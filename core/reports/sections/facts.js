@@ -30,7 +30,8 @@ export function treatmentsSection(content, most, { writeDate, writeDay }, isInCo
 }
 
 export function bleedingSection({ content, rangeEnd }, most, { writeDate, writeDay }, isInColumns) {
-	const showsYear = content.purpose === 'first' && content.cycles.lengths.length >= content.bleeding.cycleLengths.length;
+	const showsYear =
+		content.purpose === 'first' && content.cycles.lengths.length >= content.bleeding.cycleLengths.length;
 	const cycles = showsYear ? cycleLines(content) : [];
 	const bleeding = cycles.length > 0 ? { ...content.bleeding, cycleLengths: [] } : content.bleeding;
 	const byDate =

@@ -23,20 +23,23 @@ const wantsLine = ({ concern, content }) =>
 		? { label: 'Main concern', lead: `“${concern}”` }
 		: { label: 'Here for', lead: COMES_FOR[content.purpose] ?? 'Advice on these symptoms.' };
 
-function changedLine({ comparison, findings }, most, { writeDay }) {
+function changedLine({ comparison, findings, regimens }, most, { writeDay }) {
 	const label = 'What has changed';
 	if (!comparison) return { label, text: words.TOO_FEW_TO_COMPARE };
-	const { turn, changes, stillHard } = comparison;
+	const { turn, later, changes, stillHard } = comparison;
 	const what = turn && most.treatments > 0 ? ` (${words.turnWords(turn.changes, most.entries)})` : '';
-	const when = turn ? `after the change of ${writeDay(turn.date)}${what}` : null;
-	const cycleLink = findings.find(({ kind, isConcern }) => kind === 'cycle' && isConcern);
-	const remains =
-		cycleLink?.sentence ??
-		(stillHard && `${stillHard.name} lately moderate or severe on ${words.shareWords(stillHard)}`);
+	const when = turn && `after the change of ${writeDay(turn.date)}${what}`;
+	const nothing = turn?.isEarly ? 'Too few weeks to tell' : 'No clear change in symptoms';
+	const { from: latest } = regimens.at(-1);
+	const remark = [
+		latest > later.to && `That was before the change of ${writeDay(latest)}, which has too few days to judge`,
+		findings.find(({ kind, isConcern }) => kind === 'cycle' && isConcern)?.sentence,
+		stillHard && `${stillHard.name} lately moderate or severe on ${words.shareWords(stillHard)}`,
+	].find(Boolean);
 	return {
 		label,
-		lead: `${changes[0] ? words.changeWords(changes[0]) : 'No clear change in symptoms'}${when ? '' : '.'}`,
-		text: words.sentences([when, most.symptoms > 0 && remains]),
+		lead: `${changes[0] ? words.changeWords(changes[0]) : nothing}${when ? '' : '.'}`,
+		text: words.sentences([when, (most.symptoms > 0 || latest > later.to) && remark]),
 	};
 }
 

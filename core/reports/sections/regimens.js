@@ -1,10 +1,16 @@
 import * as words from '../wording.js';
 
 const NOTE =
-	'Symptoms are in days, of those logged in each regimen’s last six weeks. Unticked doses are not recorded.';
+	'Symptoms are in days, of those logged in each regimen’s last six weeks. Other doses were not recorded.';
 
 /** In a narrow column, a line must not break between a name and its count. */
 const withFiguresWhole = (text) => text.replace(/ (?=(of )?\d)/g, '\u00a0');
+
+/** The note under the table says it once for all. */
+const withoutUnrecorded = ({ count, first }) => ({
+	count,
+	first: first.map((totals) => ({ ...totals, notRecorded: 0 })),
+});
 
 function countsCell({ kind }, counts) {
 	if (!counts?.knownDays) return { text: 'Not recorded' };
@@ -41,7 +47,7 @@ export function regimensSection(content, trends, most, { writeDay }) {
 		})),
 		row('Effect on life, 0 to 3*', ({ checkUp }) => checkUp && words.impactWords(checkUp.impacts)),
 		row('PHQ-4, 0 to 12', ({ checkUp }) => checkUp && words.phq4Words(checkUp.phq4)),
-		row('Doses taken', ({ doses }) => words.dosesWords(doses, most.entries)),
+		row('Doses taken', ({ doses }) => words.dosesWords(withoutUnrecorded(doses), most.entries)),
 		row(
 			'Side effects',
 			({ sideEffects }) => words.sideEffectWords(sideEffects, most.entries, writeDay),
