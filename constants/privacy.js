@@ -4,12 +4,12 @@ export const PRIVACY_FACTS = {
 		{
 			icon: 'user',
 			title: 'Your account',
-			text: 'Your email address, time zone and settings, the model or browser of each signed-in device, and what you enter under About you. Evenkeel never asks for your name, birthday, contacts or location.',
+			text: 'Your email address, time zone and settings, the model or browser of each signed-in device, and what you enter under About you. Evenkeel never asks for your contacts or location. A name and date of birth that you type for a report stay on that device.',
 		},
 		{
 			icon: 'book',
 			title: 'Your diary',
-			text: 'Check-ins, notes, episodes, treatments and doses, and the patterns found in them. What you write in the course is as private as a note. If you link your health data, only sleep is read, and only the hours that you save are kept.',
+			text: 'Check-ins, notes, episodes, treatments, doses, appointments, check-ups and measurements, and the patterns found in them. What you write in the course is as private as a note. If you link your health data, only sleep is read, and only the hours that you save are kept.',
 		},
 		{
 			icon: 'message-circle',

@@ -15,8 +15,12 @@ function recount({ id, kind }, diary, range) {
 	const knownDays = checkIns.length;
 	if (kind === 'episodes') {
 		const hours = within(diary.episodes, range).map(({ at }) => Number(at.slice(11, 13)));
+		// A day on which she ticked hot flashes and tapped none has no count.
+		const isCounted = ({ date, symptoms }) =>
+			diary.episodes.some((episode) => episode.date === date) ||
+			!symptoms.some(({ symptomId }) => symptomId === 'hot-flashes');
 		return {
-			knownDays,
+			knownDays: count(checkIns, isCounted),
 			total: hours.length,
 			atNight: count(hours, (hour) => hour >= 23 || hour < 6),
 			untimed: 0,

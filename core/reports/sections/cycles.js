@@ -1,7 +1,6 @@
 import { listed } from '../../words.js';
 import { PAGE } from '../paper.js';
 import { rulesAt, shareStrip } from '../strips.js';
-import * as words from '../wording.js';
 
 const STARTS = { periods: 'Period starts', bleeds: 'Bleed starts', courses: 'Progestogen starts' };
 
