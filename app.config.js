@@ -87,9 +87,10 @@ module.exports = {
 		['expo-notifications', { icon: './assets/images/notification-icon.png', color: PALETTE.light.primary }],
 		['react-native-android-widget', { widgets: [WIDGET], fonts: WIDGET_FONTS }],
 		'react-native-health-connect',
+		'./plugins/withHealthPrivacyLink',
 		['@kingstinct/react-native-healthkit', HEALTH_KIT],
-		// Health Connect needs Android 8.
-		['expo-build-properties', { android: { minSdkVersion: 26 } }],
+		// Health Connect needs Android 8, and a build made with Xcode 27 needs scenes.
+		['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } }],
 		[
 			'expo-splash-screen',
 			{

@@ -23,6 +23,16 @@ const zones = Object.entries(MAY_IMPORT).map(([target, allowed]) => ({
 	from: FOLDERS.filter((folder) => folder !== target && !allowed.includes(folder)),
 }));
 
+// What Node and browsers have, and React Native 0.86's Hermes does not.
+const NOT_IN_HERMES = [
+	'MemberExpression[property.name=/^(toSorted|fromAsync|formatRange)$/]',
+	'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+	'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+	'MemberExpression[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/][property.name!="next"]',
+	'MemberExpression[object.callee.property.name="matchAll"][property.name!="next"]',
+	'Literal[regex.flags=/v/]',
+].map((selector) => ({ selector, message: 'Hermes, which runs the app on a phone, does not have this.' }));
+
 module.exports = defineConfig([
 	{ ignores: ['.build/', '.data/', '.expo/', 'dist/', 'android/', 'ios/'] },
 	expo,
@@ -54,6 +64,11 @@ module.exports = defineConfig([
 				},
 			],
 		},
+	},
+	{
+		files: [`{${Object.keys(MAY_IMPORT)}}/**`],
+		ignores: ['server/**', '**/__tests__/**', '**/*.web.*'],
+		rules: { 'no-restricted-syntax': ['error', ...NOT_IN_HERMES] },
 	},
 	{ files: ['**/__tests__/**'], rules: { 'import/no-restricted-paths': 'off' } },
 	{ files: ['test/native/**'], languageOptions: { globals: globals.jest } },

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-const channelId = 'daily';
+const DAILY = 'daily';
 
 // Names both the Android channel and the set of buttons.
 const DOSES = 'doses';
@@ -21,8 +21,11 @@ Notifications.setNotificationHandler({
 	}),
 });
 
-function accessFrom({ granted, canAskAgain }) {
-	if (granted) return 'granted';
+const channelFor = (isDose) => (isDose ? DOSES : DAILY);
+
+function accessFrom({ granted, status, canAskAgain }) {
+	// Android can hold the permission while the app's notifications are switched off.
+	if (granted) return status === 'denied' ? 'blocked' : 'granted';
 	return canAskAgain ? 'askable' : 'blocked';
 }
 
@@ -32,7 +35,7 @@ export const notifier = {
 	async access() {
 		// Android shows neither a notification nor its permission prompt until there is a channel.
 		if (Platform.OS === 'android')
-			await Notifications.setNotificationChannelAsync(channelId, {
+			await Notifications.setNotificationChannelAsync(DAILY, {
 				name: 'Daily reminder',
 				importance: Notifications.AndroidImportance.DEFAULT,
 			});
@@ -45,6 +48,13 @@ export const notifier = {
 		return accessFrom(
 			await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
 		);
+	},
+
+	/** Android lets her switch off dose reminders, or the others, while the permission stays granted. */
+	async isMuted({ isDose }) {
+		if (Platform.OS !== 'android') return false;
+		const channel = await Notifications.getNotificationChannelAsync(channelFor(isDose));
+		return channel?.importance === Notifications.AndroidImportance.NONE;
 	},
 
 	openSettings: () => Linking.openSettings(),
@@ -67,7 +77,7 @@ export const notifier = {
 			trigger: {
 				type: Notifications.SchedulableTriggerInputTypes.DATE,
 				date: time,
-				channelId: isDose ? DOSES : channelId,
+				channelId: channelFor(isDose),
 			},
 		}),
 

@@ -4,6 +4,7 @@ const unavailable = async () => 'unavailable';
 export const notifier = {
 	access: unavailable,
 	requestAccess: unavailable,
+	isMuted: async () => false,
 	scheduledIds: async () => [],
 	async dismissShown() {},
 	onOpened: () => () => {},

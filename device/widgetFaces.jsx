@@ -5,12 +5,15 @@ import { phoneRegion } from '@/device/locale';
 import { englishFor } from '@evenkeel/core/english';
 import { EPISODE_TYPES } from '@evenkeel/core/diary/vocabulary';
 import Feather from '@expo/vector-icons/Feather';
-import { FlexWidget, IconWidget, TextWidget } from 'react-native-android-widget';
+import { FlexWidget, IconWidget, OverlapWidget, TextWidget } from 'react-native-android-widget';
 import { EPISODE_ICONS } from '@/constants/episodes';
 import { FONTS, PALETTE } from '@/lib/palette';
 
 const CENTRED = { alignItems: 'center', justifyContent: 'center' };
 const FRAME = { width: 'match_parent', height: 'match_parent', borderRadius: 16, padding: 6 };
+
+const ROW = { width: 'match_parent', height: 'match_parent', flexDirection: 'row', flexGap: 6 };
+const HALF = { flex: 1, width: 0, height: 'match_parent' };
 
 const OUTCOME_LOOKS = {
 	saved: { icon: 'check', text: 'Logged', fill: 'primary' },
@@ -34,9 +37,7 @@ function LogButton({ type, outcome, drawingId, colors }) {
 			accessibilityLabel={look ? `${name}: ${look.text.toLowerCase()}` : `Log ${name.toLowerCase()}`}
 			style={{
 				...CENTRED,
-				flex: 1,
-				width: 0,
-				height: 'match_parent',
+				...HALF,
 				borderRadius: 10,
 				backgroundColor: colors[look?.fill ?? 'accent'],
 			}}
@@ -52,21 +53,28 @@ function LogButton({ type, outcome, drawingId, colors }) {
 	);
 }
 
-/** The two buttons, and nothing about her. `outcomes` maps a type to how its last tap went. */
+/**
+ * The two buttons, and nothing about her. `outcomes` maps a type to how its last tap went.
+ * If the library wires two buttons in one millisecond, only the later works. So Hot flash has the last layer.
+ */
 export const buttonsFace = ({ drawingId, outcomes }) =>
-	inBothThemes((colors) => (
-		<FlexWidget style={{ ...FRAME, flexDirection: 'row', flexGap: 6, backgroundColor: colors.card }}>
-			{Object.keys(EPISODE_TYPES).map((type) => (
-				<LogButton
-					key={type}
-					type={type}
-					outcome={outcomes.get(type)}
-					drawingId={drawingId}
-					colors={colors}
-				/>
-			))}
-		</FlexWidget>
-	));
+	inBothThemes((colors) => {
+		const button = (type) => (
+			<LogButton type={type} outcome={outcomes.get(type)} drawingId={drawingId} colors={colors} />
+		);
+		return (
+			<OverlapWidget style={{ ...FRAME, backgroundColor: colors.card }}>
+				<FlexWidget style={ROW}>
+					<FlexWidget style={HALF} />
+					{button('anxiety')}
+				</FlexWidget>
+				<FlexWidget style={ROW}>
+					{button('hot_flash')}
+					<FlexWidget style={HALF} />
+				</FlexWidget>
+			</OverlapWidget>
+		);
+	});
 
 const SIGN_IN = 'Open Evenkeel to sign in';
 

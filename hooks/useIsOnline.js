@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { watchConnection } from '@/device/lifecycle';
+import { watchConnection } from '@/device/connection';
 
 export function useIsOnline() {
 	const [isOnline, setIsOnline] = useState(true);

@@ -18,15 +18,19 @@ function dropPagesBehind(navigation, stack) {
  * so that Back returns to where she was. The More tab itself then opens its hub again.
  */
 export function useTabOpening(state, navigation) {
-	const current = state.routes[state.index].name;
+	const { name: current, state: pages } = state.routes[state.index];
 	const previous = useRef(current);
+	const linkedPage = useRef(null);
 
 	useEffect(() => {
-		if (current === previous.current) return;
-		previous.current = current;
 		const tab = tabNamed(navigation, current);
-		if (tab.params?.screen) dropPagesBehind(navigation, tab.state);
-	}, [current, navigation]);
+		if (current !== previous.current) linkedPage.current = tab.params?.screen;
+		previous.current = current;
+		// The tab can change a moment before its stack has the page.
+		if (!linkedPage.current || tab.state?.routes.at(-1).name !== linkedPage.current) return;
+		linkedPage.current = null;
+		dropPagesBehind(navigation, tab.state);
+	}, [current, pages, navigation]);
 
 	return (name) => {
 		const tab = tabNamed(navigation, name);

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import LockScreen from '@/components/privacy/LockScreen';
 import { AppLockContext, useAppLock } from '@/hooks/privacy/useAppLock';
 import { useCookieRemoval } from '@/hooks/privacy/useCookieRemoval';
-import { showFailure } from '@/lib/toast';
+import TopLayer from '@/components/privacy/TopLayer';
 
 /** Its children stay mounted while locked, so that a half-finished check-in is still there afterwards. */
 export default function AppLock({ children }) {
@@ -19,9 +19,9 @@ export default function AppLock({ children }) {
 				{children}
 			</View>
 			{isLocked && (
-				<View className="absolute inset-0">
-					<LockScreen onUnlock={() => lock.unlock().catch(showFailure)} />
-				</View>
+				<TopLayer>
+<LockScreen onUnlock={lock.unlock} />
+</TopLayer>
 			)}
 		</AppLockContext>
 	);

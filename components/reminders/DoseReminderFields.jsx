@@ -39,7 +39,7 @@ export default function DoseReminderFields({ control }) {
 					/>
 				)}
 			</List>
-			{remind.value && <NoRemindersNotice />}
+			{remind.value && <NoRemindersNotice isDose />}
 		</Field>
 	);
 }

@@ -1,5 +1,3 @@
-import { WRONG_CLOCK } from '@/components/sync/WrongClockNotice';
-import { useWrongClock } from '@/hooks/sync/useWrongClock';
 import { counted } from '@evenkeel/core/words';
 import { router } from 'expo-router';
 import { SYNC_ICONS } from '@/components/sync/syncIcons';
@@ -11,13 +9,12 @@ export default function SyncRow() {
 	const { state = 'syncing', title, detail } = useSyncStatus() ?? {};
 	const notes = useRecords('savedNotes') ?? [];
 	const aboutNotes = notes.length > 0 && `${counted(notes.length, 'saved note')} to look at`;
-	const aboutClock = useWrongClock() && WRONG_CLOCK;
 	return (
 		<ActionRow
 			icon={SYNC_ICONS[state]}
 			title={state === 'done' || !title ? 'Sync' : title}
 			value={state === 'done' && title}
-			detail={state === 'done' ? [aboutClock, aboutNotes].filter(Boolean).join('\n') : detail}
+			detail={state === 'done' ? aboutNotes : detail}
 			onPress={() => router.navigate('/more/sync')}
 		/>
 	);

@@ -1,7 +1,7 @@
 import { Notice } from '@/components/ui/notice';
 import { useWrongClock } from '@/hooks/sync/useWrongClock';
 
-export const WRONG_CLOCK = 'Your phone’s date looks wrong';
+const WRONG_CLOCK = 'Your phone’s date looks wrong';
 
 const ADVICE = 'Correct it in the phone’s settings, so that what you log goes on the right day.';
 

@@ -15,7 +15,7 @@ export function nameOfChange({ entity, record }) {
  * How sync stands, in her words. `failure` is the message of the last round, if it failed.
  * @returns {{ state: 'attention' | 'offline' | 'syncing' | 'done', title: string, detail: string }}
  */
-export function describeSync({ waitingCount, refusedCount, isOnline, hasHistory, failure }) {
+export function describeSync({ waitingCount, refusedCount, isOnline, hasHistory, failure, isDateWrong }) {
 	const waiting = waitingCount > 0 && `${counted(waitingCount, 'change is', 'changes are')} waiting`;
 
 	if (refusedCount > 0) {
@@ -30,5 +30,9 @@ export function describeSync({ waitingCount, refusedCount, isOnline, hasHistory,
 	if (waiting) return { state: 'syncing', title: waiting, detail: 'Syncing now.' };
 	if (!hasHistory)
 		return { state: 'syncing', title: 'Fetching your diary', detail: 'The newest days come first.' };
+	if (isDateWrong) {
+		const detail = 'Until it is right, what you log may go on the wrong day.';
+		return { state: 'attention', title: 'Check your phone’s date', detail };
+	}
 	return { state: 'done', title: 'Up to date', detail: 'Your diary is saved in your account.' };
 }

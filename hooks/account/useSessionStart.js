@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { watchConnection } from '@/device/lifecycle';
+import { watchConnection } from '@/device/connection';
 import { storage } from '@/device/storage';
 import { showFailure } from '@/lib/toast';
 import { closeMarkedSession } from '@/services/account/pendingSignOut';

@@ -19,6 +19,12 @@ export function useNotificationAccess() {
 		if (!(await diary.local.get(HAS_ASKED))) await ask();
 	}
 
-	const allow = () => (access === 'blocked' ? notifier.openSettings() : ask()).catch(showFailure);
+	const allow = () => (access === 'askable' ? ask() : notifier.openSettings()).catch(showFailure);
 	return { access, ask, askOnce, allow };
+}
+
+/** Whether she has switched off dose reminders, or the others, in the phone's settings. */
+export function useIsMuted({ isDose }) {
+	const name = isDose ? 'dosesMuted' : 'remindersMuted';
+	return useDeviceAccess(name, { access: () => notifier.isMuted({ isDose }) }).access;
 }

@@ -2,6 +2,7 @@ import { describeSync } from '@evenkeel/core/sync/wording';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useWrongClock } from '@/hooks/sync/useWrongClock';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { failureMessage } from '@/lib/failureMessage';
 
@@ -9,6 +10,7 @@ import { failureMessage } from '@/lib/failureMessage';
 export function useSyncStatus() {
 	const { diary, sync } = useAccount();
 	const isOnline = useIsOnline();
+	const isDateWrong = Boolean(useWrongClock());
 	const round = useStore(sync.status);
 	const hasHistory = useStore(diary.state, (state) => state.hasHistory);
 	const unsyncedChanges = useStore(diary.state, (state) => state.unsyncedChanges);
@@ -28,6 +30,7 @@ export function useSyncStatus() {
 		// An outbox that cannot be read must not pass for an empty one, offline or not.
 		isOnline: isOnline || Boolean(readError),
 		hasHistory,
+		isDateWrong,
 		failure: error && failureMessage(error),
 	});
 	return { ...words, refused, error, isSyncing: round.isSyncing, syncNow: sync.soon };

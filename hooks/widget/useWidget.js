@@ -11,15 +11,18 @@ const CANNOT_OFFER = {
 	message: 'This phone cannot add it from here. Touch and hold your home screen, then choose Widgets.',
 };
 
-/** Gives the widget its buttons once she is signed in, and moves its taps into her diary. */
+/** Gives the widget fresh buttons whenever she opens the app, and moves its taps into her diary. */
 export function useWidgetUpkeep() {
 	const { diary } = useAccount();
 	useEffect(() => {
 		if (!widget.isAvailable) return undefined;
 		const collect = () => collectWidgetTaps(diary).catch(showFailure);
-		collect();
-		widget.redraw().catch(showFailure);
-		const stops = [widgetTaps.watch(collect), onReturnToApp(collect)];
+		function refresh() {
+			collect();
+			widget.redraw().catch(showFailure);
+		}
+		refresh();
+		const stops = [widgetTaps.watch(collect), onReturnToApp(refresh)];
 		return () => stops.forEach((stop) => stop());
 	}, [diary]);
 }

@@ -73,6 +73,23 @@ test('Android is set up for Health Connect, notifications and a long diary that 
 	assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=512$/m);
 });
 
+test('Health Connect’s privacy link opens the privacy page, with the app closed or running', () => {
+	const activity = read(`${ANDROID}/java/app/evenkeel/MainActivity.kt`);
+	const actions = found(read(`${ANDROID}/AndroidManifest.xml`), /<action android:name="([\w.]*PERMISSION\w+)"/g);
+	assert.equal(actions.length, 2);
+	assert.deepEqual(found(activity, /"([\w.]*PERMISSION\w+)"/g), actions);
+	assert.match(activity, /^import android\.content\.Intent\nimport android\.net\.Uri$/m);
+	assert.match(activity, /Uri\.parse\("evenkeel:\/\/privacy"\)/);
+	assert.match(activity, /intent = withPrivacyLink\(intent\)[^}]*super\.onCreate/);
+	assert.match(activity, /super\.onNewIntent\(withPrivacyLink\(intent\)\)/);
+});
+
+test('iOS starts from a scene, without which a build made with Xcode 27 stops at launch', () => {
+	assert.match(read('ios/Evenkeel/Info.plist'), /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/);
+	assert.match(read('ios/Evenkeel/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
+	assert.doesNotMatch(read('ios/Evenkeel/AppDelegate.swift'), /startReactNative/);
+});
+
 test('iOS has the HealthKit entitlement and no other', () => {
 	assert.deepEqual(found(read('ios/Evenkeel/Evenkeel.entitlements'), /<key>(.+)<\/key>/g), [
 		'com.apple.developer.healthkit',

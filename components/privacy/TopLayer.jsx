@@ -1,0 +1,6 @@
+import { View } from 'react-native';
+
+/** Covers the app. iOS has its own, in TopLayer.ios.jsx. */
+export default function TopLayer({ children }) {
+	return <View className="absolute inset-0">{children}</View>;
+}
