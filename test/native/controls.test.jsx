@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
-import { launchApp, press, signInWith } from '@/test/native/support/phone';
-import { setClock } from '@/test/native/support/time';
-
-const openTab = (name) => (Platform.OS === 'ios' ? press(new RegExp(`^${name}, tab`)) : press(name, 'tab'));
+import { act, fireEvent, render, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo, DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { Toaster } from '@/components/ui/toaster';
+import { showToast } from '@/lib/toast';
+import { launchApp, openTab, press, signInWith } from '@/test/native/support/phone';
+import { setClock, wait } from '@/test/native/support/time';
 
 test('a double tap on Hot flash logs one, and a later tap logs another', async () => {
 	const diary = await signInWith();
@@ -37,6 +38,26 @@ test('live text is a live region on Android, and is announced on iOS', async () 
 	if (Platform.OS === 'ios')
 		expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2 times');
 	else expect(count.props.accessibilityLiveRegion).toBe('polite');
+});
+
+test('a toast moves clear of the keyboard', async () => {
+	const keyboardTop = 500;
+	const moveKeyboard = (event) => DeviceEventEmitter.emit(event, { endCoordinates: { screenY: keyboardTop } });
+	const lowerEdge = () => StyleSheet.flatten(screen.root.props.style).height;
+	jest.useFakeTimers();
+	render(
+		<SafeAreaInsetsContext value={{ top: 24, bottom: 24 }}>
+			<Toaster />
+		</SafeAreaInsetsContext>,
+	);
+	await act(async () => showToast('Saved'));
+	fireEvent(screen.getByText('Saved'), 'layout', { nativeEvent: { layout: { height: 56 } } });
+	await wait(250);
+	expect(lowerEdge()).toBeGreaterThan(keyboardTop);
+	await act(async () => moveKeyboard('keyboardDidShow'));
+	await wait(250);
+	expect(lowerEdge()).toBeLessThanOrEqual(keyboardTop);
+	await act(async () => moveKeyboard('keyboardDidHide'));
 });
 
 test('Back from See Plus returns to Patterns, also after she has been to More', async () => {

@@ -1,6 +1,7 @@
 import { localDate } from '@evenkeel/core/dates';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { launchApp, press, signInWith } from '@/test/native/support/phone';
+import { checkIn, finishOnboarding } from '@/test/native/support/steps';
 import { aCheckIn } from '@/test/support/records';
 
 const today = () => localDate(Date.now(), 'UTC');
@@ -14,30 +15,14 @@ test('signed out, the app opens on Welcome and checks the address', async () => 
 test('onboarding leads to Today', async () => {
 	const diary = await signInWith({ user: { stage: null }, symptomDefs: [] });
 	launchApp();
-	await press(/^Perimenopause/, 'radio');
-	await press('No', 'radio');
-	await press('Next');
-	fireEvent.changeText(await screen.findByLabelText('Something else'), 'Restless legs');
-	await press('Next');
-	await press('Start my diary');
-	await screen.findByText('How are you today?');
+	await finishOnboarding();
 	expect(await diary.read('symptomDefs')).toHaveLength(7);
 });
 
 test('a check-in is saved offline and queued', async () => {
 	const diary = await signInWith();
 	launchApp();
-	for (const step of [
-		['Check in'],
-		['Poor', 'radio'],
-		['Next'],
-		['Good', 'radio'],
-		['Next'],
-		['Brain fog', 'checkbox'],
-		['Save'],
-	])
-		await press(...step);
-	await screen.findByText('Check-in done');
+	await checkIn();
 	expect(await diary.outbox.list()).toMatchObject([{ record: { date: today(), sleepQuality: 2, mood: 4 } }]);
 });
 

@@ -1,7 +1,9 @@
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import * as ScreenCapture from 'expo-screen-capture';
 import { AppState, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import { failureMessage } from '@/lib/failureMessage';
 import { files } from '@/device/files';
 import { privacyChoices } from '@/device/privacyChoices';
 import { storage } from '@/device/storage';
@@ -60,6 +62,17 @@ test('leaving locks the app, and a passcode screen that she cancels does not com
 	expect(authenticateAsync).toHaveBeenCalledTimes(1);
 });
 
+test('the lock shows its own failure, and on iOS lies in the window above any share sheet', async () => {
+	authenticateAsync.mockResolvedValueOnce(DECLINED).mockRejectedValueOnce(new Error('No prompt'));
+	await launchLocked();
+	await press('Unlock');
+	await screen.findByText(failureMessage(new Error()));
+	const overlays = screen.UNSAFE_queryAllByType(FullWindowOverlay);
+	expect(overlays.map((overlay) => within(overlay).getByText('Evenkeel is locked'))).toHaveLength(
+		Platform.OS === 'ios' ? 1 : 0,
+	);
+});
+
 test('a phone whose passcode was removed does not shut her out', async () => {
 	getEnrolledLevelAsync.mockResolvedValueOnce(0);
 	await launchLocked();
@@ -80,6 +93,13 @@ test('the app switcher is covered until she switches that off', async () => {
 	await waitFor(() => expect(uncover).toHaveBeenCalled());
 	await press('How your data is kept');
 	await screen.findByText('Who can see it');
+});
+
+test('the link that Health Connect sends opens the privacy page, also before she has an account', async () => {
+	launchApp('evenkeel://privacy');
+	await screen.findByText('Who can see it');
+	await press('Close');
+	expect(await screen.findByText('Email me a code')).toBeTruthy();
 });
 
 test('deleting needs the typed word and the server, and then nothing stays on the phone', async () => {

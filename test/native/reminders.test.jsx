@@ -4,8 +4,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { endSession } from '@/services/account/endSession';
 import { session } from '@/services/account/session';
 import { notificationCentre } from '@/test/native/support/fakeNotifications';
-import { launchApp, press, signInWith } from '@/test/native/support/phone';
-import { moveApp, setClock, wait } from '@/test/native/support/time';
+import { closeApp, launchApp, press, signInWith } from '@/test/native/support/phone';
+import { moveApp, setClock, settle } from '@/test/native/support/time';
 import { aCheckIn } from '@/test/support/records';
 
 const REMINDER = 'Your check-in is ready when you are.';
@@ -28,11 +28,6 @@ async function open(records, route) {
 	await screen.findAllByRole('button');
 	await settle();
 	return diary;
-}
-
-// Each round lets React draw once, and the hooks wait on one another.
-async function settle() {
-	for (let round = 0; round < 4; round += 1) await wait(10);
 }
 
 async function changeTime(reminderTime) {
@@ -120,9 +115,7 @@ test.each(['running', 'closed'])(
 		const [reminder] = notificationCentre.list();
 		jest.setSystemTime(new Date('2026-11-11T00:20:00Z'));
 		if (app === 'closed') {
-			screen.unmount();
-			session.getState().account.sync.stop();
-			session.setState(session.getInitialState());
+			closeApp();
 			notificationCentre.tap(reminder);
 			launchApp();
 		} else {
@@ -153,6 +146,30 @@ test('a dose reminder is snoozed, covers only what is left, and its Taken button
 	await settle();
 	expect(nextTwo()[0][0]).toBe('2026-11-11T16:00');
 	expect(await diary.read('doses')).toMatchObject(Array(2).fill({ date: '2026-11-10', status: 'taken' }));
+});
+
+test('with the app closed, Snooze brings a dose back after midnight, and Taken ticks it on its own day', async () => {
+	const treatments = [scheduled('Progesterone', { times: ['23:30'] }, { remind: true })];
+	await open({ treatments });
+
+	async function pressWhileClosed(button) {
+		const [reminder] = notificationCentre.list();
+		closeApp();
+		jest.setSystemTime(new Date(reminder.at));
+		notificationCentre.tap(reminder, button);
+		launchApp();
+		await screen.findAllByRole('button');
+		await settle();
+		expect(notificationCentre.dismissed.pop()).toBe(reminder.request.identifier);
+	}
+
+	await pressWhileClosed('Snooze');
+	expect(nextTwo().map(([at]) => at)).toEqual(['2026-11-11T00:30', '2026-11-11T23:30']);
+	await pressWhileClosed('Taken');
+	expect(nextTwo()[0][0]).toBe('2026-11-11T23:30');
+	expect(await session.getState().account.diary.read('doses')).toMatchObject([
+		{ date: '2026-11-10', status: 'taken', takenOn: '2026-11-11', takenTime: '00:30' },
+	]);
 });
 
 test('signing out cancels every notification', async () => {

@@ -10,7 +10,7 @@ import { collectWidgetTaps } from '@/services/widget/collectWidgetTaps';
 import { openDiary } from '@/store/openDiary';
 import { placeWidget } from '@/test/native/support/fakeLauncher';
 import { launchApp, press, signInWith, USER_ID } from '@/test/native/support/phone';
-import { setClock, wait } from '@/test/native/support/time';
+import { moveApp, setClock, wait } from '@/test/native/support/time';
 
 const BUTTONS = ['Hot flash', 'Anxiety'];
 const TAPPED_AT = '2026-11-10T03:10:00.000Z';
@@ -156,6 +156,16 @@ test('a tap while the app is open shows on Today at once', async () => {
 	await screen.findByText('Happening now?');
 	await tap('hot_flash');
 	expect(await screen.findByLabelText('Log hot flash, 1 logged today')).toBeTruthy();
+});
+
+test('Hot flash is wired last, where no other button can cancel it, and opening the app wires both anew', async () => {
+	expect(home.actions()).toEqual(['anxiety', 'hot_flash']);
+	launchApp('/calendar');
+	await screen.findAllByRole('button');
+	const before = home.clickOn('anxiety');
+	await moveApp('active');
+	await wait(0);
+	expect(home.clickOn('anxiety')).not.toEqual(before);
 });
 
 test('signed out, the widget asks her to open the app, and a late tap stores nothing', async () => {

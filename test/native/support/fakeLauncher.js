@@ -4,7 +4,11 @@ const PLACED = { widgetName: 'QuickLog', widgetId: 7, width: 240, height: 88 };
 
 let drawing = null;
 
-const propsIn = (view) => [view.props, ...view.children.flatMap(propsIn)];
+// `column` is a view's place in the row that holds it.
+const propsIn = ({ props, children }, column = 0) => [
+	{ ...props, column },
+	...children.flatMap((child, index) => propsIn(child, props.orientation === 'HORIZONTAL' ? index : column)),
+];
 
 /** react-native-android-widget's native module. */
 export const androidWidgetModule = {
@@ -28,6 +32,13 @@ export async function placeWidget(register) {
 	}
 
 	await run({ widgetAction: 'WIDGET_ADDED' });
-	const shown = (name) => drawing.map((props) => props[name]).filter(Boolean);
-	return { run, clickOn, texts: () => shown('text'), actions: () => shown('clickAction') };
+	const valuesOf = (views, name) => views.map((props) => props[name]).filter(Boolean);
+	return {
+		run,
+		clickOn,
+		/** From left to right. */
+		texts: () => valuesOf([...drawing].sort((a, b) => a.column - b.column), 'text'),
+		/** In the order in which RNWidget.java wires them. */
+		actions: () => valuesOf(drawing, 'clickAction'),
+	};
 }

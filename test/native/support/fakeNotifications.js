@@ -1,6 +1,8 @@
 const IOS_LIMIT = 64;
+const IMPORTANCE_NONE = 2;
 
 const responseListeners = new Set();
+const channels = new Map();
 const buttons = new Map();
 
 /** The phone's notification centre. `answer` is what she says when she is asked for permission. */
@@ -8,7 +10,7 @@ export const notificationCentre = {
 	reset: (changes) =>
 		Object.assign(
 			notificationCentre,
-			{ status: 'undetermined', answer: 'granted', timesAsked: 0, waiting: new Map(), lastResponse: null },
+			{ status: 'undetermined', isSwitchedOff: false, mutedChannels: [], dismissed: [], answer: 'granted', timesAsked: 0, waiting: new Map(), lastResponse: null },
 			changes,
 		),
 
@@ -38,8 +40,13 @@ export const notificationCentre = {
 notificationCentre.reset();
 
 async function getPermissionsAsync() {
-	const { status } = notificationCentre;
-	return { status, granted: status === 'granted', canAskAgain: status !== 'denied', expires: 'never' };
+	const { status, isSwitchedOff } = notificationCentre;
+	return {
+		status: isSwitchedOff ? 'denied' : status,
+		granted: status === 'granted',
+		canAskAgain: status !== 'denied',
+		expires: 'never',
+	};
 }
 
 /** expo-notifications' native modules. */
@@ -49,7 +56,9 @@ export const notificationModules = {
 	},
 	ExpoNotificationChannelGroupManager: {},
 	ExpoNotificationChannelManager: {
-		setNotificationChannelAsync: async (id, channel) => ({ id, ...channel }),
+		setNotificationChannelAsync: async (id, channel) => void channels.set(id, channel),
+		getNotificationChannelAsync: async (id) =>
+			notificationCentre.mutedChannels.includes(id) ? { importance: IMPORTANCE_NONE } : (channels.get(id) ?? null),
 	},
 	ExpoNotificationPermissionsModule: {
 		getPermissionsAsync,
@@ -58,6 +67,10 @@ export const notificationModules = {
 			notificationCentre.status = notificationCentre.answer;
 			return getPermissionsAsync();
 		},
+	},
+	ExpoNotificationPresenter: {
+		dismissNotificationAsync: async (identifier) => void notificationCentre.dismissed.push(identifier),
+		async dismissAllNotificationsAsync() {},
 	},
 	ExpoNotificationScheduler: {
 		async scheduleNotificationAsync(identifier, content, trigger) {

@@ -1,3 +1,10 @@
+process.env.API_URL = 'https://api.evenkeel.test';
+
+// Hermes lacks these, so a library that needs one must fail here too.
+delete Array.prototype.toSorted;
+for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
+	delete Intl[name];
+
 // Only native modules are faked. Everything above them is the app's own code.
 jest.mock('@react-native-async-storage/async-storage', () =>
 	require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -15,11 +22,6 @@ jest.mock('expo-localization', () => ({
 	getLocales: jest.fn(() => [{ languageTag: 'en-US', regionCode: 'US' }]),
 }));
 
-jest.mock('expo-network', () => ({
-	getNetworkStateAsync: async () => ({ isConnected: false }),
-	addNetworkStateListener: () => ({ remove() {} }),
-}));
-
 jest.mock('expo-secure-store', () => {
 	const values = new Map();
 	return {
@@ -28,9 +30,6 @@ jest.mock('expo-secure-store', () => {
 		deleteItemAsync: async (key) => void values.delete(key),
 	};
 });
-
-// These phones are in airplane mode.
-jest.mock('axios', () => ({ create: () => ({ request: () => Promise.reject(new Error('Network Error')) }) }));
 
 for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
 	jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}Picker`, () => ({

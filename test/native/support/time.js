@@ -10,6 +10,11 @@ export function setClock(time, timeZone = 'UTC') {
 
 export const wait = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
+/** Lets hooks that wait on one another finish. Each round lets React draw once. */
+export async function settle() {
+	for (let round = 0; round < 4; round += 1) await wait(10);
+}
+
 /** Tells every listener that the app has gone to the 'background', or is 'active' again. */
 export function moveApp(state) {
 	const { calls, results } = AppState.addEventListener.mock;
