@@ -1,4 +1,3 @@
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState } from 'react-native';
 
 /** Calls back each time she returns to the app. Returns the function that stops it. */
@@ -10,14 +9,6 @@ export function onReturnToApp(listener) {
 /** Calls back each time the app stops being in front. Returns the function that stops it. */
 export function onLeavingApp(listener) {
 	const subscription = AppState.addEventListener('change', (state) => state !== 'active' && listener());
-	return () => subscription.remove();
-}
-
-/** Calls back with whether the phone has a connection, now and on each change. */
-export function watchConnection(listener) {
-	const report = ({ isConnected }) => listener(isConnected !== false);
-	getNetworkStateAsync().then(report);
-	const subscription = addNetworkStateListener(report);
 	return () => subscription.remove();
 }
 

@@ -1,12 +1,16 @@
 import { View } from 'react-native';
+import Curtain from '@/components/night/Curtain';
 import LockScreen from '@/components/privacy/LockScreen';
+import TopLayer from '@/components/privacy/TopLayer';
+import { useIsCurtained } from '@/hooks/night/useNightScreen';
 import { AppLockContext, useAppLock } from '@/hooks/privacy/useAppLock';
 import { useCookieRemoval } from '@/hooks/privacy/useCookieRemoval';
-import TopLayer from '@/components/privacy/TopLayer';
 
 /** Its children stay mounted while locked, so that a half-finished check-in is still there afterwards. */
 export default function AppLock({ children }) {
 	const { lock, isLocked } = useAppLock();
+	// On iOS the lock lies above the shell's own curtain.
+	const isCurtained = useIsCurtained();
 	useCookieRemoval();
 	return (
 		<AppLockContext value={lock}>
@@ -20,8 +24,9 @@ export default function AppLock({ children }) {
 			</View>
 			{isLocked && (
 				<TopLayer>
-<LockScreen onUnlock={lock.unlock} />
-</TopLayer>
+					<LockScreen onUnlock={lock.unlock} />
+					{isCurtained && <Curtain />}
+				</TopLayer>
 			)}
 		</AppLockContext>
 	);

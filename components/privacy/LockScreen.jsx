@@ -22,7 +22,7 @@ export default function LockScreen({ onUnlock }) {
 				message="Unlock it with your face, fingerprint or passcode."
 			>
 				<Failure error={signOut.error ?? error} />
-<Button onPress={unlock}>Unlock</Button>
+				<Button onPress={unlock}>Unlock</Button>
 				<Button variant="ghost" busy={signOut.isPending} onPress={() => signOut.mutate()}>
 					Sign out and use an email code
 				</Button>

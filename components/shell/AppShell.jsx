@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import Curtain from '@/components/night/Curtain';
 import RootStack from '@/components/shell/RootStack';
 import SignedInShell from '@/components/shell/SignedInShell';
 import TroubleScreen from '@/components/shell/TroubleScreen';
@@ -40,16 +41,12 @@ function NavigationTheme({ children }) {
 	return <ThemeProvider value={navigationTheme(colors)}>{children}</ThemeProvider>;
 }
 
-function Curtain() {
-	const isCurtained = useIsCurtained();
-	return isCurtained && <PaletteScope name="late" className="absolute inset-0 bg-background" />;
-}
-
 export default function AppShell() {
 	const [hasFonts, fontError] = useFonts(FONT_FILES);
 	const isReady = !useSession().isStarting && Boolean(hasFonts || fontError);
 	// Until her diary says whether it is night, the app stays as dark as its splash.
 	const isDim = useNightScreen().isShown || !isReady;
+	const isCurtained = useIsCurtained();
 	useTickingClock();
 	useSessionStart();
 
@@ -59,7 +56,7 @@ export default function AppShell() {
 				<StatusBar style={isDim ? 'light' : 'auto'} />
 				<NavigationTheme>{isReady && <SessionGate />}</NavigationTheme>
 				<Toaster />
-				<Curtain />
+				{isCurtained && <Curtain />}
 			</PaletteScope>
 		</QueryClientProvider>
 	);

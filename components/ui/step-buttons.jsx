@@ -1,11 +1,18 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { useCallback, useEffect, useRef } from 'react';
+import { AccessibilityInfo, BackHandler, Platform, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 
 /** Back and Next under a form with steps. Android's back button goes back a step too. */
 export function StepButtons({ step, count, onStep, finishLabel, onFinish, busy }) {
 	const isLast = step === count - 1;
+
+	// A screen reader stays on the button, and would not say that the page has changed.
+	const saidStep = useRef(step);
+	useEffect(() => {
+		if (step !== saidStep.current) AccessibilityInfo.announceForAccessibility(`Step ${step + 1} of ${count}`);
+		saidStep.current = step;
+	}, [step, count]);
 
 	useFocusEffect(
 		useCallback(() => {

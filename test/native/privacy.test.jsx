@@ -3,11 +3,11 @@ import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-lib
 import * as ScreenCapture from 'expo-screen-capture';
 import { AppState, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { failureMessage } from '@/lib/failureMessage';
 import { files } from '@/device/files';
 import { privacyChoices } from '@/device/privacyChoices';
 import { storage } from '@/device/storage';
 import { tokens } from '@/device/tokens';
+import { failureMessage } from '@/lib/failureMessage';
 import { endSession } from '@/services/account/endSession';
 import { fileTexts } from '@/test/native/support/fakeFileSystem';
 import { launchApp, press, signInWith, USER_ID } from '@/test/native/support/phone';
@@ -96,7 +96,7 @@ test('the app switcher is covered until she switches that off', async () => {
 });
 
 test('the link that Health Connect sends opens the privacy page, also before she has an account', async () => {
-	launchApp('evenkeel://privacy');
+	launchApp('/privacy');
 	await screen.findByText('Who can see it');
 	await press('Close');
 	expect(await screen.findByText('Email me a code')).toBeTruthy();

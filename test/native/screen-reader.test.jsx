@@ -1,5 +1,7 @@
 import { readdirSync } from 'node:fs';
+import { LESSONS } from '@evenkeel/core/course/outline';
 import { addDays } from '@evenkeel/core/dates';
+import { GUIDES } from '@evenkeel/core/guides/catalogue';
 import { ARTICLES, TOPICS } from '@evenkeel/core/library/articles';
 import { outlookFor, referenceTo } from '@evenkeel/core/patterns/findings';
 import { ENTITIES } from '@evenkeel/core/sync/entities';
@@ -8,7 +10,7 @@ import { AccessibilityInfo, Platform, Pressable, Switch, Text, View } from 'reac
 import { sampleDiary } from '@/dev/sample-diary';
 import { launchApp, press, signInWith } from '@/test/native/support/phone';
 import { readScreen } from '@/test/native/support/screenReader';
-import { setClock, settle } from '@/test/native/support/time';
+import { setClock, settle, wait } from '@/test/native/support/time';
 import { aReport, REPORT_DAY } from '@/test/support/reports';
 
 // Jest's stand-ins for these keep every aria- prop. The real ones turn some into native props, and not others.
@@ -23,14 +25,26 @@ const { updatedAt } = user;
 
 const stored = (records) =>
 	Object.fromEntries(
-		Object.entries(records).map(([entity, list]) => [entity, list.map((each) => ENTITIES[entity].schema().parse(each))]),
+		Object.entries(records).map(([entity, list]) => [
+			entity,
+			list.map((each) => ENTITIES[entity].schema().parse(each)),
+		]),
 	);
 
 const DIARY = {
-	...stored({ ...uploads, trials: [{ id: 'one', flagId: 'alcohol', startDate: addDays(TODAY, -3), updatedAt }] }),
+	...stored({
+		...uploads,
+		trials: [{ id: 'one', flagId: 'alcohol', startDate: addDays(TODAY, -3), updatedAt }],
+	}),
 	user: { ...user, tier: 'plus', plusExpiresAt: '2999-01-01T00:00:00.000Z', reminderTime: '20:00' },
 };
-const REPORT = { ...aReport(stored(uploads), { days: 30 }), id: 'one', date: TODAY, status: 'ready', createdAt: updatedAt };
+const REPORT = {
+	...aReport(stored(uploads), { days: 30 }),
+	id: 'one',
+	date: TODAY,
+	status: 'ready',
+	createdAt: updatedAt,
+};
 const [FINDING] = outlookFor({ ...DIARY, today: TODAY }, true).findings;
 const TREATMENT = `?id=${DIARY.treatments[0].id}`;
 
@@ -38,6 +52,9 @@ const TREATMENT = `?id=${DIARY.treatments[0].id}`;
 const ADDRESSES = {
 	'/answer/[id]': `/answer/${ARTICLES[0].id}`,
 	'/doses': `/doses${TREATMENT}`,
+	'/guide/[id]': `/guide/${GUIDES.at(-1).id}`,
+	'/lesson/[id]': `/lesson/${LESSONS[0].id}`,
+	'/list-entry': `/list-entry?id=${DIARY.symptomDefs[0].id}`,
 	'/more/library/[topic]': `/more/library/${TOPICS[0].id}`,
 	'/pattern': `/pattern?days=${FINDING.window}&which=${referenceTo(FINDING)}`,
 	'/report/[id]': '/report/one',
@@ -71,6 +88,20 @@ async function open(route) {
 	return address;
 }
 
+function expectReadable() {
+	const { headings, controls, faults } = readScreen();
+	expect(faults).toEqual([]);
+	expect(screen.queryByLabelText('Loading')).toBeNull();
+	expect(headings).not.toEqual([]);
+	expect(headings).not.toContain('Evenkeel could not open this');
+	expect(controls).not.toEqual([]);
+}
+
+const lastAnnouncement = () => AccessibilityInfo.announceForAccessibility.mock.lastCall?.[0];
+
+/** Android reads a live region by itself. iOS has to be told. */
+const spoken = () => (Platform.OS === 'android' ? readScreen().liveRegions : [lastAnnouncement()]);
+
 test('the check finds what React Native drops', () => {
 	render(
 		<View aria-modal>
@@ -93,11 +124,56 @@ test('the check finds what React Native drops', () => {
 test.each(ROUTES)('%s has a heading, and names, roles and states that reach the phone', async (route) => {
 	const address = await open(route);
 	expect(screen).toHavePathname(address.split('?')[0]);
-	expect(screen.queryByLabelText('Loading')).toBeNull();
-	const { headings, controls, faults } = readScreen();
-	if (process.env.SHOW) require('node:fs').appendFileSync('/tmp/phones-screens.txt', `${route} H:${headings.join('|')} C:${controls.length}\n`);
-	expect(faults).toEqual([]);
-	expect(headings).not.toEqual([]);
-	expect(headings).not.toContain('Evenkeel could not open this');
-	expect(controls).not.toEqual([]);
+	expectReadable();
+});
+
+test('so has the night screen', async () => {
+	setClock(`${TODAY}T03:00:00Z`);
+	await signInWith({ user: { nightScreen: true } });
+	launchApp();
+	await screen.findByText('Show the day screen');
+	expectReadable();
+});
+
+test.each([
+	['/check-in/[date]', []],
+	['/onboarding', [/^Perimenopause/, 'No']],
+])('each later step of %s is announced, and can be read', async (route, answers) => {
+	await open(route);
+	for (const answer of answers) await press(answer, 'radio');
+	for (const step of [2, 3]) {
+		await press('Next');
+		await settle();
+		expect(lastAnnouncement()).toMatch(`Step ${step} of`);
+		expectReadable();
+	}
+});
+
+test('a field’s error is spoken', async () => {
+	await open('/welcome');
+	await press('Email me a code');
+	await settle();
+	expect(spoken()).toEqual([expect.stringMatching(/^Enter an email address/)]);
+	expectReadable();
+});
+
+test('the cooldown speaks each half of a breath', async () => {
+	await signInWith();
+	launchApp();
+	for (const name of [/^Log hot flash/, 'Start cooldown', 'Start breathing']) await press(name);
+	await wait(2000);
+	expect(spoken()).toContain('Breathe in');
+	for (const pause of [2000, 1000]) await wait(pause);
+	expect(spoken()).toContain('Breathe out');
+	expectReadable();
+});
+
+test('a dialog holds a screen reader until it closes', async () => {
+	await open('/more/delete-account');
+	await press('Delete my account');
+	await settle();
+	expect(readScreen().controls).toEqual(['Type DELETE to confirm', 'Delete everything', 'Cancel']);
+	expectReadable();
+	await press('Cancel');
+	expect(readScreen().controls).toContain('Delete my account');
 });

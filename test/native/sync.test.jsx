@@ -8,9 +8,9 @@ const DAY = '2026-11-10';
 test('Settings leads to a refused change, which she can queue again', async () => {
 	const diary = await signInWith();
 	await diary.save('checkIns', [aCheckIn(DAY)]);
-	await diary.outbox.settle(await diary.outbox.list(), [
-		{ entity: 'checkIns', id: DAY, reason: 'Too early.' },
-	]);
+	await diary.outbox.settle(await diary.outbox.list(), {
+		rejected: [{ entity: 'checkIns', id: DAY, reason: 'Too early.' }],
+	});
 	launchApp('/more/settings');
 	await press(/1 change needs a look/);
 	await screen.findByText('Too early.');

@@ -75,7 +75,10 @@ test('Android is set up for Health Connect, notifications and a long diary that 
 
 test('Health Connect’s privacy link opens the privacy page, with the app closed or running', () => {
 	const activity = read(`${ANDROID}/java/app/evenkeel/MainActivity.kt`);
-	const actions = found(read(`${ANDROID}/AndroidManifest.xml`), /<action android:name="([\w.]*PERMISSION\w+)"/g);
+	const actions = found(
+		read(`${ANDROID}/AndroidManifest.xml`),
+		/<action android:name="([\w.]*PERMISSION\w+)"/g,
+	);
 	assert.equal(actions.length, 2);
 	assert.deepEqual(found(activity, /"([\w.]*PERMISSION\w+)"/g), actions);
 	assert.match(activity, /^import android\.content\.Intent\nimport android\.net\.Uri$/m);
@@ -85,7 +88,10 @@ test('Health Connect’s privacy link opens the privacy page, with the app close
 });
 
 test('iOS starts from a scene, without which a build made with Xcode 27 stops at launch', () => {
-	assert.match(read('ios/Evenkeel/Info.plist'), /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/);
+	assert.match(
+		read('ios/Evenkeel/Info.plist'),
+		/UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/,
+	);
 	assert.match(read('ios/Evenkeel/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
 	assert.doesNotMatch(read('ios/Evenkeel/AppDelegate.swift'), /startReactNative/);
 });

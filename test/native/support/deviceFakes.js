@@ -6,9 +6,11 @@ const { expoNetworkModule, sendRequest } = require('./fakeNetwork');
 const { notificationModules } = require('./fakeNotifications');
 const { speechModule } = require('./fakeSpeech');
 
-Object.assign(globalThis.expo.modules, notificationModules, { ExpoNetwork: expoNetworkModule, ExpoSpeech: speechModule });
+Object.assign(globalThis.expo.modules, notificationModules, {
+	ExpoNetwork: expoNetworkModule,
+	ExpoSpeech: speechModule,
+});
 Object.assign(NativeModules.Networking, { sendRequest });
-globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
 Object.assign(
 	NativeModules,
 	Platform.OS === 'android'

@@ -37,7 +37,11 @@ export async function placeWidget(register) {
 		run,
 		clickOn,
 		/** From left to right. */
-		texts: () => valuesOf([...drawing].sort((a, b) => a.column - b.column), 'text'),
+		texts: () =>
+			valuesOf(
+				[...drawing].sort((a, b) => a.column - b.column),
+				'text',
+			),
 		/** In the order in which RNWidget.java wires them. */
 		actions: () => valuesOf(drawing, 'clickAction'),
 	};

@@ -59,6 +59,7 @@ function send(id, call) {
 
 /** The native half of React Native's XMLHttpRequest, whose arguments differ by platform. */
 export const sendRequest = Platform.select({
-	android: (method, url, id, headers, data) => send(id, { method, url, headers: Object.fromEntries(headers), data }),
+	android: (method, url, id, headers, data) =>
+		send(id, { method, url, headers: Object.fromEntries(headers), data }),
 	ios: (call, giveId) => giveId(send((lastId += 1), call)),
 });

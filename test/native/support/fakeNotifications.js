@@ -10,7 +10,16 @@ export const notificationCentre = {
 	reset: (changes) =>
 		Object.assign(
 			notificationCentre,
-			{ status: 'undetermined', isSwitchedOff: false, mutedChannels: [], dismissed: [], answer: 'granted', timesAsked: 0, waiting: new Map(), lastResponse: null },
+			{
+				status: 'undetermined',
+				isSwitchedOff: false,
+				mutedChannels: [],
+				dismissed: [],
+				answer: 'granted',
+				timesAsked: 0,
+				waiting: new Map(),
+				lastResponse: null,
+			},
 			changes,
 		),
 
@@ -58,7 +67,9 @@ export const notificationModules = {
 	ExpoNotificationChannelManager: {
 		setNotificationChannelAsync: async (id, channel) => void channels.set(id, channel),
 		getNotificationChannelAsync: async (id) =>
-			notificationCentre.mutedChannels.includes(id) ? { importance: IMPORTANCE_NONE } : (channels.get(id) ?? null),
+			notificationCentre.mutedChannels.includes(id)
+				? { importance: IMPORTANCE_NONE }
+				: (channels.get(id) ?? null),
 	},
 	ExpoNotificationPermissionsModule: {
 		getPermissionsAsync,

@@ -58,4 +58,5 @@ export async function press(name, role = 'button') {
 	fireEvent.press(await screen.findByRole(role, { name }));
 }
 
-export const openTab = (name) => (Platform.OS === 'ios' ? press(new RegExp(`^${name}, tab`)) : press(name, 'tab'));
+export const openTab = (name) =>
+	Platform.OS === 'ios' ? press(new RegExp(`^${name}, tab`)) : press(name, 'tab');

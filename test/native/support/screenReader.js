@@ -33,10 +33,13 @@ const shownIn = (view) => (view.children ?? []).filter((child) => isText(child) 
 
 const viewsIn = (view) => shownIn(view).flatMap((child) => (isText(child) ? [] : [child, ...viewsIn(child)]));
 
-const nameOf = (view) => (isText(view) ? view : (view.props.accessibilityLabel ?? shownIn(view).map(nameOf).join('')));
+const nameOf = (view) =>
+	isText(view) ? view : (view.props.accessibilityLabel ?? shownIn(view).map(nameOf).join(''));
 
 const wasAnnounced = (view) =>
-	AccessibilityInfo.announceForAccessibility.mock.calls.some(([words]) => words.includes(nameOf(view).slice(0, 8)));
+	AccessibilityInfo.announceForAccessibility.mock.calls.some(([words]) =>
+		words.includes(nameOf(view).slice(0, 8)),
+	);
 
 function* faultsOf(view) {
 	const { props } = view;
@@ -46,7 +49,8 @@ function* faultsOf(view) {
 	for (const [prop, value] of Object.entries(props))
 		if (prop.startsWith('aria-') && value && !WEB_ONLY.includes(prop) && !props[NATIVE_TWINS[prop]])
 			yield `loses its ${prop}`;
-	if ((isControl(view) || ['img', 'progressbar'].includes(role)) && !/[\p{L}\d]/u.test(name)) yield 'has no name';
+	if ((isControl(view) || ['img', 'progressbar'].includes(role)) && !/[\p{L}\d]/u.test(name))
+		yield 'has no name';
 	if (props.accessible && /undefined|NaN|\[object/.test(name)) yield 'has a broken name';
 	if (['img', 'progressbar'].includes(role) && !props.accessible) yield 'cannot be reached';
 	if (props.accessible && viewsIn(view).some(isControl)) yield 'hides a control inside it';
@@ -70,7 +74,9 @@ export function readScreen() {
 		controls: namesOf(isControl),
 		liveRegions: namesOf(({ props }) => props.accessibilityLiveRegion),
 		faults: views.flatMap((view) =>
-			[...faultsOf(view)].map((fault) => `${roleOf(view) ?? view.type} "${nameOf(view).slice(0, 40)}" ${fault}`),
+			[...faultsOf(view)].map(
+				(fault) => `${roleOf(view) ?? view.type} "${nameOf(view).slice(0, 40)}" ${fault}`,
+			),
 		),
 	};
 }

@@ -1,9 +1,6 @@
 process.env.API_URL = 'https://api.evenkeel.test';
 
-// Hermes lacks these, so a library that needs one must fail here too.
-delete Array.prototype.toSorted;
-for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
-	delete Intl[name];
+require('./phoneRuntime');
 
 // Only native modules are faked. Everything above them is the app's own code.
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -1,0 +1,12 @@
+// Jest runs on Node. This leaves it with what a phone has, so that a library which needs more fails here too.
+delete Array.prototype.toSorted;
+for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
+	delete Intl[name];
+for (const name of ['CompressionStream', 'DecompressionStream', 'WebAssembly', 'crypto'])
+	delete globalThis[name];
+
+// XMLHttpRequest, Blob, Response and AbortController are React Native's. Expo then puts its own over some of them.
+const { fetch, URL, URLSearchParams } = Object.getOwnPropertyDescriptors(globalThis);
+require('react-native/Libraries/Core/setUpXHR');
+Object.defineProperties(globalThis, { fetch, URL, URLSearchParams });
+require('expo/virtual/streams');
