@@ -52,7 +52,7 @@ function Treatments({ treatments }) {
 	return (
 		<Screen className="gap-5 pt-1">
 			<Cautions value={{ cautions }} />
-			{ongoing.some(({ remind }) => remind) && <NoRemindersNotice />}
+			{ongoing.some(({ remind }) => remind) && <NoRemindersNotice isDose />}
 			{turn && (
 				<View className="gap-2">
 					<Outcome turn={turn} treatments={treatments} today={today} />

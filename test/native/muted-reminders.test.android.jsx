@@ -17,6 +17,7 @@ async function returnWith(phoneSettings) {
 test.each([
 	['/more/settings', 'daily', 'doses'],
 	[`/treatment?id=${treatment.id}`, 'doses', 'daily'],
+	['/more/treatments', 'doses', 'daily'],
 ])('%s says when Android has switched its reminders off', async (route, ownChannel, otherChannel) => {
 	setClock('2026-11-10T15:00:00Z');
 	notificationCentre.reset({ status: 'granted', mutedChannels: [ownChannel] });

@@ -34,6 +34,10 @@ const stored = (records) =>
 const DIARY = {
 	...stored({
 		...uploads,
+		appointments: [
+			{ id: 'past', day: addDays(TODAY, -1), purpose: 'review', updatedAt },
+			{ id: 'next', day: addDays(TODAY, 2), purpose: 'review', updatedAt },
+		],
 		trials: [{ id: 'one', flagId: 'alcohol', startDate: addDays(TODAY, -3), updatedAt }],
 	}),
 	user: { ...user, tier: 'plus', plusExpiresAt: '2999-01-01T00:00:00.000Z', reminderTime: '20:00' },
@@ -50,6 +54,7 @@ const TREATMENT = `?id=${DIARY.treatments[0].id}`;
 
 /** The address of each route that needs more than its name, or than a date. */
 const ADDRESSES = {
+	'/agreed': '/agreed?id=past',
 	'/answer/[id]': `/answer/${ARTICLES[0].id}`,
 	'/doses': `/doses${TREATMENT}`,
 	'/guide/[id]': `/guide/${GUIDES.at(-1).id}`,

@@ -20,8 +20,9 @@ function textsIn(files) {
 }
 
 const output = scratchFolder()('release');
-// Hermes has no compiler for Linux on Arm, and it would add nothing to the bundle.
-await runExpo(['export', '--platform', 'all', '--source-maps', '--no-bytecode', '--output-dir', output], {
+// Compiling shows that Hermes can read every module. It has no compiler for Linux on Arm.
+const flags = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+await runExpo(['export', '--platform', 'all', '--source-maps', ...flags, '--output-dir', output], {
 	APP_VARIANT: '',
 	API_URL: 'https://api.example.com',
 });
