@@ -30,6 +30,11 @@ const takenFigure = ({ treatment, taken, due, extra }) =>
 		? { treatment, figure: taken, rest: `of ${due} ${unitOf(treatment, due)}` }
 		: { treatment, figure: extra, rest: unitOf(treatment, extra) };
 
+function sinceInWords(totals, { from }) {
+	const count = totals.reduce((sum, { notRecorded }) => sum + notRecorded, 0);
+	return `Since ${monthAndDay(from)}${count > 0 ? `, with ${count} not recorded` : ''}`;
+}
+
 function reorderInWords(supplies) {
 	if (supplies.some(({ isLow }) => isLow)) return 'Time to reorder';
 	const [date] = supplies.map(({ reorderOn }) => reorderOn).sort();
@@ -45,7 +50,7 @@ export default function DoseFacts({ range, today }) {
 		<TileRow>
 			{totals.length > 0 && (
 				<FactTile icon="check-circle" tone="treatment" title="Doses taken">
-					<Figures figures={totals.map(takenFigure)} caption={`Since ${monthAndDay(range.from)}`} />
+					<Figures figures={totals.map(takenFigure)} caption={sinceInWords(totals, range)} />
 				</FactTile>
 			)}
 			{supplies.length > 0 && (

@@ -1,7 +1,9 @@
 import { rangeEnding } from '@evenkeel/core/dates';
-import { doseId, dosesOf, doseTotals } from '@evenkeel/core/treatments/doses';
+import { broughtForwardFrom, doseId, dosesOf, doseTotals } from '@evenkeel/core/treatments/doses';
+import { daysBehindDoses } from '@evenkeel/core/treatments/dueToday';
 import { isTakenOn } from '@evenkeel/core/treatments/events';
 import { medicineOf } from '@evenkeel/core/treatments/medicineOf';
+import { routineOn } from '@evenkeel/core/treatments/routine';
 import { listed } from '@evenkeel/core/words';
 import { useState } from 'react';
 import DoseRow from '@/components/doses/DoseRow';
@@ -18,7 +20,19 @@ import { useToday } from '@/hooks/useClock';
 import { monthAndDay } from '@/lib/format';
 import { goBack } from '@/lib/goBack';
 
-const DAYS_A_PAGE = 28;
+const DAYS_A_PAGE = { fewest: 28, most: 180 };
+
+/** Long enough to hold her last ring or injection. */
+function daysAPage(treatment, date) {
+	const { rhythm, length } = routineOn(treatment, date);
+	return Math.min(Math.max(rhythm === 'every' ? 2 * length : 0, DAYS_A_PAGE.fewest), DAYS_A_PAGE.most);
+}
+
+function extraDoseLabel(treatment, today) {
+	const dueOn = broughtForwardFrom(treatment, today);
+	if (dueOn) return `I had the one for ${monthAndDay(dueOn)} today`;
+	return medicineOf(treatment).form === 'patch' ? 'I replaced one that came off' : 'Log another dose now';
+}
 
 function totalsInWords({ taken, skipped, notRecorded, extra }) {
 	const counts = Object.entries({ taken: taken + extra, skipped, 'not recorded': notRecorded });
@@ -26,7 +40,7 @@ function totalsInWords({ taken, skipped, notRecorded, extra }) {
 }
 
 function Page({ treatment, range, today }) {
-	const records = useRecords('doses', range);
+	const records = useRecords('doses', { ...range, from: daysBehindDoses(range.from).from });
 	if (!records) return <Skeleton cards={1} />;
 	const doses = dosesOf(treatment, records, range).reverse();
 	return (
@@ -49,22 +63,23 @@ function Doses({ treatment }) {
 	const { takeExtra } = useDoseActions();
 	const [pageCount, setPageCount] = useState(1);
 	const last = treatment.stopDate && treatment.stopDate < today ? treatment.stopDate : today;
+	const days = daysAPage(treatment, last);
 	const pages = Array.from({ length: pageCount }, (_, page) =>
-		rangeEnding(rangeEnding(last, page * DAYS_A_PAGE + 1).from, DAYS_A_PAGE),
+		rangeEnding(rangeEnding(last, page * days + 1).from, days),
 	);
 	return (
 		<Section title="Doses">
+			{isTakenOn(treatment, today) && (
+				<Button variant="secondary" icon="plus" onPress={() => takeExtra(treatment)}>
+					{extraDoseLabel(treatment, today)}
+				</Button>
+			)}
 			{pages.map((range) => (
 				<Page key={range.to} treatment={treatment} range={range} today={today} />
 			))}
 			{pages.at(-1).from > treatment.schedules[0].from && (
 				<Button variant="ghost" onPress={() => setPageCount(pageCount + 1)}>
 					Show earlier doses
-				</Button>
-			)}
-			{isTakenOn(treatment, today) && (
-				<Button variant="secondary" icon="plus" onPress={() => takeExtra(treatment)}>
-					{medicineOf(treatment).form === 'patch' ? 'I replaced one that came off' : 'Log another dose now'}
 				</Button>
 			)}
 		</Section>

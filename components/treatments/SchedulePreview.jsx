@@ -1,5 +1,7 @@
 import { addDays } from '@evenkeel/core/dates';
-import { dosesDue, weekdayOf } from '@evenkeel/core/treatments/schedules';
+import { placeInCourse } from '@evenkeel/core/treatments/doseWords';
+import { medicineOf } from '@evenkeel/core/treatments/medicineOf';
+import { dosesDue, nextDueOn, weekdayOf } from '@evenkeel/core/treatments/schedules';
 import { counted } from '@evenkeel/core/words';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
@@ -22,6 +24,23 @@ function Day({ date, isDue }) {
 	);
 }
 
+/** What the weeks hold, and what they cannot show: her place in a pack, or a dose that falls after them. */
+function summaryOf(treatment, doses, to) {
+	const [first] = doses;
+	const place = first && medicineOf(treatment).combinedDays && placeInCourse({ treatment, ...first });
+	const next = doses.length <= 1 && nextDueOn(treatment, addDays(to, 1));
+	return [
+		first
+			? `${counted(doses.length, 'dose')}, ${doses.length > 1 ? 'from' : 'on'} ${shortDay(first.date)}.`
+			: 'Nothing is due.',
+		place && `That is ${place} in your pack.`,
+		next && `The next is on ${shortDay(next)}.`,
+		'Please check this against your prescription.',
+	]
+		.filter(Boolean)
+		.join(' ');
+}
+
 /** Four weeks of a treatment's doses, so that she can hold them against her prescription before she saves. */
 export default function SchedulePreview({ treatment, from }) {
 	const firstDay = useFirstDayOfWeek();
@@ -36,12 +55,7 @@ export default function SchedulePreview({ treatment, from }) {
 		<Card>
 			<View>
 				<Text variant="strong">The next four weeks</Text>
-				<Text variant="caption">
-					{doses.length > 0
-						? `${counted(doses.length, 'dose')}, from ${shortDay(doses[0].date)}.`
-						: 'Nothing is due.'}{' '}
-					Please check this against your prescription.
-				</Text>
+				<Text variant="caption">{summaryOf(treatment, doses, to)}</Text>
 			</View>
 			<View
 				accessible

@@ -1,17 +1,20 @@
+import { addDays } from '@evenkeel/core/dates';
 import { TREATMENT_KINDS } from '@evenkeel/core/diary/vocabulary';
-import { routineInWords } from '@evenkeel/core/treatments/doseWords';
+import { dosesOf } from '@evenkeel/core/treatments/doses';
+import { daysBehindDoses } from '@evenkeel/core/treatments/dueToday';
 import { doseChangesOf, doseOn, isOngoing } from '@evenkeel/core/treatments/events';
 import { coilDates, isCoil } from '@evenkeel/core/treatments/hormones';
 import { routineOn } from '@evenkeel/core/treatments/routine';
-import { listed } from '@evenkeel/core/words';
 import { View } from 'react-native';
 import { doseIcon } from '@/components/doses/doseIcon';
+import { scheduleInWords } from '@/components/treatments/treatmentWords';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { Text } from '@/components/ui/text';
-import { clockTime, dayWithYear } from '@/lib/format';
+import { useRecords } from '@/hooks/diary/useRecords';
+import { dayWithYear } from '@/lib/format';
 import { useHasLargeText } from '@/lib/theme';
 import { openChange, openDoses, openSupply, openTreatment } from '@/lib/treatmentRoutes';
 
@@ -20,17 +23,26 @@ function linesOf(treatment, today) {
 	if (!isOngoing(treatment, today)) return [`${dayWithYear(startDate)} to ${dayWithYear(stopDate)}`];
 	if (isCoil(treatment)) return [`Fitted on ${dayWithYear(coilDates(treatment, today).fittedOn)}`];
 
-	const routine = routineOn(treatment, today);
-	const times = routine.rhythm === 'asNeeded' ? '' : `, at ${listed(routine.times.map(clockTime))}`;
 	const planned = doseChangesOf(treatment).find(({ date, dose }) => date > today && dose);
 	return [
-		routine.rhythm
-			? routineInWords(routine) + times
-			: startDate <= today && `Since ${dayWithYear(startDate)}`,
+		scheduleInWords(routineOn(treatment, today)) ?? (startDate <= today && `Since ${dayWithYear(startDate)}`),
 		startDate > today && `Starts on ${dayWithYear(startDate)}`,
 		planned && `${planned.dose} from ${dayWithYear(planned.date)}`,
 		stopDate && `Until ${dayWithYear(stopDate)}`,
 	].filter(Boolean);
+}
+
+/** For a rhythm that no weekday or date names, such as a ring's. */
+function NextDue({ treatment, today }) {
+	const records = useRecords('doses', daysBehindDoses(today));
+	const { rhythm, length } = routineOn(treatment, today);
+	if (!records || rhythm !== 'every' || isCoil(treatment) || treatment.startDate > today) return null;
+	const next = dosesOf(treatment, records, { from: today, to: addDays(today, 2 * length) }).find(
+		({ record }) => !record,
+	);
+	return next ? (
+		<Text tone="treatment">Next due {next.date === today ? 'today' : `on ${dayWithYear(next.date)}`}</Text>
+	) : null;
 }
 
 function actionsFor(treatment, today) {
@@ -65,7 +77,10 @@ export default function TreatmentCard({ treatment, today }) {
 				</View>
 				<IconButton icon="edit-2" size={20} label={`Edit ${name}`} onPress={() => openTreatment(treatment)} />
 			</View>
-			<Text>{linesOf(treatment, today).join('\n')}</Text>
+			<View>
+				<Text>{linesOf(treatment, today).join('\n')}</Text>
+				<NextDue treatment={treatment} today={today} />
+			</View>
 			{blankChange && (
 				<Button variant="outline" size="small" icon="help-circle" onPress={() => openTreatment(treatment)}>
 					What is the dose since {dayWithYear(blankChange.date)}?

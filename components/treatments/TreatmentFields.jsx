@@ -1,5 +1,6 @@
 import { TREATMENT_KINDS } from '@evenkeel/core/diary/vocabulary';
-import { useController } from 'react-hook-form';
+import { isCoil } from '@evenkeel/core/treatments/hormones';
+import { useController, useWatch } from 'react-hook-form';
 import DoseChangeFields from '@/components/treatments/DoseChangeFields';
 import MedicineFields from '@/components/treatments/MedicineFields';
 import NameField from '@/components/treatments/NameField';
@@ -15,6 +16,7 @@ const KIND_OPTIONS = optionsOf(TREATMENT_KINDS);
 
 export default function TreatmentFields({ control, saved, today, onFillIn, canStop }) {
 	const { field: kind, fieldState } = useController({ control, name: 'kind' });
+	const [name, form] = useWatch({ control, name: ['name', 'form'] });
 	return (
 		<>
 			<NameField control={control} onBeforeChange={onFillIn} />
@@ -23,7 +25,13 @@ export default function TreatmentFields({ control, saved, today, onFillIn, canSt
 			</Field>
 			{['hormone', 'medicine'].includes(kind.value) && <MedicineFields control={control} />}
 			<FormInput control={control} name="dose" label="Starting dose" hint="Optional, in your own words." />
-			<TreatmentDate control={control} name="startDate" label="Started on" onBeforeChange={onFillIn} />
+			<TreatmentDate
+				control={control}
+				name="startDate"
+				label="Started on"
+				hint={isCoil({ name, form }) && 'The day it was fitted, even if that was years ago.'}
+				onBeforeChange={onFillIn}
+			/>
 			<ScheduleFields control={control} saved={saved} today={today} />
 			{canStop && (
 				<Section title="Since it started" className="gap-4">

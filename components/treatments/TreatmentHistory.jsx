@@ -1,12 +1,26 @@
 import { asTyped } from '@evenkeel/core/english';
 import { sideEffectsIn, treatmentEvents } from '@evenkeel/core/treatments/events';
-import { eventInWords } from '@/components/treatments/treatmentWords';
+import { isCoil } from '@evenkeel/core/treatments/hormones';
+import { routineOn } from '@evenkeel/core/treatments/routine';
+import { stretchesOf } from '@evenkeel/core/treatments/schedules';
+import { eventInWords, scheduleInWords } from '@/components/treatments/treatmentWords';
 import { List, Row } from '@/components/ui/list';
 import { Section } from '@/components/ui/section';
 import { dayWithYear } from '@/lib/format';
 
 const ALWAYS = { from: '1900-01-01', to: '2199-12-31' };
 const ICONS = { start: 'play', doseChange: 'sliders', stop: 'pause-circle' };
+
+/** Each new coil, or each change of days or times. */
+const laterSchedules = (treatment) =>
+	stretchesOf(treatment, ALWAYS)
+		.filter(({ from }) => from > treatment.startDate)
+		.map(({ from: date }) =>
+			isCoil(treatment)
+				? { date, icon: 'refresh-cw', title: 'New coil fitted' }
+				: { date, icon: 'calendar', title: scheduleInWords(routineOn(treatment, date)) },
+		)
+		.filter(({ title }) => title);
 
 export default function TreatmentHistory({ treatment }) {
 	const events = treatmentEvents([treatment], ALWAYS).map((event) => ({
@@ -19,7 +33,9 @@ export default function TreatmentHistory({ treatment }) {
 		icon: 'edit-3',
 		title: `Side effect: ${asTyped(name)}`,
 	}));
-	const rows = [...effects, ...events].sort((a, b) => a.date.localeCompare(b.date)).reverse();
+	const rows = [...effects, ...laterSchedules(treatment), ...events]
+		.sort((a, b) => a.date.localeCompare(b.date))
+		.reverse();
 	return (
 		<Section title="Changes">
 			<List>

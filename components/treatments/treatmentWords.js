@@ -1,5 +1,6 @@
+import { routineInWords } from '@evenkeel/core/treatments/doseWords';
 import { listed } from '@evenkeel/core/words';
-import { dayWithYear } from '@/lib/format';
+import { clockTime, dayWithYear } from '@/lib/format';
 
 const EVENT_NAMES = { start: 'Started', doseChange: 'Dose changed', stop: 'Stopped', mixed: 'Changed' };
 const VERBS = { stop: 'stopped', start: 'started', doseChange: 'a new dose of' };
@@ -15,6 +16,12 @@ export const VERDICT_ICONS = {
 
 /** "Dose changed: 75 mcg" */
 export const eventInWords = ({ type, dose }) => [EVENT_NAMES[type], dose].filter(Boolean).join(': ');
+
+/** "Mondays and Thursdays, at 8:00 AM", or nothing without a schedule. */
+export function scheduleInWords(routine) {
+	const days = routineInWords(routine);
+	return days && routine.rhythm !== 'asNeeded' ? `${days}, at ${listed(routine.times.map(clockTime))}` : days;
+}
 
 /** "Started on Oct 12, 2026: Estradot and Utrogestan." */
 export function turnInWords({ type, date, events }) {

@@ -1,6 +1,6 @@
 import fnv1a from '@sindresorhus/fnv1a';
-import { addDays, addMonths } from '../dates.js';
-import { COIL_MONTHS } from './hormones.js';
+import { addDays, addMonths, daysBetween } from '../dates.js';
+import { COIL_MONTHS, coilDates } from './hormones.js';
 import { coilSchedule, withSchedules } from './routine.js';
 
 export const COMMON_REASONS = [
@@ -25,9 +25,15 @@ const FIELDS = {
 	dose: ({ doseChanges }, { date, dose, reason }) => ({
 		doseChanges: [...doseChanges.filter((change) => change.date !== date), { date, dose, reason }],
 	}),
-	refit: (treatment, { date }) => ({
-		schedules: withSchedules(treatment, date, [coilSchedule(date, addMonths(date, COIL_MONTHS))]),
-	}),
+	// Some coils last under five years, so the new one is given no longer than the old.
+	refit(treatment, { date }) {
+		const { fittedOn, replaceOn } = coilDates(treatment, date);
+		const isShortLived = replaceOn < addMonths(fittedOn, COIL_MONTHS);
+		const dueOn = isShortLived
+			? addDays(date, daysBetween(fittedOn, replaceOn))
+			: addMonths(date, COIL_MONTHS);
+		return { schedules: withSchedules(treatment, date, [coilSchedule(date, dueOn)]) };
+	},
 	stop: ({ doseChanges }, { date, reason }) => ({
 		stopDate: date,
 		stopReason: reason,

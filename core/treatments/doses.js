@@ -1,10 +1,20 @@
 import fnv1a from '@sindresorhus/fnv1a';
 import { isCoil } from './hormones.js';
-import { dosesDue } from './schedules.js';
+import { medicineOf } from './medicineOf.js';
+import { eachDoseDue, nextDueOn } from './schedules.js';
+
+const DAYS_EARLY = 7;
 
 /** The same on every phone, so that two phones ticking one dose make one record. */
 export const doseId = (treatmentId, { date, time, extra }) =>
 	`${date}T${time}${extra ? '+' : '-'}${fnv1a(treatmentId, { size: 64 }).toString(36)}`;
+
+/** The later day whose dose one on a date would stand for. A ring or an injection often comes a few days early. */
+export function broughtForwardFrom(treatment, date) {
+	if (!['ring', 'injection'].includes(medicineOf(treatment).form)) return undefined;
+	const dueOn = nextDueOn(treatment, date, DAYS_EARLY);
+	return dueOn > date ? dueOn : undefined;
+}
 
 /**
  * A treatment's doses in a range, in order, as `{ treatment, date, time, extra, record }`.
@@ -14,8 +24,11 @@ export function dosesOf(treatment, records, range) {
 	const days = new Map();
 	const dayOf = (date) => days.get(date) ?? days.set(date, []).get(date);
 	// A coil has a date to be replaced by, and nothing to tick.
-	const due = isCoil(treatment) ? [] : dosesDue(treatment, range);
-	for (const { date, time } of due) dayOf(date).push({ treatment, date, time });
+	const due = isCoil(treatment) ? [] : eachDoseDue(treatment, range);
+	const hadEarly = records
+		.filter(({ extra, treatmentId }) => extra && treatmentId === treatment.id)
+		.map(({ date }) => broughtForwardFrom(treatment, date));
+	for (const { date, time } of due) if (!hadEarly.includes(date)) dayOf(date).push({ treatment, date, time });
 
 	const hers = records.filter(
 		({ treatmentId, date }) => treatmentId === treatment.id && date >= range.from && date <= range.to,

@@ -35,17 +35,20 @@ export function nextSite(treatment, records, date) {
 export const dosesOn = (treatments, records, date) =>
 	treatments.flatMap((treatment) => dosesOf(treatment, records, { from: date, to: date })).sort(byDueTime);
 
-/** Last night's dose until morning, and a patch or its like until she changes it or the next is due. */
+/** Last night's doses until morning, and a patch or its like until she changes it or the next is due. */
 function carriedOver(treatment, records, { today, time }) {
 	const doses = dosesOf(treatment, records, daysBehindDoses(today)).filter(
 		(dose) => !dose.extra && wasOffered(dose),
 	);
 	const last = doses.findLast(({ date }) => date < today);
 	if (!last) return [];
-	const isLastNight = time < NIGHT_ENDS && last.time >= EVENING && daysBetween(last.date, today) === 1;
+	const lastNight = doses.filter(
+		(dose) => time < NIGHT_ENDS && dose.time >= EVENING && daysBetween(dose.date, today) === 1,
+	);
+	if (lastNight.length > 0) return lastNight;
 	const isStillWorn = FORMS[medicineOf(treatment).form]?.lasts && last === doses.at(-1);
 	const isLate = !last.record || last.record.takenOn === today;
-	return isLastNight || (isStillWorn && isLate && isTakenOn(treatment, today)) ? [last] : [];
+	return isStillWorn && isLate && isTakenOn(treatment, today) ? [last] : [];
 }
 
 /** What Today lists at an HH:mm, a patch with its suggested `site`. A dose from an earlier day keeps its own date. */

@@ -1,4 +1,4 @@
-import { addDays, dateOfDay, dayNumber, daysBetween, monthOf, rangeOfMonth } from '../dates.js';
+import { addDays, dateOfDay, dayNumber, daysBetween, isDate, monthOf, rangeOfMonth } from '../dates.js';
 
 const wrapped = (number, length) => ((number % length) + length) % length;
 
@@ -51,7 +51,15 @@ export function* eachDoseDue(treatment, range) {
 }
 
 /** `{ date, time }` for each dose in a range of dates, in order. Times are on her own clock, wherever she is. */
-export const dosesDue = (treatment, range) => [...eachDoseDue(treatment, range)];
+export function dosesDue(treatment, range) {
+	if (!isDate(range?.from) || !isDate(range.to))
+		throw new RangeError('A range needs real dates for from and to, written YYYY-MM-DD.');
+	return [...eachDoseDue(treatment, range)];
+}
+
+/** The first date on which a dose is due, from a date through some `days` later. */
+export const nextDueOn = (treatment, from, days = 366) =>
+	eachDoseDue(treatment, { from, to: addDays(from, days) }).next().value?.date;
 
 /** The run of days on that holds a date, as `{ from, to }`, if the schedule goes on and off. */
 export function courseOn(schedule, date) {

@@ -1,5 +1,5 @@
 import { addDays, daysBetween } from '../dates.js';
-import { dosesOf } from './doses.js';
+import { dosesOf, doseTotals } from './doses.js';
 import { daysBehindDoses } from './dueToday.js';
 import { isOngoing } from './events.js';
 import { eachDoseDue } from './schedules.js';
@@ -44,16 +44,18 @@ function supplyOf(treatment, records, today) {
 	const balance = Math.round((count - used.length * perDose) * 100) / 100;
 	const left = Math.max(balance, 0);
 	const dosesLeft = Math.floor(Math.round((left / perDose) * 100) / 100);
-	const runsOutOn = firstDayWithout(treatment, records, dosesLeft, today);
+	// She may well have taken the doses that she did not tick, and must not run out because of it.
+	const { notRecorded } = doseTotals(treatment, records, { from: addDays(countedOn, 1), to: today }, today);
+	const runsOutOn = firstDayWithout(treatment, records, Math.max(dosesLeft - notRecorded, 0), today);
 	const reorderOn = runsOutOn && addDays(runsOutOn, -DAYS_TO_REORDER);
 	const isLow = reorderOn ? reorderOn <= today : !treatment.stopDate && dosesLeft <= FEW_DOSES;
-	return { treatment, left, dosesLeft, runsOutOn, reorderOn, isLow, mayBeRefilled: balance < 0 };
+	return { treatment, left, dosesLeft, notRecorded, runsOutOn, reorderOn, isLow, mayBeRefilled: balance < 0 };
 }
 
 /**
  * What is left of each treatment that she has counted: her count, less the doses taken since.
- * `mayBeRefilled` says that she has taken more than she had.
- * @returns {{ treatment: object, left: number, dosesLeft: number, runsOutOn?: string, reorderOn?: string, isLow: boolean, mayBeRefilled: boolean }[]}
+ * Its dates allow for those `notRecorded`. `mayBeRefilled` says that she has taken more than she had.
+ * @returns {{ treatment: object, left: number, dosesLeft: number, notRecorded: number, runsOutOn?: string, reorderOn?: string, isLow: boolean, mayBeRefilled: boolean }[]}
  */
 export const suppliesOf = (treatments, records, today) =>
 	treatments.filter((each) => isCounted(each, today)).map((each) => supplyOf(each, records, today));

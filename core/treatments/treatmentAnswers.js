@@ -1,5 +1,6 @@
 // A treatment as its form asks for it, and back again.
 import * as z from 'zod';
+import { addDays, daysBetween } from '../dates.js';
 import { scaleField } from '../schemas/fields.js';
 import { scheduleSchema } from '../schemas/schedule.js';
 import { checkTreatmentDates, newDoseField, treatmentSchema } from '../schemas/treatment.js';
@@ -52,7 +53,10 @@ export const isRoutineChanged = ({ routine }, saved, today) =>
 
 function newSchedules(answers, saved, today) {
 	if (isCoil(answers)) {
-		const { fittedOn } = coilDates({ ...answers, schedules: startingOn(saved, answers.startDate) }, today);
+		const { fittedOn } = coilDates(
+			{ ...answers, schedules: startingOn(saved, answers.startDate, today) },
+			today,
+		);
 		return answers.replaceOn ? [coilSchedule(fittedOn, answers.replaceOn)] : [];
 	}
 	if (!isRoutineChanged(answers, saved, today)) return [];
@@ -60,13 +64,20 @@ function newSchedules(answers, saved, today) {
 	return schedulesFor(answers.routine, routineStart(answers, saved), { isPack });
 }
 
-/** Its schedules once its start date is corrected, which moves the first of them. */
-function startingOn(saved, startDate) {
+/** Its schedules once its start date is corrected, which moves the first of them. Her routine stays as the form shows it. */
+function startingOn(saved, startDate, today) {
 	const [first] = saved?.schedules ?? [];
 	if (!first || startDate === saved.startDate) return saved?.schedules;
+	const { loadingDays } = routineOn(saved, first.from);
+	if (loadingDays > 0 && saved.scheduledOn === today && first.from === saved.startDate) {
+		const days = daysBetween(first.from, startDate);
+		return saved.schedules.map((schedule) => ({ ...schedule, from: addDays(schedule.from, days) }));
+	}
 	const moved =
 		saved.schedules.findLast(({ from }) => from <= startDate) ?? (first.from === saved.startDate && first);
 	const later = saved.schedules.filter((schedule) => schedule.from > startDate && schedule !== moved);
+	if (moved?.rhythm === 'every' && !isCoil(saved))
+		return [...schedulesFor(routineOn(saved, moved.from), startDate), ...later];
 	return moved ? [{ ...moved, from: startDate }, ...later] : later;
 }
 
@@ -87,7 +98,7 @@ export function routineFaults(answers, saved, today) {
 /** The fields that the answers give a treatment. Any that she left alone is as it was, or absent. */
 export function treatmentFrom(answers, saved, today) {
 	const added = newSchedules(answers, saved, today);
-	const kept = startingOn(saved, answers.startDate);
+	const kept = startingOn(saved, answers.startDate, today);
 	const given = OPTIONAL_FIELDS.filter((field) => answers[field] !== null);
 	return {
 		...Object.fromEntries([...OWN_FIELDS, ...given].map((field) => [field, answers[field]])),

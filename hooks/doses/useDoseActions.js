@@ -21,7 +21,7 @@ export function useDoseActions({ isFillingIn = false } = {}) {
 		take,
 		skip,
 		undo,
-		takeExtra: (treatment, date) => take(extraDose(treatment, date)),
+		takeExtra: (treatment, date) => extraDose(diary, treatment, date).then(take, showFailure),
 		setTime: (record, time) => retimeDose(diary, record, time).catch(showFailure),
 		setSite: (record, site) => diary.update('doses', record, { site }).catch(showFailure),
 	};

@@ -19,7 +19,7 @@ export const useChecks = (today) => useRule(checksAhead, today);
 /** Today's cautions, until she puts them away. They stay on Treatments. */
 export function useNewCautions(today) {
 	const cautions = useCautions(today);
-	const occasion = cautions.map(({ kind, treatment }) => kind + treatment.id).join();
+	const occasion = cautions.map(({ kind, treatment, since }) => [kind, treatment.id, since]).join();
 	const { isShown, dismiss } = useDismissal('treatmentCautions', occasion);
 	return cautions.length > 0 && isShown && { cautions, dismiss };
 }

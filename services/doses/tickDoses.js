@@ -18,13 +18,18 @@ const recordOf = (diary, { treatment, date, time, extra }, fields) => ({
 	...fields,
 });
 
-/** A dose outside any schedule, for this minute. */
-export const extraDose = (treatment, date) => ({
-	treatment,
-	...thisMinute(),
-	...(date && { date }),
-	extra: true,
-});
+/** A dose outside any schedule. Its time is its id, so a second within the minute takes the next free one. */
+export async function extraDose(diary, treatment, date = readClock().today) {
+	const { now, timeZone } = readClock();
+	const ids = (await diary.read('doses', { from: date, to: date })).map(({ id }) => id);
+	const choices = Array.from({ length: ids.length + 1 }, (_, minutes) => ({
+		treatment,
+		date,
+		time: localTime(now + minutes * 60_000, timeZone),
+		extra: true,
+	}));
+	return choices.find((dose) => !ids.includes(doseId(treatment.id, dose)));
+}
 
 /**
  * Records doses as taken now, or on their own day if she `isFillingIn`. Each may bring a `site`.

@@ -184,3 +184,44 @@ test('a dose ticked after midnight is last night’s, and she can skip, undo, sw
 	await tap(page, 'Delete treatment');
 	await eventually(async () => assert.deepEqual(await stored('doses'), []));
 });
+
+test('she logs two doses as needed, has an injection early, and is asked again when her coil comes out', async () => {
+	const treatments = [
+		aTreatment('Oestrogel', { kind: 'hormone' }),
+		aTreatment('Sumatriptan', { schedules: [{ from: MONDAY, rhythm: 'asNeeded', times: [] }] }),
+		aTreatment('Zoladex', {
+			schedules: [{ from: '2026-08-20', rhythm: 'every', length: 84, times: ['08:00'] }],
+		}),
+	];
+	const { page } = await openAt('2026-11-10T15:00:00Z', { treatments });
+	await tap(page, /^Put this away/);
+	for (const count of [0, 1]) {
+		await page.getByLabel('Log one: Sumatriptan').press('Enter');
+		await page.getByLabel('Undo: Sumatriptan').nth(count).waitFor();
+		await page.clock.runFor(1000);
+	}
+
+	await openTreatments(page);
+	await sees(page, 'Next due on Nov 12, 2026');
+	await tap(page, 'History: Zoladex');
+	await tap(page, 'I had the one for Nov 12 today');
+	await sees(page, '1 taken and 1 not recorded');
+	await inspect(page, 'injection-history');
+	await tap(page, 'Close');
+	await sees(page, 'Next due on Feb 4, 2027');
+
+	await tap(page, 'Add my progestogen');
+	await fill(page, 'Name', 'Mirena');
+	await sees(page, 'The day it was fitted');
+	await tap(page, 'Save');
+	await sees(page, 'By Nov 10, 2031');
+	await moveTo(page, '2026-11-11T15:00:00Z');
+	for (const name of ['Change: Mirena', 'A new coil', 'Save', 'History: Mirena']) await tap(page, name);
+	await sees(page, 'New coil fitted');
+	for (const name of ['Close', 'Change: Mirena', 'Stop', 'Save']) await tap(page, name);
+	await sees(page, 'Nov 10, 2026 to Nov 11, 2026');
+	await moveTo(page, '2026-11-12T15:00:00Z');
+	await tap(page, 'Today', 'tab');
+	await page.getByLabel(/^Put this away/).waitFor();
+	assert.equal(await page.getByLabel('Taken: Zoladex').count(), 0);
+});

@@ -7,7 +7,7 @@ import { changeSchema } from '../../schemas/treatmentChange.js';
 import { CATALOGUE, usualRhythmsOf } from '../catalogue.js';
 import { fieldsAfter } from '../changes.js';
 import { doseOn } from '../events.js';
-import { progestogenCourses } from '../hormones.js';
+import { coilDates, progestogenCourses } from '../hormones.js';
 import { regimensOf } from '../regimens.js';
 import { dosesDue } from '../schedules.js';
 import { symptomRows, timelineRange, treatmentRows } from '../timeline.js';
@@ -81,6 +81,30 @@ test('a treatment from 1.0.0 saves unchanged, and a schedule given to it starts 
 test('correcting the start date moves the first schedule with it', () => {
 	for (const startDate of ['2026-10-20', '2026-11-05'])
 		assert.equal(datesOf(throughTheForm(scheduled('Gel'), { startDate }))[0], startDate);
+});
+
+test('correcting the start date leaves a ring’s days, and the length of a new daily start, as the form shows them', () => {
+	const ring = scheduled('Estring', { rhythm: 'every', length: 90 });
+	assert.deepEqual(datesOf(throughTheForm(ring, { startDate: '2025-01-15' })), datesOf(ring));
+	const routine = { rhythm: 'weekdays', weekdays: [1, 4], loadingDays: 14 };
+	const inserts = throughTheForm(undefined, { name: 'Vagifem', kind: 'hormone', routine });
+	assert.deepEqual(
+		throughTheForm(inserts, { startDate: '2026-11-01' }).schedules.map(({ from }) => from),
+		['2026-11-01', '2026-11-15'],
+	);
+});
+
+test('a new coil is given as long as the old one, and five years at most', () => {
+	const nextAfter = (replaceOn) => {
+		const coil = throughTheForm(undefined, {
+			name: 'Coil',
+			kind: 'other',
+			startDate: '2023-11-10',
+			replaceOn,
+		});
+		return coilDates({ ...coil, ...fieldsAfter(coil, { type: 'refit', date: TODAY }) }, TODAY).replaceOn;
+	};
+	assert.deepEqual([TODAY, '2033-11-10'].map(nextAfter), ['2029-11-10', '2031-11-10']);
 });
 
 test('a coil takes its replacement date, which must follow its fitting', () => {

@@ -24,6 +24,29 @@ test('the 10th’s 23:00 dose, ticked at 00:20, belongs to the 10th, and the 11t
 	assert.deepEqual(shownAt('2026-11-11 08:00', late), ['11-11 due']);
 });
 
+test('each of last night’s doses waits until morning', () => {
+	const thrice = scheduled('Gabapentin', { times: ['08:00', '20:00', '23:00'] });
+	const carried = listAt('2026-11-11 00:20', thrice).filter(({ date }) => date === '2026-11-10');
+	assert.deepEqual(
+		carried.map(({ time }) => time),
+		['20:00', '23:00'],
+	);
+});
+
+test('an injection had a few days early is not due again, and a patch that came off moves nothing', () => {
+	const injection = scheduled('Zoladex', { rhythm: 'every', length: 28 });
+	const after = (date) => shownAt('2026-11-29 12:00', injection, [ticked(injection, date, { extra: true })]);
+	assert.deepEqual([after('2026-11-26'), after('2026-11-16')], [[], ['11-29 due']]);
+	assert.deepEqual(shownAt('2026-11-12 09:00', PATCH, [ticked(PATCH, '2026-11-11', { extra: true })]), [
+		'11-12 due',
+	]);
+});
+
+test('a range that is not two real dates is refused', () => {
+	for (const range of [undefined, { from: '2026-11-01' }, { from: '2026-11-1', to: '2026-11-30' }])
+		assert.throws(() => dosesDue(PATCH, range), /real dates/);
+});
+
 test('nothing is due or unrecorded before a schedule starts, or before she set it up', () => {
 	const nextWeek = scheduled('Gel', { from: '2026-11-17' });
 	const range = { from: '2026-11-01', to: '2026-11-10' };
@@ -107,6 +130,15 @@ const counted = (treatment, count, perDose = 1) => ({
 test('a supply lasts through days off, and is to be reordered ten days before it ends', () => {
 	const [{ runsOutOn, reorderOn, isLow }] = suppliesOf([counted(CAPSULES, 12, 2)], [], '2026-11-10');
 	assert.deepEqual([runsOutOn, reorderOn, isLow], ['2026-11-30', '2026-11-20', false]);
+});
+
+test('she is told to reorder in time though she has stopped ticking', () => {
+	const [{ left, notRecorded, runsOutOn, isLow }] = suppliesOf(
+		[counted(scheduled('Femoston'), 28)],
+		[],
+		'2026-12-01',
+	);
+	assert.deepEqual([left, notRecorded, runsOutOn, isLow], [28, 20, '2026-12-09', true]);
 });
 
 test('a skipped dose, and one filled in from before the count, leave the supply alone', () => {
