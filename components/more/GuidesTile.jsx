@@ -8,7 +8,7 @@ export default function GuidesTile() {
 			title="Guides"
 			status={`${GUIDES.length} ways to settle`}
 			detail="Heat, worry, sleep"
-			tone="mood"
+			tone="primary"
 			art="boat"
 			onPress={() => router.navigate('/more/guides')}
 		/>

@@ -5,6 +5,7 @@ import { LESSONS } from '@evenkeel/core/course/outline';
 import { PLAN_PARTS } from '@evenkeel/core/course/planParts';
 import { addDays } from '@evenkeel/core/dates';
 import { SCRIPTS } from '@evenkeel/core/guides/scripts';
+import { savedNoteOf } from '@evenkeel/core/sync/notes';
 import { clockFrom, sees, startApp, tap } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
 import { inspect } from '../support/inspect.js';
@@ -123,4 +124,31 @@ test('she starts in week 3, her place and words survive a restart, and words of 
 		]);
 		assert.deepEqual(savedNotes, []);
 	});
+});
+
+test('words from another device wait on the course’s page, and a lesson that has not downloaded says so', async () => {
+	const { page, her } = await app.openDiary(
+		{
+			courseAnswers: [{ id: 'worry', text: 'Mum', updatedAt: TIME }],
+			savedNotes: [
+				{ ...savedNoteOf('The mortgage', { date: '2026-11-10', answerId: 'worry' }), updatedAt: TIME },
+			],
+		},
+		{ time: TIME },
+	);
+	await tap(page, 'More', 'tab');
+	await tap(page, /^Your course/);
+	await sees(page, 'You also wrote');
+	await inspect(page, 'course-two-places');
+	await tap(page, 'Add to my answer');
+	await eventually(async () =>
+		assert.equal((await her.download()).courseAnswers[0].text, 'Mum\n\nThe mortgage'),
+	);
+
+	await page.context().setOffline(true);
+	await tap(page, 'Open the first lesson');
+	await sees(page, 'This has not finished downloading');
+	await page.context().setOffline(false);
+	await tap(page, 'Try again');
+	await sees(page, 'A touchy thermostat');
 });

@@ -77,6 +77,8 @@ test('she accepts the night screen, counts across midnight with no glare, and th
 	await sees(page, 'Overnight you logged 3 hot flashes and trouble sleeping.');
 	await tap(page, 'More times woken');
 	await tap(page, 'Poor', 'radio');
+	await tap(page, 'Next');
+	await tap(page, 'Okay', 'radio');
 	await tap(page, 'Save and close');
 	await eventually(async () => assert.equal((await her.download()).checkIns[0].timesWoken, 4));
 });
