@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { after, afterEach } from 'node:test';
 import { WEB_ROOT } from '../../dev/web-build.js';
 import { startBackend } from './backend.js';
+import { keyOf, onStorage } from './browserStorage.js';
 import { launchChromium } from './chromium.js';
+import { eventually } from './eventually.js';
 import { afterOnboarding } from './records.js';
 
 // A service worker would answer requests before `page.route` could.
@@ -46,6 +48,19 @@ export async function signIn(backend, page, email) {
 	await tap(page, 'Sign in');
 }
 
+/** Waits until a new phone has stored the last page of her diary, and has drawn Today from it. */
+async function diaryArrives(page, her) {
+	await page.getByRole('tab', { name: 'Today' }).waitFor();
+	const placeholders = page
+		.getByText('Your diary is on its way')
+		.or(page.getByLabel('Loading', { exact: true }));
+	await eventually(async () => {
+		const progress = await onStorage(page, 'get', keyOf(her, 'progress'));
+		assert.ok(JSON.parse(progress ?? '{}').hasHistory, 'The first sync did not finish');
+		assert.equal(await placeholders.count(), 0, 'Today is still loading');
+	});
+}
+
 /** The built app, the real server and Chromium, for one test file. A console error fails the test that caused it. */
 export async function startApp(serverOptions) {
 	const [backend, browser] = await Promise.all([
@@ -84,9 +99,8 @@ export async function startApp(serverOptions) {
 		await her.upload(afterOnboarding(user));
 		await her.upload(diary);
 		const page = await openPhone(phoneOptions);
-		const firstPull = page.waitForEvent('requestfinished', (request) => request.url().includes('/sync'));
 		await signInOn(page, her.email);
-		await Promise.all([firstPull, page.getByRole('tab', { name: 'Today' }).waitFor()]);
+		await diaryArrives(page, her);
 		return { page, her };
 	}
 
