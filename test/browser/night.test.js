@@ -79,7 +79,7 @@ test('she accepts the night screen, counts across midnight with no glare, and th
 	await tap(page, 'Poor', 'radio');
 	await tap(page, 'Next');
 	await tap(page, 'Okay', 'radio');
-	await tap(page, 'Save and close');
+	for (const name of ['Next', 'Save']) await tap(page, name);
 	await eventually(async () => assert.equal((await her.download()).checkIns[0].timesWoken, 4));
 });
 
