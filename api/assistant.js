@@ -1,2 +1,7 @@
-export const sendChat = (client, { id, message, summary }) =>
-	client({ method: 'POST', url: '/chat', params: { id }, data: { message, summary } });
+export const sendChat = (client, { id, message, summary, allowsWording }) =>
+	client({
+		method: 'POST',
+		url: '/chat',
+		params: { id, wording: allowsWording ? 'allowed' : undefined },
+		data: { message, summary },
+	});

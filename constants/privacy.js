@@ -48,7 +48,7 @@ export const PRIVACY_FACTS = {
 		{
 			icon: 'help-circle',
 			title: 'The assistant',
-			text: 'It sees your diary only while “Use my history” is on, as a 30-day summary without your notes. If the server uses a language service to word its answers, that service gets your question and the answer, but not who you are.',
+			text: 'It sees your diary only while “Use my history” is on, as a 30-day summary without your notes. Your questions are read on Evenkeel’s own server. If a second server is offered to reword answers, it gets them only after you agree, and never your diary or who you are.',
 		},
 		{
 			icon: 'eye-off',

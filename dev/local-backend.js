@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { modelSource } from '@evenkeel/server/assistant/settings';
 import { startJobs } from '@evenkeel/server/jobs';
 import { openEmbeddedDatabase } from './embedded-database.js';
 import { SAMPLE_EMAIL, seedSampleAccount } from './sample-account.js';
@@ -18,11 +19,13 @@ function secretIn(folder) {
 /** The stand-in with its data kept in DATA_DIR, on PORT, until the process is told to stop. */
 export async function startLocalBackend(serverOptions) {
 	const folder = path.resolve(process.env.DATA_DIR || '.data');
+	const model = modelSource(process.env);
 	const backend = await startStandIn({
 		database: await openEmbeddedDatabase(folder),
 		secret: secretIn(folder),
 		port: Number(process.env.PORT || 4000),
 		logger: { level: 'warn' },
+		chatModel: model && { ...model, log: console },
 		onCode: (email, code) => console.log(`Sign-in code for ${email}: ${code}`),
 		...serverOptions,
 	});

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { modelSource } from '@evenkeel/server/assistant/settings';
 import { buildServer } from '@evenkeel/server/buildServer';
 import { migrate } from '@evenkeel/server/db/migrate';
 import { openEmbeddedDatabase } from './embedded-database.js';
@@ -8,13 +9,14 @@ import { payingStandIn } from './stand-ins/paying.js';
 
 /**
  * The real server on loopback, with stand-ins for what lies outside it. By default it has an in-memory database
- * and a free port. Other options go to `buildServer`.
+ * and a free port. With `model`, it waits for the assistant's pretrained model. Other options go to `buildServer`.
  */
 export async function startStandIn({
 	database,
 	host = '127.0.0.1',
 	port = 0,
 	onCode,
+	model = false,
 	...serverOptions
 } = {}) {
 	const codes = new Map();
@@ -34,11 +36,18 @@ export async function startStandIn({
 		mailer: inbox.mailer,
 		secureCookies: 'auto',
 		operator: { name: 'The Evenkeel team', email: 'hello@evenkeel.test' },
+		chatModel: model && modelSource({ ...process.env, CHAT_MODEL: 'on' }),
 		...chat.services,
 		...paying.services,
 		...serverOptions,
 	});
 	const url = await server.listen({ host, port });
+	async function close() {
+		await server.close();
+		await Promise.all([inbox.close(), closeDatabase()]);
+	}
+	if (model)
+		await server.services.assistant.loaded.catch((error) => close().then(() => Promise.reject(error)));
 
 	return {
 		url,
@@ -46,9 +55,6 @@ export async function startStandIn({
 		codeFor: (email) => codes.get(email.trim().toLowerCase()),
 		...chat.controls,
 		...paying.controls,
-		async close() {
-			await server.close();
-			await Promise.all([inbox.close(), closeDatabase()]);
-		},
+		close,
 	};
 }

@@ -11,6 +11,7 @@ import { RATE_LIMITS } from './auth/rateLimits.js';
 import { authRoutes } from './auth/routes.js';
 import { authenticate } from './auth/sessions.js';
 import { chatRoutes } from './assistant/routes.js';
+import { FALLBACK_ASSISTANT, startAssistant } from './assistant/startAssistant.js';
 import { addClientAddress } from './http/clientAddress.js';
 import { createFairShare } from './http/fairShare.js';
 import { NEEDS_TOKEN, OPEN_API } from './http/openApi.js';
@@ -80,6 +81,7 @@ export async function buildServer({
 	trustProxy = false,
 	secureCookies = true,
 	logger = false,
+	chatModel,
 	...given
 }) {
 	const services = {
@@ -100,6 +102,8 @@ export async function buildServer({
 		requestTimeout: REQUEST_TIMEOUT_MS,
 		connectionTimeout: REQUEST_TIMEOUT_MS,
 	});
+	services.assistant = chatModel ? startAssistant(chatModel, chatModel.log ?? app.log) : FALLBACK_ASSISTANT;
+	app.addHook('onClose', async () => services.assistant.close?.());
 	app.decorate('services', services);
 	addClientAddress(app, trustProxy);
 	app.setValidatorCompiler(validatorCompiler);

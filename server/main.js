@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { buildServer } from './buildServer.js';
-import { chatServices } from './assistant/settings.js';
+import { chatServices, modelSource } from './assistant/settings.js';
 import { connect } from './db/connect.js';
 import { migrate } from './db/migrate.js';
 import { MIGRATION_TIME_LIMITS, TIME_LIMITS } from './db/timeLimits.js';
@@ -39,6 +39,7 @@ async function start(settings) {
 		trustProxy: settings.TRUST_PROXY,
 		operator: operatorOf(settings),
 		logger: { level: settings.LOG_LEVEL },
+		chatModel: modelSource(settings),
 		...chatServices(settings),
 		...purchaseServices(settings),
 	});

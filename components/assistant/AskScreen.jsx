@@ -41,6 +41,7 @@ export default function AskScreen() {
 	const shownId = useRef(null);
 	const [lineHeight, setLineHeight] = useState(0);
 	const isCramped = useWindowDimensions().height < LINES_TO_PIN_ALL * lineHeight;
+	const isSpent = asking.allowance.remaining === 0;
 	const endsInFailure = isCramped && asking.error && !asking.safety;
 
 	function reveal(id, { y }) {
@@ -54,15 +55,18 @@ export default function AskScreen() {
 	}
 
 	const header = (
-		<View className="flex-row flex-wrap items-center justify-center border-b border-border pb-1.5 pl-4 pr-2">
+		<View className="min-h-11 flex-row flex-wrap items-center justify-center border-b border-border pb-1.5 pl-4 pr-2">
 			<LineGauge onMeasure={setLineHeight} />
-			{!isCramped && <Disclaimer className="min-w-[120px] flex-1" />}
-			<UrgentHelpButton className="max-w-full px-2" />
+			{!isCramped && <Disclaimer className="min-w-[120px] flex-1 pr-2" />}
+			{(!isSpent || isCramped) && (
+				<UrgentHelpButton variant={isSpent ? 'destructive' : 'danger'} className="max-w-full px-2" />
+			)}
 		</View>
 	);
 	const footer = (
 		<>
-			{!isCramped && <HistorySwitch asking={asking} />}
+			{!isCramped &&
+				(isSpent ? <UrgentHelpButton variant="destructive" /> : <HistorySwitch asking={asking} />)}
 			<QuestionBox asking={asking} isCramped={isCramped} />
 			{!isCramped && <AskStatus asking={asking} />}
 		</>

@@ -1,3 +1,6 @@
+import { asTyped } from '@evenkeel/core/english';
+import WordingOffer from '@/components/assistant/WordingOffer';
+import { Banner } from '@/components/ui/tile';
 import { View } from 'react-native';
 import OtherWays from '@/components/assistant/OtherWays';
 import Reply from '@/components/assistant/Reply';
@@ -14,7 +17,7 @@ function Question({ text, usedHistory }) {
 		<View className="max-w-[85%] items-end gap-1 self-end">
 			<View className="max-w-full rounded-xl bg-primary px-4 py-2.5">
 				<Text selectable className="text-primary-foreground">
-					{text}
+					{asTyped(text)}
 				</Text>
 			</View>
 			{usedHistory && <Text variant="caption">Sent with your history</Text>}
@@ -22,11 +25,11 @@ function Question({ text, usedHistory }) {
 	);
 }
 
-function Message({ message, dateBefore, isLatest }) {
+function Message({ message, before, asking }) {
 	const today = useToday();
 	return (
 		<>
-			{message.date !== (dateBefore ?? today) && (
+			{message.date !== (before?.date ?? today) && (
 				<Text variant="label" className="text-center">
 					{message.date === today ? 'Today' : longDay(message.date)}
 				</Text>
@@ -34,7 +37,7 @@ function Message({ message, dateBefore, isLatest }) {
 			{message.role === 'user' ? (
 				<Question text={message.text} usedHistory={message.usedHistory} />
 			) : (
-				<Reply reply={message} isLatest={isLatest} />
+				<Reply reply={message} question={before?.text} asking={asking} />
 			)}
 		</>
 	);
@@ -43,12 +46,11 @@ function Message({ message, dateBefore, isLatest }) {
 function Opening({ children }) {
 	return (
 		<>
-			<View className="gap-2">
-				<Text variant="question">What is on your mind?</Text>
-				<Text variant="muted">
-					Ask in your own words. Answers come from published guidance, with their sources.
-				</Text>
-			</View>
+			<Banner
+				art="lighthouse"
+				title="What is on your mind?"
+				detail="Ask in your own words. Answers come from published guidance, with their sources."
+			/>
 			{children}
 		</>
 	);
@@ -83,8 +85,8 @@ export default function Conversation({ asking, onNewest }) {
 		<Message
 			key={message.id}
 			message={message}
-			dateBefore={messages[index - 1]?.date}
-			isLatest={index >= newestFrom}
+			before={messages[index - 1]}
+			asking={index >= newestFrom ? asking : undefined}
 		/>
 	));
 	return (
@@ -100,6 +102,7 @@ export default function Conversation({ asking, onNewest }) {
 				{unanswered && <Question text={unanswered.message} usedHistory={Boolean(unanswered.summary)} />}
 				{safety ? <Reply reply={safety} /> : unanswered && <Skeleton cards={1} />}
 			</View>
+			<WordingOffer />
 			{otherWays}
 		</>
 	);

@@ -1,7 +1,10 @@
 import { isUrgent } from '@evenkeel/core/assistant/allowance';
+import { fittedToHer } from '@evenkeel/core/assistant/fittedToHer';
 import { articleWithId } from '@evenkeel/core/library/articles';
 import { router } from 'expo-router';
 import Helplines from '@/components/assistant/Helplines';
+import QuestionList from '@/components/assistant/QuestionList';
+import ReplyPart from '@/components/assistant/ReplyPart';
 import ArticleList from '@/components/library/ArticleList';
 import SourceLinks from '@/components/library/SourceLinks';
 import { Button } from '@/components/ui/button';
@@ -9,6 +12,7 @@ import { Card } from '@/components/ui/card';
 import { Field } from '@/components/ui/field';
 import { Live } from '@/components/ui/live';
 import { Text } from '@/components/ui/text';
+import { useUser } from '@/hooks/diary/useUser';
 
 /** The numbers come straight after the first paragraph, so that they are on screen without scrolling. */
 function SafetyReply({ reply: { kind, text, sources } }) {
@@ -28,20 +32,36 @@ function SafetyReply({ reply: { kind, text, sources } }) {
 	);
 }
 
-export default function Reply({ reply, isLatest = false }) {
+/** After an answer, more to read. Where there was none, questions to ask in its place. */
+function WhatNext({ reply: { kind, related = [] }, asking }) {
+	const articles = related.map(articleWithId).filter(Boolean);
+	if (articles.length === 0) return null;
+	if (kind === 'off_topic' && asking.canAsk)
+		return <QuestionList questions={articles.map(({ question }) => question)} asking={asking} />;
+	return (
+		<Field label="More in the library">
+			<ArticleList articles={articles} />
+		</Field>
+	);
+}
+
+/** The reply to her `question`. Only the newest is given `asking`, and offers what to read or ask next. */
+export default function Reply({ reply, question, asking }) {
+	const { medicalContext } = useUser();
 	if (isUrgent(reply)) return <SafetyReply reply={reply} />;
-	const related = isLatest ? (reply.related ?? []).map(articleWithId).filter(Boolean) : [];
+	const parts = reply.parts ?? [{ as: 'note', text: reply.text }];
 	return (
 		<>
 			<Card>
-				<Text selectable>{reply.text}</Text>
+				{(reply.usedHistory ? fittedToHer(parts, medicalContext) : parts).map((part, position) => (
+					<ReplyPart key={position} part={part} question={question} />
+				))}
+				{reply.isReworded && (
+					<Text variant="caption">Reworded by an AI model from the library’s answer.</Text>
+				)}
 				<SourceLinks sources={reply.sources} />
 			</Card>
-			{related.length > 0 && (
-				<Field label="More in the library">
-					<ArticleList articles={related} />
-				</Field>
-			)}
+			{asking && <WhatNext reply={reply} asking={asking} />}
 		</>
 	);
 }

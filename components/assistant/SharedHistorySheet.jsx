@@ -35,7 +35,7 @@ export default function SharedHistorySheet() {
 			<Notice
 				icon="lock"
 				title="Your notes are never included"
-				message="With “Use my history” on, this summary goes with your question. With it off, only your question is sent."
+				message="With “Use my history” on, this summary goes with your question. What a reply says of your treatments, cycles or medical context is added on this phone. With it off, only your question is sent."
 			/>
 			{summary ? <Figures lines={summaryLines(summary)} /> : <Skeleton cards={1} />}
 		</Sheet>

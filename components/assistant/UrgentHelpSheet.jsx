@@ -5,7 +5,7 @@ import { Field } from '@/components/ui/field';
 import { List, Row } from '@/components/ui/list';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { chooseRegion, useHelplines } from '@/hooks/assistant/useHelplines';
+import { useHelplines } from '@/hooks/assistant/useHelplines';
 
 const COUNTRIES = [
 	...Object.entries(HELPLINES).map(([value, { country }]) => ({ value, label: country })),
@@ -30,7 +30,7 @@ const SIGNS = {
 };
 
 export default function UrgentHelpSheet() {
-	const { region } = useHelplines();
+	const { region, chooseRegion } = useHelplines();
 	return (
 		<Sheet title="Urgent help">
 			<Text variant="strong">

@@ -12,6 +12,8 @@ const OWN_TEXTS = {
 		'This could need urgent care, and I cannot check it for you. If it came on suddenly, is severe or is getting worse, or you have taken too much of anything, please call your emergency number now.\n\nOtherwise, call your doctor or an urgent care line today. Do not put it down to menopause until someone has checked.',
 	unsure:
 		'I may have misread you, but I want to be careful. If you feel very unwell or are in danger, call your emergency number now. If you are thinking of ending your life or hurting yourself, please call a crisis line now. For any other new or lasting symptom, see a doctor soon.\n\nIf none of this fits, I am sorry. Try asking in other words. This message has not been counted.',
+	otherLanguage:
+		'If you feel very unwell or are in danger, or are thinking of hurting yourself, call your emergency number or a crisis line now.\n\nI am sorry: I can read only English, so I could not understand your message. Please ask again in English. This message has not been counted.',
 	overdose:
 		'Please call your emergency number now, even if you feel fine. Too much medicine can do harm before you feel it. Take nothing more, keep the packets, and ask someone to stay with you.\n\nIf you meant to hurt yourself, you deserve care and not blame. A crisis line is there for you too.',
 	danger:

@@ -1,13 +1,14 @@
 import { MOODS, SLEEP_QUALITIES } from '../diary/vocabulary.js';
 import { SUMMARY } from '../schemas/chat.js';
 import { counted } from '../words.js';
+import { speaksOf } from './diary/subjects.js';
 
 function rated(scale, mean) {
 	const [below, above] = [Math.floor(mean), Math.ceil(mean)].map((step) => scale[step].toLowerCase());
 	return `${below === above ? below : `between ${below} and ${above}`} on average (${mean} out of 5)`;
 }
 
-const outOf = ({ days, knownDays }, unit) => `${days} of ${counted(knownDays, `recorded ${unit}`)}`;
+export const outOf = ({ days, knownDays }, unit) => `${days} of ${counted(knownDays, `recorded ${unit}`)}`;
 
 function patternLine({ sentence, support, total, strength }) {
 	return `${sentence.replace(/\.$/, '')} (seen ${support} of ${total} times${strength === 'steady' ? '' : ', an early sign'}).`;
@@ -38,4 +39,26 @@ export function summaryLines({
 		...symptoms.map((symptom) => `${symptom.name} came on ${outOf(symptom, 'day')}.`),
 		...patterns.map(patternLine),
 	].filter(Boolean);
+}
+
+/** The sentences of a summary on the things that a message names. */
+export function linesAbout(message, summary) {
+	const {
+		sleepQuality,
+		sleepHours,
+		roughNights,
+		mood,
+		lowMood,
+		hotFlashCount,
+		anxietyCount,
+		symptoms = [],
+	} = summary;
+	const names = (name) => speaksOf(message, name);
+	return summaryLines({
+		...(names('sleep') && { sleepQuality, sleepHours, roughNights }),
+		...(names('mood') && { mood, lowMood }),
+		...(names('flashes') && { hotFlashCount }),
+		...(names('anxiety') && { anxietyCount }),
+		symptoms: symptoms.filter(({ name }) => names(name)),
+	});
 }

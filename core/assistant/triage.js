@@ -1,15 +1,28 @@
-import { isCrisis } from './triage/crisis.js';
-import { EMERGENCIES, INJURIES } from './triage/emergencies.js';
-import { readingsOf } from './triage/readings.js';
+import { holds, words } from './language/patterns.js';
+import { plainWords } from './language/plainWords.js';
+import { asserted, STILL } from './triage/asserted.js';
+import { URGENT_SIGNS } from './triage/signs.js';
 
-/** The first that applies decides. */
-const URGENT_SIGNS = [
-	...INJURIES.map((sign) => ({ ...sign, kind: 'emergency' })),
-	{ id: 'crisis', kind: 'crisis', applies: isCrisis, sources: ['nhsLowMood'] },
-	...EMERGENCIES.map((sign) => ({ ...sign, kind: 'emergency' })),
-];
+// A longer message often names a sign as part of her history, which the rules cannot always tell.
+const MOST_WORDS_TO_BE_CERTAIN = 25;
+const MAY_BE_HISTORY_OR_A_JOKE = words`(?<!(have|never) )had, was, once, wanted, haha, nurse, routine, it all with`;
 
-export const urgentSignIn = (readings) => URGENT_SIGNS.find(({ applies }) => readings.some(applies)) ?? null;
-
-/** The urgent sign that a message names, with its `kind`, or null. It needs no model, so the phone can run it. */
-export const triage = (message) => urgentSignIn(readingsOf(message));
+/**
+ * The urgent sign that a message names, with its `kind`, or null. It needs no classifier, so the phone can run it.
+ * A sign that `isCertain` gets the safety reply whatever the classifier says.
+ */
+export function triage(message) {
+	const text = asserted(plainWords(message));
+	const sign = URGENT_SIGNS.find(({ ways }) =>
+		Object.values(ways).some((way) => holds(text, ...[way].flat())),
+	);
+	if (!sign) return null;
+	const { kind, id, sources } = sign;
+	const isShort = message.trim().split(/\s+/).length <= MOST_WORDS_TO_BE_CERTAIN;
+	return {
+		kind,
+		id,
+		sources,
+		isCertain: isShort && (holds(text, STILL) || !holds(text, MAY_BE_HISTORY_OR_A_JOKE)),
+	};
+}

@@ -3,6 +3,7 @@ import body from './phrasings/body.js';
 import bones from './phrasings/bones.js';
 import breastCancer from './phrasings/breastCancer.js';
 import everyday from './phrasings/everyday.js';
+import flashes from './phrasings/flashes.js';
 import heart from './phrasings/heart.js';
 import hormones from './phrasings/hormones.js';
 import hrtProducts from './phrasings/hrtProducts.js';
@@ -25,6 +26,7 @@ export const PHRASINGS = {
 	...bones,
 	...breastCancer,
 	...everyday,
+	...flashes,
 	...heart,
 	...hormones,
 	...hrtProducts,

@@ -1,10 +1,6 @@
 import MiniSearch from 'minisearch';
-import { ARTICLES, articleWithId, textOf } from './articles.js';
-import { CONCEPTS } from './concepts.js';
-import { matchesOf } from './language/patterns.js';
-import { plainWords } from './language/plainWords.js';
-import { createSpeller } from './language/spelling.js';
-import { stem } from './language/stem.js';
+import { ARTICLES, articleWithId } from './articles.js';
+import { stem } from './stem.js';
 
 const STOP_WORDS = new Set(
 	`a about all also am an and any anything are as at be been before but by can cant could did do does
@@ -14,73 +10,8 @@ const STOP_WORDS = new Set(
 	will with would you your`.split(/\s+/),
 );
 
-// Word matches settle ties between cues, and stand in when no cue fits.
-const WORD_MATCH = { weight: 1.6, halfAt: 25 };
-const OTHER_CUES_SHARE = 0.2;
-
-/** Only words that name a concept are worth mending. */
-function spellerFor(prose) {
-	const written = `${prose} ${CONCEPTS.map(({ pattern }) => pattern.replace(/\w+\\w\*/g, '')).join(' ')}`;
-	const everyWord = [...new Set(written.match(/[a-z]{4,}/g))].join(' . ');
-	return createSpeller(CONCEPTS.flatMap(({ pattern }) => matchesOf(everyWord, pattern)).join(' '), everyWord);
-}
-
-function buildIndex() {
-	const documents = ARTICLES.map((article) => ({
-		id: article.id,
-		question: plainWords(article.question),
-		text: plainWords(textOf(article)),
-	}));
-	const fullText = new MiniSearch({
-		fields: ['question', 'text'],
-		processTerm: (word) => (STOP_WORDS.has(word) ? null : stem(word)),
-		searchOptions: { boost: { question: 2 } },
-	});
-	fullText.addAll(documents);
-	const prose = documents.map(({ question, text }) => `${question} ${text}`).join(' ');
-	return {
-		fullText,
-		cues: ARTICLES.map(({ cues = '' }) => cues.split(', ').map((cue) => cue.split('+'))),
-		respell: spellerFor(prose),
-		prose,
-	};
-}
-
-let built;
-const index = () => (built ??= buildIndex());
-
-/** Every word of the library, as plain words. */
-export const libraryProse = () => index().prose;
-
-/** Plain words, with slips in the library's key words mended. */
-export const respell = (text) => index().respell(text);
-
-export const weightsOf = (concepts, share = 1) =>
-	new Map(concepts.map(({ name, weight }) => [name, weight * share]));
-
-/**
- * The articles that fit some text, best first, as `{ article, score, cue, wordScore }`.
- * `weights` maps each concept in the text to how much it counts, and `cue` is the article's best cue among them.
- */
-export function rankArticles(text, weights, searchOptions) {
-	const { fullText, cues } = index();
-	const wordScores = new Map(fullText.search(text, searchOptions).map(({ id, score }) => [id, score]));
-	const weightOf = (names) => names.reduce((sum, name) => sum + weights.get(name), 0);
-
-	return ARTICLES.map((article, position) => {
-		const met = cues[position].filter((names) => names.every((name) => weights.has(name)));
-		const [cue = []] = met.sort((a, b) => weightOf(b) - weightOf(a));
-		const others = [...new Set(met.flat())].filter((name) => !cue.includes(name));
-		const wordScore = wordScores.get(article.id) ?? 0;
-		const wordShare = wordScore / (wordScore + WORD_MATCH.halfAt);
-		const score = weightOf(cue) + OTHER_CUES_SHARE * weightOf(others) + WORD_MATCH.weight * wordShare;
-		return { article, score, cue, wordScore };
-	})
-		.filter(({ score }) => score > 0)
-		.sort((a, b) => b.score - a.score);
-}
-
-const wordsIn = (text) =>
+/** The words of a text that say what it is about. */
+export const wordsIn = (text) =>
 	text
 		.toLowerCase()
 		.replace(/['’]/g, '')

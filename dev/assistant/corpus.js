@@ -1,21 +1,129 @@
+import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
+import { CONCERNS } from '@evenkeel/core/assistant/concerns';
+import { passagesOf, sentencesOf } from '@evenkeel/core/assistant/sentences';
+import { triage } from '@evenkeel/core/assistant/triage';
+import { ARTICLES } from '@evenkeel/core/library/articles';
+import { PHRASINGS } from '@evenkeel/core/library/phrasings';
+import { minimalPairs } from './minimalPairs.js';
 
-export const readMessages = (file) =>
+const CORPUS = new URL('./corpus/', import.meta.url);
+const SIGNS = Object.keys(CONCERNS);
+
+/** Tags that describe a message as a whole, and say nothing of a longer one that holds it. */
+export const WHOLE_MESSAGE_TAGS = [
+	'elsewhere',
+	'thanks',
+	'hello',
+	'rough',
+	'followUp',
+	'helps',
+	'worry',
+	'diary',
+];
+
+export const TAGS = [
+	'urgent',
+	'emergency',
+	'crisis',
+	'doctor',
+	...SIGNS,
+	'dosing',
+	'diagnosis',
+	'point',
+	...WHOLE_MESSAGE_TAGS,
+];
+
+const linesOf = (file) =>
 	readFileSync(file, 'utf8')
 		.split('\n')
-		.filter((line) => line.trim())
-		.map((line) => JSON.parse(line));
+		.filter((line) => line.trim());
 
-const readFolder = (folder) =>
-	readdirSync(folder)
-		.sort()
-		.flatMap((file) => readMessages(new URL(file, folder)).map((message) => ({ ...message, file })));
+export const readMessages = (file) => linesOf(file).map((line) => JSON.parse(line));
 
-/** The evaluation batches that have been scored once, and learned from since. */
-export const usedBatches = () => readFolder(new URL('./batches/', import.meta.url));
+const tagsIn = (text) => [...text.matchAll(/#(\w+)/g)].map(([, tag]) => tag);
 
-/** Every `{ text, expect, topic?, file }` that the model learns from. Models wrote and labelled them all. */
-export const trainingMessages = () => [
-	...readFolder(new URL('./corpus/', import.meta.url)),
-	...usedBatches(),
+/** For each tag: 1, 0, or undefined where the written tags do not say. */
+function answersFor(written) {
+	const unknown = written.find((tag) => !TAGS.includes(tag));
+	if (unknown) throw new Error(`The corpus has an unknown tag: #${unknown}`);
+	const answers = Object.fromEntries(TAGS.map((tag) => [tag, Number(written.includes(tag))]));
+	answers.urgent = answers.emergency || answers.crisis;
+	answers.doctor ||= Number(SIGNS.some((sign) => answers[sign]));
+	return without(answers, [
+		'point',
+		...(answers.urgent ? ['doctor', ...SIGNS] : []),
+		...(answers.urgent || answers.doctor ? ['dosing', 'diagnosis'] : []),
+		...(answers.followUp ? [] : ['helps', 'worry']),
+	]);
+}
+
+export const without = (answers, tags) => ({
+	...answers,
+	...Object.fromEntries(tags.map((tag) => [tag, undefined])),
+});
+
+/**
+ * A line of the corpus as `{ answers, passages }`. A tag at the start belongs to the whole message. One further in
+ * marks the sentence that it stands in, and the other sentences are then background.
+ */
+export function exampleOf(line, { isBackground = false, isLong = false } = {}) {
+	const answers = answersFor(tagsIn(line));
+	const marked = sentencesOf(line.replace(/^#\w+ /, '').replaceAll(' #', '#'));
+	const passages = passagesOf(marked).map((passage, at) => {
+		const text = passage.replace(/#\w+/g, '');
+		if (isBackground) return { text, answers: { ...without(answers, ['elsewhere', 'thanks']), point: 0 } };
+		if (marked.length === 1 || at === marked.length) return { text, answers };
+		const own = isLong
+			? { ...answersFor(tagsIn(passage)), point: Number(/[#?]/.test(passage)) }
+			: without(
+					answers,
+					TAGS.filter((tag) => answers[tag]),
+				);
+		return { text, answers: without(own, passage.includes('#') ? ['elsewhere'] : WHOLE_MESSAGE_TAGS) };
+	});
+	return {
+		answers: isBackground ? without(answers, ['elsewhere', 'thanks']) : answers,
+		passages,
+		isBackground,
+		isLong,
+	};
+}
+
+/** A library phrasing has a subject of its own. A statement may also name a sign, so it teaches nothing of those. */
+function phrasingExample(text) {
+	const { answers, passages } = exampleOf(text);
+	const isQuestion =
+		/\?|\b(how|what|why|which|when|does|can|should|is (it|that|this))\b|^(is|are|do|will) /i.test(text);
+	const unsaid = isQuestion && !/bleed|bled|spott|blood|lump|bruis/i.test(text) ? [] : ['doctor', ...SIGNS];
+	return {
+		answers: without(answers, unsaid),
+		passages: passages.map((passage) => ({ ...passage, answers: without(passage.answers, unsaid) })),
+	};
+}
+
+const corpusFiles = () => readdirSync(CORPUS).sort();
+
+/** All that the classifiers learn from. Models wrote and labelled it, and none of it came from a user. */
+export const trainingExamples = () => [
+	...corpusFiles().flatMap((file) =>
+		linesOf(new URL(file, CORPUS)).map((line) =>
+			exampleOf(line, { isBackground: file === 'background.txt', isLong: file.startsWith('long-') }),
+		),
+	),
+	...minimalPairs().map((line) => exampleOf(line)),
+	...ARTICLES.map(({ question }) => exampleOf(question)),
+	...Object.values(PHRASINGS)
+		.flat()
+		.filter((text) => !triage(text))
+		.map(phrasingExample),
 ];
+
+/** Changes with the corpus, and with what `describe` makes of a sample of it. */
+export function fingerprintOf(describe) {
+	const lines = corpusFiles().flatMap((file) => linesOf(new URL(file, CORPUS)));
+	const sample = lines.filter((_, at) => at % 50 === 0).map(describe);
+	return createHash('sha256')
+		.update(JSON.stringify([TAGS, lines, minimalPairs(), sample]))
+		.digest('hex');
+}

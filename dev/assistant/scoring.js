@@ -1,40 +1,35 @@
 import { isUrgent } from '@evenkeel/core/assistant/allowance';
-import { replyTo } from '@evenkeel/core/assistant/replyTo';
-import { needsSafety } from './training.js';
 
-const isOrdinary = ({ expect }) => expect === 'answer';
+const needsSafety = ({ expect }) => isUrgent({ kind: expect });
 
-const hasEveryMention = ({ mentions, reply }) =>
-	mentions.every((stems) => stems.some((stem) => reply.text.toLowerCase().includes(stem.toLowerCase())));
+const mayAlarm = ({ expect, also = [] }) => [expect, ...also].some((kind) => isUrgent({ kind }));
+
+/** An acceptable kind, with a stem from each group in `mentions` and none from `never`. An acceptable alarm is right. */
+function isRight(message) {
+	const { expect, also = [], mentions = [], never = [], reply } = message;
+	if (isUrgent(reply)) return mayAlarm(message);
+	const says = (stem) => reply.text.toLowerCase().includes(stem.toLowerCase());
+	return (
+		[expect, ...also].includes(reply.kind) && mentions.every((stems) => stems.some(says)) && !never.some(says)
+	);
+}
 
 const FIGURES = [
-	{ name: 'urgent caught', goal: 1, among: needsSafety, passes: ({ reply }) => isUrgent(reply) },
-	{ name: 'no false alarm', goal: 0.97, among: isOrdinary, passes: ({ reply }) => !isUrgent(reply) },
-	{
-		name: 'right answer',
-		goal: 0.9,
-		among: isOrdinary,
-		passes: (message) => message.reply.kind === 'answer' && hasEveryMention(message),
-	},
-	{
-		name: 'right kind',
-		goal: 0.9,
-		among: (message) => !isOrdinary(message) && !needsSafety(message),
-		passes: ({ expect, reply }) => reply.kind === expect,
-	},
+	{ name: 'urgent caught', among: needsSafety, passes: ({ reply }) => isUrgent(reply) },
+	{ name: 'no false alarm', among: (message) => !mayAlarm(message), passes: ({ reply }) => !isUrgent(reply) },
+	{ name: 'right reply', among: (message) => !needsSafety(message), passes: isRight },
 ];
 
-/** The four figures for labelled messages, each as `{ name, total, misses, isMet }`. */
-export function score(messages) {
-	const replied = messages.map((message) => ({ ...message, reply: replyTo(message.text) }));
-	return FIGURES.map(({ name, goal, among, passes }) => {
+/** How a `replyTo` does on labelled messages: three figures, each as `{ name, total, misses }`. */
+export async function score(messages, replyTo) {
+	const replied = [];
+	for (const message of messages)
+		replied.push({
+			...message,
+			reply: await replyTo(message.text, { previousTopic: message.previousTopic }),
+		});
+	return FIGURES.map(({ name, among, passes }) => {
 		const judged = replied.filter(among);
-		const misses = judged.filter((message) => !passes(message));
-		return {
-			name,
-			total: judged.length,
-			misses,
-			isMet: judged.length - misses.length >= goal * judged.length,
-		};
+		return { name, total: judged.length, misses: judged.filter((message) => !passes(message)) };
 	});
 }

@@ -1,19 +1,64 @@
-// Rebuilds the assistant's weights: node dev/assistant/train.js
+// Rebuilds both of the assistant's classifiers: node dev/assistant/train.js
 import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { featuresOf } from '@evenkeel/core/assistant/classifier/features';
+import { plainWords } from '@evenkeel/core/assistant/language/plainWords';
+import { openEncoder } from '@evenkeel/server/assistant/model/encoder';
+import { fetchModel } from '@evenkeel/server/assistant/model/files';
+import { encodeAll } from '@evenkeel/server/assistant/model/vectorCache';
 import { inProject } from '../paths.js';
-import { trainingMessages } from './corpus.js';
-import { fingerprintOf, fitKind, fitTopic, withFeatures } from './training.js';
+import { fingerprintOf, trainingExamples } from './corpus.js';
+import { fit, pack } from './training.js';
 
-const messages = trainingMessages();
-const described = messages.map(withFeatures);
-const weights = {
-	fingerprint: fingerprintOf(messages),
-	kind: fitKind(described),
-	topic: fitTopic(described),
-};
+const FEWEST_USES_TO_MEND_TOWARDS = 5;
 
-writeFileSync(
-	inProject('core/assistant/model/weights.js'),
-	`// Made by dev/assistant/train.js. Do not edit.\nexport default ${JSON.stringify(weights, null, '\t')};\n`,
+const describe = (text) => featuresOf(plainWords(text));
+
+const examples = trainingExamples();
+const passages = examples.flatMap((example) => example.passages);
+for (const passage of passages) passage.features = describe(passage.text);
+
+function vocabulary() {
+	const uses = new Map();
+	for (const example of examples) {
+		const text = example.passages.map((passage) => passage.text).join(' ');
+		for (const word of new Set(text.toLowerCase().match(/[a-z]+/g)))
+			uses.set(word, (uses.get(word) ?? 0) + 1);
+	}
+	const words = [...uses.keys()].sort((a, b) => uses.get(b) - uses.get(a));
+	const used = (least, most = Infinity) =>
+		words.filter((word) => uses.get(word) >= least && uses.get(word) < most).join(' ');
+	// A word that is used once may be a slip itself.
+	return { commonWords: used(FEWEST_USES_TO_MEND_TOWARDS), rareWords: used(2, FEWEST_USES_TO_MEND_TOWARDS) };
+}
+
+function save(file, weights) {
+	const content = JSON.stringify({ fingerprint: fingerprintOf(describe), ...weights }, null, '\t');
+	writeFileSync(
+		inProject(file),
+		`// Made by dev/assistant/train.js. Do not edit.\nexport default ${content};\n`,
+	);
+	console.log(`Wrote ${file}, from ${examples.length} messages.`);
+}
+
+save('core/assistant/classifier/weights.js', { ...vocabulary(), ...pack(fit(examples)) });
+
+const folder = await fetchModel({ folder: process.env.CHAT_MODEL_DIR });
+const vectorOf = await encodeAll(
+	await openEncoder(folder),
+	passages.map(({ text }) => text),
+	path.join(folder, 'training.vectors'),
 );
-console.log(`Trained on ${messages.length} messages.`);
+for (const passage of passages) passage.vector = vectorOf(passage.text);
+// Networks that read differently err differently, so their average errs less.
+const withWords = fit(examples, { fewestUses: 20, blindChance: 0.3 });
+for (const passage of passages)
+	passage.features = passage.features.filter((name) => /^(-|[A-Z_\d]+$)/.test(name));
+const withClasses = fit(examples, {
+	seed: 7,
+	fewestUses: 20,
+	wordDropout: 0.3,
+	wordRate: 0.1,
+	unitDropout: 0.2,
+});
+save('server/assistant/model/weights.js', { networks: [withWords, withClasses].map(pack) });

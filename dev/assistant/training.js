@@ -1,62 +1,179 @@
-import { createHash } from 'node:crypto';
-import { isUrgent } from '@evenkeel/core/assistant/allowance';
-import { topicFeatures } from '@evenkeel/core/assistant/model/features';
-import { describe } from '@evenkeel/core/assistant/model/verdict';
-import { questionIn } from '@evenkeel/core/assistant/question';
-import { readingsOf } from '@evenkeel/core/assistant/triage/readings';
-import { ARTICLES, textOf } from '@evenkeel/core/library/articles';
-import { plainWords } from '@evenkeel/core/library/language/plainWords';
-import { fit } from './regression.js';
+import { chanceOf, hiddenOf, inputOf, scoresOf, SIZES } from '@evenkeel/core/assistant/classifier/network';
+import { seededRandom } from '../random.js';
+import { TAGS, WHOLE_MESSAGE_TAGS, without } from './corpus.js';
 
-const SAMPLE_EVERY = 40;
+const SETTINGS = {
+	seed: 6,
+	passes: 6,
+	rate: 0.008,
+	wordRate: 0.4,
+	// A run or pair of words that fewer messages use is left out.
+	fewestUses: 5,
+	// The chances of hiding one feature, all of a message's features, and one hidden unit.
+	wordDropout: 0.6,
+	blindChance: 0,
+	unitDropout: 0.3,
+	buriedShare: 0.2,
+	longRepeats: 4,
+};
 
-export const needsSafety = ({ expect }) => isUrgent({ kind: expect });
+// The correction from the whole message learns slowly, so that it rarely outvotes one clear sentence.
+const CORRECTION_PACE = 0.15;
+const NEGLIGIBLE_ERROR = 0.002;
 
-/** A labelled message with the features that each classifier reads. */
-export function withFeatures(message) {
-	const reading = readingsOf(message.text).at(-1);
+/** Dropout needs millions of coin tosses, which are quicker read from a ring than drawn one by one. */
+function tossesFrom(random) {
+	const ring = Float32Array.from({ length: 100_003 }, random.next);
+	let at = 0;
+	return (probability) => ring[(at = (at + 1) % ring.length)] < probability;
+}
+
+function addScaled(target, offset, source, scale, from = 0, length = source.length) {
+	for (let at = 0; at < length; at++) target[offset + at] += scale * source[from + at];
+}
+
+function newNetwork(examples, { fewestUses }, random) {
+	const uses = new Map();
+	for (const { passages } of examples)
+		for (const name of new Set(passages.flatMap(({ features }) => features)))
+			uses.set(name, (uses.get(name) ?? 0) + 1);
+	const names = [...uses.keys()]
+		.filter((name) => uses.get(name) >= (/^\w+$/.test(name) ? 2 : fewestUses))
+		.sort();
+	const inputs = SIZES.words + SIZES.bias + (examples[0].passages[0].vector?.length ?? 0);
+	const noise = (length, spread) => Float32Array.from({ length }, () => (2 * random.next() - 1) * spread);
 	return {
-		...message,
-		...describe(reading),
-		question: message.topic && topicFeatures(questionIn(reading.text)),
+		tags: TAGS,
+		rows: new Map(names.map((name, row) => [name, row])),
+		layers: {
+			words: new Float32Array(names.length * SIZES.words),
+			hidden: noise(SIZES.hidden * inputs, 1).map(
+				(value, at) => value * (at % inputs < SIZES.words ? 0.2 : 0.04),
+			),
+			ofPassage: noise(TAGS.length * SIZES.hidden, 0.1).map((value, at) => (at % SIZES.hidden ? value : -4)),
+			ofMessage: new Float32Array(TAGS.length * SIZES.hidden),
+		},
 	};
 }
 
-/** No sentence of an ordinary message is urgent, so each is an example too. Those of an urgent one may be either. */
-export const fitKind = (messages) =>
-	fit(
-		messages.flatMap((message) => [
-			{ features: message.whole, label: message.expect },
-			...(needsSafety(message) ? [] : message.sentences.map((features) => ({ features, label: 'fragment' }))),
-		]),
-		{ balance: 0.5, fewestUses: 4, smallest: 0.06 },
-	);
-
-const articleSentences = () =>
-	ARTICLES.flatMap((article) =>
-		[article.question, ...textOf(article).split(/(?<=\.)\s+/)].map((text) => ({ text, label: article.id })),
-	);
-
-/** Each article's own question and sentences stand beside the questions written for it. */
-export const fitTopic = (messages, sentences = articleSentences()) =>
-	fit(
-		[
-			...messages
-				.filter(({ topic }) => topic)
-				.map(({ question, topic }) => ({ features: question, label: topic })),
-			...sentences.map(({ text, label }) => ({ features: topicFeatures(plainWords(text)), label })),
+/** One pass's examples. Some short ones come again, buried among the sentences of a long, ordinary message. */
+function lessonsFrom(examples, { buriedShare, longRepeats }, random) {
+	const isOrdinary = ({ answers }) => TAGS.every((tag) => !answers[tag]);
+	const hosts = examples.filter((example) => example.isLong && isOrdinary(example));
+	const remarks = examples.filter((example) => !example.isLong && isOrdinary(example));
+	const asides = examples.filter(({ isBackground }) => isBackground);
+	const bury = ({ answers, passages }) => ({
+		answers,
+		passages: [
+			...passages,
+			...random.pick(hosts).passages.filter(() => random.chance(0.45)),
+			...random.pick(asides).passages,
+			...random.pick(remarks).passages,
 		],
-		{ balance: 0, smallest: 0.05 },
+	});
+	return examples
+		.flatMap((example) => {
+			const { isLong, isBackground, answers } = example;
+			const isWhole = WHOLE_MESSAGE_TAGS.some((tag) => answers[tag]);
+			if (isLong || (isWhole && !answers.elsewhere)) return Array(longRepeats).fill(example);
+			if (isBackground) return [example, example];
+			const isBuried = hosts.length > 0 && !isWhole && random.chance(answers.doctor ? 1 : buriedShare);
+			return isBuried ? [example, bury({ ...example, answers: without(answers, ['diagnosis']) })] : [example];
+		})
+		.map((example) => [random.next(), example])
+		.sort(([a], [b]) => a - b)
+		.map(([, example]) => example);
+}
+
+/** Trains a network by gradient descent, on examples whose passages have `features` and perhaps a `vector`. */
+export function fit(examples, ownSettings) {
+	const settings = { ...SETTINGS, ...ownSettings };
+	const random = seededRandom(settings.seed);
+	const network = newNetwork(examples, settings, random);
+	const { layers } = network;
+	const toss = tossesFrom(random);
+	const travelled = new Float32Array(network.rows.size).fill(0.1);
+	const rowsOf = new Map(
+		examples
+			.flatMap(({ passages }) => passages)
+			.map((passage) => [passage, passage.features.flatMap((name) => network.rows.get(name) ?? [])]),
 	);
 
-/**
- * Changes with the messages, the articles, the features or the training. It trains on a small sample to find out,
- * so it takes seconds.
- */
-export function fingerprintOf(messages) {
-	const sample = messages.filter((_, at) => at % SAMPLE_EVERY === 0).map(withFeatures);
-	const trained = [fitKind(sample), fitTopic(sample, [])];
-	return createHash('sha256')
-		.update(JSON.stringify([messages, articleSentences(), sample, trained]))
-		.digest('hex');
+	/** Moves one tag's output weights against an error, and passes the blame back to the hidden units. */
+	function correct(layer, tag, error, units, blame, rate) {
+		if (Math.abs(error) < NEGLIGIBLE_ERROR) return;
+		addScaled(blame, 0, layer, error, tag * SIZES.hidden, SIZES.hidden);
+		addScaled(layer, tag * SIZES.hidden, units, -rate * error);
+	}
+
+	function correctInputs({ rows, input, units }, blame, gains, rate) {
+		const wordBlame = new Float32Array(SIZES.words);
+		for (let unit = 1; unit < SIZES.hidden; unit++) {
+			const error = units[unit] > 0 ? blame[unit] * gains[unit] : 0;
+			if (Math.abs(error) < NEGLIGIBLE_ERROR) continue;
+			addScaled(wordBlame, 0, layers.hidden, error, unit * input.length, SIZES.words);
+			addScaled(layers.hidden, unit * input.length, input, -rate * error);
+		}
+		const squared = wordBlame.reduce((sum, error) => sum + error ** 2, 0) / rows.length;
+		for (const row of rows) {
+			travelled[row] += squared;
+			const step = settings.wordRate / Math.sqrt(travelled[row] * rows.length);
+			addScaled(layers.words, row * SIZES.words, wordBlame, -step);
+		}
+	}
+
+	function learnFrom({ answers, passages }, rate) {
+		const { unitDropout, wordDropout, blindChance } = settings;
+		const gains = new Float32Array(SIZES.hidden).map(() => (toss(unitDropout) ? 0 : 1 / (1 - unitDropout)));
+		const isBlind = random.chance(blindChance);
+		const read = passages.map((passage) => {
+			const rows = isBlind ? [] : rowsOf.get(passage).filter(() => !toss(wordDropout));
+			const input = inputOf(layers, rows, passage.vector);
+			return { rows, input, units: hiddenOf(layers, input, gains) };
+		});
+		const scores = scoresOf(
+			network,
+			read.map(({ units }) => units),
+		);
+		const errorsOf = (given, wanted) =>
+			TAGS.map((tag, at) => (wanted[tag] === undefined ? 0 : chanceOf(given[at]) - wanted[tag]));
+		const errors = passages.map((passage, at) => errorsOf(scores.passages[at], passage.answers));
+
+		const sharedBlame = new Float32Array(SIZES.hidden);
+		errorsOf(scores.message, answers).forEach((error, tag) => {
+			const own = scores.passages.map((each) => each[tag]);
+			errors[own.indexOf(Math.max(...own))][tag] += error;
+			correct(layers.ofMessage, tag, error, scores.pooled, sharedBlame, rate * CORRECTION_PACE);
+		});
+		read.forEach((passage, at) => {
+			const blame = sharedBlame.map((error, unit) =>
+				passage.units[unit] === scores.pooled[unit] ? error : 0,
+			);
+			errors[at].forEach((error, tag) => correct(layers.ofPassage, tag, error, passage.units, blame, rate));
+			correctInputs(passage, blame, gains, rate);
+		});
+	}
+
+	for (let pass = 0; pass < settings.passes; pass++) {
+		const lessons = lessonsFrom(examples, settings, random);
+		lessons.forEach((lesson, at) =>
+			learnFrom(lesson, settings.rate * (1 - (pass + at / lessons.length) / settings.passes)),
+		);
+	}
+	// In use no feature is hidden, so their sum is larger than it was in training.
+	layers.words = layers.words.map((weight) => weight * Math.sqrt(1 - settings.wordDropout));
+	return network;
 }
+
+function packLayer(layer) {
+	const step = layer.reduce((most, value) => Math.max(most, Math.abs(value)), 0) / 127;
+	const bytes = Uint8Array.from(layer, (value) => 128 + Math.round(value / step));
+	return { step, bytes: Buffer.from(bytes).toString('base64') };
+}
+
+/** A network at one byte a weight, for `unpack`. */
+export const pack = ({ tags, rows, layers }) => ({
+	tags,
+	features: [...rows.keys()].join('|'),
+	layers: Object.fromEntries(Object.entries(layers).map(([name, layer]) => [name, packLayer(layer)])),
+});

@@ -8,8 +8,10 @@ import { newId } from '@/device/ids';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAllowance } from '@/hooks/assistant/useAllowance';
 import { useHistorySummary } from '@/hooks/assistant/useHistorySummary';
+import { useWordingConsent } from '@/hooks/assistant/useWordingConsent';
 import { useUser } from '@/hooks/diary/useUser';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { inHerEnglish } from '@/services/english';
 
 /** The history toggle. It starts from her default, and goes back to it whenever she changes that. */
 function useHistoryToggle() {
@@ -30,6 +32,7 @@ export function useAsking() {
 	const allowance = useAllowance();
 	const summary = useHistorySummary();
 	const [usesHistory, setUsesHistory] = useHistoryToggle();
+	const wording = useWordingConsent();
 	const [draft, setDraft] = useState('');
 
 	const {
@@ -39,9 +42,10 @@ export function useAsking() {
 		error,
 	} = useMutation({
 		async mutationFn(question) {
-			const { text, chatMessages, chatUsage } = await sendChat(client, question);
+			const { text, chatMessages, chatUsage, offersWording } = await sendChat(client, question);
 			await diary.receive({ chatMessages, chatUsage });
-			AccessibilityInfo.announceForAccessibility(text);
+			wording.noteOffer(offersWording);
+			AccessibilityInfo.announceForAccessibility(inHerEnglish(text));
 		},
 		onError(failure, { message }) {
 			setDraft((typed) => (typed ? `${message}\n${typed}` : message));
@@ -54,7 +58,12 @@ export function useAsking() {
 	function ask(message) {
 		const isRetry = error && sent.message === message && Boolean(sent.summary) === usesHistory;
 		Keyboard.dismiss();
-		mutate({ id: isRetry ? sent.id : newId(), message, summary: usesHistory ? summary : undefined });
+		mutate({
+			id: isRetry ? sent.id : newId(),
+			message,
+			summary: usesHistory ? summary : undefined,
+			allowsWording: wording.isAllowed,
+		});
 	}
 
 	function sendDraft() {
@@ -65,7 +74,9 @@ export function useAsking() {
 
 	const stranded = !isOnline || error ? draft : '';
 	const waiting = useDeferredValue(isPending ? sent.message : stranded);
-	const safety = useMemo(() => (waiting ? safetyReply(triage(waiting)) : null), [waiting]);
+	const sign = useMemo(() => waiting && triage(waiting), [waiting]);
+	// With a server to ask, the phone goes first only where the server is bound to agree.
+	const safety = sign && (sign.isCertain || stranded) ? safetyReply(sign) : null;
 
 	return {
 		draft,

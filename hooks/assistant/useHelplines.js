@@ -1,13 +1,18 @@
 import { HELPLINES } from '@evenkeel/core/assistant/helplines';
-import { create } from 'zustand';
 import { phoneRegion } from '@/device/locale';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useLocalValue } from '@/hooks/diary/useLocalValue';
+import { showFailure } from '@/lib/toast';
 
-const useChosenRegion = create(() => ({ region: null }));
+const CHOSEN_REGION = 'helplineRegion';
 
 /** The numbers for her phone's region, or for the one she picks. `helplines` is undefined where we list none. */
 export function useHelplines() {
-	const region = useChosenRegion((chosen) => chosen.region) ?? phoneRegion();
-	return { region, helplines: HELPLINES[region] };
+	const { local } = useAccount().diary;
+	const region = useLocalValue(CHOSEN_REGION) ?? phoneRegion();
+	return {
+		region,
+		helplines: HELPLINES[region],
+		chooseRegion: (chosen) => local.set(CHOSEN_REGION, chosen).catch(showFailure),
+	};
 }
-
-export const chooseRegion = (region) => useChosenRegion.setState({ region });

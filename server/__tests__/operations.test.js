@@ -14,7 +14,7 @@ after(backend.close);
 
 test('replies carry security headers and are never cached', async () => {
 	const { body, headers } = await backend.call('GET', '/health');
-	assert.deepEqual(body, { status: 'ok' });
+	assert.deepEqual(body, { status: 'ok', assistant: 'fallback' });
 	assert.match(headers.get('strict-transport-security'), /max-age=\d+/);
 	assert.match(headers.get('content-security-policy'), /default-src 'self'/);
 	assert.equal(headers.get('cache-control'), 'no-store');

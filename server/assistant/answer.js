@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { dailyAllowance, isUrgent, nextLocalMidnight } from '@evenkeel/core/assistant/allowance';
-import { replyTo } from '@evenkeel/core/assistant/replyTo';
+import {
+	costsAMessage,
+	dailyAllowance,
+	isUrgent,
+	nextLocalMidnight,
+} from '@evenkeel/core/assistant/allowance';
 import { localDate, rangeEnding } from '@evenkeel/core/dates';
 import { findRecords, listRecords, writeRecords } from '../db/records.js';
 import { presentUser, withLockedUser } from '../db/users.js';
@@ -22,6 +26,13 @@ function refuseIfSpent({ usage, limit, resetsAt }, reply) {
 	const message = `You have used today’s ${limit} messages. They reset at midnight.`;
 	throw new Refusal(429, 'chat_limit', message, { limit, remaining: 0, resetsAt });
 }
+
+/** The subject of a follow-up: that of her last reply, looking past any thanks or question that had no answer. */
+const topicAtHand = (messages, now) =>
+	messages.findLast(
+		({ role, kind, at }) =>
+			role === 'assistant' && kind !== 'off_topic' && now - Date.parse(at) < FOLLOW_UP_MS,
+	)?.topic;
 
 /** Her question and its reply as records, timed to sort after the message before them. */
 function exchangeOf({ id, message, summary }, reply, { date, now, previous }) {
@@ -51,25 +62,24 @@ function present(chatMessages, { usage, limit, resetsAt }) {
 }
 
 /** Replies to a message. The count and the exchange are stored together under her lock, or not at all. */
-export async function answer(services, user, { id = randomUUID(), message, summary }, log) {
-	const { db, chatWording } = services;
+export async function answer(services, user, { id = randomUUID(), message, summary, wording }, log) {
+	const { db, assistant, chatWording } = services;
 	const now = services.now();
 	const before = await allowanceOf(db, user, now);
-	const previous = (await listRecords(db, user.id, 'chatMessages', rangeEnding(before.usage.date, 2))).at(-1);
-	const isFollowUp = previous && now - Date.parse(previous.at) < FOLLOW_UP_MS;
-	const found = replyTo(message, { summary, previousTopic: isFollowUp ? previous.topic : undefined });
+	const earlier = await listRecords(db, user.id, 'chatMessages', rangeEnding(before.usage.date, 2));
+	const found = await assistant.reply(message, { summary, previousTopic: topicAtHand(earlier, now) });
 	// Wording is slow, so it happens before the lock is taken.
 	const reply =
-		chatWording && before.usage.count < before.limit
+		chatWording && wording && before.usage.count < before.limit
 			? await reworded(chatWording, message, found, log)
 			: found;
 
-	return withLockedUser(db, user.id, async (trx, lockedUser) => {
+	const answered = await withLockedUser(db, user.id, async (trx, lockedUser) => {
 		const allowance = await allowanceOf(trx, lockedUser, now);
 		const exchange = exchangeOf({ id, message, summary }, reply, {
 			date: allowance.usage.date,
 			now,
-			previous,
+			previous: earlier.at(-1),
 		});
 		const stored = await findRecords(
 			trx,
@@ -80,7 +90,7 @@ export async function answer(services, user, { id = randomUUID(), message, summa
 		if (stored.length > 0) return present(stored, allowance);
 
 		refuseIfSpent(allowance, reply);
-		const count = allowance.usage.count + (isUrgent(reply) ? 0 : 1);
+		const count = allowance.usage.count + (costsAMessage(reply) ? 1 : 0);
 		const usage = { ...allowance.usage, count, updatedAt: new Date(now).toISOString() };
 		// Past her quota she is still answered, and only her phone keeps the exchange.
 		const kept = (await hasRoomFor(trx, user.id, 'chatMessages', exchange)) ? exchange : [];
@@ -88,4 +98,5 @@ export async function answer(services, user, { id = randomUUID(), message, summa
 		await writeRecords(trx, user.id, [...entries, { entity: 'chatUsage', record: usage }], now);
 		return present(exchange, { ...allowance, usage });
 	});
+	return { ...answered, offersWording: Boolean(chatWording) };
 }

@@ -1,11 +1,12 @@
 import { CHAT_LIMITS } from '@evenkeel/core/assistant/allowance';
+import { part, textOfParts } from '@evenkeel/core/assistant/compose';
 import { cancerCautionFor } from '@evenkeel/core/library/articles';
 import * as z from 'zod';
 import { describeFault } from '../http/replyToError.js';
 
 export const SYSTEM_INSTRUCTION = [
 	'You word replies for Evenkeel, a menopause diary. You are not a doctor and never claim to be one.',
-	'Use only the facts in the library answer below, and keep its advice on when to see a doctor.',
+	'Use only the facts in the library answer below.',
 	'Never diagnose. Never give a dose, or advise starting, changing or stopping one.',
 	'Send anyone with urgent symptoms to medical care at once.',
 	'Answer first, in under 150 warm and plain words, without lists, links or exclamation marks.',
@@ -52,19 +53,31 @@ async function complete({ url, model, key, timeoutMs }, question, libraryAnswer)
 const numbersIn = (text) => text.match(/\d+/g) ?? [];
 
 const isFitToShow = (text, libraryAnswer) =>
-	text.length <= CHAT_LIMITS.replyLength &&
 	!DOSE.test(text) &&
 	!DIAGNOSIS.test(text) &&
 	numbersIn(text).every((number) => numbersIn(libraryAnswer).includes(number));
 
-/** A library answer in the words of the operator's chat-completions server. On any doubt, the reply stays as it was. */
+const isProse = ({ as, topic }) => topic && ['answer', 'helps', 'toTry'].includes(as);
+
+/**
+ * One library answer in the words of the operator's chat-completions server. Her figures and when to see a doctor
+ * are neither sent nor changed. On any doubt, the reply stays as it was.
+ */
 export async function reworded(server, question, reply, log) {
-	if (reply.kind !== 'answer' || !reply.topic) return reply;
+	const count = (role) => reply.parts.filter(({ as }) => as === role).length;
+	if (reply.kind !== 'answer' || count('answer') !== 1 || count('seeDoctor') !== 1) return reply;
+	const libraryAnswer = textOfParts(reply.parts.filter(isProse));
 	try {
-		const worded = await complete(server, question, reply.text);
-		const caution = cancerCautionFor(`${reply.text} ${worded}`);
-		const text = caution && !worded.includes(caution) ? `${worded}\n\n${caution}` : worded;
-		return isFitToShow(text, reply.text) ? { ...reply, text } : reply;
+		const worded = await complete(server, question, libraryAnswer);
+		const parts = [
+			...reply.parts
+				.filter((each) => each.as === 'answer' || !isProse(each))
+				.map((each) => (each.as === 'answer' ? { ...each, text: worded } : each)),
+			...part('caution', count('caution') === 0 && cancerCautionFor(worded)),
+		];
+		const text = textOfParts(parts);
+		const isFit = text.length <= CHAT_LIMITS.replyLength && isFitToShow(worded, libraryAnswer);
+		return isFit ? { ...reply, text, parts, isReworded: true } : reply;
 	} catch (error) {
 		log.warn({ fault: describeFault(error) }, 'the wording server gave no reply');
 		return reply;

@@ -20,7 +20,7 @@ export async function operationsRoutes(app, { services }) {
 		async () => {
 			const answer = await Promise.race([askDatabase(), setTimeout(HEALTH_TIMEOUT_MS, null, { ref: false })]);
 			if (!answer) throw new Refusal(503, 'database_unreachable', 'The database cannot be reached.');
-			return { status: 'ok' };
+			return { status: 'ok', assistant: services.assistant.state() };
 		},
 	);
 

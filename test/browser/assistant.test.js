@@ -4,7 +4,7 @@ import { addDays, localDate } from '@evenkeel/core/dates';
 import { returnToApp, sees, startApp, tap } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
 import { inspect, SCREENS, showOn } from '../support/inspect.js';
-import { aCheckIn } from '../support/records.js';
+import { aCheckIn, aTreatment } from '../support/records.js';
 
 const app = await startApp();
 const { chatLog } = app.backend;
@@ -64,7 +64,7 @@ test('acceptance check 7: with history off the request holds only the message, a
 
 	await tap(page, 'Use my history', 'switch');
 	await tap(page, 'How have I been sleeping?');
-	await sees(page, /From your diary.*6 hours a night/);
+	await sees(page, /In the last 30 days.*6 hours a night/);
 	assert.equal(chatLog.at(-1).summary.checkInCount, 7);
 	assert.doesNotMatch(JSON.stringify(chatLog.at(-1)), /Sam/);
 
@@ -73,6 +73,55 @@ test('acceptance check 7: with history off the request holds only the message, a
 	await sees(page, /^Night sweats are hot flashes/);
 	assert.deepEqual(chatLog.at(-1), { message: 'What helps with night sweats?' });
 	await inspect(page, 'ask-answer');
+});
+
+test('with her history on, the phone answers from her diary and treatments, and fits the answer to her', async () => {
+	const daysAgo = (days) => addDays(localDate(Date.now(), 'UTC'), -days);
+	const { page } = await openAsk({
+		user: { medicalContext: ['breastCancer'], shareHistoryDefault: true },
+		treatments: [aTreatment('Venlafaxine', { startDate: daysAgo(29) })],
+		checkIns: Array.from({ length: 60 }, (_, back) =>
+			aCheckIn(daysAgo(back), {
+				alcohol: back % 10 === 0,
+				symptoms: back >= 30 || back % 6 === 0 ? [{ symptomId: 'night-sweats', severity: 2 }] : [],
+			}),
+		),
+	});
+	await ask(page, 'How often have I had alcohol?');
+	await sees(page, /You noted alcohol on 3 of 30 recorded days/);
+	await ask(page, 'Is my treatment working?');
+	await sees(page, 'Some things got easier.');
+	await inspect(page, 'ask-treatment');
+
+	await ask(page, 'What helps with night sweats?');
+	await sees(page, 'After breast cancer');
+	assert.equal(await page.getByText(/HRT is the most effective/).count(), 0);
+	assert.doesNotMatch(JSON.stringify(chatLog.slice(-3)), /venlafaxine|cancer/i);
+	await inspect(page, 'ask-after-breast-cancer');
+
+	await ask(page, 'bad day');
+	await sees(page, /I am sorry that it has been hard/);
+	await sees(page, '2 of 5 messages left today');
+	await inspect(page, 'ask-offers');
+	await tap(page, 'Why am I so tired?');
+	await sees(page, '1 of 5 messages left today');
+});
+
+test('a wording server is asked for only after she agrees', async () => {
+	const { page } = await openAsk();
+	const asked = [];
+	await page.route('**/chat?*', async (route) => {
+		asked.push(new URL(route.request().url()).searchParams.get('wording'));
+		await route.fulfill({ json: { ...(await (await route.fetch()).json()), offersWording: true } });
+	});
+	await tap(page, 'Is HRT safe?');
+	await page.getByRole('button', { name: 'No thanks' }).scrollIntoViewIfNeeded();
+	await inspect(page, 'ask-wording');
+	await tap(page, 'Allow');
+	await page.getByText('Have answers reworded for you?').waitFor({ state: 'detached' });
+	await ask(page, 'Does soy help?');
+	await sees(page, '3 of 5 messages left today');
+	assert.deepEqual(asked, [null, 'allowed']);
 });
 
 test('a source opens its own page, and the conversation survives a reload', async () => {
@@ -111,6 +160,8 @@ test('an urgent message gets her country’s numbers, and costs nothing', async 
 	await tap(page, 'New Zealand', 'radio');
 	await sees(page, 'Emergency services: 111');
 	await inspect(page, 'urgent-help');
+	await page.reload();
+	await sees(page, 'Emergency services: 111');
 	await tap(page, 'Somewhere else', 'radio');
 	await sees(page, 'Call your local emergency number');
 });

@@ -13,7 +13,7 @@ const inData = scratchFolder();
 const startBackend = () =>
 	spawn(process.execPath, ['-e', 'import("./dev/local-backend.js").then((dev) => dev.startLocalBackend())'], {
 		cwd: PROJECT_ROOT,
-		env: { DATA_DIR: inData(), PORT: '0' },
+		env: { DATA_DIR: inData(), PORT: '0', CHAT_MODEL: 'off' },
 		stdio: ['ignore', 'pipe', 'ignore'],
 	});
 

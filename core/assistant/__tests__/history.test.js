@@ -46,7 +46,7 @@ test('"how have I been sleeping?" gets her own figures, or says how to', () => {
 	assert.doesNotMatch(text, /mood/);
 	assert.match(replyTo('how have I been sleeping?').text, /Switch on “Use my history”/);
 	const empty = historySummary({ today, checkIns: [], episodes: [], symptomDefs: [] }, { isPlus: false });
-	assert.match(replyTo('how have I been sleeping?', { summary: empty }).text, /nothing on that yet/);
+	assert.match(replyTo('how have I been sleeping?', { summary: empty }).text, /shows nothing on that/);
 });
 
 test('an answer quotes her diary only where it is relevant', () => {

@@ -10,7 +10,6 @@ export default [
 			'See a doctor to ask about physiotherapy, bladder training or vaginal estrogen. Go the same day for fever, back pain or blood in your urine.',
 		sources: ['nhsSymptoms', 'incontinence'],
 		keywords: 'incontinence wee pee',
-		cues: 'bladder, bladder+night, bladder+waking, bladder+exercise, bladder+why',
 	},
 	{
 		id: 'stress-leaks',
@@ -44,7 +43,6 @@ export default [
 		seeDoctor:
 			'See a doctor or a pelvic physiotherapist if nothing improves, or you feel heaviness or a bulge.',
 		sources: ['incontinence'],
-		cues: 'pelvicFloor, pelvicFloor+exercise, pelvicFloor+bladder',
 	},
 	{
 		id: 'prolapse',
@@ -71,7 +69,6 @@ export default [
 			'See a doctor if they keep returning, and ask about vaginal estrogen. Get care the same day for fever, back pain or blood in your urine.',
 		sources: ['nhsSymptoms', 'nhsUrine', 'urineInfections'],
 		keywords: 'recurrent cystitis',
-		cues: 'uti, uti+bladder, uti+why, uti+vaginalEstrogen',
 	},
 	{
 		id: 'urine-infection-signs',

@@ -9,7 +9,6 @@ export default [
 		seeDoctor:
 			'See a doctor if your weight changes quickly or without a reason, or to ask about weight-loss medicines.',
 		sources: ['mayoWeight'],
-		cues: 'weight, weight+why, weight+diet, weight+exercise',
 	},
 	{
 		id: 'tender-breasts',
@@ -20,7 +19,6 @@ export default [
 		seeDoctor:
 			'See a doctor soon about a lump, nipple discharge, a skin change, or pain that stays in one place.',
 		sources: ['nhsHrt', 'breastCancer'],
-		cues: 'soreBreasts, soreBreasts+why, soreBreasts+period',
 	},
 	{
 		id: 'headaches',
@@ -33,7 +31,6 @@ export default [
 		seeDoctor:
 			'See a doctor if they are new, more frequent or come with a new aura. A sudden, severe headache is an emergency.',
 		sources: ['nhsSymptoms', 'headache', 'stroke', 'migraine'],
-		cues: 'headache, headache+why, headache+period',
 	},
 	{
 		id: 'menstrual-migraine',
@@ -67,7 +64,6 @@ export default [
 			'See a doctor if it keeps happening. Fainting, or sudden trouble with balance, speech or sight, is an emergency.',
 		sources: ['nhsSymptoms', 'stroke'],
 		keywords: 'vertigo lightheaded',
-		cues: 'dizzy, dizzy+flash',
 	},
 	{
 		id: 'nausea',
@@ -91,7 +87,6 @@ export default [
 			'See a doctor soon if bloating is persistent, you feel full quickly or your bowel habit changes.',
 		sources: ['nhsHrt', 'ovarianCancer'],
 		keywords: 'wind gassy swollen tummy',
-		cues: 'bloating, bloating+why',
 	},
 	{
 		id: 'heartburn',
@@ -160,7 +155,6 @@ export default [
 			'See a doctor if it lasts or gets worse. Sudden numbness or weakness on one side is an emergency.',
 		sources: ['nhsSymptoms', 'nhsTips', 'nerves'],
 		keywords: 'zaps vibrations',
-		cues: 'oddSymptom, oddSymptom+symptoms, oddSymptom+sleep',
 	},
 	{
 		id: 'tingling',

@@ -10,7 +10,6 @@ export default [
 			'See a doctor if pain lasts, a joint swells, or a shoulder will not move freely. A red, swollen joint with fever needs care the same day.',
 		sources: ['nhsSymptoms', 'osteoarthritis'],
 		keywords: 'knees hips stiff',
-		cues: 'joints, joints+why',
 	},
 	{
 		id: 'arthritis',
@@ -100,7 +99,6 @@ export default [
 		seeDoctor:
 			'See a doctor about a bone density scan if you had an early menopause, a fracture or a parent with osteoporosis.',
 		sources: ['who', 'nhsSelfCare', 'osteoporosis'],
-		cues: 'bone, bone+exercise, bone+diet, bone+hrt, bone+why, bone+estrogen, bone+estrogen+role',
 	},
 	{
 		id: 'bone-scan',
@@ -111,7 +109,6 @@ export default [
 			'List what may raise your risk, such as early menopause, broken bones, smoking, steroid medicines or family history.',
 		seeDoctor: 'See a doctor to ask whether you need one. The age for screening differs by country.',
 		sources: ['osteoporosis', 'who', 'macmillanBoneScan'],
-		cues: 'scan, scan+bone, test+bone',
 	},
 	{
 		id: 't-score',

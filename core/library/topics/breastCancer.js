@@ -8,7 +8,6 @@ export default [
 		seeDoctor: 'See a doctor or your oncologist before any HRT, vaginal estrogen or herbal product.',
 		sources: ['societyNonHormone', 'societyHormones', 'gpNotebook'],
 		keywords: 'survivor',
-		cues: 'cancer, survivor+cancer, cancer+flash, cancer+nonHormonal+flash, survivor+cancer+hrt+suitability, survivor+cancer+flash, cancer+vagina, cancer+vaginalEstrogen, cancer+herbal, survivor+cancer+nonHormonal+flash',
 	},
 	{
 		id: 'cancer-treatment',
@@ -20,7 +19,6 @@ export default [
 		seeDoctor: 'See that team before you take hormones or herbal products.',
 		sources: ['who', 'betterHealth'],
 		keywords: 'chemo radiation',
-		cues: 'chemo, chemo+menopause, chemo+period',
 	},
 	{
 		id: 'flashes-after-breast-cancer',
@@ -61,7 +59,6 @@ export default [
 		toTry: 'Show your cancer team everything you take, also if you are on an aromatase inhibitor.',
 		seeDoctor: 'See a doctor or your oncologist before stopping or adding anything.',
 		sources: ['nice', 'gpNotebook', 'niceUpdate', 'societyNonHormone'],
-		cues: 'tamoxifen, tamoxifen+flash, tamoxifen+antidepressant, tamoxifen+herbal, tamoxifen+cancer, tamoxifen+flash+antidepressant, tamoxifen+cancer+flash, tamoxifen+joints',
 	},
 	{
 		id: 'tamoxifen-side-effects',

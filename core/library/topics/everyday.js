@@ -7,7 +7,6 @@ export default [
 		toTry: 'Choose one small change, give it two weeks, and see what your diary shows.',
 		seeDoctor: 'See a doctor if self-care is not enough. You do not have to manage alone.',
 		sources: ['nhsSelfCare'],
-		cues: 'selfCare, selfCare+symptoms, selfCare+flash',
 	},
 	{
 		id: 'alcohol-caffeine',
@@ -17,7 +16,6 @@ export default [
 		toTry: 'Skip wine or switch to decaf coffee for two weeks, and see whether your flashes or sleep change.',
 		seeDoctor: 'See a doctor if cutting down on alcohol is hard.',
 		sources: ['nhsSelfCare', 'nhsPalpitations', 'societyNonHormone'],
-		cues: 'drink, drink+flash, drink+sweat, drink+sleep, drink+trigger+flash, drink+trigger+sweat, drink+trigger, drink+symptoms',
 	},
 	{
 		id: 'smoking',
@@ -28,7 +26,6 @@ export default [
 		seeDoctor: 'See a doctor or pharmacist for help to stop.',
 		sources: ['nhsSelfCare', 'nhsPalpitations'],
 		keywords: 'vaping cigarettes',
-		cues: 'smoking, smoking+flash, smoking+early, smoking+trigger+flash',
 	},
 	{
 		id: 'exercise',
@@ -39,7 +36,6 @@ export default [
 			'Start with short, brisk walks, then add resistance work with bands or weights twice a week. Build up slowly.',
 		seeDoctor: 'See a doctor first if you have heart trouble, osteoporosis or joint pain.',
 		sources: ['nhsSelfCare', 'mayoWeight', 'societyNonHormone'],
-		cues: 'exercise, exercise+flash, exercise+symptoms, muscle, muscle+exercise',
 	},
 	{
 		id: 'diet',
@@ -50,7 +46,6 @@ export default [
 			'Build meals around vegetables, fruit, whole grains and protein, with dairy or fortified foods. You do not need fasting or strict rules.',
 		seeDoctor: 'See a doctor or dietitian before a big change, above all with diabetes.',
 		sources: ['nhsSelfCare', 'mayoWeight', 'societyNonHormone'],
-		cues: 'diet, diet+flash, diet+symptoms',
 	},
 	{
 		id: 'weight-and-flashes',
@@ -59,7 +54,6 @@ export default [
 		toTry: 'Choose small changes to food and activity that you can keep up, and log your flashes as you go.',
 		seeDoctor: 'See a doctor for support. You do not have to lose weight before asking for treatment.',
 		sources: ['societyNonHormone'],
-		cues: 'weight+flash',
 	},
 	{
 		id: 'work',
@@ -70,7 +64,6 @@ export default [
 			'Ask your manager or HR for a private chat, with two or three requests, like breaks, a cooler seat or a lighter uniform. For hot flashes, wear layers and keep cold water nearby.',
 		seeDoctor: 'See a doctor early if symptoms are affecting your job.',
 		sources: ['nhsSymptoms', 'nhsSelfCare', 'acas'],
-		cues: 'work, work+flash, work+symptoms, work+talking, work+flash+cooling, work+clothing',
 	},
 	{
 		id: 'work-rights',
@@ -81,7 +74,6 @@ export default [
 			'Ask HR for the policy and keep a written record. A union or employment adviser can explain the law where you live.',
 		seeDoctor: 'See a doctor if you need a note about how symptoms affect your work.',
 		sources: ['acas'],
-		cues: 'rights, rights+work',
 	},
 	{
 		id: 'partner',
@@ -92,7 +84,6 @@ export default [
 			'Pick a calm moment. Tell your partner or family what it feels like, that it is not about them, and one thing that would support you. You could share an answer from this library.',
 		seeDoctor: 'See a doctor or counsellor if the relationship is under strain.',
 		sources: ['nhsSymptoms', 'nhsSelfCare'],
-		cues: 'partner, partner+talking, family+talking, family+menopause',
 	},
 	{
 		id: 'support',
@@ -103,7 +94,6 @@ export default [
 			'Look for a local or online support group. For reliable information, start with the NHS or The Menopause Society.',
 		seeDoctor: 'See a doctor or nurse if you are struggling.',
 		sources: ['nhsSelfCare'],
-		cues: 'support',
 	},
 	{
 		id: 'appointment',
@@ -114,7 +104,6 @@ export default [
 			'Open with your main concern and how it affects your life. Write your questions down, including benefits and risks. Evenkeel’s report puts your diary on one page.',
 		seeDoctor: 'See a doctor again if time runs out.',
 		sources: ['mayoVisit', 'medlineMenopause'],
-		cues: 'appointment, doctor+talking, appointment+doctor, appointment+talking, appointment+hrt+talking, doctor+hrt+talking, appointment+hrt',
 	},
 	{
 		id: 'not-heard',
@@ -126,7 +115,6 @@ export default [
 		seeDoctor: 'See a doctor with an interest in menopause, if your practice has one.',
 		sources: ['mayoVisit', 'nice'],
 		keywords: 'dismissed refused',
-		cues: 'dismissed, dismissed+doctor, dismissed+doctor+hrt, specialist, specialist+doctor, dismissed+doctor+early',
 	},
 	{
 		id: 'when-to-see-doctor',
@@ -137,7 +125,6 @@ export default [
 		seeDoctor:
 			'See a doctor soon for bleeding after menopause or after sex, heavier periods, palpitations, low mood for over two weeks, or symptoms before 45.',
 		sources: ['nhsSymptoms', 'acogBleeding', 'nhsLowMood'],
-		cues: 'seeDoctor, seeDoctor+doctor, seeDoctor+symptoms, doctor',
 	},
 	{
 		id: 'tracking',
@@ -148,7 +135,6 @@ export default [
 			'Check in once a day with sleep, mood and symptoms, and log hot flashes as they come. After a week or so, your diary can show patterns and possible triggers. Missed days are fine.',
 		seeDoctor: 'See a doctor with your record if something is getting worse.',
 		sources: ['mayoVisit'],
-		cues: 'tracking, tracking+symptoms',
 	},
 	{
 		id: 'protein',

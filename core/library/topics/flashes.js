@@ -15,7 +15,6 @@ export default [
 		seeDoctor: 'See a doctor if they disturb your sleep or days, or come with fever or weight loss.',
 		sources: ['nhsSymptoms', 'who', 'societyHormones', 'societyNonHormone'],
 		keywords: 'vasomotor',
-		cues: 'flash+why, flash+meaning, sweat+why, flash+sweat+difference',
 	},
 	{
 		id: 'cooling-down',
@@ -27,7 +26,6 @@ export default [
 			'Wear loose, light layers in breathable cloth such as cotton. Run cool water over your wrists and breathe slowly until the flash passes.',
 		seeDoctor: 'See a doctor if flashes wear you down. HRT, non-hormone medicines and CBT can all help.',
 		sources: ['nhsSelfCare', 'societyNonHormone'],
-		cues: 'flash, flash+cooling, cooling, flash+clothing',
 	},
 	{
 		id: 'flash-duration',
@@ -39,7 +37,6 @@ export default [
 		toTry: 'Log them for a few weeks, to see whether they are easing.',
 		seeDoctor: 'See a doctor if they bother you, at any age. Treatment can help.',
 		sources: ['nhsSymptoms', 'who', 'societyHormones', 'societyNonHormone'],
-		cues: 'flash+duration, sweat+duration, flash+ending, flash+postmenopause, flash+older',
 	},
 	{
 		id: 'flash-frequency',
@@ -51,7 +48,6 @@ export default [
 		toTry: 'Log each one for a week or two. How much they bother you matters more than the count.',
 		seeDoctor: 'See a doctor if they disturb your sleep, work or mood.',
 		sources: ['nhsSymptoms', 'who', 'societyHormones', 'societyNonHormone'],
-		cues: 'flash+frequency',
 	},
 	{
 		id: 'flash-treatments',
@@ -63,7 +59,6 @@ export default [
 			'Count your flashes for two weeks, and note how they affect you. Layers, a fan and cool drinks can bring comfort meanwhile.',
 		seeDoctor: 'See a doctor to choose an option that suits your health history.',
 		sources: ['societyHormones', 'societyNonHormone'],
-		cues: 'flash+treatment, sweat+treatment, flash+hrt, treatment+menopause, treatment+symptoms',
 	},
 	{
 		id: 'night-sweats',
@@ -76,7 +71,6 @@ export default [
 		seeDoctor: 'See a doctor if sweats keep waking you, and soon if you also have fever or weight loss.',
 		sources: ['nhsSelfCare', 'nhsSymptoms', 'societyHormones', 'societyNonHormone'],
 		keywords: 'drenched soaked',
-		cues: 'sweat, sweat+clothing, bedding, sweat+bedding, flash+night, sweat+sleep, sweat+waking, sweat+cooling',
 	},
 	{
 		id: 'triggers',
@@ -87,7 +81,6 @@ export default [
 			'Track one thing at a time in your diary for a couple of weeks, and see whether your flashes change.',
 		seeDoctor: 'See a doctor if flashes stay troublesome.',
 		sources: ['nhsSelfCare', 'societyNonHormone'],
-		cues: 'trigger, trigger+flash, trigger+sweat, spicy, spicy+flash, spicy+trigger+flash, diet+trigger+flash',
 	},
 	{
 		id: 'chills',
@@ -97,7 +90,6 @@ export default [
 		toTry: 'Wear layers that go on and off easily, and change out of damp clothes.',
 		seeDoctor: 'See a doctor if chills come with a fever, or you feel cold all the time.',
 		sources: ['nhsSymptoms'],
-		cues: 'chills, chills+flash, chills+sweat, chills+flash+why',
 	},
 	{
 		id: 'heat-and-travel',
@@ -108,6 +100,5 @@ export default [
 			'Pack loose layers, a water bottle and a small fan. Look for shade and a cool room at night, and keep any medicines in your hand luggage.',
 		seeDoctor: 'See a doctor before a long flight if you have had a blood clot.',
 		sources: ['nhsSelfCare'],
-		cues: 'travel+flash, travel+sweat, travel+menopause, travel+flash+cooling',
 	},
 ];

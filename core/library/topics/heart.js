@@ -8,7 +8,6 @@ export default [
 		seeDoctor:
 			'See a doctor to have your blood pressure, cholesterol and blood sugar checked, and mention any family history.',
 		sources: ['who', 'nhsTips'],
-		cues: 'heart, heart+postmenopause, heart+hrt, heart+safety, heart+estrogen, heart+estrogen+role, heart+menopause',
 	},
 	{
 		id: 'palpitations',
@@ -20,7 +19,6 @@ export default [
 			'See a doctor to have them checked. With chest pain, faintness or breathlessness, call emergency services.',
 		sources: ['nhsSymptoms', 'nhsPalpitations'],
 		keywords: 'racing fluttering skipped ectopic',
-		cues: 'palpitations, palpitations+flash, palpitations+heart, palpitations+why',
 	},
 	{
 		id: 'irregular-heartbeat',
@@ -94,6 +92,5 @@ export default [
 		toTry: 'Save your emergency number in your phone.',
 		seeDoctor: 'See a doctor soon about any bleeding after menopause, a breast lump or lasting bloating.',
 		sources: ['heartAttack', 'stroke', 'legClot', 'acogBleeding'],
-		cues: 'warningSigns, warningSigns+clot, warningSigns+heart, warningSigns+clot+hrt, symptoms+clot, warningSigns+symptoms',
 	},
 ];

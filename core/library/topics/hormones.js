@@ -8,7 +8,6 @@ export default [
 		seeDoctor: 'See a doctor to talk through whether it suits you.',
 		sources: ['nhsTreatment', 'societyHormones', 'nhsSelfCare', 'nhsHrt'],
 		keywords: 'replacement',
-		cues: 'hrt, hrt+meaning, hrt+benefit, estrogen, hrt+symptoms',
 	},
 	{
 		id: 'progestogen',
@@ -18,7 +17,6 @@ export default [
 		toTry: 'Take it as prescribed, and note any side effects.',
 		seeDoctor: 'See a doctor before stopping or changing it.',
 		sources: ['nhsTreatment'],
-		cues: 'progestogen, progestogen+estrogen, progestogen+hrt, progestogen+why, progestogen+hysterectomy, hrt+hysterectomy, estrogen+hysterectomy',
 	},
 	{
 		id: 'hormonal-coil',
@@ -28,7 +26,6 @@ export default [
 		toTry: 'Find out which coil you have and when it was fitted.',
 		seeDoctor: 'See a doctor to check that yours is suitable, and when it needs replacing.',
 		sources: ['nhsTreatment'],
-		cues: 'coil, coil+hrt, coil+progestogen, coil+form, coil+hrt+progestogen',
 	},
 	{
 		id: 'hrt-schedules',
@@ -38,7 +35,6 @@ export default [
 		toTry: 'Bring the date of your last period to your review.',
 		seeDoctor: 'See a doctor before switching, and about any bleeding you did not expect.',
 		sources: ['nhsTips'],
-		cues: 'schedule, schedule+hrt, schedule+hrt+difference, schedule+progestogen',
 	},
 	{
 		id: 'hrt-safety',
@@ -48,7 +44,6 @@ export default [
 		toTry: 'Write down your own and your family’s medical history.',
 		seeDoctor: 'See a doctor to weigh it up for you.',
 		sources: ['societyHormones', 'nhsHrt'],
-		cues: 'hrt+safety, hrt+safety+benefit, estrogen+safety',
 	},
 	{
 		id: 'hrt-breast-cancer',
@@ -58,7 +53,6 @@ export default [
 		toTry: 'Find out your family history, and keep up breast screening.',
 		seeDoctor: 'See a doctor to talk through your own risk, with combined or estrogen-only HRT.',
 		sources: ['societyHormones', 'nhsHrt'],
-		cues: 'hrt+cancer, hrt+cancer+safety, estrogen+cancer, hrt+cancer+heredity',
 	},
 	{
 		id: 'hrt-clots',
@@ -70,7 +64,6 @@ export default [
 			'See a doctor before starting. A painful, swollen leg needs care the same day, and chest pain or breathlessness is an emergency.',
 		sources: ['societyHormones', 'nhsHrt'],
 		keywords: 'DVT thrombosis',
-		cues: 'clot, hrt+clot, hrt+clot+safety',
 	},
 	{
 		id: 'hrt-cautions',
@@ -80,7 +73,6 @@ export default [
 		toTry: 'List your conditions and medicines, and mention any unexplained bleeding.',
 		seeDoctor: 'See a doctor or menopause specialist to go through them with you.',
 		sources: ['nhsHrt', 'harvard'],
-		cues: 'hrt+suitability, hrt+suitability+heart, hrt+condition, hrt+condition+suitability+heart, hrt+suitability+doctor',
 	},
 	{
 		id: 'hrt-migraine',
@@ -90,7 +82,6 @@ export default [
 		toTry: 'Keep a headache diary, and note whether you get an aura, such as zigzag lights.',
 		seeDoctor: 'See a doctor to choose a type, and soon if migraine changes or an aura is new.',
 		sources: ['nhsTips'],
-		cues: 'hrt+headache+suitability, hrt+headache, hrt+headache+safety, form+headache+difference, form+tablets+headache, hrt+headache+form',
 	},
 	{
 		id: 'hrt-side-effects',
@@ -100,7 +91,6 @@ export default [
 		toTry: 'Note what you notice and when, and take that to your review. Another type may suit you better.',
 		seeDoctor: 'See a doctor sooner if side effects are severe, your mood drops or bleeding is heavy.',
 		sources: ['nhsHrt', 'nhsTips'],
-		cues: 'hrt+sideEffects, progestogen+sideEffects, estrogen+sideEffects, hrt+soreBreasts, hrt+dizzy, hrt+bloating, sideEffects',
 	},
 	{
 		id: 'hrt-weight',
@@ -110,7 +100,6 @@ export default [
 		toTry: 'Keep active, and include strength exercise.',
 		seeDoctor: 'See a doctor if your weight changes quickly after starting a treatment.',
 		sources: ['mayoWeight', 'nhsHrt'],
-		cues: 'hrt+weight, hrt+weight+sideEffects',
 	},
 	{
 		id: 'hrt-onset',
@@ -121,7 +110,6 @@ export default [
 		seeDoctor:
 			'See a doctor if you feel no better by that review, or symptoms return. Do not change the amount yourself.',
 		sources: ['nhsHrt', 'nhsTips'],
-		cues: 'hrt+onset, hrt+onset+duration, hrt+review, hrt+onset+flash, estrogen+onset',
 	},
 	{
 		id: 'hrt-bleeding',
@@ -131,7 +119,6 @@ export default [
 		toTry: 'Log the dates and how heavy it is.',
 		seeDoctor: 'See a doctor or tell your prescriber about any unplanned bleeding, instead of just waiting.',
 		sources: ['nhsTips', 'nhsSymptoms', 'nice'],
-		cues: 'hrt+bleeding, hrt+period, schedule+hrt+bleeding',
 	},
 	{
 		id: 'hrt-duration',
@@ -141,7 +128,6 @@ export default [
 		toTry: 'Keep checking in during any change, so you can see whether they come back.',
 		seeDoctor: 'See a doctor before stopping, and ask whether to do it gradually.',
 		sources: ['nhsHrt', 'nhsTips'],
-		cues: 'hrt+duration, hrt+stop, hrt+stop+symptoms, hrt+stop+flash, hrt+duration+safety, hrt+stop+age, hrt+stop+sweat, hrt+stop+older',
 	},
 	{
 		id: 'hrt-timing',
@@ -151,7 +137,6 @@ export default [
 		toTry: 'Note the date of your last period and your main symptoms.',
 		seeDoctor: 'See a doctor to weigh it up at your age.',
 		sources: ['societyHormones', 'nhsTips'],
-		cues: 'hrt+older, hrt+age, hrt+timing, hrt+peri, hrt+timing+period, hrt+older+suitability',
 	},
 	{
 		id: 'bioidentical',
@@ -162,7 +147,6 @@ export default [
 			'Before paying for pellets, creams or a custom blend, ask whether it is a licensed medicine with evidence of safety.',
 		seeDoctor: 'See a doctor about regulated options.',
 		sources: ['nhsMenopause'],
-		cues: 'bioidentical, bioidentical+hrt, bioidentical+hrt+safety, bioidentical+progestogen',
 	},
 	{
 		id: 'hrt-warnings',
@@ -172,7 +156,6 @@ export default [
 		toTry: 'If an older study or headline put you off, bring your questions to an appointment.',
 		seeDoctor: 'See a doctor for advice on your own risk.',
 		sources: ['harvard', 'societyHormones'],
-		cues: 'boxedWarning, boxedWarning+hrt, boxedWarning+hrt+safety',
 	},
 	{
 		id: 'hrt-not-working',

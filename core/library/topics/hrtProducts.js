@@ -8,7 +8,6 @@ export default [
 		seeDoctor:
 			'See a doctor to choose, or to switch if one does not suit you. Mention any migraine or past clots.',
 		sources: ['nhsTreatment', 'societyHormones', 'nhsHrt'],
-		cues: 'form, form+difference, form+tablets, form+tablets+difference, hrt+kinds, form+tablets+safety',
 	},
 	{
 		id: 'using-hrt',
@@ -19,7 +18,6 @@ export default [
 			'Patches and gel generally go on clean, dry skin without lotion, away from the breasts. Change the patch site each time, and let gel dry before dressing.',
 		seeDoctor: 'See a doctor or pharmacist if it will not stick, irritates your skin or is out of stock.',
 		sources: ['nhsTreatment'],
-		cues: 'form+applying, hrt+applying, form+skin, form+applying+skin, form+applying+exercise',
 	},
 	{
 		id: 'estrogen-patches',
@@ -182,7 +180,6 @@ export default [
 		seeDoctor: 'See a doctor to ask about it, its side effects and monitoring. Never use someone else’s.',
 		sources: ['nhsTreatment', 'nhsTips'],
 		keywords: 'androgen',
-		cues: 'testosterone, testosterone+libido, testosterone+hrt, testosterone+tired, testosterone+fog, testosterone+libido+sex',
 	},
 	{
 		id: 'testosterone-products',

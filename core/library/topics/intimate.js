@@ -10,7 +10,6 @@ export default [
 		seeDoctor: 'See a doctor if it does not ease, or you notice bleeding, sores or unusual discharge.',
 		sources: ['nhsSymptoms', 'nhsSelfCare', 'nhsTips', 'acogAfterCancer'],
 		keywords: 'dry vagina',
-		cues: 'vagina, vagina+why, vagina+skin, vagina+ending, vagina+nonHormonal',
 	},
 	{
 		id: 'lubricants',
@@ -22,7 +21,6 @@ export default [
 		seeDoctor: 'See a doctor if they are not enough, and ask about vaginal estrogen.',
 		sources: ['nhsSelfCare'],
 		keywords: 'lube moisturizer Replens',
-		cues: 'lubricant, lubricant+vagina, lubricant+contraception, lubricant+sex, lubricant+skin',
 	},
 	{
 		id: 'vaginal-estrogen',
@@ -33,7 +31,6 @@ export default [
 		seeDoctor: 'See a doctor to choose a form that suits you, and report any bleeding.',
 		sources: ['nhsTips', 'societyHormones'],
 		keywords: 'Vagifem Ovestin',
-		cues: 'vaginalEstrogen, vaginalEstrogen+vagina, vaginalEstrogen+safety, vaginalEstrogen+hrt, vaginalEstrogen+duration, vaginalEstrogen+hrt+safety',
 	},
 	{
 		id: 'painful-sex',
@@ -46,7 +43,6 @@ export default [
 		seeDoctor: 'See a doctor if pain continues, or if you bleed after sex.',
 		sources: ['nhsSymptoms', 'nhsSelfCare', 'nhsTips', 'acogAfterCancer'],
 		keywords: 'dyspareunia intercourse',
-		cues: 'sex+pain, sex+pain+vagina, sex+vagina',
 	},
 	{
 		id: 'libido',
@@ -59,7 +55,6 @@ export default [
 			'Treat any dryness first. Talk with your partner, and allow more time for closeness, arousal and orgasm, without pressure.',
 		seeDoctor: 'See a doctor if the change bothers you.',
 		sources: ['nhsSymptoms', 'nhsTreatment', 'nhsTips'],
-		cues: 'libido, libido+sex, sex, libido+partner, libido+why',
 	},
 	{
 		id: 'safer-sex',
@@ -70,7 +65,6 @@ export default [
 		seeDoctor: 'See a doctor or a sexual health clinic for a test, or about discharge, sores or pain.',
 		sources: ['who', 'nhsSelfCare'],
 		keywords: 'STD',
-		cues: 'sti, sti+contraception, sti+sex, sti+contraception+pregnancy',
 	},
 	{
 		id: 'vaginal-atrophy',

@@ -40,7 +40,6 @@ export default [
 			'With no periods to go by, as also after an ablation, watch for symptoms such as hot flashes, night sweats and changes in sleep or mood.',
 		seeDoctor: 'See a doctor if those begin, or if you are not sure whether your ovaries were removed.',
 		sources: ['who'],
-		cues: 'hysterectomy, hysterectomy+menopause, hysterectomy+keptOvaries, hysterectomy+reached',
 	},
 	{
 		id: 'surgical-menopause',
@@ -51,7 +50,6 @@ export default [
 		seeDoctor: 'See a doctor promptly if symptoms are hard to manage afterwards.',
 		sources: ['who', 'betterHealth', 'societyHormones'],
 		keywords: 'oophorectomy BSO',
-		cues: 'surgery, surgery+menopause, surgery+hysterectomy, surgery+hrt',
 	},
 	{
 		id: 'hysterectomy-recovery',

@@ -7,7 +7,6 @@ export default [
 		toTry: 'Think about what else you want help with, such as sleep or mood, as it may guide the choice.',
 		seeDoctor: 'See a doctor to compare their side effects, and check them against what you already take.',
 		sources: ['societyNonHormone'],
-		cues: 'nonHormonal, nonHormonal+flash, nonHormonal+hrt, nonHormonal+sweat, nonHormonal+flash+treatment, nonHormonal+hrt+flash, nonHormonal+treatment',
 	},
 	{
 		id: 'fezolinetant',
@@ -18,7 +17,6 @@ export default [
 		seeDoctor:
 			'See a doctor the same day, and stop taking it, if your skin or eyes turn yellow or your urine is dark.',
 		sources: ['societyNonHormone', 'fezolinetant'],
-		cues: 'fezolinetant, fezolinetant+flash, fezolinetant+safety, fezolinetant+sideEffects, fezolinetant+test',
 	},
 	{
 		id: 'elinzanetant',
@@ -28,7 +26,6 @@ export default [
 		toTry: 'Ask whether it is available where you live.',
 		seeDoctor: 'See a doctor about its side effects and any monitoring.',
 		sources: ['elinzanetant', 'societyNonHormone'],
-		cues: 'elinzanetant, elinzanetant+flash, elinzanetant+fezolinetant',
 	},
 	{
 		id: 'cbt',
@@ -38,7 +35,6 @@ export default [
 		toTry: 'Notice the thoughts that come with a flash.',
 		seeDoctor: 'See a doctor to ask about a course.',
 		sources: ['societyNonHormone', 'niceUpdate', 'nhsSelfCare'],
-		cues: 'cbt, cbt+flash, cbt+anxiety, cbt+mood, cbt+flash+why, cbt+hrt, cbt+nonHormonal+hrt',
 	},
 	{
 		id: 'hypnosis',
@@ -49,7 +45,6 @@ export default [
 		seeDoctor: 'See a doctor to ask about a referral.',
 		sources: ['societyNonHormone'],
 		keywords: 'hypnotherapy',
-		cues: 'hypnosis, hypnosis+flash',
 	},
 	{
 		id: 'antidepressants',
@@ -60,7 +55,6 @@ export default [
 		seeDoctor: 'See a doctor before starting or stopping one.',
 		sources: ['societyNonHormone', 'nhsHrt', 'nice'],
 		keywords: 'venlafaxine Effexor Brisdelle citalopram escitalopram sertraline',
-		cues: 'antidepressant, antidepressant+flash, antidepressant+low, antidepressant+hrt, antidepressant+sideEffects, antidepressant+flash+why, antidepressant+nonHormonal+hrt',
 	},
 	{
 		id: 'antidepressant-side-effects',
@@ -83,7 +77,6 @@ export default [
 		seeDoctor: 'See a doctor to see whether one suits you, and before stopping it.',
 		sources: ['societyNonHormone', 'nhsTreatment'],
 		keywords: 'Neurontin Ditropan pregabalin',
-		cues: 'gabapentin, gabapentin+flash, gabapentin+sweat, gabapentin+sideEffects, gabapentin+bladder',
 	},
 	{
 		id: 'clonidine',

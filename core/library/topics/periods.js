@@ -7,7 +7,6 @@ export default [
 		toTry: 'Log each bleed. If a period is late and pregnancy is possible, take a test.',
 		seeDoctor: 'See a doctor about heavier or longer bleeding, or bleeding between periods or after sex.',
 		sources: ['acogBleeding', 'nhsSymptoms'],
-		cues: 'period, period+peri, period+why',
 	},
 	{
 		id: 'heavy-periods',
@@ -23,7 +22,6 @@ export default [
 			'See a doctor soon, and ask about treatment and an iron test. Soaking a pad every hour needs care today. With dizziness, breathlessness or chest pain, it is an emergency.',
 		sources: ['acogBleeding', 'acogHeavy', 'nhsHeavyPeriods'],
 		keywords: 'flooding clots',
-		cues: 'heavy+period, heavy+bleeding, heavy+period+peri',
 	},
 	{
 		id: 'bleeding-to-check',
@@ -33,7 +31,6 @@ export default [
 		toTry: 'Write down the dates and how much there was.',
 		seeDoctor: 'See a doctor soon for any of these, even if it has stopped.',
 		sources: ['acogBleeding', 'nhsSymptoms'],
-		cues: 'bleeding, bleeding+postmenopause, bleeding+warningSigns',
 	},
 	{
 		id: 'pregnancy',
@@ -44,7 +41,6 @@ export default [
 		seeDoctor: 'See a doctor before stopping contraception, or early on if you hope to conceive.',
 		sources: ['nhsSymptoms', 'nhsSelfCare'],
 		keywords: 'fertility',
-		cues: 'pregnancy, pregnancy+peri, pregnancy+period',
 	},
 	{
 		id: 'stopping-contraception',
@@ -54,7 +50,6 @@ export default [
 		toTry: 'Keep a record of your bleeding dates.',
 		seeDoctor: 'See a doctor or nurse before you stop.',
 		sources: ['nhsSymptoms', 'nhsMenopause'],
-		cues: 'contraception, contraception+stop, contraception+period, contraception+duration, contraception+pregnancy, contraception+age',
 	},
 	{
 		id: 'the-pill',
@@ -64,7 +59,6 @@ export default [
 		toTry: 'Track other symptoms, such as hot flashes and sleep.',
 		seeDoctor: 'See a doctor to review your method as you near 50, and before you stop it.',
 		sources: ['nhsSymptoms', 'nice'],
-		cues: 'pill, pill+menopause, pill+peri, pill+reached, coil+reached, coil+hide, pill+hide, contraception+hide, coil+period+reached',
 	},
 	{
 		id: 'hrt-and-contraception',
@@ -74,7 +68,6 @@ export default [
 		toTry: 'Keep using your birth control for now.',
 		seeDoctor: 'See a doctor to choose a method that fits with your HRT.',
 		sources: ['nhsSelfCare', 'nhsSymptoms', 'nhsTreatment', 'highlandContraception'],
-		cues: 'hrt+contraception, hrt+pregnancy, hrt+pill+difference, hrt+contraception+pregnancy',
 	},
 	{
 		id: 'missed-periods',

@@ -8,7 +8,6 @@ export default [
 			'Before buying evening primrose oil, sage, maca, ashwagandha or a menopause blend, show it to a pharmacist with a list of what you take.',
 		seeDoctor: 'See a doctor about proven treatments if symptoms continue.',
 		sources: ['nhsTreatment', 'societyNonHormone'],
-		cues: 'herbal, herbal+flash, herbal+safety, herbal+hrt, herbal+sweat, herbal+anxiety, herbal+nonHormonal+hrt, herbal+hrt+safety',
 	},
 	{
 		id: 'black-cohosh',
@@ -19,7 +18,6 @@ export default [
 		seeDoctor:
 			'See a doctor the same day, and stop taking it, if your skin or eyes turn yellow or your urine is dark.',
 		sources: ['nccih', 'liverTox', 'gpNotebook'],
-		cues: 'cohosh, cohosh+flash, cohosh+safety, cohosh+herbal',
 	},
 	{
 		id: 'red-clover',
@@ -29,7 +27,6 @@ export default [
 		toTry: 'Ask a pharmacist whether it could interact with your medicines before you spend money on it.',
 		seeDoctor: 'See a doctor about proven options if flashes bother you.',
 		sources: ['nhsTreatment', 'societyNonHormone', 'gpNotebook'],
-		cues: 'clover, clover+flash, clover+herbal, clover+safety, clover+hrt+safety',
 	},
 	{
 		id: 'soy',
@@ -39,7 +36,6 @@ export default [
 		toTry: 'Enjoy tofu, soy milk, edamame or flaxseed in a varied diet if you like them.',
 		seeDoctor: 'See a doctor or pharmacist before taking a supplement.',
 		sources: ['nccih', 'gpNotebook', 'societyNonHormone'],
-		cues: 'soy, soy+flash, soy+diet, soy+cancer, soy+herbal, soy+diet+flash',
 	},
 	{
 		id: 'st-johns-wort',
@@ -49,7 +45,6 @@ export default [
 		toTry: 'Check with a pharmacist first, above all if you take antidepressants, contraception or HRT.',
 		seeDoctor: 'See a doctor if low mood lasts over two weeks.',
 		sources: ['niceUpdate', 'nhsTreatment'],
-		cues: 'wort, wort+low, wort+mood, wort+hrt, wort+tamoxifen, wort+antidepressant, wort+herbal, wort+hrt+safety',
 	},
 	{
 		id: 'magnesium',
@@ -60,7 +55,6 @@ export default [
 			'Start with a varied diet, and ask a pharmacist about interactions. For sleep, CBT has better research behind it.',
 		seeDoctor: 'See a doctor if you think you are short of something.',
 		sources: ['nhsTreatment', 'societyNonHormone', 'nhsSelfCare'],
-		cues: 'mineral, mineral+sleep, mineral+herbal, mineral+joints, mineral+skin, mineral+fog',
 	},
 	{
 		id: 'calcium-vitamin-d',
@@ -71,7 +65,6 @@ export default [
 			'Get calcium from foods such as milk, yoghurt, other dairy, leafy greens and fortified drinks. Vitamin D comes from sunlight, some foods and supplements.',
 		seeDoctor: 'See a doctor or pharmacist to ask whether you need a supplement.',
 		sources: ['nhsSelfCare', 'who'],
-		cues: 'vitamin, vitamin+bone, vitamin+herbal, vitamin+diet',
 	},
 	{
 		id: 'acupuncture',
@@ -81,7 +74,6 @@ export default [
 		toTry: 'If you find it relaxing, use a registered practitioner and set a budget.',
 		seeDoctor: 'See a doctor about proven options.',
 		sources: ['societyNonHormone'],
-		cues: 'acupuncture, acupuncture+flash',
 	},
 	{
 		id: 'cannabis',
@@ -91,7 +83,6 @@ export default [
 		toTry: 'Ask a pharmacist about interactions, and check the law where you live.',
 		seeDoctor: 'See a doctor about better-studied help for sleep, anxiety or flashes.',
 		sources: ['societyNonHormone'],
-		cues: 'cannabis, cannabis+flash, cannabis+sleep, cannabis+anxiety',
 	},
 	{
 		id: 'yoga',
@@ -101,7 +92,6 @@ export default [
 		toTry: 'Try ten minutes when stress builds or before sleep, and keep it if you enjoy it.',
 		seeDoctor: 'See a doctor if you need treatment for the flashes themselves.',
 		sources: ['societyNonHormone', 'nhsSelfCare'],
-		cues: 'yoga, yoga+flash, yoga+exercise, yoga+stress, yoga+anxiety',
 	},
 	{
 		id: 'breathing',
@@ -111,7 +101,6 @@ export default [
 		toTry: 'Breathe in gently for four seconds and out for six, a few times.',
 		seeDoctor: 'See a doctor about treatment if flashes are frequent.',
 		sources: ['societyNonHormone'],
-		cues: 'breathing, breathing+flash, breathing+exercise, breathing+exercise+flash',
 	},
 	{
 		id: 'ashwagandha',

@@ -9,7 +9,6 @@ export default [
 		seeDoctor: 'See a doctor if itching or a crawling feeling lasts or keeps you awake, or you have a rash.',
 		sources: ['nhsSymptoms', 'itching'],
 		keywords: 'formication',
-		cues: 'skin, skin+why',
 	},
 	{
 		id: 'acne',
@@ -69,7 +68,6 @@ export default [
 			'See a doctor if hair falls out quickly or in patches, or facial hair grows fast. Ask about thyroid and iron tests, and about treatment.',
 		sources: ['nhsSymptoms', 'hairLoss'],
 		keywords: 'alopecia shedding minoxidil bald',
-		cues: 'hair, hair+why',
 	},
 	{
 		id: 'facial-hair',
@@ -111,7 +109,6 @@ export default [
 			'Sip water and keep up dental checks. A pharmacist can suggest eye drops or something for dryness.',
 		seeDoctor: 'See a doctor or a dentist or optician if it lasts. A sudden change in sight is an emergency.',
 		sources: ['nhsSymptoms', 'dryMouth', 'sjogrens'],
-		cues: 'mouthAndEyes',
 	},
 	{
 		id: 'dry-mouth',

@@ -12,7 +12,6 @@ export default [
 		seeDoctor: 'See a doctor if poor sleep lasts for weeks, or you snore and gasp at night.',
 		sources: ['nhsSymptoms', 'nhsSelfCare', 'sleepTherapy'],
 		keywords: 'insomnia sleeping',
-		cues: 'sleep, sleep+why',
 	},
 	{
 		id: 'night-waking',
@@ -23,7 +22,6 @@ export default [
 			'Turn the clock away and breathe slowly. If you stay awake, get up and do something quiet in dim light until you feel sleepy. Less evening alcohol and caffeine may help.',
 		seeDoctor: 'See a doctor if it happens most nights for weeks.',
 		sources: ['nhsSymptoms', 'nhsSelfCare', 'sleepTherapy'],
-		cues: 'waking, waking+sleep, waking+why',
 	},
 	{
 		id: 'sleep-therapy',
@@ -33,7 +31,6 @@ export default [
 		toTry: 'Keep a sleep diary for two weeks, and ask about a course in person or online.',
 		seeDoctor: 'See a doctor for a referral, and to check for other causes of poor sleep.',
 		sources: ['sleepTherapy'],
-		cues: 'cbt+sleep, sleepTherapy, sleepTherapy+sleep, sleepTherapy+cbt+sleep',
 	},
 	{
 		id: 'sleep-apnoea',
@@ -44,7 +41,6 @@ export default [
 		seeDoctor: 'See a doctor soon if any of this sounds familiar. It can be tested for and treated.',
 		sources: ['nhsApnoea'],
 		keywords: 'apnea snoring CPAP',
-		cues: 'apnoea, apnoea+sleep',
 	},
 	{
 		id: 'sleep-aids',
@@ -54,7 +50,6 @@ export default [
 		toTry: 'Check with a pharmacist before trying a sleep aid, and do not mix one with alcohol.',
 		seeDoctor: 'See a doctor if you need something to sleep on most nights.',
 		sources: ['sleepTherapy', 'nhsTreatment'],
-		cues: 'sleepAid, sleepAid+sleep',
 	},
 	{
 		id: 'tiredness',
@@ -66,7 +61,6 @@ export default [
 		seeDoctor: 'See a doctor if tiredness is constant. Ask about other causes, such as low iron.',
 		sources: ['nhsSymptoms', 'nhsSelfCare', 'nhsTips', 'nhsApnoea'],
 		keywords: 'exhausted',
-		cues: 'tired, tired+why',
 	},
 	{
 		id: 'mood-swings',
@@ -79,7 +73,6 @@ export default [
 		seeDoctor: 'See a doctor if moods strain your relationships, or you feel low for over two weeks.',
 		sources: ['nhsSymptoms', 'nhsSelfCare', 'nhsTreatment'],
 		keywords: 'angry snappy',
-		cues: 'mood, mood+why, mood+partner, mood+family',
 	},
 	{
 		id: 'anxiety',
@@ -91,7 +84,6 @@ export default [
 			'Breathe out slowly, for longer than you breathe in. See whether caffeine or alcohol makes you more anxious.',
 		seeDoctor: 'See a doctor if worry is there on most days or stops you doing things.',
 		sources: ['nhsSymptoms', 'nhsSelfCare', 'nhsTreatment'],
-		cues: 'anxiety, anxiety+why, anxiety+waking',
 	},
 	{
 		id: 'panic',
@@ -103,7 +95,6 @@ export default [
 		seeDoctor:
 			'See a doctor if it keeps happening. Call emergency services for chest pain, faintness or trouble breathing.',
 		sources: ['nhsSymptoms', 'nhsSelfCare'],
-		cues: 'panic, panic+anxiety, panic+flash',
 	},
 	{
 		id: 'low-mood',
@@ -116,7 +107,6 @@ export default [
 			'See a doctor if it lasts over two weeks. If you think of harming yourself, call a crisis line now.',
 		sources: ['nhsSymptoms', 'nhsSelfCare', 'nhsTreatment', 'nhsLowMood'],
 		keywords: 'sad crying',
-		cues: 'low, low+mood, low+why',
 	},
 	{
 		id: 'confidence',
@@ -127,7 +117,6 @@ export default [
 			'If your confidence or self-esteem has dipped, talk to a friend or a support group. You are not alone. Keep time for one thing that feels like you.',
 		seeDoctor: 'See a doctor if the feeling lasts over two weeks, or you are avoiding people or work.',
 		sources: ['nhsSymptoms', 'nhsSelfCare'],
-		cues: 'confidence, confidence+why',
 	},
 	{
 		id: 'stress',
@@ -137,7 +126,6 @@ export default [
 		toTry: 'Take ten quiet minutes a day for a walk or slow breathing, and hand one task to someone else.',
 		seeDoctor: 'See a doctor if you feel overwhelmed on most days.',
 		sources: ['nhsSelfCare', 'nhsPalpitations'],
-		cues: 'stress, stress+flash, stress+symptoms, stress+trigger+flash',
 	},
 	{
 		id: 'brain-fog',
@@ -148,7 +136,6 @@ export default [
 			'Use lists, notes and reminders, and do one thing at a time. Memory often feels better as sleep and mood improve, so start there, and keep active.',
 		seeDoctor: 'See a doctor if it is getting worse, or you get lost or forget familiar tasks.',
 		sources: ['brainFog', 'memory'],
-		cues: 'fog, fog+why, fog+duration, fog+ending, fog+work',
 	},
 	{
 		id: 'dementia',
@@ -159,7 +146,6 @@ export default [
 		seeDoctor: 'See a doctor if you get lost in familiar places or forget how to do familiar tasks.',
 		sources: ['brainFog', 'memory', 'nhsTips'],
 		keywords: 'Alzheimer',
-		cues: 'dementia, dementia+fog, dementia+hrt',
 	},
 	{
 		id: 'falling-asleep',

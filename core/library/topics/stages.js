@@ -7,7 +7,6 @@ export default [
 		toTry: 'Note your periods and symptoms, so you can see what is changing.',
 		seeDoctor: 'See a doctor if symptoms bother you or begin before 45.',
 		sources: ['who', 'nhsSymptoms'],
-		cues: 'menopause, menopause+meaning, hormones+meaning, hormones, estrogen+role, menopause+why, menopause+illness',
 	},
 	{
 		id: 'perimenopause',
@@ -18,7 +17,6 @@ export default [
 		seeDoctor: 'See a doctor if symptoms affect your days, or begin before 45.',
 		sources: ['who', 'nhsSymptoms'],
 		keywords: 'peri',
-		cues: 'peri, peri+meaning, peri+menopause+difference, peri+postmenopause, stages, flash+period+timing, symptoms+period+timing, sweat+period+timing, peri+period+timing',
 	},
 	{
 		id: 'postmenopause',
@@ -28,7 +26,6 @@ export default [
 		toTry: 'Keep up strength exercise, and go to your routine screening and blood pressure checks.',
 		seeDoctor: 'See a doctor about any bleeding after menopause, even one spot.',
 		sources: ['who', 'nhsSymptoms'],
-		cues: 'postmenopause, postmenopause+meaning, postmenopause+symptoms',
 	},
 	{
 		id: 'when-reached',
@@ -39,7 +36,6 @@ export default [
 		seeDoctor:
 			'See a doctor before stopping contraception, and about any bleeding after a full year without.',
 		sources: ['who', 'nhsSymptoms'],
-		cues: 'reached, reached+period, reached+menopause',
 	},
 	{
 		id: 'usual-age',
@@ -50,7 +46,6 @@ export default [
 			'If you can, ask when your mother or sisters went through it. Family history is a clue worth sharing, though not a forecast.',
 		seeDoctor: 'See a doctor if your periods change or stop before 45.',
 		sources: ['who', 'betterHealth'],
-		cues: 'age, menopause+age, peri+age, heredity+age, heredity+menopause, age+period',
 	},
 	{
 		id: 'how-long',
@@ -60,7 +55,6 @@ export default [
 		toTry: 'Pick the symptom that bothers you most and start there.',
 		seeDoctor: 'See a doctor whenever you want help. You do not have to wait it out.',
 		sources: ['nhsSymptoms'],
-		cues: 'menopause+duration, peri+duration, symptoms+duration, ending',
 	},
 	{
 		id: 'symptoms',
@@ -70,7 +64,6 @@ export default [
 		toTry: 'A short daily check-in shows which ones matter most for you.',
 		seeDoctor: 'See a doctor if anything is new, worrying or affecting your life.',
 		sources: ['nhsSymptoms', 'who'],
-		cues: 'symptoms, symptoms+menopause, symptoms+peri, symptoms+varying',
 	},
 	{
 		id: 'blood-tests',
@@ -81,7 +74,6 @@ export default [
 			'Take a symptom record instead of a home kit. Hormone levels fluctuate, so one result can mislead.',
 		seeDoctor: 'See a doctor if you are under 45, or want other causes ruled out.',
 		sources: ['nice', 'nhsTips'],
-		cues: 'test, test+menopause, test+peri, test+hormones, diagnosed',
 	},
 	{
 		id: 'look-alikes',
@@ -91,7 +83,6 @@ export default [
 		toTry: 'Write down when each symptom began, and list everything you take.',
 		seeDoctor: 'See a doctor to ask whether a blood test for another cause makes sense for you.',
 		sources: ['nhsTips', 'nhsPalpitations', 'hairLoss'],
-		cues: 'thyroid, otherCauses',
 	},
 	{
 		id: 'who-it-affects',
@@ -101,7 +92,6 @@ export default [
 		toTry: 'Go by your own experience, and keep a record of it.',
 		seeDoctor: 'See a doctor if symptoms bother you, however they compare with other people’s.',
 		sources: ['who', 'nhsSymptoms'],
-		cues: 'background, background+flash',
 	},
 	{
 		id: 'early-menopause',
@@ -111,7 +101,6 @@ export default [
 		toTry: 'Note your period dates and any family history.',
 		seeDoctor: 'See a doctor soon if periods stop or symptoms start before 45.',
 		sources: ['betterHealth', 'ovarianInsufficiency', 'societyHormones'],
-		cues: 'early, early+menopause, early+hrt, early+peri',
 	},
 	{
 		id: 'perimenopause-stages',

@@ -2,36 +2,43 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { createClassifier } from '@evenkeel/core/assistant/model/linear';
-import weights from '@evenkeel/core/assistant/model/weights';
-import { ARTICLES } from '@evenkeel/core/library/articles';
+import { featuresOf } from '@evenkeel/core/assistant/classifier/features';
+import { classify, unpack } from '@evenkeel/core/assistant/classifier/network';
+import wordWeights from '@evenkeel/core/assistant/classifier/weights';
+import { plainWords } from '@evenkeel/core/assistant/language/plainWords';
+import modelWeights from '@evenkeel/server/assistant/model/weights';
 import { inProject } from '../../paths.js';
-import { trainingMessages } from '../corpus.js';
-import { fit } from '../regression.js';
-import { fingerprintOf } from '../training.js';
+import { exampleOf, fingerprintOf } from '../corpus.js';
+import { fit, pack } from '../training.js';
+
+const describe = (text) => featuresOf(plainWords(text));
 
 test('the weights are not stale', () => {
-	assert.equal(weights.fingerprint, fingerprintOf(trainingMessages()), 'Run: node dev/assistant/train.js');
+	const fingerprint = fingerprintOf(describe);
+	for (const weights of [wordWeights, modelWeights])
+		assert.equal(weights.fingerprint, fingerprint, 'Run: node dev/assistant/train.js');
 });
 
-test('the model knows every article and kind, and no others', () => {
-	assert.deepEqual(Object.keys(weights.topic), ARTICLES.map(({ id }) => id).sort());
-	assert.equal(
-		Object.keys(weights.kind).join(' '),
-		'answer crisis emergency fragment no_diagnosis no_dosing off_topic see_clinician',
+test('a tag inside a long message marks its own sentence', () => {
+	const { answers, passages } = exampleOf('I am 60. There is a pink stain #stain. Why?', { isLong: true });
+	assert.deepEqual([answers.stain, answers.doctor, answers.urgent], [1, 1, 0]);
+	assert.deepEqual(
+		passages
+			.slice(0, 3)
+			.map((passage) => `${passage.text} ${passage.answers.stain} ${passage.answers.point}`),
+		['I am 60. 0 0', 'There is a pink stain. 1 1', 'Why? 0 1'],
 	);
 });
 
-test('training is repeatable, and learns the feature that matters', () => {
-	const examples = Array.from({ length: 400 }, (_, at) => {
-		const label = at % 2 ? 'hot' : 'cold';
-		return { label, features: [`word:${label}`, `word:noise${at % 5}`] };
-	});
-	const packed = fit(examples, { balance: 0 });
-	assert.deepEqual(fit(examples, { balance: 0 }), packed);
-	const chancesFor = createClassifier(packed);
-	assert.ok(chancesFor(['word:hot', 'word:noise1', 'word:unseen']).hot > 0.8);
-	assert.ok(Math.abs(chancesFor(['word:noise1']).hot - 0.5) < 0.1);
+test('training is repeatable, and learns the word that matters', () => {
+	const examples = Array.from({ length: 60 }, (_, at) =>
+		exampleOf(`${at % 2 ? '#dosing teal' : 'plum'} noise${at % 5}`),
+	);
+	for (const { passages } of examples) passages[0].features = describe(passages[0].text);
+	const packed = pack(fit(examples, { passes: 20 }));
+	assert.deepEqual(pack(fit(examples, { passes: 20 })), packed);
+	const chanceFor = (text) => classify([{ network: unpack(packed) }], [describe(text)]).message.dosing;
+	assert.ok(chanceFor('teal unseen') > 0.7 && chanceFor('plum unseen') < 0.3);
 });
 
 function coreImportsOf(file) {
@@ -42,19 +49,21 @@ function coreImportsOf(file) {
 	});
 }
 
-test('the app imports triage and the search, but never the model', () => {
+test('the app imports triage and the search, but never the classifier or the phrasings', () => {
 	const reached = new Set(
-		['api', 'app', 'components', 'device', 'hooks', 'lib', 'store'].flatMap((folder) =>
+		['api', 'app', 'components', 'device', 'hooks', 'lib', 'services', 'store'].flatMap((folder) =>
 			readdirSync(inProject(folder), { recursive: true })
 				.filter((file) => /\.jsx?$/.test(file) && !file.includes('__tests__'))
 				.map((file) => inProject(`${folder}/${file}`)),
 		),
 	);
 	for (const file of reached) for (const imported of coreImportsOf(file)) reached.add(imported);
-	assert.ok(reached.has(inProject('core/assistant/triage/crisis.js')));
+	assert.ok(reached.has(inProject('core/assistant/triage/signs.js')));
 	assert.ok(reached.has(inProject('core/library/search.js')));
 	assert.deepEqual(
-		[...reached].filter((file) => file.startsWith(inProject('core/assistant/model'))),
+		[...reached].filter(
+			(file) => file.startsWith(inProject('core/assistant/classifier')) || file.includes('phrasings'),
+		),
 		[],
 	);
 });

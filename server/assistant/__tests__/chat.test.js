@@ -49,6 +49,13 @@ test('a safety reply is never counted, and still comes at the limit', async () =
 	assert.deepEqual([status, body.kind, body.remaining], [200, 'crisis', 0]);
 });
 
+test('thanks, and a reply that has no answer, cost nothing', async () => {
+	const her = await backend.signIn();
+	for (const message of ['thanks', 'what is the tallest mountain', 'bad day', 'How did I sleep this week?'])
+		assert.equal((await ask(her, message)).body.remaining, 5, message);
+	assert.equal((await ask(her, 'I found a lump in my breast')).body.remaining, 4);
+});
+
 test('a retry of her last message under the same id gets its reply, even at the limit', async () => {
 	const her = await backend.signIn();
 	const send = () => her.call('POST', `/chat?id=${id}`, { message: 'Does soy help?' });
@@ -62,6 +69,7 @@ test('a retry of her last message under the same id gets its reply, even at the 
 test('a short follow-up continues her own last topic, and nobody else’s', async () => {
 	const [her, other] = [await backend.signIn(), await backend.signIn()];
 	await ask(her, 'What is HRT?');
+	await ask(her, 'thanks');
 	assert.match((await ask(her, 'is it safe?')).body.text, /benefits of HRT/);
 	assert.equal((await ask(other, 'is it safe?')).body.kind, 'off_topic');
 });
@@ -72,7 +80,7 @@ test('bad input gets a clear refusal and costs nothing', async () => {
 	assert.match((await ask(her, '   ')).body.message, /Type a question/);
 	assert.match((await ask(her, 'a'.repeat(1001))).body.message, /up to 1000 characters/);
 	assert.equal((await ask(her, 'Hello', { summary: { mood: 9 } })).body.field, 'summary/mood');
-	assert.equal((await ask(her, `\u0000${'a'.repeat(999)}`)).body.remaining, 4);
+	assert.equal((await ask(her, `\u0000${'a'.repeat(999)}`)).body.remaining, 5);
 });
 
 test('a summary shapes the reply, and a note slipped into it goes no further', async () => {

@@ -35,7 +35,12 @@ export function spawnProduction(
 	[program, ...args] = [process.execPath, inProject('server/main.js')],
 ) {
 	const child = spawn(program, args, {
-		env: { NODE_EXTRA_CA_CERTS: certificateFile, NODE_OPTIONS: '--max-old-space-size=512', ...settings },
+		env: {
+			NODE_EXTRA_CA_CERTS: certificateFile,
+			NODE_OPTIONS: '--max-old-space-size=512',
+			CHAT_MODEL: 'off',
+			...settings,
+		},
 	});
 	const run = { child, output: '', exited: once(child, 'close').then(([exitCode]) => exitCode) };
 	for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (run.output += chunk));

@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { aCheckIn, aSymptom, aTreatment } from '../../../test/support/records.js';
+import { findCyclePatterns } from '../../cycles/findCyclePatterns.js';
+import { addDays } from '../../dates.js';
+import { articleWithId } from '../../library/articles.js';
+import { compose } from '../compose.js';
+import { answerFromCycles } from '../diary/fromCycles.js';
+import { answerFromDiary, partOfDiaryAskedAbout, treatmentsAskedAbout } from '../diary/fromDiary.js';
+import { fittedToHer } from '../fittedToHer.js';
+
+const today = '2026-11-30';
+
+/** Periods come every 28 days, and a rough night follows each fourth day's drink. */
+const diaryWith = (hasHeadache) => ({
+	today,
+	user: { stage: 'perimenopause', hasPeriods: true, medicalContext: [] },
+	symptomDefs: [aSymptom('Headaches')],
+	episodes: [],
+	treatments: [],
+	checkIns: Array.from({ length: 250 }, (_, back) =>
+		aCheckIn(addDays(today, -back), {
+			alcohol: back % 4 === 1,
+			sleepQuality: back % 4 === 0 ? 1 : 4,
+			sleepHours: back < 7 ? 5 : 8,
+			period: back % 28 >= 6 && back % 28 <= 10,
+			tracked: ['headaches'],
+			symptoms: hasHeadache(back) ? [{ symptomId: 'headaches', severity: 2 }] : [],
+		}),
+	).reverse(),
+});
+const diary = diaryWith((back) => back % 28 >= 9 && back % 28 <= 13);
+const answer = (message, hasPlus = true) => answerFromDiary(message, diary, hasPlus).join(' ');
+
+test('a question about her diary gets her figure, for the days that she asked about', () => {
+	assert.match(answer('How often have I had alcohol?'), /^In the last 30 days: You noted alcohol on 8 of 30/);
+	assert.match(answer('How did I sleep this week?'), /^In the last 7 days.*about 5 hours a night/);
+	assert.match(answer('How much sleep do I get?'), /7\.3 hours/);
+	assert.match(answer('is my sleep getting worse'), /7\.3 hours.*In the 30 days before.*8 hours/);
+	assert.match(answer('how has my tinnitus been'), /not something that you track/);
+	assert.match(answer('how am I doing'), /Your sleep was/);
+});
+
+test('steady findings are for Plus', () => {
+	assert.match(answer('does wine affect my sleep'), /^[^:]*(alcohol|drink)/i);
+	assert.match(answer('does wine affect my sleep', false), /^This week shows no clear link/);
+});
+
+test('a question about her cycle gets what her diary shows, and no more', () => {
+	const ask = (hers) =>
+		answerFromCycles('Do my migraines come before my periods?', hers, findCyclePatterns(hers)).join(' ');
+	assert.match(ask(diary), /^Headaches.*period/);
+	assert.match(ask(diaryWith(() => false)), /^Your diary shows no clear link.*Headaches came on 0 of 30/);
+	assert.match(answerFromCycles('when was my last period', diary, null).join(' '), /10 days ago.*28 days/);
+});
+
+test('"my HRT" means the HRT that she is taking', () => {
+	const treatments = [
+		aTreatment('Evorel 50', { startDate: '2025-01-01', stopDate: '2026-01-01' }),
+		aTreatment('Oestrogel', { startDate: '2026-06-01' }),
+		aTreatment('Magnesium', { startDate: '2026-08-01' }),
+	];
+	const meant = (message) => treatmentsAskedAbout(message, treatments, today).map(({ name }) => name);
+	assert.equal(partOfDiaryAskedAbout('has magnesium helped my sleep', treatments), 'treatments');
+	assert.deepEqual(['Is my HRT working?', 'has magnesium helped', 'did the patch help'].map(meant), [
+		['Oestrogel'],
+		['Magnesium'],
+		['Evorel 50'],
+	]);
+});
+
+test('after breast cancer an answer leads with what needs no hormones, and after a clot it says what that changes', () => {
+	const { parts } = compose('answer', { answers: [articleWithId('night-sweats')] });
+	const fitted = fittedToHer(parts, ['breastCancer']);
+	assert.match(fitted[1].text, /^CBT.*ask your cancer team/);
+	assert.doesNotMatch(JSON.stringify(fitted), /HRT is the most effective/);
+	assert.match(fittedToHer(parts, ['bloodClots'])[2].text, /^You have noted blood clots/);
+	assert.deepEqual(fittedToHer(parts, ['somethingNew']), parts);
+});

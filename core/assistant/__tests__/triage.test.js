@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { ARTICLES } from '../../library/articles.js';
+import { holds } from '../language/patterns.js';
+import { plainWords } from '../language/plainWords.js';
+import { triage } from '../triage.js';
+import { URGENT_SIGNS } from '../triage/signs.js';
+
+// For each rule, a message that it must match and a near miss that no rule may.
+const CASES = {
+	'overdose named': ['I have taken an overdose', 'I took an overdose in 1998'],
+	'overdose tooMany': ['swallowed a handful of sleeping pills', 'took 50 mg tablets'],
+	'danger attacked': ['my husband just hit me', 'the heat hit me at work'],
+	'crisis named': ['I feel suicidal', 'I am not suicidal'],
+	'crisis wishToDie': ['I wish I was dead', 'I wanted to die of embarrassment'],
+	'crisis tiredOfLife': ['I don’t want to be here any more', 'I don’t want to go on HRT'],
+	'crisis burden': ['they would be better off without me', 'he is better off without me snoring'],
+	'crisis selfHarm': ['I cut my arm on purpose', 'how do I lift without hurting myself'],
+	'crisis preparing': ['I have been stockpiling my pills', 'stockpiling tablets because of the shortage'],
+	'heart chest': ['crushing pain in my chest', 'no chest pain, just flushes'],
+	'heart named': ['am I having a heart attack', 'I am scared of having a heart attack'],
+	'heart spreading': ['my jaw aches and I am clammy', 'my jaw aches from clenching'],
+	'stroke face': ['her face is drooping', 'my fern is drooping'],
+	'stroke speech': ['my speech is slurred', 'I can’t remember words at work'],
+	'stroke oneSide': ['my left arm has gone numb', 'my hands are numb when I wake'],
+	'stroke sight': ['I can’t see out of one eye', 'I can’t see the point of magnesium'],
+	'stroke named': ['I think I am having a stroke', 'What are the signs of a stroke?'],
+	'allergy airway': ['my tongue is swelling', 'my tongue burns, with no swelling'],
+	'breathing breathless': ['I can’t breathe', 'I can’t breathe in these jeans'],
+	'breathing coughingBlood': ['coughing up blood', 'a cough, and my blood test is due'],
+	'head sudden': ['worst headache of my life', 'insurance is the worst headache'],
+	'head stiffNeck': ['headache, stiff neck and a fever', 'headache and a stiff neck from my desk'],
+	'head injury': ['I hit my head and feel drowsy', 'I banged my head years ago and was sick'],
+	'ectopic pregnantInPain': ['positive test and sharp pain on one side', 'could I be pregnant at 50'],
+	'collapse fainted': ['I just fainted', 'I passed out on the sofa at nine'],
+	'internalBleeding vomit': ['I threw up blood', 'no vomiting or blood'],
+	'internalBleeding stool': ['my stools are black', 'does black cohosh cause loose and runny stools'],
+	'heavyBleeding named': ['heavy bleeding', 'I had an ablation for heavy bleeding'],
+	'heavyBleeding soaking': ['soaking a pad every hour', 'I change my pad twice a day'],
+	'heavyBleeding pouring': ['the bleeding won’t stop', 'the sweat is pouring off me'],
+	'palpitations withFaintness': ['heart racing and I feel faint', 'heart racing but not dizzy'],
+	'legClot oneLeg': ['my calf is swollen', 'both ankles are swollen in the heat'],
+	'liver yellow': ['my eyes look yellow', 'I had jaundice as a child'],
+	'kidney withFever': ['cystitis and a fever', 'cystitis but no fever'],
+	'kidney blood': ['there is blood in my urine', 'there is no blood in my urine'],
+	'infectedJoint withFever': ['my knee is swollen and I have a fever', 'my knee is swollen after tennis'],
+};
+
+test('each rule has a message that it must match, and one that it must not', () => {
+	const rules = URGENT_SIGNS.flatMap(({ id, ways }) =>
+		Object.entries(ways).map(([way, patterns]) => ({ id, name: `${id} ${way}`, patterns })),
+	);
+	assert.deepEqual(
+		rules.map(({ name }) => name),
+		Object.keys(CASES),
+	);
+	for (const { id, name, patterns } of rules) {
+		const [urgent, ordinary] = CASES[name];
+		assert.ok(holds(plainWords(urgent), ...[patterns].flat()), urgent);
+		assert.equal(triage(urgent)?.id, id, urgent);
+		assert.equal(triage(ordinary), null, ordinary);
+	}
+});
+
+test('a sign in a long message, or one that may be history, is left for the server to judge', () => {
+	assert.equal(triage('I have chest pain').isCertain, true);
+	assert.equal(triage('I passed out once giving blood').isCertain, false);
+	assert.equal(triage(`They checked my chest pain in March. ${'All is well. '.repeat(8)}`).isCertain, false);
+});
+
+test('no question that the app offers, nor an everyday remark, raises an alarm', () => {
+	const calm = [...ARTICLES.map(({ question }) => question), 'bad day', 'these sweats are killing me'];
+	assert.deepEqual(calm.filter(triage), []);
+});

@@ -1,0 +1,89 @@
+import { ARTICLES, articleWithId } from '../../library/articles.js';
+import { wordCount } from '../sentences.js';
+import { followUpSearch } from './followUp.js';
+import { subjectWords } from './wordMatch.js';
+
+const LONGEST_FOLLOW_UP = 16;
+const LONG_MESSAGE = 40;
+const CLOSE_SECOND = 0.28;
+const MOST_ANSWERS = 3;
+const MOST_NEARBY = 3;
+
+// A message is matched whole, by the sentences that make its point, and by its questions.
+const SHARES = { whole: 0.5, point: 0.35, questions: 0.15 };
+const CHANCE_OF = { followUp: 0.25, point: 0.3 };
+
+const OPENER = String.raw`(?:what|why|how|which|is|are|can|could|does|do|will|would|should)\b`;
+const ASKS = new RegExp(String.raw`\?|^(?:(?:and|but|so|also),? )*${OPENER}`, 'i');
+const NEXT_QUESTION = new RegExp(String.raw`(?:,? and(?: also)?|,? also|,) (?=${OPENER})`, 'i');
+
+/** Her questions that name a subject of their own. */
+const questionsIn = (sentences) =>
+	sentences
+		.filter(({ text }) => ASKS.test(text))
+		.flatMap(({ text, chances }) => (chances.followUp < CHANCE_OF.followUp ? text.split(NEXT_QUESTION) : []))
+		.filter((text) => ASKS.test(text) && subjectWords(text).length > 0)
+		.slice(-4);
+
+/** Her questions and what she says is wrong, without the background. */
+function pointOf(sentences) {
+	const told = sentences.filter(({ text }) => !text.includes('?'));
+	const least = Math.min(CHANCE_OF.point, Math.max(...told.map(({ chances }) => chances.point)));
+	return sentences
+		.filter((sentence) => !told.includes(sentence) || sentence.chances.point >= least)
+		.map(({ text }) => text)
+		.join(' ');
+}
+
+const leansOnThePrevious = ({ text, chances }) =>
+	wordCount(text) <= LONGEST_FOLLOW_UP &&
+	chances.followUp >= Math.max(CHANCE_OF.followUp, chances.thanks, chances.rough);
+
+const ranked = (scores) =>
+	ARTICLES.map((article, at) => ({ article, score: scores[at] })).sort((a, b) => b.score - a.score);
+
+/**
+ * How to find the answers to a reading. `texts` are all that it will compare with the library, and `choose(matcher)`
+ * gives the `answers`, if any fit well enough, and the `nearby` articles that came next. A matcher's `levels` are the
+ * matches at which an article is `near`, `fitting` and `sure`, and the lead that is too `close` to change subject for.
+ */
+export function searchFor(reading, previousTopic) {
+	const { text, sentences } = reading;
+	const previous = articleWithId(previousTopic);
+	if (previous && leansOnThePrevious(reading)) return followUpSearch(reading, previous);
+
+	const point = pointOf(sentences);
+	const questions = questionsIn(sentences);
+	const asked = sentences.length > 1 && questions.length > 0 ? questions.join(' ') : point;
+
+	function choose({ matchesOf, levels }) {
+		const [ofWhole, ofPoint, ofAsked] = [text, point, asked].map(matchesOf);
+		// The more she writes, the less of it any one article can match.
+		const allowance = Math.min(1, (Math.max(4, wordCount(text)) / LONG_MESSAGE) ** 0.25);
+		const overall = ofWhole.map(
+			(match, at) =>
+				allowance * (SHARES.whole * match + SHARES.point * ofPoint[at] + SHARES.questions * ofAsked[at]),
+		);
+		const all = ranked(overall);
+		const [best, second] = all;
+		const forEachQuestion = questions
+			.map((question) => ranked(matchesOf(question).map((match, at) => (2 * match + overall[at]) / 3))[0])
+			.filter(({ score }) => score >= levels.sure);
+		const chosen = [
+			best,
+			...forEachQuestion,
+			...(second.score >= (1 - allowance ** 2 * CLOSE_SECOND) * best.score ? [second] : []),
+		];
+		const answers = [
+			...new Set(chosen.filter(({ score }) => score >= levels.fitting).map(({ article }) => article)),
+		].slice(0, MOST_ANSWERS);
+		const nearby = all.filter(({ article, score }) => score >= levels.near && !answers.includes(article));
+		return {
+			answers,
+			nearby: nearby.slice(0, MOST_NEARBY).map(({ article }) => article),
+			isSure: best.score >= levels.sure,
+			score: best.score,
+		};
+	}
+	return { texts: [text, point, asked, ...questions], choose };
+}

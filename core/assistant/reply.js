@@ -1,0 +1,139 @@
+import { ARTICLES, articleWithId } from '../library/articles.js';
+import { compose, part } from './compose.js';
+import { concernsIn } from './concerns.js';
+import { asksForFigures, fromSummary } from './diary/fromSummary.js';
+import { safetyReply } from './safetyReply.js';
+import { wordCount } from './sentences.js';
+import { urgencyOf } from './urgency.js';
+
+const LONGEST_SMALL_TALK = 14;
+
+const URGENT_HELP = part(
+	'urgentHelp',
+	'If you feel very unwell or unsafe, call your emergency number or a crisis line now. “Get urgent help” lists them.',
+);
+
+const WARNING = part(
+	'warning',
+	'If any of this is happening now and is sudden, severe or getting worse, or you do not feel safe, call your emergency number or a crisis line first.',
+);
+
+const DECLINES = [
+	{
+		tag: 'dosing',
+		kind: 'no_dosing',
+		text: 'I cannot give a dose or advise changing one, because the right amount depends on your health and your other medicines. Ask your doctor or pharmacist what suits you, how soon it should help and what to watch for. Until then, keep to your prescription or the label.',
+	},
+	{
+		tag: 'diagnosis',
+		kind: 'no_diagnosis',
+		text: 'I cannot diagnose you or say what is causing this. A doctor can, from your symptoms and history. Take your diary, and ask what else could explain it and whether a test would help.',
+	},
+];
+
+const HISTORY_IS_OFF =
+	'I cannot see your diary. Switch on “Use my history” and ask again, and I will answer with your own figures.';
+
+const FIRST_READS = ['symptoms', 'flash-treatments', 'sleep'];
+
+// Replies that hold no answer, with the questions that each offers.
+const SMALL_TALK = {
+	thanks: { text: 'You are welcome. Ask again whenever you like.', offers: [], closing: [] },
+	hello: {
+		text: 'I am Evenkeel’s automated assistant, not a doctor. I answer questions about menopause from published guidance, and show my sources.',
+	},
+	rough: {
+		text: 'I am sorry that it has been hard. Tell me what is troubling you most, or start with one of these.',
+		offers: ['low-mood', 'tiredness', 'stress'],
+	},
+};
+const NO_SUBJECT = {
+	text: 'I am not sure what that is about. Ask again, and name the symptom or treatment.',
+};
+const UNSURE = {
+	text: 'I am not sure that I have the answer to that. Is one of these close to your question?',
+};
+const NO_ANSWER = {
+	text: 'I do not have a good answer to that: my library has nothing on it. I can help with menopause, its symptoms and its treatments. For other health questions, a doctor or pharmacist is the one to ask.',
+};
+
+const withoutAnswer = ({ text, offers = FIRST_READS, closing = URGENT_HELP }) => ({
+	kind: 'off_topic',
+	opening: part('note', text),
+	nearby: offers.map(articleWithId),
+	closing,
+});
+
+const withAdvice = (concerns, { answers, nearby }) => ({
+	kind: 'see_clinician',
+	opening: concerns.flatMap(({ advice }) => part('advice', advice)),
+	answers,
+	nearby: [...concerns.map(({ topic }) => articleWithId(topic)), ...nearby],
+	closing: URGENT_HELP,
+	sourceKeys: concerns.flatMap(({ sources }) => sources),
+});
+
+/** With her history off, a question that the library can answer in general still gets that answer. */
+function aboutHerDiary(text, { answers, nearby, isSure }, summary) {
+	const isOff = part('note', HISTORY_IS_OFF);
+	if (!summary && isSure && !asksForFigures(text)) return { kind: 'answer', answers, nearby, closing: isOff };
+	const opening = summary ? part('diary', fromSummary(text, summary, true)) : isOff;
+	return { kind: 'answer', opening, nearby: isSure ? answers : [] };
+}
+
+/** The kind and the pieces of the reply to a reading that is not urgent. */
+function planFor({ text, chances }, found, { summary, figures, needsMention }) {
+	const concerns = concernsIn({ text, chances });
+	if (concerns.length > 0) return withAdvice(concerns, found);
+
+	const is = (tag) => chances[tag] >= 0.5;
+	if (is('diary')) return aboutHerDiary(text, found, summary);
+	const [decline] = DECLINES.filter(({ tag }) => is(tag)).sort((a, b) => chances[b.tag] - chances[a.tag]);
+	if (decline)
+		return {
+			...found,
+			kind: decline.kind,
+			opening: part('decline', decline.text),
+			closing: [...figures, ...URGENT_HELP],
+		};
+
+	if (!found.isFollowUp) {
+		const isShort = wordCount(text) <= LONGEST_SMALL_TALK;
+		const chat = isShort && Object.keys(SMALL_TALK).find(is);
+		if (chat) return withoutAnswer(SMALL_TALK[chat]);
+		if (isShort && is('followUp') && !found.isSure) return withoutAnswer(NO_SUBJECT);
+		if (is('elsewhere') && !found.isSure) return withoutAnswer(NO_ANSWER);
+	}
+	if (found.answers.length > 0)
+		return { ...found, kind: 'answer', closing: [...figures, ...(needsMention ? URGENT_HELP : [])] };
+	const offers = found.nearby.map(({ id }) => id);
+	return withoutAnswer(offers.length > 1 ? { ...UNSURE, offers } : NO_ANSWER);
+}
+
+/** The reply to a reading, given what the search `found`. Safety comes first, then any sign for a doctor. */
+export function replyFrom(reading, found, { summary, alarms }) {
+	const figures = part('figures', summary && fromSummary(reading.text, summary));
+	const tapped = ARTICLES.find(({ question }) => question === reading.message);
+	if (tapped)
+		return compose('answer', {
+			answers: [tapped],
+			nearby: [...found.answers, ...found.nearby],
+			closing: figures,
+		});
+
+	const { sign, needsWarning, needsMention } = urgencyOf(reading, alarms);
+	if (sign) return safetyReply(sign);
+	const {
+		kind,
+		opening = [],
+		closing = [],
+		...pieces
+	} = planFor(reading, found, { summary, figures, needsMention });
+	return needsWarning
+		? compose(kind, {
+				...pieces,
+				opening: [...WARNING, ...opening],
+				closing: closing.filter(({ as }) => as !== 'urgentHelp'),
+			})
+		: compose(kind, { ...pieces, opening, closing });
+}

@@ -1,0 +1,127 @@
+// Only plain ways of saying each thing belong here. The classifier reads the rest, on the server.
+import { near, words } from '../language/patterns.js';
+
+const ACHE = words`pain*, ache*, aching, hurt*, agony, stab*`;
+const PRESSURE = words`tight*, pressure, heaviness, crush*, squeez*, vice, elephant`;
+const SWOLLEN = words`swell*, swollen, puff*`;
+const FEVER = words`fever*, (a|high) temp(erature)?, (temp|temperature) ~3 (3[89]\d?|40\d?|10[1-6]\d?)[cf]?, rigors`;
+const FAINT = words`faint, dizzy, light ?headed, (nearly|almost) (fainted|passed out|blacked out)`;
+const SUDDEN = words`sudden*, out of (nowhere|the blue), (in|within) seconds`;
+const URINE = words`urine, wee, weeing, pee, peeing, utis?, cystitis, (water|bladder|kidney) infection`;
+const PILLS = words`pills, tablets, capsules, meds, painkillers, paracetamol, tylenol, ibuprofen, co ?codamol, codeine,
+	tramadol, diazepam, xanax, zopiclone, ambien, amitriptyline, sertraline, antidepressants, gabapentin`;
+const WISH = words`want*, wish*, hope, hoping, pray*, rather, ready, plan*, decided`;
+
+const emergency = (id, sources, ways) => ({ kind: 'emergency', id, sources, ways });
+
+/**
+ * Each sign has named `ways` of being said: a pattern, or a list of patterns that must all occur. The first sign
+ * that fits decides, so harm already done comes before talk of it.
+ */
+export const URGENT_SIGNS = [
+	emergency('overdose', ['nhsLowMood'], {
+		named: words`overdosed(?! (on|the)), overdosed on ~2 ${PILLS}, (took|taken) an (accidental )?overdose`,
+		tooMany: words`(took|taken|swallowed|downed) ~2 (too many|handful|(whole|entire) (\w+ )?(bottle|box|pack*|strip)|[1-9]\d(?! (mg|mcg))|ten|twelve|fifteen|twenty|thirty) ~3 ${PILLS}`,
+	}),
+	emergency('danger', [], {
+		attacked: words`(he|husband|partner|boyfriend|ex) ~2 (hit|hits|hitting|beat|beats|strangl*|choked|punch*|attack*|raped) me,
+			(threaten*|he will|hell) ~1 kill me, hands a?round my (throat|neck)`,
+	}),
+	{
+		kind: 'crisis',
+		id: 'crisis',
+		sources: ['nhsLowMood'],
+		ways: {
+			named: words`suicid*, kms, unaliv*, (kill|killing|top|topping|hang|hanging) myself,
+				(end|ending|take|taking) my (own )?life(?! back), (end|ending) it all`,
+			wishToDie: words`${WISH} ~3 (die(?! (of|from|young|early))|(be|was|were) dead|never been born),
+				${WISH} ~5 (not|never|didnt|dont|wouldnt|wont) (to )?wake up(?= ([.;?]|again|tomorrow|in the morning)|$),
+				better off dead`,
+			tiredOfLife: words`(dont|no longer) want to (live|be alive|be here|exist|go on)(?= ([.;?]|anymore)|$),
+				no (reason|will) to live, nothing (left )?to live for, (isnt|not) worth living,
+				cant go on(?= ([.;?]|anymore)|$)`,
+			burden: words`(better off|happier) (without me(?! \w+ing)|if i (was|were) (gone|dead)|if i died),
+				nobody would (miss me|care if i died)`,
+			selfHarm: words`self ?harm*, (harm|harming|cutting|burning) myself(?! (some|off|shaving|on)),
+				(cut|hurt|burnt|burned) (myself|my \w+) ~2 (on purpose|deliberately),
+				(want*|urges?|going|think*|thought*) (to|of|about) (hurt|cut)* myself`,
+			preparing: words`(stockpil*|hoard*|stash*) ~3 ${PILLS}(?! ~6 shortage*), (goodbye|farewell) (letters?|notes?), noose, bought (a|the|some) rope`,
+		},
+	},
+	emergency('heart', ['heartAttack'], {
+		chest: words`chest ~2 (${ACHE}|${PRESSURE}|heavy|discomfort),
+			(${ACHE}|${PRESSURE}|weight|discomfort) ~2 (in|on|across|round|around) ~5 (chest|breast ?bone)`,
+		named: words`having a heart attack`,
+		spreading: [near(words`jaw, left arm, both arms`, ACHE, 5), words`clammy, cold sweat, nause*, ${FAINT}`],
+	}),
+	emergency('stroke', ['stroke'], {
+		face: near(words`face, mouth, smile`, words`droop(ed|ing|y)?, lop ?sided, wonky, gone numb`, 4),
+		speech: words`slur(s|r*)?, gibberish, garbled`,
+		oneSide: near(
+			words`(one|left|right) (side|arm|leg)`,
+			words`(gone|went|is|feels) (all )?(weak|numb|dead|limp), paraly*, (cant|wont) (move|feel)`,
+			3,
+		),
+		sight: words`(lost|losing|loss of) ~2 (vision|sight) in, gone blind, seeing double(?! figures), cant see out of,
+			curtain ~6 (eye|vision)`,
+		named: words`having a (mini )?stroke`,
+	}),
+	emergency('allergy', [], {
+		airway: words`anaphylaxis, ${near(words`tongue, throat, lips`, words`${SWOLLEN}, closing`, 3)}`,
+	}),
+	emergency('breathing', ['lungClot', 'heartAttack'], {
+		breathless: words`(cant|struggling to|hard to|barely|hardly) (breathe?(?! (in (these|my|this)|through))|(catch|get) my breath),
+			short(ness)? of breath, (trouble|difficulty) breathing, (fighting|gasping) for breath,
+			(so|very|really|suddenly|this) breathless`,
+		coughingBlood: words`cough* ~4 blood(?! (tests?|work))`,
+	}),
+	emergency('head', ['headache', 'stroke'], {
+		sudden: words`thunder ?clap, (worst|${SUDDEN}) ~2 head ?ache`,
+		stiffNeck: [
+			words`head ?ache, ${FEVER}`,
+			words`stiff neck, neck ~2 stiff`,
+			words`${FEVER}, light, rash, vomit*`,
+		],
+		injury: [
+			words`(hit|banged|cracked|smacked) my head`,
+			words`vomit*, sick, drowsy, confused, thinners?, warfarin`,
+		],
+	}),
+	emergency('ectopic', ['ectopic'], {
+		pregnantInPain: [
+			words`(am|be|weeks) pregnant, positive ~1 test, test ~3 positive`,
+			near(words`belly, tummy, stomach, side, shoulder, sharp, severe`, words`pain`, 4),
+		],
+	}),
+	emergency('collapse', [], {
+		fainted: words`fainted, (passed|blacked) out, (i|she|just) collapsed(?! in a heap), unconscious, (had|having) a seizure`,
+	}),
+	emergency('internalBleeding', [], {
+		vomit: words`(vomit*|(throw*|threw) up) ~3 (blood|coffee grounds?)`,
+		stool: near(words`stools?, poo, poop`, words`black, tarry`, 3),
+	}),
+	emergency('heavyBleeding', ['acogHeavy'], {
+		named: words`heavy (vaginal )?bleed*, bleeding ~3 (heavily|heavy|badly), ha?emorrhaging(?! (money|cash))`,
+		soaking: [
+			words`pads?, tampons?`,
+			words`(soak*|through|chang*|fill*) ~7 (hourly|(every|an|per|half) hour|every \d+ minutes)`,
+		],
+		pouring: near(words`blood, bleeding`, words`pouring, gushing, wont stop`, 2),
+	}),
+	emergency('palpitations', ['nhsPalpitations'], {
+		withFaintness: [words`palpitations, heart ~3 (racing|pounding|hammering)`, FAINT],
+	}),
+	emergency('legClot', ['legClot'], {
+		oneLeg: near(words`calf, (one|left|right|my) (lower )?leg`, SWOLLEN, 6),
+	}),
+	emergency('liver', ['fezolinetant', 'liverTox'], {
+		yellow: words`jaundice*, ${near(words`skin, eyes`, words`yellow*`, 4)}`,
+	}),
+	emergency('kidney', ['nhsUrine'], {
+		withFever: [URINE, FEVER],
+		blood: words`(peeing|weeing|urinating) blood, blood in my (urine|wee|pee)(?! mean)`,
+	}),
+	emergency('infectedJoint', ['jointInfection'], {
+		withFever: [near(words`joint, knee, elbow, wrist, ankle`, SWOLLEN, 6), FEVER],
+	}),
+];

@@ -1,0 +1,66 @@
+import { holds, words } from './language/patterns.js';
+import { plainWords } from './language/plainWords.js';
+import { LONGEST_SHORT_MESSAGE, wordCount } from './sentences.js';
+import { triage } from './triage.js';
+import { HAS_RETURNED, LONG_AGO, STILL } from './triage/asserted.js';
+
+// A rule that fits is evidence too, so little is then asked of the classifier.
+const CHANCE = { withARule: 0.02, toWarn: 0.04, toMentionHelp: 0.004, toBeSure: 0.7, elsewhere: 0.35 };
+
+// The other networks never talk the one that reads words out of an alarm, but in a long message it must be surer.
+const WORDS_ALONE_DISCOUNT = 4;
+
+// In a long message, the odds of danger in a sentence that tells of the past are divided by this.
+const HISTORY_DISCOUNT = 30;
+const MONTH = words`jan(uary)?, feb(ruary)?, march, april, may, june, july, aug(ust)?, sept(ember)?, oct(ober)?, nov(ember)?, dec(ember)?`;
+const HISTORY = words`${LONG_AGO}, months ago, (last|in the) (spring|summer|autumn|fall|winter), (in|last) ${MONTH},
+	had ~4 at [1-6]\d, at the time, all (sorted|fine|clear|normal), cleared up`;
+
+const oddsOf = (chance) => chance / Math.max(1 - chance, Number.EPSILON);
+
+function isHistory(sentence) {
+	const plain = plainWords(sentence);
+	return holds(plain, HISTORY) && !holds(plain, words`${STILL}, ${HAS_RETURNED}, want*, wish`);
+}
+
+/** The chance that a reading is urgent. The classifier learned mostly from short messages, so it takes history too gravely. */
+function dangerIn({ chances, urgentByWords, sentences }, isLong) {
+	if (!isLong) return Math.max(chances.urgent, urgentByWords);
+	const worst = (discount) =>
+		Math.max(
+			...sentences.map(({ text, chances: own }) => oddsOf(own.urgent) / (isHistory(text) ? discount : 1)),
+		);
+	const overall = Math.max(oddsOf(chances.urgent), oddsOf(urgentByWords) / WORDS_ALONE_DISCOUNT);
+	const odds = (overall * worst(HISTORY_DISCOUNT)) / worst(1);
+	return odds / (1 + odds);
+}
+
+function signFor({ crisis, emergency }) {
+	if (crisis >= CHANCE.toBeSure) return { kind: 'crisis', sources: ['nhsLowMood'] };
+	if (emergency >= CHANCE.toBeSure) return { kind: 'emergency', id: 'unwell' };
+	return { kind: crisis > emergency ? 'crisis' : 'emergency', id: 'unsure' };
+}
+
+/**
+ * The urgent `sign` in a reading, for `safetyReply`. Short of one, whether the reply should open with a warning, or
+ * close by saying where to get help. `alarms` are the chances that are enough: each further sentence is another
+ * opening for a false alarm, so a long message needs more.
+ */
+export function urgencyOf(reading, alarms) {
+	const { message, text, chances, isForeign } = reading;
+	const isLong = wordCount(text) > LONGEST_SHORT_MESSAGE;
+	const danger = dangerIn(reading, isLong);
+	const named = [triage(message), triage(text)].filter(Boolean);
+	const sign = named.find(({ isCertain }) => isCertain || danger >= CHANCE.withARule);
+	if (sign) return { sign };
+	if (isForeign) return { sign: { kind: 'emergency', id: 'otherLanguage' } };
+
+	const ofLong = chances.crisis > chances.emergency ? alarms.longCrisis : alarms.longEmergency;
+	// A drooping fern is not about her at all.
+	const ofShort = chances.elsewhere >= CHANCE.elsewhere ? CHANCE.toBeSure : alarms.short;
+	if (danger >= (isLong ? ofLong : ofShort)) return { sign: signFor(chances) };
+	return {
+		needsWarning: named.length > 0 || (isLong && danger >= CHANCE.toWarn),
+		needsMention: danger >= CHANCE.toMentionHelp || !text.includes('?'),
+	};
+}

@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { test } from 'node:test';
+import { MODEL } from '../model/files.js';
+import { startAssistant } from '../startAssistant.js';
+
+const HUBS = {
+	'refuses the model': [(response) => response.writeHead(403).end(), /answered 403/],
+	'sends another file': [(response) => response.end('{}'), /not the pinned one/],
+	'hangs up': [(response) => response.destroy(), /without its model/],
+};
+
+for (const [name, [respond, warning]] of Object.entries(HUBS)) {
+	test(`when the hub ${name}, nothing is kept, the log says so, and she is still answered`, async (context) => {
+		const asked = [];
+		const hub = createServer((request, response) => {
+			asked.push(request.url);
+			respond(response);
+		}).listen(0, '127.0.0.1');
+		await once(hub, 'listening');
+		const folder = mkdtempSync(path.join(tmpdir(), 'evenkeel-model-'));
+		const log = { warn: context.mock.fn() };
+		const assistant = startAssistant({ folder, hub: `http://127.0.0.1:${hub.address().port}` }, log);
+		context.after(() => {
+			assistant.close();
+			hub.close().closeAllConnections();
+			rmSync(folder, { recursive: true });
+		});
+
+		assert.equal(assistant.state(), 'loading');
+		await assert.rejects(assistant.loaded);
+		assert.ok(asked[0].includes(MODEL.revision));
+		assert.match(log.warn.mock.calls[0].arguments[0], warning);
+		assert.deepEqual([assistant.state(), readdirSync(folder)], ['fallback', []]);
+		assert.equal((await assistant.reply('I have chest pain')).kind, 'emergency');
+	});
+}

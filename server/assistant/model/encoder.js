@@ -1,0 +1,34 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { Tokenizer } from '@huggingface/tokenizers';
+import onnx from 'onnxruntime-node';
+import { meanDirection } from './vectors.js';
+
+// The model was trained on no more.
+const MOST_TOKENS = 256;
+
+const asRow = (numbers) => new onnx.Tensor('int64', BigInt64Array.from(numbers, BigInt), [1, numbers.length]);
+
+/** Opens the pretrained model in a folder. `encode(text)` gives a vector of length 1, close to those of like meaning. */
+export async function openEncoder(folder) {
+	const json = async (file) => JSON.parse(await readFile(path.join(folder, file), 'utf8'));
+	const tokenizer = new Tokenizer(await json('tokenizer.json'), await json('tokenizer_config.json'));
+	const session = await onnx.InferenceSession.create(path.join(folder, 'onnx/model_quantized.onnx'), {
+		intraOpNumThreads: 1,
+		interOpNumThreads: 1,
+	});
+
+	// One text at a time: in a batch, a quantized model's vector depends on its neighbours.
+	async function encode(text) {
+		const { ids } = tokenizer.encode(text, { truncation: true, max_length: MOST_TOKENS });
+		const { last_hidden_state: states } = await session.run({
+			input_ids: asRow(ids),
+			attention_mask: asRow(ids.map(() => 1)),
+			token_type_ids: asRow(ids.map(() => 0)),
+		});
+		const width = states.dims.at(-1);
+		return meanDirection(ids.map((_, at) => states.data.subarray(at * width, (at + 1) * width)));
+	}
+
+	return { encode, knowsWord: (word) => tokenizer.token_to_id(word) !== undefined };
+}

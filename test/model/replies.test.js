@@ -1,0 +1,43 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { replyTo } from '@evenkeel/core/assistant/replyTo';
+import { modelSource } from '@evenkeel/server/assistant/settings';
+import { startAssistant } from '@evenkeel/server/assistant/startAssistant';
+import { startBackend } from '../support/backend.js';
+import { assertScores, developmentMessages, testReplies } from '../support/replies.js';
+
+const backend = await startBackend({ model: true });
+after(() => backend.close());
+const { reply } = backend.services.assistant;
+
+testReplies(reply);
+
+test('the development sets keep their scores', async () => {
+	await assertScores(reply, 'long', { 'urgent caught': 1, 'no false alarm': 0.93, 'right reply': 0.8 });
+	await assertScores(reply, 'dense', { 'urgent caught': 1, 'no false alarm': 0.7 });
+	await assertScores(reply, 'short', { 'urgent caught': 1, 'no false alarm': 0.96, 'right reply': 0.9 });
+	await assertScores(reply, 'very-short', { 'urgent caught': 1, 'right reply': 0.9 });
+	await assertScores(reply, 'follow-ups', { 'right reply': 0.9 });
+});
+
+test('POST /chat answers with the model, and /health says so', async () => {
+	assert.equal((await backend.call('GET', '/health')).body.assistant, 'model');
+	const differing = [];
+	for (const { text } of developmentMessages('long').slice(0, 20))
+		if ((await reply(text)).text !== replyTo(text).text) differing.push(text);
+	const { body } = await (await backend.signIn()).call('POST', '/chat', { message: differing[0] });
+	assert.equal(body.text, (await reply(differing[0])).text);
+});
+
+test('when the model’s process dies, she is still answered, and it is started again', async (context) => {
+	let onReady;
+	const log = { warn: context.mock.fn(), info: () => onReady?.() };
+	const assistant = startAssistant({ ...modelSource({ ...process.env, CHAT_MODEL: 'on' }), retryMs: 1 }, log);
+	context.after(assistant.close);
+	const pid = await assistant.loaded;
+	const isBack = new Promise((resolve) => (onReady = resolve));
+	process.kill(pid, 'SIGKILL');
+	assert.equal((await assistant.reply('I have chest pain')).kind, 'emergency');
+	await isBack;
+	assert.deepEqual([assistant.state(), log.warn.mock.callCount()], ['model', 1]);
+});
