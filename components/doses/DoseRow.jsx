@@ -43,7 +43,7 @@ function detailOf(dose, { title, today, isFillingIn, isByDate }) {
 
 	let lines = [dotted([isLate ? late : clockTime(time), amount]), which];
 	if (record) lines = [answerOf(dose, isLate && today), dotted([which, isLate && late])];
-	else if (isFillingIn) lines = [dotted([clockTime(time), 'Not recorded']), which];
+	else if (isFillingIn) lines = ['Not recorded', dotted([clockTime(time), which])];
 	else if (site) lines = [`${PATCH_SITES[site]} this time`, dotted([which, isLate ? late : amount])];
 	return lines.filter(Boolean).join('\n');
 }

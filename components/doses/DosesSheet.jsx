@@ -28,9 +28,10 @@ function daysAPage(treatment, date) {
 	return Math.min(Math.max(rhythm === 'every' ? 2 * length : 0, DAYS_A_PAGE.fewest), DAYS_A_PAGE.most);
 }
 
-function extraDoseLabel(treatment, today) {
+function extraDoseLabel(treatment, records, today) {
 	const dueOn = broughtForwardFrom(treatment, today);
-	if (dueOn) return `I had the one for ${monthAndDay(dueOn)} today`;
+	const isStillDue = dueOn && dosesOf(treatment, records, { from: dueOn, to: dueOn }).length > 0;
+	if (isStillDue) return `I had the one for ${monthAndDay(dueOn)} today`;
 	return medicineOf(treatment).form === 'patch' ? 'I replaced one that came off' : 'Log another dose now';
 }
 
@@ -61,6 +62,7 @@ function Page({ treatment, range, today }) {
 function Doses({ treatment }) {
 	const today = useToday();
 	const { takeExtra } = useDoseActions();
+	const recent = useRecords('doses', daysBehindDoses(today)) ?? [];
 	const [pageCount, setPageCount] = useState(1);
 	const last = treatment.stopDate && treatment.stopDate < today ? treatment.stopDate : today;
 	const days = daysAPage(treatment, last);
@@ -71,7 +73,7 @@ function Doses({ treatment }) {
 		<Section title="Doses">
 			{isTakenOn(treatment, today) && (
 				<Button variant="secondary" icon="plus" onPress={() => takeExtra(treatment)}>
-					{extraDoseLabel(treatment, today)}
+					{extraDoseLabel(treatment, recent, today)}
 				</Button>
 			)}
 			{pages.map((range) => (
