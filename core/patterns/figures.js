@@ -26,6 +26,9 @@ function measure(id, kind, name, values) {
 	return { id, kind, name, values, knownDays, days, total, mean: knownDays > 0 ? total / knownDays : null };
 }
 
+/** A measure without its first `count` known days. */
+export const withoutFirst = ({ id, kind, name, values }, count) => measure(id, kind, name, values.slice(count));
+
 function symptomMeasure(symptom, days) {
 	const { id, name } = symptom;
 	const sameThing = loggedAlsoAs(symptom);

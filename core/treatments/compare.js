@@ -5,10 +5,11 @@ import {
 	clearestEachWay,
 	DAYS_TO_COMPARE,
 	isClearChange,
+	levelThatMovedMost,
 	ratingsOfEpisodes,
 	symptomPairs,
 } from '../patterns/changes.js';
-import { EPISODE_NOUNS } from '../patterns/episodeWords.js';
+import { EPISODE_NOUNS, ratesInWords } from '../patterns/episodeWords.js';
 import { figuresFor } from '../patterns/figures.js';
 import { counted, listed } from '../words.js';
 import { doseChangesOf, isOngoing, treatmentEvents } from './events.js';
@@ -20,6 +21,7 @@ export const DAYS_TO_SEE_NONE = 28;
 const MOST_WEEKS_OF_DRIFT = 12;
 const MOST_SENTENCES = 4;
 const CATCH_UP = 'If you remember those days, you can add them in the calendar.';
+const MAY_BE_A_SPELL = 'Your diary has good and bad spells that last a while, so this could be one of them.';
 
 export const VERDICTS = {
 	too_early: 'Too early to tell',
@@ -52,7 +54,7 @@ export function turnsOf(treatment, today) {
 	const isOver = !isOngoing(treatment, today);
 	const whole = { lastDate: isOver ? stopDate : today, isOver, treatmentIds: [id] };
 	const dates = [...new Set(doseChangesOf(treatment).map(({ date }) => date))].filter(
-		(date) => date > startDate && date <= today,
+		(date) => date > startDate && date <= whole.lastDate,
 	);
 	const changes = dates.map((date, index) => {
 		const next = dates[index + 1];
@@ -102,7 +104,11 @@ function mainTroubles(earlier, later) {
 	const [symptom = []] = symptomPairs(earlier, later)
 		.filter((pair) => pair.every(({ days, ratings }) => 2 * ratings.days >= days))
 		.sort(([a], [b]) => b.days - a.days || b.load - a.load);
-	return [symptom, [earlier.roughNight, later.roughNight]]
+	const flashes = [earlier, later].map(({ episodes }) => episodes.hot_flash);
+	const areCounted = flashes.every(({ knownDays }) => knownDays >= DAYS_TO_COMPARE);
+	const isSaid = symptom[0]?.loggedAlsoAs === 'hot_flash';
+	const isDaily = symptom.length > 0 && symptom.every(({ mean }) => mean === 1);
+	return [areCounted && !isSaid ? flashes : [], isDaily ? levelThatMovedMost(symptom) : symptom, [earlier.roughNight, later.roughNight]]
 		.map(([before, after]) => ({ before, after }))
 		.filter(({ before, after }) => before?.days > 0 && after.knownDays > 0);
 }
@@ -125,6 +131,17 @@ function unconfirmedTaps(changes, before, since) {
 		if (!rated || isTold || !isClearChange(was, is)) return [];
 		const [amount, move] = isFewer ? ['fewer', 'drop'] : ['more', 'rise'];
 		return `You logged ${amount} ${many}, but your check-ins do not show the same ${move}.`;
+	});
+}
+
+/** Her diary cannot tell episodes that have stopped from taps that have, so it says what it does know. */
+function lapsedTaps(before, since) {
+	return Object.keys(EPISODE_NOUNS).flatMap((type) => {
+		const [was, is] = [before.episodes[type], since.episodes[type]];
+		const hasLapsed = was.days >= DAYS_TO_COMPARE && is.knownDays < DAYS_TO_COMPARE;
+		if (!hasLapsed || ratingsOfEpisodes(type, before, since)) return [];
+		const later = is.total > 0 ? `only ${is.total}` : 'none';
+		return `You logged ${ratesInWords(was)[0]} before, and ${later} in the later weeks. Your diary cannot tell whether they stopped or went unlogged.`;
 	});
 }
 
@@ -154,10 +171,14 @@ export function compareAround(diary, turn) {
 	const [before, since] = [figuresFor(diary, turn.before), figuresFor(diary, turn.since)];
 	const days = daysBetween(turn.date, turn.since.to) + 1;
 	const lack = shortfall(turn, { days, today: diary.today }, before, since);
-	const changes = lack ? [] : clearChanges(before, since, cautionFor(turn));
-	const focus = !changes.some(({ id }) => id === turn.focusId) && focusOf(turn, before, since);
+	const caution = cautionFor(turn);
+	const changes = lack ? [] : clearChanges(before, since, { caution });
+	const mayBeSpells =
+		lack || changes.length > 0 ? [] : clearChanges(before, since, { caution, allowsForSpells: false });
+	const moved = [...changes, ...mayBeSpells];
+	const focus = !moved.some(({ id }) => id === turn.focusId) && focusOf(turn, before, since);
 	const unchanged = focus ? [focus] : mainTroubles(before, since);
-	const shown = changes.length > 0 ? clearestEachWay(changes, MOST_SENTENCES) : unchanged;
+	const shown = moved.length > 0 ? clearestEachWay(moved, MOST_SENTENCES) : unchanged;
 	const inWords = (sides) => beforeAndAfterInWords(sides, sinceInWords(turn));
 	const stillHard = !turn.isOver && days >= DAYS_TO_SEE_CHANGE && stillHardInWords(since, shown);
 	if (lack) return { ...lack, caveats: [], ...(stillHard && { stillHard }) };
@@ -165,8 +186,10 @@ export function compareAround(diary, turn) {
 		verdict: verdictOn(changes, days < DAYS_TO_SEE_NONE && !turn.isOver),
 		sentences: shown.map(inWords),
 		caveats: [
-			...(focus && changes.length > 0 ? [inWords(focus)] : []),
-			...unconfirmedTaps(changes, before, since),
+			...(mayBeSpells.length > 0 ? [MAY_BE_A_SPELL] : []),
+			...(focus && moved.length > 0 ? [inWords(focus)] : []),
+			...unconfirmedTaps(moved, before, since),
+			...lapsedTaps(before, since),
 			...otherTreatments(diary, turn),
 		],
 		...(stillHard && { stillHard }),
