@@ -7,6 +7,8 @@ for (let bits = 1; bits < ONES.length; bits++) ONES[bits] = ONES[bits >> 1] + (b
 
 export const noDays = (window) => new Array(Math.ceil(window / WORD_DAYS)).fill(0);
 
+export const allDays = (window) => noDays(window).map((_, word) => 2 ** Math.min(WORD_DAYS, window - word * WORD_DAYS) - 1);
+
 /** Where a day sits in a set: `days[word] |= bit` adds it. Day 0 is the window's first. */
 export const placeOf = (day) => ({ day, word: Math.floor(day / WORD_DAYS), bit: 1 << (day % WORD_DAYS) });
 
@@ -20,6 +22,13 @@ export function markOn(list, days, value) {
 	return list;
 }
 
+/** Adds a value to the list of each day of a set. It visits only those days. */
+export function pushOn(lists, days, value) {
+	for (let word = 0; word < days.length; word++)
+		for (let bits = days[word]; bits > 0; bits &= bits - 1)
+			lists[word * WORD_DAYS + 31 - Math.clz32(bits & -bits)].push(value);
+}
+
 export const both = (a, b) => a.map((bits, word) => bits & b[word]);
 
 export const either = (a, b) => a.map((bits, word) => bits | b[word]);
@@ -29,6 +38,9 @@ export const without = (a, b) => a.map((bits, word) => bits & ~b[word]);
 /** The day after each day of a set. */
 export const daysAfter = (days) =>
 	days.map((bits, word) => ((bits << 1) & FULL_WORD) | (word > 0 ? days[word - 1] >> (WORD_DAYS - 1) : 0));
+
+/** The last `window` days, a word's at most, of a set that fills its words. */
+export const lastOf = (days, window) => [days[days.length - 1] >> (WORD_DAYS - window)];
 
 /** How many days two sets share. */
 export function countBoth(a, b) {

@@ -1,12 +1,12 @@
 import { addDays } from '../dates.js';
 import { SEVERITIES } from '../diary/vocabulary.js';
 import { capitalised, counted } from '../words.js';
-import { amountSeries, dayLater, presenceSeries } from './amounts/series.js';
+import { amountSeries, laggedSeries, presenceSeries } from './amounts/series.js';
 import { EPISODE_NOUNS } from './episodeWords.js';
 import { findingOf, findingsAmong, referenceTo } from './findings.js';
 import { patternOf } from './findPatterns.js';
 import { warningsAmong } from './headsUp.js';
-import { itemsIn, itemWithId } from './items.js';
+import { isOfNight, itemsIn, itemWithId } from './items.js';
 import { occasionOf, phraseFor } from './phrases.js';
 
 // By the kind of B: what its amounts are called, and one day's amount in words.
@@ -78,12 +78,13 @@ export function evidenceFor(diary, window, reference) {
 	const [a, b] = [itemWithId(period, finding.aId), itemWithId(period, finding.bId)];
 	const isAmount = finding.kind === 'amount';
 	const lag = isAmount ? finding.lag : Number(finding.kind === 'follows');
-	const withA = lag ? dayLater(presenceSeries(a, window)) : presenceSeries(a, window);
+	const withA = laggedSeries(a, lag, window);
 	const days = (isAmount ? amountSeries(b, window) : presenceSeries(b, window)).map((amount, day) => {
 		const outcomeDate = addDays(diary.today, day + 1 - window);
 		return { date: addDays(outcomeDate, -lag), outcomeDate, amount, hasA: withA[day] === 1 };
 	});
-	const label = `${lag ? 'After' : 'With'} ${occasionOf(a)}`;
+	const sameDate = isAmount && isOfNight(b) ? 'Before' : 'With';
+	const label = `${lag ? 'After' : sameDate} ${occasionOf(a)}`;
 	const parts = {
 		a,
 		b,

@@ -3,7 +3,7 @@ import fnv1a from '@sindresorhus/fnv1a';
 import { amountsAmong } from './amounts/findAmountPatterns.js';
 import { patternsAmong } from './findPatterns.js';
 import { headsUpFrom } from './headsUp.js';
-import { itemsIn, itemWithId } from './items.js';
+import { itemsIn, itemWithId, lastDaysOf } from './items.js';
 import { isMedicine, KEEP_TAKING } from './medicines.js';
 import { windowsFor } from './rules.js';
 import { countsInWords } from './sentences.js';
@@ -68,7 +68,11 @@ export function steadyAmong(findings) {
 	return steady.filter((finding, index) => !steady.slice(0, index).some((other) => repeats(finding, other)));
 }
 
-const periodsOf = (diary, hasPlus) => windowsFor(hasPlus).map((window) => itemsIn(diary, window));
+function periodsOf(diary, hasPlus) {
+	const windows = windowsFor(hasPlus);
+	const longest = itemsIn(diary, windows.at(-1));
+	return windows.map((window) => lastDaysOf(longest, window));
+}
 
 /** The patterns and amounts of every window of her tier, and its heads-up or null. */
 export function outlookFor(diary, hasPlus) {

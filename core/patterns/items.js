@@ -3,7 +3,7 @@ import { MODERATE, POOR, readDays } from '../diary/days.js';
 import { flagOn, flagsOf } from '../diary/flags.js';
 import { loggedAlsoAs } from '../diary/symptoms.js';
 import { EPISODE_TYPES } from '../diary/vocabulary.js';
-import { countOf, either, noDays, placeOf, without } from './daySets.js';
+import { countOf, either, lastOf, noDays, placeOf, without } from './daySets.js';
 
 /**
  * @typedef {object} Item One thing over a window's days, as `readDays` reads them, in a form that is quick to pair.
@@ -41,12 +41,12 @@ function answerAmount(item, place, amount) {
 	if (amount > 0) item.amounts.push({ day: place.day, amount });
 }
 
-function answerSymptoms(itemsById, { day, word, bit }, { symptoms = [], tracked }) {
+function answerSymptoms(itemsById, { day, word, bit }, { symptoms, tracked }) {
 	for (let index = 0; index < tracked?.length; index++) {
 		const item = itemsById.get(tracked[index]);
 		if (item) item.known[word] |= bit;
 	}
-	for (let index = 0; index < symptoms.length; index++) {
+	for (let index = 0; index < symptoms?.length; index++) {
 		const { symptomId, severity } = symptoms[index];
 		const item = itemsById.get(symptomId);
 		if (!item) continue;
@@ -109,6 +109,32 @@ export function itemsIn(diary, window) {
 	});
 	return { window, items, sleep, checkedIn, checkInCount: countOf(checkedIn) };
 }
+
+/** The last `window` days, 30 at most, of a result of `itemsIn` for a multiple of 30 days. It saves reading them again. */
+export function lastDaysOf(period, window) {
+	const skipped = period.window - window;
+	if (skipped === 0) return period;
+	const shortened = ({ id, kind, name, thing, isFelt, present: allPresent, known: allKnown, amounts: all }) => {
+		const present = lastOf(allPresent, window);
+		const known = lastOf(allKnown, window);
+		const amounts = [];
+		for (let index = all.length - 1; index >= 0 && all[index].day >= skipped; index--)
+			amounts.push({ day: all[index].day - skipped, amount: all[index].amount });
+		amounts.reverse();
+		return { id, kind, name, thing, isFelt, present, known, days: countOf(present), knownDays: countOf(known), amounts };
+	};
+	const checkedIn = lastOf(period.checkedIn, window);
+	return {
+		window,
+		items: period.items.map(shortened),
+		sleep: period.sleep.map(shortened),
+		checkedIn,
+		checkInCount: countOf(checkedIn),
+	};
+}
+
+/** Whether an item is about her sleep, which belongs to the date on which she woke. */
+export const isOfNight = ({ id, kind, thing = id }) => thing === 'roughNight' || kind === 'hours' || kind === 'wakings';
 
 /** One of a window's items or measures of sleep. */
 export const itemWithId = ({ items, sleep }, id) => [...items, ...sleep].find((item) => item.id === id);

@@ -9,7 +9,9 @@ const MEDICINE_WORDS = [
 	/\b(hrt|mht|injections?|jabs?|chemo\w*|radiotherapy|hormones?|supplements?|vitamins?|painkillers?|steroids?)\b/,
 	/\b(anti(dep|hist|bio)\w+|ssri|insulin|aspirin|paracetamol|codeine|melatonin|lithium|metformin|warfarin)\b/,
 	/(profen|statin|[^a]pril|sartan|olol|dipine|azole|triptan|triptyline|oxetine|opram|traline|faxine|apine)s?\b/,
-	/(zepam|iclone|pidem|cillin|mycin|[ua]tide|olone|mab|thyroxine|pentin|gabalin)\b/,
+	/(zepam|iclone|pidem|cillin|mycin|[ua]tide|olone|mab|thyroxine|pentin|gabalin|isone|izine|tadine|proxen)\b/,
+	/\b(advil|aleve|tylenol|nurofen|acetaminophen|tramadol|benadryl|zyrtec|claritin|piriton|synthroid|keppra)\b/,
+	/\b(zoloft|prozac|lexapro|wellbutrin|bupropion|xanax|valium|ambien|trazodone|adderall|ozempic|wegovy|mounjaro)\b/,
 ];
 
 /** Whether a trigger that she named herself looks like a medicine. */

@@ -1,9 +1,9 @@
-import { itemsIn } from '../items.js';
+import { isOfNight, itemsIn } from '../items.js';
 import { CHECK_INS_NEEDED, checkWindow, SHOWN } from '../rules.js';
-import { DAYS_EACH_SIDE, differencesFor, exposuresIn } from './differences.js';
+import { comparisonsFor, DAYS_EACH_SIDE, differencesFor, exposuresIn } from './differences.js';
 import { chanceOfScore, regress } from './regression.js';
 import { amountInWords } from './sentences.js';
-import { amountSeries } from './series.js';
+import { amountSeries, laggedSeries } from './series.js';
 
 // The most that a link's chance, times the links of its family, may be. Triggers are mostly things that she suspects,
 // so a harder day gets the larger part. See docs/patterns.md.
@@ -16,33 +16,43 @@ const EARLY_ALLOWANCE_TIMES = 8;
 const LEAST_SPREAD = { steady: 2.5, early: 2 };
 
 // The regression is run where the plain difference comes within this much of the score needed.
-const SCREEN_MARGIN = 1;
+const SCREEN_MARGINS = { flashes: 1, sleep: 1, other: 0.5 };
 
 function familyOf({ id, kind }) {
 	if (id === 'hot_flash') return 'flashes';
 	return kind === 'hours' || kind === 'wakings' ? 'sleep' : 'other';
 }
 
-/** A link with its `score`, and its `strength` if it has one. */
-function graded({ exposure, b, rise, plainScore, isHarder }, familySize, window) {
-	const allowance = ALLOWANCES[familyOf(b)][isHarder ? 'harder' : 'easier'] / familySize;
-	if (chanceOfScore(plainScore + SCREEN_MARGIN) > EARLY_ALLOWANCE_TIMES * allowance) return null;
+/** The plain score below which no link of a family is worth a regression. */
+function screenFor(family, size) {
+	const allowance = (EARLY_ALLOWANCE_TIMES * ALLOWANCES[family].harder) / size;
+	let score = 1;
+	while (chanceOfScore(score + 0.1) > allowance) score += 0.1;
+	return score - SCREEN_MARGINS[family];
+}
 
+/** A link with its `score`, and its `strength` if it has one. */
+function graded({ exposure, b, rise, isHarder }, familySize, window) {
+	const allowance = ALLOWANCES[familyOf(b)][isHarder ? 'harder' : 'easier'] / familySize;
 	const amounts = amountSeries(b, window);
 	// Counts vary more when they are high, and their roots do not.
 	const outcome = b.kind === 'episodes' ? amounts.map((count) => count && Math.sqrt(count)) : amounts;
-	const test = regress(outcome, exposure.series);
+	const series = laggedSeries(exposure.a, exposure.lag, window);
+	const test = regress(outcome, series);
 	const [score, spread] = [test.score, test.spread].map((signed) => signed * Math.sign(rise));
 	const strength = Object.entries({ steady: allowance, early: EARLY_ALLOWANCE_TIMES * allowance }).find(
 		([grade, most]) => chanceOfScore(score) <= most && spread >= LEAST_SPREAD[grade],
 	)?.[0];
-	return strength && { ...exposure, b, amounts, isHarder, isWeekly: test.isWeekly, score, strength };
+	return strength && { ...exposure, b, series, amounts, isHarder, isWeekly: test.isWeekly, score, strength };
 }
+
+// A habit with a rhythm links to both days. The one that follows it most closely wins a near tie.
+const claimOf = ({ b, lag, score }) => score * (lag === Number(isOfNight(b)) ? 1.1 : 1);
 
 const byStrength = (x, y) =>
 	(y.strength === 'steady') - (x.strength === 'steady') ||
 	(y.b.kind === 'episodes') - (x.b.kind === 'episodes') ||
-	y.score - x.score;
+	claimOf(y) - claimOf(x);
 
 function amountOf(link, window) {
 	const { a, b, lag, series, amounts, strength, isHarder, isWeekly } = link;
@@ -63,22 +73,28 @@ function amountOf(link, window) {
 	};
 }
 
+const variesEnough = ({ amounts, knownDays }) =>
+	amounts.length >= DAYS_EACH_SIDE &&
+	(amounts.length < knownDays || amounts.some(({ amount }) => amount !== amounts[0].amount));
+
 /** The amounts in a result of `itemsIn`, steady ones first. A flag and a thing are joined once, by their best link. */
 export function amountsAmong(period) {
 	const { window, items, sleep, checkInCount } = period;
 	if (checkInCount < Math.max(CHECK_INS_NEEDED[window], 2 * DAYS_EACH_SIDE)) return [];
 
 	const exposures = exposuresIn(period);
-	const sizes = { flashes: 0, sleep: 0, other: 0 };
-	const differences = [...items, ...sleep]
-		.filter(({ amounts }) => amounts.length >= DAYS_EACH_SIDE)
-		.flatMap((b) => {
-			const { links, compared } = differencesFor(b, exposures);
-			sizes[familyOf(b)] += compared;
-			return links;
-		});
-	return differences
-		.map((link) => graded(link, sizes[familyOf(link.b)], window))
+	const outcomes = [...items, ...sleep]
+		.filter(variesEnough)
+		.map((b) => ({ b, family: familyOf(b), comparisons: comparisonsFor(b, exposures) }));
+	return Object.keys(ALLOWANCES)
+		.flatMap((family) => {
+			const members = outcomes.filter((outcome) => outcome.family === family);
+			const size = members.reduce((count, { comparisons }) => count + comparisons.length, 0);
+			const leastScore = screenFor(family, size);
+			return members
+				.flatMap((outcome) => differencesFor(outcome, exposures, leastScore))
+				.map((link) => graded(link, size, window));
+		})
 		.filter(Boolean)
 		.sort(byStrength)
 		.filter(

@@ -1,5 +1,6 @@
 import { capitalised, counted } from '../../words.js';
 import { EPISODE_NOUNS } from '../episodeWords.js';
+import { isOfNight } from '../items.js';
 import { toHalves } from '../periodInWords.js';
 import { occasionOf, spokenName } from '../phrases.js';
 
@@ -56,8 +57,10 @@ function otherMeanInWords({ kind }, [first, other]) {
  */
 export function amountInWords(link, values) {
 	const { a, b, lag } = link;
-	const days = lag > 0 && (b.kind === 'hours' || b.kind === 'wakings') ? 'nights' : 'days';
-	const when = `${days} ${lag > 0 ? 'after' : 'with'} ${occasionOf(a)}`;
+	const isSleep = isOfNight(b) && b.kind !== 'symptom';
+	const days = isSleep ? 'nights' : 'days';
+	const sameDate = isSleep ? 'nights before days with' : 'days with';
+	const when = `${lag > 0 ? `${days} after` : sameDate} ${occasionOf(a)}`;
 	if (b.kind === 'symptom') return severityInWords(link, when, values);
 
 	const means = rounded(values.map(meanOf), b.kind === 'hours' ? [toHalves] : [Math.round, toHalves]);

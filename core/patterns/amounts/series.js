@@ -11,5 +11,6 @@ export function amountSeries({ known, amounts }, window) {
 export const presenceSeries = ({ known, present }, window) =>
 	markOn(markOn(new Array(window).fill(null), known, 0), present, 1);
 
-/** A series, moved onto the day after. */
-export const dayLater = (series) => [null].concat(series.slice(0, -1));
+/** The same, moved `lag` days later. */
+export const laggedSeries = (item, lag, window) =>
+	new Array(lag).fill(null).concat(presenceSeries(item, window)).slice(0, window);
