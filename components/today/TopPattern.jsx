@@ -1,6 +1,7 @@
+import { rememberedPeriods } from '@evenkeel/core/bleeding/bleedingDays';
 import { rangeEnding } from '@evenkeel/core/dates';
 import { leadingFinding } from '@evenkeel/core/patterns/findings';
-import { hrtOn } from '@evenkeel/core/treatments/hormones';
+import { progestogenCourses } from '@evenkeel/core/treatments/hormones';
 import { router } from 'expo-router';
 import PatternCard from '@/components/patterns/PatternCard';
 import { ActionRow, Row } from '@/components/ui/list';
@@ -32,9 +33,12 @@ function WeekSentence() {
 function useSteadyCycleLinks(outlook) {
 	const today = useToday();
 	const mayLead = useHasPlus() && Boolean(outlook);
-	const checkIns = useRecords('checkIns', rangeEnding(today, mayLead ? CYCLING_DAYS : 1));
+	const lately = rangeEnding(today, mayLead ? CYCLING_DAYS : 1);
+	const checkIns = useRecords('checkIns', lately);
+	const remembered = rememberedPeriods(useUser());
 	const treatments = useRecords('treatments') ?? [];
-	const hasCycle = checkIns?.some(({ period }) => period) || hrtOn(treatments, today) === 'sequential';
+	const hasCycle =
+ checkIns?.some(({ period }) => period) || remembered.at(-1) >= lately.from || progestogenCourses(treatments, lately).length > 0;
 	return useCycleLinks(mayLead && hasCycle)?.links.filter(({ strength }) => strength === 'steady') ?? [];
 }
 

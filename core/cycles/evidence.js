@@ -47,15 +47,19 @@ function scoreOf(cycles) {
  */
 export function calendarScore(cycles, came) {
 	let next = 0;
-	const counted = cycles.map(({ first, last, start, end }) => {
-		const inside = { support: 0, total: Math.min(last, end) - Math.max(first, start) + 1 };
-		const outside = { support: 0, total: end - start + 1 - inside.total };
-		for (; next < came.length && came[next] <= end; next++) {
-			const day = came[next];
-			if (day >= start) (day >= first && day <= last ? inside : outside).support += 1;
+	const counted = [];
+	for (let index = 0; index < cycles.length; index++) {
+		const { first, last, start, end } = cycles[index];
+		let inside = 0;
+		let outside = 0;
+		for (let day = came[next]; day <= end; day = came[++next]) {
+			if (day < start) continue;
+			if (day < first || day > last) outside += 1;
+			else inside += 1;
 		}
-		return { inside, outside };
-	});
+		const total = (last < end ? last : end) - (first > start ? first : start) + 1;
+		counted.push({ inside: { support: inside, total }, outside: { support: outside, total: end - start + 1 - total } });
+	}
 	return scoreOf(counted);
 }
 

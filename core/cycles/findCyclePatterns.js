@@ -1,5 +1,7 @@
 import { addDays, isDate, rangeEnding } from '../dates.js';
 import { POOR, ratingOn, readDays } from '../diary/days.js';
+import { loggedAlsoAs } from '../diary/symptoms.js';
+import { EPISODE_TYPES } from '../diary/vocabulary.js';
 import { phraseFor } from '../patterns/phrases.js';
 import { capitalised } from '../words.js';
 import { calendarScore, evidenceFor } from './evidence.js';
@@ -35,10 +37,25 @@ function answerOn(day, item) {
 	return rating === null ? null : rating > 0;
 }
 
+/**
+ * An item's answer on each day. Period apps record a symptom only when it came, so until her diary first says no to
+ * one, an entry that falls between two of its days is a day without it.
+ */
+function answersFor(item, days) {
+	const answers = days.map((day) => answerOn(day, item));
+	const lastYes = answers.lastIndexOf(true, answers.indexOf(false));
+	for (let index = answers.indexOf(true); index < lastYes; index++)
+		if (days[index].checkIn && item.name !== undefined) answers[index] ??= false;
+	return answers;
+}
+
 /** What she can feel, each with the indexes of the days on which it `came`. */
 function itemsIn(days, symptomDefs = []) {
-	const felt = [{ id: 'roughNight' }, { id: 'lowMood' }, ...symptomDefs.filter(({ deleted }) => !deleted)];
-	const items = felt.map(({ id, name }) => ({ id, name, came: [] }));
+	const symptoms = symptomDefs
+		.filter(({ deleted }) => !deleted)
+		.map(({ id, name }) => ({ id, name, thing: loggedAlsoAs({ id, name }) }));
+	const felt = [{ id: 'roughNight' }, { id: 'lowMood' }, ...symptoms.filter(({ thing }) => thing !== 'period')];
+	const items = felt.map(({ id, name, thing = id }) => ({ id, name, thing, came: [] }));
 	const [roughNight, lowMood] = items;
 	const byId = new Map(items.map((item) => [item.id, item]));
 	for (let index = 0; index < days.length; index++) {
@@ -46,7 +63,7 @@ function itemsIn(days, symptomDefs = []) {
 		if (!checkIn) continue;
 		if (isPoor(checkIn.sleepQuality)) roughNight.came.push(index);
 		if (isPoor(checkIn.mood)) lowMood.came.push(index);
-		const { symptoms = [] } = checkIn;
+		const symptoms = checkIn.symptoms ?? [];
 		for (let each = 0; each < symptoms.length; each++) byId.get(symptoms[each].symptomId)?.came.push(index);
 	}
 	return items.filter(({ came }) => came.length >= LEAST.cycles);
@@ -58,10 +75,7 @@ function linkOf(item, phase, days, pairCount) {
 	const byCalendar = calendarScore(phase.cycles, item.came);
 	if (byCalendar < needed(LEAST)) return null;
 
-	const evidence = evidenceFor(
-		phase.cycles,
-		days.map((day) => answerOn(day, item)),
-	);
+	const evidence = evidenceFor(phase.cycles, answersFor(item, days));
 	const { score, total, raised, inside, outside } = evidence;
 	if (inside.support * outside.total < TIMES_AS_OFTEN * outside.support * inside.total) return null;
 	const grade = GRADES.find(
@@ -72,17 +86,18 @@ function linkOf(item, phase, days, pairCount) {
 
 function wordsFor(item, { name, noun, cycles }, { support, total, inside, outside }) {
 	const subject = capitalised(phraseFor(item));
+	const source = Object.hasOwn(EPISODE_TYPES, item.thing) ? '. From your check-ins, without logged episodes' : '';
 	const otherDays = `${outside.support} of ${outside.total} other days`;
 	const unknown = cycles.length - total;
 	const leftOut = unknown > 0 ? `. Not recorded for ${unknown} more` : '';
 	if (name === 'progestogen') {
 		const finding = `${subject} came on ${inside.support} of your ${inside.total} progestogen days, and ${otherDays}`;
-		const detail = `Seen in ${support} of ${total} ${noun}${leftOut}`;
+		const detail = `Seen in ${support} of ${total} ${noun}${leftOut}${source}`;
 		return { finding, advice: PRESCRIPTION_ADVICE, sentence: `${finding}. ${PRESCRIPTION_ADVICE}`, detail };
 	}
 	const when = name === 'before' ? 'in the five days before' : 'around the start of';
 	const finding = `${subject} came ${when} ${support} of your ${total} ${noun}`;
-	const detail = `Seen on ${inside.support} of those ${inside.total} days, and ${otherDays}${leftOut && `${leftOut} of your ${noun}`}`;
+	const detail = `Seen on ${inside.support} of those ${inside.total} days, and ${otherDays}${leftOut && `${leftOut} of your ${noun}`}${source}`;
 	return { finding, advice: null, sentence: finding, detail };
 }
 
@@ -113,7 +128,7 @@ export function findCyclePatterns(diary) {
 		.filter(Boolean)
 		.sort((a, b) => isSteady(b) - isSteady(a) || claimOf(b) - claimOf(a));
 	return links
-		.filter((link) => link === links.find(({ item }) => item === link.item))
+		.filter((link) => link === links.find(({ item }) => item.thing === link.item.thing))
 		.slice(0, MOST_SHOWN)
 		.map(({ item, phase, evidence, strength }) => ({
 			id: `cycle:${phase.name}:${item.id}`,
@@ -137,13 +152,11 @@ export function linedUpCycles(diary, { phase, itemId }) {
 	const { cycles = [], noun } = phases.find(({ name }) => name === phase) ?? {};
 	const length = Math.max(0, ...cycles.map(({ first, last }) => last - first + 1));
 	const [first, last] = [PICTURE_MARGIN_DAYS, PICTURE_MARGIN_DAYS + length - 1];
+	const year = answersFor(diary.symptomDefs?.find(({ id }) => id === itemId) ?? { id: itemId }, days);
 	const rows = cycles
 		.map((cycle) => ({
 			date: addDays(range.from, cycle.anchor),
-			answers: Array.from({ length: length + 2 * PICTURE_MARGIN_DAYS }, (_, column) => {
-				const day = days[cycle.first - first + column];
-				return day ? answerOn(day, { id: itemId }) : null;
-			}),
+			answers: Array.from({ length: length + 2 * PICTURE_MARGIN_DAYS }, (_, column) => year[cycle.first - first + column] ?? null),
 		}))
 		.filter(({ answers }) => answers.slice(first, last + 1).some((answer) => answer !== null));
 	return {
