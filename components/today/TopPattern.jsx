@@ -38,7 +38,9 @@ function useSteadyCycleLinks(outlook) {
 	const remembered = rememberedPeriods(useUser());
 	const treatments = useRecords('treatments') ?? [];
 	const hasCycle =
- checkIns?.some(({ period }) => period) || remembered.at(-1) >= lately.from || progestogenCourses(treatments, lately).length > 0;
+		checkIns?.some(({ period }) => period) ||
+		remembered.at(-1) >= lately.from ||
+		progestogenCourses(treatments, lately).length > 0;
 	return useCycleLinks(mayLead && hasCycle)?.links.filter(({ strength }) => strength === 'steady') ?? [];
 }
 

@@ -10,6 +10,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { Banner } from '@/components/ui/tile';
+import { useRecords } from '@/hooks/diary/useRecords';
 import { useRemoval } from '@/hooks/diary/useRemoval';
 import { useDiaryRange } from '@/hooks/patterns/useDiaryRange';
 import { useTrialPutAway, useTrials } from '@/hooks/trials/useTrials';
@@ -45,9 +46,10 @@ function Result({ diary, trial }) {
 function Trial({ trial }) {
 	const { before, since } = turnOfTrial(trial);
 	const diary = useDiaryRange({ from: before.from, to: since.to });
+	const treatments = useRecords('treatments');
 	const putAway = useTrialPutAway();
 	const remove = useRemoval('trials', trial.isOver ? 'Break removed' : 'Break stopped');
-	if (!diary) return <Skeleton />;
+	if (!diary || !treatments) return <Skeleton />;
 
 	const closeAnd = (action) => () => {
 		goBack();
@@ -56,7 +58,7 @@ function Trial({ trial }) {
 	return (
 		<>
 			{trial.isOver ? (
-				<Result diary={diary} trial={trial} />
+				<Result diary={{ ...diary, treatments }} trial={trial} />
 			) : (
 				<Banner
 					title={progressInWords(trial)}

@@ -58,7 +58,10 @@ export function calendarScore(cycles, came) {
 			else inside += 1;
 		}
 		const total = (last < end ? last : end) - (first > start ? first : start) + 1;
-		counted.push({ inside: { support: inside, total }, outside: { support: outside, total: end - start + 1 - total } });
+		counted.push({
+			inside: { support: inside, total },
+			outside: { support: outside, total: end - start + 1 - total },
+		});
 	}
 	return scoreOf(counted);
 }

@@ -54,7 +54,11 @@ function itemsIn(days, symptomDefs = []) {
 	const symptoms = symptomDefs
 		.filter(({ deleted }) => !deleted)
 		.map(({ id, name }) => ({ id, name, thing: loggedAlsoAs({ id, name }) }));
-	const felt = [{ id: 'roughNight' }, { id: 'lowMood' }, ...symptoms.filter(({ thing }) => thing !== 'period')];
+	const felt = [
+		{ id: 'roughNight' },
+		{ id: 'lowMood' },
+		...symptoms.filter(({ thing }) => thing !== 'period'),
+	];
 	const items = felt.map(({ id, name, thing = id }) => ({ id, name, thing, came: [] }));
 	const [roughNight, lowMood] = items;
 	const byId = new Map(items.map((item) => [item.id, item]));
@@ -86,7 +90,9 @@ function linkOf(item, phase, days, pairCount) {
 
 function wordsFor(item, { name, noun, cycles }, { support, total, inside, outside }) {
 	const subject = capitalised(phraseFor(item));
-	const source = Object.hasOwn(EPISODE_TYPES, item.thing) ? '. From your check-ins, without logged episodes' : '';
+	const source = Object.hasOwn(EPISODE_TYPES, item.thing)
+		? '. From your check-ins, without logged episodes'
+		: '';
 	const otherDays = `${outside.support} of ${outside.total} other days`;
 	const unknown = cycles.length - total;
 	const leftOut = unknown > 0 ? `. Not recorded for ${unknown} more` : '';
@@ -156,7 +162,10 @@ export function linedUpCycles(diary, { phase, itemId }) {
 	const rows = cycles
 		.map((cycle) => ({
 			date: addDays(range.from, cycle.anchor),
-			answers: Array.from({ length: length + 2 * PICTURE_MARGIN_DAYS }, (_, column) => year[cycle.first - first + column] ?? null),
+			answers: Array.from(
+				{ length: length + 2 * PICTURE_MARGIN_DAYS },
+				(_, column) => year[cycle.first - first + column] ?? null,
+			),
 		}))
 		.filter(({ answers }) => answers.slice(first, last + 1).some((answer) => answer !== null));
 	return {

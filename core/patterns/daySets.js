@@ -7,7 +7,8 @@ for (let bits = 1; bits < ONES.length; bits++) ONES[bits] = ONES[bits >> 1] + (b
 
 export const noDays = (window) => new Array(Math.ceil(window / WORD_DAYS)).fill(0);
 
-export const allDays = (window) => noDays(window).map((_, word) => 2 ** Math.min(WORD_DAYS, window - word * WORD_DAYS) - 1);
+export const allDays = (window) =>
+	noDays(window).map((_, word) => 2 ** Math.min(WORD_DAYS, window - word * WORD_DAYS) - 1);
 
 /** Where a day sits in a set: `days[word] |= bit` adds it. Day 0 is the window's first. */
 export const placeOf = (day) => ({ day, word: Math.floor(day / WORD_DAYS), bit: 1 << (day % WORD_DAYS) });

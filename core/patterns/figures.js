@@ -27,7 +27,8 @@ function measure(id, kind, name, values) {
 }
 
 /** A measure without its first `count` known days. */
-export const withoutFirst = ({ id, kind, name, values }, count) => measure(id, kind, name, values.slice(count));
+export const withoutFirst = ({ id, kind, name, values }, count) =>
+	measure(id, kind, name, values.slice(count));
 
 function symptomMeasure(symptom, days) {
 	const { id, name } = symptom;

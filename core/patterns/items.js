@@ -114,14 +114,34 @@ export function itemsIn(diary, window) {
 export function lastDaysOf(period, window) {
 	const skipped = period.window - window;
 	if (skipped === 0) return period;
-	const shortened = ({ id, kind, name, thing, isFelt, present: allPresent, known: allKnown, amounts: all }) => {
+	const shortened = ({
+		id,
+		kind,
+		name,
+		thing,
+		isFelt,
+		present: allPresent,
+		known: allKnown,
+		amounts: all,
+	}) => {
 		const present = lastOf(allPresent, window);
 		const known = lastOf(allKnown, window);
 		const amounts = [];
 		for (let index = all.length - 1; index >= 0 && all[index].day >= skipped; index--)
 			amounts.push({ day: all[index].day - skipped, amount: all[index].amount });
 		amounts.reverse();
-		return { id, kind, name, thing, isFelt, present, known, days: countOf(present), knownDays: countOf(known), amounts };
+		return {
+			id,
+			kind,
+			name,
+			thing,
+			isFelt,
+			present,
+			known,
+			days: countOf(present),
+			knownDays: countOf(known),
+			amounts,
+		};
 	};
 	const checkedIn = lastOf(period.checkedIn, window);
 	return {
@@ -134,7 +154,8 @@ export function lastDaysOf(period, window) {
 }
 
 /** Whether an item is about her sleep, which belongs to the date on which she woke. */
-export const isOfNight = ({ id, kind, thing = id }) => thing === 'roughNight' || kind === 'hours' || kind === 'wakings';
+export const isOfNight = ({ id, kind, thing = id }) =>
+	thing === 'roughNight' || kind === 'hours' || kind === 'wakings';
 
 /** One of a window's items or measures of sleep. */
 export const itemWithId = ({ items, sleep }, id) => [...items, ...sleep].find((item) => item.id === id);

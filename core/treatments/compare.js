@@ -108,7 +108,11 @@ function mainTroubles(earlier, later) {
 	const areCounted = flashes.every(({ knownDays }) => knownDays >= DAYS_TO_COMPARE);
 	const isSaid = symptom[0]?.loggedAlsoAs === 'hot_flash';
 	const isDaily = symptom.length > 0 && symptom.every(({ mean }) => mean === 1);
-	return [areCounted && !isSaid ? flashes : [], isDaily ? levelThatMovedMost(symptom) : symptom, [earlier.roughNight, later.roughNight]]
+	return [
+		areCounted && !isSaid ? flashes : [],
+		isDaily ? levelThatMovedMost(symptom) : symptom,
+		[earlier.roughNight, later.roughNight],
+	]
 		.map(([before, after]) => ({ before, after }))
 		.filter(({ before, after }) => before?.days > 0 && after.knownDays > 0);
 }

@@ -62,15 +62,23 @@ test('an import that records a symptom only on the days when it came still shows
 		.filter(({ period, symptoms }) => period || symptoms.length > 0)
 		.map((each) => ({ ...each, tracked: each.symptoms.map(({ symptomId }) => symptomId) }));
 	const [{ strength, sentence }] = findCyclePatterns({ ...diary, checkIns });
-	assert.deepEqual([strength, sentence], ['steady', 'Migraine came in the five days before 6 of your 6 periods']);
+	assert.deepEqual(
+		[strength, sentence],
+		['steady', 'Migraine came in the five days before 6 of your 6 periods'],
+	);
 });
 
 test('one thing logged two ways is told once, and bleeding is not linked to itself', () => {
 	const diary = diaryOf(UNEVEN);
 	const checkIns = diary.checkIns.map((each) =>
-		each.period ? { ...each, symptoms: [{ symptomId: 'own', severity: 1 }] } : { ...each, mood: each.symptoms.length > 0 ? 2 : 4 },
+		each.period
+			? { ...each, symptoms: [{ symptomId: 'own', severity: 1 }] }
+			: { ...each, mood: each.symptoms.length > 0 ? 2 : 4 },
 	);
-	const symptomDefs = [{ id: 'migraine', name: 'Low mood' }, { id: 'own', name: 'Bleeding' }];
+	const symptomDefs = [
+		{ id: 'migraine', name: 'Low mood' },
+		{ id: 'own', name: 'Bleeding' },
+	];
 	assert.deepEqual(
 		findCyclePatterns({ ...diary, checkIns, symptomDefs }).map(({ sentence }) => sentence),
 		['Low mood came in the five days before 6 of your 6 periods'],

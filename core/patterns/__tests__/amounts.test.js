@@ -93,7 +93,10 @@ test('spells, runs and gaps seldom give a steady amount, and half as many flashe
 
 test('a habit with a rhythm is found, on its own day and in its own direction', () => {
 	for (const isOn of [(day) => day % 2 === 0, (day) => day % 3 === 0, (day) => day % 8 < 4]) {
-		const fieldsOn = (isUp, isDown, day) => ({ alcohol: isOn(day), flashes: (isOn(day) ? 16 : 10) + isUp - isDown });
+		const fieldsOn = (isUp, isDown, day) => ({
+			alcohol: isOn(day),
+			flashes: (isOn(day) ? 16 : 10) + isUp - isDown,
+		});
 		assert.deepEqual(sentencesFor(fieldsOn), [WINE_SENTENCE]);
 	}
 });
@@ -101,7 +104,10 @@ test('a habit with a rhythm is found, on its own day and in its own direction', 
 test('drinking less and flashing less over the same months is seldom a link', () => {
 	const linked = Array.from({ length: 40 }, (_, seed) => {
 		const { chance, between } = seededRandom(seed);
-		return sentencesFor((_one, _before, day) => ({ alcohol: chance(0.9 - day / 100), flashes: Math.round(6 - day / 20) + between(0, 3) }));
+		return sentencesFor((_one, _before, day) => ({
+			alcohol: chance(0.9 - day / 100),
+			flashes: Math.round(6 - day / 20) + between(0, 3),
+		}));
 	}).filter((sentences) => sentences.length > 0);
 	assert.ok(linked.length <= 2);
 });
@@ -112,12 +118,16 @@ test('coffee after a short night is told in that order, and a symptom that is on
 		['About 5 hours of sleep on nights before days with caffeine, and 7 on other nights'],
 	);
 	assert.match(
-		sentencesFor((caffeine, _, day) => ({ caffeine, ...rating('brain-fog', Number(caffeine && day % 9 < 4)) })).join(),
+		sentencesFor((caffeine, _, day) => ({
+			caffeine,
+			...rating('brain-fog', Number(caffeine && day % 9 < 4)),
+		})).join(),
 		/^You logged brain fog on \d+ of \d+ days with caffeine, and none/,
 	);
 });
 
 test('a shorter window cut from the longest is that window', () => {
 	const diary = simulatedLife(1, { days: 120, gaps: 0.02, habits: true });
-	for (const window of [7, 30]) assert.deepEqual(lastDaysOf(itemsIn(diary, 90), window), itemsIn(diary, window));
+	for (const window of [7, 30])
+		assert.deepEqual(lastDaysOf(itemsIn(diary, 90), window), itemsIn(diary, window));
 });

@@ -59,8 +59,8 @@ function totalsOf(amounts, { all, presentOn, unknownOn }) {
 		const { day, amount } = amounts[entry];
 		const present = presentOn[day];
 		const unknown = unknownOn[day];
-		for (let index = present.length; index--; ) totals[present[index]] += amount;
-		for (let index = unknown.length; index--; ) unknownTotals[unknown[index]] += amount;
+		for (let index = present.length; index--;) totals[present[index]] += amount;
+		for (let index = unknown.length; index--;) unknownTotals[unknown[index]] += amount;
 		sum += amount;
 		squares += amount * amount;
 	}

@@ -123,22 +123,32 @@ test('hot flashes that eased in both her taps and her check-ins are told once', 
 
 test('good and bad spells of weeks are seldom a clear change, and a doubtful one is shown with its doubt', () => {
 	const [turn] = turnsOf({ startDate: ago(41) }, TODAY);
-	const results = times(100).map((_, seed) => compareAround(simulatedLife(9000 + seed, { days: 84, spells: 0.9, triggerCount: 0 }), turn));
+	const results = times(100).map((_, seed) =>
+		compareAround(simulatedLife(9000 + seed, { days: 84, spells: 0.9, triggerCount: 0 }), turn),
+	);
 	const unchanged = results.filter(({ verdict }) => verdict === 'unchanged');
 	assert.ok(unchanged.length >= 95, String(unchanged.length));
-	assert.ok(unchanged.some(({ sentences, caveats }) => sentences.length > 0 && /could be one of them/.test(caveats[0])));
+	assert.ok(
+		unchanged.some(
+			({ sentences, caveats }) => sentences.length > 0 && /could be one of them/.test(caveats[0]),
+		),
+	);
 });
 
 test('a treatment that takes weeks to turn severe into moderate still shows it', () => {
 	const [moderate, severe] = [2, 3].map((severity) => rating('hot-flashes', severity));
 	const after = (days) => compare(times(42, severe), [...times(days, severe), ...times(42 - days, moderate)]);
 	assert.equal(after(14).verdict, 'easier');
-	assert.deepEqual(after(28).sentences, ['You rated hot flashes severe on all 42 days before, and 28 of 42 since.']);
+	assert.deepEqual(after(28).sentences, [
+		'You rated hot flashes severe on all 42 days before, and 28 of 42 since.',
+	]);
 });
 
 test('hot flashes that she only taps are told when they stay the same, and when the taps end', () => {
 	const withTaps = (flashes) => compare(times(30, {}), times(30, {}), { flashes });
-	assert.deepEqual(withTaps([3, 3]).sentences, ['You logged about 3 hot flashes a day before, and about 3 since.']);
+	assert.deepEqual(withTaps([3, 3]).sentences, [
+		'You logged about 3 hot flashes a day before, and about 3 since.',
+	]);
 	assert.deepEqual(withTaps([10, 0]).caveats, [
 		'You logged about 10 hot flashes a day before, and none in the later weeks. Your diary cannot tell whether they stopped or went unlogged.',
 	]);

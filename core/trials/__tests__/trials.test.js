@@ -20,15 +20,32 @@ test('a break is offered from a habit, and never from a medicine, a period or ex
 		flags.filter((id) => isOffered({ id })),
 		['lateEvening', 'alcohol', 'caffeine'],
 	);
-	for (const name of [...SUGGESTED_TRIGGERS, 'Red wine', 'chocolate']) assert.ok(isOffered({ name }), name);
+	for (const name of [...SUGGESTED_TRIGGERS, 'Red wine', 'chocolate', 'A late dinner', 'Hot drinks'])
+		assert.ok(isOffered({ name }), name);
 	const never = ['HRT', 'Tamoxifen', 'My white one', 'Late patch', 'Caffeine pills', 'Ibuprofen with food'];
-	for (const name of [...never, 'Late period', 'Zumba', 'Walk after dinner', 'Padel', 'دواء'])
+	const halfKnown = [
+		'Late Keppra',
+		'Zoloft with food',
+		'Milk of magnesia',
+		'Late football',
+		'No coffee',
+		'Dinner',
+	];
+	for (const name of [...never, ...halfKnown, 'Late period', 'Zumba', 'Walk after dinner', 'Padel', 'دواء'])
 		assert.ok(!isOffered({ name }), name);
 });
 
 test('it is not offered from what went with better days, or from a drink that came after the rough night', () => {
 	assert.ok(!isOffered({ id: 'caffeine' }, { kind: 'amount', isHarder: false }));
 	assert.ok(!isOffered({ id: 'alcohol' }, { kind: 'co_occur' }, 'roughNight'));
+	const [a, b] = [
+		{ id: 'caffeine', isFelt: false },
+		{ id: 'sleepHours', kind: 'hours', isFelt: true },
+	];
+	assert.deepEqual(
+		[0, 1].map((lag) => Boolean(trialOffer({ finding: { kind: 'amount', lag }, a, b }))),
+		[false, true],
+	);
 });
 
 test('it runs for 14 days, from tomorrow if today had the flag, and its result then stays a while', () => {
