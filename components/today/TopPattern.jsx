@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import PatternCard from '@/components/patterns/PatternCard';
 import { ActionRow, Row } from '@/components/ui/list';
 import { useRecords } from '@/hooks/diary/useRecords';
-import { useHasPlus } from '@/hooks/diary/useUser';
+import { useHasPlus, useUser } from '@/hooks/diary/useUser';
 import { useCycleLinks } from '@/hooks/patterns/useCycleLinks';
 import { useIsNewDiary } from '@/hooks/patterns/useIsNewDiary';
 import { useOutlook } from '@/hooks/patterns/useOutlook';

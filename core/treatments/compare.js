@@ -21,7 +21,7 @@ export const DAYS_TO_SEE_NONE = 28;
 const MOST_WEEKS_OF_DRIFT = 12;
 const MOST_SENTENCES = 4;
 const CATCH_UP = 'If you remember those days, you can add them in the calendar.';
-const MAY_BE_A_SPELL = 'Your diary has good and bad spells that last a while, so this could be one of them.';
+const MAY_BE_A_SPELL = 'Symptoms also come in good and bad spells, and this could be one of them.';
 
 export const VERDICTS = {
 	too_early: 'Too early to tell',
