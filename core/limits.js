@@ -6,6 +6,7 @@ export const LIMITS = {
 	triggers: 30,
 	triggerNameLength: 40,
 	idLength: 80,
+	fileNameLength: 120,
 	sleepHours: 14,
 	timesWoken: 30,
 	backfillDays: 30,

@@ -12,6 +12,16 @@ function removeFolder(folder) {
 	if (folder.exists) folder.delete();
 }
 
+function readBytes(file, offset, length) {
+	const handle = file.open();
+	try {
+		handle.offset = offset;
+		return handle.readBytes(length);
+	} finally {
+		handle.close();
+	}
+}
+
 /** A place for a file that she is about to share, with any earlier file of that name removed. */
 export function fileToShare(name) {
 	const folder = sharedFolder();
@@ -29,13 +39,14 @@ export const files = {
 		await shareAsync(file.uri, { mimeType });
 	},
 
-	/** Lets her choose a file, and resolves to `read({ name, size, text() })`, or to null if she cancels. */
+	/** Lets her choose a file, and resolves to `read({ name, size, text(), bytes(offset, length) })`, or to null if she cancels. */
 	async pick(read) {
 		const { canceled, assets } = await getDocumentAsync();
 		if (canceled) return null;
 		const copy = new File(assets[0].uri);
+		const bytes = async (offset, length) => readBytes(copy, offset, length);
 		try {
-			return await read({ name: assets[0].name, size: copy.size, text: () => copy.text() });
+			return await read({ name: assets[0].name, size: copy.size, text: () => copy.text(), bytes });
 		} finally {
 			removeFolder(pickedFolder());
 		}

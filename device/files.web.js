@@ -10,7 +10,10 @@ export const files = {
 
 	async pick(read) {
 		const { canceled, assets } = await getDocumentAsync({ base64: false });
-		return canceled || assets.length === 0 ? null : read(assets[0].file);
+		if (canceled || assets.length === 0) return null;
+		const { file } = assets[0];
+		const bytes = async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
+		return read({ name: file.name, size: file.size, text: () => file.text(), bytes });
 	},
 
 	// A download belongs to her browser, so the app has nothing of its own to remove.

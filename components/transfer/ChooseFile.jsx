@@ -1,9 +1,11 @@
 import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
+import PastImports from '@/components/transfer/PastImports';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { List, Row } from '@/components/ui/list';
 import { Failure } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { SOURCES } from '@/constants/transfer';
 import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
@@ -13,8 +15,7 @@ export default function ChooseFile({ error, onChoose }) {
 	return (
 		<Screen className="gap-5" scrollProps={{ tabIndex: 0 }}>
 			<Text variant="muted">
-				Bring your history with you. You will see what was found before anything is saved, and days that you
-				have logged are never changed.
+				Bring your history with you. You will see what was found before anything is saved, and your own answers are never changed.
 			</Text>
 			{!hasWholeDiary && (
 				<Field hint="Evenkeel needs all of it before an import, to know which days are empty.">
@@ -25,13 +26,14 @@ export default function ChooseFile({ error, onChoose }) {
 			<Button icon="file-plus" disabled={!hasWholeDiary} onPress={onChoose}>
 				Choose a file
 			</Button>
-			<Field label="What Evenkeel can read">
+			<PastImports />
+			<Section title="What Evenkeel can read">
 				<List>
-					{Object.values(SOURCES).map(({ name, how }) => (
-						<Row key={name} title={name} detail={how} />
+					{Object.values(SOURCES).map(({ name, how, icon, tone }) => (
+						<Row key={name} icon={icon} tone={tone} title={name} detail={how} />
 					))}
 				</List>
-			</Field>
+			</Section>
 		</Screen>
 	);
 }

@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { Button } from '@/components/ui/button';
+import QuestionScreen from '@/components/transfer/QuestionScreen';
 import { RadioList } from '@/components/ui/list';
-import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { dayWithYear } from '@/lib/format';
 
 const ORDERS = {
@@ -20,18 +18,13 @@ export default function DateOrderQuestion({ example, choices, onAnswer, onCancel
 		detail: ORDERS[dateOrder],
 	}));
 	return (
-		<Screen>
-			<Text variant="question">{question}</Text>
-			<Text variant="muted">
-				The dates in this file can be read in more than one way. Your answer is used for all of them.
-			</Text>
+		<QuestionScreen
+			question={question}
+			hint="The dates in this file can be read in more than one way. Your answer is used for all of them."
+			onContinue={answer && (() => onAnswer(answer))}
+			onCancel={onCancel}
+		>
 			<RadioList label={question} options={options} value={answer} onChange={setAnswer} />
-			<Button disabled={!answer} onPress={() => onAnswer(answer)}>
-				Continue
-			</Button>
-			<Button variant="outline" onPress={onCancel}>
-				Cancel
-			</Button>
-		</Screen>
+		</QuestionScreen>
 	);
 }

@@ -2,10 +2,15 @@ import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import ProgressBar from '@/components/transfer/ProgressBar';
 import { Field } from '@/components/ui/field';
 import { ActionRow, List } from '@/components/ui/list';
+import { Notice } from '@/components/ui/notice';
+import { Section } from '@/components/ui/section';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 import { useExport } from '@/hooks/transfer/useExport';
+
+const RESTORE_LIMITS =
+	'All that you entered, with your settings and reminders. It cannot bring back Plus, report credits, finished reports, chat or the list of past imports. Health data, history sharing, notifications and the app lock need your permission again.';
 
 const GROUPS = {
 	'To keep or restore (JSON)': [
@@ -45,13 +50,14 @@ export default function ExportScreen() {
 				</Field>
 			)}
 			{Object.entries(GROUPS).map(([label, rows]) => (
-				<Field key={label} label={label}>
+				<Section key={label} title={label}>
 					<List>
 						{rows.map(({ kind, ...row }) => (
 							<ActionRow key={kind} endIcon="share" disabled={isBusy} onPress={() => start(kind)} {...row} />
 						))}
 					</List>
-				</Field>
+					{rows[0].kind === 'backup' && <Notice title="What a restore brings back" message={RESTORE_LIMITS} />}
+				</Section>
 			))}
 		</Screen>
 	);

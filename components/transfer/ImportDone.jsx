@@ -1,10 +1,13 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
+import UndoImportDialog from '@/components/transfer/UndoImportDialog';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { recordCounts } from '@/lib/recordCounts';
 
-export default function ImportDone({ written, onAnother }) {
+export default function ImportDone({ record, written, onAnother }) {
+	const [isUndoing, setIsUndoing] = useState(false);
 	const added = recordCounts((entity) => written[entity]);
 	return (
 		<Screen className="justify-center">
@@ -17,7 +20,11 @@ export default function ImportDone({ written, onAnother }) {
 				<Button variant="ghost" onPress={onAnother}>
 					Import another file
 				</Button>
+				<Button variant="danger" onPress={() => setIsUndoing(true)}>
+					Undo this import
+				</Button>
 			</EmptyState>
+			{isUndoing && <UndoImportDialog record={record} onUndone={onAnother} onCancel={() => setIsUndoing(false)} />}
 		</Screen>
 	);
 }

@@ -9,6 +9,7 @@ import { episodeSchema } from '../schemas/episode.js';
 import { unknownRecordSchema } from '../schemas/fields.js';
 import { checkPressure, measurementSchema } from '../schemas/measurement.js';
 import { guideRunSchema } from '../schemas/guideRun.js';
+import { importSchema } from '../schemas/import.js';
 import { savedNoteSchema } from '../schemas/savedNote.js';
 import { symptomDefSchema } from '../schemas/symptomDef.js';
 import { checkTreatmentDates, treatmentSchema } from '../schemas/treatment.js';
@@ -174,6 +175,13 @@ export const ENTITIES = {
 		schema: () => savedNoteSchema,
 		label: 'saved note',
 		route: (note) => (note.answerId ? courseRoute() : dayRoute(note)),
+	},
+	imports: {
+		hers: true,
+		dated: false,
+		schema: () => importSchema,
+		label: 'import',
+		route: () => '/more/import',
 	},
 	patterns: { hers: false, dated: false },
 	forecasts: { hers: false, dated: false },

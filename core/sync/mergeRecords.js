@@ -11,6 +11,7 @@ import {
 } from './answers.js';
 import { aboutEntity } from './entities.js';
 import { replacedNoteKey, savedNoteOf } from './notes.js';
+import { IMPORTED_AT, isImportTime } from './importTimes.js';
 import { recordOf } from './recordOf.js';
 
 const REMEMBERED_NOTES = 50;
@@ -44,6 +45,13 @@ function outlivesDeletion(answers, deletedAt, rule) {
 	const isMadeAnew = given.every(isNewer) && [...answers.values()].some(isNewer);
 	return isMadeAnew || (Boolean(rule.outlivesDeletion) && given.some(isNewer));
 }
+
+/** Whether she changed an imported record on a phone that had not heard of the import being undone. */
+const outlivesUndo = (record, deletedAt, rule) =>
+	!rule.outlivesDeletion &&
+	isImportTime(deletedAt) &&
+	deletionTime(record) < deletedAt &&
+	record.updatedAt >= IMPORTED_AT;
 
 /** The answers given since a deletion, and the blank defaults. */
 const leftByDeletion = (answers, deletedAt, rule) =>
@@ -89,7 +97,7 @@ function lostNotes(merged, sides, rule, { id, date }) {
 // The first stays, because it may be the one that the server still holds.
 function forgetOldNotes(merged) {
 	const replaced = [...merged.keys()]
-		.filter((key) => key.includes('~'))
+		.filter((key) => key.includes('~') && !key.startsWith('import~'))
 		.sort((a, b) => Date.parse(merged.get(a).at) - Date.parse(merged.get(b).at));
 	for (const key of replaced.slice(1, -REMEMBERED_NOTES)) merged.delete(key);
 }
@@ -138,6 +146,7 @@ export function mergeRecords(entity, held, incoming) {
 	const date = held.date ?? incoming.date;
 	const filing = { ...(held.id && { id: held.id }), ...(date && { date }) };
 	const deletedAt = later(deletionTime(held), deletionTime(incoming));
+	if (live.length === 1 && outlivesUndo(live[0], deletedAt, rule)) return only(live[0]);
 	const isFiledAsBefore = deletedAt === deletionTime(held) && date === held.date;
 	const staysLive =
 		live.length === 2 ||

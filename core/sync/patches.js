@@ -49,8 +49,9 @@ export const deletionOf = ({ id, date }, stored, now) => ({
  * The patch for what she changed between `opened` and `values`, or null when that is nothing.
  * Without `opened` the record is new, and each answer that is not blank is hers.
  * Its time is `now`, or later if it would not beat `stored`. A backdated one need only beat the answers that it replaces.
+ * `marksFor(keys)` names more keys to carry that time, which no earlier answer then shares.
  */
-export function patchOf(entity, { opened, values, stored }, { now, isBackdated }) {
+export function patchOf(entity, { opened, values, stored }, { now, isBackdated, marksFor }) {
 	const isNew = !stored || (stored.deleted && !opened?.updatedAt);
 	const isUntouched = (field) => !isNew && opened && isSameValue(opened[field], values[field]);
 	const {
@@ -72,13 +73,16 @@ export function patchOf(entity, { opened, values, stored }, { now, isBackdated }
 	for (const field of rule.notes ?? []) {
 		if (changed.has(field) && opened?.[field]) changed.add(replacedNoteKey(field, opened[field]));
 	}
+	for (const key of marksFor?.([...changed]) ?? []) changed.add(key);
 	for (const key of changed) if (!after.has(key)) after.set(key, {});
 
 	const deletedAt = stored ? deletionTime(stored) : '';
 	const toBeat = isBackdated
 		? [...changed].map((key) => answerTo(present, key).at).reduce(later, deletedAt)
 		: stored?.updatedAt;
-	const at = justAfter(toBeat, now);
+	let at = justAfter(toBeat, now);
+	const takenTimes = marksFor ? [...present.values()].map((answer) => answer.at) : [];
+	while (takenTimes.includes(at)) at = justAfter(at, now);
 	// Naming the deletion says that she has seen it.
 	const options = { deletedAt: isNew ? deletedAt : '', sharesTimes: isNew };
 	const patch = asPatch(

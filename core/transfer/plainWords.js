@@ -18,3 +18,9 @@ export function spellings(pairs) {
 	);
 	return (text) => meanings.get(keyOf(text));
 }
+
+/** The plain words of a name in code, such as "sleepTimeSeconds". */
+export const wordsOfCode = (code) => plainWords(code.replace(/([a-z])([A-Z])/g, '$1 $2'));
+
+// Cutting between the halves of an emoji would leave text that cannot be saved as UTF-8.
+export const cutTo = (text, length) => text.slice(0, length).replace(/[\ud800-\udbff]$/, '');

@@ -1,31 +1,8 @@
+import { answersOf } from '../sync/answers.js';
 import { aboutEntity, herEntitiesIn } from '../sync/entities.js';
 import { doseId } from '../treatments/doses.js';
-
-// Her stage, reminder and permissions are her latest choices, so a backup only fills in what is still unanswered.
-const RESTORED_PROFILE_FIELDS = [
-	'lastPeriodDate',
-	'hysterectomyDate',
-	'birthYear',
-	'medicalContext',
-	'firstDayOfWeek',
-	'reviewOn',
-	'reviewedOn',
-];
-
-const isUnanswered = (value) => value === null || value === undefined || value.length === 0;
-
-/** The fields of a backup's profile that hers lacks, and its past periods beside her own. */
-export function missingProfileFields(profile, user) {
-	const missing = RESTORED_PROFILE_FIELDS.filter(
-		(field) => isUnanswered(user[field]) && !isUnanswered(profile?.[field]),
-	);
-	const hers = user.pastPeriods ?? [];
-	const pastPeriods = [...new Set([...hers, ...(profile?.pastPeriods ?? [])])].sort();
-	return {
-		...Object.fromEntries(missing.map((field) => [field, profile[field]])),
-		...(pastPeriods.length > hers.length && { pastPeriods }),
-	};
-}
+import { isFromCount } from './draft/countedEpisodes.js';
+import { missingCheckInFields, missingProfileFields } from './fillBlanks.js';
 
 const identitiesOf = (entity, record) => [record.id, aboutEntity(entity).sameAs?.(record) ?? record.id];
 
@@ -39,43 +16,86 @@ function missingRecords(entity, found, hers) {
 }
 
 /** A file's doses, moved to her own copy of any treatment that she has typed in again. */
-function dosesOfHers({ treatments, doses }, hers) {
+function dosesOfHers({ source, treatments = [], doses = [] }, diary) {
 	const { sameAs } = aboutEntity('treatments');
+	const hers = diary.treatments ?? [];
 	const twinOf = (treatment) =>
 		hers.find(({ id }) => id === treatment.id) ?? hers.find((own) => sameAs(own) === sameAs(treatment));
 	const ids = new Map(treatments.map((treatment) => [treatment.id, twinOf(treatment)?.id]));
-	return doses.map((dose) => {
+	const moved = doses.map((dose) => {
 		const treatmentId = ids.get(dose.treatmentId) ?? dose.treatmentId;
 		return treatmentId === dose.treatmentId ? dose : { ...dose, treatmentId, id: doseId(treatmentId, dose) };
+	});
+	if (source === 'backup') return moved;
+
+	// A tick in a spreadsheet has no time, so it may be any dose that she has for that day.
+	const dayOf = ({ treatmentId, date }) => `${date} ${treatmentId}`;
+	const ticked = new Set(diary.doses?.map(dayOf));
+	return moved.filter((dose) => !ticked.has(dayOf(dose)));
+}
+
+/** A day's count is all of its episodes, so it is never added to others. */
+function episodesOnOpenDays(found, hers = []) {
+	const dayOf = ({ date, type }) => `${date} ${type}`;
+	const [logged, counted] = [hers, hers.filter(isFromCount)].map((episodes) => new Set(episodes.map(dayOf)));
+	return found.filter((episode) => !(isFromCount(episode) ? logged : counted).has(dayOf(episode)));
+}
+
+/** A new account starts with some symptoms on. Those that she has not touched since give way to her backup. */
+function symptomsToSwitchOff(file, { symptomDefs = [], checkIns = [] }) {
+	if (file.source !== 'backup') return [];
+	const felt = new Set(checkIns.flatMap(({ symptoms }) => symptoms.map(({ symptomId }) => symptomId)));
+	return symptomDefs.filter((symptom) => {
+		const answers = answersOf(symptom, {}, new Set());
+		const isUntouched = symptom.active && answers.get('active').at === answers.get('name').at;
+		const isOffInFile = file.symptomDefs.some(({ id, active }) => id === symptom.id && !active);
+		return isUntouched && isOffInFile && !felt.has(symptom.id);
 	});
 }
 
 /**
- * What a file would add to her diary, which holds `user` and her live records. Nothing of hers is replaced.
- * `keptDays` counts the file's check-ins for days that she has already logged.
+ * What a file would add to her diary, which holds `user` and her live records. No answer of hers is replaced.
+ * Of the days that she has already logged, it adds to `filledDays` and has nothing new for `keptDays`.
  */
 export function planImport(read, diary) {
-	const file = read.doses ? { ...read, doses: dosesOfHers(read, diary.treatments ?? []) } : read;
-	const additions = Object.fromEntries(
-		herEntitiesIn(file).map((entity) => [entity, missingRecords(entity, file[entity], diary[entity] ?? [])]),
-	);
+	const file = {
+		...read,
+		doses: dosesOfHers(read, diary),
+		episodes: episodesOnOpenDays(read.episodes, diary.episodes),
+		// A restore is undone as one import, whatever the backup's own records came from.
+		imports: [],
+	};
+	const herDays = new Map(diary.checkIns?.map((checkIn) => [checkIn.id, checkIn]));
+	const herSymptomIds = diary.symptomDefs?.filter(({ active }) => active).map(({ id }) => id);
+	const addsTo = (found, hers) =>
+		!hers || Object.keys(missingCheckInFields(found, hers, herSymptomIds)).length > 0;
+	const additionsTo = (entity) =>
+		entity === 'checkIns'
+			? file.checkIns.filter((found) => addsTo(found, herDays.get(found.id)))
+			: missingRecords(entity, file[entity], diary[entity] ?? []);
+	const additions = Object.fromEntries(herEntitiesIn(file).map((entity) => [entity, additionsTo(entity)]));
+
 	const profile = missingProfileFields(file.profile, diary.user);
-	const dates = [...new Set([...additions.checkIns, ...additions.episodes].map(({ date }) => date))].sort();
 	const hasProfile = Object.keys(profile).length > 0;
+	const switchedOff = symptomsToSwitchOff(file, diary);
+	const dated = [...additions.checkIns, ...additions.episodes, ...additions.doses];
+	const dates = [...new Set(dated.map(({ date }) => date))].sort();
 	return {
 		additions,
+		herSymptomIds,
+		switchedOff,
 		profile: hasProfile ? profile : null,
 		range: dates.length > 0 ? { from: dates[0], to: dates.at(-1) } : null,
+		filledDays: additions.checkIns.filter(({ id }) => herDays.has(id)).length,
 		keptDays: file.checkIns.length - additions.checkIns.length,
-		isEmpty: !hasProfile && Object.values(additions).every((records) => records.length === 0),
+		hasEntries: herEntitiesIn(read).some((entity) => read[entity].length > 0),
+		isEmpty: !hasProfile && [switchedOff, ...Object.values(additions)].every(({ length }) => length === 0),
 	};
 }
 
-/** The plan with only some of its new symptoms switched on. The others keep their history, outside her check-in. */
-export function trackingOnly(plan, symptomIds) {
-	const symptomDefs = plan.additions.symptomDefs.map((symptom) => ({
-		...symptom,
-		active: symptomIds.includes(symptom.id),
-	}));
-	return { ...plan, additions: { ...plan.additions, symptomDefs } };
+/** The plan with only some of its new symptoms and triggers switched on. The others keep their history. */
+export function trackingOnly(plan, ids) {
+	const switched = (entity) => plan.additions[entity].map((each) => ({ ...each, active: ids.includes(each.id) }));
+	const definitions = { symptomDefs: switched('symptomDefs'), triggerDefs: switched('triggerDefs') };
+	return { ...plan, additions: { ...plan.additions, ...definitions } };
 }

@@ -1,99 +1,55 @@
 import { parseRecord } from '../schemas/parseRecord.js';
+import { THE_REST } from '../sync/answers.js';
 import { HER_ENTITIES, herEntitiesIn } from '../sync/entities.js';
-import { createDraft } from './createDraft.js';
-import { isBackup, readBackup } from './readers/backup.js';
-import { bearable } from './readers/bearable.js';
-import { clue } from './readers/clue.js';
-import { daylio } from './readers/daylio.js';
-import { drip } from './readers/drip.js';
-import { flo } from './readers/flo.js';
-import { spreadsheet } from './readers/spreadsheet.js';
-import { checkText, refusal } from './refusals.js';
-import { findHeader, readRows } from './sheets/table.js';
+import { IMPORTED_AT } from '../sync/importTimes.js';
+import { createDraft } from './draft/createDraft.js';
+import { keysSayingNo } from './importMarks.js';
+import { startHealthScan } from './readers/appleHealth.js';
+import { isAppleHealth } from './readers/scanAppleHealth.js';
+import { readParts } from './readParts.js';
 import { finish, mapListsInSteps, stretch } from './steps.js';
 
-const JSON_READERS = [clue, flo];
-const CSV_READERS = [drip, bearable, daylio, spreadsheet];
+/** Only what the file says gets a time, so that an upload adds to a day and leaves its other answers alone. */
+const timesOf = (record) => Object.fromEntries([THE_REST, ...keysSayingNo(record)].map((key) => [key, IMPORTED_AT]));
 
-// Earlier than anything that she logged, so that an uploaded import never wins a conflict.
-const IMPORTED_AT = '2000-01-01T00:00:00.000Z';
-
-const LOST_LETTERS =
-	'Some letters could not be read. To keep accents, save the file as CSV UTF-8 and choose it again.';
-
-function parseJson(text) {
-	try {
-		return JSON.parse(text);
-	} catch {
-		throw refusal('damaged');
-	}
-}
-
-function* readJson(text, { draft }) {
-	const json = parseJson(text);
-	if (isBackup(json)) return readBackup(json);
-	const reader = JSON_READERS.find(({ matches }) => matches(json));
-	if (!reader) throw refusal('unknown');
-	yield* reader.read(json, draft);
-	return { source: reader.source, ...draft.gathered() };
-}
-
-/** A heading such as "Date (DD/MM/YYYY)" says which comes first. */
-const orderInHeading = (key) =>
-	(/\bdd? mm?\b/.test(key) && 'dayFirst') || (/\bmm? dd? y/.test(key) && 'monthFirst') || undefined;
-
-function* readCsv(anyLineEndings, { draft, dateOrder }) {
-	const text = anyLineEndings.replace(/\r+\n?/g, '\n');
-	const header = findHeader(text);
-	const reader = CSV_READERS.find(({ matches }) => matches(header.keys));
-	const cellOf = (cells, key) => cells[header.keys.indexOf(key)] ?? '';
-	const dateTextOf = (cells) =>
-		reader.dateText?.((key) => cellOf(cells, key)) ?? cells[header.dateColumn] ?? '';
-	if (text.includes('\ufffd')) draft.remark(LOST_LETTERS);
-
-	const repaired = reader.repair && header.delimiter === ',' ? reader.repair(text) : text;
-	const options = {
-		draft,
-		dateTextOf,
-		dateOrder: dateOrder ?? orderInHeading(header.keys[header.dateColumn]),
-	};
-	const rows = yield* stretch(0, 0.4, readRows(repaired, header, options));
-	yield* stretch(0.4, 1, reader.read(rows, draft, { ...header, cellOf }));
-	return { source: reader.source, ...draft.gathered() };
-}
-
-/** `readDiaryFile` as a job, for a screen that shows progress. */
-export function* readDiaryFileInSteps(file, { dateOrder, symptomDefs = [], today } = {}) {
-	checkText(file);
-	const text = file.replace(/^\ufeff+/, '');
-	const read = /^\s*(?:\{|\[\s*(?:[[\]{"\d]|$))/.test(text) ? readJson : readCsv;
-	const found = yield* stretch(0, 0.5, read(text, { draft: createDraft(symptomDefs), dateOrder }));
+/**
+ * `readDiaryFile` as a job, for the parts that `openFile` gives. It returns the `file`, and the `choices` that she
+ * can change: its `columns`, `tags` and `moods`, each with the way in which it was read.
+ */
+export function* readInSteps(parts, options = {}) {
+	const draft = createDraft(options);
+	const found = yield* stretch(0, 0.5, readParts(parts, draft, options.dateOrder));
+	const isBackup = found.source === 'backup';
 
 	function validated(input, entity, index) {
-		const { record, reason } = parseRecord(entity, { updatedAt: IMPORTED_AT, ...input });
-		const isFuture = today && record?.date > today;
+		const times = isBackup ? {} : { changedAt: timesOf(input) };
+		const { record, reason } = parseRecord(entity, { updatedAt: IMPORTED_AT, ...times, ...input });
+		const isFuture = options.today && record?.date > options.today;
 		if (record && !isFuture) return record;
-		const where =
-			[input?.date, input?.name].find((label) => typeof label === 'string') ?? `Entry ${index + 1}`;
+		const where = [input?.date, input?.name].find((label) => typeof label === 'string') ?? `Entry ${index + 1}`;
 		found.skipped.push({ where, reason: reason ?? 'This day has not come yet.' });
 		return null;
 	}
-	const entities = [
-		...new Set([...HER_ENTITIES, ...(found.source === 'backup' ? herEntitiesIn(found) : [])]),
-	];
+	const entities = [...new Set([...HER_ENTITIES, ...(isBackup ? herEntitiesIn(found) : [])])];
 	const lists = Object.fromEntries(entities.map((entity) => [entity, found[entity] ?? []]));
-	return { ...found, ...(yield* stretch(0.5, 1, mapListsInSteps(lists, entities, validated))) };
+	const records = yield* stretch(0.5, 1, mapListsInSteps(lists, entities, validated));
+	return { file: { ...found, ...records }, choices: draft.choices.listed() };
+}
+
+function partOf(text) {
+	if (typeof text !== 'string' || !isAppleHealth(text)) return { text };
+	const scan = startHealthScan();
+	scan.write(text);
+	return { health: scan.end() };
 }
 
 /**
- * Reads an Evenkeel backup, a spreadsheet, or an export from Clue, Flo, drip, Bearable or Daylio.
+ * Reads an Evenkeel backup, a spreadsheet or another app's export, with the same guesses as the import screen.
+ * Where the screen would ask her, the column is left out and listed.
  * @param {string} text
- * @param {object} [options]
- * @param {'dayFirst' | 'monthFirst' | 'yearFirst'} [options.dateOrder] her answer after an "ambiguous_dates" error
- * @param {object[]} [options.symptomDefs] her symptoms, which names in the file are matched with
- * @param {string} [options.today] later dates are skipped
+ * @param {object} [options] see docs/import-export.md
  * @returns {object} `checkIns`, `episodes`, `symptomDefs` and her other entities, ready for POST /sync, with
  * `skipped` as `{ where, reason }`, `remarks` on how values were converted, `source`, and a backup's `profile`
  * @throws {ImportError} naming the cause, when the file cannot be read at all
  */
-export const readDiaryFile = (text, options) => finish(readDiaryFileInSteps(text, options));
+export const readDiaryFile = (text, options) => finish(readInSteps([partOf(text)], options)).file;

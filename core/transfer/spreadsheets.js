@@ -6,7 +6,7 @@ import { ENTITIES } from '../sync/entities.js';
 import { byDueTime } from '../treatments/doses.js';
 import { DOSE_STATUSES, PATCH_SITES } from '../treatments/vocabulary.js';
 import { FORMULA_START } from './sheets/formulas.js';
-import { countHeading, FIELD_HEADINGS, symptomHeading } from './sheets/headings.js';
+import { countHeading, FIELD_HEADINGS, symptomHeading, triggerHeading } from './sheets/headings.js';
 import { eachInSteps } from './steps.js';
 
 // Without it, Excel reads UTF-8 as a local code page and breaks every accent.
@@ -45,6 +45,13 @@ function symptomColumns({ symptomDefs, checkIns }) {
 	return names;
 }
 
+/** The same for her triggers. */
+function triggerColumns({ triggerDefs, checkIns }) {
+	const names = new Map([...triggerDefs].sort(byOrder).map(({ id, name }) => [id, name]));
+	for (const { triggers = {} } of checkIns) for (const id in triggers) if (!names.has(id)) names.set(id, id);
+	return names;
+}
+
 /** 0 says that she did not have it, and an empty cell that she was not tracking it. */
 function severityCells({ symptoms, tracked }, ids) {
 	const severities = new Map((tracked ?? ids).map((id) => [id, 0]));
@@ -62,11 +69,13 @@ function writeDays(diary) {
 
 	const { note, ...fields } = FIELD_HEADINGS;
 	const names = symptomColumns(diary);
+	const triggers = triggerColumns(diary);
 	const [ids, types] = [[...names.keys()], Object.keys(EPISODE_TYPES)];
 	const headings = [
 		'Date',
 		...Object.values(fields),
 		...[...names.values()].map(symptomHeading),
+		...[...triggers.values()].map(triggerHeading),
 		...types.map(countHeading),
 		note,
 	];
@@ -78,6 +87,7 @@ function writeDays(diary) {
 				date,
 				...fieldCells,
 				...severityCells(checkIn, ids),
+				...[...triggers.keys()].map((id) => checkIn.triggers?.[id]),
 				...types.map((type) => counts[type]),
 				checkIn.note,
 			],
@@ -156,7 +166,7 @@ function writeTheRest(diary) {
 
 /** Each CSV file: the entities that it needs beside `user`, and the job `write(diary, { timeZone })`. */
 export const SPREADSHEETS = {
-	days: { entities: ['symptomDefs', 'checkIns', 'episodes'], write: writeDays },
+	days: { entities: ['symptomDefs', 'triggerDefs', 'checkIns', 'episodes'], write: writeDays },
 	episodes: { entities: ['episodes'], write: writeEpisodes },
 	treatments: { entities: ['treatments'], write: writeTreatments },
 	doses: { entities: ['treatments', 'doses'], write: writeDoses },

@@ -4,7 +4,7 @@ import { aCheckIn } from '../../../test/support/records.js';
 import { rangeEnding } from '../../dates.js';
 import { bleedFrom, daysEnding, TODAY } from '../../patterns/__tests__/diaries.js';
 import { bleedingFigures, bleedingLines } from '../../reports/bleeding.js';
-import { missingProfileFields } from '../../transfer/planImport.js';
+import { missingProfileFields } from '../../transfer/fillBlanks.js';
 import { bleedPlanOn } from '../bleedingDays.js';
 import { bleedsIn } from '../bleeds.js';
 import { bleedingConcerns, sightingsOf } from '../concerns.js';

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { plainWords } from '../plainWords.js';
 import { flowIn, halfHours } from '../sheets/cells.js';
-import { codeField, dayField, eachEntry } from './entries.js';
-import { nameOfCode, NOT_TRACKED, recordLabel, recordSleep, UNREADABLE } from './labels.js';
+import { codeField, dayField, eachEntry, skipParts } from './entries.js';
+import { nameOfCode, NOT_TRACKED, recordSleep, UNREADABLE } from './labels.js';
+import { recordTag } from './tags.js';
 
 const PAIN_NAMES = new Map([
 	['period_cramps', 'Cramps'],
@@ -19,32 +20,31 @@ const measurementSchema = z.object({
 });
 const oldDaySchema = z.looseObject({ day: dayField });
 
-function recordOption({ draft, flows }, date, type, option) {
-	if (type === 'spotting') flows.set(date, flows.get(date) ?? 'spotting');
-	else if (type === 'period' && flowIn(option)) flows.set(date, flowIn(option));
+function recordOption(draft, date, type, option) {
+	if (type === 'spotting') draft.addSpotting(date);
+	else if (type === 'period' && flowIn(option)) draft.set(date, 'flow', flowIn(option));
 	else if (type === 'period') draft.skip(`${date}, ${nameOfCode(option)}`, UNREADABLE);
 	else if (type === 'pain' && option !== 'pain_free')
-		draft.tickSymptom(date, PAIN_NAMES.get(option) ?? nameOfCode(option));
+		recordTag(draft, date, PAIN_NAMES.get(option) ?? nameOfCode(option), { isSymptom: true });
 	// "Low" is a mood among her feelings, but not under energy or sex drive.
 	else if (option === 'low' && type !== 'feelings') draft.skip(`${date}, ${nameOfCode(type)}`, NOT_TRACKED);
-	else recordLabel(draft, date, nameOfCode(option));
+	else recordTag(draft, date, nameOfCode(option));
 }
 
-function recordMeasurement(reading, { type, date, value }) {
-	const { draft } = reading;
+function recordMeasurement(draft, { type, date, value }) {
 	for (const { option, minutes, text } of [value].flat()) {
 		if (type === 'sleep duration') recordSleep(draft, date, halfHours(minutes / 60));
 		else if (type === 'notes' && text !== undefined) draft.addNote(date, text);
-		else if (option) recordOption(reading, date, type, option);
+		else if (option) recordOption(draft, date, type, option);
 		else draft.skip(`${date}, ${nameOfCode(type)}`, NOT_TRACKED);
 	}
 }
 
-function recordOldDay(reading, { day, ...types }) {
+function recordOldDay(draft, { day, ...types }) {
 	for (const [type, value] of Object.entries(types)) {
 		for (const option of [value].flat()) {
-			if (codeField.safeParse(option).success) recordOption(reading, day, type, option);
-			else reading.draft.skip(`${day}, ${nameOfCode(type)}`, NOT_TRACKED);
+			if (codeField.safeParse(option).success) recordOption(draft, day, type, option);
+			else draft.skip(`${day}, ${nameOfCode(type)}`, NOT_TRACKED);
 		}
 	}
 }
@@ -58,12 +58,10 @@ export const clue = {
 			: Array.isArray(json.data) && json.data.some((entry) => entry?.day),
 
 	*read(json, draft) {
-		// A day can hold both a period and spotting, in either order. The period's flow wins.
-		const reading = { draft, flows: new Map() };
-		const [list, schema, record] = Array.isArray(json)
-			? [json, measurementSchema, recordMeasurement]
-			: [json.data, oldDaySchema, recordOldDay];
-		yield* eachEntry({ list, label: 'Entry', schema, draft }, (entry) => record(reading, entry));
-		for (const [date, flow] of reading.flows) draft.set(date, 'flow', flow);
+		const isOld = !Array.isArray(json);
+		const { data: list, ...others } = isOld ? json : { data: json };
+		const [schema, record] = isOld ? [oldDaySchema, recordOldDay] : [measurementSchema, recordMeasurement];
+		skipParts(draft, others);
+		yield* eachEntry({ list, label: 'Entry', schema, draft }, (entry) => record(draft, entry));
 	},
 };

@@ -1,7 +1,8 @@
 import { numberIn, tickIn } from '../sheets/cells.js';
 import { placeOf } from '../sheets/table.js';
 import { eachInSteps } from '../steps.js';
-import { nameOfCode, NOT_TRACKED, recordLabel, UNREADABLE } from './labels.js';
+import { nameOfCode, NOT_TRACKED, UNREADABLE } from './labels.js';
+import { recordTag } from './tags.js';
 
 const FLOWS = ['spotting', 'light', 'medium', 'heavy'];
 const NOTES = ['note value', 'pain note', 'mood note'];
@@ -21,11 +22,11 @@ function recordTheRest(draft, { date, cells }, keys) {
 	keys.forEach((key, column) => {
 		const [group, item] = key.split(' ');
 		// "Other" only says that its note is filled in.
-		if (!cells[column] || !item || group === 'bleeding' || item === 'other' || NOTES.includes(key)) return;
-		if (group !== 'pain' && group !== 'mood') untracked.add(group);
+		if (!cells[column] || key === 'date' || group === 'bleeding' || item === 'other' || NOTES.includes(key)) return;
+		if (!item || (group !== 'pain' && group !== 'mood')) untracked.add(group);
 		else if (!tickIn(cells[column]) && cells[column] !== '1') return;
-		else if (group === 'mood') recordLabel(draft, date, nameOfCode(item));
-		else draft.tickSymptom(date, item === 'ovulationpain' ? 'Ovulation pain' : nameOfCode(item));
+		else if (group === 'mood') recordTag(draft, date, nameOfCode(item));
+		else recordTag(draft, date, item === 'ovulationpain' ? 'Ovulation pain' : nameOfCode(item), { isSymptom: true });
 	});
 	for (const group of untracked) draft.skip(`${date}, ${nameOfCode(group)}`, NOT_TRACKED);
 }

@@ -86,3 +86,51 @@ export function hoursIn(text) {
 	const [, hours, minutes] = /^(\d{1,2}) ?(?::|h[a-z]* ?)([0-5]?\d)(?::\d\d| ?m[a-z]*)?$/i.exec(text) ?? [];
 	return halfHours(hours ? Number(hours) + minutes / 60 : numberIn(text.replace(/ ?h(?:ou)?r?s?$/i, '')));
 }
+
+export const UNITS_IN_AN_HOUR = { hours: 1, minutes: 60, seconds: 3600, milliseconds: 3_600_000 };
+
+/** A number that may be written with thousands apart, as "25,200". */
+export const amountIn = (text) =>
+	numberIn(/^[1-9]\d{0,2}(?:[,.'\s]\d{3})+$/.test(text) ? text.replace(/\D/g, '') : text);
+
+/** A length of sleep in hours. A bare number is in `unit`. */
+export function lengthIn(text, unit) {
+	const [, minutes] = /^(\d+) ?m(?:in[a-z]*)?$/i.exec(text) ?? [];
+	if (minutes) return halfHours(minutes / 60);
+	const amount = unit === 'hours' || unit === 'minutes' ? numberIn(text) : amountIn(text);
+	return amount === undefined ? hoursIn(text) : halfHours(amount / UNITS_IN_AN_HOUR[unit]);
+}
+
+/** The time of day in "23:10", "11pm" or "2026-10-04 11:10 PM", as hours after midnight. */
+export function clockIn(text) {
+	const [, hours, minutes = 0, half] =
+		/(?:^|[\sT])(\d{1,2})(?:[:.]([0-5]\d)(?::\d\d)?)?\s?([ap])\.?m\b/i.exec(text) ??
+		/(?:^|[\sT])(\d{1,2}):([0-5]\d)/.exec(text) ??
+		[];
+	if (!(hours <= 24)) return undefined;
+	return (half ? (hours % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours)) + minutes / 60;
+}
+
+/** How far along `[first, last]` a number is, from 0 to 1. A scale can run either way. */
+function shareOf(text, [first, last]) {
+	const share = (numberIn(text.replace(/ ?(?:%|(?:\/|out of) ?\d+)$/i, '')) - first) / (last - first);
+	return share >= 0 && share <= 1 ? share : undefined;
+}
+
+const isInWords = (text) => !/\d/.test(text.normalize('NFKC'));
+
+/** A rating from 1 to 5, from her own scale of `[worst, best]`. */
+export function scaledRatingIn(text, ends) {
+	if (isInWords(text)) return ratingIn(text);
+	const share = shareOf(text, ends);
+	if (share === undefined) return String(ends) === '1,5' ? ratingIn(text) : undefined;
+	return 1 + Math.round(share * 4);
+}
+
+/** A severity from 0 to 3, from her own scale of `[none, worst]`. Whatever is above none splits into thirds. */
+export function scaledSeverityIn(text, ends) {
+	if (isInWords(text)) return severityIn(text);
+	const share = shareOf(text, ends);
+	if (share === undefined) return String(ends) === '0,3' ? severityIn(text) : undefined;
+	return [0, 1 / 3, 2 / 3].filter((third) => share > third).length;
+}

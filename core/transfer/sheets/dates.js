@@ -27,7 +27,7 @@ function readingsOfNumber(digits) {
 
 /** What a spelling could mean: under `any` order, or else under each order of day, month and year. */
 function readingsOf(text) {
-	if (text.length > LONGEST_DATE) return {};
+	if (text.length > LONGEST_DATE || /^\s*\d\d?:/.test(text)) return {};
 	// A time is dropped, never converted: the date that she wrote is her own day.
 	const spelling = text
 		.normalize('NFKC')
@@ -54,6 +54,13 @@ const datesIn = (readings, orders = Object.keys(readings)) =>
 	[...new Set(orders.map((order) => readings[order]))].filter(Boolean);
 
 export const looksLikeDate = (text) => datesIn(readingsOf(text)).length > 0;
+
+/** The same, but not for a bare number, which could as well be steps or seconds. */
+export const isWrittenDate = (text) => !/^\s*\d{5}\s*$/.test(text) && looksLikeDate(text);
+
+/** The order that a heading such as "Date (DD/MM/YYYY)" states, given as plain words. */
+export const orderInHeading = (key) =>
+	(/\bdd? mm?\b/.test(key) && 'dayFirst') || (/\bmm? dd? y/.test(key) && 'monthFirst') || undefined;
 
 /** The date of a spelling that can mean only one, or undefined. */
 export function soleDateIn(text) {

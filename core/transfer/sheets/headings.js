@@ -1,5 +1,5 @@
 import { EPISODE_TYPES, FLAGS } from '../../diary/vocabulary.js';
-import { spellings } from '../plainWords.js';
+import { spellings, wordsOfCode } from '../plainWords.js';
 import { usualSymptomName } from '../symptomNames.js';
 
 /** The heading of each check-in field, as the export writes it. */
@@ -12,24 +12,26 @@ export const FIELD_HEADINGS = {
 	...FLAGS,
 	flow: 'Flow',
 	bleedExpected: 'Bleed expected',
+	timesWoken: 'Times woken',
 	note: 'Note',
 };
 
 export const countHeading = (episodeType) => `${EPISODE_TYPES[episodeType]} episodes`;
 
 const OTHER_SPELLINGS = {
-	sleep: 'sleep, slept',
 	sleepQuality: 'quality of sleep, sleep rating, sleep score',
 	sleepHours:
 		'hours, hours slept, hours of sleep, hours sleep, hrs sleep, hrs slept, sleep h, sleep hrs, sleep duration, sleep time, time asleep',
-	mood: 'mood rating, mood score, overall mood',
-	moodTags: 'feelings',
-	period: 'periods, bleeding, bleed, menstruation',
+	timesWoken: 'times awake, times woke, times woke up, times woken up, wake ups, wakings, night wakings',
+	mood: 'mood level, mood rating, mood score, overall mood',
+	moodTags: 'feelings, emotions, tags, activities, triggers',
+	period: 'periods, bleeding, bleed, menstruation, menstruating, menses',
+	spotting: 'spotting',
 	lateEvening: 'late night, late to bed, stayed up late',
 	alcohol: 'wine, beer, alcohol units',
 	caffeine: 'coffee',
 	exercise: 'exercised, workout, sport',
-	flow: 'period flow',
+	flow: 'period flow, menstrual flow, flow level, flow intensity',
 	note: 'notes, comment, comments, remarks, diary, journal',
 	symptomList: 'symptom, symptoms, other symptoms',
 	severity: 'severity, intensity',
@@ -37,7 +39,7 @@ const OTHER_SPELLINGS = {
 		'date, day, cycle day, weekday, day of week, day of the week, week, month, year, time, timestamp, id, no, row, index',
 };
 
-/** The field that a heading names. "sleep" is hours or quality, and "calendar" only numbers the row. */
+/** The field that a heading names. "calendar" only numbers the row. */
 export const fieldNamed = spellings([
 	...Object.keys(FIELD_HEADINGS).map((field) => [field, field]),
 	...Object.entries(FIELD_HEADINGS),
@@ -45,31 +47,39 @@ export const fieldNamed = spellings([
 ]);
 
 const SYMPTOM_MARK = ' (symptom)';
+const TRIGGER_MARK = ' (trigger)';
 const LONGEST_HEADING = 200;
 const COUNT = /\b(?:count|episodes|number of|no\.? of|how many|times|per day)\b|#/i;
 const SCALE = /[([]?(?:\b(\d) ?(?:-|–|to) ?|out of |\/)(\d{1,3})[)\]]?$/i;
 const ASIDE = /[([][^()[\]]*[)\]]$/;
 const ANSWER_HINT = /[([](?:y(?:es)?\/no?|none\b[^)\]]*|severity)[)\]]$|[ _]severity$|\?$/i;
 
+// As in "is_period" or "had a headache today".
+const QUESTION_WORDS = /^(?:is|has|had|have|on|any)(?: an?)? | today$/g;
+
 /**
- * What a heading names: a `field`, a `symptom`, or a count. `scale` is the `[lowest, highest]` that it states.
- * An `isExact` symptom is never taken for another spelling of a default one.
+ * What a heading says: its `name` without any hints, the same as plain `words`, the `field` that it names, whether it
+ * `isCount`, and the `scale` that it states, as `[lowest, highest]`. Evenkeel's own sheet has some `markedAs` a
+ * symptom or a trigger.
  */
 export function readHeading(fullHeading) {
 	const heading = fullHeading.slice(0, LONGEST_HEADING);
-	if (heading.toLowerCase().endsWith(SYMPTOM_MARK))
-		return { symptom: heading.slice(0, -SYMPTOM_MARK.length), isExact: true };
+	for (const [markedAs, mark] of Object.entries({ symptom: SYMPTOM_MARK, trigger: TRIGGER_MARK }))
+		if (heading.toLowerCase().endsWith(mark)) return { name: heading.slice(0, -mark.length), words: '', markedAs };
 
 	const [, lowest, highest] = SCALE.exec(heading) ?? [];
 	const scale = highest && [lowest && Number(lowest), Number(highest)];
 	const name = heading.replace(SCALE, '').trim().replace(ANSWER_HINT, '').replaceAll('_', ' ').trim();
-	const field = fieldNamed(name) ?? fieldNamed(name.replace(ASIDE, ''));
-	if (field) return { field, scale };
-	return COUNT.test(name) ? { isCount: true } : { symptom: name, scale };
+	const words = wordsOfCode(name).replace(QUESTION_WORDS, '');
+	const field = fieldNamed(words) ?? fieldNamed(name.replace(ASIDE, ''));
+	return { name, words, field, scale, isCount: !field && (COUNT.test(name) || COUNT.test(words)) };
 }
 
 /** A symptom's heading. It is marked where it would read back as something else, as one called "Mood" would. */
 export function symptomHeading(name) {
-	const readsBack = readHeading(name).symptom === name && (usualSymptomName(name) ?? name) === name;
+	const read = readHeading(name);
+	const readsBack = read.name === name && !read.field && !read.isCount && (usualSymptomName(name) ?? name) === name;
 	return readsBack ? name : name + SYMPTOM_MARK;
 }
+
+export const triggerHeading = (name) => name + TRIGGER_MARK;

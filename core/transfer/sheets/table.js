@@ -1,9 +1,8 @@
 import Papa from 'papaparse';
 import { ImportError } from '../ImportError.js';
-import { plainWords, spellings } from '../plainWords.js';
+import { plainWords, spellings, wordsOfCode } from '../plainWords.js';
 import { checkCount, FILE_LIMITS, refusal } from '../refusals.js';
-import { stretch } from '../steps.js';
-import { looksLikeDate, readDates } from './dates.js';
+import { isWrittenDate, looksLikeDate } from './dates.js';
 import { withoutFormulaGuard } from './formulas.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -21,11 +20,14 @@ const tidy = (cell) => withoutFormulaGuard(cell.trim());
 
 /** Where a cell is, for the list of what was skipped. */
 export function placeOf(row, cell) {
-	if (!cell) return `Row ${row.number}`;
-	return `Row ${row.number}, “${cell.length > LONGEST_QUOTE ? `${cell.slice(0, LONGEST_QUOTE)}…` : cell}”`;
+	const place = row.sheet ? `${row.sheet}, row ${row.number}` : `Row ${row.number}`;
+	if (!cell) return place;
+	return `${place}, “${cell.length > LONGEST_QUOTE ? `${cell.slice(0, LONGEST_QUOTE)}…` : cell}”`;
 }
 
-function dateColumnOf(keys) {
+/** The column whose heading says that it holds the date, if there is one. */
+export function dateColumnOf(headings) {
+	const keys = headings.map(wordsOfCode);
 	const tests = [(key) => key === 'date', (key) => /\bdate(time)?\b/.test(key), isOtherDateHeading];
 	return tests.map((test) => keys.findIndex(test)).find((column) => column >= 0);
 }
@@ -37,26 +39,34 @@ function headersUnder(delimiter, text) {
 		newline: '\n',
 		preview: ROWS_TO_SEARCH,
 	});
+	const hasDate = data.map((cells) => cells.some(isWrittenDate));
 	return data.flatMap((cells, index) => {
 		const headings = cells.map(tidy);
-		if (headings.some(looksLikeDate) && plainWords(headings[0]) !== 'date') return [];
+		if (hasDate[index] && plainWords(headings[0]) !== 'date') return [];
 		const keys = headings.map(plainWords);
-		const dateColumn = dateColumnOf(keys);
-		const width = headings.filter((heading) => heading && !looksLikeDate(heading)).length;
-		if (dateColumn === undefined || width < 2) return [];
-		const datedRows = data.slice(index + 1).filter((row) => looksLikeDate(row[dateColumn] ?? '')).length;
-		return { delimiter, index, headings, keys, dateColumn, width, datedRows };
+		const width = headings.filter((heading) => /\p{L}/u.test(heading) && !looksLikeDate(heading)).length;
+		// A list of the days on which her periods began needs no second column.
+		if (width < 2 && !/period|menstr|bleed/.test(keys.join())) return [];
+
+		const dateColumn = dateColumnOf(headings);
+		const isDated = (row, line) => line > index && (hasDate[line] || looksLikeDate(row[dateColumn] ?? ''));
+		const datedRows = data.filter(isDated);
+		if (dateColumn === undefined && datedRows.length === 0) return [];
+		// A title, or a row split on the wrong separator, leaves cells with no heading or headings with no cells.
+		const covered = headings.filter((heading, column) => heading && datedRows.some((row) => column in row)).length;
+		const rank = [Math.min(covered, 2), datedRows.length, covered, Number(dateColumn !== undefined), width, index];
+		return { delimiter, index, headings, keys, dateColumn, rank };
 	});
 }
 
+const byRank = (a, b) => b.rank.map((score, place) => score - a.rank[place]).find(Boolean) ?? 0;
+
 /**
- * The separator and the row of headings: the one with the most dates under its date heading, then the widest.
+ * The separator and the row of headings: the one with the most dated rows under it, then the one that fits them best.
  * `keys` are the headings as plain words.
  */
 export function findHeader(text) {
-	const [header] = DELIMITERS.flatMap((delimiter) => headersUnder(delimiter, text)).sort(
-		(a, b) => b.datedRows - a.datedRows || b.width - a.width,
-	);
+	const [header] = DELIMITERS.flatMap((delimiter) => headersUnder(delimiter, text)).sort(byRank);
 	if (!header) throw refusal('no_dates');
 	const { columns } = FILE_LIMITS;
 	if (header.headings.slice(columns).some(Boolean)) throw refusal('too_wide');
@@ -95,24 +105,26 @@ function* parseRows(text, delimiter, onRow) {
 	}
 }
 
-/** The job of reading the dated rows under a header, as `{ number, date, cells }`. Others go to `draft.skip`. */
-export function* readRows(text, header, { draft, dateOrder, dateTextOf }) {
+/** The job of reading the rows under a header, as `{ sheet, number, cells }`. */
+export function* readRows(text, { index, headings, delimiter }, sheet) {
 	const rows = [];
-	const { headings, dateColumn } = header;
+	const first = headings.findIndex(Boolean);
 
 	function keep(untidy, number) {
-		if (number <= header.index + 1) return;
+		if (number <= index + 1) return;
 		// Empty rows, ruled lines and the headings repeated for each month are layout.
 		if (!untidy.some((cell) => cell && WORDY.test(cell))) return;
 		const cells = untidy.map(tidy);
-		if (cells[dateColumn] === headings[dateColumn]) return;
-		checkCount(rows.push({ number, cells, date: undefined }));
+		if (cells[first] === headings[first] && !cells.some(isWrittenDate)) return;
+		checkCount(rows.push({ sheet, number, cells, date: undefined }));
 	}
-	yield* stretch(0, 0.8, parseRows(text, header.delimiter, keep));
+	yield* parseRows(text, delimiter, keep);
+	return rows;
+}
 
-	const dateTexts = rows.map(({ cells }) => dateTextOf(cells));
-	const dates = yield* stretch(0.8, 1, readDates(dateTexts, dateOrder));
-	return rows.filter((row, index) => {
+/** The rows that fit their headings and have one of `dates`, each now with its `date`. Others go to `draft.skip`. */
+export const datedRows = (rows, { headings, dates, dateTexts }, draft) =>
+	rows.filter((row, index) => {
 		if (row.cells.slice(headings.length).some(Boolean))
 			draft.skip(placeOf(row), 'The row has more cells than there are headings, so they cannot be matched.');
 		else if (!dates[index])
@@ -120,4 +132,3 @@ export function* readRows(text, header, { draft, dateOrder, dateTextOf }) {
 		else row.date = dates[index];
 		return row.date;
 	});
-}

@@ -50,6 +50,17 @@ export class File {
 		return fileTexts.get(this.uri);
 	}
 
+	open() {
+		const content = Buffer.from(fileTexts.get(this.uri));
+		return {
+			offset: 0,
+			readBytes(length) {
+				return new Uint8Array(content.subarray(this.offset, (this.offset += length)));
+			},
+			close() {},
+		};
+	}
+
 	async move(destination) {
 		destination.write(fileTexts.get(this.uri) ?? '');
 		fileTexts.delete(this.uri);
