@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { dateOfDay } from '../../dates.js';
+import { triggerNamed } from '../../diary/flags.js';
 import { DEFAULT_SYMPTOMS, symptomNamed } from '../../diary/symptoms.js';
 import { EPISODE_TYPES, FLAGS, FLOWS, MOOD_TAGS } from '../../diary/vocabulary.js';
 import { parseRecord } from '../../schemas/parseRecord.js';
@@ -17,6 +18,10 @@ const AWKWARD_NAMES = [
 	'2026-11-02',
 	'Severity',
 ];
+
+const TRIGGERS = ['Stress', 'Mood', '=Headaches (symptom)'].map(
+	(name) => parseRecord('triggerDefs', { ...triggerNamed(name), updatedAt: '2026-11-01T10:00:00Z' }).record,
+);
 
 const keyOf = (words) => fc.constantFrom(...Object.keys(words));
 const upTo = (max) => fc.integer({ min: 1, max });
@@ -46,6 +51,8 @@ function checkInWith(ids) {
 		mood: fc.option(upTo(5)),
 		moodTags: fc.uniqueArray(keyOf(MOOD_TAGS)),
 		...Object.fromEntries(Object.keys(FLAGS).map((flag) => [flag, fc.option(fc.boolean())])),
+		timesWoken: fc.nat(30),
+		triggers: fc.dictionary(fc.constantFrom(...TRIGGERS.map(({ id }) => id)), fc.boolean()),
 		note: fc.option(text(200)),
 		tracked: fc.subarray(ids),
 		severities: fc.array(fc.nat(3), { minLength: ids.length }),
@@ -96,5 +103,5 @@ export const anyDiary = recordsOf('symptomDefs', symptom).chain((symptomDefs) =>
 			treatments: recordsOf('treatments', treatment),
 			savedNotes: recordsOf('savedNotes', fc.record({ id: fc.uuid(), date, text: text(200) })),
 		})
-		.map((records) => aDiary({ symptomDefs, ...records })),
+		.map((records) => aDiary({ symptomDefs, triggerDefs: TRIGGERS, ...records })),
 );

@@ -36,8 +36,9 @@ test('export then restore gives the same diary, and a second restore adds nothin
 });
 
 test('the check-ins CSV reads back the same', () => {
-	const contentOf = ({ updatedAt, symptoms, tracked, ...fields }) => ({
+	const contentOf = ({ updatedAt, changedAt, symptoms, tracked, triggers, ...fields }) => ({
 		...fields,
+		triggers: { ...triggers },
 		symptoms: new Set(symptoms),
 		tracked: new Set(tracked),
 	});
@@ -81,13 +82,15 @@ test('commas, quotes, line breaks and accents reach a standard CSV reader exactl
 	assert.ok(csvOf('days', aDiary()).startsWith('\ufeffDate,'));
 });
 
-test('a day with only episodes has a row, and reads back as no check-in', () => {
+test('a day with only episodes has a row, and reads back as a count with no check-in', () => {
 	const episodes = [
 		anEpisode('2026-11-09T02:10:00Z'),
 		anEpisode('2026-11-09T12:00:00Z', { timeUnknown: true }),
 	];
 	assert.equal(rowsOf('days', { episodes })[0]['Hot flash episodes'], '2');
-	assert.deepEqual(readDiaryFile(csvOf('days', aDiary({ episodes }))).checkIns, []);
+	const file = readDiaryFile(csvOf('days', aDiary({ episodes })));
+	assert.deepEqual([file.checkIns, file.episodes.length], [[], 2]);
+	assert.equal(planImport(file, aDiary({ episodes })).isEmpty, true);
 	assert.deepEqual(
 		rowsOf('episodes', { episodes }).map((row) => row['Time (Europe/Berlin)']),
 		['03:10', ''],

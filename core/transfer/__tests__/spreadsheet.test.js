@@ -7,6 +7,7 @@ import { readDiaryFile } from '../readDiaryFile.js';
 import { assertRefused, daysIn, sample, skippedIn } from './support.js';
 
 const CLEAN = sample('spreadsheet.csv');
+const HERS = { symptomDefs: [symptomNamed('Crâne lourd')] };
 const ROWS = Papa.parse(CLEAN, { skipEmptyLines: true }).data;
 
 const withCells = (change, config) =>
@@ -22,7 +23,7 @@ const inWords = (locale, options) =>
 	);
 
 test('a clean spreadsheet gives what it holds, and an empty cell stays unrecorded', () => {
-	const days = daysIn(CLEAN);
+	const days = daysIn(CLEAN, HERS);
 	assert.deepEqual(Object.keys(days), ['2026-11-02', '2026-11-03', '2026-11-14', '2026-11-25']);
 	assert.deepEqual(days['2026-11-25'], {
 		sleepQuality: 1,
@@ -70,7 +71,7 @@ const SAVED_AS = {
 
 for (const [way, text] of Object.entries(SAVED_AS)) {
 	test(`a spreadsheet saved with ${way} reads the same as a clean one`, () => {
-		assert.deepEqual(readDiaryFile(text), readDiaryFile(CLEAN));
+		assert.deepEqual(readDiaryFile(text, HERS), readDiaryFile(CLEAN, HERS));
 	});
 }
 
@@ -104,9 +105,9 @@ test('a bad cell or row is skipped alone, with its place and the reason', () => 
 	]);
 });
 
-test('a column on another scale is skipped whole, because its 3 is not our 3', () => {
+test('a column on a scale that is not stated is skipped whole, because its 3 is not our 3', () => {
 	const text = [
-		'Date,Mood,Aches,Itching (0-10),Number of flushes,Weather,Bloating',
+		'Date,Mood,Aches,Itching,Number of naps,Weather,Bloating',
 		'2026-11-02,3,3,2,1,rain,1',
 		'2026-11-03,8,7,1,2,sun,x',
 		'2026-11-04,9,5,0,3,sun,0',
@@ -148,7 +149,7 @@ test('a long note is cut between characters, and she is told', () => {
 });
 
 test('days that have not come yet are skipped', () => {
-	const { checkIns, skipped } = readDiaryFile(CLEAN, { today: '2026-11-14' });
+	const { checkIns, skipped } = readDiaryFile(CLEAN, { ...HERS, today: '2026-11-14' });
 	assert.equal(checkIns.length, 3);
 	assert.deepEqual(skipped, [{ where: '2026-11-25', reason: 'This day has not come yet.' }]);
 });

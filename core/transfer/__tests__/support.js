@@ -6,6 +6,8 @@ import { readDiaryFile } from '../readDiaryFile.js';
 
 export const sample = (name) => readFileSync(new URL(`samples/${name}`, import.meta.url), 'utf8');
 
+export const misread = (name) => readFileSync(new URL(`misread/${name}`, import.meta.url), 'utf8');
+
 export const aDiary = (parts) => ({
 	user: {
 		id: 'her',
@@ -21,7 +23,7 @@ export function daysIn(text, options) {
 	const { checkIns, symptomDefs } = readDiaryFile(text, options);
 	const names = new Map(symptomDefs.map(({ id, name }) => [id, name]));
 	return Object.fromEntries(
-		checkIns.map(({ id, date, updatedAt, deleted, sleepSource, symptoms, tracked, ...fields }) => {
+		checkIns.map(({ id, date, updatedAt, changedAt, deleted, sleepSource, symptoms, tracked, ...fields }) => {
 			const recorded = Object.entries(fields).filter(([, value]) => value !== null && value.length !== 0);
 			const severityOf = (trackedId) =>
 				symptoms.find(({ symptomId }) => symptomId === trackedId)?.severity ?? 0;

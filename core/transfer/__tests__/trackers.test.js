@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { triggerNamed } from '../../diary/flags.js';
 import { readDiaryFile } from '../readDiaryFile.js';
 import { daysIn, sample, skippedIn } from './support.js';
 
@@ -64,7 +65,7 @@ test('Bearable: a day keeps its worst reading, an absence is a no, and a step co
 	assert.deepEqual(daysIn(sample('bearable.csv')), {
 		'2026-11-01': { mood: 3, note: 'Long walk, felt better', 'Hot flashes': 3 },
 		'2026-11-02': { sleepQuality: 2, sleepHours: 5.5, 'Night sweats': 3 },
-		'2026-11-03': { caffeine: false, Headaches: 0 },
+		'2026-11-03': { caffeine: false, triggers: { [triggerNamed('Stress').id]: true }, Headaches: 0 },
 		'2026-11-11': { 'Brain fog': 2 },
 	});
 });

@@ -27,7 +27,8 @@ const COUNT_WORDS = /\b(?:count|episodes|number|num|no|of|how many|times|per day
 const LEVEL_WORDS = /^(?:is|has|had|any) (?:an? )?| (?:level|score|rating|intensity|today)$/gi;
 const DOSE_WORDS = /\b(?:taken?|took|doses?)\b/gi;
 const MEDICINE = /\b(?:[hm][rh]t|taken?|took|doses?|meds?|medications?|medicines?|pills?|tablets?|patch|supplements?)\b/;
-const IN_BED = /\bin bed\b|^(?:total )?duration\b/;
+const DURATION = /^(?:total )?duration\b/;
+const IN_BED = /\bin bed\b/;
 
 const isYesOrNo = (text) => tickIn(text) !== undefined || numberIn(text) <= 1;
 
@@ -55,6 +56,15 @@ function guessField(column, { hasList }) {
 	const top = column.goesAbove(3) ? likelyTop(column) : undefined;
 	if (hasList) return guessStrength(column, { as: 'severity' }, top);
 	return unclear(`The file does not say what this is the ${words} of.`, { as: 'symptom', scale: [0, top ?? 3] });
+}
+
+/** "Period" and "Hours" mean other things too. Oura numbers each sleep under "period". */
+function guessDoubleMeaning({ name, texts, numbers }, { isFromDevice, isAboutSleep }) {
+	if (/^hours$/i.test(name) && !isAboutSleep)
+		return unclear('The file does not say what these are hours of.', { as: 'sleepLength', unit: 'hours' });
+	if (!/^periods?$/i.test(name) || numbers.length < texts.length) return undefined;
+	if (isFromDevice) return leftOut('This seems to number your sleeps.', { as: 'bleeding' });
+	return numbers.at(-1) > 1 ? unclear('The file does not say what these numbers mean.', { as: 'bleeding' }) : undefined;
 }
 
 function guessHabit(column, { triggerDefs, treatments }) {
@@ -96,6 +106,8 @@ export function guessColumns(columns, hers) {
 	const filled = columns.filter(({ texts }) => texts.length > 0);
 	const dates = guessDates(filled.filter(({ field, markedAs }) => !markedAs && (field || !isOwnSheet)));
 
+	const isAboutSleep = columns.some(({ words }) => /sleep|\bbed/.test(words));
+	const isFromDevice = isAboutSleep && columns.some(({ words }) => /\b(?:rem|deep|latency|efficiency|hrv)\b/.test(words));
 	const symptoms = new Map(filled.map((column) => [column, symptomOf(column, hers)]).filter(([, name]) => name));
 	const isOnAnotherScale = (column) => !column.scale && column.goesAbove(3) && episodeTypeOf(column) !== 'hot_flash';
 	const tops = [...symptoms.keys()].filter(isOnAnotherScale).map(likelyTop);
@@ -122,7 +134,7 @@ export function guessColumns(columns, hers) {
 		if (symptoms.has(column)) return guessSymptom(column);
 		if (column.isCount && episodeTypeOf(column)) return sure('count', { type: episodeTypeOf(column) });
 		if (column.isCount) return leftOut('Evenkeel counts only hot flashes, waves of anxiety and times woken.');
-		return guessSleep(column) ?? (column.field ? guessField(column, { hasList: hasField('symptomList') }) : guessHabit(column, hers));
+		return guessDoubleMeaning(column, { isFromDevice, isAboutSleep }) ?? guessSleep(column) ?? (column.field ? guessField(column, { hasList: hasField('symptomList') }) : guessHabit(column, hers));
 	}
 
 	const guesses = columns.map(guess);
@@ -130,9 +142,11 @@ export function guessColumns(columns, hers) {
 	for (const likely of guesses.flatMap((each) => each.likely ?? []))
 		if (likely.as === 'symptom') likely.name ??= capitalised([...symptoms.values()][0] ?? '');
 
-	const hasLength = guesses.some(({ reading }) => reading.as === 'sleepLength' || reading.as === 'sleepEnd');
-	const inBed = filled.find(({ words }) => IN_BED.test(words));
-	if (!hasLength && inBed && columns.some(({ words }) => /sleep|\bbed/.test(words)))
-		guesses[inBed.index] = guessLength(inBed);
+	// In a sheet about sleep, "Duration" is its length. Time in bed is the last resort.
+	const has = (as) => guesses.some(({ reading }) => reading.as === as);
+	const named = (pattern) => filled.find(({ words, index }) => pattern.test(words) && guesses[index].reason);
+	const length = named(DURATION) ?? (!has('sleepEnd') && named(IN_BED));
+	const isOnlySleep = isAboutSleep && symptoms.size === 0 && !has('trigger');
+	if (length && isOnlySleep && !has('sleepLength')) guesses[length.index] = guessLength(length);
 	return guesses;
 }
