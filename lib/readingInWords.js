@@ -20,10 +20,11 @@ export function readingInWords({ title, reading, isUnclear }) {
 	return details.length > 0 ? `${READINGS[as].label}: ${details.join(', ')}` : READINGS[as].label;
 }
 
-const LONGEST_VALUE = 26;
+const LONGEST_VALUE = 34;
 
-/** A few of a column's values on one line. */
-export function valuesInWords(values) {
-	const short = (value) => (value.length > LONGEST_VALUE ? `${cutTo(value, LONGEST_VALUE)}…` : value);
-	return asTyped(values.map(short).join(' · ').replace(/\s+/g, ' '));
+/** As many of a column's values as fit on about one line. */
+export function valuesInWords([first = '', ...others]) {
+	const line = others.reduce((text, value) => (text.length + value.length < LONGEST_VALUE - 2 ? `${text} · ${value}` : text), first);
+	const short = line.length > LONGEST_VALUE ? `${cutTo(line, LONGEST_VALUE)}…` : line;
+	return asTyped(short.replace(/\s+/g, ' '));
 }

@@ -32,6 +32,7 @@ const REFUSALS = {
 		'This Evenkeel spreadsheet is only for reading. To bring these entries back, choose your backup (JSON).',
 	no_dates:
 		'Evenkeel found no date column in this file. A spreadsheet needs a row of headings, with one called Date and at least one more.',
+	no_years: 'The dates in this file have no year. Add it in your spreadsheet app, or choose the full export from your account.',
 	unknown:
 		'Evenkeel does not recognise this file. Choose an Evenkeel backup, a spreadsheet, or an export from Apple Health, Clue, Flo, drip, Bearable, Daylio, Fitbit, Oura or Garmin.',
 };

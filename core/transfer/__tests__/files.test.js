@@ -57,7 +57,7 @@ test('a damaged zip or workbook is refused, or else reads as before', async () =
 	for (const whole of [await aZip({ 'diary.csv': CLEAN }), await aWorkbook(WORKBOOKS['dates as text'])]) {
 		await assert.rejects(read(whole.slice(0, -40)), { code: 'damaged_archive', message: /damaged or cut short/ });
 		for (let place = 4; place < whole.length; place += 23) {
-			await read(whole.with(place, whole[place] ^ 0x55)).then(
+			await read(whole.with(place, whole[place] ^ 0x54)).then(
 				({ checkIns }) => assert.deepEqual(checkIns, readDiaryFile(CLEAN).checkIns),
 				(error) => assert.ok(error.isForHer, error),
 			);

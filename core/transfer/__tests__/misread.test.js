@@ -32,7 +32,8 @@ for (const [name, days] of Object.entries(FILES))
 const RELATIVES = [
 	['hours that could be ratings', 'Date,Slept (hrs)\n2026-10-05,5\n2026-10-06,4', slept(5, 4)],
 	['minutes under a bare heading', 'Date,Sleep\n2026-10-05,420\n2026-10-06,455', slept(7, 7.5)],
-	['seconds with thousands apart', 'Date,Sleep seconds\n2026-10-05,"25,200"\n2026-10-06,0', slept(7)],
+	['seconds with thousands apart', 'DATE,SLEEPTIMESECONDS\n2026-10-05,"25,200.0"\n2026-10-06,0', slept(7)],
+	['a row of totals', 'Date,Hot flushes\n2026-10-05,3\n2026-10-06,2\nTotal,5', { 5: { 'Hot flashes': 3 }, 6: { 'Hot flashes': 2 } }],
 	['clock times', 'Date,Bedtime,Woke up\n2026-10-05,11pm,6:30 AM\n2026-10-06,00:30,07:00', slept(7.5, 6.5)],
 	['Fitbit’s CSV, with a nap', 'Sleep\nStart Time,End Time,Minutes Asleep,Minutes Awake,Number of Awakenings,Time in Bed,Minutes REM Sleep\n2026-10-05 2:00PM,2026-10-05 3:00PM,55,5,1,60,N/A\n2026-10-04 11:10PM,2026-10-05 6:40AM,412,38,24,450,80', slept(7)],
 	['Fitbit’s JSON', '[{"dateOfSleep":"2026-10-05","minutesAsleep":66},{"dateOfSleep":"2026-10-05","minutesAsleep":438}]', slept(7.5)],

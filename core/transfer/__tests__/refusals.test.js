@@ -18,6 +18,7 @@ const FILES = [
 	['deeply nested JSON', '['.repeat(100_000) + ']'.repeat(100_000), 'unknown', /does not recognise/],
 	['a backup that was cut short', '{"format":"evenkeel-diary","checkIns":[{', 'damaged', /cut short/],
 	['a newer backup', '{"format":"evenkeel-diary","version":2}', 'too_new', /Update the app/],
+	['dates with no year', 'Sleep Score 4 Weeks,Duration\nFeb 28,8h 10min', 'no_years', /no year/],
 	['prose', 'Dear diary,\nwhat a day.', 'no_dates', /called Date/],
 	['an unclosed quote', 'Date,Note\n2026-11-02,ok\n2026-11-03,"Hot\n2026-11-04,ok', 'stray_quote', /^Row 3/],
 	['a file over the size limit', 'x'.repeat(FILE_LIMITS.megabytes * 2 ** 20 + 1), 'too_large', /50 MB/],

@@ -22,6 +22,8 @@ const WANTED = new Set([...SYMPTOMS, ...BLEEDING, 'IntermenstrualBleeding', 'Sle
 
 export const startHealthScan = () => scanAppleHealth((type) => WANTED.has(type));
 
+const SHORTEST_NIGHT_IN_BED = 3;
+
 const dayOf = (time) => Math.floor(time / DAY_MS);
 
 function recordDay(draft, date, { type, value }) {
@@ -60,6 +62,10 @@ export function* readAppleHealth({ records, others }, draft) {
 		const slept = hoursIn(asleep);
 		const hours = slept ?? hoursIn(inBed);
 		if (!hours) return;
+		if (!slept && hours < SHORTEST_NIGHT_IN_BED) {
+			draft.skip(date, 'Only a short time in bed was recorded, and no sleep.');
+			return;
+		}
 		if (!slept) draft.remark(TIME_IN_BED);
 		draft.addSleep(date, hours);
 	}

@@ -5,13 +5,21 @@ import { KINDS, USUAL_DETAILS } from '../columns/kinds.js';
 import { plainWords } from '../plainWords.js';
 import { checkCount } from '../refusals.js';
 import { clockIn, halfHours, isBlank, numberIn } from '../sheets/cells.js';
-import { orderInHeading, readDates } from '../sheets/dates.js';
+import { isWrittenDate, looksLikeDate, orderInHeading, readDates } from '../sheets/dates.js';
 import { datedRows, placeOf } from '../sheets/table.js';
 import { eachInSteps, stretch } from '../steps.js';
 import { LONGEST_PERIOD_DAYS, recordPeriod, recordSleep, TIME_IN_BED } from './labels.js';
 
 const VALUES_SHOWN = 4;
 const DATE_KINDS = ['date', 'sleepEnd', 'periodStart', 'periodEnd', 'sleepStart'];
+
+/** The job of finding the rows to guess by. A row of totals would make every column look like a larger scale. */
+function* rowsWithDates(rows, { dateColumn }) {
+	const dated = [];
+	const hasDate = ({ cells }) => looksLikeDate(cells[dateColumn] ?? '') || cells.some(isWrittenDate);
+	yield* eachInSteps(rows, (row) => hasDate(row) && dated.push(row));
+	return dated.length > 0 ? dated : rows;
+}
 
 function* chooseColumns(rows, headings, draft) {
 	const columns = [];
@@ -104,7 +112,8 @@ export const spreadsheet = {
 	matches: () => true,
 
 	*read(allRows, draft, header) {
-		const columns = yield* stretch(0, 0.2, chooseColumns(allRows, header.headings, draft));
+		const likelyRows = yield* stretch(0, 0.1, rowsWithDates(allRows, header));
+		const columns = yield* stretch(0.1, 0.2, chooseColumns(likelyRows, header.headings, draft));
 		const firsts = new Map([...columns].reverse().map((column) => [column.reading.as, column]));
 		const firstOf = (kind) => firsts.get(kind);
 		const hasDates = ['date', 'sleepEnd', 'periodStart'].some(firstOf);

@@ -33,6 +33,7 @@ function readingsOf(text) {
 		.normalize('NFKC')
 		.toLowerCase()
 		.replace(TIME, '')
+		.replace(/^(\d{5})[.,]\d+$/, '$1')
 		.replace(/(\d)(?:st|nd|rd|th)\b/, '$1')
 		.replace(FILLERS, '');
 	const parts = spelling.match(/\d+|\p{L}+/gu) ?? [];
@@ -56,7 +57,7 @@ const datesIn = (readings, orders = Object.keys(readings)) =>
 export const looksLikeDate = (text) => datesIn(readingsOf(text)).length > 0;
 
 /** The same, but not for a bare number, which could as well be steps or seconds. */
-export const isWrittenDate = (text) => !/^\s*\d{5}\s*$/.test(text) && looksLikeDate(text);
+export const isWrittenDate = (text) => !/^\s*\d{5}(?:[.,]\d+)?\s*$/.test(text) && looksLikeDate(text);
 
 /** The order that a heading such as "Date (DD/MM/YYYY)" states, given as plain words. */
 export const orderInHeading = (key) =>

@@ -57,6 +57,11 @@ const ANSWER_HINT = /[([](?:y(?:es)?\/no?|none\b[^)\]]*|severity)[)\]]$|[ _]seve
 // As in "is_period" or "had a headache today".
 const QUESTION_WORDS = /^(?:is|has|had|have|on|any)(?: an?)? | today$/g;
 
+const SLEEP_WORDS = /minutes|seconds|hours|asleep|sleep|total|time|duration|quality|score/g;
+
+/** "SLEEPTIMESECONDS" has lost the capitals that marked its words. */
+const spacedOut = (words) => (words && !words.replace(SLEEP_WORDS, '') ? words.match(SLEEP_WORDS).join(' ') : words);
+
 /**
  * What a heading says: its `name` without any hints, the same as plain `words`, the `field` that it names, whether it
  * `isCount`, and the `scale` that it states, as `[lowest, highest]`. Evenkeel's own sheet has some `markedAs` a
@@ -70,7 +75,7 @@ export function readHeading(fullHeading) {
 	const [, lowest, highest] = SCALE.exec(heading) ?? [];
 	const scale = highest && [lowest && Number(lowest), Number(highest)];
 	const name = heading.replace(SCALE, '').trim().replace(ANSWER_HINT, '').replaceAll('_', ' ').trim();
-	const words = wordsOfCode(name).replace(QUESTION_WORDS, '');
+	const words = spacedOut(wordsOfCode(name)).replace(QUESTION_WORDS, '');
 	const field = fieldNamed(words) ?? fieldNamed(name.replace(ASIDE, ''));
 	return { name, words, field, scale, isCount: !field && (COUNT.test(name) || COUNT.test(words)) };
 }

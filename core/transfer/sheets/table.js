@@ -59,6 +59,12 @@ function headersUnder(delimiter, text) {
 	});
 }
 
+const hasDatesWithoutYears = (text) =>
+	text
+		.slice(0, CHUNK_LENGTH)
+		.split('\n', ROWS_TO_SEARCH)
+		.some((line) => isWrittenDate(`${line.split(/[,;\t|]/, 1)[0]} 2000`));
+
 const byRank = (a, b) => b.rank.map((score, place) => score - a.rank[place]).find(Boolean) ?? 0;
 
 /**
@@ -67,7 +73,7 @@ const byRank = (a, b) => b.rank.map((score, place) => score - a.rank[place]).fin
  */
 export function findHeader(text) {
 	const [header] = DELIMITERS.flatMap((delimiter) => headersUnder(delimiter, text)).sort(byRank);
-	if (!header) throw refusal('no_dates');
+	if (!header) throw refusal(hasDatesWithoutYears(text) ? 'no_years' : 'no_dates');
 	const { columns } = FILE_LIMITS;
 	if (header.headings.slice(columns).some(Boolean)) throw refusal('too_wide');
 	return { ...header, headings: header.headings.slice(0, columns), keys: header.keys.slice(0, columns) };
