@@ -35,6 +35,14 @@ for (const [way, sheets] of Object.entries(WORKBOOKS)) {
 	});
 }
 
+test('ten years in a workbook lose no row, and a stray cell far away is refused', async () => {
+	const rows = Array.from({ length: 3650 }, (_, day) => [new Date(Date.UTC(2016, 0, 1 + day)), `Café ${day * 7919}`]);
+	const { checkIns } = await read(aWorkbook({ Diary: [['Date', 'Note'], ...rows] }));
+	assert.deepEqual(checkIns.map(({ date, note }) => [new Date(date), note]), rows);
+	const stray = { 'xl/workbook.xml': '', 'xl/worksheets/sheet1.xml': '<c r="XFD20000"><v>1</v></c>' };
+	await assert.rejects(read(aZip(stray)), { code: 'too_wide' });
+});
+
 for (const [name, options] of Object.entries({ AES: {}, ZipCrypto: { zipCrypto: true } })) {
 	test(`a zip locked with ${name} asks again after a wrong password, and lists its other files`, async () => {
 		const zip = aZip({ 'clue/measurements.json': CLUE, 'clue/user.json': '{}' }, { password: 'Right', ...options });

@@ -1,7 +1,23 @@
 import { FILE_LIMITS, MOST_BYTES, refusal } from '../refusals.js';
 
-// Hermes has no Worker or DecompressionStream, so every platform unpacks in JavaScript, a small chunk at a time.
-const SETTINGS = { useWebWorkers: false, useCompressionStream: false, chunkSize: 8 * 1024 };
+// Hermes has no Worker, WebAssembly or DecompressionStream, so fflate inflates for zip.js, on every platform.
+const settingsWith = (Inflate) => ({
+	useWebWorkers: false,
+	useCompressionStream: false,
+	// Deflate grows a thousandfold at most, so one chunk never becomes more than a few megabytes.
+	chunkSize: 16 * 1024,
+	DecompressionStreamZlib: function InflateStream(format) {
+		if (format !== 'deflate-raw') throw refusal('unusual_zip');
+		let inflater;
+		return new TransformStream({
+			start(controller) {
+				inflater = new Inflate((bytes) => controller.enqueue(bytes));
+			},
+			transform: (packed) => inflater.push(packed),
+			flush: () => inflater.push(new Uint8Array(), true),
+		});
+	},
+});
 
 async function unpack(entry, password, onBytes) {
 	const zip = await import('./libraries.js');
@@ -15,8 +31,9 @@ async function unpack(entry, password, onBytes) {
 
 	try {
 		await entry.getData(new WritableStream({ write }), { password, checkSignature: true });
-	} catch ({ message }) {
-		if (stoppedBy) throw stoppedBy;
+	} catch (error) {
+		const { message } = error;
+		if (stoppedBy || error.isForHer) throw stoppedBy ?? error;
 		if (message === zip.ERR_INVALID_PASSWORD) throw refusal('wrong_password');
 		if ([zip.ERR_UNSUPPORTED_ENCRYPTION, zip.ERR_UNSUPPORTED_COMPRESSION].includes(message)) throw refusal('unusual_zip');
 		// The older encryption lets one wrong password in 256 through, which then looks like damage.
@@ -27,8 +44,8 @@ async function unpack(entry, password, onBytes) {
 
 /** The files in a zip, as `{ name, size, isLocked, stream(onBytes, password) }`. Nothing is unpacked yet. */
 export async function filesInZip({ size, bytes }, pace) {
-	const { configure, Reader, ZipReader } = await import('./libraries.js');
-	configure(SETTINGS);
+	const { configure, Inflate, Reader, ZipReader } = await import('./libraries.js');
+	configure(settingsWith(Inflate));
 	const readUint8Array = async (offset, length) =>
 		offset < size && length > 0 ? bytes(offset, Math.min(length, size - offset)) : new Uint8Array();
 	const entries = new ZipReader(Object.assign(new Reader(), { size, readUint8Array })).getEntriesGenerator();
