@@ -3,7 +3,11 @@ const AS_IT_CAME = 'Choose the zip as it came, and have its password ready.';
 /** Each kind of file that she can import, by the `source` that `readDiaryFile` gives it. */
 export const SOURCES = {
 	backup: { name: 'Evenkeel backup', icon: 'archive', how: 'The JSON file from Export, from any account.' },
-	spreadsheet: { name: 'Spreadsheet', icon: 'grid', how: 'An .xlsx or CSV file with dates, in your own columns.' },
+	spreadsheet: {
+		name: 'Spreadsheet',
+		icon: 'grid',
+		how: 'An .xlsx or CSV file with dates, in your own columns.',
+	},
 	appleHealth: {
 		name: 'Apple Health',
 		icon: 'heart',

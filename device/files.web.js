@@ -12,7 +12,8 @@ export const files = {
 		const { canceled, assets } = await getDocumentAsync({ base64: false });
 		if (canceled || assets.length === 0) return null;
 		const { file } = assets[0];
-		const bytes = async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
+		const bytes = async (offset, length) =>
+			new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
 		return read({ name: file.name, size: file.size, text: () => file.text(), bytes });
 	},
 

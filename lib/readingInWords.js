@@ -24,7 +24,10 @@ const LONGEST_VALUE = 34;
 
 /** As many of a column's values as fit on about one line. */
 export function valuesInWords([first = '', ...others]) {
-	const line = others.reduce((text, value) => (text.length + value.length < LONGEST_VALUE - 2 ? `${text} · ${value}` : text), first);
+	const line = others.reduce(
+		(text, value) => (text.length + value.length < LONGEST_VALUE - 2 ? `${text} · ${value}` : text),
+		first,
+	);
 	const short = line.length > LONGEST_VALUE ? `${cutTo(line, LONGEST_VALUE)}…` : line;
 	return asTyped(short.replace(/\s+/g, ' '));
 }

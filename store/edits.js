@@ -26,7 +26,11 @@ export function createEdits({ shards, state, userId, now }) {
 		if (reason) throw new StoreError('invalid', { message: reason });
 		if (record.deleted) return deletionOf(record, stored, time);
 		const marksFor = marks && ((keys) => marks(keys, { opened, values }));
-		return patchOf(entity, { opened, values: record, stored }, { now: time, isBackdated: at !== undefined, marksFor });
+		return patchOf(
+			entity,
+			{ opened, values: record, stored },
+			{ now: time, isBackdated: at !== undefined, marksFor },
+		);
 	}
 
 	async function write(entity, targets, changeOf, options = {}) {

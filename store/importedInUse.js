@@ -12,7 +12,8 @@ export function importedInUse(shards, entity, patches) {
 		.filter(({ record }) => !record.deleted && isImportTime(record.updatedAt));
 	if (imported.length === 0) return [];
 
-	const idsIn = (patch) => timedKeys(entity, patch).map((key) => patch[key] ?? key.slice(key.indexOf('.') + 1));
+	const idsIn = (patch) =>
+		timedKeys(entity, patch).map((key) => patch[key] ?? key.slice(key.indexOf('.') + 1));
 	const used = new Set(patches.flatMap(idsIn));
 	return imported.filter(({ record }) => used.has(record.id));
 }

@@ -15,7 +15,8 @@ export default function ChooseFile({ error, onChoose }) {
 	return (
 		<Screen className="gap-5" scrollProps={{ tabIndex: 0 }}>
 			<Text variant="muted">
-				Bring your history with you. You will see what was found before anything is saved, and your own answers are never changed.
+				Bring your history with you. You will see what was found before anything is saved, and your own
+				answers are never changed.
 			</Text>
 			{!hasWholeDiary && (
 				<Field hint="Evenkeel needs all of it before an import, to know which days are empty.">

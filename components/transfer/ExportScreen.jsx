@@ -3,8 +3,8 @@ import ProgressBar from '@/components/transfer/ProgressBar';
 import { Field } from '@/components/ui/field';
 import { ActionRow, List } from '@/components/ui/list';
 import { Notice } from '@/components/ui/notice';
-import { Section } from '@/components/ui/section';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 import { useExport } from '@/hooks/transfer/useExport';
@@ -56,7 +56,9 @@ export default function ExportScreen() {
 							<ActionRow key={kind} endIcon="share" disabled={isBusy} onPress={() => start(kind)} {...row} />
 						))}
 					</List>
-					{rows[0].kind === 'backup' && <Notice title="What a restore brings back" message={RESTORE_LIMITS} />}
+					{rows[0].kind === 'backup' && (
+						<Notice title="What a restore brings back" message={RESTORE_LIMITS} />
+					)}
 				</Section>
 			))}
 		</Screen>

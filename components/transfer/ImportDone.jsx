@@ -24,7 +24,9 @@ export default function ImportDone({ record, written, onAnother }) {
 					Undo this import
 				</Button>
 			</EmptyState>
-			{isUndoing && <UndoImportDialog record={record} onUndone={onAnother} onCancel={() => setIsUndoing(false)} />}
+			{isUndoing && (
+				<UndoImportDialog record={record} onUndone={onAnother} onCancel={() => setIsUndoing(false)} />
+			)}
 		</Screen>
 	);
 }

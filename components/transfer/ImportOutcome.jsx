@@ -25,8 +25,8 @@ export default function ImportOutcome({ fileName, source, plan }) {
 			{plan.range && <Text>{span(plan.range)}</Text>}
 			{plan.filledDays > 0 && (
 				<Text variant="muted">
-					{counted(plan.filledDays, 'day that you logged gets its', 'days that you logged get their')} blanks filled
-					in. Your answers stay.
+					{counted(plan.filledDays, 'day that you logged gets its', 'days that you logged get their')} blanks
+					filled in. Your answers stay.
 				</Text>
 			)}
 			{plan.keptDays > 0 && (

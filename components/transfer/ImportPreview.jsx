@@ -21,7 +21,13 @@ function OwnMoods({ moods, onPress }) {
 	return (
 		<Section title="Your own moods">
 			<List>
-				<ActionRow icon="smile" tone="mood" title={`${placed} of ${moods.length} placed on the scale`} detail={asTyped(names.join(', '))} onPress={onPress} />
+				<ActionRow
+					icon="smile"
+					tone="mood"
+					title={`${placed} of ${moods.length} placed on the scale`}
+					detail={asTyped(names.join(', '))}
+					onPress={onPress}
+				/>
 			</List>
 		</Section>
 	);
@@ -50,16 +56,30 @@ export default function ImportPreview({ file, preview, error, onAsk, onTrack, on
 		<Screen className="gap-5" footer={footer} scrollProps={{ tabIndex: 0 }}>
 			<Failure error={error} />
 			<ImportOutcome fileName={file.name} source={source} plan={plan} />
-			<ReadingList title="How each column is read" items={choices.columns} onOpen={(item) => onAsk({ about: 'columns', item })} />
-			{choices.moods.length > 0 && <OwnMoods moods={choices.moods} onPress={() => onAsk({ about: 'moods' })} />}
-			<ReadingList title="How each tag is read" items={choices.tags} onOpen={(item) => onAsk({ about: 'tags', item })} />
+			<ReadingList
+				title="How each column is read"
+				items={choices.columns}
+				onOpen={(item) => onAsk({ about: 'columns', item })}
+			/>
+			{choices.moods.length > 0 && (
+				<OwnMoods moods={choices.moods} onPress={() => onAsk({ about: 'moods' })} />
+			)}
+			<ReadingList
+				title="How each tag is read"
+				items={choices.tags}
+				onOpen={(item) => onAsk({ about: 'tags', item })}
+			/>
 			<SampleDays days={days} />
 			{remarks.length > 0 && <Notice message={remarks.join(' ')} />}
 			<SkippedList groups={skipped} />
 			{Object.entries(definitions)
 				.filter(([, list]) => list.length > 0)
 				.map(([title, list]) => (
-					<Section key={title} title={title} hint="Tick any you want in your daily check-in. Their history is kept either way.">
+					<Section
+						key={title}
+						title={title}
+						hint="Tick any you want in your daily check-in. Their history is kept either way."
+					>
 						<ChipToggles
 							label={title}
 							options={list.map(({ id, name }) => ({ value: id, label: name }))}

@@ -27,10 +27,17 @@ export default function ImportScreen() {
 		case 'locked':
 			return <PasswordQuestion {...stage} onAnswer={stage.unlock} onCancel={startOver} />;
 		case 'asking':
-			return <DateOrderQuestion {...stage} onAnswer={(order) => answer('dateOrder', order)} onCancel={startOver} />;
+			return (
+				<DateOrderQuestion {...stage} onAnswer={(order) => answer('dateOrder', order)} onCancel={startOver} />
+			);
 		case 'previewing':
 			return stage.question ? (
-				<Question {...stage.question} choices={stage.preview.choices} onAnswer={answer} onCancel={() => ask(null)} />
+				<Question
+					{...stage.question}
+					choices={stage.preview.choices}
+					onAnswer={answer}
+					onCancel={() => ask(null)}
+				/>
 			) : (
 				<ImportPreview {...stage} onAsk={ask} onTrack={track} onSave={save} onCancel={startOver} />
 			);

@@ -3,15 +3,17 @@ import { asTyped } from '@evenkeel/core/english';
 import { counted } from '@evenkeel/core/words';
 import { useState } from 'react';
 import QuestionScreen from '@/components/transfer/QuestionScreen';
-import { Segments } from '@/components/ui/segments';
 import { Section } from '@/components/ui/section';
+import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 
 const MOST_SHOWN = 40;
 const OPTIONS = Object.entries(MOODS).map(([value, label]) => ({ value: Number(value), label }));
 
 export default function MoodsQuestion({ moods, onAnswer, onCancel }) {
-	const [placed, setPlaced] = useState(() => Object.fromEntries(moods.map(({ key, reading }) => [key, reading ?? null])));
+	const [placed, setPlaced] = useState(() =>
+		Object.fromEntries(moods.map(({ key, reading }) => [key, reading ?? null])),
+	);
 	return (
 		<QuestionScreen
 			question="Where do your own moods sit?"
@@ -21,7 +23,11 @@ export default function MoodsQuestion({ moods, onAnswer, onCancel }) {
 			onCancel={onCancel}
 		>
 			{moods.slice(0, MOST_SHOWN).map(({ key, title, count }) => (
-				<Section key={key} title={asTyped(title)} action={<Text variant="caption">{counted(count, 'time')}</Text>}>
+				<Section
+					key={key}
+					title={asTyped(title)}
+					action={<Text variant="caption">{counted(count, 'time')}</Text>}
+				>
 					<Segments
 						label={title}
 						tone="mood"

@@ -30,7 +30,13 @@ export default function PastImports() {
 			<List>
 				{imports.map((record) => (
 					<Row key={record.id} title={asTyped(record.fileName)} detail={detailOf(record)}>
-						<Button variant="secondary" size="small" aria-label={`Undo ${asTyped(record.fileName)}`} disabled={!hasWholeDiary} onPress={() => setChosen(record)}>
+						<Button
+							variant="secondary"
+							size="small"
+							aria-label={`Undo ${asTyped(record.fileName)}`}
+							disabled={!hasWholeDiary}
+							onPress={() => setChosen(record)}
+						>
 							Undo
 						</Button>
 					</Row>

@@ -4,7 +4,14 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 
 /** One question about a file. Continue waits until there is an `onContinue`. */
-export default function QuestionScreen({ question, hint, cancelLabel = 'Cancel', onContinue, onCancel, children }) {
+export default function QuestionScreen({
+	question,
+	hint,
+	cancelLabel = 'Cancel',
+	onContinue,
+	onCancel,
+	children,
+}) {
 	const footer = (
 		<View className="flex-row flex-wrap gap-2">
 			<Button variant="outline" className="grow" onPress={onCancel}>

@@ -30,12 +30,21 @@ function Choice({ label, words, value, onChange }) {
 
 function Name({ as, name, error, onChange }) {
 	const records = useRecords(NAMED[as].entity) ?? [];
-	const hers = as === 'trigger' ? flagsOf({ triggerDefs: records }).filter(({ id }) => id !== 'period') : records;
+	const hers =
+		as === 'trigger' ? flagsOf({ triggerDefs: records }).filter(({ id }) => id !== 'period') : records;
 	const names = hers.filter(({ active }) => active !== false).map((each) => [each.name, each.name]);
 	return (
 		<>
-			<Input label="Its name" value={name} error={error} maxLength={NAMED[as].longest} onChangeText={onChange} />
-			{names.length > 0 && <Choice label="Or one of yours" words={Object.fromEntries(names)} value={name} onChange={onChange} />}
+			<Input
+				label="Its name"
+				value={name}
+				error={error}
+				maxLength={NAMED[as].longest}
+				onChangeText={onChange}
+			/>
+			{names.length > 0 && (
+				<Choice label="Or one of yours" words={Object.fromEntries(names)} value={name} onChange={onChange} />
+			)}
 		</>
 	);
 }
@@ -46,10 +55,18 @@ function Scale({ as, scale: [first, last], error, onChange }) {
 		<Field hint="Your scale can run either way." error={error}>
 			<View className="flex-row flex-wrap gap-3">
 				<View className="grow basis-32">
-					<NumberInput label={`Your number for ${low}`} value={first} onChange={(number) => onChange([number, last])} />
+					<NumberInput
+						label={`Your number for ${low}`}
+						value={first}
+						onChange={(number) => onChange([number, last])}
+					/>
 				</View>
 				<View className="grow basis-32">
-					<NumberInput label={`Your number for ${high}`} value={last} onChange={(number) => onChange([first, number])} />
+					<NumberInput
+						label={`Your number for ${high}`}
+						value={last}
+						onChange={(number) => onChange([first, number])}
+					/>
 				</View>
 			</View>
 		</Field>
@@ -67,7 +84,14 @@ export default function ReadingDetails({ reading, fault, onChange }) {
 			{unit && <Choice label="Counted in" words={UNITS} value={unit} onChange={set('unit')} />}
 			{type && <Choice label="Which kind" words={EPISODE_TYPES} value={type} onChange={set('type')} />}
 			{tag && <Choice label="Which feeling" words={MOOD_TAGS} value={tag} onChange={set('tag')} />}
-			{rating ? <Choice label="How good" words={RATING_WORDS[as]} value={rating} onChange={(key) => onChange({ rating: Number(key) })} /> : null}
+			{rating ? (
+				<Choice
+					label="How good"
+					words={RATING_WORDS[as]}
+					value={rating}
+					onChange={(key) => onChange({ rating: Number(key) })}
+				/>
+			) : null}
 		</>
 	);
 }

@@ -16,7 +16,8 @@ const isUnused = ({ reading, isUnclear }) => reading.as === 'nothing' && !isUncl
 export default function ReadingList({ title, items, onOpen }) {
 	const [shown, setShown] = useState(SHOWN_AT_FIRST);
 	if (items.length === 0) return null;
-	const ordered = items.length > SHOWN_AT_FIRST ? [...items].sort((a, b) => isUnused(a) - isUnused(b)) : items;
+	const ordered =
+		items.length > SHOWN_AT_FIRST ? [...items].sort((a, b) => isUnused(a) - isUnused(b)) : items;
 	return (
 		<Section title={title} hint="Tap one to change it, or to leave it out.">
 			<List>

@@ -19,7 +19,9 @@ export default function ReadingQuestion({ about, item, alike, onAnswer, onCancel
 	const [isForAll, setIsForAll] = useState(true);
 
 	const question = about === 'tags' ? `What is “${asTyped(title)}”?` : `What does “${asTyped(title)}” hold?`;
-	const shortList = [...likely, item.reading, reading].map((each) => each?.as).filter((as) => as && as !== 'nothing');
+	const shortList = [...likely, item.reading, reading]
+		.map((each) => each?.as)
+		.filter((as) => as && as !== 'nothing');
 	const kinds = isShowingAll ? CHOOSABLE[about] : [...new Set(shortList), 'nothing'];
 	const fault = reading && readingFault(reading);
 	const isReady = reading && !fault;
@@ -31,14 +33,20 @@ export default function ReadingQuestion({ about, item, alike, onAnswer, onCancel
 	}
 
 	function answer() {
-		const others = isForAll ? sharers.map((other) => [other.key, { ...other.likely[0], scale: reading.scale }]) : [];
+		const others = isForAll
+			? sharers.map((other) => [other.key, { ...other.likely[0], scale: reading.scale }])
+			: [];
 		onAnswer(Object.fromEntries([[key, reading], ...others]));
 	}
 
 	return (
 		<QuestionScreen
 			question={question}
-			hint={about === 'tags' ? `It is in the file ${counted(count, 'time')}.` : `${isUnclear ? `${reason} ` : ''}In your file: ${valuesInWords(values)}`}
+			hint={
+				about === 'tags'
+					? `It is in the file ${counted(count, 'time')}.`
+					: `${isUnclear ? `${reason} ` : ''}In your file: ${valuesInWords(values)}`
+			}
 			cancelLabel={isUnclear ? 'Not now' : 'Cancel'}
 			onContinue={isReady ? answer : undefined}
 			onCancel={onCancel}
@@ -56,7 +64,14 @@ export default function ReadingQuestion({ about, item, alike, onAnswer, onCancel
 					</Button>
 				)}
 			</Field>
-			{reading && <ReadingDetails key={reading.as} reading={reading} fault={fault} onChange={(change) => setReading({ ...reading, ...change })} />}
+			{reading && (
+				<ReadingDetails
+					key={reading.as}
+					reading={reading}
+					fault={fault}
+					onChange={(change) => setReading({ ...reading, ...change })}
+				/>
+			)}
 			{sharers.length > 0 && (
 				<List>
 					<SwitchRow

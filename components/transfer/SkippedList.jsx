@@ -11,7 +11,14 @@ function SkippedRow({ reason, places, count }) {
 	const more = count - shown.length;
 	const detail = asTyped([...shown, ...(more > 0 ? [`and ${more.toLocaleString()} more`] : [])].join('\n'));
 	if (places.length <= SHOWN_AT_FIRST) return <Row title={reason} detail={detail} />;
-	return <ActionRow title={reason} detail={detail} endIcon={isOpen ? 'chevron-up' : 'chevron-down'} onPress={() => setIsOpen(!isOpen)} />;
+	return (
+		<ActionRow
+			title={reason}
+			detail={detail}
+			endIcon={isOpen ? 'chevron-up' : 'chevron-down'}
+			onPress={() => setIsOpen(!isOpen)}
+		/>
+	);
 }
 
 /** Everything in a file that is not read, by reason. */

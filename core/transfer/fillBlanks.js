@@ -22,7 +22,9 @@ function missingFields(entity, found, hers) {
 			);
 			return more.length > 0 ? [...(own ?? []), ...more] : undefined;
 		}
-		const more = Object.entries(entries).filter(([name, value]) => fills(`${field}.${name}`, value, own?.[name]));
+		const more = Object.entries(entries).filter(([name, value]) =>
+			fills(`${field}.${name}`, value, own?.[name]),
+		);
 		return more.length > 0 ? { ...own, ...Object.fromEntries(more) } : undefined;
 	}
 

@@ -53,7 +53,9 @@ function giversOf(answers, rule, ids, markTimes) {
 		const { value, at } = answers.get(field) ?? {};
 		if (isBlank(field, value, rule)) continue;
 		const giver = markTimes.has(at) && ids.findLast((id) => answers.has(mark(id, 'gave', field)));
-		const isConfirmed = details.some((key) => !givers.has(key) && !isBlank(key, answers.get(key)?.value, rule));
+		const isConfirmed = details.some(
+			(key) => !givers.has(key) && !isBlank(key, answers.get(key)?.value, rule),
+		);
 		if (giver && !isConfirmed) givers.set(field, giver);
 		else givers.delete(field);
 	}

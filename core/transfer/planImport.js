@@ -95,7 +95,8 @@ export function planImport(read, diary) {
 
 /** The plan with only some of its new symptoms and triggers switched on. The others keep their history. */
 export function trackingOnly(plan, ids) {
-	const switched = (entity) => plan.additions[entity].map((each) => ({ ...each, active: ids.includes(each.id) }));
+	const switched = (entity) =>
+		plan.additions[entity].map((each) => ({ ...each, active: ids.includes(each.id) }));
 	const definitions = { symptomDefs: switched('symptomDefs'), triggerDefs: switched('triggerDefs') };
 	return { ...plan, additions: { ...plan.additions, ...definitions } };
 }

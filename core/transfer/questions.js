@@ -4,8 +4,40 @@ import { USUAL_DETAILS } from './columns/kinds.js';
 
 /** What she can say that a column or a tag is. */
 export const CHOOSABLE = {
-	columns: ['symptom', 'count', 'trigger', 'dose', 'mood', 'sleepQuality', 'sleepLength', 'sleepStart', 'sleepEnd', 'timesWoken', 'bleeding', 'spotting', 'periodStart', 'periodEnd', 'periodLength', 'date', 'list', 'severity', 'note', 'nothing'],
-	tags: ['symptom', 'trigger', 'dose', 'feeling', 'mood', 'sleepQuality', 'bleeding', 'spotting', 'note', 'nothing'],
+	columns: [
+		'symptom',
+		'count',
+		'trigger',
+		'dose',
+		'mood',
+		'sleepQuality',
+		'sleepLength',
+		'sleepStart',
+		'sleepEnd',
+		'timesWoken',
+		'bleeding',
+		'spotting',
+		'periodStart',
+		'periodEnd',
+		'periodLength',
+		'date',
+		'list',
+		'severity',
+		'note',
+		'nothing',
+	],
+	tags: [
+		'symptom',
+		'trigger',
+		'dose',
+		'feeling',
+		'mood',
+		'sleepQuality',
+		'bleeding',
+		'spotting',
+		'note',
+		'nothing',
+	],
 };
 
 const TAG_DETAILS = { feeling: { tag: 'anxious' }, mood: { rating: 3 }, sleepQuality: { rating: 3 } };
@@ -18,7 +50,9 @@ const likelyScale = ({ isUnclear, likely }) =>
 
 /** The other unclear symptoms that seem to be on the same scale as a column, so that one answer does for them all. */
 export const columnsAlike = (column, columns) =>
-	columns.filter((other) => other !== column && likelyScale(column) && likelyScale(other) === likelyScale(column));
+	columns.filter(
+		(other) => other !== column && likelyScale(column) && likelyScale(other) === likelyScale(column),
+	);
 
 /**
  * What to ask her before the preview, as `{ about: 'columns', item }` or `{ about: 'moods' }`, or null.

@@ -10,7 +10,8 @@ import { readParts } from './readParts.js';
 import { finish, mapListsInSteps, stretch } from './steps.js';
 
 /** Only what the file says gets a time, so that an upload adds to a day and leaves its other answers alone. */
-const timesOf = (record) => Object.fromEntries([THE_REST, ...keysSayingNo(record)].map((key) => [key, IMPORTED_AT]));
+const timesOf = (record) =>
+	Object.fromEntries([THE_REST, ...keysSayingNo(record)].map((key) => [key, IMPORTED_AT]));
 
 /**
  * `readDiaryFile` as a job, for the parts that `openFile` gives. It returns the `file`, and the `choices` that she
@@ -26,7 +27,8 @@ export function* readInSteps(parts, options = {}) {
 		const { record, reason } = parseRecord(entity, { updatedAt: IMPORTED_AT, ...times, ...input });
 		const isFuture = options.today && record?.date > options.today;
 		if (record && !isFuture) return record;
-		const where = [input?.date, input?.name].find((label) => typeof label === 'string') ?? `Entry ${index + 1}`;
+		const where =
+			[input?.date, input?.name].find((label) => typeof label === 'string') ?? `Entry ${index + 1}`;
 		found.skipped.push({ where, reason: reason ?? 'This day has not come yet.' });
 		return null;
 	}

@@ -58,7 +58,9 @@ function* readTable({ reader, header, rows }, draft, dateOrder) {
 			draft.skip(`Column “${headings[index]}”`, NOT_READ);
 	});
 	const cellOf = (cells, key) => cells[keys.indexOf(key)] ?? '';
-	const dateTexts = rows.map(({ cells }) => reader.dateText?.((key) => cellOf(cells, key)) ?? cells[dateColumn] ?? '');
+	const dateTexts = rows.map(
+		({ cells }) => reader.dateText?.((key) => cellOf(cells, key)) ?? cells[dateColumn] ?? '',
+	);
 	const dates = yield* stretch(0, 0.2, readDates(dateTexts, dateOrder));
 	const dated = datedRows(rows, { headings, dates, dateTexts }, draft);
 	return yield* stretch(0.2, 1, reader.read(dated, draft, { keys, cellOf }));
@@ -82,7 +84,11 @@ export function* readParts(parts, draft, dateOrder) {
 			sources.push('appleHealth');
 			return yield* readAppleHealth(health, draft);
 		}
-		const { backup, reader, json, ...table } = yield* parse(text, opened.length > 1 ? name : undefined, draft);
+		const { backup, reader, json, ...table } = yield* parse(
+			text,
+			opened.length > 1 ? name : undefined,
+			draft,
+		);
 		if (backup) return readBackup(backup);
 		if (json) yield* reader.read(json, draft);
 		else addTable(tables, { reader, ...table });
@@ -91,9 +97,15 @@ export function* readParts(parts, draft, dateOrder) {
 
 	for (const [index, part] of opened.entries()) {
 		try {
-			const restored = yield* stretch((0.4 * index) / opened.length, (0.4 * (index + 1)) / opened.length, take(part));
+			const restored = yield* stretch(
+				(0.4 * index) / opened.length,
+				(0.4 * (index + 1)) / opened.length,
+				take(part),
+			);
 			if (!restored) continue;
-			const others = parts.filter((other) => other !== part).map(({ name }) => ({ where: name, reason: NOT_READ }));
+			const others = parts
+				.filter((other) => other !== part)
+				.map(({ name }) => ({ where: name, reason: NOT_READ }));
 			return { ...restored, skipped: [...restored.skipped, ...others] };
 		} catch (error) {
 			if (!(error instanceof ImportError) || error.code.startsWith('too_')) throw error;

@@ -1,7 +1,13 @@
 import { ImportError } from './ImportError.js';
 
 /** A ten-year backup is about 15 MB, and ten years of Bearable about 200,000 rows. */
-export const FILE_LIMITS = { megabytes: 50, rows: 500_000, columns: 300, healthGigabytes: 10, filesInZip: 50_000 };
+export const FILE_LIMITS = {
+	megabytes: 50,
+	rows: 500_000,
+	columns: 300,
+	healthGigabytes: 10,
+	filesInZip: 50_000,
+};
 
 // The headings of Evenkeel's own spreadsheets that hold no check-ins.
 const OTHER_SHEETS =
@@ -16,12 +22,15 @@ const REFUSALS = {
 	health_too_large: `This export unpacks to over ${FILE_LIMITS.healthGigabytes} GB, which is more than Evenkeel can read.`,
 	too_many_files: `This zip holds over ${FILE_LIMITS.filesInZip.toLocaleString('en')} files. Unzip it, and choose the one with your history.`,
 	zip: 'This is a zip file, which cannot be read as text. Unzip it, then choose the CSV or JSON file inside.',
-	wrong_password: 'That password does not open this file. Check it against the one that you were sent, capitals included.',
-	password_or_damage: 'Either that password is wrong, or the file is damaged. Check the password, or download the file again.',
+	wrong_password:
+		'That password does not open this file. Check it against the one that you were sent, capitals included.',
+	password_or_damage:
+		'Either that password is wrong, or the file is damaged. Check the password, or download the file again.',
 	damaged_archive: 'This file is damaged or cut short. Download or save it again, and choose the new copy.',
 	unusual_zip: 'This zip is packed in a way that Evenkeel cannot open. Unzip it, and choose the file inside.',
 	nothing_in_zip: 'This zip holds no spreadsheet, backup or export that Evenkeel can read.',
-	damaged_health: 'This Apple Health export is damaged or cut short. Export it again, and choose the new file.',
+	damaged_health:
+		'This Apple Health export is damaged or cut short. Export it again, and choose the new file.',
 	workbook:
 		'Evenkeel cannot open this kind of workbook. In your spreadsheet app, save it as CSV UTF-8, or as .xlsx with no password.',
 	not_text:
@@ -32,7 +41,8 @@ const REFUSALS = {
 		'This Evenkeel spreadsheet is only for reading. To bring these entries back, choose your backup (JSON).',
 	no_dates:
 		'Evenkeel found no date column in this file. A spreadsheet needs a row of headings, with one called Date and at least one more.',
-	no_years: 'The dates in this file have no year. Add it in your spreadsheet app, or choose the full export from your account.',
+	no_years:
+		'The dates in this file have no year. Add it in your spreadsheet app, or choose the full export from your account.',
 	unknown:
 		'Evenkeel does not recognise this file. Choose an Evenkeel backup, a spreadsheet, or an export from Apple Health, Clue, Flo, drip, Bearable, Daylio, Fitbit, Oura or Garmin.',
 };

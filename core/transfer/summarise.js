@@ -20,16 +20,33 @@ export function groupSkipped(skipped) {
 }
 
 function factsOf({ checkIn = {}, episodes, doses }, { nameOf, flags }) {
-	const { sleepQuality, sleepHours, timesWoken, mood, moodTags = [], symptoms = [], tracked = [], period } = checkIn;
+	const {
+		sleepQuality,
+		sleepHours,
+		timesWoken,
+		mood,
+		moodTags = [],
+		symptoms = [],
+		tracked = [],
+		period,
+	} = checkIn;
 	const fact = (subject, title, ...parts) => ({ subject, title, value: parts.filter(Boolean).join(', ') });
 	const countOf = (type) => episodes.filter((episode) => episode.type === type).length;
 	const hours = typeof sleepHours === 'number' && counted(sleepHours, 'hour');
 	return [
-		fact('sleep', 'Sleep', SLEEP_QUALITIES[sleepQuality], hours, timesWoken > 0 && `woke ${counted(timesWoken, 'time')}`),
+		fact(
+			'sleep',
+			'Sleep',
+			SLEEP_QUALITIES[sleepQuality],
+			hours,
+			timesWoken > 0 && `woke ${counted(timesWoken, 'time')}`,
+		),
 		fact('mood', 'Mood', ...new Set([MOODS[mood], ...moodTags.map((tag) => MOOD_TAGS[tag])])),
 		...symptoms.map(({ symptomId, severity }) => fact(symptomId, nameOf(symptomId), SEVERITIES[severity])),
 		fact('symptoms', 'Symptoms', tracked.length > 0 && symptoms.length + episodes.length === 0 && 'None'),
-		...Object.entries(EPISODE_TYPES).map(([type, name]) => fact(type, name, countOf(type) && counted(countOf(type), 'time'))),
+		...Object.entries(EPISODE_TYPES).map(([type, name]) =>
+			fact(type, name, countOf(type) && counted(countOf(type), 'time')),
+		),
 		fact('period', 'Bleeding', period ? (FLOWS[checkIn.flow] ?? 'Yes') : period === false && 'None'),
 		...flags.map(({ id, name }) => fact(id, name, flagOn(checkIn, id) && 'Yes')),
 		...doses.map(({ treatmentId, status }) => fact('treatment', nameOf(treatmentId), DOSE_STATUSES[status])),
@@ -46,13 +63,21 @@ export function sampleDays({ additions, herSymptomIds }, diary) {
 	};
 	const added = ['checkIns', 'episodes', 'doses'].flatMap((entity) => additions[entity]);
 	const dates = [...new Set(added.map(({ date }) => date))].sort();
-	const spread = Array.from({ length: DAYS_SHOWN }, (_, step) => dates[Math.round((step * (dates.length - 1)) / (DAYS_SHOWN - 1))]);
+	const spread = Array.from(
+		{ length: DAYS_SHOWN },
+		(_, step) => dates[Math.round((step * (dates.length - 1)) / (DAYS_SHOWN - 1))],
+	);
 
 	return [...new Set(spread)].filter(Boolean).map((date) => {
 		const isThatDay = (record) => record.date === date;
 		const [hers, found] = [diary, additions].map(({ checkIns }) => checkIns.find(isThatDay));
-		const checkIn = hers && found ? { ...hers, ...missingCheckInFields(found, hers, herSymptomIds) } : (hers ?? found);
-		const day = { checkIn, episodes: both('episodes').filter(isThatDay), doses: both('doses').filter(isThatDay) };
+		const checkIn =
+			hers && found ? { ...hers, ...missingCheckInFields(found, hers, herSymptomIds) } : (hers ?? found);
+		const day = {
+			checkIn,
+			episodes: both('episodes').filter(isThatDay),
+			doses: both('doses').filter(isThatDay),
+		};
 		return { date, facts: factsOf(day, naming), note: checkIn?.note };
 	});
 }

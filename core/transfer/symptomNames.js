@@ -30,5 +30,8 @@ const PLACE =
 export function isSymptomName(name, symptomDefs) {
 	if (usualSymptomName(name) || symptomDefs.some((own) => foldName(own.name) === foldName(name))) return true;
 	const words = wordsOfCode(name).split(' ');
-	return words.some((word) => COMPLAINT.test(word)) && words.every((word) => COMPLAINT.test(word) || PLACE.test(word));
+	return (
+		words.some((word) => COMPLAINT.test(word)) &&
+		words.every((word) => COMPLAINT.test(word) || PLACE.test(word))
+	);
 }

@@ -43,8 +43,14 @@ export function useImport() {
 
 	const read = (file, options) =>
 		previewImport(diary, file.parts, file.answers, options).then(
-			(preview) => ({ name: 'previewing', file, preview, question: nextQuestion(preview, file.answers, file.askedCount) }),
-			(error) => (error.code === 'ambiguous_dates' ? { name: 'asking', file, ...error.details } : Promise.reject(error)),
+			(preview) => ({
+				name: 'previewing',
+				file,
+				preview,
+				question: nextQuestion(preview, file.answers, file.askedCount),
+			}),
+			(error) =>
+				error.code === 'ambiguous_dates' ? { name: 'asking', file, ...error.details } : Promise.reject(error),
 		);
 
 	async function open(picked, signal) {
@@ -83,7 +89,12 @@ export function useImport() {
 	/** `trackedIds` are the file's new symptoms and triggers that she wants in her check-in. */
 	function save(trackedIds) {
 		begin('saving');
-		return saveImport(diary, trackingOnly(stage.preview.plan, trackedIds), between(0, 100), stage.file.name).then(
+		return saveImport(
+			diary,
+			trackingOnly(stage.preview.plan, trackedIds),
+			between(0, 100),
+			stage.file.name,
+		).then(
 			(saved) => setStage({ name: 'done', ...saved }),
 			(error) => setStage({ ...stage, error }),
 		);

@@ -31,7 +31,9 @@ export async function saveImport(diary, plan, onProgress, fileName = 'A file') {
 	// Checked again at the write, because a sync may have brought answers since the preview.
 	const addTo = (entity) => (stored, found) => {
 		if (!stored || stored.deleted) return found;
-		return entity === 'checkIns' ? { ...stored, ...missingCheckInFields(found, stored, herSymptomIds) } : null;
+		return entity === 'checkIns'
+			? { ...stored, ...missingCheckInFields(found, stored, herSymptomIds) }
+			: null;
 	};
 	const total = entities.reduce((count, entity) => count + additions[entity].length, 0);
 	const written = {};
@@ -42,7 +44,12 @@ export async function saveImport(diary, plan, onProgress, fileName = 'A file') {
 		written[entity] = await editInBatches(diary, entity, additions[entity], addTo(entity), options);
 	}
 
-	await diary.edit('symptomDefs', switchedOff, (stored) => ({ ...stored, active: false }), marked('symptomDefs'));
+	await diary.edit(
+		'symptomDefs',
+		switchedOff,
+		(stored) => ({ ...stored, active: false }),
+		marked('symptomDefs'),
+	);
 	if (profile) {
 		const [user] = await diary.read('user');
 		const fill = (stored) => ({ ...stored, ...missingProfileFields(profile, stored) });

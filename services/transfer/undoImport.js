@@ -39,8 +39,13 @@ export async function undoImport(diary, { id }, onProgress) {
 	};
 	const total = Object.values(targets).reduce((count, { length }) => count + length, 0);
 	let done = total;
-	const options = { at: 0, marks: marksOfUndo(id), onBatch: (size) => onProgress((done += size) / total / 2) };
+	const options = {
+		at: 0,
+		marks: marksOfUndo(id),
+		onBatch: (size) => onProgress((done += size) / total / 2),
+	};
 	// Days go before the symptoms and treatments that they name.
-	for (const entity of entities.reverse()) await editInBatches(diary, entity, targets[entity], undo(entity), options);
+	for (const entity of entities.reverse())
+		await editInBatches(diary, entity, targets[entity], undo(entity), options);
 	await diary.update('imports', { id }, { undoneAt: new Date(diary.progress.trueTime()).toISOString() });
 }

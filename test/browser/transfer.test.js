@@ -85,7 +85,10 @@ test('she answers for unclear columns, corrects another, and later undoes the im
 	await inspect(page, 'import-done');
 	await eventually(async () => {
 		const { checkIns } = await exported(her);
-		assert.deepEqual(checkIns.map(({ sleepQuality }) => sleepQuality), [3, 4, 4, 1, 2]);
+		assert.deepEqual(
+			checkIns.map(({ sleepQuality }) => sleepQuality),
+			[3, 4, 4, 1, 2],
+		);
 	});
 
 	await tap(page, 'Import another file');
@@ -123,7 +126,10 @@ test('Daylio’s own moods are placed, and Clue’s locked zip adds to the same 
 	await tap(page, 'Add to my diary');
 	await eventually(async () => {
 		const { checkIns } = await exported(her);
-		assert.deepEqual(checkIns.map(({ mood, flow }) => `${mood} ${flow}`), ['5 heavy', '1 medium']);
+		assert.deepEqual(
+			checkIns.map(({ mood, flow }) => `${mood} ${flow}`),
+			['5 heavy', '1 medium'],
+		);
 	});
 
 	await tap(page, 'Import another file');
@@ -146,7 +152,11 @@ test('a long read can be cancelled, and the next file is then read', async () =>
 	await sees(page, 'Reading your file');
 	await tap(page, 'Cancel');
 	await page.evaluate(() => window.releaseDisk());
-	await choose(page, 'export.zip', await aZip({ 'apple_health_export/export.xml': sample('apple-health.xml') }));
+	await choose(
+		page,
+		'export.zip',
+		await aZip({ 'apple_health_export/export.xml': sample('apple-health.xml') }),
+	);
 	await sees(page, 'Apple Health · export.zip');
 	await inspect(page, 'import-health');
 });
@@ -179,7 +189,12 @@ test('a backup restores into a new account, without its credits', async () => {
 test('a damaged workbook is refused, and a whole one with unclear dates gets a question', async () => {
 	const { page } = await app.openDiary({}, MORNING);
 	await openFromSettings(page, 'Import or restore');
-	const workbook = await aWorkbook({ Diary: [['Date', 'Mood', 'Cramps'], ['03/04/2026', 4, 'x']] });
+	const workbook = await aWorkbook({
+		Diary: [
+			['Date', 'Mood', 'Cramps'],
+			['03/04/2026', 4, 'x'],
+		],
+	});
 	await choose(page, 'diary.xlsx', workbook.slice(0, 300));
 	await sees(page, 'damaged or cut short');
 	await inspect(page, 'import-refused');

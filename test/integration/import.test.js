@@ -60,22 +60,35 @@ test('two apps add up, and either can be undone from another phone and imported 
 	const phones = await startTwoPhones(server);
 	const daylio = await importOn(phones[0], misread('two-apps-1-daylio.csv'));
 	const clue = await importOn(phones[0], misread('two-apps-2-clue.json'));
-	const both = [{ mood: 4, flow: 'heavy' }, { mood: 3, flow: 'medium' }];
+	const both = [
+		{ mood: 4, flow: 'heavy' },
+		{ mood: 3, flow: 'medium' },
+	];
 	await assertDays(phones, both);
 
 	await undoOn(phones[1], clue);
-	await assertDays(phones, [4, 3].map((mood) => ({ mood, period: null, flow: null })));
+	await assertDays(
+		phones,
+		[4, 3].map((mood) => ({ mood, period: null, flow: null })),
+	);
 	const again = await importOn(phones[0], misread('two-apps-2-clue.json'));
 	await assertDays(phones, both);
 	await undoOn(phones[1], daylio);
-	await assertDays(phones, both.map((day) => ({ ...day, mood: null })));
+	await assertDays(
+		phones,
+		both.map((day) => ({ ...day, mood: null })),
+	);
 	await undoOn(phones[1], again);
 	await assertDays(phones, []);
 });
 
 test('a watch’s hours block nothing, on the phone or over POST /sync', async () => {
 	const texts = ['watch-seconds.csv', 'diary-after-watch.csv'].map(misread);
-	const expected = [[7, 'heavy', 3], [6.5, 'medium', 2], [8, 'light', 1]].map(([sleepHours, flow, severity]) => ({
+	const expected = [
+		[7, 'heavy', 3],
+		[6.5, 'medium', 2],
+		[8, 'light', 1],
+	].map(([sleepHours, flow, severity]) => ({
 		sleepHours,
 		flow,
 		symptoms: [{ symptomId: 'hot-flashes', severity }],
@@ -96,11 +109,17 @@ test('an import fills her blanks and defaults, changes no answer, and its undo p
 	const old = aCheckIn('2026-10-06', { period: true, tracked: [], updatedAt: '2026-10-06T08:00:00Z' });
 	await phones[0].client({ method: 'post', url: '/sync', data: { checkIns: [old] } });
 	const blank = { period: true, flow: null, sleepHours: null, alcohol: false, caffeine: false, symptoms: [] };
-	const before = [{ ...blank, mood: 5, tracked: ['headaches'] }, { ...blank, mood: 3, tracked: [] }];
+	const before = [
+		{ ...blank, mood: 5, tracked: ['headaches'] },
+		{ ...blank, mood: 3, tracked: [] },
+	];
 	await assertDays(phones, before);
 
 	const rows = [DAY, old.date].map((date) => `${date},1,7,heavy,yes,yes,2`);
-	const record = await importOn(phones[0], ['Date,Mood,Sleep hours,Flow,Alcohol,Caffeine,Headache', ...rows].join('\n'));
+	const record = await importOn(
+		phones[0],
+		['Date,Mood,Sleep hours,Flow,Alcohol,Caffeine,Headache', ...rows].join('\n'),
+	);
 	const filled = { ...blank, sleepHours: 7, flow: 'heavy' };
 	await assertDays(phones, [
 		{ ...filled, mood: 5, alcohol: true },
@@ -111,10 +130,16 @@ test('an import fills her blanks and defaults, changes no answer, and its undo p
 });
 
 test('bleeding that two imports both speak of goes with the last of them, in either order', async () => {
-	for (const order of [[0, 1], [1, 0]]) {
+	for (const order of [
+		[0, 1],
+		[1, 0],
+	]) {
 		const phones = await startTwoPhones(server);
 		await phones[0].diary.remove('checkIns', await phones[0].checkIn({}, DAY));
-		const records = [await importOn(phones[0], `Date,Period\n${DAY},yes`), await importOn(phones[0], `Date,Flow\n${DAY},heavy`)];
+		const records = [
+			await importOn(phones[0], `Date,Period\n${DAY},yes`),
+			await importOn(phones[0], `Date,Flow\n${DAY},heavy`),
+		];
 		await undoOn(phones[0], records[order[0]]);
 		await assertDays(phones, [{ period: true, flow: order[0] ? null : 'heavy' }]);
 		await undoOn(phones[1], records[order[1]]);
@@ -130,14 +155,19 @@ for (const when of ['before the undo', 'just before the undo arrives', 'after th
 		const [cramps, nausea] = ['Cramps', 'Nausea'].map((name) => aSymptom(name));
 		const treatments = ['gel', 'patch', 'unused'].map((id) => ({ ...GEL, id, name: id }));
 		const checkIns = [aCheckIn(DAY, { note: 'Imported' }), aCheckIn('2026-10-06')];
-		const record = await importOn(first, JSON.stringify({ checkIns, treatments, symptomDefs: [cramps, nausea] }));
+		const record = await importOn(
+			first,
+			JSON.stringify({ checkIns, treatments, symptomDefs: [cramps, nausea] }),
+		);
 		await syncInTurn(first, second);
 
 		const symptoms = [{ symptomId: cramps.id, severity: 2 }];
 		await second.checkIn({ mood: 5, symptoms }, DAY);
 		await second.diary.load('treatments');
 		await second.diary.update('treatments', { id: 'patch' }, { dose: '50' });
-		await second.diary.save('doses', [{ id: 'one', treatmentId: 'gel', date: DAY, time: '08:00', status: 'taken' }]);
+		await second.diary.save('doses', [
+			{ id: 'one', treatmentId: 'gel', date: DAY, time: '08:00', status: 'taken' },
+		]);
 		if (when === 'before the undo') await syncInTurn(second, first);
 		await undoOn(first, record);
 
@@ -146,7 +176,10 @@ for (const when of ['before the undo', 'just before the undo arrives', 'after th
 		for (const phone of phones) {
 			assert.deepEqual((await phone.valuesOf('treatments', 'name')).sort(), ['gel', 'patch']);
 			assert.deepEqual(await phone.valuesOf('symptomDefs', 'name'), ['Cramps']);
-			assert.deepEqual([await phone.valuesOf('doses', 'id'), await phone.valuesOf('savedNotes', 'text')], [['one'], []]);
+			assert.deepEqual(
+				[await phone.valuesOf('doses', 'id'), await phone.valuesOf('savedNotes', 'text')],
+				[['one'], []],
+			);
 		}
 	});
 }
@@ -157,13 +190,33 @@ test('a restore brings her reminder, switched-off symptoms and unknown settings,
 	await phone.diary.updateProfile({ stage: 'menopause', medicalContext: ['pcos'] });
 	await phone.diary.save('symptomDefs', [aSymptom('Brain fog')]);
 	await other.diary.updateProfile({ birthYear: 1975 });
-	const user = { stage: 'perimenopause', reminderTime: '20:00', birthYear: 1970, medicalContext: ['bloodClots'], laterSetting: 3, healthLinkOn: true, updatedAt: '2026-10-01T00:00:00Z' };
-	const record = await importOn(phone, JSON.stringify({ user, checkIns: [], symptomDefs: [aSymptom('Brain fog', { active: false })] }));
+	const user = {
+		stage: 'perimenopause',
+		reminderTime: '20:00',
+		birthYear: 1970,
+		medicalContext: ['bloodClots'],
+		laterSetting: 3,
+		healthLinkOn: true,
+		updatedAt: '2026-10-01T00:00:00Z',
+	};
+	const record = await importOn(
+		phone,
+		JSON.stringify({ user, checkIns: [], symptomDefs: [aSymptom('Brain fog', { active: false })] }),
+	);
 
 	async function settings() {
 		await syncInTurn(phone, other, phone);
-		const [{ stage, reminderTime, birthYear, medicalContext, laterSetting, healthLinkOn }] = await phone.diary.read('user');
-		return [stage, reminderTime, birthYear, medicalContext, laterSetting, healthLinkOn, ...(await phone.valuesOf('symptomDefs', 'active'))];
+		const [{ stage, reminderTime, birthYear, medicalContext, laterSetting, healthLinkOn }] =
+			await phone.diary.read('user');
+		return [
+			stage,
+			reminderTime,
+			birthYear,
+			medicalContext,
+			laterSetting,
+			healthLinkOn,
+			...(await phone.valuesOf('symptomDefs', 'active')),
+		];
 	}
 	assert.deepEqual(await settings(), ['menopause', '20:00', 1975, ['pcos', 'bloodClots'], 3, false, false]);
 	await undoOn(other, record);

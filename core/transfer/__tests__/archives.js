@@ -27,7 +27,10 @@ export function aWorkbook(sheets) {
 		'xl/_rels/workbook.xml.rels': `<Relationships>${each((name, index) => `<Relationship Id="r${index}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${index}.xml"/>`)}</Relationships>`,
 		'xl/styles.xml': '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
 		...Object.fromEntries(
-			Object.values(sheets).map((rows, index) => [`xl/worksheets/sheet${index}.xml`, `<worksheet><sheetData>${rows.map(rowOf).join('')}</sheetData></worksheet>`]),
+			Object.values(sheets).map((rows, index) => [
+				`xl/worksheets/sheet${index}.xml`,
+				`<worksheet><sheetData>${rows.map(rowOf).join('')}</sheetData></worksheet>`,
+			]),
 		),
 	});
 }

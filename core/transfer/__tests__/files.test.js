@@ -23,10 +23,19 @@ const asDuration = (hours) => new Date(Date.UTC(1899, 11, 30) + hours * 3_600_00
 const WORKBOOKS = {
 	'real dates and numbers': { Diary: [HEADINGS, ...TYPED] },
 	'dates as text': { Diary: [HEADINGS, ...ROWS] },
-	'a title, a margin and empty rows': { Diary: [['My diary'], [], HEADINGS, [], ...TYPED].map((row) => [null, ...row]) },
+	'a title, a margin and empty rows': {
+		Diary: [['My diary'], [], HEADINGS, [], ...TYPED].map((row) => [null, ...row]),
+	},
 	'tick boxes': { Diary: [HEADINGS, ...changing((cell) => ({ yes: true, no: false })[cell] ?? cell)] },
-	'hours as durations': { Diary: [HEADINGS, ...changing((cell, column) => (column === 2 && cell ? asDuration(cell) : cell))] },
-	'a cover, and a sheet for each half': { Cover: [['Read me']], Empty: [], Early: [HEADINGS, ...TYPED.slice(0, 2)], Late: [HEADINGS, ...TYPED.slice(2)] },
+	'hours as durations': {
+		Diary: [HEADINGS, ...changing((cell, column) => (column === 2 && cell ? asDuration(cell) : cell))],
+	},
+	'a cover, and a sheet for each half': {
+		Cover: [['Read me']],
+		Empty: [],
+		Early: [HEADINGS, ...TYPED.slice(0, 2)],
+		Late: [HEADINGS, ...TYPED.slice(2)],
+	},
 };
 
 for (const [way, sheets] of Object.entries(WORKBOOKS)) {
@@ -36,18 +45,29 @@ for (const [way, sheets] of Object.entries(WORKBOOKS)) {
 }
 
 test('ten years in a workbook lose no row, and a stray cell far away is refused', async () => {
-	const rows = Array.from({ length: 3650 }, (_, day) => [new Date(Date.UTC(2016, 0, 1 + day)), `Café ${day * 7919}`]);
+	const rows = Array.from({ length: 3650 }, (_, day) => [
+		new Date(Date.UTC(2016, 0, 1 + day)),
+		`Café ${day * 7919}`,
+	]);
 	const { checkIns } = await read(aWorkbook({ Diary: [['Date', 'Note'], ...rows] }));
-	assert.deepEqual(checkIns.map(({ date, note }) => [new Date(date), note]), rows);
+	assert.deepEqual(
+		checkIns.map(({ date, note }) => [new Date(date), note]),
+		rows,
+	);
 	const stray = { 'xl/workbook.xml': '', 'xl/worksheets/sheet1.xml': '<c r="XFD20000"><v>1</v></c>' };
 	await assert.rejects(read(aZip(stray)), { code: 'too_wide' });
 });
 
 for (const [name, options] of Object.entries({ AES: {}, ZipCrypto: { zipCrypto: true } })) {
 	test(`a zip locked with ${name} asks again after a wrong password, and lists its other files`, async () => {
-		const zip = aZip({ 'clue/measurements.json': CLUE, 'clue/user.json': '{}' }, { password: 'Right', ...options });
+		const zip = aZip(
+			{ 'clue/measurements.json': CLUE, 'clue/user.json': '{}' },
+			{ password: 'Right', ...options },
+		);
 		const errors = [];
-		const file = await read(zip, { askPassword: async (error) => (errors.push(error) > 1 ? 'Right' : 'wrong') });
+		const file = await read(zip, {
+			askPassword: async (error) => (errors.push(error) > 1 ? 'Right' : 'wrong'),
+		});
 		assert.match(errors[1].message, /password/);
 		assert.deepEqual(file.checkIns, readDiaryFile(CLUE).checkIns);
 		assert.equal(file.skipped.at(-1).where, 'clue/user.json');
@@ -56,14 +76,21 @@ for (const [name, options] of Object.entries({ AES: {}, ZipCrypto: { zipCrypto: 
 
 test('a watch’s zip is read across its monthly files', async () => {
 	const night = (date) => JSON.stringify([{ dateOfSleep: date, minutesAsleep: 420 }]);
-	const files = { 'Fitbit/sleep-2026-09-01.json': night('2026-09-02'), 'Fitbit/sleep-2026-10-01.json': night('2026-10-02'), 'Fitbit/steps.csv': CLEAN };
+	const files = {
+		'Fitbit/sleep-2026-09-01.json': night('2026-09-02'),
+		'Fitbit/sleep-2026-10-01.json': night('2026-10-02'),
+		'Fitbit/steps.csv': CLEAN,
+	};
 	const { source, checkIns } = await read(aZip(files));
 	assert.deepEqual([source, checkIns.map(({ sleepHours }) => sleepHours)], ['fitbit', [7, 7]]);
 });
 
 test('a damaged zip or workbook is refused, or else reads as before', async () => {
 	for (const whole of [await aZip({ 'diary.csv': CLEAN }), await aWorkbook(WORKBOOKS['dates as text'])]) {
-		await assert.rejects(read(whole.slice(0, -40)), { code: 'damaged_archive', message: /damaged or cut short/ });
+		await assert.rejects(read(whole.slice(0, -40)), {
+			code: 'damaged_archive',
+			message: /damaged or cut short/,
+		});
 		for (let place = 4; place < whole.length; place += 23) {
 			await read(whole.with(place, whole[place] ^ 0x54)).then(
 				({ checkIns }) => assert.deepEqual(checkIns, readDiaryFile(CLEAN).checkIns),
@@ -101,11 +128,17 @@ test('Apple Health: sleep counts once, flow and symptoms keep her own dates, and
 		'2026-11-05': { period: false, 'Hot flashes': 3, 'Night sweats': 1, Headaches: 0 },
 		'2026-11-15': { period: true, flow: 'spotting' },
 	});
-	assert.deepEqual(skippedIn(HEALTH).map((line) => line.split(':')[0]), ['Step count, 1 record', 'Workout, 1 record']);
+	assert.deepEqual(
+		skippedIn(HEALTH).map((line) => line.split(':')[0]),
+		['Step count, 1 record', 'Workout, 1 record'],
+	);
 });
 
 test('Apple Health reads the same zipped, and in pieces of any size, and is refused when cut short', async () => {
-	const zip = aZip({ 'apple_health_export/export_cda.xml': '<a/>', 'apple_health_export/exportación.xml': HEALTH });
+	const zip = aZip({
+		'apple_health_export/export_cda.xml': '<a/>',
+		'apple_health_export/exportación.xml': HEALTH,
+	});
 	assert.deepEqual((await read(zip)).checkIns, readDiaryFile(HEALTH).checkIns);
 	for (const size of [1, 7, 300]) {
 		const scan = startHealthScan();
@@ -116,7 +149,10 @@ test('Apple Health reads the same zipped, and in pieces of any size, and is refu
 });
 
 test('cancelling stops an export part way through its zip', async () => {
-	const long = HEALTH.replace(' <Workout', `${'<Record type="HKQuantityTypeIdentifierHeartRate"/>'.repeat(20_000)}$&`);
+	const long = HEALTH.replace(
+		' <Workout',
+		`${'<Record type="HKQuantityTypeIdentifierHeartRate"/>'.repeat(20_000)}$&`,
+	);
 	const shares = [];
 	const pace = async (share) => shares.push(share) && share > 0.2 && Promise.reject(new Error('Cancelled'));
 	await assert.rejects(read(aZip({ 'export.xml': long }, { level: 0 }), { pace }), /Cancelled/);

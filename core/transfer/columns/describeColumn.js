@@ -8,7 +8,8 @@ const TEXTS_TO_JUDGE_BY = 30;
 /** All that a guess goes by: a column's heading, how often each text is in it, and its numbers, lowest first. */
 export function describeColumn(rows, heading, index) {
 	const counts = new Map();
-	for (const { cells } of rows) if (cells[index]) counts.set(cells[index], (counts.get(cells[index]) ?? 0) + 1);
+	for (const { cells } of rows)
+		if (cells[index]) counts.set(cells[index], (counts.get(cells[index]) ?? 0) + 1);
 	const texts = [...counts.keys()].filter((text) => !isBlank(text));
 	const cellsAmong = (some) => some.reduce((total, text) => total + counts.get(text), 0);
 	const sample = texts.slice(0, TEXTS_TO_JUDGE_BY);
@@ -18,7 +19,10 @@ export function describeColumn(rows, heading, index) {
 		title: heading || `Column ${index + 1}`,
 		counts,
 		texts,
-		numbers: texts.map(numberIn).filter((number) => number !== undefined).sort((a, b) => a - b),
+		numbers: texts
+			.map(numberIn)
+			.filter((number) => number !== undefined)
+			.sort((a, b) => a - b),
 		mostly: (test) => sample.length > 0 && cellsAmong(sample.filter(test)) * 2 >= cellsAmong(sample),
 		goesAbove: (highest, slips = 1) =>
 			cellsAmong(texts.filter((text) => numberIn(text.replace(/ ?(?:%|\/ ?\d+)$/, '')) > highest)) >

@@ -26,7 +26,8 @@ const UNKNOWN = 'Evenkeel could not tell what this column holds.';
 const COUNT_WORDS = /\b(?:count|episodes|number|num|no|of|how many|times|per day|total|daily)\b/g;
 const LEVEL_WORDS = /^(?:is|has|had|any) (?:an? )?| (?:level|score|rating|intensity|today)$/gi;
 const DOSE_WORDS = /\b(?:taken?|took|doses?)\b/gi;
-const MEDICINE = /\b(?:[hm][rh]t|taken?|took|doses?|meds?|medications?|medicines?|pills?|tablets?|patch|supplements?)\b/;
+const MEDICINE =
+	/\b(?:[hm][rh]t|taken?|took|doses?|meds?|medications?|medicines?|pills?|tablets?|patch|supplements?)\b/;
 const DURATION = /^(?:total )?duration\b/;
 const IN_BED = /\bin bed\b/;
 
@@ -55,7 +56,10 @@ function guessField(column, { hasList }) {
 	if (field !== 'severity') return sure('trigger', { name: triggerNameOf(field, []) });
 	const top = column.goesAbove(3) ? likelyTop(column) : undefined;
 	if (hasList) return guessStrength(column, { as: 'severity' }, top);
-	return unclear(`The file does not say what this is the ${words} of.`, { as: 'symptom', scale: [0, top ?? 3] });
+	return unclear(`The file does not say what this is the ${words} of.`, {
+		as: 'symptom',
+		scale: [0, top ?? 3],
+	});
 }
 
 /** "Period" and "Hours" mean other things too. Oura numbers each sleep under "period". */
@@ -64,7 +68,9 @@ function guessDoubleMeaning({ name, texts, numbers }, { isFromDevice, isAboutSle
 		return unclear('The file does not say what these are hours of.', { as: 'sleepLength', unit: 'hours' });
 	if (!/^periods?$/i.test(name) || numbers.length < texts.length) return undefined;
 	if (isFromDevice) return leftOut('This seems to number your sleeps.', { as: 'bleeding' });
-	return numbers.at(-1) > 1 ? unclear('The file does not say what these numbers mean.', { as: 'bleeding' }) : undefined;
+	return numbers.at(-1) > 1
+		? unclear('The file does not say what these numbers mean.', { as: 'bleeding' })
+		: undefined;
 }
 
 function guessHabit(column, { triggerDefs, treatments }) {
@@ -73,9 +79,13 @@ function guessHabit(column, { triggerDefs, treatments }) {
 	const isTicks = texts.every(isYesOrNo);
 	const isDoses = column.mostly((text) => KINDS.dose.valueIn(text) !== undefined);
 	if (isDoses && treatmentsNamed(medicine, treatments).length > 0) return sure('dose', { name: medicine });
-	if (isTicks && triggerNameOf(name, triggerDefs)) return sure('trigger', { name: triggerNameOf(name, triggerDefs) });
+	if (isTicks && triggerNameOf(name, triggerDefs))
+		return sure('trigger', { name: triggerNameOf(name, triggerDefs) });
 	if (isDoses && (MEDICINE.test(words) || medicineOf({ name }).ingredient))
-		return unclear('This looks like doses, of a treatment that is not on your list.', { as: 'dose', name: medicine });
+		return unclear('This looks like doses, of a treatment that is not on your list.', {
+			as: 'dose',
+			name: medicine,
+		});
 	return leftOut(UNKNOWN);
 }
 
@@ -84,7 +94,9 @@ function symptomOf(column, { symptomDefs }) {
 	if (column.field || column.isCount || column.markedAs || !column.name) return undefined;
 	const isRated = (text) => KINDS.symptom.valueIn(text, { scale: [0, 100] }) !== undefined;
 	if (!column.mostly((text) => isRated(text) || /^\d\W/.test(text))) return undefined;
-	const name = [column.name, column.name.replace(LEVEL_WORDS, '')].find((each) => isSymptomName(each, symptomDefs));
+	const name = [column.name, column.name.replace(LEVEL_WORDS, '')].find((each) =>
+		isSymptomName(each, symptomDefs),
+	);
 	const isInWords = column.texts.some((text) => /^severe$/i.test(text)) && column.texts.every(isRated);
 	return name ?? (isInWords && !triggerNameOf(column.name, []) ? column.name : undefined);
 }
@@ -107,15 +119,21 @@ export function guessColumns(columns, hers) {
 	const dates = guessDates(filled.filter(({ field, markedAs }) => !markedAs && (field || !isOwnSheet)));
 
 	const isAboutSleep = columns.some(({ words }) => /sleep|\bbed/.test(words));
-	const isFromDevice = isAboutSleep && columns.some(({ words }) => /\b(?:rem|deep|latency|efficiency|hrv)\b/.test(words));
-	const symptoms = new Map(filled.map((column) => [column, symptomOf(column, hers)]).filter(([, name]) => name));
-	const isOnAnotherScale = (column) => !column.scale && column.goesAbove(3) && episodeTypeOf(column) !== 'hot_flash';
+	const isFromDevice =
+		isAboutSleep && columns.some(({ words }) => /\b(?:rem|deep|latency|efficiency|hrv)\b/.test(words));
+	const symptoms = new Map(
+		filled.map((column) => [column, symptomOf(column, hers)]).filter(([, name]) => name),
+	);
+	const isOnAnotherScale = (column) =>
+		!column.scale && column.goesAbove(3) && episodeTypeOf(column) !== 'hot_flash';
 	const tops = [...symptoms.keys()].filter(isOnAnotherScale).map(likelyTop);
 
 	function guessSymptom(column) {
 		const name = symptoms.get(column);
 		// Two columns such as "Tired" and "Fatigue" are two things to her, so they are not merged.
-		const twins = [...symptoms.values()].filter((other) => usualSymptomName(other) === (usualSymptomName(name) ?? null));
+		const twins = [...symptoms.values()].filter(
+			(other) => usualSymptomName(other) === (usualSymptomName(name) ?? null),
+		);
 		const reading = { as: 'symptom', name: capitalised(name), isExact: twins.length > 1 };
 		const count = { as: 'count', type: 'hot_flash' };
 		const isFlashes = episodeTypeOf(column) === 'hot_flash' && !column.scale;
@@ -134,7 +152,11 @@ export function guessColumns(columns, hers) {
 		if (symptoms.has(column)) return guessSymptom(column);
 		if (column.isCount && episodeTypeOf(column)) return sure('count', { type: episodeTypeOf(column) });
 		if (column.isCount) return leftOut('Evenkeel counts only hot flashes, waves of anxiety and times woken.');
-		return guessDoubleMeaning(column, { isFromDevice, isAboutSleep }) ?? guessSleep(column) ?? (column.field ? guessField(column, { hasList: hasField('symptomList') }) : guessHabit(column, hers));
+		return (
+			guessDoubleMeaning(column, { isFromDevice, isAboutSleep }) ??
+			guessSleep(column) ??
+			(column.field ? guessField(column, { hasList: hasField('symptomList') }) : guessHabit(column, hers))
+		);
 	}
 
 	const guesses = columns.map(guess);

@@ -16,9 +16,14 @@ const hasClocks = (column) => Boolean(column?.mostly((text) => clockIn(text) !==
 
 function guessSleepEnds(columns) {
 	const isTime = (column) => hasClocks(column) && !/cycle|nap/.test(column.words);
-	const start = columns.find((column) => (START.test(column.words) || TO_BED.test(column.words)) && isTime(column));
-	const end = columns.find((column) => (END.test(column.words) || WAKING.test(column.words)) && isTime(column));
-	if (!start || !end || !columns.some(({ words }) => SLEEP.test(words)) || PERIOD.test(start.words)) return [];
+	const start = columns.find(
+		(column) => (START.test(column.words) || TO_BED.test(column.words)) && isTime(column),
+	);
+	const end = columns.find(
+		(column) => (END.test(column.words) || WAKING.test(column.words)) && isTime(column),
+	);
+	if (!start || !end || !columns.some(({ words }) => SLEEP.test(words)) || PERIOD.test(start.words))
+		return [];
 	return [
 		[start, sure('sleepStart')],
 		[end, sure('sleepEnd')],
@@ -27,16 +32,30 @@ function guessSleepEnds(columns) {
 
 function guessPeriodEnds(columns) {
 	const dated = columns.filter(({ mostly }) => mostly(looksLikeDate));
-	const starts = dated.filter(({ words }) => !END.test(words) && !/next|predict|expect|last|previous/.test(words));
-	const start = starts.find(({ words }) => PERIOD.test(words)) ?? starts.find(({ words }) => START.test(words));
+	const starts = dated.filter(
+		({ words }) => !END.test(words) && !/next|predict|expect|last|previous/.test(words),
+	);
+	const start =
+		starts.find(({ words }) => PERIOD.test(words)) ?? starts.find(({ words }) => START.test(words));
 	if (!start) return [];
 
 	// A cycle ends weeks after its period does.
 	const end = dated.find(({ words }) => END.test(words) && !/cycle|fertil/.test(words));
-	const length = columns.find(({ words, mostly }) => LENGTH.test(words) && mostly((text) => numberIn(text) <= 14));
-	const isBareList = end && !hasClocks(start) && columns.every((column) => [start, end, length].includes(column) || ['note', 'calendar'].includes(column.field) || !column.name);
+	const length = columns.find(
+		({ words, mostly }) => LENGTH.test(words) && mostly((text) => numberIn(text) <= 14),
+	);
+	const isBareList =
+		end &&
+		!hasClocks(start) &&
+		columns.every(
+			(column) =>
+				[start, end, length].includes(column) || ['note', 'calendar'].includes(column.field) || !column.name,
+		);
 	const isPeriods = isBareList || columns.some(({ words }) => PERIOD.test(words));
-	const guess = (as) => (isPeriods ? sure(as) : unclear('The file does not say what starts or ends on these dates.', { as }, { as: 'date' }));
+	const guess = (as) =>
+		isPeriods
+			? sure(as)
+			: unclear('The file does not say what starts or ends on these dates.', { as }, { as: 'date' });
 	return [
 		[start, guess('periodStart')],
 		...(end ? [[end, guess('periodEnd')]] : []),

@@ -11,10 +11,12 @@ const UNIT_WORDS = Object.entries({
 
 const SLEEP = /\b(?:a?sleep|slept)\b/;
 // Any other word makes it something else, such as deep sleep or a nap.
-const ABOUT_SLEEP = /^(?:a?sleep|slept|total|time|duration|length|amount|of|in|last|night|how|long|well|i|quality|rating|score|hh|mm)$/;
+const ABOUT_SLEEP =
+	/^(?:a?sleep|slept|total|time|duration|length|amount|of|in|last|night|how|long|well|i|quality|rating|score|hh|mm)$/;
 
 // The s of "last night's sleep" is no unit.
-const unitNamed = (words) => UNIT_WORDS.find(([, pattern]) => pattern.test(words.replace('night s ', '')))?.[0];
+const unitNamed = (words) =>
+	UNIT_WORDS.find(([, pattern]) => pattern.test(words.replace('night s ', '')))?.[0];
 
 /** The unit in a heading, or else the one in which most values are a night's sleep. */
 function unitOf({ words, mostly }) {
@@ -59,9 +61,11 @@ function guessPlainSleep(column) {
 /** Undefined for a column that is not about the night's sleep as a whole. */
 export function guessSleep(column) {
 	const { words, field, scale } = column;
-	const isAboutSleep = SLEEP.test(words) && words.split(' ').every((word) => ABOUT_SLEEP.test(word) || unitNamed(word));
+	const isAboutSleep =
+		SLEEP.test(words) && words.split(' ').every((word) => ABOUT_SLEEP.test(word) || unitNamed(word));
 	if (!isAboutSleep && field !== 'sleepHours' && field !== 'sleepQuality') return undefined;
-	if (field === 'sleepQuality' || /quality|rating|score|well/.test(words)) return guessRating('sleepQuality', column);
+	if (field === 'sleepQuality' || /quality|rating|score|well/.test(words))
+		return guessRating('sleepQuality', column);
 	// "Sleep time" can also be when she went to bed.
 	if (column.mostly((text) => /^(?:2[0-3]|0?0):\d\d|[ap]\.?m\.?$/i.test(text))) return undefined;
 	if (field === 'sleepHours' || /time|duration|length/.test(words) || unitNamed(words))

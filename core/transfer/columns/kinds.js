@@ -6,7 +6,16 @@ import { LIMITS } from '../../limits.js';
 import { counted } from '../../words.js';
 import { spellings } from '../plainWords.js';
 import { listedIn, recordTag } from '../readers/tags.js';
-import { flagIn, flowIn, lengthIn, numberIn, scaledRatingIn, scaledSeverityIn, severityIn, tickIn } from '../sheets/cells.js';
+import {
+	flagIn,
+	flowIn,
+	lengthIn,
+	numberIn,
+	scaledRatingIn,
+	scaledSeverityIn,
+	severityIn,
+	tickIn,
+} from '../sheets/cells.js';
 
 const MOST_EPISODES = 60;
 

@@ -11,7 +11,8 @@ function createLabels(hers = {}) {
 		readingOf(label, guess) {
 			if (!bySpelling.has(label)) {
 				const key = keyOf(label);
-				if (!byKey.has(key)) byKey.set(key, { key, title: label, count: 0, reading: chosen.get(key) ?? guess?.() });
+				if (!byKey.has(key))
+					byKey.set(key, { key, title: label, count: 0, reading: chosen.get(key) ?? guess?.() });
 				bySpelling.set(label, byKey.get(key));
 			}
 			const entry = bySpelling.get(label);

@@ -23,11 +23,15 @@ export function tickedDoses(name, ticks, { treatments, skip, remark }) {
 	const hers = treatmentsNamed(name, treatments);
 	const added = hers.length === 0 ? [treatmentFor(name, [...ticks.keys()].sort())] : [];
 	if (added.length > 0)
-		remark(`${name} becomes a treatment from its first day in the file to its last. You can change those dates.`);
+		remark(
+			`${name} becomes a treatment from its first day in the file to its last. You can change those dates.`,
+		);
 
 	const doses = [...ticks].flatMap(([date, isTaken]) => {
 		const treatment =
-			added[0] ?? hers.find((each) => isTakenOn(each, date)) ?? hers.find(({ stopDate }) => stopDate === date);
+			added[0] ??
+			hers.find((each) => isTakenOn(each, date)) ??
+			hers.find(({ stopDate }) => stopDate === date);
 		if (!treatment) {
 			if (isTaken) skip(`${date}, ${name}`, 'This dose is outside the dates of your treatment.');
 			return [];

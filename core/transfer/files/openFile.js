@@ -46,9 +46,11 @@ async function unpackTexts(files, options) {
 	const parts = [];
 	for (const [index, { name }] of files.entries()) {
 		const file = fileOfBytes(name, contents[index]);
-		if (/\.xlsx$/i.test(name)) parts.push(...(await sheetsIn(await filesInZip(file, options.pace), options.pace)));
+		if (/\.xlsx$/i.test(name))
+			parts.push(...(await sheetsIn(await filesInZip(file, options.pace), options.pace)));
 		else parts.push({ name, text: await file.text() });
-		if (parts.reduce((sum, { text }) => sum + text.length, 0) > MOST_BYTES) throw refusal('unpacks_too_large');
+		if (parts.reduce((sum, { text }) => sum + text.length, 0) > MOST_BYTES)
+			throw refusal('unpacks_too_large');
 	}
 	return parts;
 }
@@ -56,7 +58,8 @@ async function unpackTexts(files, options) {
 async function openZip(file, { pace, askPassword }) {
 	const files = await filesInZip(file, pace);
 	if (isWorkbook(files)) return sheetsIn(files, pace);
-	if (files.some(({ name }) => /^(?:content\.xml|xl\/workbook\.bin)$|\.iwa$/.test(name))) throw refusal('workbook');
+	if (files.some(({ name }) => /^(?:content\.xml|xl\/workbook\.bin)$|\.iwa$/.test(name)))
+		throw refusal('workbook');
 
 	const health = files.find(({ name }) => HEALTH_FILE.test(name));
 	const candidates = READABLE.map((pattern) => files.filter(({ name }) => pattern.test(name)));
@@ -65,11 +68,14 @@ async function openZip(file, { pace, askPassword }) {
 	const opened = new Set(wanted);
 	const unopened = files.filter((each) => !opened.has(each)).map(({ name }) => ({ name }));
 
-	for (let lastError; ; ) {
+	for (let lastError; ;) {
 		const password = wanted.some(({ isLocked }) => isLocked) ? await askPassword(lastError) : undefined;
 		try {
 			const options = { pace, password };
-			return [...(health ? [await scanHealth(health, options)] : await unpackTexts(wanted, options)), ...unopened];
+			return [
+				...(health ? [await scanHealth(health, options)] : await unpackTexts(wanted, options)),
+				...unopened,
+			];
 		} catch (error) {
 			if (!['wrong_password', 'password_or_damage'].includes(error.code)) throw error;
 			lastError = error;
@@ -96,7 +102,8 @@ export async function openFile(file, options) {
 		for (let offset = 0; offset < size; offset += PIECE_BYTES)
 			await onBytes(await bytes(offset, Math.min(PIECE_BYTES, size - offset)));
 	}
-	if (isAppleHealth(new TextDecoder().decode(opening))) return [await scanHealth({ name, size, stream }, options)];
+	if (isAppleHealth(new TextDecoder().decode(opening)))
+		return [await scanHealth({ name, size, stream }, options)];
 	if (size > MOST_BYTES) throw refusal('too_large');
 	return [{ name, text: await file.text().catch(() => Promise.reject(refusal('not_text'))) }];
 }

@@ -35,7 +35,8 @@ async function unpack(entry, password, onBytes) {
 		const { message } = error;
 		if (stoppedBy || error.isForHer) throw stoppedBy ?? error;
 		if (message === zip.ERR_INVALID_PASSWORD) throw refusal('wrong_password');
-		if ([zip.ERR_UNSUPPORTED_ENCRYPTION, zip.ERR_UNSUPPORTED_COMPRESSION].includes(message)) throw refusal('unusual_zip');
+		if ([zip.ERR_UNSUPPORTED_ENCRYPTION, zip.ERR_UNSUPPORTED_COMPRESSION].includes(message))
+			throw refusal('unusual_zip');
 		// The older encryption lets one wrong password in 256 through, which then looks like damage.
 		throw refusal(entry.encrypted && entry.zipCrypto ? 'password_or_damage' : 'damaged_archive');
 	}

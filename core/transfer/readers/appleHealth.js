@@ -16,7 +16,14 @@ const SYMPTOMS = new Set(
 );
 
 const NAMES = { AbdominalCramps: 'Cramps', RapidPoundingOrFlutteringHeartbeat: 'Palpitations' };
-const SEVERITIES = { NotPresent: 0, Mild: 1, Moderate: 2, Severe: 3, Present: undefined, Unspecified: undefined };
+const SEVERITIES = {
+	NotPresent: 0,
+	Mild: 1,
+	Moderate: 2,
+	Severe: 3,
+	Present: undefined,
+	Unspecified: undefined,
+};
 const BLEEDING = ['MenstrualFlow', 'BleedingAfterMenopause'];
 const WANTED = new Set([...SYMPTOMS, ...BLEEDING, 'IntermenstrualBleeding', 'SleepAnalysis']);
 
@@ -30,7 +37,8 @@ function recordDay(draft, date, { type, value }) {
 	const level = value.replace(/^HKCategoryValue(?:Severity|Presence|MenstrualFlow|VaginalBleeding)/, '');
 	if (type === 'IntermenstrualBleeding') draft.addSpotting(date);
 	else if (BLEEDING.includes(type) && flowIn(level)) draft.set(date, 'flow', flowIn(level));
-	else if (BLEEDING.includes(type) && ['None', 'Unspecified'].includes(level)) draft.set(date, 'period', level !== 'None');
+	else if (BLEEDING.includes(type) && ['None', 'Unspecified'].includes(level))
+		draft.set(date, 'period', level !== 'None');
 	else if (SYMPTOMS.has(type) && Object.hasOwn(SEVERITIES, level))
 		recordTag(draft, date, NAMES[type] ?? nameOfCode(type), { isSymptom: true, severity: SEVERITIES[level] });
 	else draft.skip(`${date}, ${nameOfCode(type)}`, UNREADABLE);
@@ -51,14 +59,20 @@ export function* readAppleHealth({ records, others }, draft) {
 		const byDay = value.endsWith('InBed') ? inBed : asleep;
 		if (!(end >= start)) draft.skip(nameOfCode(type), UNREADABLE);
 		else if (type !== 'SleepAnalysis') recordDays(draft, record);
-		else if (/Asleep|InBed/.test(value)) (byDay.get(dayOf(end)) ?? byDay.set(dayOf(end), []).get(dayOf(end))).push(record);
+		else if (/Asleep|InBed/.test(value))
+			(byDay.get(dayOf(end)) ?? byDay.set(dayOf(end), []).get(dayOf(end))).push(record);
 		else if (!value.endsWith('Awake')) draft.skip(nameOfCode(type), UNREADABLE);
 	}
 	yield* stretch(0, 0.5, eachInSteps(records, sort));
 
 	function recordNight(day) {
 		const date = dateOfDay(day);
-		const hoursIn = (byDay) => sleepHoursFor(date, [day - 1, day, day + 1].flatMap((each) => byDay.get(each) ?? []), 'UTC');
+		const hoursIn = (byDay) =>
+			sleepHoursFor(
+				date,
+				[day - 1, day, day + 1].flatMap((each) => byDay.get(each) ?? []),
+				'UTC',
+			);
 		const slept = hoursIn(asleep);
 		const hours = slept ?? hoursIn(inBed);
 		if (!hours) return;
@@ -70,8 +84,10 @@ export function* readAppleHealth({ records, others }, draft) {
 		draft.addSleep(date, hours);
 	}
 	const days = [...new Set([...asleep.keys(), ...inBed.keys()])];
-	if (days.length > 0) draft.remark('A night counts once, however many devices recorded it. Naps are left out.');
+	if (days.length > 0)
+		draft.remark('A night counts once, however many devices recorded it. Naps are left out.');
 	yield* stretch(0.5, 1, eachInSteps(days, recordNight));
 
-	for (const [type, count] of others) draft.skip(`${nameOfCode(type)}, ${counted(count, 'record')}`, NOT_TRACKED);
+	for (const [type, count] of others)
+		draft.skip(`${nameOfCode(type)}, ${counted(count, 'record')}`, NOT_TRACKED);
 }

@@ -45,7 +45,16 @@ const FACTORS = /\bfactors$|^(?:lifestyle|active|social|work|weather|nutrition)$
 export const bearable = {
 	source: 'bearable',
 	matches: (keys) => keys.includes('rating amount') && keys.includes('category'),
-	columns: ['date', 'date formatted', 'weekday', 'time of day', 'category', 'rating amount', 'detail', 'notes'],
+	columns: [
+		'date',
+		'date formatted',
+		'weekday',
+		'time of day',
+		'category',
+		'rating amount',
+		'detail',
+		'notes',
+	],
 
 	read(rows, draft, { cellOf }) {
 		draft.remark('Bearable’s moods of 1 to 10 become 1 to 5, and “unbearable” becomes “severe”.');

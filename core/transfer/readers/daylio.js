@@ -40,7 +40,18 @@ export const daylio = {
 	matches: (keys) =>
 		['mood', 'activities', 'weekday'].every((key) => keys.includes(key)) &&
 		(keys.includes('full date') || keys.includes('year')),
-	columns: ['full date', 'year', 'date', 'weekday', 'time', 'mood', 'activities', 'scales', 'note title', 'note'],
+	columns: [
+		'full date',
+		'year',
+		'date',
+		'weekday',
+		'time',
+		'mood',
+		'activities',
+		'scales',
+		'note title',
+		'note',
+	],
 
 	// Files from 2018 have a year column in place of the full date.
 	dateText: (cell) => cell('full date') || `${cell('date')} ${cell('year')}`,

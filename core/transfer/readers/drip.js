@@ -22,11 +22,15 @@ function recordTheRest(draft, { date, cells }, keys) {
 	keys.forEach((key, column) => {
 		const [group, item] = key.split(' ');
 		// "Other" only says that its note is filled in.
-		if (!cells[column] || key === 'date' || group === 'bleeding' || item === 'other' || NOTES.includes(key)) return;
+		if (!cells[column] || key === 'date' || group === 'bleeding' || item === 'other' || NOTES.includes(key))
+			return;
 		if (!item || (group !== 'pain' && group !== 'mood')) untracked.add(group);
 		else if (!tickIn(cells[column]) && cells[column] !== '1') return;
 		else if (group === 'mood') recordTag(draft, date, nameOfCode(item));
-		else recordTag(draft, date, item === 'ovulationpain' ? 'Ovulation pain' : nameOfCode(item), { isSymptom: true });
+		else
+			recordTag(draft, date, item === 'ovulationpain' ? 'Ovulation pain' : nameOfCode(item), {
+				isSymptom: true,
+			});
 	});
 	for (const group of untracked) draft.skip(`${date}, ${nameOfCode(group)}`, NOT_TRACKED);
 }

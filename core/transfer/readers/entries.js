@@ -18,7 +18,8 @@ const hasContent = (value) => Boolean(value) && (typeof value !== 'object' || Ob
 
 /** Lists the parts of a JSON object that its reader has no use for. */
 export function skipParts(draft, parts) {
-	for (const [name, value] of Object.entries(parts)) if (hasContent(value)) draft.skip(nameOfCode(name), NOT_READ);
+	for (const [name, value] of Object.entries(parts))
+		if (hasContent(value)) draft.skip(nameOfCode(name), NOT_READ);
 }
 
 /** The job of calling `action` for each entry of a JSON list that fits a schema. The rest are skipped. */

@@ -11,7 +11,11 @@ const NAMES = new Map([
 	['Swings', 'Mood swings'],
 ]);
 
-const cycleSchema = z.object({ period_start_date: dayField, period_end_date: dayField.nullish(), period_intensity: z.unknown().optional() });
+const cycleSchema = z.object({
+	period_start_date: dayField,
+	period_end_date: dayField.nullish(),
+	period_intensity: z.unknown().optional(),
+});
 const noteSchema = z.object({ date: dayField, text: z.string() });
 const eventSchema = z.object({
 	date: dayField,
@@ -27,7 +31,8 @@ const textOf = (part) => (typeof part === 'string' ? part : JSON.stringify(part 
 
 function recordCycle(draft, { period_start_date: start, period_end_date: end, period_intensity: levels }) {
 	recordPeriod(draft, start, end ?? start);
-	if (/\d/.test(textOf(levels))) draft.skip(`${start}, Flow`, 'Flo does not say what its levels of flow mean.');
+	if (/\d/.test(textOf(levels)))
+		draft.skip(`${start}, Flow`, 'Flo does not say what its levels of flow mean.');
 }
 
 function recordEvent(draft, { category, subcategory, properties, deleted, ...dates }) {
@@ -51,7 +56,13 @@ export const flo = {
 	matches: (json) => Boolean(json.operationalData),
 
 	*read({ operationalData, pointEventsManualData: manual, ...others }, draft) {
-		const { cycles, notes, point_events_manual_v2: events, repeatable_child_point_events: medication, ...rest } = operationalData;
+		const {
+			cycles,
+			notes,
+			point_events_manual_v2: events,
+			repeatable_child_point_events: medication,
+			...rest
+		} = operationalData;
 		// Some exports keep the events apart, as a list or under the same name again.
 		const { point_events_manual_v2: moreEvents, ...restOfManual } = manual?.point_events_manual_v2
 			? manual

@@ -5,16 +5,21 @@ import { checkCount, refusal } from '../refusals.js';
 const LONGEST_TAG = 1_000_000;
 const MOST_NAMES = 1000;
 // XML allows no "<" inside an attribute, so each one begins a tag.
-const ENTRY = /<Record\b[^<]*?\stype="HK[A-Za-z]*?Type(?:Identifier)?(\w+)"|<(Record|Workout|ActivitySummary|ClinicalRecord|Audiogram|VisionPrescription|StateOfMind)\s/g;
+const ENTRY =
+	/<Record\b[^<]*?\stype="HK[A-Za-z]*?Type(?:Identifier)?(\w+)"|<(Record|Workout|ActivitySummary|ClinicalRecord|Audiogram|VisionPrescription|StateOfMind)\s/g;
 
-export const isAppleHealth = (opening) => /^\s*</.test(opening.slice(0, 2000)) && /<(?:!DOCTYPE )?HealthData\b/.test(opening.slice(0, 2000));
+export const isAppleHealth = (opening) =>
+	/^\s*</.test(opening.slice(0, 2000)) && /<(?:!DOCTYPE )?HealthData\b/.test(opening.slice(0, 2000));
 
 const ATTRIBUTES = ['value', 'startDate', 'endDate'].map((name) => new RegExp(`\\s${name}="([^"]*)"`));
 
 /** "2026-10-05 06:30:00 +0100" as the instant, and as the time on her clock. Both are NaN for anything else. */
 function timesOf(text = '') {
 	const clock = `${text.slice(0, 10)}T${text.slice(11, 19)}`;
-	return { instant: Date.parse(`${clock}${text.slice(20, 23)}:${text.slice(23)}`), onClock: Date.parse(`${clock}Z`) };
+	return {
+		instant: Date.parse(`${clock}${text.slice(20, 23)}:${text.slice(23)}`),
+		onClock: Date.parse(`${clock}Z`),
+	};
 }
 
 /**
@@ -30,11 +35,17 @@ export function scanAppleHealth(isWanted) {
 	let unfinished = '';
 
 	function keep(type, tag) {
-		const [value = '', from, to] = ATTRIBUTES.map((pattern) => pattern.exec(tag)?.[1]);
+		const [stage = '', from, to] = ATTRIBUTES.map((pattern) => pattern.exec(tag)?.[1]);
+		const value = stage.replace(/Asleep\w+$/, 'Asleep');
 		const [first, last] = [timesOf(from), timesOf(to ?? from)];
+		const isSleep = type === 'SleepAnalysis';
 		// Counted back from its end, a night keeps its length when the clocks change.
-		const start = type === 'SleepAnalysis' ? last.onClock - (last.instant - first.instant) : first.onClock;
-		checkCount(records.push({ type: once(type), value: once(value), start, end: last.onClock }));
+		const start = isSleep ? last.onClock - (last.instant - first.instant) : first.onClock;
+		// A watch writes each stage of a night, one after another.
+		const previous = records.at(-1);
+		if (isSleep && previous?.value === value && previous.end === start && last.onClock >= start)
+			previous.end = last.onClock;
+		else checkCount(records.push({ type: once(type), value: once(value), start, end: last.onClock }));
 	}
 
 	return {
@@ -48,7 +59,8 @@ export function scanAppleHealth(isWanted) {
 				else others.set(type, (others.get(type) ?? 0) + 1);
 			}
 			unfinished = text.slice(lastTag);
-			if (unfinished.length > LONGEST_TAG || others.size + names.size > MOST_NAMES) throw refusal('damaged_health');
+			if (unfinished.length > LONGEST_TAG || others.size + names.size > MOST_NAMES)
+				throw refusal('damaged_health');
 		},
 
 		end() {

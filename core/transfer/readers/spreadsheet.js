@@ -32,7 +32,11 @@ function* chooseColumns(rows, headings, draft) {
 		.filter(({ counts }) => counts.size > 0)
 		.map((column) => {
 			const { title, texts, index } = column;
-			const { reading, reason } = draft.choices.column({ title, values: texts.slice(0, VALUES_SHOWN), ...guesses[index] });
+			const { reading, reason } = draft.choices.column({
+				title,
+				values: texts.slice(0, VALUES_SHOWN),
+				...guesses[index],
+			});
 			return { ...column, reason, reading: { name: title, ...USUAL_DETAILS[reading.as], ...reading } };
 		});
 }
@@ -55,11 +59,16 @@ function readPeriod(row, firstOf, draft) {
 	const { periodStart: start, periodEnd: end } = row.dates;
 	for (const kind of ['periodStart', 'periodEnd']) {
 		const text = row.cells[firstOf(kind)?.index] ?? '';
-		if (!row.dates[kind] && !isBlank(text)) draft.skip(placeOf(row, text), 'This is not a date with a day, month and year.');
+		if (!row.dates[kind] && !isBlank(text))
+			draft.skip(placeOf(row, text), 'This is not a date with a day, month and year.');
 	}
 	if (!start) return;
-	const days = Math.min(Math.round(numberIn(row.cells[firstOf('periodLength')?.index] ?? '')), LONGEST_PERIOD_DAYS + 1);
-	if (!end && !days) draft.remark('Where the file does not say when a period ended, only its first day is marked.');
+	const days = Math.min(
+		Math.round(numberIn(row.cells[firstOf('periodLength')?.index] ?? '')),
+		LONGEST_PERIOD_DAYS + 1,
+	);
+	if (!end && !days)
+		draft.remark('Where the file does not say when a period ended, only its first day is marked.');
 	recordPeriod(draft, start, end ?? addDays(start, (days || 1) - 1));
 }
 
@@ -67,7 +76,8 @@ function readTimeInBed({ date, dates, cells }, firstOf, draft) {
 	const texts = ['sleepStart', 'sleepEnd'].map((kind) => cells[firstOf(kind).index] ?? '');
 	if (texts.every(isBlank)) return;
 	const [from, to] = texts.map(clockIn);
-	const days = dates.sleepStart && dates.sleepEnd ? daysBetween(dates.sleepStart, dates.sleepEnd) : Number(to < from);
+	const days =
+		dates.sleepStart && dates.sleepEnd ? daysBetween(dates.sleepStart, dates.sleepEnd) : Number(to < from);
 	const hours = halfHours(days * 24 + to - from);
 	draft.remark(TIME_IN_BED);
 	if (hours === 0) draft.skip(date, 'This sleep lasted only a few minutes.');
@@ -76,8 +86,11 @@ function readTimeInBed({ date, dates, cells }, firstOf, draft) {
 
 function* readColumn(rows, { index, title, counts, texts, reading }, severity, draft) {
 	const kind = KINDS[reading.as];
-	const values = new Map((kind.isText ? [...counts.keys()] : texts).map((text) => [text, kind.valueIn(text, reading)]));
-	const ownMood = (text) => (reading.as === 'mood' && !/\d/.test(text) ? draft.choices.mood(text) : undefined);
+	const values = new Map(
+		(kind.isText ? [...counts.keys()] : texts).map((text) => [text, kind.valueIn(text, reading)]),
+	);
+	const ownMood = (text) =>
+		reading.as === 'mood' && !/\d/.test(text) ? draft.choices.mood(text) : undefined;
 
 	function readRated(row, value) {
 		const text = row.cells[severity.index] ?? '';
@@ -101,9 +114,16 @@ function* readColumn(rows, { index, title, counts, texts, reading }, severity, d
 /** Why a column that only goes with another cannot be used, if it cannot. */
 function lackOf(column, firstOf) {
 	const { as } = column.reading;
-	const partner = { periodEnd: 'periodStart', periodLength: 'periodStart', sleepStart: 'sleepEnd', severity: 'list' }[as];
+	const partner = {
+		periodEnd: 'periodStart',
+		periodLength: 'periodStart',
+		sleepStart: 'sleepEnd',
+		severity: 'list',
+	}[as];
 	if (partner && !firstOf(partner)) return 'The column that this goes with is missing.';
-	return !KINDS[as]?.record && firstOf(as) !== column ? 'An earlier column is read as the same thing.' : undefined;
+	return !KINDS[as]?.record && firstOf(as) !== column
+		? 'An earlier column is read as the same thing.'
+		: undefined;
 }
 
 /** Her own spreadsheet, a watch's, or the one that Evenkeel exports. A row is a day, a night, a period or a symptom. */
@@ -122,12 +142,22 @@ export const spreadsheet = {
 
 		if (firstOf('periodStart')) {
 			checkCount(firstOf('periodStart').texts.length * LONGEST_PERIOD_DAYS);
-			yield* stretch(0.3, 0.35, eachInSteps(rows, (row) => readPeriod(row, firstOf, draft)));
+			yield* stretch(
+				0.3,
+				0.35,
+				eachInSteps(rows, (row) => readPeriod(row, firstOf, draft)),
+			);
 		}
 		if (firstOf('sleepStart') && firstOf('sleepEnd') && !firstOf('sleepLength'))
-			yield* stretch(0.35, 0.4, eachInSteps(rows, (row) => readTimeInBed(row, firstOf, draft)));
+			yield* stretch(
+				0.35,
+				0.4,
+				eachInSteps(rows, (row) => readTimeInBed(row, firstOf, draft)),
+			);
 
-		const ratedList = columns.find(({ field, reading }) => field === 'symptomList' && reading.as === 'list') ?? firstOf('list');
+		const ratedList =
+			columns.find(({ field, reading }) => field === 'symptomList' && reading.as === 'list') ??
+			firstOf('list');
 		for (const [place, column] of columns.entries()) {
 			const reason = column.reading.as === 'nothing' ? column.reason : lackOf(column, firstOf);
 			if (reason) draft.skip(column.name ? `Column “${column.title}”` : column.title, reason);

@@ -53,7 +53,8 @@ export function recordTag(draft, date, label, { severity, isSymptom } = {}) {
 	else if (as === 'note') draft.addNote(date, label);
 }
 
-const STRENGTH = /^(?:an? )?(no|not|without|mild|slight|moderate|bad|very bad|really bad|severe|terrible|awful) /i;
+const STRENGTH =
+	/^(?:an? )?(no|not|without|mild|slight|moderate|bad|very bad|really bad|severe|terrible|awful) /i;
 
 const severityOfWord = spellings([
 	[0, 'no, not, without'],

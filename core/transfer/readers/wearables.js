@@ -11,7 +11,8 @@ function sleepReader(source, { isNight, schema, nightOf }) {
 	const listName = (json) => ['sleep', 'data'].find((name) => Array.isArray(json[name]));
 	return {
 		source,
-		matches: (json) => (Array.isArray(json) ? json : json[listName(json)])?.some((entry) => entry && isNight(entry)),
+		matches: (json) =>
+			(Array.isArray(json) ? json : json[listName(json)])?.some((entry) => entry && isNight(entry)),
 
 		*read(json, draft) {
 			const parts = Array.isArray(json) ? { sleep: json } : json;
@@ -34,7 +35,8 @@ export const fitbit = sleepReader('fitbit', {
 });
 
 export const garmin = sleepReader('garmin', {
-	isNight: (entry) => entry.calendarDate && Object.keys(entry).some((key) => /^sleep(?:Start|Time)|SleepSeconds$/.test(key)),
+	isNight: (entry) =>
+		entry.calendarDate && Object.keys(entry).some((key) => /^sleep(?:Start|Time)|SleepSeconds$/.test(key)),
 	schema: z.object({
 		calendarDate: dayField,
 		sleepTimeSeconds: amount,

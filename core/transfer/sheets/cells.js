@@ -91,7 +91,9 @@ export const UNITS_IN_AN_HOUR = { hours: 1, minutes: 60, seconds: 3600, millisec
 
 /** A number that may be written with thousands apart, as "25,200". */
 export const amountIn = (text) =>
-	numberIn(text.replace(/^[1-9]\d{0,2}(?:[,.'\s]\d{3})+(?=(?:[.,]\d\d?)?$)/, (whole) => whole.replace(/\D/g, '')));
+	numberIn(
+		text.replace(/^[1-9]\d{0,2}(?:[,.'\s]\d{3})+(?=(?:[.,]\d\d?)?$)/, (whole) => whole.replace(/\D/g, '')),
+	);
 
 /** A length of sleep in hours. A bare number is in `unit`. */
 export function lengthIn(text, unit) {

@@ -60,7 +60,8 @@ const QUESTION_WORDS = /^(?:is|has|had|have|on|any)(?: an?)? | today$/g;
 const SLEEP_WORDS = /minutes|seconds|hours|asleep|sleep|total|time|duration|quality|score/g;
 
 /** "SLEEPTIMESECONDS" has lost the capitals that marked its words. */
-const spacedOut = (words) => (words && !words.replace(SLEEP_WORDS, '') ? words.match(SLEEP_WORDS).join(' ') : words);
+const spacedOut = (words) =>
+	words && !words.replace(SLEEP_WORDS, '') ? words.match(SLEEP_WORDS).join(' ') : words;
 
 /**
  * What a heading says: its `name` without any hints, the same as plain `words`, the `field` that it names, whether it
@@ -70,7 +71,8 @@ const spacedOut = (words) => (words && !words.replace(SLEEP_WORDS, '') ? words.m
 export function readHeading(fullHeading) {
 	const heading = fullHeading.slice(0, LONGEST_HEADING);
 	for (const [markedAs, mark] of Object.entries({ symptom: SYMPTOM_MARK, trigger: TRIGGER_MARK }))
-		if (heading.toLowerCase().endsWith(mark)) return { name: heading.slice(0, -mark.length), words: '', markedAs };
+		if (heading.toLowerCase().endsWith(mark))
+			return { name: heading.slice(0, -mark.length), words: '', markedAs };
 
 	const [, lowest, highest] = SCALE.exec(heading) ?? [];
 	const scale = highest && [lowest && Number(lowest), Number(highest)];
@@ -83,7 +85,8 @@ export function readHeading(fullHeading) {
 /** A symptom's heading. It is marked where it would read back as something else, as one called "Mood" would. */
 export function symptomHeading(name) {
 	const read = readHeading(name);
-	const readsBack = read.name === name && !read.field && !read.isCount && (usualSymptomName(name) ?? name) === name;
+	const readsBack =
+		read.name === name && !read.field && !read.isCount && (usualSymptomName(name) ?? name) === name;
 	return readsBack ? name : name + SYMPTOM_MARK;
 }
 

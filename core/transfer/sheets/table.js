@@ -53,8 +53,17 @@ function headersUnder(delimiter, text) {
 		const datedRows = data.filter(isDated);
 		if (dateColumn === undefined && datedRows.length === 0) return [];
 		// A title, or a row split on the wrong separator, leaves cells with no heading or headings with no cells.
-		const covered = headings.filter((heading, column) => heading && datedRows.some((row) => column in row)).length;
-		const rank = [Math.min(covered, 2), datedRows.length, covered, Number(dateColumn !== undefined), width, index];
+		const covered = headings.filter(
+			(heading, column) => heading && datedRows.some((row) => column in row),
+		).length;
+		const rank = [
+			Math.min(covered, 2),
+			datedRows.length,
+			covered,
+			Number(dateColumn !== undefined),
+			width,
+			index,
+		];
 		return { delimiter, index, headings, keys, dateColumn, rank };
 	});
 }

@@ -64,7 +64,10 @@ for (const name of readdirSync(new URL('../../../core/transfer/__tests__/samples
 		await her.upload(file);
 		const expected = file.checkIns.map((checkIn) => (checkIn.id === logged.id ? logged : checkIn));
 		const answersOf = ({ changedAt, ...answers }) => answers;
-		assert.deepEqual((await her.call('GET', '/export')).body.checkIns.map(answersOf), expected.map(answersOf));
+		assert.deepEqual(
+			(await her.call('GET', '/export')).body.checkIns.map(answersOf),
+			expected.map(answersOf),
+		);
 	});
 }
 

@@ -224,7 +224,10 @@ test('any JSON in any field of any record is accepted or refused, and never a se
 		noteEdits: { replaced: [] },
 	};
 	const odd = fc.oneof(
-		fc.jsonValue({ maxDepth: 2, stringUnit: 'binary' }),
+		// A body with that key is refused whole.
+		fc
+			.jsonValue({ maxDepth: 2, stringUnit: 'binary' })
+			.filter((value) => !JSON.stringify(value).includes('__proto__')),
 		fc.constantFrom(undefined, true, '\0', '\ud800', '9999-12-31T23:59:59-12:00', '0001-01-01T00:00:00Z'),
 	);
 	const record = fc
