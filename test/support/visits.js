@@ -77,7 +77,7 @@ export function doseReview(seed = 1) {
 		user: { stage: 'post_menopause', hasPeriods: false, lastPeriodDate: '2024-03-10', birthYear: 1973 },
 		checkIns,
 		episodes: ages.flatMap((age) =>
-			flashesOn(daysAgo(age), 3 * levelAt(age) - between(1, 3), levelAt(age) - between(0, 1)),
+			flashesOn(daysAgo(age), 3 * levelAt(age) - between(0, 2), levelAt(age) - between(0, 1)),
 		),
 		treatments,
 		doses: mostlyTicked(treatments, random),

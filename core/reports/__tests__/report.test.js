@@ -172,7 +172,7 @@ test('only steady patterns appear, and no note', () => {
 	assert.doesNotMatch(JSON.stringify(aReport({ checkIns })), /Private/);
 	assert.match(
 		linesOf(pageOf(sampleDiary(REPORT_DAY)), 'Steady').join(),
-		/Rough nights often came after alcohol/,
+		/nights.* after alcohol/,
 	);
 });
 

@@ -6,6 +6,7 @@ import { anyVisit } from '../../../test/support/anyVisit.js';
 import { aCheckIn, afterOnboarding, anEpisode, aSymptom, aTreatment } from '../../../test/support/records.js';
 import { aReport, daysAgo, several } from '../../../test/support/reports.js';
 import { migraineBeforePeriods, onTamoxifen } from '../../../test/support/visits.js';
+import { englishFor } from '../../english.js';
 import { layOutReport } from '../layOut.js';
 import { pageHeight } from '../pageHeight.js';
 import { PAGE } from '../paper.js';
@@ -122,7 +123,7 @@ test('a report made by 1.0.0 has the words that 1.0.0 gave it', () => {
 		...rows.flatMap(({ name, figure, detail }) => [name, figure, detail]),
 		note,
 	];
-	assert.deepEqual([...facts, ...sections.flatMap(wordsOf), footer].filter(Boolean), words);
+	assert.deepEqual([...facts, ...sections.flatMap(wordsOf), footer].filter(Boolean).map(englishFor('US')), words);
 });
 
 test('a draft takes in a newly saved question, and keeps out one that she removed from it', () => {
