@@ -1,7 +1,9 @@
+import { isUrgent } from '@evenkeel/core/assistant/allowance';
 import { asTyped } from '@evenkeel/core/english';
 import WordingOffer from '@/components/assistant/WordingOffer';
 import { Banner } from '@/components/ui/tile';
 import { View } from 'react-native';
+import SaveQuestion from '@/components/appointments/SaveQuestion';
 import OtherWays from '@/components/assistant/OtherWays';
 import Reply from '@/components/assistant/Reply';
 import Starters from '@/components/assistant/Starters';
@@ -38,6 +40,9 @@ function Message({ message, before, asking }) {
 				<Question text={message.text} usedHistory={message.usedHistory} />
 			) : (
 				<Reply reply={message} question={before?.text} asking={asking} />
+			)}
+			{asking && message.role !== 'user' && before && !isUrgent(message) && (
+				<SaveQuestion text={asTyped(before.text)} />
 			)}
 		</>
 	);

@@ -1,4 +1,5 @@
 import { layOutReport } from '@evenkeel/core/reports/layOut';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import IdentityFields from '@/components/reports/IdentityFields';
 import PreviewSection from '@/components/reports/PreviewSection';
@@ -16,10 +17,13 @@ import { goBack } from '@/lib/goBack';
 
 const FRAME = { title: 'Your report', onClose: () => goBack('/more/reports') };
 
+const pageOf = (report, identity) =>
+	layOutReport(report, dayWithYear, { writeDay: monthAndDay, ...identity });
+
 function ReadyReport({ report, isEarlier }) {
 	const [identity, setIdentity] = usePrintedIdentity();
-	const page = layOutReport(report, dayWithYear, { writeDay: monthAndDay, ...identity });
-	const printing = useReportPrinting(report, page);
+	const page = useMemo(() => pageOf(report), [report]);
+	const printing = useReportPrinting(report, () => pageOf(report, identity));
 	const footer = (
 		<>
 			{printing.hasFailed && (

@@ -1,3 +1,4 @@
+import { REPORT_LIMITS } from '@evenkeel/core/reports/rules';
 import { listed } from '@evenkeel/core/words';
 import { useController } from 'react-hook-form';
 import { ChipToggles } from '@/components/ui/chip';
@@ -11,7 +12,11 @@ export default function RowsField({ control, choices, concernIds }) {
 		? `Your concern (${concerns}) and anything that needs attention always appear.`
 		: 'Anything that needs attention always appears.';
 	return (
-		<Field label="What to show" hint={always} error={fieldState.error?.message}>
+		<Field
+			label="What to show"
+			hint={`The page holds up to ${REPORT_LIMITS.symptoms} symptoms. ${always}`}
+			error={fieldState.error?.message}
+		>
 			<ChipToggles
 				label="What to show"
 				options={choices.filter((row) => !isConcern(row)).map(({ id, name }) => ({ value: id, label: name }))}

@@ -14,7 +14,7 @@ export function outlineOf({ content, questions }, page) {
 		content.checkUp && 'your check-up',
 		sectionOf('Measurements') && 'your measurements',
 		patternCount > 0 && (sectionOf('Steady patterns') || sectionOf('cycleLink')) && 'steady patterns',
-		questions.length > 0 ? `your ${counted(questions.length, 'question')}` : 'questions to ask',
+		questions.length > 0 ? `${counted(questions.length, 'question')} of yours` : 'questions to ask',
 	];
 	const holds = [
 		sectionOf('attention') &&

@@ -6,12 +6,12 @@ import { phoneRegion } from '@/device/locale';
 import { PRINT_ACTION, printPage } from '@/device/print';
 
 /** Turns a report's page into a PDF. It happens on the phone, so it works offline and a retry costs nothing. */
-export function useReportPrinting({ fileUri: name }, page) {
+export function useReportPrinting({ fileUri: name }, layOut) {
 	const { mutate, isPending, error } = useMutation({
 		mutationFn: () =>
 			printPage({
 				name,
-				html: reportHtml(page, name.replace(/\.pdf$/, ''), inHerEnglish),
+				html: reportHtml(layOut(), name.replace(/\.pdf$/, ''), inHerEnglish),
 				paper: paperFor(phoneRegion()),
 			}),
 	});

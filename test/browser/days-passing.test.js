@@ -31,6 +31,8 @@ test('the day after her limit, the server takes questions again, and each day’
 	const exchange = page.getByText('Is brain fog normal?').locator('../../..');
 	assert.match(await exchange.innerText(), /^Today\n/);
 	await inspect(page, 'ask-next-day');
+	await tap(page, 'Keep for my appointment');
+	assert.equal(await page.getByLabel('What do you want to ask?').inputValue(), 'Is brain fog normal?');
 });
 
 test('after surgery she completes a report as she makes it, and keeps it past a lapse and onto a new phone', async () => {

@@ -170,10 +170,7 @@ test('only steady patterns appear, and no note', () => {
 	);
 	assert.deepEqual(linesOf(pageOf({ checkIns }), 'Steady'), ['None found in the last 30 days.']);
 	assert.doesNotMatch(JSON.stringify(aReport({ checkIns })), /Private/);
-	assert.match(
-		linesOf(pageOf(sampleDiary(REPORT_DAY)), 'Steady').join(),
-		/nights.* after alcohol/,
-	);
+	assert.match(linesOf(pageOf(sampleDiary(REPORT_DAY)), 'Steady').join(), /nights.* after alcohol/);
 });
 
 test('suggested questions follow from her data', () => {

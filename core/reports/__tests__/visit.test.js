@@ -123,7 +123,10 @@ test('a report made by 1.0.0 has the words that 1.0.0 gave it', () => {
 		...rows.flatMap(({ name, figure, detail }) => [name, figure, detail]),
 		note,
 	];
-	assert.deepEqual([...facts, ...sections.flatMap(wordsOf), footer].filter(Boolean).map(englishFor('US')), words);
+	assert.deepEqual(
+		[...facts, ...sections.flatMap(wordsOf), footer].filter(Boolean).map(englishFor('US')),
+		words,
+	);
 });
 
 test('a draft takes in a newly saved question, and keeps out one that she removed from it', () => {

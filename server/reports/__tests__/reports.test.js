@@ -4,7 +4,7 @@ import { localDate } from '@evenkeel/core/dates';
 import { REPORT_LIMITS } from '@evenkeel/core/reports/rules';
 import { startBackend } from '../../../test/support/backend.js';
 import { askForReport, movableClock, planOf, recentCheckIns, verify } from '../../../test/support/paying.js';
-import { afterOnboarding } from '../../../test/support/records.js';
+import { afterOnboarding, aTreatment } from '../../../test/support/records.js';
 import { writeRecords } from '../../db/records.js';
 import { withLockedUser } from '../../db/users.js';
 import { reserveReport } from '../reserveReport.js';
@@ -49,6 +49,25 @@ test('a credit pays for one report', async () => {
 	);
 	assert.equal((await askForReport(her)).status, 402);
 	assert.deepEqual(await ledgerOf(her), [0, 'ready']);
+});
+
+test('a request with only the first release’s fields gets a comparison at her new dose, and her concern as a row', async () => {
+	const checkIns = recentCheckIns(60)
+		.sort((a, b) => a.date.localeCompare(b.date))
+		.map((checkIn, day) => ({
+			...checkIn,
+			symptoms: day < 30 ? [{ symptomId: 'night-sweats', severity: 3 }] : [],
+		}));
+	const { date } = checkIns[30];
+	const patch = aTreatment('Patch', { startDate: '2020-01-01', doseChanges: [{ date, dose: '75 mcg' }] });
+	const her = await herWith(['plus_month'], checkIns);
+	await her.upload({ ...afterOnboarding(), treatments: [patch] });
+	const { comparison, columns, trends } = (await askForReport(her, { days: 90, concern: 'My joints' })).body
+		.content;
+	assert.deepEqual(
+		[comparison.turn.date, comparison.changes[0].id, columns.length, trends[0].id],
+		[date, 'night-sweats', 2, 'joint-aches'],
+	);
 });
 
 test('Plus pays for every report, and leaves her credit', async () => {
@@ -140,6 +159,8 @@ test('a bad request, or one past the monthly limit, is refused and costs nothing
 	const her = await herWith(['report_single']);
 	const bad = [
 		{ days: 60 },
+		{ purpose: 'chat' },
+		{ rows: 'tiredness' },
 		{ questions: 'Why?' },
 		{ questions: [7] },
 		{ questions: [...'abcdef'] },
