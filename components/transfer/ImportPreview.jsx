@@ -1,14 +1,12 @@
 import { asTyped } from '@evenkeel/core/english';
-import { View } from 'react-native';
+import DecisionScreen from '@/components/transfer/DecisionScreen';
 import ImportOutcome from '@/components/transfer/ImportOutcome';
 import ReadingList from '@/components/transfer/ReadingList';
 import SampleDays from '@/components/transfer/SampleDays';
 import SkippedList from '@/components/transfer/SkippedList';
-import { Button } from '@/components/ui/button';
 import { ChipToggles } from '@/components/ui/chip';
 import { ActionRow, List } from '@/components/ui/list';
 import { Failure, Notice } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 
 // A backup knows what she tracked. Another app's list could turn a ten-second check-in into a chore.
@@ -39,21 +37,12 @@ export default function ImportPreview({ file, preview, error, onAsk, onTrack, on
 	const definitions = { 'New symptoms': symptomDefs, 'New triggers': triggerDefs };
 	const trackedIds = file.trackedIds ?? trackedAtFirst(source, [...symptomDefs, ...triggerDefs]);
 
-	const footer = plan.isEmpty ? (
-		<Button onPress={onCancel}>Choose another file</Button>
-	) : (
-		<View className="flex-row flex-wrap gap-2">
-			<Button variant="outline" className="grow" onPress={onCancel}>
-				Cancel
-			</Button>
-			<Button className="grow-[3]" onPress={() => onSave(trackedIds)}>
-				Add to my diary
-			</Button>
-		</View>
-	);
+	const actions = plan.isEmpty
+		? { confirmLabel: 'Choose another file', onConfirm: onCancel }
+		: { confirmLabel: 'Add to my diary', onConfirm: () => onSave(trackedIds), onCancel };
 
 	return (
-		<Screen className="gap-5" footer={footer} scrollProps={{ tabIndex: 0 }}>
+		<DecisionScreen className="gap-5" scrollProps={{ tabIndex: 0 }} {...actions}>
 			<Failure error={error} />
 			<ImportOutcome fileName={file.name} source={source} plan={plan} />
 			<ReadingList
@@ -88,6 +77,6 @@ export default function ImportPreview({ file, preview, error, onAsk, onTrack, on
 						/>
 					</Section>
 				))}
-		</Screen>
+		</DecisionScreen>
 	);
 }
