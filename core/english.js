@@ -15,6 +15,8 @@ const OTHER_MEANINGS = [
 	/\bdoctors? (?:from|in|on) (?:that|the|your) (?:\w+ )?team\b/,
 ].map(({ source }) => source);
 
+const EMAIL = /[\w.+-]{1,64}@[\w.-]+/.source;
+
 const literally = (text) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
 function respelled(word) {
@@ -25,6 +27,9 @@ function respelled(word) {
 
 /** Marks a text that must stay as it is, wherever it ends up: her note, her question, a source's title. */
 export const asTyped = (text) => text?.replace(new RegExp(OUR_WORDS, 'gi'), `${AS_TYPED}$&`);
+
+/** A symptom's or trigger's name, for where it is not in her diary yet, or no longer is. */
+export const shownName = ({ name, isCustom }) => (isCustom === false ? name : asTyped(name));
 
 /**
  * Makes the function that puts a text into a region's English. Use it once, as the text is drawn.
@@ -38,11 +43,12 @@ export function englishFor(region, herNames = []) {
 		.filter((name) => OUR_WORDS.test(name))
 		.sort((a, b) => b.length - a.length)
 		.map((name) => `${literally(name)}(?![a-z])`);
-	const kept = [`${AS_TYPED}\\w+`, ...names, ...OTHER_MEANINGS];
-	const words = new RegExp(`${kept.join('|')}|\\b(${OUR_WORDS.source})(?=(?:e?s)?\\b)`, 'gi');
+	const kept = [EMAIL, `${AS_TYPED}\\w+`, ...names, ...OTHER_MEANINGS];
+	// "Hot flashes" is taken whole, so that it is not mistaken for her symptom "Flashes".
+	const words = new RegExp(`${kept.join('|')}|\\b(?:hot )?(${OUR_WORDS.source})(?=(?:e?s)?\\b)`, 'gi');
 	return (text) =>
 		OUR_WORDS.test(text)
-			? unmarked(text.replace(words, (found, word) => (word ? respelled(word) : found)))
+			? unmarked(text.replace(words, (found, word) => (word ? found.replace(word, respelled) : found)))
 			: text;
 }
 

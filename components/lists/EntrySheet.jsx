@@ -1,3 +1,4 @@
+import { shownName } from '@evenkeel/core/english';
 import { capitalised } from '@evenkeel/core/words';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
@@ -39,7 +40,7 @@ function EntryForm({ entity, entry }) {
 	const { noun } = LIST_WORDS[entity];
 	const { isClosing, close } = useClosing();
 	const { control, hasChanges, save, isSaving, error } = useRenaming(entity, entry, { onSaved: close });
-	const remove = useRemoval(entity, `${entry.name} removed`);
+	const remove = useRemoval(entity, `${shownName(entry)} removed`);
 	const [isConfirming, setIsConfirming] = useState(false);
 
 	function confirmRemoval() {

@@ -1,3 +1,4 @@
+import { shownName } from '@evenkeel/core/english';
 import { aboutEntity } from '@evenkeel/core/sync/entities';
 import { useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
@@ -47,7 +48,7 @@ export default function ListChooser({ ref, list: { entity, choices, named, refus
 					{choices.map((choice) => (
 						<Chip
 							key={choice.id}
-							label={choice.name}
+							label={shownName(choice)}
 							selected={choice.active}
 							onPress={() => toggle(choice)}
 						/>

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { asTyped, englishFor } from '../english.js';
+import { asTyped, englishFor, shownName } from '../english.js';
 
 const inBritain = englishFor('GB');
 
@@ -59,4 +59,14 @@ test('her own text comes out letter for letter, in every region', () => {
 	assert.equal(inBritain(asTyped(asTyped(note))), note);
 	assert.equal(englishFor('US')(asTyped(note)), note);
 	assert.equal(asTyped(undefined), undefined);
+});
+
+test('an email address, and a name that is not in her diary, stay as they are', () => {
+	assert.equal(inBritain('For doctor.jane@flash.com, and her doctor.'), 'For doctor.jane@flash.com, and her GP.');
+	assert.equal(inBritain(shownName({ name: 'Cold flashes', isCustom: true })), 'Cold flashes');
+	assert.equal(inBritain(shownName({ name: 'Hot flashes', isCustom: false })), 'Hot flushes');
+});
+
+test('her symptom “Flashes” leaves hot flushes as they are', () => {
+	assert.equal(englishFor('GB', ['Flashes'])('Hot flashes came with flashes.'), 'Hot flushes came with flashes.');
 });
