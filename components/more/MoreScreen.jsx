@@ -25,10 +25,10 @@ export default function MoreScreen() {
 					<TreatmentsTile />
 					<CourseTile />
 					<AppointmentTile />
-					<GuidesTile />
-					<TrendsTile />
-					<PeriodsTile />
 					<LibraryTile />
+					<TrendsTile />
+					<GuidesTile />
+					<PeriodsTile />
 				</TileRow>
 				<List>
 					<ActionRow

@@ -1,5 +1,6 @@
+import { optionsOf } from '@/lib/options';
 import { bleedsIn } from '@evenkeel/core/bleeding/bleeds';
-import { MOODS, SLEEP_QUALITIES } from '@evenkeel/core/diary/vocabulary';
+import { MOODS, SEVERITIES, SLEEP_QUALITIES } from '@evenkeel/core/diary/vocabulary';
 import { toHalves } from '@evenkeel/core/patterns/periodInWords';
 import { treatmentRows } from '@evenkeel/core/treatments/timeline';
 import { counted, listed } from '@evenkeel/core/words';
@@ -18,10 +19,18 @@ const SCALES = {
 	episodes: { suffix: ' a day' },
 };
 
+const ratingWords = (id) => (id === 'mood' ? MOODS : SLEEP_QUALITIES);
+
+/** Three words up the side of a scale. Counts and hours carry their own figures. */
+function levelsOf({ id, kind }) {
+	if (kind === 'symptom') return optionsOf(SEVERITIES);
+	return kind === 'rating' ? optionsOf(ratingWords(id)).filter(({ value }) => value % 2 === 1) : undefined;
+}
+
 function valueInWords(value, { id, kind }) {
 	if (value !== null && kind === 'hours') return String(toHalves(value));
 	if (value !== null && kind === 'rating')
-		return (id === 'mood' ? MOODS : SLEEP_QUALITIES)[Math.round(value)].toLowerCase();
+		return ratingWords(id)[Math.round(value)].toLowerCase();
 	return columnInWords({ value }, { isCount: kind !== 'symptom' });
 }
 
@@ -35,6 +44,7 @@ function rowOf({ subject, unit, columns }, height) {
 			label,
 			tone: subjectOf(subject.id).tone,
 			max,
+			levels: levelsOf(subject),
 			height,
 			columns: columns.map((column, index) => ({ ...column, label: max ? undefined : words[index] })),
 		},

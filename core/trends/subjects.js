@@ -1,6 +1,7 @@
 // A subject is something that she can follow over time: a symptom, a side of her sleep, her mood or a type of episode.
 import { severityOn } from '../diary/days.js';
 import { measureInWords } from '../treatments/sentences.js';
+import { counted } from '../words.js';
 
 /** `figure` names the measure of `figuresFor` that a sentence gives, where that is not the subject itself. */
 export const FIXED_SUBJECTS = [
@@ -33,4 +34,11 @@ export function measureOf(figures, { id, kind, figure = id }) {
 export function subjectInWords(figures, subject) {
 	const measure = measureOf(figures, subject);
 	return measure && measureInWords(measure);
+}
+
+/** "4 days this week" of a symptom, or "2 rough nights". It is null with nothing to count. */
+export function weekInBrief(figures, subject) {
+	const days = measureOf(figures, subject)?.days;
+	if (!days) return null;
+	return `${counted(days, { sleepQuality: 'rough night', mood: 'low day' }[subject.id] ?? 'day')} this week`;
 }

@@ -7,25 +7,54 @@ import { beforeAndAfterInWords } from '../treatments/sentences.js';
 import { spansOf } from './spans.js';
 import { subjectInWords, valueOn } from './subjects.js';
 
+// How many recorded days ago a late turn may be. The sharpest of so many needs far more proof.
+const LATELY = { fewestDays: 21, mostDays: 180, caution: 30 };
+
 function meanOf(values) {
 	const known = values.filter((value) => value !== null);
 	return known.length > 0 ? known.reduce((sum, value) => sum + value, 0) / known.length : null;
 }
 
-/** Compares the two halves of her recorded days, by the same test as a treatment's before and since. */
-function changeInWords(diary, subject, knownDates, writeDate) {
-	if (knownDates.length < 2 * DAYS_TO_COMPARE) return 'That is too few days to say whether it is changing.';
-	const turn = knownDates[Math.floor(knownDates.length / 2)];
-	const halves = [
-		{ from: knownDates[0], to: addDays(turn, -1) },
+/** Her last `length` recorded days against as many before them, by the test of a treatment's before and since. */
+function changeOver(length, { diary, subject, knownDates }, caution) {
+	const turn = knownDates.at(-length);
+	const sides = [
+		{ from: knownDates.at(-2 * length) ?? knownDates[0], to: addDays(turn, -1) },
 		{ from: turn, to: knownDates.at(-1) },
 	];
 	const isAboutIt = ({ id, kind }) =>
 		id === (subject.figure ?? subject.id) ||
 		(kind === 'episodes' && subject.kind === 'symptom' && id === loggedAlsoAs(subject));
-	const change = clearChanges(...halves.map((half) => figuresFor(diary, half))).find(isAboutIt);
+	const change = clearChanges(...sides.map((side) => figuresFor(diary, side)), caution).find(isAboutIt);
+	return change && { ...change, turn };
+}
+
+/** The later of the sharpest rise and the sharpest fall, if it is clear. */
+function latestChange(record) {
+	const { known } = record;
+	const turns = [];
+	for (let days = LATELY.fewestDays; days < Math.min(LATELY.mostDays, known.length / 2); days++) {
+		const rise = meanOf(known.slice(-days)) - meanOf(known.slice(-2 * days, -days));
+		turns.push({ days, weight: rise * Math.sqrt(days) });
+	}
+	return turns
+		.sort((a, b) => a.weight - b.weight)
+		.filter((turn, index) => index === 0 || index === turns.length - 1)
+		.sort((a, b) => a.days - b.days)
+		.map(({ days }) => changeOver(days, record, LATELY.caution))
+		.find(Boolean);
+}
+
+/** The two halves alone would call a spell that has ended "harder", so a later turn the other way is told instead. */
+function changeInWords(record, writeDate) {
+	const { length } = record.knownDates;
+	if (length < 2 * DAYS_TO_COMPARE) return 'That is too few days to say whether it is changing.';
+	const overall = changeOver(Math.ceil(length / 2), record, 1);
+	const lately = latestChange(record);
+	const change = lately && lately.isEasier !== overall?.isEasier ? lately : overall;
 	if (!change) return 'That has not clearly changed over this time.';
-	return `It has got ${change.isEasier ? 'easier' : 'harder'}. ${beforeAndAfterInWords(change, `since ${writeDate(turn)}`)}`;
+	const verdict = `${change === overall ? 'It' : 'Lately it'} has got ${change.isEasier ? 'easier' : 'harder'}.`;
+	return `${verdict} ${beforeAndAfterInWords(change, `since ${writeDate(change.turn)}`)}`;
 }
 
 /**
@@ -40,6 +69,7 @@ export function trendOf(diary, subject, range, writeDate) {
 	const narrowed = { ...diary, symptomDefs, triggerDefs: [] };
 	const days = readDays(narrowed, range);
 	const values = days.map((day) => valueOn(day, subject));
+	const known = values.filter((value) => value !== null);
 	const knownDates = days.filter((day, index) => values[index] !== null).map(({ date }) => date);
 	const { unit, spans } = spansOf(range);
 	const valuesIn = ({ from, to }) =>
@@ -49,6 +79,6 @@ export function trendOf(diary, subject, range, writeDate) {
 		unit,
 		columns: spans.map((span) => ({ ...span, value: meanOf(valuesIn(span)) })),
 		sentence: subjectInWords(figuresFor(narrowed, range), subject),
-		change: knownDates.length > 0 ? changeInWords(narrowed, subject, knownDates, writeDate) : null,
+		change: knownDates.length > 0 ? changeInWords({ diary: narrowed, subject, known, knownDates }, writeDate) : null,
 	};
 }

@@ -8,8 +8,11 @@ const WIDEST = 22;
 // A recorded zero keeps a sliver, so that only a day that was not recorded is a gap.
 const SLIVER = 2;
 
-/** Columns from zero, each between its `left` and `right`. Their labels show only when all of them fit. */
-export function Columns({ columns, width, height = 56, max, tone = 'warm' }) {
+/**
+ * Columns from zero, each between its `left` and `right`. Their labels show only when all of them fit.
+ * Each of the `levels` is a line at a `value`, with its `label` to the right of `width`.
+ */
+export function Columns({ columns, width, height = 56, max, levels = [], tone = 'warm' }) {
 	const colors = useColors();
 	const recorded = columns.filter(({ value }) => Number.isFinite(value));
 	const tallest = Math.max(max ?? 0, ...recorded.map(({ value }) => value)) || 1;
@@ -17,10 +20,14 @@ export function Columns({ columns, width, height = 56, max, tone = 'warm' }) {
 	const labelled = recorded.filter(({ label }) => label !== undefined);
 	const hasLabels =
 		labelled.length > 0 && labelled.every(({ label }) => pinnedWidth(label) <= width / columns.length + 2);
+	const roomForLevels = levels.length > 0 ? LABEL_HEIGHT / 2 : 0;
 
 	return (
-		<View style={{ paddingTop: hasLabels ? LABEL_HEIGHT : 0 }}>
+		<View style={{ paddingTop: hasLabels ? LABEL_HEIGHT : roomForLevels }}>
 			<Svg width="100%" height={height}>
+				{levels.map(({ value }) => (
+					<Rect key={value} y={height - heightOf(value)} width={width} height={1} fill={colors.border} />
+				))}
 				{recorded.map((column, index) => {
 					const thickness = Math.min(WIDEST, (column.right - column.left) * 0.7);
 					return (
@@ -36,6 +43,11 @@ export function Columns({ columns, width, height = 56, max, tone = 'warm' }) {
 					);
 				})}
 			</Svg>
+			{levels.map(({ value, label }) => (
+				<PinnedText key={value} className="absolute pl-1.5" style={{ left: width, bottom: heightOf(value) - LABEL_HEIGHT / 2 }}>
+					{label}
+				</PinnedText>
+			))}
 			{hasLabels &&
 				labelled.map(({ left, right, value, label }, index) => (
 					<PinnedText

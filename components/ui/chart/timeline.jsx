@@ -8,10 +8,11 @@ import { cn } from '@/lib/cn';
 import { useColors, useTone } from '@/lib/theme';
 
 const LABEL_INSET = 8;
+const ROOM_FOR_LEVELS = 74;
 
 const within = (value, least, most) => Math.max(least, Math.min(most, value));
 
-function Bands({ bands, marks, tone = 'treatment' }) {
+function Bands({ bands, marks, width, tone = 'treatment' }) {
 	const colors = useColors();
 	const { ink, wave } = useTone(tone);
 	const fills = { strong: ink, soft: wave, quiet: colors.muted };
@@ -22,7 +23,7 @@ function Bands({ bands, marks, tone = 'treatment' }) {
 	return (
 		<View>
 			<Svg width="100%" height={height}>
-				<Rect y={height / 2 - 1} width="100%" height={2} fill={colors.border} />
+				<Rect y={height / 2 - 1} width={width} height={2} fill={colors.border} />
 				{bands.map(({ left, right, emphasis = 'strong' }, index) => {
 					const length = Math.max(2, right - left - 2);
 					return (
@@ -102,13 +103,14 @@ function Since({ x, width }) {
 
 /**
  * Rows on one time axis, from the date `from` through `to`. A row has a `label`, a `tone`, and either `columns`
- * (`{ from, to, value, label }`), or `bands` (`{ from, to, label, emphasis }`) and `marks` (dates).
+ * (`{ from, to, value, label }`) and `levels`, or `bands` (`{ from, to, label, emphasis }`) and `marks` (dates).
  * `turn` is the `{ date, label }` of a change, after which the picture is tinted. `ticks` are more of those.
  */
 export function Timeline({ summary, from, to, rows, turn, ticks = [] }) {
 	const days = daysBetween(from, to) + 1;
 
-	function draw(width) {
+	function draw(fullWidth) {
+		const width = Math.max(0, fullWidth - (rows.some(({ levels }) => levels) ? ROOM_FOR_LEVELS : 0));
 		const xOf = (date, offset = 0) => (within(daysBetween(from, date) + offset, 0, days) / days) * width;
 		const place = (spans = []) =>
 			spans
@@ -127,6 +129,7 @@ export function Timeline({ summary, from, to, rows, turn, ticks = [] }) {
 							<Bands
 								bands={place(bands)}
 								marks={place(marks.map((date) => ({ from: date, to: date })))}
+								width={width}
 								tone={row.tone}
 							/>
 						)}

@@ -1,3 +1,4 @@
+import { figuresFor } from '../../patterns/figures.js';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { seededRandom } from '../../../dev/random.js';
@@ -5,7 +6,7 @@ import { aCheckIn, anEpisode, aSymptom } from '../../../test/support/records.js'
 import { addDays } from '../../dates.js';
 import { markDays } from '../../diary/calendarMarks.js';
 import { spansOf, trendRange } from '../spans.js';
-import { FIXED_SUBJECTS, symptomSubject } from '../subjects.js';
+import { FIXED_SUBJECTS, symptomSubject, weekInBrief } from '../subjects.js';
 import { trendOf } from '../trendOf.js';
 
 const TODAY = '2026-11-10';
@@ -79,5 +80,36 @@ test('severe and then moderate is easier, and what was never recorded has no sen
 	assert.deepEqual(
 		FIXED_SUBJECTS.filter((subject) => trendOf(diary, subject, RANGE, String).sentence).map(({ id }) => id),
 		['sleepQuality', 'mood'],
+	);
+});
+
+test('a spell that has ended is not called harder, nor one that has come back easier', () => {
+	const changeOf = (length, isSevere) => {
+		const checkIns = Array.from({ length }, (_, ago) => withFlashes(addDays(TODAY, -ago), isSevere(ago) ? 3 : 0)).reverse();
+		return trendOf({ symptomDefs, checkIns }, FLASHES, trendRange('all', TODAY, checkIns[0].date), String).change;
+	};
+	assert.match(changeOf(360, (ago) => ago >= 60 && ago < 180), /^Lately it has got easier\. .* all 60 days before, and none of 60 since/);
+	assert.match(changeOf(360, (ago) => ago < 35 || ago > 180), /^Lately it has got harder/);
+	assert.match(changeOf(90, (ago) => ago > 22 && ago < 67), /^Lately it has got easier/);
+	assert.match(changeOf(1000, (ago) => ago > 45), /^Lately it has got easier/);
+});
+
+test('good and bad runs with no real change are called one in at most 5% of diaries', () => {
+	const { between, chance } = seededRandom(7);
+	const changes = Array.from({ length: 200 }, () => {
+		let severity = 1;
+		const checkIns = DATES.map((date) => withFlashes(date, (severity = chance(0.5) ? severity : between(0, 3))));
+		return trendOf({ symptomDefs, checkIns }, FLASHES, RANGE, String).change;
+	});
+	assert.ok(changes.filter((change) => change.includes('has got')).length <= 10);
+});
+
+test('the week in brief counts her days, and says nothing of none', () => {
+	const week = { from: DATES.at(-7), to: TODAY };
+	const checkIns = [withFlashes(DATES.at(-2), 1, { sleepQuality: 2 }), withFlashes(TODAY, 3)];
+	const figures = figuresFor({ symptomDefs, checkIns }, week);
+	assert.deepEqual(
+		[FLASHES, ...FIXED_SUBJECTS.slice(0, 2)].map((subject) => weekInBrief(figures, subject)),
+		['2 days this week', '1 rough night this week', null],
 	);
 });
