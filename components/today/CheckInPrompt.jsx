@@ -1,3 +1,5 @@
+import { isRepeatable } from '@evenkeel/core/diary/checkIns';
+import { useHasLargeText } from '@/lib/theme';
 import { addDays } from '@evenkeel/core/dates';
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/button';
@@ -12,12 +14,14 @@ const open = (date, query = '') => router.navigate(`/check-in/${date}${query}`);
 
 /** A quicker way than starting afresh. After midnight or a night shift, she may mean the day just gone. */
 function Shortcut({ today, hasYesterday }) {
+	const hasLargeText = useHasLargeText();
+	const icon = hasYesterday ? 'repeat' : 'corner-up-left';
 	return (
 		<Button
 			variant="ghost"
 			size="small"
-			icon={hasYesterday ? 'repeat' : 'corner-up-left'}
-			className="-my-2"
+			icon={hasLargeText ? undefined : icon}
+			className="-my-2 px-0"
 			onPress={() => (hasYesterday ? open(today, '?repeat=1') : open(addDays(today, -1)))}
 		>
 			{hasYesterday ? 'Same as yesterday' : 'Add yesterday instead'}
@@ -55,7 +59,7 @@ export default function CheckInPrompt({ today }) {
 				</Text>
 			)}
 			<Button onPress={() => open(today)}>Check in</Button>
-			<Shortcut today={today} hasYesterday={Boolean(yesterday)} />
+			<Shortcut today={today} hasYesterday={isRepeatable(yesterday)} />
 		</Card>
 	);
 }

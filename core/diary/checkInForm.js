@@ -41,6 +41,15 @@ export function resumeDraft(date, saved, draft) {
 	return { opened: hidesNote ? { ...saved, note: opened.note } : saved, values: merged };
 }
 
+function answersIn({ symptoms, moodTags, triggers, hasEditedHours, ...fields }) {
+	const rated = symptoms.map(({ symptomId, severity }) => `${symptomId} ${severity}`);
+	const answers = { ...fields, ...triggers, symptoms: rated.sort(), moodTags: [...moodTags].sort() };
+	return Object.fromEntries(Object.entries(answers).filter(([, answer]) => answer || answer === 0));
+}
+
+/** Whether two states of the form say the same, as they do once a mis-tap has been taken back. */
+export const haveSameAnswers = (one, other) => isSameValue(answersIn(one), answersIn(other));
+
 // A detail that is written confirms its "no bleeding", which would then beat another phone's "yes".
 function bleedingDetails(opened, { period, flow, bleedExpected }) {
 	const shown = period ? { flow, bleedExpected } : { flow: null, bleedExpected: false };

@@ -28,6 +28,10 @@ export function blankCheckIn(date) {
 	};
 }
 
+/** Whether a day has anything to copy. An imported one may hold only bleeding, or hours of sleep. */
+export const isRepeatable = (checkIn) =>
+	Boolean(checkIn && (checkIn.sleepQuality || checkIn.mood || checkIn.tracked?.length !== 0));
+
 /** What "Same as yesterday" copies. Bleeding, flags, hours and the note belong to their own day. */
 export function repeatableParts({ sleepQuality, mood, symptoms }, offeredIds) {
 	return { sleepQuality, mood, symptoms: symptoms.filter(({ symptomId }) => offeredIds.includes(symptomId)) };

@@ -1,4 +1,4 @@
-import { checkInToSave, resumeDraft } from '@evenkeel/core/diary/checkInForm';
+import { checkInToSave, haveSameAnswers, resumeDraft } from '@evenkeel/core/diary/checkInForm';
 import { repeatableParts } from '@evenkeel/core/diary/checkIns';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
@@ -14,11 +14,12 @@ function openForm({ date, saved, dayBefore, draft, lastNight }, isRepeat, offere
 	const overnight = !saved && !draft && lastNight ? { timesWoken: lastNight.timesWoken } : null;
 	// A draft that began as a repeat already holds the copy, with her changes to it.
 	const defaultValues = { lastEvening: {}, ...values, ...overnight, ...(!draft?.isRepeat && repeated) };
-	return { opened, repeated, defaultValues };
+	const untouched = draft ? { lastEvening: {}, ...opened } : defaultValues;
+	return { opened, repeated, defaultValues, untouched };
 }
 
 /**
- * The check-in's form, which keeps a draft from her first change. `lastEvening` holds her corrections to the flags of
+ * The check-in's form, which keeps a draft while it holds a change. `lastEvening` holds her corrections to the flags of
  * the day before. `healthHours` prefills a new check-in, and turns null once she sets or clears the hours herself.
  */
 export function useCheckInForm(start, { isRepeat, step, onSaved, onFailure }) {
@@ -26,7 +27,7 @@ export function useCheckInForm(start, { isRepeat, step, onSaved, onFailure }) {
 	const { diary } = useAccount();
 	const questions = useCheckInQuestions(start);
 	const offeredIds = questions.offered.map(({ id }) => id);
-	const [{ opened, repeated, defaultValues }] = useState(() => openForm(start, isRepeat, offeredIds));
+	const [{ opened, repeated, defaultValues, untouched }] = useState(() => openForm(start, isRepeat, offeredIds));
 	const form = useForm({ defaultValues });
 
 	const hasEditedHours = useWatch({ control: form.control, name: 'hasEditedHours' });
@@ -43,12 +44,13 @@ export function useCheckInForm(start, { isRepeat, step, onSaved, onFailure }) {
 			formState: { values: true },
 			callback({ name }) {
 				if (!name) return;
-				isDrafting.current = true;
-				setHasChanges(true);
-				keep();
+				isDrafting.current = !haveSameAnswers(form.getValues(), untouched);
+				setHasChanges(isDrafting.current);
+				if (isDrafting.current) keep();
+				else dropDraft(diary, date).catch(() => {});
 			},
 		});
-	}, [form, diary, date, opened, isRepeat, step]);
+	}, [form, diary, date, opened, untouched, isRepeat, step]);
 
 	const saving = useMutation({
 		async mutationFn({ lastEvening, hasEditedHours: edited, ...checkIn }) {
