@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { createContext, use } from 'react';
 import { FONTS, PALETTE } from '@/lib/palette';
 import { useColorScheme } from '@/lib/useColorScheme';
@@ -32,6 +33,9 @@ export const useTone = (tone) => toneOf(useColors(), tone);
 
 /** Whether her text is so large that tiles stack and drawings give way. */
 export const useHasLargeText = () => useTextScale() > 1.25;
+
+/** Whether the phone is so narrow that icons and drawings give way to words. */
+export const useIsNarrow = () => useWindowDimensions().width < 360;
 
 /** A palette in the form that the router's ThemeProvider takes. */
 export function navigationTheme(colors) {

@@ -1,19 +1,22 @@
 import { useCodeRequest, useSignInStep } from '@/hooks/auth/useSignIn';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import CodeForm from '@/components/auth/CodeForm';
 import EmailForm from '@/components/auth/EmailForm';
 import PrivacyLink from '@/components/privacy/PrivacyLink';
-import { Icon } from '@/components/ui/icon';
+import { Seascape, useIsBoatBelow } from '@/components/ui/art/seascape';
+import { Card } from '@/components/ui/card';
+import { IconDisc } from '@/components/ui/icon-disc';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useSession } from '@/hooks/account/useSession';
+import { useHasLargeText } from '@/lib/theme';
 
 const PROMISES = [
-	['clock', 'Check in for ten seconds a day'],
-	['link-2', 'See what goes with what, in plain words'],
-	['file-text', 'Take one clear page to your doctor'],
-	['lock', 'No ads, and your data is never sold'],
+	['clock', 'primary', 'Check in for ten seconds a day'],
+	['link-2', 'warm', 'See what goes with what, in plain words'],
+	['file-text', 'treatment', 'Take one clear page to your doctor'],
+	['lock', 'sleep', 'No ads, and your data is never sold'],
 ];
 
 const ENDINGS = {
@@ -25,37 +28,36 @@ const ENDINGS = {
 
 function Introduction() {
 	const { endedBy } = useSession();
+	const isBoatBelow = useIsBoatBelow();
+	const hasLargeText = useHasLargeText();
 	return (
 		<>
-			<View className="gap-2">
-				<Image
-					source={require('@/assets/images/logo.png')}
-					alt=""
-					style={{ width: 72, height: 72, marginBottom: 8 }}
-				/>
-				{/* The name is a logo, and would break in two if it grew with her text size. */}
-				<Text
-					variant="strong"
-					role="heading"
-					aria-level={1}
-					allowFontScaling={false}
-					className="text-[36px] leading-[44px]"
-				>
-					Evenkeel
-				</Text>
-				<Text variant="lead">A steadier way through menopause.</Text>
-			</View>
+			<Seascape>
+				<View className={isBoatBelow ? 'gap-1' : 'min-h-[170px] justify-center gap-1 pr-[130px]'}>
+					{/* The name is a logo, and would break in two if it grew with her text size. */}
+					<Text
+						variant="strong"
+						role="heading"
+						aria-level={1}
+						allowFontScaling={false}
+						className="text-[40px] leading-[48px] tracking-[-0.6px]"
+					>
+						Evenkeel
+					</Text>
+					<Text variant="lead">A steadier way through menopause.</Text>
+				</View>
+			</Seascape>
 			{endedBy ? (
 				<Notice message={ENDINGS[endedBy]} />
 			) : (
-				<View className="gap-3">
-					{PROMISES.map(([icon, promise]) => (
-						<View key={icon} className="flex-row items-center gap-3">
-							<Icon name={icon} />
+				<Card className="gap-2.5">
+					{PROMISES.map(([icon, tone, promise]) => (
+						<View key={icon} className="flex-row items-center gap-2.5">
+							{!hasLargeText && <IconDisc name={icon} tone={tone} size={32} />}
 							<Text className="flex-1">{promise}</Text>
 						</View>
 					))}
-				</View>
+				</Card>
 			)}
 		</>
 	);
@@ -67,26 +69,27 @@ export default function WelcomeScreen() {
 	if (!step) return null;
 
 	const { email, isCodeSent } = step;
-	return (
-		<Screen glow edges={['top', 'bottom']} className="max-w-[480px] justify-center gap-7 p-6">
-			{isCodeSent ? (
+	if (isCodeSent) {
+		return (
+			<Screen key="code" glow edges={['top', 'bottom']} className="max-w-[480px] justify-center gap-7 p-6">
 				<CodeForm email={email} onChangeEmail={changeEmail} />
-			) : (
-				<>
-					<Introduction />
-					<View className="gap-2">
-						<EmailForm
-							email={email}
-							label="Email"
-							hint="New here or coming back, a code signs you in. There is no password to remember."
-							action="Email me a code"
-							request={request}
-							onSent={awaitCode}
-						/>
-						<PrivacyLink />
-					</View>
-				</>
-			)}
+			</Screen>
+		);
+	}
+	return (
+		<Screen sky edges={['bottom']}>
+			<Introduction />
+			<View className="gap-2">
+				<EmailForm
+					email={email}
+					label="Email"
+					hint="New here or coming back, a code signs you in. There is no password to remember."
+					action="Email me a code"
+					request={request}
+					onSent={awaitCode}
+				/>
+				<PrivacyLink />
+			</View>
 		</Screen>
 	);
 }

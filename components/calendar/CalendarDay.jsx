@@ -15,11 +15,11 @@ const filtered = (mark) => ({ isCheckedIn: Number.isInteger(mark?.level), dots: 
 const subjectInBrief = (subject, mark) =>
 	`, ${subject.name}: ${(levelWords(subject)[mark?.level] ?? NOT_RECORDED).toLowerCase()}`;
 
-export default function CalendarDay({ date, today, mark, subject, isLoading }) {
+export default function CalendarDay({ date, today, mark, subject, isInDiary }) {
 	const shown = subject ? filtered(mark) : mark;
 	// After a flight west, a day that she has logged can lie ahead of her.
 	const isToCome = date > today && !mark;
-	const blank = isToCome || isLoading ? 'plain' : 'unrecorded';
+	const blank = isToCome || !(isInDiary || mark) ? 'plain' : 'unrecorded';
 	return (
 		<Pressable
 			role="button"
@@ -35,7 +35,13 @@ export default function CalendarDay({ date, today, mark, subject, isLoading }) {
 				<Text variant="dayNumber" className={isToCome ? 'text-muted-foreground' : 'font-strong'}>
 					{dayOfMonth(date)}
 				</Text>
-				<DayMark {...shown} />
+				{date === today && !mark ? (
+					<View className="h-2 justify-center">
+						<Icon name="plus" size={14} />
+					</View>
+				) : (
+					<DayMark {...shown} />
+				)}
 			</DayCell>
 			{mark?.hasTreatmentEvent && (
 				<View className="absolute -top-0.5 right-0 rounded-full bg-treatment p-[3px]">

@@ -1,3 +1,4 @@
+import { useIsNarrow } from '@/lib/theme';
 import { useState } from 'react';
 import { View } from 'react-native';
 import SubjectChoices from '@/components/trends/SubjectChoices';
@@ -5,10 +6,11 @@ import { Pill } from '@/components/ui/pill';
 
 const LABEL = 'What the calendar shows';
 
-/** Her most usual symptom and her sleep are one tap away, and every other subject is two. */
+/** Her most usual symptom is one tap away, as is her sleep where it fits. Every other subject is two. */
 export default function CalendarFilter({ subjects, chosen, onChoose }) {
 	const [isOpen, setIsOpen] = useState(false);
-	const quick = subjects.filter(({ id }, index) => index === 0 || id === 'sleepQuality');
+	const isNarrow = useIsNarrow();
+	const quick = subjects.filter(({ id }, index) => index === 0 || (id === 'sleepQuality' && !isNarrow));
 	const others = subjects.filter((subject) => !quick.includes(subject));
 	const other = others.find(({ id }) => id === chosen?.id);
 

@@ -55,7 +55,7 @@ export default function CalendarScreen() {
 						today={today}
 						mark={shown?.marks[date]}
 						subject={subject}
-						isLoading={isLoading}
+						isInDiary={!isLoading && date >= shown.firstCheckIn}
 					/>
 				)}
 				renderUnderWeek={(dates) =>

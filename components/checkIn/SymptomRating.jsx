@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { NOT_RECORDED } from '@/constants/wording';
 import { optionsOf } from '@/lib/options';
 import { subjectOf } from '@/lib/subjects';
-import { useTone } from '@/lib/theme';
+import { useIsNarrow, useTone } from '@/lib/theme';
 import { inHerEnglish } from '@/services/english';
 
 const severitiesOf = (name) =>
@@ -67,11 +67,13 @@ export function SymptomCard({ symptom: { id, name, tapped }, severity, hasIcon, 
 
 /** The same on one line, for the rest of a long list. */
 export function SymptomLine({ symptom: { id, name }, severity, onChange }) {
-	const { tone } = subjectOf(id);
+	const { icon, tone } = subjectOf(id);
+	const isNarrow = useIsNarrow();
 	const { ink, tint } = useTone(tone);
 	const quiet = useTone('other');
 	return (
-		<View className="flex-row items-center gap-2 py-1 pl-4 pr-2">
+		<View className="flex-row items-center gap-2 py-1 pl-3 pr-2">
+			{!isNarrow && <IconDisc name={icon} tone={tone} size={30} />}
 			<Name
 				name={name}
 				severity={severity}

@@ -8,7 +8,8 @@ import { ActionRow, List } from '@/components/ui/list';
 import { useHasLargeText } from '@/lib/theme';
 
 // A short list is all cards. A longer one has a few, then lines, and then names that unfold.
-const SHORT_LIST = 6;
+// Six cards would exactly fill a phone, and hide that bleeding and triggers follow.
+const SHORT_LIST = 5;
 const CARDS = 4;
 const LONG_LIST = 12;
 const SHOWN_OF_LONG_LIST = 7;

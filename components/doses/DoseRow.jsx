@@ -18,7 +18,7 @@ import { useDoseActions } from '@/hooks/doses/useDoseActions';
 import { useToday } from '@/hooks/useClock';
 import { cn } from '@/lib/cn';
 import { clockTime, shortDay } from '@/lib/format';
-import { useHasLargeText } from '@/lib/theme';
+import { useHasLargeText, useIsNarrow } from '@/lib/theme';
 
 const dotted = (parts) => parts.filter(Boolean).join(' · ');
 
@@ -52,6 +52,7 @@ function detailOf(dose, { title, today, isFillingIn, isByDate }) {
 export default function DoseRow({ dose, isFillingIn, isByDate }) {
 	const today = useToday();
 	const hasLargeText = useHasLargeText();
+	const hasIcon = !useIsNarrow() && !hasLargeText;
 	const actions = useDoseActions({ isFillingIn });
 	const [isOpen, setIsOpen] = useState(false);
 	const { date, time, record } = dose;
@@ -68,14 +69,14 @@ export default function DoseRow({ dose, isFillingIn, isByDate }) {
 					onPress={() => setIsOpen(!isOpen)}
 					className={cn('min-h-11 flex-row items-center active:opacity-60', !hasLargeText && 'flex-1')}
 				>
-					{!hasLargeText && (
+					{hasIcon && (
 						<IconDisc
 							name={isTaken(dose) ? 'check' : doseIcon(dose)}
 							tone={record && !isTaken(dose) ? 'other' : 'treatment'}
 							size={40}
 						/>
 					)}
-					<View className={cn('flex-1', !hasLargeText && 'pl-3')}>
+					<View className={cn('flex-1', hasIcon && 'pl-3')}>
 						<Text variant="strong">{title}</Text>
 						<Text variant="caption" tone={isTaken(dose) ? 'treatment' : undefined} aria-live="polite">
 							{detailOf(dose, { title, today, isFillingIn, isByDate })}

@@ -1,7 +1,7 @@
 import { havePeriodsEnded } from '@evenkeel/core/bleeding/datedFacts';
 import { GOALS } from '@evenkeel/core/diary/vocabulary';
-import { ChipChoice } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
+import { RadioList } from '@/components/ui/list';
 import { useProfileChange, useUser } from '@/hooks/diary/useUser';
 import { optionsOf } from '@/lib/options';
 
@@ -13,7 +13,7 @@ export default function GoalField() {
 	const suitsHer = ({ value }) => value !== 'periods' || value === user.goal || !havePeriodsEnded(user);
 	return (
 		<Field label={QUESTION} hint="Today and the library will show you where to start.">
-			<ChipChoice
+			<RadioList
 				label={QUESTION}
 				options={optionsOf(GOALS).filter(suitsHer)}
 				value={user.goal}

@@ -29,8 +29,7 @@ function levelsOf({ id, kind }) {
 
 function valueInWords(value, { id, kind }) {
 	if (value !== null && kind === 'hours') return String(toHalves(value));
-	if (value !== null && kind === 'rating')
-		return ratingWords(id)[Math.round(value)].toLowerCase();
+	if (value !== null && kind === 'rating') return ratingWords(id)[Math.round(value)].toLowerCase();
 	return columnInWords({ value }, { isCount: kind !== 'symptom' });
 }
 

@@ -1,24 +1,21 @@
 import { inHerEnglish } from '@/services/english';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { MOOD_SKIES, MoodArt } from '@/components/ui/art/mood-art';
 import { SLEEP_SKIES, SleepArt } from '@/components/ui/art/sleep-art';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { PALETTE } from '@/lib/palette';
-import { useColors, useHasLargeText } from '@/lib/theme';
+import { useColors, useHasLargeText, useIsNarrow } from '@/lib/theme';
 
 const SCALES = { sleep: { Art: SleepArt, skies: SLEEP_SKIES }, mood: { Art: MoodArt, skies: MOOD_SKIES } };
-
-// On a narrower screen, the weather would sit behind the words.
-const WIDTH_FOR_WEATHER = 360;
 
 /** One answer on the five-point `scale` of sleep or mood, as drawn tiles. Tapping her answer again clears it. */
 export function AnswerTiles({ label, scale, options, value, onChange }) {
 	const { Art, skies } = SCALES[scale];
 	const theme = useColors() === PALETTE.light ? 'light' : 'dark';
 	const hasLargeText = useHasLargeText();
-	const { width } = useWindowDimensions();
+	const isNarrow = useIsNarrow();
 	return (
 		<View role="radiogroup" aria-label={inHerEnglish(label)} className="gap-2">
 			{options.map((option) => {
@@ -38,7 +35,7 @@ export function AnswerTiles({ label, scale, options, value, onChange }) {
 							level={option.value}
 							paints={paints}
 							hasFigure={!hasLargeText}
-							hasWeather={!hasLargeText && width >= WIDTH_FOR_WEATHER}
+							hasWeather={!hasLargeText && !isNarrow}
 						/>
 						<Text
 							variant="headline"

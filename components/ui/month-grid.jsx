@@ -67,7 +67,11 @@ export function MonthGrid({
 					onPress={() => setShowsYears(!showsYears)}
 					className="min-h-[52px] flex-1 flex-row items-center justify-center gap-1 active:opacity-60"
 				>
-					<Text variant="strong" className="shrink text-center text-lg">
+					<Text
+						variant="strong"
+						maxFontSizeMultiplier={1.3}
+						className="shrink text-center text-lg web:leading-[1.4] web:[font-size:min(1.125rem,23px)]"
+					>
 						{monthTitle(month)}
 					</Text>
 					<Icon name={showsYears ? 'chevron-up' : 'chevron-down'} size={16} color="muted-foreground" />

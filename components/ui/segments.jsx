@@ -27,8 +27,10 @@ export function Segments({ label, options, value, onChange, tone, asTabs = false
 						aria-label={option.spokenLabel ?? option.label}
 						onPress={() => onChange(option.value)}
 						className={cn(
-							'min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-md px-1.5 active:opacity-70 bg-muted',
-							tone && 'min-w-[30%]',
+							'min-h-11 grow flex-row items-center justify-center rounded-md bg-muted active:opacity-70',
+							tone ? 'min-w-[28%] gap-1 px-1' : 'gap-1.5 px-1.5',
+							// The tick's room is always kept, so that choosing moves nothing under her thumb.
+							tone && !icon && 'px-[13px]',
 						)}
 						style={selected ? { backgroundColor: ink } : undefined}
 						{...state}

@@ -13,7 +13,7 @@ export function StepProgress({ step, count }) {
 			{Array.from({ length: count }, (_, index) => (
 				<View
 					key={index}
-					className={cn('h-1 flex-1 rounded-full', index <= step ? 'bg-primary' : 'bg-border')}
+					className={cn('h-1 flex-1 rounded-full bg-primary', index > step && 'opacity-20')}
 				/>
 			))}
 		</View>

@@ -1,11 +1,9 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { Text } from '@/components/ui/text';
 import { NOT_RECORDED } from '@/constants/wording';
-import { useHasLargeText } from '@/lib/theme';
-
-const WIDTH_FOR_ICON = 360;
+import { useHasLargeText, useIsNarrow } from '@/lib/theme';
 
 function Fewer({ label, value, onChange, min, step = 1, start = min, lowStart = start }) {
 	return (
@@ -54,10 +52,10 @@ export function Stepper({ describe, ...steps }) {
 export function StepperRow({ icon, tone, title, describe, ...steps }) {
 	const { label, value, onChange } = steps;
 	const hasLargeText = useHasLargeText();
-	const { width } = useWindowDimensions();
+	const isNarrow = useIsNarrow();
 	return (
 		<View className="flex-row flex-wrap items-center justify-end gap-x-2 px-3 py-2">
-			{!hasLargeText && width >= WIDTH_FOR_ICON && <IconDisc name={icon} tone={tone} size={36} />}
+			{!hasLargeText && !isNarrow && <IconDisc name={icon} tone={tone} size={36} />}
 			<View className={hasLargeText ? 'w-full' : 'flex-1 pl-1'}>
 				<Text variant="strong">{title}</Text>
 				<Text

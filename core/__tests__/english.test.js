@@ -62,11 +62,17 @@ test('her own text comes out letter for letter, in every region', () => {
 });
 
 test('an email address, and a name that is not in her diary, stay as they are', () => {
-	assert.equal(inBritain('For doctor.jane@flash.com, and her doctor.'), 'For doctor.jane@flash.com, and her GP.');
+	assert.equal(
+		inBritain('For doctor.jane@flash.com, and her doctor.'),
+		'For doctor.jane@flash.com, and her GP.',
+	);
 	assert.equal(inBritain(shownName({ name: 'Cold flashes', isCustom: true })), 'Cold flashes');
 	assert.equal(inBritain(shownName({ name: 'Hot flashes', isCustom: false })), 'Hot flushes');
 });
 
 test('her symptom “Flashes” leaves hot flushes as they are', () => {
-	assert.equal(englishFor('GB', ['Flashes'])('Hot flashes came with flashes.'), 'Hot flushes came with flashes.');
+	assert.equal(
+		englishFor('GB', ['Flashes'])('Hot flashes came with flashes.'),
+		'Hot flushes came with flashes.',
+	);
 });

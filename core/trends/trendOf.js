@@ -79,6 +79,9 @@ export function trendOf(diary, subject, range, writeDate) {
 		unit,
 		columns: spans.map((span) => ({ ...span, value: meanOf(valuesIn(span)) })),
 		sentence: subjectInWords(figuresFor(narrowed, range), subject),
-		change: knownDates.length > 0 ? changeInWords({ diary: narrowed, subject, known, knownDates }, writeDate) : null,
+		change:
+			knownDates.length > 0
+				? changeInWords({ diary: narrowed, subject, known, knownDates }, writeDate)
+				: null,
 	};
 }

@@ -27,6 +27,8 @@ export function useCalendarMonth(month, subject) {
 	return {
 		marks: markDays({ ...diary, treatmentEvents: treatmentEvents(treatments, range), user }, range, subject),
 		bleeds: bleedsIn({ checkIns: around, treatments, user, today }),
+		// The days before she began, or came back, are not drawn as gaps.
+		firstCheckIn: around[0]?.date,
 		sentence: subject && subjectInWords(figuresFor(diary, range), subject),
 	};
 }

@@ -27,7 +27,9 @@ export function useCheckInForm(start, { isRepeat, step, onSaved, onFailure }) {
 	const { diary } = useAccount();
 	const questions = useCheckInQuestions(start);
 	const offeredIds = questions.offered.map(({ id }) => id);
-	const [{ opened, repeated, defaultValues, untouched }] = useState(() => openForm(start, isRepeat, offeredIds));
+	const [{ opened, repeated, defaultValues, untouched }] = useState(() =>
+		openForm(start, isRepeat, offeredIds),
+	);
 	const form = useForm({ defaultValues });
 
 	const hasEditedHours = useWatch({ control: form.control, name: 'hasEditedHours' });

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { clockFrom, sees, startApp, tap } from '../support/browser.js';
+import { clockFrom, isChosen, sees, startApp, tap } from '../support/browser.js';
 import { serverHoldsEpisodes } from '../support/episodes.js';
-import { anEpisode } from '../support/records.js';
+import { aCheckIn, anEpisode } from '../support/records.js';
 
 const NOON = '2026-11-10T12:00:00Z';
 const app = await startApp({ now: clockFrom(NOON) });
@@ -23,6 +23,10 @@ test('a double tap moves the check-in on by one step, and its Save opens nothing
 	await tapTwice(page, 'Next');
 	await button(page, 'Save').waitFor();
 	assert.equal(await page.getByText('Check-in done').count(), 0);
+	for (const name of ['Brain fog', 'Period or bleeding']) {
+		await page.getByRole('checkbox', { name }).dblclick();
+		await isChosen(page, name, 'checkbox');
+	}
 
 	await tapTwice(page, 'Save');
 	await sees(page, 'Check-in done');
@@ -63,4 +67,29 @@ test('a second tap that she means is taken, also when the page’s clock stands 
 	}
 	await page.keyboard.press('Enter');
 	await sees(page, '3 logged today');
+});
+
+test('a mis-tap moves nothing under her thumb, and once taken back leaves no draft', async () => {
+	const bleedingAlone = aCheckIn('2026-11-09', { sleepQuality: null, mood: null, tracked: [], period: true });
+	const { page } = await app.openDiary(
+		{ checkIns: [bleedingAlone] },
+		{ time: NOON, viewport: { width: 320, height: 700 } },
+	);
+	await tap(page, 'Check in');
+	await tap(page, 'Good', 'radio');
+	await tap(page, 'Good', 'radio');
+	await tap(page, 'Close');
+
+	// Yesterday has nothing to copy, so it is offered to fill in.
+	await tap(page, 'Add yesterday instead');
+	await tap(page, 'Symptoms', 'tab');
+	const neighbour = page.getByRole('radio', { name: 'Hot flashes: Severe' });
+	const place = await neighbour.boundingBox();
+	await tap(page, 'Hot flashes: Moderate', 'radio');
+	await isChosen(page, 'Hot flashes: Moderate');
+	assert.deepEqual(await neighbour.boundingBox(), place);
+	await tap(page, 'Hot flashes: Moderate', 'radio');
+	await tap(page, 'Close');
+	await sees(page, 'How are you today?');
+	assert.equal(await page.getByText(/You made a start|not saved yet/).count(), 0);
 });

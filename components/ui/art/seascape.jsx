@@ -4,7 +4,7 @@ import { G } from 'react-native-svg';
 import { Birds, Boat, Cloud, Drawing, Moon, Stars, Sun, Wave } from '@/components/ui/art/shapes';
 import { COLUMN_WIDTH } from '@/constants/navigation';
 import { PALETTE } from '@/lib/palette';
-import { useColors, useHasLargeText } from '@/lib/theme';
+import { useColors, useHasLargeText, useIsNarrow } from '@/lib/theme';
 
 const STARS = [
 	[-34, -112, 1.2],
@@ -37,8 +37,8 @@ function Sky({ time, colors }) {
 
 /** Whether the boat has sailed below the words, to leave them the whole line. */
 export function useIsBoatBelow() {
-	const { width } = useWindowDimensions();
-	return useHasLargeText() || width < 360;
+	const isNarrow = useIsNarrow();
+	return useHasLargeText() || isNarrow;
 }
 
 /** The sky, the boat and the sea behind a page's heading. It is the first child of a Screen with `sky`. */
@@ -51,7 +51,7 @@ export function Seascape({ time = 'day', children }) {
 	return (
 		<View className="-mt-4" style={{ marginHorizontal: -16 - sideRoom, marginBottom: -DEPTH - 16 }}>
 			<View
-				style={{ paddingTop: 28, paddingBottom: isBoatBelow ? 76 : 52, paddingHorizontal: 16 + sideRoom }}
+				style={{ paddingTop: 28, paddingBottom: isBoatBelow ? 82 : 52, paddingHorizontal: 16 + sideRoom }}
 			>
 				<LinearGradient
 					colors={[colors.glow, colors.horizon]}

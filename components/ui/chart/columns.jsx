@@ -44,7 +44,11 @@ export function Columns({ columns, width, height = 56, max, levels = [], tone = 
 				})}
 			</Svg>
 			{levels.map(({ value, label }) => (
-				<PinnedText key={value} className="absolute pl-1.5" style={{ left: width, bottom: heightOf(value) - LABEL_HEIGHT / 2 }}>
+				<PinnedText
+					key={value}
+					className="absolute pl-1.5"
+					style={{ left: width, bottom: heightOf(value) - LABEL_HEIGHT / 2 }}
+				>
 					{label}
 				</PinnedText>
 			))}

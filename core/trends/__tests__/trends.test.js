@@ -85,20 +85,37 @@ test('severe and then moderate is easier, and what was never recorded has no sen
 
 test('a spell that has ended is not called harder, nor one that has come back easier', () => {
 	const changeOf = (length, isSevere) => {
-		const checkIns = Array.from({ length }, (_, ago) => withFlashes(addDays(TODAY, -ago), isSevere(ago) ? 3 : 0)).reverse();
-		return trendOf({ symptomDefs, checkIns }, FLASHES, trendRange('all', TODAY, checkIns[0].date), String).change;
+		const checkIns = Array.from({ length }, (_, ago) =>
+			withFlashes(addDays(TODAY, -ago), isSevere(ago) ? 3 : 0),
+		).reverse();
+		return trendOf({ symptomDefs, checkIns }, FLASHES, trendRange('all', TODAY, checkIns[0].date), String)
+			.change;
 	};
-	assert.match(changeOf(360, (ago) => ago >= 60 && ago < 180), /^Lately it has got easier\. .* all 60 days before, and none of 60 since/);
-	assert.match(changeOf(360, (ago) => ago < 35 || ago > 180), /^Lately it has got harder/);
-	assert.match(changeOf(90, (ago) => ago > 22 && ago < 67), /^Lately it has got easier/);
-	assert.match(changeOf(1000, (ago) => ago > 45), /^Lately it has got easier/);
+	assert.match(
+		changeOf(360, (ago) => ago >= 60 && ago < 180),
+		/^Lately it has got easier\. .* all 60 days before, and none of 60 since/,
+	);
+	assert.match(
+		changeOf(360, (ago) => ago < 35 || ago > 180),
+		/^Lately it has got harder/,
+	);
+	assert.match(
+		changeOf(90, (ago) => ago > 22 && ago < 67),
+		/^Lately it has got easier/,
+	);
+	assert.match(
+		changeOf(1000, (ago) => ago > 45),
+		/^Lately it has got easier/,
+	);
 });
 
 test('good and bad runs with no real change are called one in at most 5% of diaries', () => {
 	const { between, chance } = seededRandom(7);
 	const changes = Array.from({ length: 200 }, () => {
 		let severity = 1;
-		const checkIns = DATES.map((date) => withFlashes(date, (severity = chance(0.5) ? severity : between(0, 3))));
+		const checkIns = DATES.map((date) =>
+			withFlashes(date, (severity = chance(0.5) ? severity : between(0, 3))),
+		);
 		return trendOf({ symptomDefs, checkIns }, FLASHES, RANGE, String).change;
 	});
 	assert.ok(changes.filter((change) => change.includes('has got')).length <= 10);
