@@ -4,7 +4,7 @@ import path from 'node:path';
 import { modelSource } from '@evenkeel/server/assistant/settings';
 import { startJobs } from '@evenkeel/server/jobs';
 import { openEmbeddedDatabase } from './embedded-database.js';
-import { SAMPLE_EMAIL, seedSampleAccount } from './sample-account.js';
+import { SAMPLE_ACCOUNTS, seedSampleAccount } from './sample-account.js';
 import { startStandIn } from './stand-in.js';
 
 // Kept beside the data, so that a restart signs nobody out.
@@ -33,8 +33,9 @@ export async function startLocalBackend(serverOptions) {
 		process.once(signal, () => backend.close().finally(() => process.exit()));
 
 	startJobs({ services: backend.services, log: console });
-	await seedSampleAccount(backend.services);
+	for (const email of Object.keys(SAMPLE_ACCOUNTS)) await seedSampleAccount(backend.services, email);
 	console.log(`Evenkeel is running at ${backend.url}`);
-	console.log(`Sign in with any address, or with ${SAMPLE_EMAIL} for a six-month diary. Codes appear here.`);
+	console.log('Sign in with any address, or as one of these invented women. Codes appear here.');
+	for (const [email, { about }] of Object.entries(SAMPLE_ACCOUNTS)) console.log(`  ${email}: ${about}`);
 	return backend;
 }
