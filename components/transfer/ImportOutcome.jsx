@@ -34,6 +34,12 @@ export default function ImportOutcome({ fileName, source, plan }) {
 					{counted(plan.keptDays, 'day is', 'days are')} already in your diary, and will not change.
 				</Text>
 			)}
+			{plan.repeats.checkIns.length > 0 && (
+				<Text variant="muted">
+					Where an earlier import says something else, its answer stays. To use this file’s, undo that one
+					first.
+				</Text>
+			)}
 			{plan.profile && <Text variant="muted">Blank settings and answers about you will be filled in.</Text>}
 			{plan.switchedOff.length > 0 && (
 				<Text variant="muted">

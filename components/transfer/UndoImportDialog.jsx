@@ -10,7 +10,7 @@ export default function UndoImportDialog({ record, onUndone, onCancel }) {
 		<ConfirmDialog
 			open
 			title="Undo this import?"
-			message={`Everything from “${asTyped(record.fileName)}” will be removed from all your devices. Anything that you entered yourself stays.`}
+			message={`Everything from “${asTyped(record.fileName)}” will be removed from all your devices. Anything that you entered yourself, or that another import also holds, stays.`}
 			confirmLabel="Undo it"
 			busy={isBusy}
 			onConfirm={() => undo(record)}

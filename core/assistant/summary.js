@@ -5,7 +5,7 @@ import { SUMMARY } from '../schemas/chat.js';
 
 const average = ({ mean }) => (mean === null ? null : Math.round(mean * 10) / 10);
 
-const share = ({ days, knownDays }) => ({ days, knownDays });
+const share = ({ days, knownDays, lacksNoes }) => ({ days, knownDays, ...(lacksNoes && { lacksNoes }) });
 
 /** A range's figures from `figuresFor`, rounded and named as a summary has them. */
 export const summaryOf = (figures) => ({

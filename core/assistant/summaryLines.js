@@ -8,7 +8,8 @@ function rated(scale, mean) {
 	return `${below === above ? below : `between ${below} and ${above}`} on average (${mean} out of 5)`;
 }
 
-export const outOf = ({ days, knownDays }, unit) => `${days} of ${counted(knownDays, `recorded ${unit}`)}`;
+export const outOf = ({ days, knownDays, lacksNoes }, unit) =>
+	lacksNoes ? counted(days, unit) : `${days} of ${counted(knownDays, `recorded ${unit}`)}`;
 
 function patternLine({ sentence, support, total, strength }) {
 	return `${sentence.replace(/\.$/, '')} (seen ${support} of ${total} times${strength === 'steady' ? '' : ', an early sign'}).`;

@@ -28,6 +28,8 @@ const sentencesOf = (findings) =>
 function flashCount({ figures: { episodes, symptoms } }) {
 	const { total, days } = episodes.hot_flash;
 	const ticked = symptoms.find(({ loggedAlsoAs }) => loggedAlsoAs === 'hot_flash');
+	if (ticked?.days > days && ticked.lacksNoes)
+		return [`${LATELY} you had hot flashes on ${counted(ticked.days, 'day')}.`];
 	if (ticked?.days > days)
 		return [
 			`${LATELY} you had hot flashes on ${ticked.days} of the ${counted(ticked.knownDays, 'day')} that you recorded.`,

@@ -52,7 +52,7 @@ export function isClearChange(before, after, { comparisons = 1, memories } = {})
 export const symptomPairs = (earlier, later) =>
 	later.symptoms
 		.map((after) => [earlier.symptoms.find(({ id }) => id === after.id), after])
-		.filter(([before]) => before);
+		.filter(([before, after]) => before && !before.lacksNoes && !after.lacksNoes);
 
 /** Her ratings of an episode type's symptom in both ranges, if she rates it on most days that bring it. */
 export function ratingsOfEpisodes(type, earlier, later) {

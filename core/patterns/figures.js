@@ -1,5 +1,6 @@
 import { MODERATE, POOR, ratingOn, readDays, SEVERE, severityOn } from '../diary/days.js';
 import { flagOn, flagsOf } from '../diary/flags.js';
+import { lacksNoesIn } from '../diary/lacksNoes.js';
 import { loggedAlsoAs } from '../diary/symptoms.js';
 import { EPISODE_TYPES } from '../diary/vocabulary.js';
 
@@ -59,9 +60,12 @@ function symptomMeasure(symptom, days) {
  * `symptoms` holds those that were ever known, most days first. A symptom's `days` count any severity and its `load`
  * sums them, episodes included. Its `ratings`, `strong` (moderate or severe) and `severe` are her own answers alone.
  * `unticked` holds the severities that episodes gave it on days when she checked in without it.
+ * One that `lacksNoes` came from a file that lists only its bad days, so its `mean` must not be told or compared.
  */
 export function figuresFor(diary, range) {
-	const days = readDays(diary, range).filter(({ date }) => date);
+	const everyDay = readDays(diary, range);
+	const days = everyDay.filter(({ date }) => date);
+	const lacksNoes = lacksNoesIn(everyDay);
 	const checkIns = recorded(days.map(({ checkIn }) => checkIn));
 	const answers = (field) => recorded(checkIns.map((checkIn) => checkIn[field]));
 	const poorDays = (field) => answers(field).map((rating) => Number(rating <= POOR));
@@ -72,7 +76,10 @@ export function figuresFor(diary, range) {
 		checkInCount: checkIns.length,
 		symptoms: (diary.symptomDefs ?? [])
 			.filter(({ deleted }) => !deleted)
-			.map((symptom) => symptomMeasure(symptom, days))
+			.map((symptom) => ({
+				...symptomMeasure(symptom, days),
+				...(lacksNoes(symptom) && { lacksNoes: true }),
+			}))
 			.filter(({ knownDays }) => knownDays > 0)
 			.sort((a, b) => b.days - a.days || b.load - a.load || (a.id < b.id ? -1 : 1)),
 		sleepQuality: measure('sleepQuality', 'rating', 'Sleep quality', answers('sleepQuality')),

@@ -14,9 +14,11 @@ const MOST_NAMED = 3;
 export const shareInWords = ({ days, knownDays }) =>
 	days === knownDays && days > 2 ? `all ${days}` : `${days || 'none'} of ${knownDays}`;
 
-/** "4 of 6 days" */
+/** "4 of 6 days", or "4 days" when those without it are not known. */
 export const daysInWords = (measure, noun = 'day') =>
-	`${shareInWords(measure)} ${noun}${measure.knownDays === 1 ? '' : 's'}`;
+	measure.lacksNoes
+		? counted(measure.days, noun)
+		: `${shareInWords(measure)} ${noun}${measure.knownDays === 1 ? '' : 's'}`;
 
 export const toHalves = (amount) => Math.round(amount * 2) / 2;
 
@@ -115,7 +117,12 @@ function easierSentence({ now, before, beforeName, canCompare, window }) {
 
 /** The line to open with: what got easier, or else whatever weighed on the most days. */
 function headlineAmong(lines, { symptoms, roughNight, lowMood }) {
-	const weights = { easier: 2, symptoms: symptoms[0]?.mean, sleep: roughNight.mean, mood: lowMood.mean };
+	const weights = {
+		easier: 2,
+		symptoms: symptoms[0]?.lacksNoes ? 0 : symptoms[0]?.mean,
+		sleep: roughNight.mean,
+		mood: lowMood.mean,
+	};
 	return [...lines].sort((a, b) => (weights[b.topic] ?? 0) - (weights[a.topic] ?? 0))[0];
 }
 

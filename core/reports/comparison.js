@@ -42,7 +42,9 @@ export function comparisonOf(diary, checkIns, { regimens, concernIds, leftOut })
 	const clear = concernFirst(clearChanges(earlier.figures, later.figures));
 	const [hard] = concernFirst(
 		later.figures.symptoms
-			.filter(({ strong }) => strong.mean >= 0.5 && strong.knownDays >= DAYS_TO_COMPARE)
+			.filter(
+				({ strong, lacksNoes }) => !lacksNoes && strong.mean >= 0.5 && strong.knownDays >= DAYS_TO_COMPARE,
+			)
 			.sort((a, b) => b.ratings.mean - a.ratings.mean),
 	);
 	return {

@@ -1,7 +1,7 @@
 const MOST_SUGGESTIONS = 5;
 const OFTEN = 0.25;
 
-const isOften = ({ days, knownDays }) => days > 0 && days >= OFTEN * knownDays;
+const isOften = ({ days, knownDays, lacksNoes }) => days > 0 && !lacksNoes && days >= OFTEN * knownDays;
 
 function signsIn({ trends, treatments }) {
 	const current = treatments.filter(({ stopDate }) => !stopDate);

@@ -32,9 +32,17 @@ export function countsOf({ id, kind }, diary, range, figures) {
 			? figures.symptoms.find((each) => each.id === id)
 			: (figures.episodes[id] ?? figures[id]);
 	if (!measure) return null;
-	const { days, knownDays, total, strongDays, severe, ratings } = measure;
+	const { days, knownDays, total, strongDays, severe, ratings, lacksNoes } = measure;
 	if (kind === 'symptom')
-		return { days, knownDays, total, strongDays, severeDays: severe.days, unratedDays: days - ratings.days };
+		return {
+			days,
+			knownDays,
+			total,
+			strongDays,
+			severeDays: severe.days,
+			unratedDays: days - ratings.days,
+			...(lacksNoes && { lacksNoes }),
+		};
 	return { days, knownDays, total, ...(id === 'hot_flash' && flashTimes(diary, range)) };
 }
 
@@ -52,10 +60,11 @@ export function trendsIn(diary, range, figures, { rows, concernIds }) {
 		figures.lowMood,
 	].filter(({ id }) => rows.includes(id) || concernIds.includes(id));
 
-	return [...symptoms, ...others].map(({ id, kind, name }) => {
+	return [...symptoms, ...others].map(({ id, kind, name, lacksNoes }) => {
 		const weekly = weeks.map((week) => countsOf({ id, kind }, diary, ...week));
+		const daysIn = (week) => (lacksNoes ? Math.max(7, week.knownDays) : week.knownDays);
 		const perDay = (count) =>
-			weekly.map((week) => (week?.knownDays ? rounded(week[count] / week.knownDays) : null));
+			weekly.map((week) => (week?.knownDays ? rounded(week[count] / daysIn(week)) : null));
 		return {
 			id,
 			kind,

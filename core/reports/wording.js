@@ -120,7 +120,8 @@ export const knownContext = (medicalContext) =>
 		'. ',
 	);
 
-export const shareWords = ({ days, knownDays }) => `${days} of ${counted(knownDays, 'day')}`;
+export const shareWords = ({ days, knownDays, lacksNoes }) =>
+	lacksNoes ? counted(days, 'day') : `${days} of ${counted(knownDays, 'day')}`;
 
 function movementWords({ kind, before, after }) {
 	const unit = { episodes: ' logged a day', hours: ' a night', wakings: ' a night' }[kind];

@@ -6,7 +6,7 @@ import { textField } from './fields.js';
 export const SUMMARY = { days: 30, symptoms: 20, patterns: 3 };
 
 const days = z.int().min(0).max(SUMMARY.days);
-const share = z.object({ days, knownDays: days });
+const share = z.object({ days, knownDays: days, lacksNoes: z.boolean().optional() });
 const rating = z.number().min(1).max(5).nullable();
 const episodeCount = z.int().min(0).max(1_000_000);
 

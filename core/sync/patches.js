@@ -68,12 +68,12 @@ export function patchOf(entity, { opened, values, stored }, { now, isBackdated, 
 		return !isSameValue(value, was ?? rule.unanswered?.[key]);
 	};
 	const changed = new Set([...after.keys(), ...before.keys()].filter(isChanged));
-	if (changed.size === 0 && !isNew) return null;
-
 	for (const field of rule.notes ?? []) {
 		if (changed.has(field) && opened?.[field]) changed.add(replacedNoteKey(field, opened[field]));
 	}
 	for (const key of marksFor?.([...changed]) ?? []) changed.add(key);
+	if (changed.size === 0 && !isNew) return null;
+
 	for (const key of changed) if (!after.has(key)) after.set(key, {});
 
 	const deletedAt = stored ? deletionTime(stored) : '';

@@ -3,6 +3,7 @@ import { aboutEntity, herEntitiesIn } from '../sync/entities.js';
 import { doseId } from '../treatments/doses.js';
 import { isFromCount } from './draft/countedEpisodes.js';
 import { missingCheckInFields, missingProfileFields } from './fillBlanks.js';
+import { importsIn } from './importMarks.js';
 
 const identitiesOf = (entity, record) => [record.id, aboutEntity(entity).sameAs?.(record) ?? record.id];
 
@@ -15,23 +16,37 @@ function missingRecords(entity, found, hers) {
 	});
 }
 
+/** A file's own version of each record that an earlier import wrote to, filed as that record is. */
+function repeatedRecords(entity, found, hers = []) {
+	const byIdentity = new Map(
+		found.flatMap((record) => identitiesOf(entity, record).map((identity) => [identity, record])),
+	);
+	return hers.flatMap((own) => {
+		const twin = identitiesOf(entity, own)
+			.map((identity) => byIdentity.get(identity))
+			.find(Boolean);
+		return twin && importsIn(own).length > 0 ? { ...twin, id: own.id, date: own.date } : [];
+	});
+}
+
 /** A file's doses, moved to her own copy of any treatment that she has typed in again. */
-function dosesOfHers({ source, treatments = [], doses = [] }, diary) {
+function dosesOfHers({ treatments = [], doses = [] }, diary) {
 	const { sameAs } = aboutEntity('treatments');
 	const hers = diary.treatments ?? [];
 	const twinOf = (treatment) =>
 		hers.find(({ id }) => id === treatment.id) ?? hers.find((own) => sameAs(own) === sameAs(treatment));
 	const ids = new Map(treatments.map((treatment) => [treatment.id, twinOf(treatment)?.id]));
-	const moved = doses.map((dose) => {
+	return doses.map((dose) => {
 		const treatmentId = ids.get(dose.treatmentId) ?? dose.treatmentId;
 		return treatmentId === dose.treatmentId ? dose : { ...dose, treatmentId, id: doseId(treatmentId, dose) };
 	});
-	if (source === 'backup') return moved;
+}
 
-	// A tick in a spreadsheet has no time, so it may be any dose that she has for that day.
+/** A tick in a spreadsheet has no time, so it may be any dose that she has for that day. */
+function dosesOnOpenDays(found, hers = []) {
 	const dayOf = ({ treatmentId, date }) => `${date} ${treatmentId}`;
-	const ticked = new Set(diary.doses?.map(dayOf));
-	return moved.filter((dose) => !ticked.has(dayOf(dose)));
+	const ticked = new Set(hers.map(dayOf));
+	return found.filter((dose) => !ticked.has(dayOf(dose)));
 }
 
 /** A day's count is all of its episodes, so it is never added to others. */
@@ -56,11 +71,13 @@ function symptomsToSwitchOff(file, { symptomDefs = [], checkIns = [] }) {
 /**
  * What a file would add to her diary, which holds `user` and her live records. No answer of hers is replaced.
  * Of the days that she has already logged, it adds to `filledDays` and has nothing new for `keptDays`.
+ * Its `repeats` are its records that an earlier import also wrote to.
  */
 export function planImport(read, diary) {
+	const whole = { ...read, doses: dosesOfHers(read, diary) };
 	const file = {
 		...read,
-		doses: dosesOfHers(read, diary),
+		doses: read.source === 'backup' ? whole.doses : dosesOnOpenDays(whole.doses, diary.doses),
 		episodes: episodesOnOpenDays(read.episodes, diary.episodes),
 		// A restore is undone as one import, whatever the backup's own records came from.
 		imports: [],
@@ -74,6 +91,9 @@ export function planImport(read, diary) {
 			? file.checkIns.filter((found) => addsTo(found, herDays.get(found.id)))
 			: missingRecords(entity, file[entity], diary[entity] ?? []);
 	const additions = Object.fromEntries(herEntitiesIn(file).map((entity) => [entity, additionsTo(entity)]));
+	const repeats = Object.fromEntries(
+		herEntitiesIn(whole).map((entity) => [entity, repeatedRecords(entity, whole[entity], diary[entity])]),
+	);
 
 	const profile = missingProfileFields(file.profile, diary.user);
 	const hasProfile = Object.keys(profile).length > 0;
@@ -82,6 +102,7 @@ export function planImport(read, diary) {
 	const dates = [...new Set(dated.map(({ date }) => date))].sort();
 	return {
 		additions,
+		repeats,
 		herSymptomIds,
 		switchedOff,
 		profile: hasProfile ? profile : null,

@@ -13,7 +13,7 @@ import { spreadsheet } from './readers/spreadsheet.js';
 import { fitbit, garmin, oura } from './readers/wearables.js';
 import { checkCount, checkText, refusal } from './refusals.js';
 import { readDates } from './sheets/dates.js';
-import { datedRows, findHeader, readRows } from './sheets/table.js';
+import { datedRows, findHeader, readRows, uprightText } from './sheets/table.js';
 import { stretch } from './steps.js';
 
 const JSON_READERS = [fitbit, garmin, oura, clue, flo];
@@ -31,7 +31,7 @@ function parseJson(text) {
 }
 
 /** The job of taking a text apart, as `{ backup }`, `{ reader, json }` or `{ reader, header, rows }`. */
-function* parse(file, sheet, draft) {
+function* parse({ name, text: file }, sheet, draft) {
 	checkText(file);
 	const anyLineEndings = file.replace(/^\ufeff+/, '');
 	if (/^\s*(?:\{|\[\s*(?:[[\]{"\d]|$))/.test(anyLineEndings)) {
@@ -41,7 +41,7 @@ function* parse(file, sheet, draft) {
 		if (!reader) throw refusal('unknown');
 		return { reader, json };
 	}
-	const text = anyLineEndings.replace(/\r+\n?/g, '\n');
+	const text = uprightText(anyLineEndings.replace(/\r+\n?/g, '\n'), name);
 	const header = findHeader(text);
 	const reader = CSV_READERS.find(({ matches }) => matches(header.keys));
 	if (text.includes('\ufffd')) draft.remark(LOST_LETTERS);
@@ -85,7 +85,7 @@ export function* readParts(parts, draft, dateOrder) {
 			return yield* readAppleHealth(health, draft);
 		}
 		const { backup, reader, json, ...table } = yield* parse(
-			text,
+			{ name, text },
 			opened.length > 1 ? name : undefined,
 			draft,
 		);

@@ -44,7 +44,8 @@ export function stillHardInWords({ symptoms, episodes, roughNight, lowMood }, to
 	const frequent = Object.values(episodes).filter(({ mean }) => mean >= STILL_HARD.episodesADay);
 	const shares = symptoms
 		.filter(
-			({ loggedAlsoAs }) =>
+			({ loggedAlsoAs, lacksNoes }) =>
+				!lacksNoes &&
 				!frequent.some(({ id, knownDays }) => id === loggedAlsoAs && knownDays >= DAYS_TO_COMPARE),
 		)
 		.map(({ strong }) => strong)

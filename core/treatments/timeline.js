@@ -88,7 +88,7 @@ export function symptomRows(diary, range) {
 	});
 	const strengthOf = (id) => (each) => {
 		const symptom = each.symptoms.find((known) => known.id === id);
-		return symptom && symptom.load / symptom.knownDays;
+		return symptom && !symptom.lacksNoes ? symptom.load / symptom.knownDays : undefined;
 	};
 	const known = ({ columns }) => columns.filter(({ value }) => value !== null).length;
 

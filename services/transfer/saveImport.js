@@ -9,12 +9,14 @@ import { editInBatches } from '@/services/transfer/editInBatches';
 const profileTime = ({ createdAt }, { lastPeriodDate }, now) =>
 	Math.min(now, Math.max(Date.parse(createdAt) || now, Date.parse(lastPeriodDate) || 0));
 
+const byId = (records = []) => new Map(records.map((record) => [record.id, record]));
+
 /**
  * Writes a plan's additions. If it stops halfway, it can be undone, and importing the file again adds the rest.
  * @returns {Promise<{ record: object, written: Record<string, number> }>} the import, and how many of each entity it wrote
  */
 export async function saveImport(diary, plan, onProgress, fileName = 'A file') {
-	const { additions, profile, herSymptomIds, switchedOff = [] } = plan;
+	const { additions, repeats, profile, herSymptomIds, switchedOff = [] } = plan;
 	const now = diary.progress.trueTime();
 	const entities = Object.keys(additions).filter((entity) => additions[entity].length > 0);
 	const [record] = await diary.save('imports', [
@@ -26,7 +28,10 @@ export async function saveImport(diary, plan, onProgress, fileName = 'A file') {
 			counts: Object.fromEntries(entities.map((entity) => [entity, additions[entity].length])),
 		},
 	]);
-	const marked = (entity, at = importTime(now)) => ({ at, marks: marksOfImport(entity, record.id) });
+	const marked = (entity, at = importTime(now)) => ({
+		at,
+		marks: marksOfImport(entity, record.id, byId(repeats[entity])),
+	});
 
 	// Checked again at the write, because a sync may have brought answers since the preview.
 	const addTo = (entity) => (stored, found) => {
@@ -35,7 +40,14 @@ export async function saveImport(diary, plan, onProgress, fileName = 'A file') {
 			? { ...stored, ...missingCheckInFields(found, stored, herSymptomIds) }
 			: null;
 	};
-	const total = entities.reduce((count, entity) => count + additions[entity].length, 0);
+	const onlyRepeated = Object.entries(repeats).map(([entity, records]) => {
+		const added = byId(additions[entity]);
+		return [entity, records.filter(({ id }) => !added.has(id))];
+	});
+	const total = [...Object.entries(additions), ...onlyRepeated].reduce(
+		(count, [, { length }]) => count + length,
+		0,
+	);
 	const written = {};
 	let done = 0;
 	const onBatch = (size) => onProgress((done += size) / total);
@@ -43,6 +55,9 @@ export async function saveImport(diary, plan, onProgress, fileName = 'A file') {
 		const options = { ...marked(entity), onBatch };
 		written[entity] = await editInBatches(diary, entity, additions[entity], addTo(entity), options);
 	}
+	const unchanged = (stored) => (stored?.deleted ? null : stored);
+	for (const [entity, records] of onlyRepeated)
+		await editInBatches(diary, entity, records, unchanged, { ...marked(entity), onBatch });
 
 	await diary.edit(
 		'symptomDefs',

@@ -147,6 +147,52 @@ test('bleeding that two imports both speak of goes with the last of them, in eit
 	}
 });
 
+for (const [undone, left] of [
+	[0, 1],
+	[1, 0],
+]) {
+	test(`what two files share stays when the ${['first', 'second'][undone]} is undone, and goes with the other`, async () => {
+		const phones = await startTwoPhones(server);
+		const heading = 'Date,Mood,Sleep hours,Period,Cramps,Number of flushes';
+		const rows = ['2026-10-04,2,6,yes,2,1', `${DAY},4,7,no,0,2`, '2026-10-06,5,8,yes,3,4'];
+		const texts = [0, 1].map((from) => [heading, rows[from], rows[from + 1]].join('\n'));
+		const records = [await importOn(phones[0], texts[0]), await importOn(phones[0], texts[1])];
+		await syncInTurn(...phones);
+
+		await undoOn(phones[1], records[undone]);
+		const { checkIns, episodes } = readDiaryFile(texts[left]);
+		await assertDays(
+			phones,
+			checkIns.map(({ updatedAt, changedAt, ...answers }) => answers),
+		);
+		assert.equal((await phones[0].diary.read('episodes')).length, episodes.length);
+		await undoOn(phones[0], records[left]);
+		await assertDays(phones, []);
+		for (const entity of ['episodes', 'symptomDefs'])
+			assert.deepEqual(await phones[1].diary.read(entity), []);
+	});
+}
+
+test('of a day on which two files differ, an undo keeps only what they agree on', async () => {
+	const phones = await startTwoPhones(server);
+	const first = await importOn(phones[0], `Date,Mood,Cramps,Flow\n${DAY},2,3,heavy`);
+	await importOn(phones[0], `Date,Mood,Cramps,Period,Sleep hours\n${DAY},2,1,yes,7`);
+	await undoOn(phones[0], first);
+	await assertDays(phones, [{ mood: 2, sleepHours: 7, period: true, flow: null, tracked: [] }]);
+});
+
+test('what she undid and imported again outlasts the undoing of another file', async () => {
+	const phones = await startTwoPhones(server);
+	await phones[0].checkIn({ mood: 5 }, DAY);
+	const text = `Date,Sleep hours,Period\n${DAY},7,yes`;
+	await undoOn(phones[0], await importOn(phones[0], text));
+	const again = await importOn(phones[0], text);
+	await undoOn(phones[0], await importOn(phones[0], 'Date,Mood\n2026-09-01,2'));
+	await assertDays(phones, [{ mood: 5, sleepHours: 7, period: true }]);
+	await undoOn(phones[1], again);
+	await assertDays(phones, [{ mood: 5, sleepHours: null }]);
+});
+
 const GEL = { id: 'gel', name: 'Gel', startDate: '2026-10-01' };
 
 for (const when of ['before the undo', 'just before the undo arrives', 'after the undo']) {

@@ -25,7 +25,8 @@ function countsCell({ kind }, counts) {
 	];
 	const isMild = days > 0 && strongDays === 0 && counts.unratedDays === 0;
 	const text = isMild ? 'all mild' : words.joined(levels, ', ');
-	return { lead: `${days} of ${knownDays}${text ? ':' : ''}`, text };
+	const figure = counts.lacksNoes ? words.shareWords(counts) : `${days} of ${knownDays}`;
+	return { lead: `${figure}${text ? ':' : ''}`, text };
 }
 
 /** Whether the page sets her regimens side by side. */

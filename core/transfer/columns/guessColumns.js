@@ -3,7 +3,7 @@ import { medicineOf } from '../../treatments/medicineOf.js';
 import { capitalised } from '../../words.js';
 import { treatmentsNamed } from '../draft/tickedDoses.js';
 import { triggerNameOf } from '../readers/tags.js';
-import { numberIn, tickIn } from '../sheets/cells.js';
+import { dayNumberIn, numberIn, tickIn } from '../sheets/cells.js';
 import { isSymptomName, usualSymptomName } from '../symptomNames.js';
 import { leftOut, likelyTop, sure, unclear } from './describeColumn.js';
 import { guessDates } from './guessDates.js';
@@ -29,6 +29,8 @@ const DOSE_WORDS = /\b(?:taken?|took|doses?)\b/gi;
 const MEDICINE =
 	/\b(?:[hm][rh]t|taken?|took|doses?|meds?|medications?|medicines?|pills?|tablets?|patch|supplements?)\b/;
 const DURATION = /^(?:total )?duration\b/;
+// Days that are numbered past this may well count a whole cycle.
+const USUAL_PERIOD_DAYS = 10;
 const IN_BED = /\bin bed\b/;
 
 const isYesOrNo = (text) => tickIn(text) !== undefined || numberIn(text) <= 1;
@@ -39,6 +41,7 @@ const episodeTypeOf = ({ words }) =>
 /** For a symptom, or for the severity beside a list of them. `top` is where the sheet's other scales end. */
 function guessStrength(column, reading, top) {
 	const [lowest = 0, highest] = column.scale ?? [];
+	if (column.startsAtNone) return { reading: { ...reading, scale: column.scale } };
 	// On a scale from 1, the 1 could be none or mild.
 	const isStated = highest && (lowest === 0 || highest === 3);
 	if (isStated || !(highest || top)) return { reading: { ...reading, scale: [0, highest ?? 3] } };
@@ -63,14 +66,16 @@ function guessField(column, { hasList }) {
 }
 
 /** "Period" and "Hours" mean other things too. Oura numbers each sleep under "period". */
-function guessDoubleMeaning({ name, texts, numbers }, { isFromDevice, isAboutSleep }) {
+function guessDoubleMeaning({ name, field, texts, numbers }, { isFromDevice, isAboutSleep }) {
 	if (/^hours$/i.test(name) && !isAboutSleep)
 		return unclear('The file does not say what these are hours of.', { as: 'sleepLength', unit: 'hours' });
+	const numbered = unclear('The file does not say what these numbers mean.', { as: 'bleeding' });
+	if (KIND_OF_FIELD[field] === 'bleeding' && texts.some((text) => dayNumberIn(text) > USUAL_PERIOD_DAYS))
+		return numbered;
+	if (/^(?:period day|day of period)$/i.test(name)) return numbered;
 	if (!/^periods?$/i.test(name) || numbers.length < texts.length) return undefined;
 	if (isFromDevice) return leftOut('This seems to number your sleeps.', { as: 'bleeding' });
-	return numbers.at(-1) > 1
-		? unclear('The file does not say what these numbers mean.', { as: 'bleeding' })
-		: undefined;
+	return numbers.at(-1) > 1 ? numbered : undefined;
 }
 
 function guessHabit(column, { triggerDefs, treatments }) {

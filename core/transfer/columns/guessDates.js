@@ -1,5 +1,5 @@
 // Guesses for the columns that say when: the row's date, and where a period or a sleep starts and ends.
-import { clockIn, numberIn } from '../sheets/cells.js';
+import { clockIn, dayCountIn } from '../sheets/cells.js';
 import { isWrittenDate, looksLikeDate } from '../sheets/dates.js';
 import { dateColumnOf } from '../sheets/table.js';
 import { sure, unclear } from './describeColumn.js';
@@ -42,7 +42,7 @@ function guessPeriodEnds(columns) {
 	// A cycle ends weeks after its period does.
 	const end = dated.find(({ words }) => END.test(words) && !/cycle|fertil/.test(words));
 	const length = columns.find(
-		({ words, mostly }) => LENGTH.test(words) && mostly((text) => numberIn(text) <= 14),
+		({ words, mostly }) => LENGTH.test(words) && mostly((text) => dayCountIn(text) <= 14),
 	);
 	const isBareList =
 		end &&

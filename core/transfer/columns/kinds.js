@@ -7,10 +7,13 @@ import { counted } from '../../words.js';
 import { spellings } from '../plainWords.js';
 import { listedIn, recordTag } from '../readers/tags.js';
 import {
+	clockIn,
+	dayNumberIn,
 	flagIn,
 	flowIn,
 	lengthIn,
 	numberIn,
+	periodMarkIn,
 	scaledRatingIn,
 	scaledSeverityIn,
 	severityIn,
@@ -87,7 +90,8 @@ export const KINDS = {
 		},
 	},
 	count: {
-		valueIn: wholeNumberUpTo(MOST_EPISODES),
+		// In a log with a row for each episode, each time of day stands for one.
+		valueIn: (text) => (clockIn(text) === undefined ? wholeNumberUpTo(MOST_EPISODES)(text) : 1),
 		rule: () => `A count must be a whole number up to ${MOST_EPISODES}.`,
 		inWords: (count) => (count ? counted(count, 'episode') : 'None'),
 		record(draft, date, count, { type }) {
@@ -104,7 +108,7 @@ export const KINDS = {
 		record: (draft, date, isTaken, { name }) => draft.tickDose(date, name, isTaken),
 	},
 	bleeding: {
-		valueIn: (text) => flowIn(text) ?? flagIn(text),
+		valueIn: (text) => flowIn(text) ?? (periodMarkIn(text) || dayNumberIn(text) ? true : flagIn(text)),
 		rule: () => 'Bleeding must be yes, no, spotting, light, medium or heavy.',
 		inWords: (value) => FLOWS[value] ?? (value ? 'Bleeding' : 'No bleeding'),
 		record: (draft, date, value) => draft.set(date, typeof value === 'string' ? 'flow' : 'period', value),

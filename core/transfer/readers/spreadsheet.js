@@ -4,13 +4,15 @@ import { guessColumns } from '../columns/guessColumns.js';
 import { KINDS, USUAL_DETAILS } from '../columns/kinds.js';
 import { plainWords } from '../plainWords.js';
 import { checkCount } from '../refusals.js';
-import { clockIn, halfHours, isBlank, numberIn } from '../sheets/cells.js';
+import { clockIn, dayCountIn, halfHours, isBlank, periodMarkIn } from '../sheets/cells.js';
 import { isWrittenDate, looksLikeDate, orderInHeading, readDates } from '../sheets/dates.js';
+import { fieldNamed } from '../sheets/headings.js';
 import { datedRows, placeOf } from '../sheets/table.js';
 import { eachInSteps, stretch } from '../steps.js';
 import { LONGEST_PERIOD_DAYS, recordPeriod, recordSleep, TIME_IN_BED } from './labels.js';
 
 const VALUES_SHOWN = 4;
+const SUM = /\b(?:totals?|averages?|sum)\b|^[\d.,]+$/i;
 const DATE_KINDS = ['date', 'sleepEnd', 'periodStart', 'periodEnd', 'sleepStart'];
 
 /** The job of finding the rows to guess by. A row of totals would make every column look like a larger scale. */
@@ -41,6 +43,19 @@ function* chooseColumns(rows, headings, draft) {
 		});
 }
 
+/** In a log with a row for each symptom, a day's date is often written once, or merged down its rows. */
+function carryDatesDown(rows, { headings, dateColumn }, draft) {
+	const list = headings.findIndex((heading) => fieldNamed(heading) === 'symptomList');
+	if (list < 0 || dateColumn === undefined) return;
+	rows.forEach(({ sheet, number, cells }, line) => {
+		const above = rows[line - 1];
+		const isUnderAnother = above?.number === number - 1 && above.sheet === sheet;
+		if (cells[dateColumn] || !isUnderAnother || !cells[list] || SUM.test(cells[list])) return;
+		cells[dateColumn] = above.cells[dateColumn] ?? '';
+		draft.remark('A symptom with no date of its own takes the date above it.');
+	});
+}
+
 /** The job of giving each row its `dates` by kind, and its `date`. One order of day and month holds for them all. */
 function* dateRows(rows, firstOf, { headings, dateOrder }, draft) {
 	const columns = DATE_KINDS.map(firstOf).filter(Boolean);
@@ -63,13 +78,26 @@ function readPeriod(row, firstOf, draft) {
 			draft.skip(placeOf(row, text), 'This is not a date with a day, month and year.');
 	}
 	if (!start) return;
-	const days = Math.min(
-		Math.round(numberIn(row.cells[firstOf('periodLength')?.index] ?? '')),
-		LONGEST_PERIOD_DAYS + 1,
-	);
+	const length = row.cells[firstOf('periodLength')?.index] ?? '';
+	const days = Math.min(Math.round(dayCountIn(length)), LONGEST_PERIOD_DAYS + 1);
+	if (!days && !isBlank(length)) draft.skip(placeOf(row, length), 'This is not a number of days.');
 	if (!end && !days)
 		draft.remark('Where the file does not say when a period ended, only its first day is marked.');
 	recordPeriod(draft, start, end ?? addDays(start, (days || 1) - 1));
+}
+
+/** Fills the days between each "start" and its "end", unless she has said something else about one of them. */
+function readMarkedPeriods(rows, { index, texts }, draft) {
+	if (!texts.some(periodMarkIn)) return;
+	const filled = rows
+		.filter(({ cells }) => !isBlank(cells[index] ?? ''))
+		.map(({ date, cells }) => ({ date, mark: periodMarkIn(cells[index]) }))
+		.sort((a, b) => daysBetween(b.date, a.date));
+	filled.forEach(({ date, mark }, place) => {
+		if (mark !== 'start' || filled[place + 1]?.mark !== 'end') return;
+		draft.remark('The days between a period’s start and its end are marked as bleeding.');
+		recordPeriod(draft, date, filled[place + 1].date);
+	});
 }
 
 function readTimeInBed({ date, dates, cells }, firstOf, draft) {
@@ -84,11 +112,10 @@ function readTimeInBed({ date, dates, cells }, firstOf, draft) {
 	else recordSleep(draft, dates.sleepEnd ?? date, hours);
 }
 
-function* readColumn(rows, { index, title, counts, texts, reading }, severity, draft) {
+function* readColumn(rows, { index, title, reading }, severity, draft) {
 	const kind = KINDS[reading.as];
-	const values = new Map(
-		(kind.isText ? [...counts.keys()] : texts).map((text) => [text, kind.valueIn(text, reading)]),
-	);
+	const values = new Map();
+	const valueIn = (text) => (!text || (!kind.isText && isBlank(text)) ? null : kind.valueIn(text, reading));
 	const ownMood = (text) =>
 		reading.as === 'mood' && !/\d/.test(text) ? draft.choices.mood(text) : undefined;
 
@@ -101,7 +128,8 @@ function* readColumn(rows, { index, title, counts, texts, reading }, severity, d
 
 	yield* eachInSteps(rows, (row) => {
 		const text = row.cells[index];
-		if (!values.has(text) || values.get(text) === null) return;
+		if (!values.has(text)) values.set(text, valueIn(text));
+		if (values.get(text) === null) return;
 		const value = values.get(text) ?? ownMood(text);
 		// A night belongs to the day on which she woke.
 		const date = (reading.as === 'sleepLength' && row.dates.sleepEnd) || row.date;
@@ -132,6 +160,7 @@ export const spreadsheet = {
 	matches: () => true,
 
 	*read(allRows, draft, header) {
+		carryDatesDown(allRows, header, draft);
 		const likelyRows = yield* stretch(0, 0.1, rowsWithDates(allRows, header));
 		const columns = yield* stretch(0.1, 0.2, chooseColumns(likelyRows, header.headings, draft));
 		const firsts = new Map([...columns].reverse().map((column) => [column.reading.as, column]));
@@ -162,6 +191,7 @@ export const spreadsheet = {
 			const reason = column.reading.as === 'nothing' ? column.reason : lackOf(column, firstOf);
 			if (reason) draft.skip(column.name ? `Column “${column.title}”` : column.title, reason);
 			if (reason || !KINDS[column.reading.as]?.record) continue;
+			if (column.reading.as === 'bleeding') readMarkedPeriods(rows, column, draft);
 			const job = readColumn(rows, column, column === ratedList && firstOf('severity'), draft);
 			yield* stretch(0.4 + (0.6 * place) / columns.length, 0.4 + (0.6 * (place + 1)) / columns.length, job);
 		}

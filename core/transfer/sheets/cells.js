@@ -41,12 +41,16 @@ const RATING_WORDS = [
 /** Sleep quality or mood, from 1 to 5. */
 export const ratingIn = scale(1, 5, [...scaleWords(SLEEP_QUALITIES), ...scaleWords(MOODS), ...RATING_WORDS]);
 
-export const severityIn = scale(0, 3, [
-	[0, 'none, no, n, false, absent, not at all'],
-	[1, 'mild, slight, light, low, a little'],
-	[2, 'moderate, mod, medium'],
-	[3, 'severe, strong, high, very severe, unbearable'],
+const namedSeverityIn = scale(0, 3, [
+	[0, 'none, no, n, false, absent, not at all, nope, nil'],
+	[1, 'mild, slight, light, low, a little, a bit, minor, very mild, not bad, not too bad'],
+	[2, 'moderate, mod, medium, med, bad, quite bad'],
+	[3, 'severe, strong, high, very severe, unbearable, sev, very bad, v bad, really bad, awful, terrible'],
 ]);
+
+/** From 0 to 3: a number, a word, or one to three marks such as "++". */
+export const severityIn = (text) =>
+	/^(?:\+{1,3}|\*{1,3}|x{2,3})$/i.test(text) ? text.length : namedSeverityIn(text);
 
 const yesOrNo = spellings([
 	[true, 'yes, y, true, ja, wahr, oui, vrai, si, sí'],
@@ -57,16 +61,28 @@ export const tickIn = (text) => TICK.test(text) || yesOrNo(text);
 
 /** A number counts too: two glasses of wine are a yes. */
 export function flagIn(text) {
-	const amount = numberIn(text);
+	const amount = numberIn(text.replace(/ ?(?:cups?|mugs?|glass(?:es)?|units?|drinks?|min(?:ute)?s?)$/i, ''));
 	return amount === undefined ? tickIn(text) : amount > 0;
 }
 
 export const flowIn = spellings([
-	['spotting', 'spotting'],
-	['light', 'light'],
-	['medium', 'medium, moderate, normal'],
-	['heavy', 'heavy, very heavy'],
+	['spotting', 'spotting, spot, spots, s'],
+	['light', 'light, very light, l'],
+	['medium', 'medium, moderate, normal, med, m'],
+	['heavy', 'heavy, very heavy, v heavy, flooding, h'],
 ]);
+
+/** "start" or "end", where she marks only the two ends of a period. */
+export const periodMarkIn = spellings([
+	['start', 'start, starts, started, began, first day'],
+	['end', 'end, ends, ended, finished, stopped, last day'],
+]);
+
+/** The 2 of "Day 2". */
+export const dayNumberIn = (text) => Number(/^d(?:ay)? ?(\d\d?)$/i.exec(text)?.[1]) || undefined;
+
+/** "5" or "5 days". */
+export const dayCountIn = (text) => numberIn(text.replace(/ ?d(?:ays?)?$/i, ''));
 
 export const moodTagIn = spellings([
 	['anxious', 'anxious, panic'],
@@ -84,7 +100,8 @@ export const halfHours = (hours) =>
 /** "7.5", "7,5 hours", "7:30" or "7h 30m". */
 export function hoursIn(text) {
 	const [, hours, minutes] = /^(\d{1,2}) ?(?::|h[a-z]* ?)([0-5]?\d)(?::\d\d| ?m[a-z]*)?$/i.exec(text) ?? [];
-	return halfHours(hours ? Number(hours) + minutes / 60 : numberIn(text.replace(/ ?h(?:ou)?r?s?$/i, '')));
+	const decimal = text.replace(/ ?½/, '.5');
+	return halfHours(hours ? Number(hours) + minutes / 60 : numberIn(decimal.replace(/ ?h(?:ou)?r?s?$/i, '')));
 }
 
 export const UNITS_IN_AN_HOUR = { hours: 1, minutes: 60, seconds: 3600, milliseconds: 3_600_000 };

@@ -2,17 +2,35 @@ import { addDays, isDate } from '../../dates.js';
 import { ImportError } from '../ImportError.js';
 import { eachInSteps } from '../steps.js';
 
-const MONTHS = 'january february march april may june july august september october november december'.split(
-	' ',
-);
+// English, French, German, Spanish, Italian and Dutch, without accents.
+const MONTHS = [
+	'january janvier januar enero gennaio januari',
+	'february fevrier februar febrero febbraio februari',
+	'march mars marz mrz marzo maart mrt',
+	'april avril abril aprile',
+	'may mai mayo maggio mei',
+	'june juin juni junio giugno',
+	'july juillet juli julio luglio',
+	'august aout agosto augustus',
+	'september septembre septiembre settembre',
+	'october octobre oktober octubre ottobre',
+	'november novembre noviembre',
+	'december decembre dezember diciembre dicembre',
+].map((names) => names.split(' '));
 const LONGEST_DATE = 80;
 // Spreadsheets store a date as the days since this one, and write that number when the cell has lost its format.
 const SERIAL_START = '1899-12-30';
 
 const TIME = /(?:t|\s)\d{1,2}:\d\d.*$/;
-const FILLERS = /\b(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|the|of|at)\b/g;
+const FILLERS = /\b(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|the|of|at|de)\b/g;
 
-const monthNamed = (word) => (word.length < 3 ? 0 : MONTHS.findIndex((name) => name.startsWith(word)) + 1);
+/** From 1 to 12, or 0 for a word that starts the name of no month, or of two. */
+function monthNamed(word) {
+	if (word.length < 3 || /\d/.test(word)) return 0;
+	const start = word.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+	const fitting = MONTHS.filter((names) => names.some((name) => name.startsWith(start)));
+	return fitting.length === 1 ? MONTHS.indexOf(fitting[0]) + 1 : 0;
+}
 
 function dateOf(year, month, day) {
 	const century = year.length === 2 ? (year < '70' ? '20' : '19') : '';

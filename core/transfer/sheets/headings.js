@@ -24,7 +24,7 @@ const OTHER_SPELLINGS = {
 		'hours, hours slept, hours of sleep, hours sleep, hrs sleep, hrs slept, sleep h, sleep hrs, sleep duration, sleep time, time asleep',
 	timesWoken: 'times awake, times woke, times woke up, times woken up, wake ups, wakings, night wakings',
 	mood: 'mood level, mood rating, mood score, overall mood',
-	moodTags: 'feelings, emotions, tags, activities, triggers',
+	moodTags: 'feelings, emotions, tags, activities, trigger, triggers',
 	period: 'periods, bleeding, bleed, menstruation, menstruating, menses',
 	spotting: 'spotting',
 	lateEvening: 'late night, late to bed, stayed up late',
@@ -49,8 +49,10 @@ export const fieldNamed = spellings([
 const SYMPTOM_MARK = ' (symptom)';
 const TRIGGER_MARK = ' (trigger)';
 const LONGEST_HEADING = 200;
-const COUNT = /\b(?:count|episodes|number of|no\.? of|how many|times|per day)\b|#/i;
+const COUNT = /\b(?:count|episodes|number of|no\.? of|how many|times|per day|number$)\b|#/i;
 const SCALE = /[([]?(?:\b(\d) ?(?:-|–|to) ?|out of |\/)(\d{1,3})[)\]]?$/i;
+// As in "(1 = none, 5 = awful)".
+const SCALE_FROM_NONE = /[([](\d+) ?[=:-]? ?(?:none|not at all)\b[^)\]]*?(\d+)[^\d)\]]*[)\]]$/i;
 const ASIDE = /[([][^()[\]]*[)\]]$/;
 const ANSWER_HINT = /[([](?:y(?:es)?\/no?|none\b[^)\]]*|severity)[)\]]$|[ _]severity$|\?$/i;
 
@@ -65,8 +67,8 @@ const spacedOut = (words) =>
 
 /**
  * What a heading says: its `name` without any hints, the same as plain `words`, the `field` that it names, whether it
- * `isCount`, and the `scale` that it states, as `[lowest, highest]`. Evenkeel's own sheet has some `markedAs` a
- * symptom or a trigger.
+ * `isCount`, and the `scale` that it states, as `[lowest, highest]` unless it `startsAtNone`. Evenkeel's own sheet has
+ * some `markedAs` a symptom or a trigger.
  */
 export function readHeading(fullHeading) {
 	const heading = fullHeading.slice(0, LONGEST_HEADING);
@@ -74,12 +76,21 @@ export function readHeading(fullHeading) {
 		if (heading.toLowerCase().endsWith(mark))
 			return { name: heading.slice(0, -mark.length), words: '', markedAs };
 
-	const [, lowest, highest] = SCALE.exec(heading) ?? [];
+	const startsAtNone = SCALE_FROM_NONE.test(heading);
+	const statedScale = startsAtNone ? SCALE_FROM_NONE : SCALE;
+	const [, lowest, highest] = statedScale.exec(heading) ?? [];
 	const scale = highest && [lowest && Number(lowest), Number(highest)];
-	const name = heading.replace(SCALE, '').trim().replace(ANSWER_HINT, '').replaceAll('_', ' ').trim();
+	const name = heading.replace(statedScale, '').trim().replace(ANSWER_HINT, '').replaceAll('_', ' ').trim();
 	const words = spacedOut(wordsOfCode(name)).replace(QUESTION_WORDS, '');
 	const field = fieldNamed(words) ?? fieldNamed(name.replace(ASIDE, ''));
-	return { name, words, field, scale, isCount: !field && (COUNT.test(name) || COUNT.test(words)) };
+	return {
+		name,
+		words,
+		field,
+		scale,
+		startsAtNone,
+		isCount: !field && (COUNT.test(name) || COUNT.test(words)),
+	};
 }
 
 /** A symptom's heading. It is marked where it would read back as something else, as one called "Mood" would. */

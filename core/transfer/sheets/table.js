@@ -4,6 +4,7 @@ import { plainWords, spellings, wordsOfCode } from '../plainWords.js';
 import { checkCount, FILE_LIMITS, refusal } from '../refusals.js';
 import { isWrittenDate, looksLikeDate } from './dates.js';
 import { withoutFormulaGuard } from './formulas.js';
+import { joinedHeadings, turnedUpright } from './layouts.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_LENGTH = 64 * 1024;
@@ -11,6 +12,8 @@ const LONGEST_ROW = 16 * CHUNK_LENGTH;
 // Excel can write every one of its 1,048,576 rows, nearly all of them empty.
 const MOST_LINES = 1_100_000;
 const ROWS_TO_SEARCH = 50;
+const LONGEST_SIDEWAYS = 4 * CHUNK_LENGTH;
+const MOST_DAYS_ACROSS = 4000;
 const LONGEST_QUOTE = 40;
 const WORDY = /[\p{L}\p{N}]/u;
 
@@ -52,8 +55,9 @@ function headersUnder(delimiter, text) {
 		const isDated = (row, line) => line > index && (hasDate[line] || looksLikeDate(row[dateColumn] ?? ''));
 		const datedRows = data.filter(isDated);
 		if (dateColumn === undefined && datedRows.length === 0) return [];
+		const joined = joinedHeadings(headings, data[index - 1]);
 		// A title, or a row split on the wrong separator, leaves cells with no heading or headings with no cells.
-		const covered = headings.filter(
+		const covered = joined.filter(
 			(heading, column) => heading && datedRows.some((row) => column in row),
 		).length;
 		const rank = [
@@ -64,7 +68,7 @@ function headersUnder(delimiter, text) {
 			width,
 			index,
 		];
-		return { delimiter, index, headings, keys, dateColumn, rank };
+		return { delimiter, index, headings: joined, rank };
 	});
 }
 
@@ -85,7 +89,21 @@ export function findHeader(text) {
 	if (!header) throw refusal(hasDatesWithoutYears(text) ? 'no_years' : 'no_dates');
 	const { columns } = FILE_LIMITS;
 	if (header.headings.slice(columns).some(Boolean)) throw refusal('too_wide');
-	return { ...header, headings: header.headings.slice(0, columns), keys: header.keys.slice(0, columns) };
+	const headings = header.headings.slice(0, columns);
+	return { ...header, headings, keys: headings.map(plainWords), dateColumn: dateColumnOf(headings) };
+}
+
+/** A sheet's text with a row for each day, if its days run across. Otherwise it is as it came. */
+export function uprightText(text, sheetName) {
+	if (text.length > LONGEST_SIDEWAYS) return text;
+	for (const delimiter of DELIMITERS) {
+		const { data } = Papa.parse(text, { delimiter, newline: '\n', skipEmptyLines: 'greedy' });
+		const isSmall =
+			data.length <= FILE_LIMITS.columns && data.every(({ length }) => length <= MOST_DAYS_ACROSS);
+		const rows = isSmall && turnedUpright(data, sheetName);
+		if (rows) return Papa.unparse(rows, { newline: '\n' });
+	}
+	return text;
 }
 
 const strayQuoteIn = (rowNumber) =>
