@@ -1,17 +1,18 @@
-import { titleOf } from '@evenkeel/core/appointments/appointments';
+import { isPrepared, titleOf } from '@evenkeel/core/appointments/appointments';
 import { asTyped } from '@evenkeel/core/english';
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { dayAndTime, timeUntil } from '@/components/appointments/appointmentWords';
 import { ActionRow, List } from '@/components/ui/list';
 import { Banner } from '@/components/ui/tile';
+import { useMadeReport } from '@/hooks/appointments/useAppointments';
 import { useToday } from '@/hooks/useClock';
-import { openAgreed, openAppointment, openPreparation } from '@/lib/appointmentRoutes';
-import { longDay } from '@/lib/format';
+import { openAgreed, openAppointment, openPage, openPreparation } from '@/lib/appointmentRoutes';
+import { longDay, monthAndDay } from '@/lib/format';
 
 export default function NextAppointment({ appointment }) {
 	const today = useToday();
-	const preparation = appointment.preparedOn
+	const report = useMadeReport(appointment);
+	const preparation = isPrepared(appointment)
 		? { icon: 'check', tone: 'treatment', detail: 'Done. You can still change it.' }
 		: { icon: 'list', detail: 'About three minutes' };
 	return (
@@ -27,9 +28,9 @@ export default function NextAppointment({ appointment }) {
 				<ActionRow title="Get ready" {...preparation} onPress={() => openPreparation(appointment)} />
 				<ActionRow
 					icon="file-text"
-					title="Make your page"
-					detail="One report for the doctor"
-					onPress={() => router.navigate('/new-report')}
+					title={report ? 'Open your page' : 'Make your page'}
+					detail={report ? `Made on ${monthAndDay(report.rangeEnd)}` : 'One report for the doctor'}
+					onPress={() => openPage(report)}
 				/>
 				{appointment.day === today && (
 					<ActionRow

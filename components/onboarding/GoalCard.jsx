@@ -32,10 +32,10 @@ const STEPS = {
 		message: 'Add what you take and when you began, to compare before and since.',
 	},
 	doctor: {
-		icon: 'file-text',
-		action: 'See the report',
-		route: '/more/reports',
-		message: 'A week of check-ins is enough for one page to take with you.',
+		icon: 'calendar',
+		action: 'Plan your visit',
+		route: '/more/appointments',
+		message: 'Add your appointment and your questions. A week of check-ins is enough for a page to take.',
 	},
 };
 

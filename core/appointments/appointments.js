@@ -4,8 +4,29 @@ export const PURPOSES = { first: 'First visit', review: 'Treatment review', othe
 
 const DAYS_TO_PREPARE = 5;
 const DAYS_TO_NOTE = 14;
+const DAYS_FRESH = 21;
 
 export const titleOf = ({ purpose }) => (purpose !== 'other' && PURPOSES[purpose]) || 'Appointment';
+
+/** An appointment can be put back by months, and her answers go stale meanwhile. */
+export const isPrepared = ({ day, preparedOn }) =>
+	Boolean(preparedOn) && daysBetween(preparedOn, day) <= DAYS_FRESH;
+
+/** The days in which a report counts as made for an appointment. */
+export const daysBefore = ({ day }) => ({ from: addDays(day, -DAYS_FRESH), to: day });
+
+/** Her latest report for the next of some appointments: one made shortly before it, and since the last. */
+export function reportForNext({ upcoming: [next], past: [last] }, reports) {
+	const isForIt = ({ status, rangeEnd }) =>
+		status === 'ready' && rangeEnd >= daysBefore(next).from && !(rangeEnd <= last?.day);
+	return next && reports.filter(isForIt).sort((a, b) => b.createdAt.localeCompare(a.createdAt))[0];
+}
+
+/** Whether a review is booked, or has just been, so that nothing need remind her to book one. */
+export const hasReviewInHand = (appointments, today) =>
+	appointments.some(
+		({ purpose, day, notedOn }) => purpose !== 'other' && !notedOn && daysBetween(day, today) <= DAYS_TO_NOTE,
+	);
 
 const startOf = ({ day, time }) => `${day} ${time ?? ''}`;
 
@@ -25,7 +46,7 @@ export function appointmentPrompt(appointments, today) {
 	const [[next], [last]] = [upcoming, past];
 	if (next?.day === today) return { step: 'today', appointment: next };
 	if (next && daysBetween(today, next.day) <= DAYS_TO_PREPARE)
-		return { step: next.preparedOn ? 'prepared' : 'prepare', appointment: next };
+		return { step: isPrepared(next) ? 'prepared' : 'prepare', appointment: next };
 	const isUnnoted = last && !last.notedOn && daysBetween(last.day, today) <= DAYS_TO_NOTE;
 	return isUnnoted ? { step: 'note', appointment: last } : undefined;
 }
@@ -34,9 +55,10 @@ export function appointmentPrompt(appointments, today) {
 export const appointmentReminders = (appointments) =>
 	appointments
 		.filter(({ remind }) => remind)
-		.flatMap(({ id, day, preparedOn }) => {
+		.flatMap((appointment) => {
+			const { id, day } = appointment;
 			const ahead = (days, time) => ({ kind: 'appointment', key: id, date: addDays(day, -days), time });
-			return [...(preparedOn ? [] : [ahead(3, '10:00')]), ahead(1, '18:00')];
+			return [...(isPrepared(appointment) ? [] : [ahead(3, '10:00')]), ahead(1, '18:00')];
 		});
 
 /** The change to her profile once an appointment is noted, or null. An older one never undoes a later review. */

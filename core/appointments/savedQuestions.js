@@ -8,6 +8,7 @@ export const openQuestions = (savedQuestions) =>
 
 /** A finding as a question that fits the page. One that is too long stands alone, for her to reword. */
 export function questionAbout(sentence) {
-	const question = `${sentence.replaceAll(' your ', ' my ')}. What could help?`;
-	return question.length <= REPORT_LIMITS.questionLength ? question : sentence;
+	const hers = sentence.replaceAll(' your ', ' my ').replace(/\byou\b/gi, 'I');
+	const question = `${hers}. What could help?`;
+	return question.length <= REPORT_LIMITS.questionLength ? question : hers;
 }

@@ -32,7 +32,8 @@ export function findingOf(link, period) {
 	};
 }
 
-const joinsTheSame = (x, y) => (x.aId === y.aId && x.bId === y.bId) || (x.aId === y.bId && x.bId === y.aId);
+export const joinsTheSame = (x, y) =>
+	(x.aId === y.aId && x.bId === y.bId) || (x.aId === y.bId && x.bId === y.aId);
 
 /** A window's amounts and then its patterns. A severity is left out where a pattern already says as much. */
 export function findingsAmong(period) {

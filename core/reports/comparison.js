@@ -1,7 +1,13 @@
 import { daysBetween } from '../dates.js';
-import { clearChanges, clearestEachWay, DAYS_TO_COMPARE } from '../patterns/changes.js';
+import {
+	clearChanges,
+	clearestEachWay,
+	DAYS_TO_COMPARE,
+	levelThatMovedMost,
+	symptomPairs,
+} from '../patterns/changes.js';
 import { figuresFor } from '../patterns/figures.js';
-import { DAYS_TO_SEE_CHANGE, DAYS_TO_SEE_NONE } from '../treatments/compare.js';
+import { cautionFor, DAYS_TO_SEE_CHANGE, DAYS_TO_SEE_NONE } from '../treatments/compare.js';
 import { rounded } from './trends.js';
 
 const MOST_CHANGES = 3;
@@ -10,6 +16,21 @@ const CHECK_INS_FOR_THIRDS = 60;
 const lengthOf = ({ span }) => daysBetween(span.from, span.to) + 1;
 
 const sideOf = ({ days, knownDays, mean }) => ({ days, knownDays, mean: rounded(mean) });
+
+const stored = ({ before, after }) => ({
+	id: after.id,
+	kind: after.kind,
+	name: after.name,
+	before: sideOf(before),
+	after: sideOf(after),
+});
+
+/** The symptoms that she came about, on both sides, so that a doctor can judge what no test could. */
+const concernsOnBothSides = (earlier, later, concernIds) =>
+	symptomPairs(earlier, later)
+		.filter((pair) => concernIds.includes(pair[0].id) && pair.every(({ knownDays }) => knownDays > 0))
+		.map(levelThatMovedMost)
+		.map(([before, after]) => stored({ before, after }));
 
 /** Her first check-ins against her last, within the regimen that has most, so that neither end straddles a change. */
 function twoEnds(diary, checkIns, regimens) {
@@ -26,7 +47,7 @@ function twoEnds(diary, checkIns, regimens) {
 /**
  * What changed at her latest change of treatment that has enough days on each side, which is then its `turn`.
  * Without one, it is what changed over the range. `stillHard` is what weighs on at least half of the later days.
- * Rows that she has `leftOut` are not spoken of.
+ * With no clear change, `unsure` is one that could be a spell, and `concerns` has the bare figures. Rows that she has `leftOut` are not spoken of.
  */
 export function comparisonOf(diary, checkIns, { regimens, concernIds, leftOut }) {
 	const comparable = regimens.filter(
@@ -39,7 +60,10 @@ export function comparisonOf(diary, checkIns, { regimens, concernIds, leftOut })
 		list
 			.filter(({ id }) => !leftOut.includes(id))
 			.sort((a, b) => concernIds.includes(b.id) - concernIds.includes(a.id));
-	const clear = concernFirst(clearChanges(earlier.figures, later.figures));
+	const caution = later.changes ? cautionFor({ before: earlier.span, since: later.span }) : 1;
+	const changesBy = (test) =>
+		concernFirst(clearChanges(earlier.figures, later.figures, { caution, ...test }));
+	const clear = changesBy();
 	const [hard] = concernFirst(
 		later.figures.symptoms
 			.filter(
@@ -53,13 +77,11 @@ export function comparisonOf(diary, checkIns, { regimens, concernIds, leftOut })
 		turn: later.changes
 			? { date: later.from, changes: later.changes, isEarly: lengthOf(later) < DAYS_TO_SEE_NONE }
 			: null,
-		changes: clearestEachWay(clear, MOST_CHANGES).map(({ id, kind, name, before, after }) => ({
-			id,
-			kind,
-			name,
-			before: sideOf(before),
-			after: sideOf(after),
-		})),
+		changes: clearestEachWay(clear, MOST_CHANGES).map(stored),
+		...(clear.length === 0 && {
+			unsure: changesBy({ allowsForSpells: false }).map(stored)[0] ?? null,
+			concerns: concernsOnBothSides(earlier.figures, later.figures, concernIds),
+		}),
 		stillHard: hard ? { name: hard.name, ...sideOf(hard.strong) } : null,
 	};
 }

@@ -7,6 +7,7 @@ import { rangeEnding } from '../dates.js';
 import { readDays, withEarlierTaps } from '../diary/days.js';
 import { sleepingHoursOf } from '../night/sleepingHours.js';
 import { figuresFor } from '../patterns/figures.js';
+import { joinsTheSame } from '../patterns/findings.js';
 import { CHECK_INS_NEEDED } from '../patterns/rules.js';
 import { steadyFindings } from '../patterns/steadyFindings.js';
 import { DAYS_EACH_SIDE } from '../treatments/compare.js';
@@ -56,9 +57,15 @@ function steadyPatterns(diary, checkIns, days, { concernIds, leftOut }) {
 	const fills90 = days >= 90 && checkIns.filter(({ date }) => date >= from).length >= CHECK_INS_NEEDED[90];
 	const patternWindow = fills90 ? 90 : 30;
 	const isAbout = (ids, { aId, bId, itemId }) => [aId, bId, itemId].some((id) => ids.includes(id));
+	const isCycle = ({ kind }) => kind === 'cycle';
 	const steady = steadyFindings(diary, [patternWindow])
 		.filter((found) => !isAbout(leftOut, found))
-		.sort((a, b) => isAbout(concernIds, b) - isAbout(concernIds, a));
+		// One line for any two things, or a run of night shifts is told both ways round.
+		.filter(
+			(found, place, all) => isCycle(found) || all.findIndex((other) => joinsTheSame(found, other)) === place,
+		)
+		// A link with her cycle or her progestogen bears on what is prescribed, so it outranks a habit.
+		.sort((a, b) => isAbout(concernIds, b) - isAbout(concernIds, a) || isCycle(b) - isCycle(a));
 	const isPattern = ({ kind }) => kind === 'co_occur' || kind === 'follows';
 	return {
 		patternWindow,
@@ -71,10 +78,12 @@ function steadyPatterns(diary, checkIns, days, { concernIds, leftOut }) {
 			.map((found) => ({
 				kind: found.kind,
 				// The page is read by her doctor.
-				sentence: (found.finding ?? found.sentence).replace(' of your ', ' of '),
+				sentence: (found.finding ?? found.sentence)
+					.replace(' of your ', ' of ')
+					.replace(/\b([Yy])ou\b/g, (_, y) => (y === 'Y' ? 'She' : 'she')),
 				detail: found.detail.replace(' of your ', ' '),
 				isConcern: isAbout(concernIds, found),
-				...(found.kind === 'cycle' && shareByCycleDay(diary, found)),
+				...(isCycle(found) && shareByCycleDay(diary, found)),
 			})),
 	};
 }

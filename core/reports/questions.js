@@ -1,5 +1,6 @@
 const MOST_SUGGESTIONS = 5;
 const OFTEN = 0.25;
+const MOOD = 'What support is there for my mood?';
 
 const isOften = ({ days, knownDays, lacksNoes }) => days > 0 && !lacksNoes && days >= OFTEN * knownDays;
 
@@ -22,6 +23,7 @@ export function suggestQuestions(content) {
 		(attention.length > 0 || hasAlert('bleedingAfterSex')) &&
 			'Does the bleeding I have logged need an examination or tests?',
 		hasAlert('pressure') && 'What should be done about my blood pressure?',
+		hasAlert('phq4') && MOOD,
 		has('breastCancer', 'bloodClots', 'migraineWithAura') &&
 			'Which treatments are safe with my medical history?',
 		takes('hormone', 'medicine') && 'Is my treatment working as it should, and when should we review it?',
@@ -32,8 +34,7 @@ export function suggestQuestions(content) {
 		often('hot-flashes', 'night-sweats', 'hot_flash') &&
 			!takes('hormone') &&
 			'What could help with hot flashes or night sweats, and what are the risks for me?',
-		(hasAlert('phq4') || often('lowMood', 'anxious-feelings', 'anxiety', 'mood-swings')) &&
-			'What support is there for my mood?',
+		!hasAlert('phq4') && often('lowMood', 'anxious-feelings', 'anxiety', 'mood-swings') && MOOD,
 		often('palpitations') && 'Should my palpitations be checked?',
 		often('roughNight') && 'What could help me sleep better?',
 		(often('vaginal-dryness', 'bladder-trouble') || checkUp?.intimate.some((id) => id !== 'lowDesire')) &&

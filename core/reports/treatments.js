@@ -2,10 +2,19 @@ import { TREATMENT_KINDS } from '../diary/vocabulary.js';
 import { routineInWords } from '../treatments/doseWords.js';
 import { doseChangesOf, treatmentEvents } from '../treatments/events.js';
 import { isCoil } from '../treatments/hormones.js';
-import { medicineOf } from '../treatments/medicineOf.js';
+import { medicineOf, productsNamed, wordsOf } from '../treatments/medicineOf.js';
 import { routineOn } from '../treatments/routine.js';
 
 const MOST_TREATMENTS = 12;
+
+/** What a brand is, such as "estradiol patch", since the route decides the risk and brands differ by country. */
+function genericOf(treatment) {
+	const { ingredient, form } = medicineOf(treatment);
+	const [product] = productsNamed(wordsOf(treatment.name));
+	if (!product || product.ingredient !== ingredient || product.form !== form) return null;
+	const unsaid = [ingredient, form].filter((word) => !treatment.name.toLowerCase().includes(word));
+	return unsaid.includes(ingredient) ? unsaid.join(' ') : null;
+}
 
 function treatmentOn(date, treatment) {
 	const { name, kind, dose, startDate, stopDate } = treatment;
@@ -15,6 +24,7 @@ function treatmentOn(date, treatment) {
 	return {
 		name,
 		kind,
+		generic: hasStopped ? null : genericOf(treatment),
 		dose: latest.dose ?? null,
 		routine: (!hasStopped && !isCoil(treatment) && routineInWords(routineOn(treatment, date))) || null,
 		startDate,

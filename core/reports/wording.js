@@ -42,7 +42,7 @@ export const attentionLine = ({ finding, date, lastDate }, writeDate) => ({
 	text: `Most recently ${spanWords({ from: date, to: lastDate }, writeDate)}.`,
 });
 
-export function treatmentLine({ name, dose, routine, startDate, stopDate, lastChange }, writeDate) {
+export function treatmentLine({ name, generic, dose, routine, startDate, stopDate, lastChange }, writeDate) {
 	const before = lastChange?.doseBefore ? ` (was: ${lastChange.doseBefore})` : '';
 	const dates = [
 		`Started ${writeDate(startDate)}`,
@@ -50,7 +50,7 @@ export function treatmentLine({ name, dose, routine, startDate, stopDate, lastCh
 		stopDate && `stopped ${writeDate(stopDate)}`,
 	];
 	return {
-		lead: `${name}:`,
+		lead: generic ? `${name} (${generic}):` : `${name}:`,
 		text: `${joined([dose?.replace(/\.$/, ''), routine, joined(dates, ', ')], '. ')}.`,
 	};
 }
@@ -134,12 +134,26 @@ export const changeWords = (change) => `${nameOf(change)} ${movementWords(change
 
 export const changeLine = (change) => ({ lead: `${nameOf(change)}:`, text: `${movementWords(change)}.` });
 
+export const bothSidesLine = ({ name, before, after }) => ({
+	lead: `${name}:`,
+	text: `${shareWords(before)} earlier, and ${shareWords(after)} later.`,
+});
+
 export const perDay = (count, { knownDays }) => oneDecimal(count / knownDays);
 
-/** A day's average of hot flashes, split by when they came. */
-export function dayAndNightWords(counts) {
+/** "At night" would mislead about a woman who is asleep at ten in the morning and up at three. */
+export function sleepsByDay({ from, until }) {
+	const isAsleepAt = (time) => (from <= until ? time >= from && time < until : time >= from || time < until);
+	return !isAsleepAt('03:00') && ['10:00', '13:00', '16:00'].some(isAsleepAt);
+}
+
+const splitWords = (awake, asleep, hours) =>
+	sleepsByDay(hours) ? `${awake} while up, ${asleep} in bed` : `${awake} by day, ${asleep} at night`;
+
+/** A day's average of hot flashes, split by her sleeping `hours`. */
+export function dayAndNightWords(counts, hours) {
 	const { total, atNight, untimed } = counts;
-	const timed = `${perDay(total - atNight - untimed, counts)} by day, ${perDay(atNight, counts)} a night`;
+	const timed = splitWords(perDay(total - atNight - untimed, counts), perDay(atNight, counts), hours);
 	return perDay(untimed, counts) > 0 ? `${timed}, ${perDay(untimed, counts)} untimed` : timed;
 }
 
@@ -166,7 +180,7 @@ function trendDetail({ kind, days, strongDays, severeDays, unratedDays, meanHour
 }
 
 /** A trend's `name`, its main `figure` and a `detail`. */
-export function trendWords(trend) {
+export function trendWords(trend, hours) {
 	const name = nameOf(trend);
 	if (trend.kind !== 'episodes')
 		return {
@@ -178,14 +192,16 @@ export function trendWords(trend) {
 	const detail =
 		total >= knownDays ? `Average ${oneDecimal(total / knownDays)} a day` : `On ${shareWords(trend)}`;
 	const { atNight, untimed } = trend;
+	const figure = `${total} logged`;
+	if (!(untimed < total)) return { name, figure, detail };
 	const byTime =
 		total >= knownDays
-			? dayAndNightWords(trend)
+			? dayAndNightWords(trend, hours)
 			: joined(
-					[`${total - atNight - untimed} by day, ${atNight} at night`, untimed > 0 && `${untimed} untimed`],
+					[splitWords(total - atNight - untimed, atNight, hours), untimed > 0 && `${untimed} untimed`],
 					', ',
 				);
-	return { name, figure: `${total} logged`, detail: untimed < total ? byTime : detail };
+	return { name, figure, detail: byTime };
 }
 
 export const patternLine = (pattern) => ({

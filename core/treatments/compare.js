@@ -157,7 +157,7 @@ function otherTreatments({ treatments = [] }, { treatmentIds, before, since }) {
 }
 
 /** Symptoms drift by themselves, so each week between the two sides is as many chances of a fluke again. */
-const cautionFor = ({ before, since }) =>
+export const cautionFor = ({ before, since }) =>
 	1 + Math.min((daysBetween(before.to, since.from) - 1) / 7, MOST_WEEKS_OF_DRIFT);
 
 function verdictOn(changes, isEarly) {

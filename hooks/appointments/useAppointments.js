@@ -1,4 +1,9 @@
-import { appointmentPrompt, splitAppointments } from '@evenkeel/core/appointments/appointments';
+import {
+	appointmentPrompt,
+	daysBefore,
+	reportForNext,
+	splitAppointments,
+} from '@evenkeel/core/appointments/appointments';
 import { openQuestions } from '@evenkeel/core/appointments/savedQuestions';
 import { useRecords } from '@/hooks/diary/useRecords';
 import { useToday } from '@/hooks/useClock';
@@ -9,6 +14,13 @@ export function useAppointments() {
 	const appointments = useRecords('appointments');
 	const today = useToday();
 	return appointments && splitAppointments(appointments, today);
+}
+
+/** The report that she has already made for her `next` appointment, if there is one. */
+export function useMadeReport(next) {
+	const appointments = useAppointments();
+	const reports = useRecords('reports', daysBefore(next));
+	return appointments && reports && reportForNext(appointments, reports);
 }
 
 export function useOpenQuestions() {

@@ -9,6 +9,8 @@ export function useCheckUpOffer(today) {
 	const treatments = useRecords('treatments');
 	const user = useUser();
 	const offer = checkUps && checkUpOffer({ checkUps, treatments, user, today });
-	const { isShown, dismiss } = useDismissal('checkUp', offer?.occasion);
-	return offer && isShown && { ...offer, dismiss };
+	const { isShown, wasEverDismissed, dismiss } = useDismissal('checkUp', offer?.occasion);
+	// A woman who has never done one, and has said no once, is not asked every month.
+	const isUnwanted = offer?.reason === 'monthly' && wasEverDismissed && checkUps.length === 0;
+	return offer && isShown && !isUnwanted && { ...offer, dismiss };
 }

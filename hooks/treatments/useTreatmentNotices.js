@@ -1,3 +1,4 @@
+import { hasReviewInHand } from '@evenkeel/core/appointments/appointments';
 import { daysBetween } from '@evenkeel/core/dates';
 import { treatmentCautions } from '@evenkeel/core/treatments/cautions';
 import { checksAhead, DAYS_OF_NOTICE } from '@evenkeel/core/treatments/checks';
@@ -26,9 +27,13 @@ export function useNewCautions(today) {
 
 /** Reviews, tests and replacements that are near, until she puts them away. An overdue coil is a caution. */
 export function useNearChecks(today) {
+	const appointments = useRecords('appointments');
+	const needsBooking = appointments && !hasReviewInHand(appointments, today);
 	const checks = useChecks(today).filter(
 		({ kind, date }) =>
-			daysBetween(today, date) <= DAYS_OF_NOTICE[kind] && (kind !== 'coil' || date >= today),
+			daysBetween(today, date) <= DAYS_OF_NOTICE[kind] &&
+			(kind !== 'coil' || date >= today) &&
+			(kind !== 'review' || needsBooking),
 	);
 	const { isShown, dismiss } = useDismissal('checks', checks.map(({ date }) => date).join());
 	return checks.length > 0 && isShown && { checks, dismiss };

@@ -1,16 +1,11 @@
 // Three women, each with a diary that ends on REPORT_DAY and the question that she brings to her doctor.
-import { doseId } from '@evenkeel/core/treatments/doses';
-import { dosesDue } from '@evenkeel/core/treatments/schedules';
+import { aboutEntity } from '@evenkeel/core/sync/entities';
 import { seededRandom } from '../../dev/random.js';
+import { mostlyTicked, rated } from '../../dev/women/invent.js';
 import { aCheckIn, aCheckUp, afterOnboarding, anEpisode, aSymptom, aTreatment } from './records.js';
-import { daysAgo, several } from './reports.js';
+import { daysAgo, REPORT_DAY, several } from './reports.js';
 
 const { updatedAt } = aSymptom('Any');
-
-const rated = (severities) =>
-	Object.entries(severities).flatMap(([symptomId, severity]) =>
-		severity > 0 ? { symptomId, severity } : [],
-	);
 
 const flashesOn = (date, byDay, atNight) => [
 	...several(byDay, (index) => anEpisode(`${date}T${10 + index}:15:00Z`)),
@@ -21,18 +16,20 @@ const aReading = (age, fields) => ({ id: `reading-${age}`, date: daysAgo(age), u
 
 const everyDayFrom = (age) => [{ from: daysAgo(age), rhythm: 'daily', times: ['21:00'] }];
 
-const mostlyTicked = (treatments, { chance }) =>
-	treatments.flatMap((treatment) =>
-		dosesDue(treatment, { from: daysAgo(179), to: daysAgo(1) })
-			.filter(() => chance(0.95))
-			.map((due) => ({
-				id: doseId(treatment.id, due),
-				treatmentId: treatment.id,
-				...due,
-				status: 'taken',
-				updatedAt,
-			})),
-	);
+const dosesOf = (treatments, random) =>
+	mostlyTicked(treatments, { from: daysAgo(179), to: daysAgo(1) }, random).map((dose) => ({
+		...dose,
+		updatedAt,
+	}));
+
+/** The visit of one of the women in dev/women, with her records as the server stores them. */
+export function visitOf(woman) {
+	const { user, ...lists } = woman(REPORT_DAY);
+	const stored = ([entity, records]) => [entity, aboutEntity(entity).schema().array().parse(records)];
+	const diary = { user, ...Object.fromEntries(Object.entries(lists).map(stored)) };
+	const [{ purpose, concern }] = diary.appointments;
+	return { diary, wishes: { purpose, concern } };
+}
 
 /** She switched from gel to a patch 105 days ago, and its dose rose 35 days ago. */
 export function doseReview(seed = 1) {
@@ -80,7 +77,7 @@ export function doseReview(seed = 1) {
 			flashesOn(daysAgo(age), 3 * levelAt(age) - between(0, 2), levelAt(age) - between(0, 1)),
 		),
 		treatments,
-		doses: mostlyTicked(treatments, random),
+		doses: dosesOf(treatments, random),
 		checkUps: [
 			aCheckUp(daysAgo(106), 2, { sleepImpact: 3, feelingDown: 0 }),
 			aCheckUp(daysAgo(35), 1, { sleepImpact: 2, workImpact: 2 }),
@@ -135,7 +132,7 @@ export function onTamoxifen(seed = 2) {
 			flashesOn(daysAgo(age), between(4, 7) + (age < 40 ? 3 : 0), between(2, 5)),
 		).flat(),
 		treatments,
-		doses: mostlyTicked(treatments, random),
+		doses: dosesOf(treatments, random),
 		checkUps: [
 			aCheckUp(daysAgo(3), 2, {
 				sleepImpact: 3,

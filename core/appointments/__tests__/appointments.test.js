@@ -3,8 +3,16 @@ import { test } from 'node:test';
 import { daysAgo, REPORT_DAY as today } from '../../../test/support/reports.js';
 import { doseReview } from '../../../test/support/visits.js';
 import { nextReview } from '../../treatments/checks.js';
-import { appointmentPrompt, appointmentReminders, reviewChange } from '../appointments.js';
+import {
+	appointmentPrompt,
+	appointmentReminders,
+	hasReviewInHand,
+	reportForNext,
+	reviewChange,
+	splitAppointments,
+} from '../appointments.js';
 import { missingFor } from '../preparation.js';
+import { questionAbout } from '../savedQuestions.js';
 
 const inDays = (days, fields) => ({ id: 'a', day: daysAgo(-days), purpose: 'review', ...fields });
 
@@ -15,8 +23,38 @@ test('Today speaks from five days before an appointment until it is noted, or tw
 		[undefined, 'prepare', 'prepare', 'today', 'note', 'note', undefined],
 	);
 	assert.equal(stepOf(inDays(2, { preparedOn: today })), 'prepared');
+	assert.equal(stepOf(inDays(2, { preparedOn: daysAgo(60) })), 'prepare');
 	assert.equal(stepOf(inDays(0, { notedOn: today })), undefined);
 	assert.equal(stepOf(inDays(60), inDays(-2)), 'note');
+});
+
+test('the page that she has paid for is found again, but not one from an earlier visit', () => {
+	const made = (age, status = 'ready') => ({
+		id: age,
+		status,
+		rangeEnd: daysAgo(age),
+		createdAt: daysAgo(age),
+	});
+	const idAmong = (reports, ...earlier) =>
+		reportForNext(splitAppointments([inDays(1), ...earlier], today), reports)?.id;
+	assert.equal(idAmong([made(9), made(2), made(1, 'failed')]), 2);
+	assert.equal(idAmong([made(40)]), undefined);
+	assert.equal(idAmong([made(9)], inDays(-8)), undefined);
+});
+
+test('a review that is booked, or not yet noted, needs no booking', () => {
+	const appointments = [inDays(21), inDays(-2), inDays(-30), inDays(3, { purpose: 'other' })];
+	assert.deepEqual(
+		appointments.map((each) => hasReviewInHand([each], today)),
+		[true, true, false, false],
+	);
+});
+
+test('a finding becomes a question in her own voice', () => {
+	assert.equal(
+		questionAbout('You woke about 3 times on nights after alcohol'),
+		'I woke about 3 times on nights after alcohol. What could help?',
+	);
 });
 
 test('reminders come only when she asks, and not to prepare once she has', () => {

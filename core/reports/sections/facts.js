@@ -97,18 +97,20 @@ export const comparedSection = ({ comparison }, most, { writeDate }) =>
 		lines: [
 			{ text: comparedWords(comparison, writeDate) },
 			...comparison.changes.slice(1, most.changes).map(words.changeLine),
+			...(comparison.concerns ?? []).slice(0, most.changes - 1).map(words.bothSidesLine),
 		],
 	};
 
 export function patternsSection({ findings = [], patternWindow, ...content }, most, drawn = []) {
 	const patterns = [...findings.filter((finding) => !drawn.includes(finding)), ...content.patterns];
-	const cycles = patterns.some(({ kind }) => kind === 'cycle') ? ', and 12 months for cycles' : '';
+	const shown = patterns.slice(0, most.patterns);
+	const cycles = shown.some(({ kind }) => kind === 'cycle') ? ', and 12 months for cycles' : '';
 	const title = 'Steady patterns';
 	if (patterns.length + drawn.length === 0 && (most.patterns > 0 || content.version === 1))
 		return { title, lines: [{ text: `None found in the last ${patternWindow} days.` }] };
 	return {
 		title,
-		lines: patterns.slice(0, most.patterns).map(words.patternLine),
+		lines: shown.map(words.patternLine),
 		note: `From the last ${patternWindow} days${cycles}. A pattern does not show a cause.`,
 	};
 }

@@ -26,7 +26,8 @@ const wantsLine = ({ concern, content }) =>
 function changedLine({ comparison, findings, regimens }, most, { writeDay }) {
 	const label = 'What has changed';
 	if (!comparison) return { label, text: words.TOO_FEW_TO_COMPARE };
-	const { turn, later, changes, stillHard } = comparison;
+	const { turn, later, changes, unsure, stillHard } = comparison;
+	const change = changes[0] ?? unsure;
 	const what = turn && most.treatments > 0 ? ` (${words.turnWords(turn.changes, most.entries)})` : '';
 	const when = turn && `after the change of ${writeDay(turn.date)}${what}`;
 	const nothing = turn?.isEarly ? 'Too few weeks to tell' : 'No clear change in symptoms';
@@ -38,8 +39,12 @@ function changedLine({ comparison, findings, regimens }, most, { writeDay }) {
 	].find(Boolean);
 	return {
 		label,
-		lead: `${changes[0] ? words.changeWords(changes[0]) : nothing}${when ? '' : '.'}`,
-		text: words.sentences([when, (most.symptoms > 0 || latest > later.to) && remark]),
+		lead: `${change ? words.changeWords(change) : nothing}${when ? '' : '.'}`,
+		text: words.sentences([
+			when,
+			unsure && 'This could be a passing spell',
+			(most.symptoms > 0 || latest > later.to) && remark,
+		]),
 	};
 }
 

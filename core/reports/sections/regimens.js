@@ -1,7 +1,7 @@
 import * as words from '../wording.js';
 
 const NOTE =
-	'Symptoms are in days, of those logged in each regimen’s last six weeks. Other doses were not recorded.';
+	'Symptoms are in days, of those logged in each regimen’s last six weeks. An unticked dose may have been taken.';
 
 /** In a narrow column, a line must not break between a name and its count. */
 const withFiguresWhole = (text) => text.replace(/ (?=(of )?\d)/g, '\u00a0');
@@ -12,13 +12,13 @@ const withoutUnrecorded = ({ count, first }) => ({
 	first: first.map((totals) => ({ ...totals, notRecorded: 0 })),
 });
 
-function countsCell({ kind }, counts) {
+function countsCell({ kind }, counts, hours) {
 	if (!counts?.knownDays) return { text: 'Not recorded' };
 	const { days, knownDays, strongDays, severeDays } = counts;
 	if (kind === 'episodes')
 		return counts.atNight === undefined || counts.untimed === counts.total
 			? { lead: `${words.perDay(counts.total, counts)} a day` }
-			: { lead: words.dayAndNightWords(counts) };
+			: { lead: words.dayAndNightWords(counts, hours) };
 	const levels = [
 		strongDays > severeDays && `${strongDays - severeDays} mod.`,
 		severeDays > 0 && `${severeDays} severe`,
@@ -44,7 +44,9 @@ export function regimensSection(content, trends, most, { writeDay }) {
 	const rows = [
 		...trends.map((trend) => ({
 			name: words.nameOf(trend),
-			cells: columns.map(({ counts }) => countsCell(trend, counts[content.trends.indexOf(trend)])),
+			cells: columns.map(({ counts }) =>
+				countsCell(trend, counts[content.trends.indexOf(trend)], content.sleepingHours),
+			),
 		})),
 		row('Effect on life, 0 to 3*', ({ checkUp }) => checkUp && words.impactWords(checkUp.impacts)),
 		row('PHQ-4, 0 to 12', ({ checkUp }) => checkUp && words.phq4Words(checkUp.phq4)),

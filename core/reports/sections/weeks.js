@@ -39,7 +39,7 @@ function keyOf(content, { trends, range, most, lettered }, writeDay) {
 		);
 	const night =
 		trends.some(({ nightWeeks }) => nightWeeks) &&
-		`Black hot flash episodes came at night, ${from} to ${until}.`;
+		`In episodes, black is ${words.sleepsByDay({ from, until }) ? 'her time in bed' : 'night'}, ${from} to ${until}.`;
 	return words.joined([KEY, night, ...(most.labels > 0 ? changes : [])], ' ');
 }
 
@@ -52,7 +52,7 @@ export function weeksSection(content, { trends, range, most, isWide }, { writeDa
 		: trends;
 	const rows = trends
 		.filter((trend) => drawn.includes(trend))
-		.map((trend) => ({ ...words.trendWords(trend), bars: trendStrip(trend, range) }));
+		.map((trend) => ({ ...words.trendWords(trend, content.sleepingHours), bars: trendStrip(trend, range) }));
 	if (flows.some(Boolean) && most.bleeding > 0)
 		rows.push({ ...words.flowWords(content.bleeding), bars: flowStrip(flows) });
 	if (content.version === 1 && treatmentDates.length > 0)
