@@ -92,6 +92,7 @@ test('her lists change in the middle of a check-in, which saves only what it sho
 	await page.getByLabel('Something else').waitFor({ state: 'detached' });
 	await tap(page, 'Long drive', 'checkbox');
 	await tap(page, 'Save');
+	await page.waitForURL('/');
 	const triggers = { [STRESS.id]: false, [aTrigger('Long drive').id]: true };
 	await serverHoldsDay(her, TODAY, { symptoms: [], caffeine: null, alcohol: false, triggers });
 
