@@ -1,4 +1,4 @@
-const UNTRANSPILED = ['@rn-primitives', '@sindresorhus'];
+const UNTRANSPILED = ['@rn-primitives', '@sindresorhus', '@zip.js', 'saxen'];
 
 // The tests of whatever differs on an iPhone. Android runs them all.
 const ALSO_ON_IOS = [
@@ -30,7 +30,12 @@ function projectFor(platform) {
 			],
 		},
 		transformIgnorePatterns: [packages.replace('(?!(', `(?!(${UNTRANSPILED.join('|')}|`), ...others],
-		moduleNameMapper: { '\\.css$': '<rootDir>/test/native/support/empty.js', '^@/(.*)$': '<rootDir>/$1' },
+		moduleNameMapper: {
+			// zip.js offers this file only to `import`.
+			'^@zip.js/zip.js/lib/zip-core.js$': '<rootDir>/node_modules/@zip.js/zip.js/lib/zip-core-wasm.js',
+			'\\.css$': '<rootDir>/test/native/support/empty.js',
+			'^@/(.*)$': '<rootDir>/$1',
+		},
 		modulePathIgnorePatterns: ['<rootDir>/.build/'],
 	};
 }

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 // Everything that the app writes for sharing sits in one folder, so that signing out can remove it.
@@ -13,7 +13,8 @@ function removeFolder(folder) {
 }
 
 function readBytes(file, offset, length) {
-	const handle = file.open();
+	// The default is to write as well, which fails on a file that arrived read-only.
+	const handle = file.open(FileMode.ReadOnly);
 	try {
 		handle.offset = offset;
 		return handle.readBytes(length);

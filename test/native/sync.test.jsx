@@ -1,17 +1,22 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { storage } from '@/device/storage';
+import { session } from '@/services/account/session';
 import { launchApp, press, signInWith, USER_ID } from '@/test/native/support/phone';
 import { aCheckIn } from '@/test/support/records';
 
 const DAY = '2026-11-10';
 
 test('Settings leads to a refused change, which she can queue again', async () => {
-	const diary = await signInWith();
-	await diary.save('checkIns', [aCheckIn(DAY)]);
-	await diary.outbox.settle(await diary.outbox.list(), {
-		rejected: [{ entity: 'checkIns', id: DAY, reason: 'Too early.' }],
-	});
+	await signInWith();
 	launchApp('/more/settings');
+	// A launch queues refused changes again, so this refusal comes after it.
+	await screen.findByText('Nothing is waiting');
+	const { diary } = session.getState().account;
+	await act(async () => {
+		await diary.save('checkIns', [aCheckIn(DAY)]);
+		const rejected = [{ entity: 'checkIns', id: DAY, reason: 'Too early.' }];
+		await diary.outbox.settle(await diary.outbox.list(), { rejected });
+	});
 	await press(/1 change needs a look/);
 	await screen.findByText('Too early.');
 	await press('Try again');

@@ -1,6 +1,8 @@
 /** Every file on the fake phone: its text, by its uri. */
 export const fileTexts = new Map();
 
+export const FileMode = { ReadOnly: 'r' };
+
 const uriOf = (parts) => parts.map((part) => part.uri ?? part).join('/');
 
 export class Directory {
@@ -50,7 +52,8 @@ export class File {
 		return fileTexts.get(this.uri);
 	}
 
-	open() {
+	open(mode) {
+		if (mode !== FileMode.ReadOnly) throw new Error(`${this.uri} cannot be written to`);
 		const content = Buffer.from(fileTexts.get(this.uri));
 		return {
 			offset: 0,
