@@ -38,7 +38,7 @@ export async function openDiary({ storage, userId, now = Date.now }) {
 
 		/** Keeps some of an entity in `state`: the months of `{ from, to }`, those with its `{ last }` records, or all. */
 		async load(entity, range) {
-			if (!shardsFor(entity, range)) await shards.loadNames();
+			if (!shardsFor(entity, range, state.getState().storedNames)) await shards.loadNames();
 			for (;;) {
 				const { storedNames, shards: loaded } = state.getState();
 				const names = shardsFor(entity, range, storedNames);

@@ -16,7 +16,7 @@ export function createShardCache(disk, { entityOfShard, isShard }) {
 		async write(name, shard) {
 			const text = `{${Object.entries(shard).map(textOf).join(',')}}`;
 			await disk.writeRaw(name, text);
-			latest.set(entityOfShard(name), { shard, text });
+			latest.set(entityOfShard(name), { name, shard, text });
 		},
 
 		/** A copy of a shard. The disk is read each time, because another tab may have written. */
@@ -25,7 +25,8 @@ export function createShardCache(disk, { entityOfShard, isShard }) {
 			if (text === null) return {};
 			const known = latest.get(entityOfShard(name));
 			const shard = known?.text === text ? known.shard : await disk.parse(text, isShard);
-			latest.set(entityOfShard(name), { shard, text });
+			// Looking back at earlier months must not push out the one that she writes to.
+			if (!known || name >= known.name) latest.set(entityOfShard(name), { name, shard, text });
 			return { ...shard };
 		},
 	};

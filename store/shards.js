@@ -2,6 +2,7 @@
 import { monthOf, monthsIn } from '@evenkeel/core/dates';
 import { aboutEntity, isEntityName } from '@evenkeel/core/sync/entities';
 import { isObject } from '@/store/disk';
+import { loadTogether } from '@/store/loadTogether';
 import { createShardCache } from '@/store/shardCache';
 
 /** The value that names the shards with unsynced entries. */
@@ -87,6 +88,20 @@ export function openShards(disk, state) {
 
 	const readAll = (names) => Promise.all(names.map(async (name) => [name, await cache.read(name)]));
 
+	// It resolves to the failures, because a month that cannot be read must fail only whoever asked for it.
+	const loadReadable = loadTogether(disk, async (wanted) => {
+		const [pairs, failures] = [[], []];
+		const readOne = (name) =>
+			cache.read(name).then(
+				(shard) => pairs.push([name, shard]),
+				(error) => failures.push({ name, error }),
+			);
+		await Promise.all(wanted.filter((name) => !isLoaded(name)).map(readOne));
+		if (pairs.length > 0)
+			state.setState(({ shards }) => ({ shards: { ...shards, ...Object.fromEntries(pairs) } }));
+		return failures;
+	});
+
 	// The index gains a name before the shard is written and loses it after, so a kill never hides a change.
 	async function write(name, shard) {
 		const index = await unsyncedNames();
@@ -139,12 +154,10 @@ export function openShards(disk, state) {
 		names,
 		readChanges: async (name) => changesIn(name, await read(name)),
 
-		load: (wanted) =>
-			disk.exclusive('write', async () => {
-				const pairs = await readAll(wanted.filter((name) => !isLoaded(name)));
-				if (pairs.length > 0)
-					state.setState(({ shards }) => ({ shards: { ...shards, ...Object.fromEntries(pairs) } }));
-			}),
+		async load(wanted) {
+			const failure = (await loadReadable(wanted)).find(({ name }) => wanted.includes(name));
+			if (failure) throw failure.error;
+		},
 
 		loadNames: () =>
 			disk.exclusive('write', async () => {

@@ -1,6 +1,7 @@
 import AppLock from '@/components/privacy/AppLock';
 import RootStack from '@/components/shell/RootStack';
 import { DialogHost } from '@/components/ui/dialog-host';
+import { DrawnLater } from '@/components/ui/drawn-later';
 import { usePutBack } from '@/hooks/account/usePutBack';
 import { useUser } from '@/hooks/diary/useUser';
 import { usePurchaseUpkeep } from '@/hooks/purchases/usePurchaseUpkeep';
@@ -8,18 +9,26 @@ import { useNotificationUpkeep } from '@/hooks/reminders/useNotificationUpkeep';
 import { useAutoSync } from '@/hooks/sync/useAutoSync';
 import { useWidgetUpkeep } from '@/hooks/widget/useWidget';
 
-export default function SignedInShell() {
-	const { stage } = useUser();
+/** The work that goes on behind her screens. */
+function Upkeep() {
 	useAutoSync();
 	usePutBack();
 	useWidgetUpkeep();
 	useNotificationUpkeep();
 	usePurchaseUpkeep();
+	return null;
+}
+
+export default function SignedInShell() {
+	const { stage } = useUser();
 	return (
 		<AppLock>
 			<DialogHost>
 				<RootStack place={stage ? 'diary' : 'onboarding'} />
 			</DialogHost>
+			<DrawnLater>
+				<Upkeep />
+			</DrawnLater>
 		</AppLock>
 	);
 }

@@ -18,6 +18,9 @@ const ORDER = [
 // The kinds that can wait. Every other kind always shows.
 const EXTRAS = ['timely', 'ongoing', 'offer'];
 
+/** Whether a card sits under everything that is urgent or that she logs with. */
+export const isUnderQuickLog = ({ kind }) => ORDER.indexOf(kind) > ORDER.indexOf('quickLog');
+
 export const MOST_EXTRAS = 2;
 
 /**

@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from '@/hooks/account/useAccount';
-import { liveRecords, namesOfLast, shardsFor } from '@/store/shards';
+import { selectRecords } from '@/store/selectRecords';
+import { shardsFor } from '@/store/shards';
 
 /**
  * An entity's live records, oldest first, or undefined while they load. For a dated entity, `{ from, to }` gives
@@ -12,27 +12,17 @@ import { liveRecords, namesOfLast, shardsFor } from '@/store/shards';
 export function useRecords(entity, { from, to, last } = {}) {
 	const { diary, onUnreadable } = useAccount();
 	const range = useMemo(() => ({ from, to, last }), [from, to, last]);
-	const fixedNames = useMemo(() => shardsFor(entity, range), [entity, range]);
-	const shards = useStore(
-		diary.state,
-		useShallow((state) => {
-			const names = fixedNames ?? shardsFor(entity, range, state.storedNames);
-			return (names && last ? namesOfLast(last, names, state.shards) : names)?.map(
-				(name) => state.shards[name],
-			);
-		}),
-	);
-	const records = useMemo(
-		() => (shards?.every(Boolean) ? liveRecords(shards, range) : undefined),
-		[shards, range],
-	);
+	const isOpenEnded = useMemo(() => !shardsFor(entity, range), [entity, range]);
+	const select = useMemo(() => selectRecords(entity, range), [entity, range]);
+	const selected = useStore(diary.state, select);
+	const { records } = selected;
 
 	useEffect(() => {
-		if (!shards?.every(Boolean)) diary.load(entity, range).catch(onUnreadable);
-	}, [diary, onUnreadable, entity, range, shards]);
+		if (!selected.records) diary.load(entity, range).catch(onUnreadable);
+	}, [diary, onUnreadable, entity, range, selected]);
 
 	// A month that joins an open-ended view must not blank the screen while it loads.
-	const [latest, setLatest] = useState(fixedNames ? undefined : records);
-	if (!fixedNames && records && records !== latest) setLatest(records);
-	return fixedNames ? records : (records ?? latest);
+	const [latest, setLatest] = useState(isOpenEnded ? records : undefined);
+	if (isOpenEnded && records && records !== latest) setLatest(records);
+	return isOpenEnded ? (records ?? latest) : records;
 }

@@ -1,6 +1,6 @@
 import { CYCLE_PATTERN_DAYS, findCyclePatterns } from '@evenkeel/core/cycles/findCyclePatterns';
 import { rangeEnding } from '@evenkeel/core/dates';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useRecords } from '@/hooks/diary/useRecords';
 import { useSymptomDefs } from '@/hooks/diary/useSymptomDefs';
 import { useUser } from '@/hooks/diary/useUser';
@@ -14,7 +14,8 @@ export function useCycleLinks(isWanted = true) {
 	const user = useUser();
 	const symptomDefs = useSymptomDefs();
 	const treatments = useRecords('treatments');
-	const checkIns = useRecords('checkIns', rangeEnding(today, isWanted ? CYCLE_PATTERN_DAYS : 1));
+	const loaded = useRecords('checkIns', rangeEnding(today, isWanted ? CYCLE_PATTERN_DAYS : 1));
+	const checkIns = useDeferredValue(isWanted ? loaded : undefined);
 	return useMemo(() => {
 		if (!isWanted) return NONE;
 		const diary = checkIns && treatments && { checkIns, symptomDefs, treatments, user, today };

@@ -3,16 +3,15 @@ import { outlookFor } from '@evenkeel/core/patterns/findings';
 import { RECORD_DAYS, warningsAmong } from '@evenkeel/core/patterns/headsUp';
 import { itemsIn } from '@evenkeel/core/patterns/items';
 import { windowsFor } from '@evenkeel/core/patterns/rules';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useHasPlus } from '@/hooks/diary/useUser';
 import { useDiaryRange } from '@/hooks/patterns/useDiaryRange';
 import { useToday } from '@/hooks/useClock';
+import { isSameList } from '@/store/selectRecords';
 
 // Today's cards and the reminders all ask for the same outlook, so the latest is kept while she is signed in.
 const latestOutlooks = new WeakMap();
-
-const isSameList = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
 
 function sharedOutlook(account, diary, hasPlus) {
 	const { today, symptomDefs, triggerDefs, checkIns, episodes } = diary;
@@ -39,6 +38,7 @@ export function useOutlook() {
 		() => recent && window < RECORD_DAYS && warningsAmong(itemsIn(recent, window)).length > 0,
 		[recent, window],
 	);
-	const diary = useDiaryRange(rangeEnding(today, needsRecord ? RECORD_DAYS : window));
+	// Deferred, so that what she has just logged shows before it is analysed.
+	const diary = useDeferredValue(useDiaryRange(rangeEnding(today, needsRecord ? RECORD_DAYS : window)));
 	return useMemo(() => diary && sharedOutlook(account, diary, hasPlus), [account, diary, hasPlus]);
 }
