@@ -7,6 +7,7 @@ import SleepStep from '@/components/checkIn/SleepStep';
 import SymptomsStep from '@/components/checkIn/SymptomsStep';
 import WrongClockNotice from '@/components/sync/WrongClockNotice';
 import { LeaveQuestion } from '@/components/ui/leave-question';
+import { DrawnLater } from '@/components/ui/drawn-later';
 import { Failure } from '@/components/ui/notice';
 import { Segments } from '@/components/ui/segments';
 import { Sheet } from '@/components/ui/sheet';
@@ -88,7 +89,9 @@ export default function CheckInSteps({ start, isRepeat, onDiscard, onRestart }) 
 				<>
 					{repeated && <RepeatNotice form={form} repeated={repeated} healthHours={healthHours} />}
 					<SymptomsStep form={form} date={date} saved={saved} questions={questions} />
-					<NoteField form={form} onType={showsNoteError ? clearError : undefined} />
+					<DrawnLater>
+						<NoteField form={form} onType={showsNoteError ? clearError : undefined} />
+					</DrawnLater>
 				</>
 			)}
 			{/* A new check-in waits as a draft. An edit left that way would look saved, so she is asked. */}

@@ -4,6 +4,7 @@ import DayFlags from '@/components/checkIn/DayFlags';
 import SymptomRatings from '@/components/checkIn/SymptomRatings';
 import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import { Button } from '@/components/ui/button';
+import { DrawnLater } from '@/components/ui/drawn-later';
 import { List, Row } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
@@ -40,7 +41,9 @@ export default function SymptomsStep({ form, date, saved, questions: { offered, 
 			) : (
 				<NothingOffered />
 			)}
-			<DayFlags form={form} date={date} saved={saved} flags={flags} />
+			<DrawnLater>
+				<DayFlags form={form} date={date} saved={saved} flags={flags} />
+			</DrawnLater>
 		</>
 	);
 }

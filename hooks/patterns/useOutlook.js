@@ -38,7 +38,9 @@ export function useOutlook() {
 		() => recent && window < RECORD_DAYS && warningsAmong(itemsIn(recent, window)).length > 0,
 		[recent, window],
 	);
+	const loaded = useDiaryRange(rangeEnding(today, needsRecord ? RECORD_DAYS : window));
 	// Deferred, so that what she has just logged shows before it is analysed.
-	const diary = useDeferredValue(useDiaryRange(rangeEnding(today, needsRecord ? RECORD_DAYS : window)));
-	return useMemo(() => diary && sharedOutlook(account, diary, hasPlus), [account, diary, hasPlus]);
+	const diary = useDeferredValue(loaded);
+	const isForPlus = useDeferredValue(hasPlus);
+	return useMemo(() => diary && sharedOutlook(account, diary, isForPlus), [account, diary, isForPlus]);
 }
