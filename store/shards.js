@@ -51,12 +51,15 @@ export function liveRecords(shards, range) {
 	return range?.from ? records.filter(({ date }) => date >= range.from && date <= range.to) : records;
 }
 
-/** The latest of some shards' names: enough to hold `count` live records, or back to the first that is not `loaded`. */
+// Until a month is loaded it is taken to hold a record a day, so that a year of check-ins loads in one turn.
+const FULL_MONTH = 31;
+
+/** The latest of some shards' names: enough to hold `count` live records, as far as those `loaded` can tell. */
 export function namesOfLast(count, names, loaded) {
 	let start = names.length;
 	for (let found = 0; start > 0 && found < count; start -= 1) {
 		const shard = loaded[names[start - 1]];
-		found += shard ? sortedRecords(shard).length : count;
+		found += shard ? sortedRecords(shard).length : FULL_MONTH;
 	}
 	return names.slice(start);
 }

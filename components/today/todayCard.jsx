@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { memo, useLayoutEffect } from 'react';
 
 /**
  * One line of Today's list. `useValue(today)` returns what the card has to say, or nothing (or an empty list)
@@ -12,5 +12,5 @@ export function todayCard(id, kind, useValue, Card) {
 		useLayoutEffect(() => onPresence(id, isPresent), [isPresent, onPresence]);
 		return isPresent && isShown ? <Card value={value} today={today} /> : null;
 	}
-	return { id, kind, Slot };
+	return { id, kind, Slot: memo(Slot) };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useStoreInView } from '@/hooks/diary/useStoreInView';
 import { selectRecords } from '@/store/selectRecords';
 import { shardsFor } from '@/store/shards';
 
@@ -14,7 +14,7 @@ export function useRecords(entity, { from, to, last } = {}) {
 	const range = useMemo(() => ({ from, to, last }), [from, to, last]);
 	const isOpenEnded = useMemo(() => !shardsFor(entity, range), [entity, range]);
 	const select = useMemo(() => selectRecords(entity, range), [entity, range]);
-	const selected = useStore(diary.state, select);
+	const selected = useStoreInView(diary.state, select);
 	const { records } = selected;
 
 	useEffect(() => {

@@ -4,6 +4,7 @@ import { addDays, DAY_MS } from '@evenkeel/core/dates';
 import { STORE_VERSION } from '@/store/disk';
 import { openDiary } from '@/store/openDiary';
 import { readText, writeText } from '@/store/pieces';
+import { selectRecords } from '@/store/selectRecords';
 import { createPhoneStorage, ROW_LIMIT_BYTES } from '@/test/support/phoneStorage';
 import { aCheckIn, anEpisode } from '@/test/support/records';
 
@@ -229,4 +230,43 @@ test('loading her last records reads only the newest months that it takes', asyn
 	storage.heal();
 	await diary.load('checkIns', { last: 101 });
 	assert.equal(loadedCount(), 100);
+});
+
+const only = (date) => ({ from: date, to: date });
+
+test('months that are asked for together arrive together, and one that fails spares the others', async () => {
+	const storage = await storageWith(100);
+	const diary = await open(storage);
+	storage.faults.read = (key) => key === NOVEMBER;
+	let changeCount = 0;
+	diary.state.subscribe(() => (changeCount += 1));
+
+	const dates = ['2026-09-01', DAY, '2026-10-01'];
+	const loads = await Promise.allSettled(dates.map((date) => diary.load('checkIns', only(date))));
+	assert.deepEqual(
+		loads.map(({ reason }) => reason?.code),
+		[undefined, 'unreadable', undefined],
+	);
+	assert.equal(changeCount, 1);
+
+	storage.heal();
+	await diary.load('checkIns', only(DAY));
+	assert.equal(selectRecords('checkIns', only(DAY))(diary.state.getState()).records[0].date, DAY);
+});
+
+test('a reader of one day hears of a change to that day, and of none to the rest of its month', async () => {
+	const diary = await open(await storageWith(100));
+	const select = selectRecords('checkIns', only(DAY));
+	const selected = () => select(diary.state.getState());
+	assert.equal(selected().records, undefined);
+	await diary.load('checkIns', only(DAY));
+	await diary.load('checkIns', only('2026-09-01'));
+	const before = selected();
+
+	await diary.save('checkIns', [aCheckIn('2026-11-09', { mood: 1 })]);
+	assert.equal(selected(), before);
+	await diary.update('checkIns', before.records[0], { mood: 5 });
+	assert.equal(selected().records[0].mood, 5);
+	await diary.remove('checkIns', selected().records);
+	assert.deepEqual(selected().records, []);
 });
