@@ -10,6 +10,7 @@ import WhatCyclesShow from '@/components/cycles/WhatCyclesShow';
 import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
+import { DrawnLater } from '@/components/ui/drawn-later';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
@@ -94,14 +95,17 @@ function History({ diary, concerns, ...list }) {
 			{bleeds.length > 0 && hasHadHysterectomy(user) && !user.hysterectomyDate && <HysterectomyDateField />}
 			{isLastKnown && <LastBleed bleed={last} nextPeriod={nextPeriod} today={today} />}
 			{cycles.cycles.length > 0 && <WhatCyclesShow {...cycles} />}
-			{bleeds.length > 0 ? <BleedList {...list} /> : <NoBleeds {...list} />}
-			<DateField
-				label="Add a past period, if it is not logged"
-				hint="Add as many as you like. Nothing else is recorded for those days."
-				placeholder="Choose its first day"
-				value={null}
-				onChange={add}
-			/>
+			{bleeds.length === 0 && <NoBleeds {...list} />}
+			<DrawnLater>
+				{bleeds.length > 0 && <BleedList {...list} />}
+				<DateField
+					label="Add a past period, if it is not logged"
+					hint="Add as many as you like. Nothing else is recorded for those days."
+					placeholder="Choose its first day"
+					value={null}
+					onChange={add}
+				/>
+			</DrawnLater>
 		</>
 	);
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { SymptomCard, SymptomLine } from '@/components/checkIn/SymptomRating';
+import { DrawnLater } from '@/components/ui/drawn-later';
 import { ActionRow, List } from '@/components/ui/list';
 import { useHasLargeText } from '@/lib/theme';
 
@@ -41,19 +42,21 @@ export default function SymptomRatings({ form, saved, offered }) {
 				<SymptomCard key={symptom.id} hasIcon={!hasLargeText} {...ratingOf(symptom)} />
 			))}
 			{offered.length > cardCount && (
-				<List>
-					{shown.slice(cardCount).map((symptom) => (
-						<SymptomLine key={symptom.id} {...ratingOf(symptom)} />
-					))}
-					{folded.length > 0 && (
-						<ActionRow
-							title="Anything else?"
-							detail={folded.map(({ name }) => name).join(', ')}
-							endIcon="chevron-down"
-							onPress={() => setFoldedIds([])}
-						/>
-					)}
-				</List>
+				<DrawnLater>
+					<List>
+						{shown.slice(cardCount).map((symptom) => (
+							<SymptomLine key={symptom.id} {...ratingOf(symptom)} />
+						))}
+						{folded.length > 0 && (
+							<ActionRow
+								title="Anything else?"
+								detail={folded.map(({ name }) => name).join(', ')}
+								endIcon="chevron-down"
+								onPress={() => setFoldedIds([])}
+							/>
+						)}
+					</List>
+				</DrawnLater>
 			)}
 		</View>
 	);

@@ -24,11 +24,17 @@ function RestingTab({ navigation, route: { name }, children }) {
 	return <RestingTabContext value={tab}>{children}</RestingTabContext>;
 }
 
-const renderTab = (props) => (RESTING_TABS.includes(props.route.name) ? <RestingTab {...props} /> : props.children);
+const renderTab = (props) =>
+	RESTING_TABS.includes(props.route.name) ? <RestingTab {...props} /> : props.children;
 
 export default function MainTabs() {
 	return (
-		<Tabs backBehavior={BACK_BEHAVIOR} screenOptions={SCREEN_OPTIONS} screenLayout={renderTab} tabBar={renderTabBar}>
+		<Tabs
+			backBehavior={BACK_BEHAVIOR}
+			screenOptions={SCREEN_OPTIONS}
+			screenLayout={renderTab}
+			tabBar={renderTabBar}
+		>
 			{TABS.map(({ name, title, headerShown }) => (
 				<Tabs.Screen
 					key={name}

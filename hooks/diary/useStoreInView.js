@@ -14,7 +14,10 @@ export function useStoreInView(store, select) {
 	const subscribe = useCallback(
 		(onChange) => {
 			if (!tab) return store.subscribe(onChange);
-			const stops = [store.subscribe(() => isOpen(tab) && onChange()), tab.navigation.addListener('focus', onChange)];
+			const stops = [
+				store.subscribe(() => isOpen(tab) && onChange()),
+				tab.navigation.addListener('focus', onChange),
+			];
 			return () => stops.forEach((stop) => stop());
 		},
 		[store, tab],
