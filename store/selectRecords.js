@@ -1,5 +1,7 @@
 import { liveRecords, namesOfLast, shardsFor } from '@/store/shards';
 
+const NOT_LOADED = {};
+
 /** Whether two lists hold the very same objects. */
 export const isSameList = (a, b) => a.length === b?.length && a.every((item, index) => item === b[index]);
 
@@ -10,11 +12,11 @@ export const isSameList = (a, b) => a.length === b?.length && a.every((item, ind
 export function selectRecords(entity, range) {
 	const fixedNames = shardsFor(entity, range);
 	let shardsRead;
-	let selected = {};
+	let selected = NOT_LOADED;
 
 	return (state) => {
 		const names = fixedNames ?? shardsFor(entity, range, state.storedNames);
-		if (!names) return selected;
+		if (!names) return NOT_LOADED;
 		const wanted = range.last ? namesOfLast(range.last, names, state.shards) : names;
 		const shards = wanted.map((name) => state.shards[name]);
 		if (isSameList(shards, shardsRead)) return selected;

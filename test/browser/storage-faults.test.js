@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { sees, startApp, tap } from '../support/browser.js';
+import { clockFrom, sees, startApp, tap } from '../support/browser.js';
 import { keyOf, onStorage } from '../support/browserStorage.js';
 import { eventually } from '../support/eventually.js';
 import { inspect } from '../support/inspect.js';
 import { aCheckIn } from '../support/records.js';
 import { MORNING, openSettings, submitCheckIn, syncedDates, TODAY } from '../support/syncSteps.js';
 
-const app = await startApp();
+const app = await startApp({ now: clockFrom(MORNING.time) });
 const LONG_AGO = '2021-03-04';
 
 async function openSyncedDiary() {
