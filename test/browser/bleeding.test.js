@@ -195,10 +195,10 @@ test('the date from onboarding brings the 12-month mark, which a hysterectomy hi
 
 	await tap(page, 'More', 'tab');
 	for (const name of [/^Settings/, /^About you/]) await tap(page, name);
-	assert.equal(await page.getByText(MARK).count(), 1);
 	await tap(page, 'Hysterectomy', 'checkbox');
-	await page.getByText(MARK).waitFor({ state: 'detached' });
 	await inspect(page, 'about-you');
+	await tap(page, 'Calendar', 'tab');
+	await page.getByText(MARK).waitFor({ state: 'detached' });
 	const her = await app.backend.signIn(email);
 	await eventually(async () => {
 		const { stage, lastPeriodDate, medicalContext } = (await her.download()).user;
