@@ -8,6 +8,9 @@ const opener =
 
 export const openTreatment = opener('/treatment');
 
+/** For something that she may have taken for years, so that its start is asked for and not assumed to be today. */
+export const addWhatSheTakes = () => openTreatment({}, { asksStart: 'yes' });
+
 /** `params` may give the change's `type` and its `reason`. */
 export const openChange = opener('/treatment-change');
 

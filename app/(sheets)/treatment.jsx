@@ -3,10 +3,10 @@ import TreatmentForm from '@/components/treatments/TreatmentForm';
 import WithTreatment from '@/components/treatments/WithTreatment';
 
 export default function TreatmentRoute() {
-	const { id } = useLocalSearchParams();
+	const { id, asksStart } = useLocalSearchParams();
 	return (
 		<WithTreatment key={id} id={id} isOptional>
-			{(treatment) => <TreatmentForm treatment={treatment} />}
+			{(treatment) => <TreatmentForm treatment={treatment} asksStart={Boolean(asksStart)} />}
 		</WithTreatment>
 	);
 }

@@ -16,7 +16,7 @@ import { useTreatments } from '@/hooks/treatments/useTreatments';
 import { useTimeZone, useToday } from '@/hooks/useClock';
 import { APPOINTMENTS } from '@/lib/appointmentRoutes';
 import { dayWithYear, longDay } from '@/lib/format';
-import { openChange } from '@/lib/treatmentRoutes';
+import { openChange, openTreatment } from '@/lib/treatmentRoutes';
 
 const waitsAfter = (day) => [
 	{ label: '6 weeks', value: addDays(day, 42) },
@@ -80,6 +80,7 @@ export default function AgreedSheet({ appointment }) {
 			/>
 			<Section title="Did a treatment change?" hint="Tap one for a new dose, a switch or a stop.">
 				<TreatmentRows
+					onAdd={() => openTreatment({})}
 					onOpen={(treatment) => openChange(treatment, { reason: 'Agreed at an appointment' })}
 				/>
 			</Section>

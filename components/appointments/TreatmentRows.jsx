@@ -3,10 +3,10 @@ import { doseOn, isOngoing } from '@evenkeel/core/treatments/events';
 import { ActionRow, List } from '@/components/ui/list';
 import { useTreatments } from '@/hooks/treatments/useTreatments';
 import { useToday } from '@/hooks/useClock';
-import { openTreatment } from '@/lib/treatmentRoutes';
+import { addWhatSheTakes } from '@/lib/treatmentRoutes';
 
 /** What she takes now, and a way to add to it. */
-export default function TreatmentRows({ onOpen }) {
+export default function TreatmentRows({ onOpen, onAdd = addWhatSheTakes }) {
 	const today = useToday();
 	const ongoing = (useTreatments() ?? []).filter((treatment) => isOngoing(treatment, today));
 	return (
@@ -21,7 +21,7 @@ export default function TreatmentRows({ onOpen }) {
 					onPress={() => onOpen(treatment)}
 				/>
 			))}
-			<ActionRow icon="plus" title="Add a treatment" endIcon={null} onPress={() => openTreatment({})} />
+			<ActionRow icon="plus" title="Add a treatment" endIcon={null} onPress={onAdd} />
 		</List>
 	);
 }

@@ -13,7 +13,7 @@ import { useQuestionsOffer } from '@/hooks/onboarding/useWelcomeCards';
 import { useTreatments } from '@/hooks/treatments/useTreatments';
 import { useToday } from '@/hooks/useClock';
 import { goBack } from '@/lib/goBack';
-import { openTreatment } from '@/lib/treatmentRoutes';
+import { addWhatSheTakes, openTreatment } from '@/lib/treatmentRoutes';
 
 function WhatYouTake() {
 	const today = useToday();
@@ -35,7 +35,7 @@ function WhatYouTake() {
 					tone="treatment"
 					title="Add a treatment"
 					detail="HRT, a medicine or a supplement"
-					onPress={() => openTreatment({})}
+					onPress={addWhatSheTakes}
 				/>
 			</List>
 		</Field>

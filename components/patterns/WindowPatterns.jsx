@@ -23,7 +23,11 @@ import { useToday } from '@/hooks/useClock';
 const GROUPS = [
 	{ title: 'How much', kinds: ['amount'] },
 	{ title: 'Around your cycle', kinds: ['cycle'], note: 'Last 12 months' },
-	{ title: 'What went together', kinds: ['co_occur', 'follows'] },
+	{
+		title: 'What went together',
+		kinds: ['co_occur', 'follows'],
+		hint: 'Here a symptom counts when it was moderate or severe.',
+	},
 ];
 
 function MoreNeeded({ window, checkInCount }) {
@@ -47,10 +51,10 @@ function MoreNeeded({ window, checkInCount }) {
 }
 
 function Findings({ findings }) {
-	return GROUPS.map(({ title, kinds, note }) => {
+	return GROUPS.map(({ title, kinds, note, hint }) => {
 		const inGroup = findings.filter(({ kind }) => kinds.includes(kind));
 		return inGroup.length === 0 ? null : (
-			<Section key={title} title={title} action={note && <Text variant="caption">{note}</Text>}>
+			<Section key={title} title={title} hint={hint} action={note && <Text variant="caption">{note}</Text>}>
 				<List>
 					{inGroup.map((finding) => (
 						<PatternCard key={finding.id} finding={finding} />

@@ -1,6 +1,6 @@
 import { Field } from '@/components/ui/field';
 import { ActionRow, List, Row } from '@/components/ui/list';
-import { openTreatment } from '@/lib/treatmentRoutes';
+import { addWhatSheTakes } from '@/lib/treatmentRoutes';
 
 /** A report cannot be changed once it is made, so she sees here which treatments it will list. */
 export default function TreatmentsField({ treatments }) {
@@ -13,7 +13,7 @@ export default function TreatmentsField({ treatments }) {
 				{treatments.map(({ name, dose, stopDate }, index) => (
 					<Row key={index} icon="clipboard" title={name} detail={stopDate ? 'Stopped' : dose} />
 				))}
-				<ActionRow icon="plus" title="Add a treatment" onPress={() => openTreatment({})} />
+				<ActionRow icon="plus" title="Add a treatment" onPress={addWhatSheTakes} />
 			</List>
 		</Field>
 	);

@@ -1,12 +1,15 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
 import { ActionRow, List } from '@/components/ui/list';
 import { Section } from '@/components/ui/section';
+import { useAppointments } from '@/hooks/appointments/useAppointments';
 import { useUser } from '@/hooks/diary/useUser';
 import { useCheckDates } from '@/hooks/treatments/useCheckDates';
 import { useChecks } from '@/hooks/treatments/useTreatmentNotices';
+import { APPOINTMENTS } from '@/lib/appointmentRoutes';
 import { dayWithYear } from '@/lib/format';
 import { openTreatment } from '@/lib/treatmentRoutes';
 
@@ -34,6 +37,18 @@ function CheckDates({ check }) {
 function Check({ check }) {
 	const [isOpen, setIsOpen] = useState(false);
 	const { kind, title, date, isHers, treatment } = check;
+	const booked = useAppointments()?.upcoming.find(({ purpose }) => purpose === 'review');
+	if (kind === 'review' && booked)
+		return (
+			<ActionRow
+				icon={ICONS.review}
+				tone="treatment"
+				title={title}
+				detail={`Booked for ${dayWithYear(booked.day)}`}
+				onPress={() => router.navigate(APPOINTMENTS)}
+			/>
+		);
+
 	const isCoil = kind === 'coil';
 	const when = `${isCoil ? 'By' : isHers ? 'On' : 'Around'} ${dayWithYear(date)}`;
 	return (

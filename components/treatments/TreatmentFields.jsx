@@ -16,7 +16,7 @@ const KIND_OPTIONS = optionsOf(TREATMENT_KINDS);
 
 export default function TreatmentFields({ control, saved, today, onFillIn, canStop }) {
 	const { field: kind, fieldState } = useController({ control, name: 'kind' });
-	const [name, form] = useWatch({ control, name: ['name', 'form'] });
+	const [name, form, lacksStart] = useWatch({ control, name: ['name', 'form', 'lacksStart'] });
 	return (
 		<>
 			<NameField control={control} onBeforeChange={onFillIn} />
@@ -31,6 +31,7 @@ export default function TreatmentFields({ control, saved, today, onFillIn, canSt
 				label="Started on"
 				hint={isCoil({ name, form }) && 'The day it was fitted, even if that was years ago.'}
 				onBeforeChange={onFillIn}
+				{...(lacksStart && { value: null })}
 			/>
 			<ScheduleFields control={control} saved={saved} today={today} />
 			{canStop && (

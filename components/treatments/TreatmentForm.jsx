@@ -8,10 +8,10 @@ import { useRemoval } from '@/hooks/diary/useRemoval';
 import { useTreatmentForm } from '@/hooks/treatments/useTreatmentForm';
 
 /** Edits a `treatment`, or adds one. A new one can take over from one that is `replaced`. */
-export default function TreatmentForm({ treatment, replaced, reason, isScheduleOnly }) {
+export default function TreatmentForm({ treatment, replaced, reason, asksStart, isScheduleOnly }) {
 	// Kept as it was opened, so that a sync cannot turn an edit into a new treatment.
 	const [saved] = useState(treatment);
-	const { fillIn, today, ...sheet } = useTreatmentForm({ saved, replaced, reason });
+	const { fillIn, today, ...sheet } = useTreatmentForm({ saved, replaced, reason, asksStart });
 	const { control } = sheet.form;
 	const remove = useRemoval('treatments', 'Treatment deleted');
 	const [wantsDeletion, setWantsDeletion] = useState(false);

@@ -88,13 +88,15 @@ function linkOf(item, phase, days, pairCount) {
 	return grade ? { item, phase, evidence, strength: grade.strength } : null;
 }
 
-function wordsFor(item, { name, noun, cycles }, { support, total, inside, outside }) {
+function wordsFor(item, { name, noun, cycles }, { support, total, inside, outside }, days) {
 	const subject = capitalised(phraseFor(item));
 	const source = Object.hasOwn(EPISODE_TYPES, item.thing)
 		? '. From your check-ins, without logged episodes'
 		: '';
 	const otherDays = `${outside.support} of ${outside.total} other days`;
-	const unknown = cycles.length - total;
+	// A course that begins today is not missing.
+	const isJustBegun = cycles.at(-1).first === days.length - 1 && !days.at(-1).checkIn;
+	const unknown = cycles.length - total - isJustBegun;
 	const leftOut = unknown > 0 ? `. Not recorded for ${unknown} more` : '';
 	if (name === 'progestogen') {
 		const finding = `${subject} came on ${inside.support} of your ${inside.total} progestogen days, and ${otherDays}`;
@@ -142,7 +144,7 @@ export function findCyclePatterns(diary) {
 			phase: phase.name,
 			itemId: item.id,
 			strength,
-			...wordsFor(item, phase, evidence),
+			...wordsFor(item, phase, evidence, days),
 			support: evidence.support,
 			total: evidence.total,
 		}));

@@ -133,3 +133,15 @@ export function clearestEachWay(changes, most) {
 	const contrary = changes.find(({ isEasier }) => isEasier !== changes[0].isEasier);
 	return contrary && !shown.includes(contrary) ? [...shown.slice(0, -1), contrary] : shown;
 }
+
+/** What moved, but could be a passing spell. Episodes count here if her ratings only lean the same way. */
+export function unsureChanges(earlier, later, { caution = 1 } = {}) {
+	const moved = clearChanges(earlier, later, { caution, allowsForSpells: false });
+	const tapped = Object.keys(later.episodes).flatMap((type) => {
+		const pair = [earlier.episodes[type], later.episodes[type]];
+		const ratings = ratingsOfEpisodes(type, earlier, later);
+		const leans = ratings && Math.sign(riseOf(pair)) * riseOf(ratings) >= NOTICEABLE.severity;
+		return leans && isClearChange(...pair, { comparisons: caution }) ? changeOf(pair) : [];
+	});
+	return [...moved, ...tapped.filter(({ id }) => !moved.some((change) => change.id === id))];
+}

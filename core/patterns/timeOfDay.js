@@ -4,6 +4,8 @@ import { localTime } from '../dates.js';
 const PARTS = ['at night', 'in the morning', 'in the middle of the day', 'in the evening'];
 const HOUR_MS = 3_600_000;
 const LEAST_EPISODES = 5;
+// A quarter is what an even spread gives.
+const LEAST_SHARE = 1 / 3;
 
 /** Looks a day's offset up once, because reading a time zone is slow on phones. */
 function localHours(episodes, timeZone) {
@@ -24,6 +26,6 @@ export function busiestPartOfDay(days, timeZone) {
 	}
 	const [most, next] = [...counts].sort((a, b) => b - a);
 	const total = counts.reduce((sum, count) => sum + count);
-	if (total < LEAST_EPISODES || most - next < Math.sqrt(most)) return null;
+	if (total < LEAST_EPISODES || most < LEAST_SHARE * total || most - next < Math.sqrt(most)) return null;
 	return { part: PARTS[counts.indexOf(most)], count: most, total };
 }

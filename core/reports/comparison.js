@@ -5,6 +5,7 @@ import {
 	DAYS_TO_COMPARE,
 	levelThatMovedMost,
 	symptomPairs,
+	unsureChanges,
 } from '../patterns/changes.js';
 import { figuresFor } from '../patterns/figures.js';
 import { cautionFor, DAYS_TO_SEE_CHANGE, DAYS_TO_SEE_NONE } from '../treatments/compare.js';
@@ -61,9 +62,8 @@ export function comparisonOf(diary, checkIns, { regimens, concernIds, leftOut })
 			.filter(({ id }) => !leftOut.includes(id))
 			.sort((a, b) => concernIds.includes(b.id) - concernIds.includes(a.id));
 	const caution = later.changes ? cautionFor({ before: earlier.span, since: later.span }) : 1;
-	const changesBy = (test) =>
-		concernFirst(clearChanges(earlier.figures, later.figures, { caution, ...test }));
-	const clear = changesBy();
+	const changesBy = (test) => concernFirst(test(earlier.figures, later.figures, { caution }));
+	const clear = changesBy(clearChanges);
 	const [hard] = concernFirst(
 		later.figures.symptoms
 			.filter(
@@ -79,7 +79,7 @@ export function comparisonOf(diary, checkIns, { regimens, concernIds, leftOut })
 			: null,
 		changes: clearestEachWay(clear, MOST_CHANGES).map(stored),
 		...(clear.length === 0 && {
-			unsure: changesBy({ allowsForSpells: false }).map(stored)[0] ?? null,
+			unsure: changesBy(unsureChanges).map(stored)[0] ?? null,
 			concerns: concernsOnBothSides(earlier.figures, later.figures, concernIds),
 		}),
 		stillHard: hard ? { name: hard.name, ...sideOf(hard.strong) } : null,

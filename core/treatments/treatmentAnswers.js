@@ -108,7 +108,7 @@ export function treatmentFrom(answers, saved, today) {
 	};
 }
 
-/** The stored rules, and one that only a form can ask: that each dose change names its dose. */
+/** The stored rules, and two that only a form can ask: that she chose a start, and that each dose change names its dose. */
 export const answersSchema = (saved, today) =>
 	treatmentSchema
 		.pick({ name: true, kind: true, dose: true, startDate: true, stopDate: true })
@@ -117,6 +117,12 @@ export const answersSchema = (saved, today) =>
 			combinedDays: treatmentSchema.shape.combinedDays.nullable(),
 		})
 		.superRefine((answers, context) => {
+			if (answers.lacksStart)
+				context.addIssue({
+					code: 'custom',
+					path: ['startDate'],
+					message: 'Choose when you started. Roughly is fine.',
+				});
 			checkTreatmentDates(answers, context);
 			const [message] = Object.values(routineFaults(answers, saved, today));
 			if (message) context.addIssue({ code: 'custom', path: ['routine'], message });

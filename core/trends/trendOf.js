@@ -1,7 +1,7 @@
 import { addDays, daysBetween } from '../dates.js';
 import { readDays } from '../diary/days.js';
 import { loggedAlsoAs } from '../diary/symptoms.js';
-import { clearChanges, DAYS_TO_COMPARE } from '../patterns/changes.js';
+import { clearChanges, DAYS_TO_COMPARE, unsureChanges } from '../patterns/changes.js';
 import { figuresFor } from '../patterns/figures.js';
 import { beforeAndAfterInWords } from '../treatments/sentences.js';
 import { spansOf } from './spans.js';
@@ -15,18 +15,30 @@ function meanOf(values) {
 	return known.length > 0 ? known.reduce((sum, value) => sum + value, 0) / known.length : null;
 }
 
-/** Her last `length` recorded days against as many before them, by the test of a treatment's before and since. */
-function changeOver(length, { diary, subject, knownDates }, caution) {
-	const turn = knownDates.at(-length);
-	const sides = [
-		{ from: knownDates.at(-2 * length) ?? knownDates[0], to: addDays(turn, -1) },
-		{ from: turn, to: knownDates.at(-1) },
-	];
+/** An `earlier` range against her days since a `turn`, by the test of a treatment's before and since. */
+function changeSince(turn, earlier, { diary, subject, knownDates }, findChanges) {
+	const sides = [earlier, { from: turn, to: knownDates.at(-1) }];
 	const isAboutIt = ({ id, kind }) =>
 		id === (subject.figure ?? subject.id) ||
 		(kind === 'episodes' && subject.kind === 'symptom' && id === loggedAlsoAs(subject));
-	const change = clearChanges(...sides.map((side) => figuresFor(diary, side)), caution).find(isAboutIt);
+	const change = findChanges(...sides.map((side) => figuresFor(diary, side))).find(isAboutIt);
 	return change && { ...change, turn };
+}
+
+/** Her last `length` recorded days against as many before them. */
+function changeOver(length, record, caution) {
+	const { knownDates } = record;
+	const turn = knownDates.at(-length);
+	const earlier = { from: knownDates.at(-2 * length) ?? knownDates[0], to: addDays(turn, -1) };
+	return changeSince(turn, earlier, record, (...sides) => clearChanges(...sides, { caution }));
+}
+
+/** A slow slide looks like a long spell to the test. Her first and last thirds show it, as they do in a report. */
+function unsureChange(record) {
+	const { knownDates } = record;
+	const third = Math.floor(knownDates.length / 3);
+	const earlier = { from: knownDates[0], to: knownDates[third - 1] };
+	return changeSince(knownDates.at(-third), earlier, record, unsureChanges);
 }
 
 /** The later of the sharpest rise and the sharpest fall, if it is clear. */
@@ -52,7 +64,12 @@ function changeInWords(record, writeDate) {
 	const overall = changeOver(Math.ceil(length / 2), record, 1);
 	const lately = latestChange(record);
 	const change = lately && lately.isEasier !== overall?.isEasier ? lately : overall;
-	if (!change) return 'That has not clearly changed over this time.';
+	if (!change) {
+		const unsure = unsureChange(record);
+		return unsure
+			? `${beforeAndAfterInWords(unsure, 'lately')} This could be a passing spell.`
+			: 'That has not clearly changed over this time.';
+	}
 	const verdict = `${change === overall ? 'It' : 'Lately it'} has got ${change.isEasier ? 'easier' : 'harder'}.`;
 	return `${verdict} ${beforeAndAfterInWords(change, `since ${writeDate(change.turn)}`)}`;
 }

@@ -23,7 +23,7 @@ function saveSwitch(diary, replaced, treatment, why) {
 }
 
 /** The form for a `saved` treatment, or for a new one, which may take over from one that is `replaced`. */
-export function useTreatmentForm({ saved, replaced, reason = '' }) {
+export function useTreatmentForm({ saved, replaced, reason = '', asksStart = false }) {
 	const { diary } = useAccount();
 	const [id] = useState(() => saved?.id ?? newId());
 	// Her answers are compared with the first ones, so midnight must not move those.
@@ -38,7 +38,7 @@ export function useTreatmentForm({ saved, replaced, reason = '' }) {
 
 	const sheet = useSavingForm({
 		schema: replaced ? schema.safeExtend({ ...whyFields, startDate: endDateField(replaced, today) }) : schema,
-		defaultValues: { ...answersFor(saved, today), ...carriedOver },
+		defaultValues: { ...answersFor(saved, today), ...carriedOver, lacksStart: asksStart },
 		write(answers) {
 			const values = { ...treatmentFrom(answers, saved, today), id };
 			return replaced
@@ -51,6 +51,7 @@ export function useTreatmentForm({ saved, replaced, reason = '' }) {
 	function fillIn(field, value) {
 		const { getValues, setValue, formState } = sheet.form;
 		const options = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+		if (field === 'startDate') setValue('lacksStart', false);
 		const answers = getValues();
 		const [before, after] = [answers, { ...answers, [field]: value }].map(answersFromName);
 		for (const name of saved ? [] : Object.keys(after)) {

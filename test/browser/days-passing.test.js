@@ -49,6 +49,8 @@ test('after surgery she completes a report as she makes it, and keeps it past a 
 	await tap(page, 'Add a treatment');
 	await page.getByRole('textbox', { name: 'Name' }).fill('Tamoxifen');
 	await tap(page, 'Medicine', 'radio');
+	await tap(page, 'Started on: Choose a date');
+	await tap(page, / 1$/, 'radio');
 	await tap(page, 'Save');
 	await sees(page, 'Is my treatment working');
 	await page.getByText('Medical context').scrollIntoViewIfNeeded();

@@ -1,9 +1,12 @@
+import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { newEmail } from '../support/backend.js';
-import { isChosen, sees, startApp, tap } from '../support/browser.js';
+import { isChosen, returnToApp, sees, startApp, tap } from '../support/browser.js';
 import { inspect } from '../support/inspect.js';
+import { movableClock } from '../support/paying.js';
 
-const app = await startApp();
+const clock = movableClock();
+const app = await startApp({ now: clock.now });
 
 test('onboarding says what Next is waiting for, and keeps a symptom that she only typed', async () => {
 	const page = await app.openPhone();
@@ -60,6 +63,15 @@ test('onboarding carries on after a restart, and each optional answer afterwards
 	await tap(page, 'Blood clots', 'checkbox');
 	for (const question of ['How can I sleep better?', 'keep my bones strong', 'risk of blood clots'])
 		await sees(page, question);
+	await tap(page, /^Add a treatment/);
+	await page.getByLabel('Name', { exact: true }).fill('Tamoxifen');
+	await tap(page, 'Save');
+	await sees(page, 'Choose when you started');
+	await tap(page, 'Started on: Choose a date');
+	await tap(page, 'Previous month');
+	await tap(page, / 1$/, 'radio');
+	await tap(page, 'Save');
+	await sees(page, 'Treatment saved');
 	await tap(page, /^Bring your history/);
 	await sees(page, 'Choose a file');
 	await tap(page, 'Today', 'tab');
@@ -68,4 +80,26 @@ test('onboarding carries on after a restart, and each optional answer afterwards
 	await sees(page, 'Not recorded in this time');
 	await inspect(page, 'trends-empty');
 	await page.getByText('Make Evenkeel yours').waitFor({ state: 'detached' });
+});
+
+test('a woman who wants only the check-in is soon left alone', async () => {
+	const page = await app.openPhone({ time: clock.now() });
+	await app.signInOn(page, newEmail());
+	await tap(page, /^Post-menopause/, 'radio');
+	for (const name of ['Next', 'Next', 'Start my diary']) await tap(page, name);
+	await sees(page, 'Make Evenkeel yours');
+
+	async function checkInAfter(days) {
+		clock.passDays(days);
+		await page.clock.setSystemTime(clock.now());
+		await returnToApp(page);
+		await tap(page, 'Check in');
+		await tap(page, 'Good', 'radio');
+		for (const name of ['Next', 'Next', 'Save']) await tap(page, name);
+		await sees(page, 'Check-in done');
+	}
+	await checkInAfter(32);
+	await tap(page, 'Put away the check-up');
+	await checkInAfter(32);
+	assert.equal(await page.getByText(/Make Evenkeel yours|check-up|Show \d more/).count(), 0);
 });

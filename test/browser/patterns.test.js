@@ -53,6 +53,10 @@ test('acceptance check 4: late evenings before rough nights bring the sentence a
 	assert.equal(await page.getByRole('button', { name: / into / }).count(), 6);
 	assert.doesNotMatch(page.url(), /rough|late/i);
 	await inspect(page, 'pattern-days');
+	await tap(page, 'Keep for my appointment');
+	assert.equal(await page.getByRole('textbox').inputValue(), `${LATE_SENTENCE}. What could help?`);
+	await tap(page, 'Save');
+	await sees(page, 'Saved for your appointment');
 	await tap(page, 'Fri, Nov 6 into Sat, Nov 7');
 	await sees(page, 'Saturday, November 7');
 });

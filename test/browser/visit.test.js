@@ -108,6 +108,14 @@ test('she adds a review, keeps a question, gets ready and takes one page along',
 	await page.reload();
 	await sees(page, 'Maureen Quill');
 	assert.doesNotMatch(JSON.stringify(await her.download()), /Quill/);
+
+	await page.goto('/more/treatments');
+	await sees(page, 'Booked for Dec 3, 2026');
+	await tap(page, /Today/, 'tab');
+	await sees(page, 'and so is your page');
+	await inspect(page, 'visit-page-made');
+	await tap(page, 'Open your page');
+	await sees(page, 'Maureen Quill');
 });
 
 test('afterwards, what was agreed changes her dose and sets the next review', async () => {

@@ -57,7 +57,11 @@ test('the counts in a cycle link agree with a recount', () => {
 	);
 	const leadUps = starts.map((age) => checkInsByAge.slice(age + 1, age + 6).filter(Boolean));
 	const before = leadUps.flat();
-	const others = diary.checkIns.filter((checkIn) => !before.includes(checkIn));
+	// Other days are those within 18 of a lead-up.
+	const others = checkInsByAge.filter(
+		(checkIn, age) =>
+			checkIn && !before.includes(checkIn) && starts.some((start) => Math.abs(start + 3 - age) <= 20),
+	);
 	says(`five days before ${count(leadUps, (days) => days.some(hadMigraine))} of ${starts.length} periods`);
 	says(
 		`Seen on ${count(before, hadMigraine)} of those ${before.length} days, and ${count(others, hadMigraine)} of ${others.length} other days`,

@@ -8,6 +8,9 @@ import { markDays } from '../../diary/calendarMarks.js';
 import { spansOf, trendRange } from '../spans.js';
 import { FIXED_SUBJECTS, symptomSubject, weekInBrief } from '../subjects.js';
 import { trendOf } from '../trendOf.js';
+import { onAPatch } from '../../../dev/women/patch.js';
+import { daysAgo } from '../../../test/support/reports.js';
+import { visitOf } from '../../../test/support/visits.js';
 
 const TODAY = '2026-11-10';
 const RANGE = trendRange('months', TODAY);
@@ -81,6 +84,12 @@ test('severe and then moderate is easier, and what was never recorded has no sen
 		FIXED_SUBJECTS.filter((subject) => trendOf(diary, subject, RANGE, String).sentence).map(({ id }) => id),
 		['sleepQuality', 'mood'],
 	);
+});
+
+test('a fall that her bars plainly show is never called no change', () => {
+	const { diary } = visitOf(onAPatch);
+	const { change } = trendOf(diary, FLASHES, { from: daysAgo(98), to: daysAgo(21) }, String);
+	assert.match(change, /about [67] hot flashes a day before, and about [34] lately/);
 });
 
 test('a spell that has ended is not called harder, nor one that has come back easier', () => {
