@@ -4,6 +4,7 @@ import { mergeRecords } from '@evenkeel/core/sync/mergeRecords';
 import { createStore } from 'zustand/vanilla';
 import { openDisk } from '@/store/disk';
 import { migrate } from '@/store/migrations';
+import { PROOFS } from '@/store/proofs';
 import { repairDiary } from '@/store/repairDiary';
 import {
 	entityOfShard,
@@ -16,9 +17,6 @@ import {
 
 const DIARY_KEY = /^evenkeel:([\da-f-]{36}):/;
 const BOOKKEEPING = ['version', 'progress', UNSYNCED_INDEX];
-
-/** The local value that holds the server's proofs of the account changes made on this phone. */
-export const PROOFS = 'proofs';
 
 /** Each diary on this phone, as `{ userId, email, proofs }`. What cannot be read is left out. */
 export async function keptDiaries(storage) {

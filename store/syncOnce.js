@@ -1,6 +1,7 @@
 import { onlyKeys } from '@evenkeel/core/sync/patches';
 import { createCallSizer, PAGE_SIZES, UPLOAD_SIZES } from '@/store/callSizes';
 import { StoreError } from '@/store/errors';
+import { keepProof } from '@/store/proofs';
 
 const STORAGE_FAULTS = ['unreadable', 'damaged', 'unwritable'];
 
@@ -15,7 +16,7 @@ function uploadOf(batch) {
 }
 
 // `seen` is always saved before anything counts as synced, so that a server which loses it is found out.
-async function exchange({ inbox, outbox, progress, state }, transport) {
+async function exchange({ inbox, local, outbox, progress, state }, transport) {
 	const passedOver = new Set();
 	const pageSize = createCallSizer(PAGE_SIZES, progress.trueTime);
 	const uploadSize = createCallSizer(UPLOAD_SIZES, progress.trueTime);
@@ -28,6 +29,7 @@ async function exchange({ inbox, outbox, progress, state }, transport) {
 		const storePage = inbox.expectPage();
 		const page = await pageSize.timed(() => transport.pull(since, seen, pageSize.next()));
 		await progress.update({ seen: page.seen, ...readClocks(page) });
+		if (page.emailProof) await keepProof(local, page.emailProof);
 		if (!(await storePage(page))) return true;
 		await progress.moveCursor(page);
 		return page.more;

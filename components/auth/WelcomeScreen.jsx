@@ -22,7 +22,7 @@ const PROMISES = [
 const ENDINGS = {
 	signed_out: 'You have been signed out. Your entries are safe. Sign in with the same email to carry on.',
 	signed_out_elsewhere:
-		'This device was signed out from another one, and your diary has been removed from it. Sign in to bring it back.',
+		'This device was signed out from another one, and now holds only entries that had not synced. Sign in to bring your diary back.',
 	account_deleted: 'Your account has been deleted, and your diary has been removed from this phone.',
 };
 

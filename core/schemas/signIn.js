@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 const EMAIL_ERROR = 'Enter an email address, like name@example.com.';
 const CODE_ERROR = 'Enter the 6 digits from the email.';
+const LONG_CODE_ERROR = 'The long code has 16 digits. Check it against the email.';
 
 /** The most that a phone may tell the server of itself in one call. */
 export const MOST_HELD = { accounts: 50, proofs: 10 };
@@ -20,7 +21,7 @@ const codeField = z
 	.string(CODE_ERROR)
 	.max(100, { abort: true })
 	.overwrite(plainDigits)
-	.regex(/^(\d{6}|\d{16})$/);
+	.regex(/^(\d{6}|\d{16})$/, { error: ({ input }) => (/^\d{11}/.test(input) ? LONG_CODE_ERROR : CODE_ERROR) });
 
 const proofsField = z.array(z.string().max(4000)).max(MOST_HELD.proofs);
 

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { listDevices, signOutDevices } from '@/api/account';
 import { useAccount } from '@/hooks/account/useAccount';
-import { keepProof } from '@/services/account/putBack';
+import { keepProof } from '@/store/proofs';
 
 /** Her signed-in devices. `signOut` takes one's id, or nothing for all but this one. */
 export function useDevices() {
@@ -10,7 +10,9 @@ export function useDevices() {
 	const signOut = useMutation({
 		async mutationFn(id) {
 			const { proof } = await signOutDevices(account.client, id);
-			await keepProof(account, proof);
+			await keepProof(account.diary.local, proof);
+			// Only a phone that has pulled since can tell if the server loses the change.
+			account.sync.soon();
 			await list.refetch();
 		},
 	});

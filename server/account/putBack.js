@@ -1,4 +1,4 @@
-// A phone keeps signed proof of each change that it makes to the account, and hands it back after a restore.
+// A phone keeps signed proof of her address and of each sign-out that it makes, and hands them back after a restore.
 import { takeStamp } from '../db/records.js';
 import { idHash } from './journal.js';
 
@@ -11,6 +11,10 @@ export async function proofOf({ keys, now }, trx, userId, change) {
 	return keys.sign('proof', { sub: userId, ...change });
 }
 
+/** Proof of her address, if she has ever changed it. Any of her phones may be the first to sign in after a restore. */
+export const emailProofOf = ({ keys }, { id, email, email_changed_at: changedAt }) =>
+	changedAt && keys.sign('proof', { sub: id, email, at: changedAt.getTime() });
+
 /** Ends sessions so that their phones clear themselves. */
 export async function clearSessions(db, userId, ids) {
 	if (ids.length === 0) return;
@@ -22,13 +26,16 @@ export async function clearSessions(db, userId, ids) {
 	await db.deleteFrom('sessions').where('user_id', '=', userId).where('id', 'in', ids).execute();
 }
 
+const isAddressOlderThan = (at) => (row) =>
+	row('email_changed_at', 'is', null).or('email_changed_at', '<', new Date(at));
+
 /** Resolves to her row, unless the address belongs to another account or she has changed it since `at`. */
 export const setEmail = (db, userId, { email, at }) =>
 	db
 		.updateTable('users')
 		.set({ email, email_changed_at: new Date(at) })
 		.where('id', '=', userId)
-		.where((row) => row('email_changed_at', 'is', null).or('email_changed_at', '<', new Date(at)))
+		.where(isAddressOlderThan(at))
 		.where(({ not, exists, selectFrom }) =>
 			not(
 				exists(
@@ -42,25 +49,29 @@ export const setEmail = (db, userId, { email, at }) =>
 		.returningAll()
 		.executeTakeFirst();
 
-/** Makes the changes again. One that still holds, or that this server did not sign, changes nothing. */
+/** Makes the changes again, and resolves to them. One that still holds, or that this server did not sign, does nothing. */
 export async function applyProofs({ db, keys, now }, proofs) {
-	for (const proof of proofs) {
-		const change = await keys.verify('proof', proof, now()).catch(() => ({}));
+	const changes = await Promise.all(proofs.map((proof) => keys.verify('proof', proof, now()).catch(() => ({}))));
+	for (const change of changes) {
 		if (change.cleared) await clearSessions(db, change.sub, change.cleared);
 		if (change.email) await setEmail(db, change.sub, change);
 	}
+	return changes;
 }
 
-/** Of the accounts whose diaries a phone holds, those that were deleted, and those that a restore has lost. */
-export async function fatesOf(db, ids) {
+/**
+ * Of the accounts whose diaries a phone holds, those that were deleted, and those that a restore has lost.
+ * One is lost too if its move to the address that she has proved, among `moves`, found a newer account there.
+ */
+export async function fatesOf(db, ids, moves) {
 	const fates = { deletedAccounts: [], lostAccounts: [] };
-	const has = (table, column, value) =>
-		db.selectFrom(table).select(column).where(column, '=', value).executeTakeFirst();
+	const rows = (table, column, value) => db.selectFrom(table).select(column).where(column, '=', value);
 	for (const id of ids) {
-		if (await has('users', 'id', id)) continue;
-		fates[(await has('deleted_accounts', 'id_hash', idHash(id))) ? 'deletedAccounts' : 'lostAccounts'].push(
-			id,
-		);
+		const account = rows('users', 'id', id);
+		const move = moves.findLast(({ sub }) => sub === id);
+		if (await rows('deleted_accounts', 'id_hash', idHash(id)).executeTakeFirst()) fates.deletedAccounts.push(id);
+		else if (!(await account.executeTakeFirst())) fates.lostAccounts.push(id);
+		else if (move && (await account.where(isAddressOlderThan(move.at)).executeTakeFirst())) fates.lostAccounts.push(id);
 	}
 	return fates;
 }

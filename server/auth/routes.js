@@ -59,12 +59,12 @@ export async function authRoutes(app, { services }) {
 				);
 			}
 			// First, because a restored database may still have her account under her old address.
-			await applyProofs(services, proofs);
+			const moves = (await applyProofs(services, proofs)).filter((change) => change.email === email);
 			const user = await findOrCreateUser(db, email, now());
 			return deliver(request, reply, {
 				...(await startSession(services, user.id, deviceOf(request))),
 				user: presentUser(user, now()),
-				...(heldAccounts && (await fatesOf(db, heldAccounts))),
+				...(heldAccounts && (await fatesOf(db, heldAccounts, moves))),
 			});
 		},
 	);

@@ -1,4 +1,5 @@
 import { ENTITIES } from '@evenkeel/core/sync/entities';
+import { emailProofOf } from '../account/putBack.js';
 import { readPage, recordsOf } from '../db/records.js';
 import { presentUser } from '../db/users.js';
 import { readCursor, writeCursor } from './cursor.js';
@@ -37,12 +38,14 @@ export async function pull(services, user, { since, bytes = PAGE_BYTES }) {
 		if (!lists.has(entity)) lists.set(entity, []);
 		lists.get(entity).push(json);
 	}
+	const emailProof = await emailProofOf(services, user);
 	const header = {
 		user: presentUser(user, services.now()),
 		since: writeCursor(next),
 		more: Boolean(next.position) || next.stamp < user.stamp,
 		seen: String(user.stamp),
 		serverTime: new Date(services.now()).toISOString(),
+		...(emailProof && { emailProof }),
 	};
 	const fields = [
 		...Object.entries(header).map(([name, value]) => `"${name}":${JSON.stringify(value)}`),

@@ -68,6 +68,8 @@ test('she signs out a lost phone, which keeps only what it had not sent, and the
 	await sees(page, 'wrong or has expired');
 	await inspect(page, 'change-email-codes');
 	await page.getByLabel('Code from your new email').fill(app.backend.codeFor(email));
+	// The change is made, and its reply is lost.
+	await page.route('**/account/email', (route) => route.fetch().then(() => route.abort()));
 	await tap(page, 'Change my email');
 	await sees(page, 'Your email has been changed');
 
@@ -106,6 +108,31 @@ test('after a restore her phone puts back a purchase and a sign-out, and then a 
 		const { user, checkIns } = await anew.download();
 		assert.deepEqual([checkIns.length, user.reportCredits, user.stage], [3, 1, 'perimenopause']);
 	});
+});
+
+test('after a restore to her old address, a phone that did not make the change still brings back her diary', async () => {
+	const { page, her } = await app.openDiary({ checkIns: recentCheckIns(3) });
+	const restore = await backUpEverything(db);
+	const email = newEmail();
+	await her.call('POST', '/account/email/codes', { email });
+	const [currentCode, newCode] = [her.email, email].map(app.backend.codeFor);
+	await her.call('POST', '/account/email', { email, currentCode, newCode });
+	await returnToApp(page);
+	await stores(page, new RegExp(email));
+
+	for (const hasSignedUpAnew of [false, true]) {
+		await restore();
+		await db.deleteFrom('sessions').execute();
+		if (hasSignedUpAnew) await app.backend.signIn(email);
+		await returnToApp(page);
+		await sees(page, 'You have been signed out');
+		await app.signInOn(page, email);
+		await sees(page, 'Check-in done');
+		const now = await app.backend.signIn(email);
+		assert.equal(now.user.id !== her.user.id, hasSignedUpAnew);
+		await eventually(async () => assert.equal((await now.download()).checkIns.length, 3));
+		await stores(page, /wasRestored\W+false/);
+	}
 });
 
 test('a wrong date is told without getting in her way, and a kept diary goes once its account is deleted', async () => {
