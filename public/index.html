@@ -3,8 +3,7 @@
 	<head>
 		<meta charset="utf-8" />
 		<meta name="viewport" content="width=device-width, initial-scale=1, shrink-to-fit=no" />
-		<meta name="theme-color" content="#F2F2F7" media="(prefers-color-scheme: light)" />
-		<meta name="theme-color" content="#1C1C1E" media="(prefers-color-scheme: dark)" />
+		<meta name="theme-color" content="#110B08" />
 		<title>%WEB_TITLE%</title>
 		<link rel="manifest" href="/manifest.json" />
 		<link rel="apple-touch-icon" href="/icons/icon-192.png" />

@@ -16,9 +16,15 @@ export function openLocalValues(disk, state, now) {
 		if (isLoaded(name)) mirror(name, JSON.parse(JSON.stringify(value)));
 	}
 
+	const namesFrom = async (prefix) =>
+		(await disk.names())
+			.filter((name) => name.startsWith(PREFIX + prefix))
+			.map((name) => name.slice(PREFIX.length));
+
 	return {
 		get,
 		load,
+		namesFrom,
 
 		/** Null removes the value. */
 		set: (name, value) => disk.writing(() => write(name, value)),
@@ -40,10 +46,9 @@ export function openLocalValues(disk, state, now) {
 
 		/** Removes the values whose names start with `prefix` and that were last set over `ageMs` ago. */
 		async forgetOlder(prefix, ageMs) {
-			const names = (await disk.names()).filter((name) => name.startsWith(PREFIX + prefix));
-			for (const name of names) {
+			for (const name of await namesFrom(prefix)) {
 				await disk.writing(async () => {
-					if ((await disk.read(name))?.savedAt < now() - ageMs) await write(name.slice(PREFIX.length), null);
+					if ((await disk.read(PREFIX + name))?.savedAt < now() - ageMs) await write(name, null);
 				});
 			}
 		},

@@ -6,5 +6,7 @@ export const PROOFS = 'proofs';
 /** The change stands even if a full phone cannot keep its proof. */
 export const keepProof = (local, proof) =>
 	local
-		.update(PROOFS, (held) => (held?.includes(proof) ? held : [...(held ?? []), proof].slice(-MOST_HELD.proofs)))
+		.update(PROOFS, (held) =>
+			held?.includes(proof) ? held : [...(held ?? []), proof].slice(-MOST_HELD.proofs),
+		)
 		.catch(() => {});

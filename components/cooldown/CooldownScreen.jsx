@@ -1,4 +1,5 @@
 import { guideWithId } from '@evenkeel/core/guides/catalogue';
+import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import GuideButton from '@/components/guides/GuideButton';
 import GuideFrame from '@/components/guides/GuideFrame';
@@ -11,7 +12,8 @@ import { useCalmingPhrase } from '@/hooks/course/useCalmingPhrase';
 import { useTimeZone } from '@/hooks/useClock';
 import { timeOfDay } from '@/lib/format';
 
-function WaysToStart({ hotFlash, begin, logAndBegin }) {
+function WaysToStart({ hotFlash, isRehearsal, begin, logAndBegin }) {
+	if (isRehearsal) return <GuideButton onPress={() => begin(null)}>Just practise</GuideButton>;
 	// After a cooldown that she left early, this may be the same flash or a new one.
 	const mayBeNew = !hotFlash || hotFlash.cooldownCycles !== undefined;
 	return (
@@ -46,7 +48,9 @@ function UndoLog({ onUndo }) {
 
 export default function CooldownScreen() {
 	const { player, isPractice, undoLog, ...starts } = useCooldown();
-	const hotFlash = useRecentHotFlash();
+	const isRehearsal = useLocalSearchParams().from === 'lesson';
+	const recent = useRecentHotFlash();
+	const hotFlash = isRehearsal ? null : recent;
 	const phrase = useCalmingPhrase();
 	const timeZone = useTimeZone();
 	const isLoading = hotFlash === undefined && player.state.stage === 'intro';
@@ -58,7 +62,7 @@ export default function CooldownScreen() {
 					{...player}
 					guide={guideWithId('cooldown')}
 					occasion={hotFlash && `For your hot flash at ${timeOfDay(hotFlash.at, timeZone)}.`}
-					waysToStart={<WaysToStart hotFlash={hotFlash} {...starts} />}
+					waysToStart={<WaysToStart hotFlash={hotFlash} isRehearsal={isRehearsal} {...starts} />}
 					phrase={phrase}
 					aside={undoLog && <UndoLog onUndo={undoLog} />}
 					outcome={

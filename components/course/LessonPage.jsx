@@ -1,5 +1,7 @@
 import { guideWithId } from '@evenkeel/core/guides/catalogue';
+import { router } from 'expo-router';
 import { View } from 'react-native';
+import UrgentHelpButton from '@/components/assistant/UrgentHelpButton';
 import Bother from '@/components/course/Bother';
 import Choices from '@/components/course/Choices';
 import DiaryNote from '@/components/course/DiaryNote';
@@ -12,7 +14,9 @@ import GuideRow from '@/components/guides/GuideRow';
 import { List } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 
-const SHOWN = { bother: Bother, plan: MyPlan, planFields: MyPlanFields };
+const SHOWN = { bother: Bother, plan: MyPlan, planFields: MyPlanFields, urgentHelp: UrgentHelpButton };
+
+const rehearse = (pathname) => router.navigate({ pathname, params: { from: 'lesson' } });
 
 function Points({ points, tone }) {
 	return (
@@ -49,7 +53,7 @@ export default function LessonPage({
 			{diary && <DiaryNote name={diary} />}
 			{guide && (
 				<List>
-					<GuideRow guide={guideWithId(guide)} />
+					<GuideRow guide={guideWithId(guide)} open={rehearse} />
 				</List>
 			)}
 			{quiz && <Quiz {...quiz} />}

@@ -1,9 +1,8 @@
-import { safetyReply } from '@evenkeel/core/assistant/safetyReply';
-import { triage } from '@evenkeel/core/assistant/triage';
+import { helpFor } from '@evenkeel/core/course/helpFor';
 import { LIMITS } from '@evenkeel/core/limits';
 import { router } from 'expo-router';
 import { useDeferredValue, useEffect, useState } from 'react';
-import Reply from '@/components/assistant/Reply';
+import Help from '@/components/course/Help';
 import { Input } from '@/components/ui/input';
 import { answerDraftName } from '@/constants/drafts';
 import { useAnswer } from '@/hooks/course/useAnswer';
@@ -14,8 +13,8 @@ import { showToast } from '@/lib/toast';
 const NEARLY_FULL = 0.8;
 
 function UrgentHelpFor({ text }) {
-	const reply = text.trim() && safetyReply(triage(text));
-	const isUrgent = Boolean(reply);
+	const help = helpFor(text);
+	const isUrgent = Boolean(help) && help.kind !== 'check';
 	const [wasUrgent] = useState(isUrgent);
 
 	// The keyboard may be covering the numbers.
@@ -27,7 +26,7 @@ function UrgentHelpFor({ text }) {
 			});
 	}, [isUrgent, wasUrgent]);
 
-	return reply ? <Reply reply={reply} /> : null;
+	return <Help help={help} />;
 }
 
 function LoadedBox({ question: { id, label, example, longest = LIMITS.noteLength }, ...start }) {

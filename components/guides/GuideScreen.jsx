@@ -1,8 +1,10 @@
 import { guideWithId } from '@evenkeel/core/guides/catalogue';
 import { Redirect, useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
 import GuideFrame from '@/components/guides/GuideFrame';
 import NotDownloaded from '@/components/guides/NotDownloaded';
 import Player from '@/components/guides/Player';
+import { Skeleton } from '@/components/ui/skeleton';
 import { useGuide } from '@/hooks/guides/useGuide';
 import { useContent } from '@/hooks/useContent';
 
@@ -19,6 +21,11 @@ export default function GuideScreen() {
 	return (
 		<GuideFrame title={guide.title} exitLabel="Exit guide">
 			{content.data && <LoadedGuide key={guide.id} guide={guide} script={content.data[guide.id]} />}
+			{content.isPending && (
+				<View className="p-5">
+					<Skeleton cards={1} />
+				</View>
+			)}
 			{content.isError && <NotDownloaded content={content} />}
 		</GuideFrame>
 	);

@@ -13,6 +13,7 @@ import { AccountContext } from '@/hooks/account/useAccount';
 import { useSession } from '@/hooks/account/useSession';
 import { useSessionStart } from '@/hooks/account/useSessionStart';
 import { useIsCurtained, useNightScreen } from '@/hooks/night/useNightScreen';
+import { useBrowserBars } from '@/hooks/useBrowserBars';
 import { useTickingClock } from '@/hooks/useClock';
 import { FONTS } from '@/lib/palette';
 import { navigationTheme, useColors } from '@/lib/theme';
@@ -38,6 +39,7 @@ function SessionGate() {
 
 function NavigationTheme({ children }) {
 	const colors = useColors();
+	useBrowserBars(colors.background);
 	return <ThemeProvider value={navigationTheme(colors)}>{children}</ThemeProvider>;
 }
 

@@ -10,6 +10,7 @@ export const DIARY_DAYS = 30;
 
 const LEAST_DAYS = 3;
 const LEAST_TIMED_FLASHES = 10;
+const MANY_LOW_DAYS = 10;
 // How much more often something must come with her rough nights than with her others to be worth a mention.
 const LEAST_GAP = 0.3;
 
@@ -56,6 +57,9 @@ function mood({ figures: { lowMood, episodes } }) {
 		lowMood.knownDays >= LEAST_DAYS &&
 			`${LATELY} your mood was low on ${lowMood.days || 'none'} of the ${lowMood.knownDays} days that you recorded.`,
 		total > 0 && `You have lately logged ${counted(total, 'wave of anxiety', 'waves of anxiety')}.`,
+		lowMood.days >= MANY_LOW_DAYS &&
+			lowMood.days * 2 > lowMood.knownDays &&
+			'That is a lot of low days to get through. Please tell a doctor, and do not wait for this course to help.',
 	].filter(Boolean);
 }
 

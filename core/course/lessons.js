@@ -15,7 +15,7 @@ import whatIsHappening from './lessons/whatIsHappening.js';
  * - `quiz`: `{ question, options }`, each option `[words, reply]`. Nothing is marked or kept.
  * - `choose`: `{ id, label, options }`, to tick any of.
  * - `write`: a list of `{ id, label, example, longest? }`, to answer in her own words.
- * - `shows`: 'bother' for her weekly ratings, 'planFields' to edit her plan, or 'plan' to read it.
+ * - `shows`: 'bother' for her weekly ratings, 'planFields' to edit her plan, 'plan' to read it, or 'urgentHelp'.
  *
  * Her answers are stored under these ids and option names, so they must not change.
  */

@@ -11,7 +11,7 @@ export const WEEKS = [
 			lesson('the-loop', 'The loop around a flash', 6),
 			lesson('slower-breath', 'A slower breath', 5),
 			lesson('stress', 'What you are carrying', 5),
-			lesson('something-for-you', 'Something for you', 5),
+			lesson('something-for-you', 'Something for you', 6),
 		],
 	},
 	{
@@ -43,8 +43,8 @@ export const WEEKS = [
 		title: 'Keeping it going',
 		tone: 'mood',
 		lessons: [
-			lesson('tired-days', 'After a bad night', 5),
-			lesson('taking-back', 'Taking something back', 5),
+			lesson('tired-days', 'After a bad night', 6),
+			lesson('taking-back', 'Taking something back', 7),
 			lesson('on-your-side', 'On your own side', 6),
 			lesson('hard-weeks', 'When a hard week comes', 6),
 			lesson('your-plan', 'Your own plan', 7),

@@ -21,7 +21,9 @@ const codeField = z
 	.string(CODE_ERROR)
 	.max(100, { abort: true })
 	.overwrite(plainDigits)
-	.regex(/^(\d{6}|\d{16})$/, { error: ({ input }) => (/^\d{11}/.test(input) ? LONG_CODE_ERROR : CODE_ERROR) });
+	.regex(/^(\d{6}|\d{16})$/, {
+		error: ({ input }) => (/^\d{11}/.test(input) ? LONG_CODE_ERROR : CODE_ERROR),
+	});
 
 const proofsField = z.array(z.string().max(4000)).max(MOST_HELD.proofs);
 

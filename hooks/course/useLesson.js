@@ -10,7 +10,8 @@ async function finishLesson(diary, id) {
 	await diary.save('finishedLessons', [{ id, finishedAt: new Date().toISOString() }]);
 	await diary.local.set(lessonPlaceName(id), null);
 	const finished = await diary.read('finishedLessons');
-	if (finished.length === 1) await diary.updateProfile({ courseOnToday: true });
+	const [{ courseOnToday = null }] = await diary.read('user');
+	if (courseOnToday === null) await diary.updateProfile({ courseOnToday: true });
 	if (!nextLesson(finished)) await diary.updateProfile({ courseOnToday: false });
 }
 

@@ -23,7 +23,11 @@ export function useWriting(id, { stored, keptDraft }) {
 		return () => clearTimeout(timer);
 	}, [typed, save]);
 	useEffect(() => onLeavingApp(save), [save]);
-	useEffect(() => save, [save]);
+	useEffect(() => {
+		// The launch may be saving a kept draft too. Saved here first, it is not taken for another device's words.
+		save();
+		return save;
+	}, [save]);
 
 	function change(next) {
 		setTyped(next);

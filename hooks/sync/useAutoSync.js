@@ -6,6 +6,7 @@ import { onReturnToApp } from '@/device/lifecycle';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useTimeZone } from '@/hooks/useClock';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { saveAnswerDrafts } from '@/services/course/openAnswer';
 
 // By then its day is too long ago to add a check-in for.
 const DRAFT_LIFE_MS = (LIMITS.backfillDays + 1) * DAY_MS;
@@ -20,6 +21,11 @@ async function syncWithZone({ diary, sync }, timezone) {
 async function retryRefused({ diary, sync }) {
 	const refused = (await diary.outbox.list()).filter(({ unsynced }) => unsynced.refusal);
 	if (refused.length > 0) await diary.outbox.retry(refused).then(sync.soon);
+}
+
+async function tidyDrafts({ diary }) {
+	await saveAnswerDrafts(diary);
+	await diary.local.forgetOlder(checkInDraftName(''), DRAFT_LIFE_MS);
 }
 
 /** Syncs at launch, on each return to the app and when the connection comes back. Stale drafts go at launch. */
@@ -38,6 +44,6 @@ export function useAutoSync() {
 
 	useEffect(() => {
 		retryRefused(account).catch(() => {});
-		account.diary.local.forgetOlder(checkInDraftName(''), DRAFT_LIFE_MS).catch(() => {});
+		tidyDrafts(account).catch(() => {});
 	}, [account]);
 }

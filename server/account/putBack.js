@@ -51,7 +51,9 @@ export const setEmail = (db, userId, { email, at }) =>
 
 /** Makes the changes again, and resolves to them. One that still holds, or that this server did not sign, does nothing. */
 export async function applyProofs({ db, keys, now }, proofs) {
-	const changes = await Promise.all(proofs.map((proof) => keys.verify('proof', proof, now()).catch(() => ({}))));
+	const changes = await Promise.all(
+		proofs.map((proof) => keys.verify('proof', proof, now()).catch(() => ({}))),
+	);
 	for (const change of changes) {
 		if (change.cleared) await clearSessions(db, change.sub, change.cleared);
 		if (change.email) await setEmail(db, change.sub, change);
@@ -69,9 +71,11 @@ export async function fatesOf(db, ids, moves) {
 	for (const id of ids) {
 		const account = rows('users', 'id', id);
 		const move = moves.findLast(({ sub }) => sub === id);
-		if (await rows('deleted_accounts', 'id_hash', idHash(id)).executeTakeFirst()) fates.deletedAccounts.push(id);
+		if (await rows('deleted_accounts', 'id_hash', idHash(id)).executeTakeFirst())
+			fates.deletedAccounts.push(id);
 		else if (!(await account.executeTakeFirst())) fates.lostAccounts.push(id);
-		else if (move && (await account.where(isAddressOlderThan(move.at)).executeTakeFirst())) fates.lostAccounts.push(id);
+		else if (move && (await account.where(isAddressOlderThan(move.at)).executeTakeFirst()))
+			fates.lostAccounts.push(id);
 	}
 	return fates;
 }

@@ -29,3 +29,10 @@ export function openAnswer(diary, id, keptDraft) {
 
 	return { type, save };
 }
+
+/** Saves what she was typing when the app was killed, since she may never open that page again. */
+export async function saveAnswerDrafts(diary) {
+	const prefix = answerDraftName('');
+	for (const name of await diary.local.namesFrom(prefix))
+		await openAnswer(diary, name.slice(prefix.length), await diary.local.get(name)).save();
+}

@@ -103,6 +103,9 @@ test('she starts in week 3, her place and words survive a restart, and words of 
 	await tap(page, 'Next');
 	for (const name of ['Worries', 'My phone', 'Worries']) await tap(page, name, 'checkbox');
 	await tap(page, 'Next');
+	await box(page, 'How it went').fill('Woke soaked, heart pounding, dizzy');
+	await sees(page, 'Please have this checked');
+	await inspect(page, 'lesson-check');
 	await box(page, 'How it went').fill('I lay there thinking I want to end my life');
 	await sees(page, /call a crisis line now/);
 	await inspect(page, 'lesson-crisis');
@@ -151,4 +154,31 @@ test('words from another device wait on the course’s page, and a lesson that h
 	await page.context().setOffline(false);
 	await tap(page, 'Try again');
 	await sees(page, 'A touchy thermostat');
+});
+
+test('a lesson’s cooldown is practice even just after a flash, and a course kept off Today stays off', async () => {
+	const { page, her } = await app.openDiary(
+		{ user: { courseOnToday: false }, episodes: [anEpisode(TIME)] },
+		{ time: TIME },
+	);
+	await page.goto('/lesson/slower-breath');
+	for (const name of [
+		'Next',
+		'Next',
+		/^Cooldown/,
+		'Just practise',
+		'Exit cooldown',
+		'Next',
+		'Next',
+		'Finish',
+	])
+		await tap(page, name);
+	await tap(page, 'A lot', 'radio');
+	await eventually(async () => {
+		const { user, episodes, botherRatings } = await her.download();
+		assert.deepEqual(
+			[botherRatings.length, user.courseOnToday, episodes[0].cooldownCycles],
+			[1, false, undefined],
+		);
+	});
 });

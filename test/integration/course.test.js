@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { answerDraftName } from '@/constants/drafts';
-import { openAnswer } from '@/services/course/openAnswer';
+import { openAnswer, saveAnswerDrafts } from '@/services/course/openAnswer';
 import { restoreNote } from '@/services/sync/restoreNote';
 import { aCheckIn } from '../support/records.js';
 import { startTwoPhones, syncInTurn } from '../support/syncingPhone.js';
@@ -34,11 +34,14 @@ test('rewriting an answer on one phone and then another leaves one text, and no 
 	assert.equal(await b.diary.local.get(answerDraftName('worry')), null);
 });
 
-test('words typed just before the app closed are saved when the box next opens', async () => {
+test('words typed just before the app closed are saved once, by the next launch or their box', async () => {
 	const [{ diary }] = await startTwoPhones(server);
 	await openAnswer(diary, 'worry', null).type('Half a thou', '');
-	await openAnswer(diary, 'worry', await diary.local.get(answerDraftName('worry'))).save();
+	const box = openAnswer(diary, 'worry', await diary.local.get(answerDraftName('worry')));
+	await saveAnswerDrafts(diary);
 	assert.deepEqual(await textsOf({ diary }, 'courseAnswers'), ['Half a thou']);
+	await box.save();
+	assert.deepEqual(await textsOf({ diary }, 'savedNotes'), []);
 });
 
 test('two phones that answer one question apart keep both texts, even if that day is deleted', async () => {

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aCheckIn, anEpisode, aSymptom } from '../../../test/support/records.js';
-import { triage } from '../../assistant/triage.js';
 import { addDays } from '../../dates.js';
 import { guideWithId } from '../../guides/catalogue.js';
 import { botherInWords, isBotherDue } from '../bother.js';
 import { DIARY_NOTES, diaryNote } from '../diaryNotes.js';
+import { helpFor } from '../helpFor.js';
 import { LESSON_TEXTS } from '../lessons.js';
 import { LESSONS, nextLesson } from '../outline.js';
 import { PLAN_PARTS } from '../planParts.js';
@@ -53,7 +53,7 @@ test('every lesson has something to do and its sources, and takes the 5 to 8 min
 			id,
 		);
 		assert.equal(Math.round(minutesFor(words)), minutes, id);
-		assert.ok(minutes >= 5 && minutes <= 8, id);
+		assert.ok(minutesFor(words) >= 5 && minutesFor(words) <= 8, id);
 	}
 });
 
@@ -61,9 +61,44 @@ test('each part of her plan is asked for in a lesson, and no example would bring
 	for (const { id, longest } of PLAN_PARTS)
 		assert.equal(QUESTIONS.find((question) => question.id === id).longest, longest);
 	assert.deepEqual(
-		QUESTIONS.filter(({ example }) => triage(example)),
+		QUESTIONS.filter(({ example }) => helpFor(example)),
 		[],
 	);
+});
+
+test('whatever a page recalls, a lesson has asked for', () => {
+	for (const { recall } of PAGES) assert.ok(!recall || QUESTIONS.some(({ id }) => id === recall.id));
+});
+
+test('despair brings a crisis line, a frightening flash brings advice, and an ordinary bad day brings nothing', () => {
+	const kinds = {
+		crisis: [
+			'I want to die',
+			'Whats the point of living',
+			'I cant go on like this, I want it all to end',
+			'I think about driving into a wall',
+			'I have been saving up my pills',
+			'I am a burden to everyone',
+			'Cut myself again',
+			'I just want to go to sleep forever',
+			'Chest tight. I want to disappear for good',
+		],
+		emergency: ['He hits me when I wake him up', 'My face has drooped and my speech is slurred'],
+		check: [
+			'Last Tuesday in the shop. Heat in my chest, heart pounding, dizzy',
+			'I am having a heart attack',
+		],
+		none: [
+			'',
+			'I cannot cope',
+			'I could have died of embarrassment',
+			'I am tired of living like this',
+			'Take all my tablets before bed',
+			'Cut myself some slack',
+		],
+	};
+	for (const [kind, texts] of Object.entries(kinds))
+		for (const text of texts) assert.equal(helpFor(text)?.kind ?? 'none', kind, text);
 });
 
 test('the next lesson follows the week that she chose, and then comes back for the rest', () => {
@@ -87,6 +122,8 @@ test('she is asked about bother once a week, and is told plainly which way it ha
 	assert.match(botherInWords(weeks(4, 5, 2)), /less than when you began: from “a lot” to “a little”/);
 	assert.match(botherInWords(weeks(3, 1, 3)), /as you did when you began/);
 	assert.match(botherInWords(weeks(2, 4)), /more than when you began.*doctor/);
+	assert.match(botherInWords(weeks(5, 5, 5, 5)), /last 4 answers.*doctor/);
+	assert.match(botherInWords(weeks(5, 5, 5, 3)), /less than when you began/);
 });
 
 const noteOn = (name, diary) =>
@@ -125,4 +162,15 @@ test('lessons say when her flashes come, and what went with her rough nights and
 	]);
 	assert.match(noteOn('wakings', diary)[0], /about twice a night/);
 	assert.match(noteOn('afterRoughNights', diary)[0], /okay or better on 5 of the days/);
+});
+
+test('a month of mostly low days is not just counted', () => {
+	const moodNote = (lowDays) =>
+		noteOn('mood', {
+			checkIns: Array.from({ length: 28 }, (_, day) =>
+				aCheckIn(addDays(TODAY, day - 27), { mood: day < lowDays ? 2 : 4 }),
+			),
+		}).join(' ');
+	assert.match(moodNote(24), /low on 24 of the 28 days.*tell a doctor/);
+	assert.doesNotMatch(moodNote(6), /doctor/);
 });

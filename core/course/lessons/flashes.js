@@ -73,6 +73,7 @@ export default {
 				text: [
 					'Go back to a time or place where flashes get to you. What one thing would make it easier to be there? Change only that, so that you can tell whether it helped.',
 				],
+				recall: { id: 'costly-flashes', label: 'The ones that get to you most' },
 				write: [
 					{
 						id: 'flash-change',
@@ -98,7 +99,7 @@ export default {
 					'When women describe theirs, the same few kinds come up again and again.',
 				],
 				points: [
-					['Reading minds', '“They think I am past it.”'],
+					['Reading minds', '“They think I am too old for this.”'],
 					['Expecting the worst', '“This will never stop. I will lose my thread completely.”'],
 					['Feeling helpless', '“I cannot cope. My body is not mine.”'],
 					['Calling yourself names', '“I am disgusting.”'],
@@ -184,7 +185,7 @@ export default {
 						],
 						[
 							'Stop making such a fuss',
-							'Now you have a flash and a telling-off. Harshness keeps the alarm ringing.',
+							'Now you have a flash and a scolding. Harshness keeps the alarm ringing.',
 						],
 						[
 							'This is horrid, and I have got through it before',
@@ -218,6 +219,7 @@ export default {
 					],
 					['What would I tell a friend?', 'You are probably fairer to her than to yourself.'],
 				],
+				recall: { id: 'thought', label: 'The thought' },
 				write: [
 					{
 						id: 'thought-left-out',

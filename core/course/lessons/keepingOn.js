@@ -8,6 +8,13 @@ export default {
 					'Tiredness is real, and so is the effect of expecting it. Once the day is written off, you notice each yawn and each lost word, and overlook the hours that went well enough. Energy comes and goes with light, food, company and interest, as well as with sleep.',
 				],
 				diary: 'afterRoughNights',
+				write: [
+					{
+						id: 'morning-forecast',
+						label: 'What I tell myself on those mornings',
+						example: 'I will be useless all day, and everyone will notice.',
+					},
+				],
 			},
 			{
 				title: 'A gentler day, not an empty one',
@@ -128,10 +135,24 @@ export default {
 					},
 				],
 			},
+			{
+				title: 'Afterwards',
+				text: [
+					'Leave this page until you have taken your step. Then come back, and set what happened beside what you feared. If some of it came true, write how you got through it. Memory soon turns “it was fine” into “I was lucky”, so the record is worth having.',
+				],
+				recall: { id: 'test-fear', label: 'What you feared' },
+				write: [
+					{
+						id: 'test-outcome',
+						label: 'What really happened',
+						example: 'One flash. I took off my cardigan and stayed. She never knew.',
+					},
+				],
+			},
 		],
 		takeaway: 'You do not have to wait for the flashes to end before you have your life back.',
 		toTry:
-			'Take your step. Then read what you feared, and ask what really happened and how you coped. If nerves rise beforehand, this guide may help.',
+			'Take your step, and then open this lesson again to write what happened. If nerves rise beforehand, this guide may help.',
 		guide: 'anxiety',
 		sources: ['societyCbt', 'onlookers'],
 	},
@@ -157,9 +178,10 @@ export default {
 				title: 'If a friend said it',
 				text: [
 					'Picture a woman you are fond of. She has had months of broken sleep, she is still looking after everyone, and she says those very words about herself.',
-					'You would not agree with her, and you would not fob her off either. You might remind her that symptoms differ enormously, and that nobody sees other women’s nights. Notice the tone that you would use.',
+					'You would not agree with her, and you would not brush it aside either. You might remind her that symptoms differ enormously, and that nobody sees other women’s nights. Notice the tone that you would use.',
 					'Write what you would tell her. Then read it again with your own name in front. It may feel false at first, as most unfamiliar things do.',
 				],
+				recall: { id: 'critic', label: 'She says' },
 				write: [
 					{
 						id: 'kinder',

@@ -13,9 +13,26 @@ export default {
 			{
 				title: 'What wakes you, and what keeps you awake',
 				text: [
-					'These are often two different things. The sweat is over in minutes. The hour that follows is more often made of clock-watching, sums about tomorrow, and trying hard to sleep.',
+					'These are often two different things. The sweat is over in minutes. The hour that follows is more often made of clock-watching, fretting about tomorrow, and trying hard to sleep.',
 					'This week is about that hour. In one trial, women who learned CBT for sleep had about as many flashes as before, and their sleep improved all the same.',
 				],
+				quiz: {
+					question: 'You wake, and look at the clock. It says 3:10. What has that changed?',
+					options: [
+						[
+							'I know where I stand',
+							'It can feel that way. But you would do the same at two or at four, so the number has no use except to be worried over.',
+						],
+						[
+							'I have started counting',
+							'Most people do. Working out the hours that are left is a daytime job, and your mind wakes up to do it.',
+						],
+						[
+							'Nothing, I just turn over',
+							'Then the clock is not your trouble. See whether something below comes nearer.',
+						],
+					],
+				},
 				choose: {
 					id: 'keeps-me-awake',
 					label: 'What keeps me awake',
@@ -75,7 +92,7 @@ export default {
 				text: [
 					'One is a kind of appetite, which builds for as long as you are up and about. The other is your body clock, which learns when night is from your getting-up time and from daylight.',
 					'Effort is not on the list. Sleep is one of the few things that get harder the more you try.',
-					'After a bad night it is natural to lie in, doze on the sofa and go to bed early. Each of these takes the edge off the appetite, or blurs the clock. So one bad night can quietly arrange the next.',
+					'After a bad night it is natural to sleep late, doze on the sofa and go to bed early. Each of these takes the edge off the appetite, or blurs the clock. So one bad night can quietly arrange the next.',
 				],
 				quiz: {
 					question:
@@ -248,13 +265,13 @@ export default {
 				text: [
 					'At three in the morning there is nothing to distract you, nobody to ask and nothing that can be done. A worry goes round because it has no way out. By breakfast the same problem is often half the size.',
 					'Telling yourself not to think about it rarely works. Your mind keeps raising the matter because it is afraid that you will forget. It lets go more readily when it has been given an appointment.',
-					'So you make one: ten or fifteen minutes, early in the evening and away from the bedroom, with something to write on. Here is how it goes.',
+					'So you make one: ten or fifteen minutes, early in the evening and away from the bedroom, with something to write on. You can try it now, with one worry. It need not be the heaviest.',
 				],
 				write: [
 					{
 						id: 'worry',
 						label: 'One thing that has been going round',
-						example: 'Whether Mum can go on living alone.',
+						example: 'Whether my mother can go on living alone.',
 					},
 				],
 			},
@@ -297,7 +314,7 @@ export default {
 					{
 						id: 'worry-step',
 						label: 'My next step, or what I will leave open',
-						example: 'Ring her doctor on Friday. The rest I cannot know yet.',
+						example: 'Call her doctor on Friday. The rest I cannot know yet.',
 					},
 				],
 			},
@@ -333,7 +350,7 @@ export default {
 				diary: 'wakings',
 			},
 			{
-				title: 'The sums',
+				title: 'Counting the hours',
 				text: [
 					'Then the arithmetic begins. “If I drop off now I will get three hours. I will be useless tomorrow.” It is an alarming thought, and alarm is the opposite of sleep.',
 					'A fair answer does not pretend that you will feel fresh. It remembers that you have been tired before and got through the day, and that lying quietly is a kind of rest. Write one now, because you will not think of it at three.',
@@ -354,7 +371,7 @@ export default {
 			{
 				title: 'If sleep does not come',
 				text: [
-					'If you are drowsy and comfortable, stay where you are. If it feels like twenty minutes or so and you are wide awake or cross, get up. Guess the time, and leave the clock alone.',
+					'If you are drowsy and comfortable, stay where you are. If it feels like twenty minutes or so and you are wide awake or frustrated, get up. Guess the time, and leave the clock alone.',
 					'Sit somewhere dim with something mildly boring, and go back when your eyelids are heavy. This is not a punishment. It keeps bed from becoming the place where you struggle.',
 					'Use enough light to walk safely. If you are unsteady on your feet, or take something that makes you drowsy, sit up in bed instead.',
 				],
@@ -382,7 +399,7 @@ export default {
 					{
 						id: 'night-plan',
 						label: 'When I wake in the night',
-						example: 'Dry top, water, no clock. Slow breaths. If I get cross, the armchair and my book.',
+						example: 'Dry top, water, no clock. Slow breaths. If I get restless, the armchair and my book.',
 					},
 				],
 			},

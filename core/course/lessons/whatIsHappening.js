@@ -136,7 +136,7 @@ export default {
 			{
 				title: 'And then',
 				text: [
-					'Now the other half. Try to look at it as you would a friend’s story, with interest and without marks out of ten.',
+					'Now the other half. Try to look at it as you would a friend’s story, with interest and without blame.',
 				],
 				choose: {
 					id: 'loop-feelings',
@@ -342,6 +342,13 @@ export default {
 					'Changing hormones and broken sleep can lower mood by themselves. This narrowing adds to it, and it is a part that you can reach.',
 				],
 				diary: 'mood',
+				write: [
+					{
+						id: 'dropped',
+						label: 'What has slipped out of my week',
+						example: 'Swimming, lunch with Jo, and reading anything longer than a message.',
+					},
+				],
 			},
 			{
 				title: 'Doing comes before wanting to',
@@ -381,8 +388,9 @@ export default {
 				title: 'When it is more than a low patch',
 				text: [
 					'If you have felt low, or have enjoyed almost nothing, on most days for two weeks, please see a doctor. That may be depression. It is common, it can be treated, and it needs more than a course on a phone.',
-					'If you ever have thoughts of ending your life or harming yourself, call a crisis line straight away. The numbers are under “Get urgent help”, on the course’s page and in Ask.',
+					'If you ever have thoughts of ending your life or harming yourself, call a crisis line straight away. You do not have to be sure that it is bad enough. The numbers are here, on the course’s page and in Ask.',
 				],
+				shows: 'urgentHelp',
 			},
 		],
 		takeaway: 'The things that restore you are part of how you cope. They need not be earned first.',

@@ -3,7 +3,7 @@ export default {
 	intro: {
 		title: 'Resting is enough',
 		lead: 'You do not have to fall asleep. We will give your mind somewhere quiet to be.',
-		note: 'Put the phone beside you. It ends in silence, and the screen goes off by itself.',
+		note: 'Leave the screen on, or it will pause. It ends in silence, and the screen then goes off by itself.',
 	},
 	steps: [
 		{
@@ -34,6 +34,6 @@ export default {
 	ifNoBetter: {
 		guideId: 'muscles',
 		advice:
-			'If you feel wide awake or cross, get up for a while, with enough light to walk safely. Do something quiet, and come back to bed when you are sleepy.',
+			'If you feel wide awake or frustrated, get up for a while, with enough light to walk safely. Do something quiet, and come back to bed when you are sleepy.',
 	},
 };

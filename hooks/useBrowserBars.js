@@ -1,0 +1,4 @@
+import { useEffect } from 'react';
+import { tintBrowserBars } from '@/device/browserBars';
+
+export const useBrowserBars = (color) => useEffect(() => tintBrowserBars(color), [color]);
