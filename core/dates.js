@@ -56,6 +56,9 @@ export const addDays = (date, days) => dateOfDay(dayNumber(date) + days);
 /** Positive when `to` is the later date. */
 export const daysBetween = (from, to) => dayNumber(to) - dayNumber(from);
 
+/** Sorts records oldest first, after any that have no date. */
+export const byDate = ({ date: a = '' }, { date: b = '' }) => (a > b) - (a < b);
+
 /** The inclusive range of `days` dates that ends on `to`. */
 export const rangeEnding = (to, days) => ({ from: addDays(to, 1 - days), to });
 

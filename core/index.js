@@ -8,5 +8,6 @@ export { findAmountPatterns } from './patterns/amounts/findAmountPatterns.js';
 export { findPatterns } from './patterns/findPatterns.js';
 export { sleepHoursFor } from './sleep/sleepHoursFor.js';
 export { readDiaryFile } from './transfer/readDiaryFile.js';
+export { compareAround } from './treatments/compare.js';
 export { dosesDue } from './treatments/schedules.js';
-export { compareAround, turnsOf } from './treatments/compare.js';
+export { turnsOf } from './treatments/turns.js';

@@ -1,10 +1,9 @@
 import { addDays } from '@evenkeel/core/dates';
 import { flagChange } from '@evenkeel/core/diary/flags';
+import { clamp } from '@evenkeel/core/numbers';
 import { seededRandom } from './random.js';
 
 const HABITS = ['lateEvening', 'alcohol', 'caffeine', 'exercise'];
-
-const within = (value, least, most) => Math.min(Math.max(value, least), most);
 
 const normal = ({ next }) => Math.sqrt(-2 * Math.log(1 - next())) * Math.cos(2 * Math.PI * next());
 
@@ -89,15 +88,15 @@ export function simulatedLife(seed, options) {
 		);
 		const symptoms = symptomDefs.map(({ id }, index) => {
 			const felt = usualSeverities[index] + 0.3 * heat + 0.6 * symptomSpells[index]() + 0.7 * normal(random);
-			return { symptomId: id, severity: within(Math.round(felt), 0, 3) };
+			return { symptomId: id, severity: clamp(Math.round(felt), 0, 3) };
 		});
 		const checkIn = {
 			...habits,
 			id: date,
-			sleepQuality: within(Math.round(3.2 + rest), 1, 5),
-			sleepHours: within(Math.round(2 * (6.5 + rest)) / 2, 0, 14),
+			sleepQuality: clamp(Math.round(3.2 + rest), 1, 5),
+			sleepHours: clamp(Math.round(2 * (6.5 + rest)) / 2, 0, 14),
 			timesWoken: poisson(random, 2 * Math.exp(-0.3 * rest)),
-			mood: within(Math.round(3.3 - 0.4 * heat + 0.8 * normal(random)), 1, 5),
+			mood: clamp(Math.round(3.3 - 0.4 * heat + 0.8 * normal(random)), 1, 5),
 			symptoms: symptoms.filter(({ severity }) => severity > 0),
 		};
 		const episodes = Array.from({ length: flashes }, (_, index) => ({

@@ -1,18 +1,25 @@
 import { isUrgent } from '@evenkeel/core/assistant/allowance';
 import { asTyped } from '@evenkeel/core/english';
-import WordingOffer from '@/components/assistant/WordingOffer';
-import { Banner } from '@/components/ui/tile';
 import { View } from 'react-native';
 import SaveQuestion from '@/components/appointments/SaveQuestion';
 import OtherWays from '@/components/assistant/OtherWays';
+import QuestionList from '@/components/assistant/QuestionList';
 import Reply from '@/components/assistant/Reply';
-import Starters from '@/components/assistant/Starters';
+import WordingOffer from '@/components/assistant/WordingOffer';
 import { Button } from '@/components/ui/button';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { Banner } from '@/components/ui/tile';
 import { useConversation } from '@/hooks/assistant/useConversation';
 import { useToday } from '@/hooks/useClock';
 import { longDay } from '@/lib/format';
+
+const STARTERS = ['What helps with night sweats?', 'Is HRT safe?', 'Is brain fog normal?'];
+
+function Starters({ asking }) {
+	const ofSleep = asking.usesHistory ? 'How have I been sleeping?' : 'How can I sleep better?';
+	return <QuestionList questions={[...STARTERS, ofSleep]} asking={asking} />;
+}
 
 function Question({ text, usedHistory }) {
 	return (

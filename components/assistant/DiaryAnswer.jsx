@@ -6,7 +6,8 @@ import {
 } from '@evenkeel/core/assistant/diary/fromDiary';
 import { answerFromCycles } from '@evenkeel/core/assistant/diary/fromCycles';
 import { rangeEnding } from '@evenkeel/core/dates';
-import { turnsOf, VERDICTS } from '@evenkeel/core/treatments/compare';
+import { VERDICTS } from '@evenkeel/core/treatments/compare';
+import { turnsOf } from '@evenkeel/core/treatments/turns';
 import { listed } from '@evenkeel/core/words';
 import { router } from 'expo-router';
 import { View } from 'react-native';

@@ -1,4 +1,5 @@
 import { rangeEnding } from '@evenkeel/core/dates';
+import { clamp } from '@evenkeel/core/numbers';
 import { broughtForwardFrom, doseId, dosesOf, doseTotals } from '@evenkeel/core/treatments/doses';
 import { daysBehindDoses } from '@evenkeel/core/treatments/dueToday';
 import { isTakenOn } from '@evenkeel/core/treatments/events';
@@ -25,7 +26,7 @@ const DAYS_A_PAGE = { fewest: 28, most: 180 };
 /** Long enough to hold her last ring or injection. */
 function daysAPage(treatment, date) {
 	const { rhythm, length } = routineOn(treatment, date);
-	return Math.min(Math.max(rhythm === 'every' ? 2 * length : 0, DAYS_A_PAGE.fewest), DAYS_A_PAGE.most);
+	return clamp(rhythm === 'every' ? 2 * length : 0, DAYS_A_PAGE.fewest, DAYS_A_PAGE.most);
 }
 
 function extraDoseLabel(treatment, records, today) {

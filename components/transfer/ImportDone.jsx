@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { recordCounts } from '@/components/transfer/recordCounts';
 import UndoImportDialog from '@/components/transfer/UndoImportDialog';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { recordCounts } from '@/lib/recordCounts';
 
 export default function ImportDone({ record, written, onAnother }) {
 	const [isUndoing, setIsUndoing] = useState(false);

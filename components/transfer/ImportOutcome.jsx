@@ -1,10 +1,10 @@
 import { asTyped } from '@evenkeel/core/english';
 import { counted, listed } from '@evenkeel/core/words';
+import { recordCounts } from '@/components/transfer/recordCounts';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { SOURCES } from '@/constants/transfer';
 import { dayWithYear } from '@/lib/format';
-import { recordCounts } from '@/lib/recordCounts';
 
 function headline({ isEmpty, hasEntries, additions }) {
 	if (isEmpty) return hasEntries ? 'Nothing new to add' : 'No entries could be read';

@@ -1,6 +1,7 @@
 import { localDate } from '@evenkeel/core/dates';
 import { asTyped } from '@evenkeel/core/english';
 import { useState } from 'react';
+import { recordCounts } from '@/components/transfer/recordCounts';
 import UndoImportDialog from '@/components/transfer/UndoImportDialog';
 import { Button } from '@/components/ui/button';
 import { List, Row } from '@/components/ui/list';
@@ -8,7 +9,6 @@ import { Section } from '@/components/ui/section';
 import { useRecords } from '@/hooks/diary/useRecords';
 import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 import { dayWithYear } from '@/lib/format';
-import { recordCounts } from '@/lib/recordCounts';
 import { readClock } from '@/services/clock';
 
 function detailOf({ importedAt, counts = {} }) {

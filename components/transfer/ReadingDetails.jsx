@@ -4,12 +4,12 @@ import { LIMITS } from '@evenkeel/core/limits';
 import { UNITS_IN_AN_HOUR } from '@evenkeel/core/transfer/sheets/cells';
 import { capitalised } from '@evenkeel/core/words';
 import { View } from 'react-native';
+import { RATING_WORDS } from '@/components/transfer/readingInWords';
 import { ChipChoice } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { Input } from '@/components/ui/input';
 import { NumberInput } from '@/components/ui/number-input';
 import { useRecords } from '@/hooks/diary/useRecords';
-import { RATING_WORDS } from '@/lib/readingInWords';
 
 const UNITS = Object.fromEntries(Object.keys(UNITS_IN_AN_HOUR).map((unit) => [unit, capitalised(unit)]));
 

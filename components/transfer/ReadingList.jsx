@@ -1,11 +1,11 @@
 import { asTyped } from '@evenkeel/core/english';
 import { counted } from '@evenkeel/core/words';
 import { useState } from 'react';
+import { readingInWords, valuesInWords } from '@/components/transfer/readingInWords';
 import { Button } from '@/components/ui/button';
 import { ActionRow, List } from '@/components/ui/list';
 import { Section } from '@/components/ui/section';
 import { READINGS } from '@/constants/transfer';
-import { readingInWords, valuesInWords } from '@/lib/readingInWords';
 
 const SHOWN_AT_FIRST = 10;
 const SHOWN_WITH_EACH_TAP = 50;

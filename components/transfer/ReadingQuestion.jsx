@@ -5,11 +5,11 @@ import { counted, listed } from '@evenkeel/core/words';
 import { useState } from 'react';
 import QuestionScreen from '@/components/transfer/QuestionScreen';
 import ReadingDetails from '@/components/transfer/ReadingDetails';
+import { valuesInWords } from '@/components/transfer/readingInWords';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { List, RadioList, Row, SwitchRow } from '@/components/ui/list';
 import { READINGS } from '@/constants/transfer';
-import { valuesInWords } from '@/lib/readingInWords';
 
 /** Asks what a column or a tag is. `alike` are columns that the same scale could answer for. */
 export default function ReadingQuestion({ about, item, alike, onAnswer, onCancel }) {

@@ -1,3 +1,4 @@
+import { byDate } from '@evenkeel/core/dates';
 import { asTyped } from '@evenkeel/core/english';
 import { sideEffectsIn, treatmentEvents } from '@evenkeel/core/treatments/events';
 import { isCoil } from '@evenkeel/core/treatments/hormones';
@@ -33,9 +34,7 @@ export default function TreatmentHistory({ treatment }) {
 		icon: 'edit-3',
 		title: `Side effect: ${asTyped(name)}`,
 	}));
-	const rows = [...effects, ...laterSchedules(treatment), ...events]
-		.sort((a, b) => a.date.localeCompare(b.date))
-		.reverse();
+	const rows = [...effects, ...laterSchedules(treatment), ...events].sort(byDate).reverse();
 	return (
 		<Section title="Changes">
 			<List>

@@ -1,5 +1,5 @@
 // Each day of bleeding, judged against what was true on that day. Another day can only ever count against it.
-import { dayNumber } from '../dates.js';
+import { byDate, dayNumber } from '../dates.js';
 import { datedFacts } from './datedFacts.js';
 import { medicineFacts } from './medicineFacts.js';
 
@@ -24,9 +24,7 @@ export const rememberedPeriods = ({ lastPeriodDate, pastPeriods }) =>
 
 /** The check-ins that say yes or no to bleeding, oldest first. */
 export const bleedingAnswers = (checkIns) =>
-	checkIns
-		.filter(({ deleted, period }) => !deleted && typeof period === 'boolean')
-		.sort((a, b) => (a.date > b.date) - (a.date < b.date));
+	checkIns.filter(({ deleted, period }) => !deleted && typeof period === 'boolean').sort(byDate);
 
 /** Days share a `bleed` number, and a `run` with the days that they are unbroken from. */
 function numberedDays(checkIns, user) {
@@ -53,7 +51,7 @@ function numberedDays(checkIns, user) {
 }
 
 /** Whether her own "expected" mark is heeded on a day: only where nothing else that she has said rules it out. */
-export const isMarkHeeded = ({ isPlanKnown, hasNoCyclicalHrt, isOnTamoxifen, isAfterHysterectomy }) =>
+const isMarkHeeded = ({ isPlanKnown, hasNoCyclicalHrt, isOnTamoxifen, isAfterHysterectomy }) =>
 	!isPlanKnown && !hasNoCyclicalHrt && !isOnTamoxifen && !isAfterHysterectomy;
 
 const isPlanned = (day) =>

@@ -1,4 +1,5 @@
 import { addDays, daysBetween } from '../dates.js';
+import { sumOf } from '../numbers.js';
 import { treatmentEvents } from '../treatments/events.js';
 
 /** How far back a check-up's questions look. */
@@ -8,16 +9,15 @@ const POSITIVE_FROM = 3;
 const MONTH = 30;
 const WEEK = 7;
 
-const sumOf = (...answers) =>
-	answers.every(Number.isInteger) ? answers.reduce((sum, answer) => sum + answer) : null;
+const scoreOf = (...answers) => (answers.every(Number.isInteger) ? sumOf(answers) : null);
 
 /** The PHQ-4's scores, each null unless all its items are answered. One answer can make its pair positive. */
 export function phq4Of({ nervous, worrying, littleInterest, feelingDown }) {
 	const reaches = (first, second) => (first ?? 0) + (second ?? 0) >= POSITIVE_FROM;
 	return {
-		anxiety: sumOf(nervous, worrying),
-		depression: sumOf(littleInterest, feelingDown),
-		total: sumOf(nervous, worrying, littleInterest, feelingDown),
+		anxiety: scoreOf(nervous, worrying),
+		depression: scoreOf(littleInterest, feelingDown),
+		total: scoreOf(nervous, worrying, littleInterest, feelingDown),
 		positive: [
 			reaches(nervous, worrying) && 'anxiety',
 			reaches(littleInterest, feelingDown) && 'depression',

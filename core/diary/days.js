@@ -1,5 +1,6 @@
 // The one reading of a day. Every figure comes from it, so that no two screens disagree. Null is "not recorded".
 import { addDays, dayNumber } from '../dates.js';
+import { clamp } from '../numbers.js';
 import { DEFAULT_SYMPTOMS, loggedAlsoAs } from './symptoms.js';
 import { EPISODE_TYPES } from './vocabulary.js';
 
@@ -72,7 +73,7 @@ function countEpisodes(days, type, symptomDefs) {
 		tapsInWeek += taps - (index >= HABIT.weekDays ? (days[index - HABIT.weekDays].counts[type] ?? 0) : 0);
 		if (taps > 0) {
 			const quietDays = Math.round((HABIT.missedTaps * HABIT.weekDays) / tapsInWeek);
-			lastDayOfHabit = index + Math.min(Math.max(quietDays, HABIT.leastDays), HABIT.mostDays);
+			lastDayOfHabit = index + clamp(quietDays, HABIT.leastDays, HABIT.mostDays);
 		}
 		const isCounted = taps > 0 || (index <= lastDayOfHabit && speaksForDay(checkIn) && !isTicked(checkIn));
 		counts[type] = isCounted ? taps : null;

@@ -1,3 +1,4 @@
+import { meanOf } from '../numbers.js';
 import { GUIDES } from './catalogue.js';
 
 export const RATING_DAYS = 90;
@@ -20,7 +21,7 @@ export function bestRatedGuides({ guideRuns, episodes }) {
 			.filter(({ guideId, rating }) => guideId === guide.id && rating)
 			.map(({ rating }) => rating);
 		const better = ratings.filter((rating) => rating > NO_BETTER).length;
-		const mean = ratings.reduce((sum, rating) => sum + rating, 0) / ratings.length;
+		const mean = meanOf(ratings);
 		return { guide, better, mean, count: ratings.length };
 	})
 		.filter(({ better, count }) => count >= LEAST_RATINGS && better * 2 > count)

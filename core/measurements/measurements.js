@@ -27,7 +27,7 @@ export function toKilograms({ amount, pounds }, unit) {
 	return POUND_KG * (unit === 'st' ? amount * STONE_POUNDS + (pounds ?? 0) : amount);
 }
 
-export function fromKilograms(kilograms, unit) {
+function fromKilograms(kilograms, unit) {
 	const pounds = tenths(kilograms / POUND_KG);
 	if (unit === 'st')
 		return { amount: Math.floor(pounds / STONE_POUNDS), pounds: tenths(pounds % STONE_POUNDS) };

@@ -1,3 +1,5 @@
+import { clamp } from '../numbers.js';
+
 // A few weeks say little about how much one day follows the last, so that estimate leans on a usual value.
 const USUAL_RUNS = { autocorrelation: 0.5, weightInDays: 40 };
 const STRONGEST_RUNS = 0.8;
@@ -37,7 +39,7 @@ export function clarityOf(before, after, spellDays = 1) {
 	const { autocorrelation, weightInDays } = USUAL_RUNS;
 	const seenRuns = (first.products + second.products) / squares;
 	const blended = (days * seenRuns + weightInDays * autocorrelation) / (days + weightInDays);
-	const runs = Math.min(Math.max(blended, 0), STRONGEST_RUNS);
+	const runs = clamp(blended, 0, STRONGEST_RUNS);
 
 	const pooled = (squares / (days - 2)) * (1 / before.knownDays + 1 / after.knownDays);
 	const apart = first.squares / before.knownDays ** 2 + second.squares / after.knownDays ** 2;

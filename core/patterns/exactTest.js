@@ -1,3 +1,5 @@
+import { sumOf } from '../numbers.js';
+
 const FACTORIALS = [1];
 for (let n = 1; n <= 90; n++) FACTORIALS.push(FACTORIALS[n - 1] * n);
 
@@ -21,5 +23,5 @@ export function chanceOfOverlap(strata) {
 		chances = next;
 		seen += withBoth;
 	}
-	return chances.slice(seen).reduce((sum, chance) => sum + chance, 0);
+	return sumOf(chances.slice(seen));
 }

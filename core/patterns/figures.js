@@ -3,6 +3,7 @@ import { flagOn, flagsOf } from '../diary/flags.js';
 import { lacksNoesIn } from '../diary/lacksNoes.js';
 import { loggedAlsoAs } from '../diary/symptoms.js';
 import { EPISODE_TYPES } from '../diary/vocabulary.js';
+import { sumOf } from '../numbers.js';
 
 /**
  * @typedef {object} Measure One thing over a range, on the days when it was known.
@@ -15,8 +16,6 @@ import { EPISODE_TYPES } from '../diary/vocabulary.js';
  * @property {number} total
  * @property {number | null} mean The share of days, the average, or episodes a day. Null when never known.
  */
-
-const sumOf = (values) => values.reduce((sum, value) => sum + value, 0);
 
 const recorded = (values) => values.filter((value) => value !== null && value !== undefined);
 

@@ -10,7 +10,7 @@ import { figuresFor } from '../patterns/figures.js';
 import { joinsTheSame } from '../patterns/findings.js';
 import { CHECK_INS_NEEDED } from '../patterns/rules.js';
 import { steadyFindings } from '../patterns/steadyFindings.js';
-import { DAYS_EACH_SIDE } from '../treatments/compare.js';
+import { DAYS_EACH_SIDE } from '../treatments/turns.js';
 import { bleedingFigures, flowByDay } from './bleeding.js';
 import { comparisonOf } from './comparison.js';
 import { alertsIn, latestCheckUp, measurementsIn } from './health.js';

@@ -1,10 +1,9 @@
+import { sumOf } from '../numbers.js';
 import { PAGE } from './paper.js';
 import { countLines } from './textLines.js';
 
-const sum = (heights) => heights.reduce((total, height) => total + height, 0);
-
 const textHeight = (lines, width) =>
-	PAGE.line * sum(lines.map((line) => countLines(line, width / PAGE.type)));
+	PAGE.line * sumOf(lines.map((line) => countLines(line, width / PAGE.type)));
 
 const BESIDE_LABEL = PAGE.width - PAGE.labelColumn;
 
@@ -25,7 +24,7 @@ function trendsHeight({ axis, labels, rows, note, isWide, stripHeight }) {
 	return (
 		Math.max(...axis.map((text) => textHeight([{ text }], PAGE.stripColumn / 2))) +
 		(labels ? PAGE.line : 0) +
-		sum(rows.map((row) => rowHeight(row) + PAGE.rule)) +
+		sumOf(rows.map((row) => rowHeight(row) + PAGE.rule)) +
 		textHeight([{ text: note }], PAGE.width)
 	);
 }
@@ -36,7 +35,7 @@ function regimensHeight({ heads, rows, note }) {
 		Math.max(rowNameHeight(name), ...cells.map((cell) => textHeight([cell], width))) + PAGE.rule;
 	return (
 		Math.max(...heads.map(({ lead, dates }) => textHeight([{ lead }, { text: dates }], width))) +
-		sum(rows.map(rowHeight)) +
+		sumOf(rows.map(rowHeight)) +
 		textHeight([{ text: note }], PAGE.width)
 	);
 }
@@ -60,5 +59,5 @@ export function pageHeight({ identity, facts, sections, footer }) {
 		...sections.map((section) => SECTION_HEIGHTS[section.kind](section)),
 		textHeight([{ text: footer }], PAGE.width),
 	];
-	return sum(blocks) + (blocks.length - 1) * (2 * PAGE.padding + PAGE.rule);
+	return sumOf(blocks) + (blocks.length - 1) * (2 * PAGE.padding + PAGE.rule);
 }

@@ -1,5 +1,5 @@
 // Sizes are in points.
-export const PAPERS = { A4: { width: 595, height: 842 }, Letter: { width: 612, height: 792 } };
+const PAPERS = { A4: { width: 595, height: 842 }, Letter: { width: 612, height: 792 } };
 
 // From Unicode CLDR's paper sizes.
 const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');

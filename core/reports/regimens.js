@@ -1,7 +1,7 @@
 // A report's range, cut wherever her treatment changed.
 import { addDays, rangeEnding } from '../dates.js';
 import { figuresFor } from '../patterns/figures.js';
-import { DAYS_EACH_SIDE } from '../treatments/compare.js';
+import { DAYS_EACH_SIDE } from '../treatments/turns.js';
 import { doseTotals } from '../treatments/doses.js';
 import { doseOn, sideEffectsIn, treatmentEvents } from '../treatments/events.js';
 import { regimensOf } from '../treatments/regimens.js';

@@ -1,3 +1,5 @@
+import { sumOf } from '../numbers.js';
+
 // Android prints with scripts off, so the page cannot measure itself. These widths, in ems, are the most that
 // a character takes in Arial, Helvetica or Roboto, as [regular, bold].
 const WIDTHS = [
@@ -35,7 +37,7 @@ export function countLines({ lead, text }, ems) {
 	}
 
 	for (const widths of [...wordsOf(lead, true), ...wordsOf(text, false)]) {
-		makeRoom(widths.reduce((sum, width) => sum + width, 0));
+		makeRoom(sumOf(widths));
 		// A word longer than the column breaks anywhere.
 		for (const width of widths) {
 			makeRoom(width);

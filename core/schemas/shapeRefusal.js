@@ -1,6 +1,5 @@
 import { LIMITS } from '../limits.js';
-
-const isContainer = (value) => typeof value === 'object' && value !== null;
+import { isContainer } from '../sync/answers.js';
 
 /** Why an input is too odd to be worth validating, or null. A schema would list a fault for each of a million items. */
 export function shapeRefusal(input) {

@@ -5,7 +5,7 @@ import { LIMITS } from '../limits.js';
 export const ANSWER_NOTE_PREFIX = 'answer@';
 
 /** Names a note without keeping its words. */
-export const noteFingerprint = (note) => `n${fnv1a(note, { size: 32 })}`;
+const noteFingerprint = (note) => `n${fnv1a(note, { size: 32 })}`;
 
 /** The saved note for some words of hers. The same words make the same one, whichever side saves them. */
 export const savedNoteOf = (text, { date, answerId }) =>

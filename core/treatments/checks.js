@@ -1,4 +1,4 @@
-import { addDays, addMonths } from '../dates.js';
+import { addDays, addMonths, byDate } from '../dates.js';
 import { isOngoing, treatmentEvents } from './events.js';
 import { coilDates, hasOestrogen, isCoil, isHrt } from './hormones.js';
 import { medicineOf } from './medicineOf.js';
@@ -82,5 +82,5 @@ export function checksAhead(diary) {
 	const title = ongoing.some(isHrt) ? 'HRT review' : 'Treatment review';
 	return [{ kind: 'review', title, ...nextReview(diary) }, ...ongoing.map(checkOf)]
 		.filter(({ date }) => date)
-		.sort((a, b) => a.date.localeCompare(b.date));
+		.sort(byDate);
 }

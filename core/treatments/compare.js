@@ -1,4 +1,4 @@
-import { addDays, daysBetween, rangeEnding } from '../dates.js';
+import { addDays, daysBetween } from '../dates.js';
 import { entryRefusal } from '../diary/checkIns.js';
 import {
 	clearChanges,
@@ -12,10 +12,9 @@ import {
 import { EPISODE_NOUNS, ratesInWords } from '../patterns/episodeWords.js';
 import { figuresFor } from '../patterns/figures.js';
 import { counted, listed } from '../words.js';
-import { doseChangesOf, isOngoing, treatmentEvents } from './events.js';
+import { treatmentEvents } from './events.js';
 import { beforeAndAfterInWords, stillHardInWords } from './sentences.js';
 
-export const DAYS_EACH_SIDE = 42;
 export const DAYS_TO_SEE_CHANGE = 14;
 export const DAYS_TO_SEE_NONE = 28;
 const MOST_WEEKS_OF_DRIFT = 12;
@@ -31,44 +30,6 @@ export const VERDICTS = {
 	harder: 'Some things got harder',
 	mixed: 'Some things got easier, and some harder',
 };
-
-const notBefore = ({ from, to }, first) => ({ from: first > from ? first : from, to });
-
-/**
- * A `date` to compare around: up to six weeks `before` it, back to `previousDate` at most, and up to the latest six
- * weeks `since`, through `lastDate`. It `isOver` if what began then has ended. `treatmentIds` are the treatments that
- * it is about, and any other that changed meanwhile is named in a caveat. A `focusId` is always told.
- */
-export const turnOn = ({ date, previousDate, lastDate, isOver = false, treatmentIds = [], ...rest }) => ({
-	...rest,
-	date,
-	isOver,
-	treatmentIds,
-	before: notBefore(rangeEnding(addDays(date, -1), DAYS_EACH_SIDE), previousDate),
-	since: notBefore(rangeEnding(lastDate, DAYS_EACH_SIDE), date),
-});
-
-/** A treatment's start, set against her latest weeks on it, and then each dose against the one before it. */
-export function turnsOf(treatment, today) {
-	const { id, startDate, stopDate } = treatment;
-	const isOver = !isOngoing(treatment, today);
-	const whole = { lastDate: isOver ? stopDate : today, isOver, treatmentIds: [id] };
-	const dates = [...new Set(doseChangesOf(treatment).map(({ date }) => date))].filter(
-		(date) => date > startDate && date <= whole.lastDate,
-	);
-	const changes = dates.map((date, index) => {
-		const next = dates[index + 1];
-		const ending = next && { lastDate: addDays(next, -1), isOver: true };
-		return turnOn({
-			type: 'doseChange',
-			date,
-			previousDate: dates[index - 1] ?? startDate,
-			...whole,
-			...ending,
-		});
-	});
-	return [turnOn({ type: 'start', date: startDate, ...whole }), ...changes];
-}
 
 /** What to call the later side. */
 function sinceInWords({ type, isOver }) {

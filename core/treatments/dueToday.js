@@ -17,7 +17,7 @@ const SITES = Object.keys(PATCH_SITES);
 export const daysBehindDoses = (date) => ({ from: addDays(date, -DAYS_LOOKED_BACK), to: date });
 
 /** Where a patch could go: one of her usual places that has rested for a week, or else a new one. */
-export function nextSite(treatment, records, date) {
+function nextSite(treatment, records, date) {
 	if (medicineOf(treatment).form !== 'patch') return undefined;
 	const worn = records
 		.filter((record) => record.treatmentId === treatment.id && record.date <= date)

@@ -1,4 +1,4 @@
-const byDate = (a, b) => (a.date > b.date) - (a.date < b.date);
+import { byDate } from '../dates.js';
 
 /** A treatment's dose changes, oldest first. */
 export const doseChangesOf = ({ doseChanges = [] }) => [...doseChanges].sort(byDate);

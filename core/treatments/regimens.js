@@ -1,6 +1,6 @@
 import { addDays, daysBetween } from '../dates.js';
-import { turnOn } from './compare.js';
 import { doseOn, isTakenOn, treatmentEvents } from './events.js';
+import { turnOn } from './turns.js';
 
 // A sequential progestogen starts on day 15, and nothing shorter than this can be judged alone.
 const DAYS_TOGETHER = 14;

@@ -22,7 +22,7 @@ export function valueOn(day, subject) {
 }
 
 /** A subject's measure among the results of `figuresFor`, or null when it was never recorded. */
-export function measureOf(figures, { id, kind, figure = id }) {
+function measureOf(figures, { id, kind, figure = id }) {
 	const measure =
 		kind === 'symptom'
 			? figures.symptoms.find((symptom) => symptom.id === id)

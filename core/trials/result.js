@@ -2,7 +2,8 @@ import { readDays } from '../diary/days.js';
 import { flagOn } from '../diary/flags.js';
 import { figuresFor } from '../patterns/figures.js';
 import { daysInWords, shareInWords } from '../patterns/periodInWords.js';
-import { compareAround, turnOn } from '../treatments/compare.js';
+import { compareAround } from '../treatments/compare.js';
+import { turnOn } from '../treatments/turns.js';
 
 /** One of `trialsOn`, as a turn to compare around. */
 export const turnOfTrial = ({ record, lastDate }) =>

@@ -3,7 +3,7 @@ import { addDays, daysBetween } from '../dates.js';
 import { flagOn } from '../diary/flags.js';
 import { phraseFor, spokenName } from '../patterns/phrases.js';
 
-export const TRIAL_DAYS = 14;
+const TRIAL_DAYS = 14;
 
 const DAYS_TO_SHOW_RESULT = 14;
 

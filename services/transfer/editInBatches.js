@@ -1,6 +1,6 @@
-const BATCH_SIZE = 400;
+import { byDate } from '@evenkeel/core/dates';
 
-const byDate = ({ date: a = '' }, { date: b = '' }) => (a > b) - (a < b);
+const BATCH_SIZE = 400;
 
 /** `diary.edit` for very many records. It tells `onBatch` the size of each batch, and resolves to how many were written. */
 export async function editInBatches(diary, entity, targets, revise, { onBatch, ...options }) {

@@ -1,11 +1,11 @@
 import { Stack } from 'expo-router';
-import AppointmentsScreen from '@/components/appointments/AppointmentsScreen';
+import AppointmentListScreen from '@/components/appointments/AppointmentListScreen';
 
 export default function AppointmentsRoute() {
 	return (
 		<>
 			<Stack.Screen options={{ title: 'Appointments' }} />
-			<AppointmentsScreen />
+			<AppointmentListScreen />
 		</>
 	);
 }

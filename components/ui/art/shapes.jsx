@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 // Every drawing is measured from its right edge, where x is 0, and runs left as far as the widest screen needs.
-export const SPAN = 2000;
+const SPAN = 2000;
 
 /** A drawing along the foot of its parent, hidden from screen readers. */
 export function Drawing({ height, children }) {

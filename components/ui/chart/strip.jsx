@@ -1,3 +1,4 @@
+import { clamp } from '@evenkeel/core/numbers';
 import { View } from 'react-native';
 import { Columns } from '@/components/ui/chart/columns';
 import { Figure, PinnedText } from '@/components/ui/chart/figure';
@@ -12,7 +13,7 @@ function Mark({ icon, tone = 'warm', room }) {
 	const { ink } = useTone(tone);
 	if (icon && room >= ROOM_FOR_ICON)
 		return <Icon name={icon} size={Math.min(14, Math.floor(room))} color={inkOf(tone)} />;
-	const size = Math.min(6, Math.max(3, room));
+	const size = clamp(room, 3, 6);
 	return <View className="rounded-full" style={{ width: size, height: size, backgroundColor: ink }} />;
 }
 

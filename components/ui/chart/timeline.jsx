@@ -1,4 +1,5 @@
 import { daysBetween } from '@evenkeel/core/dates';
+import { clamp } from '@evenkeel/core/numbers';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import { Columns } from '@/components/ui/chart/columns';
@@ -9,8 +10,6 @@ import { useColors, useTone } from '@/lib/theme';
 
 const LABEL_INSET = 8;
 const ROOM_FOR_LEVELS = 74;
-
-const within = (value, least, most) => Math.max(least, Math.min(most, value));
 
 function Bands({ bands, marks, width, tone = 'treatment' }) {
 	const colors = useColors();
@@ -70,7 +69,7 @@ function Axis({ ticks, width }) {
 	const shown = [];
 	for (const tick of ticks) {
 		const room = pinnedWidth(tick.label) + 4;
-		const left = within(tick.x - room / 2, 0, width - room);
+		const left = clamp(tick.x - room / 2, 0, width - room);
 		if (shown.every((other) => left >= other.left + other.room || left + room <= other.left))
 			shown.push({ ...tick, left, room });
 	}
@@ -111,7 +110,7 @@ export function Timeline({ summary, from, to, rows, turn, ticks = [] }) {
 
 	function draw(fullWidth) {
 		const width = Math.max(0, fullWidth - (rows.some(({ levels }) => levels) ? ROOM_FOR_LEVELS : 0));
-		const xOf = (date, offset = 0) => (within(daysBetween(from, date) + offset, 0, days) / days) * width;
+		const xOf = (date, offset = 0) => (clamp(daysBetween(from, date) + offset, 0, days) / days) * width;
 		const place = (spans = []) =>
 			spans
 				.filter((span) => span.from <= to && (span.to ?? to) >= from)

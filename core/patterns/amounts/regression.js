@@ -1,6 +1,8 @@
 // Whether an amount goes with a flag, once good and bad spells are allowed for. docs/patterns.md gives the method.
 // A series has a number for each day of a window, or null where it was not recorded.
 
+import { meanOf } from '../../numbers.js';
+
 // The weight of the latest day in a running level, which so remembers about a week.
 const LATEST_WEIGHT = 0.25;
 
@@ -21,8 +23,6 @@ function dot(a, b) {
 	for (let index = 0; index < a.length; index++) sum += a[index] * b[index];
 	return sum;
 }
-
-const meanOf = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 /** What came before each of some values that average 0: the `latest` one, and their running `level`. */
 function pastOf(values) {

@@ -1,3 +1,4 @@
+import { meanOf } from '../../numbers.js';
 import { capitalised, counted } from '../../words.js';
 import { EPISODE_NOUNS } from '../episodeWords.js';
 import { isOfNight } from '../items.js';
@@ -5,8 +6,6 @@ import { toHalves } from '../periodInWords.js';
 import { occasionOf, spokenName } from '../phrases.js';
 
 const LEVELS = { 1: '', 2: ' moderate or severe', 3: ' severe' };
-
-const meanOf = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 const toTenths = (amount) => Math.round(amount * 10) / 10;
 

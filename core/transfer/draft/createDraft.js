@@ -1,6 +1,7 @@
 import { flagsOf, triggerNamed, triggerRefusal } from '../../diary/flags.js';
 import { foldName, symptomNamed } from '../../diary/symptoms.js';
 import { LIMITS } from '../../limits.js';
+import { meanOf } from '../../numbers.js';
 import { cutTo } from '../plainWords.js';
 import { checkCount } from '../refusals.js';
 import { usualSymptomName } from '../symptomNames.js';
@@ -97,7 +98,7 @@ export function createDraft(options) {
 
 	function moodOf(moods) {
 		if (moods.length > 1) remarks.add('A day with several moods gets their average.');
-		return moods.length > 0 ? Math.round(moods.reduce((sum, mood) => sum + mood) / moods.length) : null;
+		return moods.length > 0 ? Math.round(meanOf(moods)) : null;
 	}
 
 	function checkInOf([date, { fields, moods, tags, severities, notes, hasSpotting }]) {

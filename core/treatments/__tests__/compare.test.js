@@ -5,7 +5,8 @@ import { addDays } from '../../dates.js';
 import { shareFalselyChanged } from '../../patterns/__tests__/accuracy.js';
 import { diaryOf, having, hotFlashesOn, rating, times, TODAY } from '../../patterns/__tests__/diaries.js';
 import { parseRecord } from '../../schemas/parseRecord.js';
-import { compareAround, turnsOf } from '../compare.js';
+import { compareAround } from '../compare.js';
+import { turnsOf } from '../turns.js';
 
 const ago = (days) => addDays(TODAY, -days);
 

@@ -19,7 +19,7 @@ import { dayWithYear } from '@/lib/format';
 
 const add = () => openAppointment({});
 
-export default function AppointmentsScreen() {
+export default function AppointmentListScreen() {
 	const appointments = useAppointments();
 	const hasWholeDiary = useHasWholeDiary();
 	if (!appointments)
