@@ -14,6 +14,7 @@ export default function ChooseFile({ error, onChoose }) {
 	const hasWholeDiary = useHasWholeDiary();
 	return (
 		<Screen className="gap-5" scrollProps={{ tabIndex: 0 }}>
+			<Failure error={error} />
 			<Text variant="muted">
 				Bring your history with you. You will see what was found before anything is saved, and your own
 				answers are never changed.
@@ -23,7 +24,6 @@ export default function ChooseFile({ error, onChoose }) {
 					<DiaryOnItsWay />
 				</Field>
 			)}
-			<Failure error={error} />
 			<Button icon="file-plus" disabled={!hasWholeDiary} onPress={onChoose}>
 				Choose a file
 			</Button>
