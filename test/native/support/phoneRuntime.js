@@ -5,8 +5,8 @@ for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'Rela
 for (const name of ['CompressionStream', 'DecompressionStream', 'WebAssembly', 'crypto'])
 	delete globalThis[name];
 
-// XMLHttpRequest, Blob, Response and AbortController are React Native's. Expo then puts its own over some of them.
-const { fetch, URL, URLSearchParams } = Object.getOwnPropertyDescriptors(globalThis);
+// XMLHttpRequest, Response and AbortController become React Native's. Blob stays Node's, and the other three Expo's.
+const { Blob, fetch, URL, URLSearchParams } = Object.getOwnPropertyDescriptors(globalThis);
 require('react-native/Libraries/Core/setUpXHR');
-Object.defineProperties(globalThis, { fetch, URL, URLSearchParams });
+Object.defineProperties(globalThis, { Blob, fetch, URL, URLSearchParams });
 require('expo/virtual/streams');
