@@ -21,10 +21,17 @@ function assertWhole(records, frozen) {
 	}
 }
 
+/** The records that remain once some changes, which may be deletions, have been made to them. */
+const withChanges = (records, changes = []) =>
+	[...new Map([...records, ...changes].map((record) => [record.id, record])).values()].filter(
+		({ deleted }) => !deleted,
+	);
+
 for (const version of readdirSync(FIXTURES)) {
 	const read = (name) => readFileSync(path.join(FIXTURES, version, name), 'utf8');
 	const phone = JSON.parse(read('phone.json'));
 	const exported = JSON.parse(read('export.json'));
+	const entities = Object.keys(ENTITIES).filter((name) => name in exported);
 
 	const database = await openTestDatabase();
 	await sql.raw(read('database.sql')).execute(database.db);
@@ -35,7 +42,7 @@ for (const version of readdirSync(FIXTURES)) {
 	test(`the database of ${version} opens whole, with her session`, async () => {
 		const held = await exportNow();
 		assertWhole([held.user], [exported.user]);
-		for (const entity of Object.keys(ENTITIES).filter((name) => name in exported))
+		for (const entity of entities)
 			assertWhole(held[entity], exported[entity]);
 		assert.equal((await backend.call('POST', '/auth/refresh', phone.tokens)).status, 200);
 	});
@@ -43,21 +50,23 @@ for (const version of readdirSync(FIXTURES)) {
 	test(`the phone store of ${version} opens whole, and uploads what was waiting`, async () => {
 		const { diary, sync } = await openPhone(backend, phone);
 		assertWhole(await diary.read('user'), [exported.user]);
-		for (const entity of Object.keys(ENTITIES).filter((name) => name in exported)) {
+		const assertUpToDate = (entity, records) =>
 			assertWhole(
-				(await diary.read(entity)).filter(({ id }) => id !== UNSYNCED_DATE),
-				exported[entity],
+				records.filter(({ id }) => id !== UNSYNCED_DATE),
+				withChanges(exported[entity], phone.waiting?.[entity]),
 			);
-		}
+		for (const entity of entities) assertUpToDate(entity, await diary.read(entity));
 		assert.deepEqual(await diary.local.get(DRAFT.name), DRAFT.value);
 
 		await sync();
-		assert.equal((await exportNow()).checkIns.find(({ id }) => id === UNSYNCED_DATE).note, 'Saved offline');
+		const held = await exportNow();
+		for (const entity of entities) assertUpToDate(entity, held[entity]);
+		assert.equal(held.checkIns.find(({ id }) => id === UNSYNCED_DATE).note, 'Saved offline');
 	});
 
 	test(`the export file of ${version} restores whole, and its report still prints`, () => {
 		const restored = readDiaryFile(read('export.json'));
-		for (const entity of ['symptomDefs', 'checkIns', 'episodes', 'treatments', 'savedNotes']) {
+		for (const entity of entities.filter((name) => ENTITIES[name].hers && name !== 'imports')) {
 			assertWhole(
 				restored[entity],
 				exported[entity].map(({ updatedAt, ...content }) => content),
