@@ -1,4 +1,4 @@
-import { isRepeatable } from '@evenkeel/core/diary/checkIns';
+import { speaksForDay } from '@evenkeel/core/diary/checkIns';
 import { useHasLargeText } from '@/lib/theme';
 import { addDays } from '@evenkeel/core/dates';
 import { router } from 'expo-router';
@@ -59,7 +59,7 @@ export default function CheckInPrompt({ today }) {
 				</Text>
 			)}
 			<Button onPress={() => open(today)}>Check in</Button>
-			<Shortcut today={today} hasYesterday={isRepeatable(yesterday)} />
+			<Shortcut today={today} hasYesterday={speaksForDay(yesterday)} />
 		</Card>
 	);
 }

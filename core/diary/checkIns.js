@@ -28,8 +28,8 @@ export function blankCheckIn(date) {
 	};
 }
 
-/** Whether a day has anything to copy. An imported one may hold only bleeding, or hours of sleep. */
-export const isRepeatable = (checkIn) =>
+/** Whether a check-in says how her day was. An imported one may hold only bleeding, or hours of sleep. */
+export const speaksForDay = (checkIn) =>
 	Boolean(checkIn && (checkIn.sleepQuality || checkIn.mood || checkIn.tracked?.length !== 0));
 
 /** What "Same as yesterday" copies. Bleeding, flags, hours and the note belong to their own day. */

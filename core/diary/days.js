@@ -1,6 +1,7 @@
 // The one reading of a day. Every figure comes from it, so that no two screens disagree. Null is "not recorded".
 import { addDays, dayNumber } from '../dates.js';
 import { clamp } from '../numbers.js';
+import { speaksForDay } from './checkIns.js';
 import { DEFAULT_SYMPTOMS, loggedAlsoAs } from './symptoms.js';
 import { EPISODE_TYPES } from './vocabulary.js';
 
@@ -28,10 +29,6 @@ export const withEarlierTaps = ({ from, to }) => ({
 	from: addDays(from, 1 - HABIT.mostDays - HABIT.weekDays),
 	to,
 });
-
-/** A period that she added from memory says nothing else about its day. */
-const speaksForDay = (checkIn) =>
-	Boolean(checkIn && (checkIn.sleepQuality || checkIn.mood || checkIn.tracked?.length !== 0));
 
 function recordsByDay({ checkIns = [], episodes = [] }, { from, to }) {
 	const first = dayNumber(from);

@@ -1,3 +1,5 @@
+import { toTenths } from '../numbers.js';
+
 export const WEIGHT_UNITS = { kg: 'Kilograms', lb: 'Pounds', st: 'Stones' };
 
 const POUND_KG = 0.45359237;
@@ -19,8 +21,6 @@ export const isVeryHigh = ({ systolic, diastolic }) =>
 
 export const usualWeightUnit = (region) => ({ US: 'lb', CA: 'lb', GB: 'st', IE: 'st' })[region] ?? 'kg';
 
-const tenths = (value) => Math.round(value * 10) / 10;
-
 /** Kilograms from an `amount` of a unit. Stones take their odd `pounds` too. */
 export function toKilograms({ amount, pounds }, unit) {
 	if (unit === 'kg') return amount;
@@ -28,10 +28,10 @@ export function toKilograms({ amount, pounds }, unit) {
 }
 
 function fromKilograms(kilograms, unit) {
-	const pounds = tenths(kilograms / POUND_KG);
+	const pounds = toTenths(kilograms / POUND_KG);
 	if (unit === 'st')
-		return { amount: Math.floor(pounds / STONE_POUNDS), pounds: tenths(pounds % STONE_POUNDS) };
-	return { amount: unit === 'lb' ? pounds : tenths(kilograms), pounds: null };
+		return { amount: Math.floor(pounds / STONE_POUNDS), pounds: toTenths(pounds % STONE_POUNDS) };
+	return { amount: unit === 'lb' ? pounds : toTenths(kilograms), pounds: null };
 }
 
 /** "68.5 kg", "151 lb" or "10 st 11 lb", in the unit that she gave it in. */

@@ -1,4 +1,5 @@
 import { localTime } from '../dates.js';
+import { sumOf } from '../numbers.js';
 
 // Six hours each, from 23:00.
 const PARTS = ['at night', 'in the morning', 'in the middle of the day', 'in the evening'];
@@ -25,7 +26,7 @@ export function busiestPartOfDay(days, timeZone) {
 		for (const hour of localHours(timed, timeZone)) counts[Math.floor((hour + 1) / 6) % PARTS.length] += 1;
 	}
 	const [most, next] = [...counts].sort((a, b) => b - a);
-	const total = counts.reduce((sum, count) => sum + count);
+	const total = sumOf(counts);
 	if (total < LEAST_EPISODES || most < LEAST_SHARE * total || most - next < Math.sqrt(most)) return null;
 	return { part: PARTS[counts.indexOf(most)], count: most, total };
 }

@@ -1,6 +1,7 @@
 import { addDays, daysBetween } from '../dates.js';
 import { readDays } from '../diary/days.js';
 import { loggedAlsoAs } from '../diary/symptoms.js';
+import { meanOf } from '../numbers.js';
 import { clearChanges, DAYS_TO_COMPARE, unsureChanges } from '../patterns/changes.js';
 import { figuresFor } from '../patterns/figures.js';
 import { beforeAndAfterInWords } from '../treatments/sentences.js';
@@ -10,9 +11,9 @@ import { subjectInWords, valueOn } from './subjects.js';
 // How many recorded days ago a late turn may be. The sharpest of so many needs far more proof.
 const LATELY = { fewestDays: 21, mostDays: 180, caution: 30 };
 
-function meanOf(values) {
+function meanOfKnown(values) {
 	const known = values.filter((value) => value !== null);
-	return known.length > 0 ? known.reduce((sum, value) => sum + value, 0) / known.length : null;
+	return known.length > 0 ? meanOf(known) : null;
 }
 
 /** An `earlier` range against her days since a `turn`, by the test of a treatment's before and since. */
@@ -46,7 +47,7 @@ function latestChange(record) {
 	const { known } = record;
 	const turns = [];
 	for (let days = LATELY.fewestDays; days < Math.min(LATELY.mostDays, known.length / 2); days++) {
-		const rise = meanOf(known.slice(-days)) - meanOf(known.slice(-2 * days, -days));
+		const rise = meanOfKnown(known.slice(-days)) - meanOfKnown(known.slice(-2 * days, -days));
 		turns.push({ days, weight: rise * Math.sqrt(days) });
 	}
 	return turns
@@ -94,7 +95,7 @@ export function trendOf(diary, subject, range, writeDate) {
 	return {
 		subject,
 		unit,
-		columns: spans.map((span) => ({ ...span, value: meanOf(valuesIn(span)) })),
+		columns: spans.map((span) => ({ ...span, value: meanOfKnown(valuesIn(span)) })),
 		sentence: subjectInWords(figuresFor(narrowed, range), subject),
 		change:
 			knownDates.length > 0

@@ -1,4 +1,4 @@
-import { meanOf } from '../../numbers.js';
+import { meanOf, toTenths } from '../../numbers.js';
 import { capitalised, counted } from '../../words.js';
 import { EPISODE_NOUNS } from '../episodeWords.js';
 import { isOfNight } from '../items.js';
@@ -6,8 +6,6 @@ import { toHalves } from '../periodInWords.js';
 import { occasionOf, spokenName } from '../phrases.js';
 
 const LEVELS = { 1: '', 2: ' moderate or severe', 3: ' severe' };
-
-const toTenths = (amount) => Math.round(amount * 10) / 10;
 
 /** Two means, in the first of some roundings that keeps them apart and makes neither of them nothing. */
 function rounded(means, roundings) {
