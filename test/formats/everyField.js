@@ -91,7 +91,15 @@ const treatments = [
 		startDate: '2026-10-01',
 		schedules: [
 			{ from: '2026-10-01', rhythm: 'monthly', first: 1, last: 12, times: ['22:00'] },
-			{ from: '2026-11-01', rhythm: 'cycle', length: 28, first: 15, last: 28, dayOne: '2026-11-05', times: ['22:00'] },
+			{
+				from: '2026-11-01',
+				rhythm: 'cycle',
+				length: 28,
+				first: 15,
+				last: 28,
+				dayOne: '2026-11-05',
+				times: ['22:00'],
+			},
 		],
 	},
 ];
@@ -123,7 +131,9 @@ export const RECORDS = {
 		aDose('patch', { date: '2026-12-02', time: '19:05', extra: true }),
 		aDose('progesterone', { date: '2026-11-29', time: '22:00', status: 'skipped' }),
 	],
-	trials: [{ id: 'break', flagId: 'lateEvening', outcomeId: 'roughNight', startDate: '2026-11-10', putAway: true }],
+	trials: [
+		{ id: 'break', flagId: 'lateEvening', outcomeId: 'roughNight', startDate: '2026-11-10', putAway: true },
+	],
 	appointments: [
 		{
 			id: 'review',
@@ -155,7 +165,9 @@ export const RECORDS = {
 		},
 		{ id: 'mistaken', date: '2026-11-14', weightKg: 80 },
 	],
-	guideRuns: [{ id: 'run', guideId: 'anxiety', at: '2026-12-01T12:05:00.000Z', date: '2026-12-01', rating: 3 }],
+	guideRuns: [
+		{ id: 'run', guideId: 'anxiety', at: '2026-12-01T12:05:00.000Z', date: '2026-12-01', rating: 3 },
+	],
 	finishedLessons: [{ id: 'what-a-flash-is', finishedAt: '2026-11-28T20:00:00.000Z' }],
 	courseAnswers: [
 		{ id: 'costly-flashes', text: 'The ones in meetings' },

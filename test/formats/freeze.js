@@ -45,7 +45,8 @@ await diary.updateProfile(PROFILE);
 for (const [entity, records] of Object.entries(RECORDS)) await diary.save(entity, records);
 await diary.remove('checkIns', RECORDS.checkIns.slice(-1));
 const hers = await readEntities(diary, await diary.entities(), ignore);
-const importSheet = (text) => saveImport(diary, planImport(readDiaryFile(text, hers), hers), ignore, 'diary.csv');
+const importSheet = (text) =>
+	saveImport(diary, planImport(readDiaryFile(text, hers), hers), ignore, 'diary.csv');
 await importSheet(SPREADSHEET);
 await undoImport(diary, (await importSheet('Date,Mood\n2026-10-06,2')).record, ignore);
 await sync();

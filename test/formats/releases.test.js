@@ -42,8 +42,7 @@ for (const version of readdirSync(FIXTURES)) {
 	test(`the database of ${version} opens whole, with her session`, async () => {
 		const held = await exportNow();
 		assertWhole([held.user], [exported.user]);
-		for (const entity of entities)
-			assertWhole(held[entity], exported[entity]);
+		for (const entity of entities) assertWhole(held[entity], exported[entity]);
 		assert.equal((await backend.call('POST', '/auth/refresh', phone.tokens)).status, 200);
 	});
 
