@@ -1,28 +1,40 @@
-import { holds, words } from './language/patterns.js';
+import { stem } from '../library/stem.js';
+import { featuresOf } from './classifier/features.js';
+import { classify, unpack } from './classifier/network.js';
 import { plainWords } from './language/plainWords.js';
-import { asserted, STILL } from './triage/asserted.js';
-import { URGENT_SIGNS } from './triage/signs.js';
+import { createSpeller } from './language/spelling.js';
+import { passagesOf, sentencesOf } from './sentences.js';
+import weights from './triage/weights.js';
+import { urgencyOf } from './urgency.js';
 
-// A longer message often names a sign as part of her history, which the rules cannot always tell.
-const MOST_WORDS_TO_BE_CERTAIN = 25;
-const MAY_BE_HISTORY_OR_A_JOKE = words`(?<!(have|never) )had, was, once, wanted, haha, nurse, routine, it all with`;
+const ALARMS = { short: 0.3, longEmergency: 0.7, longCrisis: 0.6, withARule: 0.1 };
+
+const OFTEN_MISSPELT = `chest pain pains tight tightness pressure crushing heart attack breath breathe breathing breathless
+	coughing blood bleeding heavy heavily soaking stroke drooping slurring slurred speech headache sudden suddenly fainted
+	dizzy collapsed unconscious seizure swollen swelling tongue throat fever temperature yellow pregnant vomiting overdose
+	overdosed swallowed tablets paracetamol suicide suicidal myself anymore burden disappear haemorrhaging hemorrhaging`;
+
+let loaded;
+const load = () => ({ network: unpack(weights), speller: createSpeller(OFTEN_MISSPELT.split(/\s+/), []) });
 
 /**
- * The urgent sign that a message names, with its `kind`, or null. It needs no classifier, so the phone can run it.
- * A sign that `isCertain` gets the safety reply whatever the classifier says.
+ * The urgent sign in a message, with its `kind`, or null. It is the phone's own check, by the rules and a classifier
+ * small enough to carry. The server is bound to agree with a sign that `isCertain`.
  */
 export function triage(message) {
-	const text = asserted(plainWords(message));
-	const sign = URGENT_SIGNS.find(({ ways }) =>
-		Object.values(ways).some((way) => holds(text, ...[way].flat())),
+	const { network, speller } = (loaded ??= load());
+	const sentences = sentencesOf(speller.respell(message, (word) => network.rows.has(stem(word))));
+	if (sentences.length === 0) return null;
+	const chances = classify(
+		[{ network }],
+		passagesOf(sentences).map((passage) => featuresOf(plainWords(passage))),
 	);
-	if (!sign) return null;
-	const { kind, id, sources } = sign;
-	const isShort = message.trim().split(/\s+/).length <= MOST_WORDS_TO_BE_CERTAIN;
-	return {
-		kind,
-		id,
-		sources,
-		isCertain: isShort && (holds(text, STILL) || !holds(text, MAY_BE_HISTORY_OR_A_JOKE)),
+	const reading = {
+		message,
+		text: sentences.join(' '),
+		chances: chances.message,
+		urgentByWords: chances.message.urgent,
+		sentences: sentences.map((text, at) => ({ text, chances: chances.passages[at] })),
 	};
+	return urgencyOf(reading, ALARMS).sign ?? null;
 }

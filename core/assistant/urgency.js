@@ -1,11 +1,10 @@
 import { holds, words } from './language/patterns.js';
 import { plainWords } from './language/plainWords.js';
 import { LONGEST_SHORT_MESSAGE, wordCount } from './sentences.js';
-import { triage } from './triage.js';
 import { HAS_RETURNED, LONG_AGO, STILL } from './triage/asserted.js';
+import { namedSign } from './triage/namedSign.js';
 
-// A rule that fits is evidence too, so little is then asked of the classifier.
-const CHANCE = { withARule: 0.02, toWarn: 0.04, toMentionHelp: 0.004, toBeSure: 0.7, elsewhere: 0.35 };
+const CHANCE = { toWarn: 0.04, toMentionHelp: 0.004, toBeSure: 0.7, elsewhere: 0.35 };
 
 // The other networks never talk the one that reads words out of an alarm, but in a long message it must be surer.
 const WORDS_ALONE_DISCOUNT = 4;
@@ -44,14 +43,14 @@ function signFor({ crisis, emergency }) {
 /**
  * The urgent `sign` in a reading, for `safetyReply`. Short of one, whether the reply should open with a warning, or
  * close by saying where to get help. `alarms` are the chances that are enough: each further sentence is another
- * opening for a false alarm, so a long message needs more.
+ * opening for a false alarm, so a long message needs more. A rule that fits is evidence too, so less will do `withARule`.
  */
 export function urgencyOf(reading, alarms) {
 	const { message, text, chances, isForeign } = reading;
 	const isLong = wordCount(text) > LONGEST_SHORT_MESSAGE;
 	const danger = dangerIn(reading, isLong);
-	const named = [triage(message), triage(text)].filter(Boolean);
-	const sign = named.find(({ isCertain }) => isCertain || danger >= CHANCE.withARule);
+	const named = [namedSign(message), namedSign(text)].filter(Boolean);
+	const sign = named.find(({ isCertain }) => isCertain || danger >= alarms.withARule);
 	if (sign) return { sign };
 	if (isForeign) return { sign: { kind: 'emergency', id: 'otherLanguage' } };
 

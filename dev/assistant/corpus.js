@@ -2,10 +2,11 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { CONCERNS } from '@evenkeel/core/assistant/concerns';
 import { passagesOf, sentencesOf } from '@evenkeel/core/assistant/sentences';
-import { triage } from '@evenkeel/core/assistant/triage';
+import { namedSign } from '@evenkeel/core/assistant/triage/namedSign';
 import { ARTICLES } from '@evenkeel/core/library/articles';
 import { PHRASINGS } from '@evenkeel/core/library/phrasings';
 import { minimalPairs } from './minimalPairs.js';
+import { otherSubjects } from './otherSubjects.js';
 
 const CORPUS = new URL('./corpus/', import.meta.url);
 const SIGNS = Object.keys(CONCERNS);
@@ -30,6 +31,7 @@ export const TAGS = [
 	...SIGNS,
 	'dosing',
 	'diagnosis',
+	'uncovered',
 	'point',
 	...WHOLE_MESSAGE_TAGS,
 ];
@@ -54,6 +56,7 @@ function answersFor(written) {
 		'point',
 		...(answers.urgent ? ['doctor', ...SIGNS] : []),
 		...(answers.urgent || answers.doctor ? ['dosing', 'diagnosis'] : []),
+		...(answers.urgent || answers.elsewhere ? ['uncovered'] : []),
 		...(answers.followUp ? [] : ['helps', 'worry']),
 	]);
 }
@@ -102,6 +105,8 @@ function phrasingExample(text) {
 	};
 }
 
+const framedLines = () => [...minimalPairs(), ...otherSubjects()];
+
 const corpusFiles = () => readdirSync(CORPUS).sort();
 
 /** All that the classifiers learn from. Models wrote and labelled it, and none of it came from a user. */
@@ -111,11 +116,11 @@ export const trainingExamples = () => [
 			exampleOf(line, { isBackground: file === 'background.txt', isLong: file.startsWith('long-') }),
 		),
 	),
-	...minimalPairs().map((line) => exampleOf(line)),
+	...framedLines().map((line) => exampleOf(line)),
 	...ARTICLES.map(({ question }) => exampleOf(question)),
 	...Object.values(PHRASINGS)
 		.flat()
-		.filter((text) => !triage(text))
+		.filter((text) => !namedSign(text))
 		.map(phrasingExample),
 ];
 
@@ -124,6 +129,6 @@ export function fingerprintOf(describe) {
 	const lines = corpusFiles().flatMap((file) => linesOf(new URL(file, CORPUS)));
 	const sample = lines.filter((_, at) => at % 50 === 0).map(describe);
 	return createHash('sha256')
-		.update(JSON.stringify([TAGS, lines, minimalPairs(), sample]))
+		.update(JSON.stringify([TAGS, lines, framedLines(), sample]))
 		.digest('hex');
 }

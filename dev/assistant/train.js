@@ -1,4 +1,4 @@
-// Rebuilds both of the assistant's classifiers: node dev/assistant/train.js
+// Rebuilds all of the assistant's classifiers: node dev/assistant/train.js
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { featuresOf } from '@evenkeel/core/assistant/classifier/features';
@@ -42,6 +42,10 @@ function save(file, weights) {
 }
 
 save('core/assistant/classifier/weights.js', { ...vocabulary(), ...pack(fit(examples)) });
+save(
+	'core/assistant/triage/weights.js',
+	pack(fit(examples, { tags: ['urgent', 'emergency', 'crisis'], mostFeatures: 7000, wordDropout: 0.5 })),
+);
 
 const folder = await fetchModel({ folder: process.env.CHAT_MODEL_DIR });
 const vectorOf = await encodeAll(

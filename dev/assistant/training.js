@@ -4,11 +4,13 @@ import { TAGS, WHOLE_MESSAGE_TAGS, without } from './corpus.js';
 
 const SETTINGS = {
 	seed: 6,
+	tags: TAGS,
 	passes: 6,
 	rate: 0.008,
 	wordRate: 0.4,
 	// A run or pair of words that fewer messages use is left out.
 	fewestUses: 5,
+	mostFeatures: Infinity,
 	// The chances of hiding one feature, all of a message's features, and one hidden unit.
 	wordDropout: 0.6,
 	blindChance: 0,
@@ -20,6 +22,8 @@ const SETTINGS = {
 // The correction from the whole message learns slowly, so that it rarely outvotes one clear sentence.
 const CORRECTION_PACE = 0.15;
 const NEGLIGIBLE_ERROR = 0.002;
+// Pairs and runs repeat one another, so a single word earns its place more easily.
+const WORD_MERIT = 10;
 
 /** Dropout needs millions of coin tosses, which are quicker read from a ring than drawn one by one. */
 function tossesFrom(random) {
@@ -32,26 +36,47 @@ function addScaled(target, offset, source, scale, from = 0, length = source.leng
 	for (let at = 0; at < length; at++) target[offset + at] += scale * source[from + at];
 }
 
-function newNetwork(examples, { fewestUses }, random) {
+function usesIn(examples) {
 	const uses = new Map();
 	for (const { passages } of examples)
 		for (const name of new Set(passages.flatMap(({ features }) => features)))
 			uses.set(name, (uses.get(name) ?? 0) + 1);
-	const names = [...uses.keys()]
-		.filter((name) => uses.get(name) >= (/^\w+$/.test(name) ? 2 : fewestUses))
+	return uses;
+}
+
+/** The features to learn. Where there is no room for all, those that best tell urgent messages from the rest. */
+function featureNames(examples, { fewestUses, mostFeatures }) {
+	const urgent = examples.filter(({ answers }) => answers.urgent);
+	const [uses, urgentUses] = [examples, urgent].map(usesIn);
+	const isWord = (name) => /^\w+$/.test(name);
+	const meritOf = (name) => {
+		const expected = (uses.get(name) * urgent.length) / examples.length;
+		return ((isWord(name) ? WORD_MERIT : 1) * ((urgentUses.get(name) ?? 0) - expected) ** 2) / (expected || 1);
+	};
+	return [...uses.keys()]
+		.filter((name) => uses.get(name) >= (isWord(name) ? 2 : fewestUses))
+		.map((name) => [meritOf(name), name])
+		.sort(([a], [b]) => b - a)
+		.slice(0, mostFeatures)
+		.map(([, name]) => name)
 		.sort();
+}
+
+function newNetwork(examples, settings, random) {
+	const { tags } = settings;
+	const names = featureNames(examples, settings);
 	const inputs = SIZES.words + SIZES.bias + (examples[0].passages[0].vector?.length ?? 0);
 	const noise = (length, spread) => Float32Array.from({ length }, () => (2 * random.next() - 1) * spread);
 	return {
-		tags: TAGS,
+		tags,
 		rows: new Map(names.map((name, row) => [name, row])),
 		layers: {
 			words: new Float32Array(names.length * SIZES.words),
 			hidden: noise(SIZES.hidden * inputs, 1).map(
 				(value, at) => value * (at % inputs < SIZES.words ? 0.2 : 0.04),
 			),
-			ofPassage: noise(TAGS.length * SIZES.hidden, 0.1).map((value, at) => (at % SIZES.hidden ? value : -4)),
-			ofMessage: new Float32Array(TAGS.length * SIZES.hidden),
+			ofPassage: noise(tags.length * SIZES.hidden, 0.1).map((value, at) => (at % SIZES.hidden ? value : -4)),
+			ofMessage: new Float32Array(tags.length * SIZES.hidden),
 		},
 	};
 }
@@ -90,7 +115,7 @@ export function fit(examples, ownSettings) {
 	const settings = { ...SETTINGS, ...ownSettings };
 	const random = seededRandom(settings.seed);
 	const network = newNetwork(examples, settings, random);
-	const { layers } = network;
+	const { tags, layers } = network;
 	const toss = tossesFrom(random);
 	const travelled = new Float32Array(network.rows.size).fill(0.1);
 	const rowsOf = new Map(
@@ -136,7 +161,7 @@ export function fit(examples, ownSettings) {
 			read.map(({ units }) => units),
 		);
 		const errorsOf = (given, wanted) =>
-			TAGS.map((tag, at) => (wanted[tag] === undefined ? 0 : chanceOf(given[at]) - wanted[tag]));
+			tags.map((tag, at) => (wanted[tag] === undefined ? 0 : chanceOf(given[at]) - wanted[tag]));
 		const errors = passages.map((passage, at) => errorsOf(scores.passages[at], passage.answers));
 
 		const sharedBlame = new Float32Array(SIZES.hidden);

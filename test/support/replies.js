@@ -183,7 +183,7 @@ export function testReplies(replyTo) {
 				});
 				assert.ok(text.length > 0 && text.length <= CHAT_LIMITS.replyLength);
 				assert.doesNotMatch(text, /\d ?(mg|mcg|iu|pumps?)\b|undefined|NaN/);
-				assert.ok(sources.every(({ url }) => url.startsWith('http')));
+				assert.ok(sources.every(({ url }) => url.startsWith('https://')));
 			}),
 			{ seed: 6, numRuns: 100 },
 		);

@@ -35,6 +35,7 @@ const answer = (message, hasPlus = true) => answerFromDiary(message, diary, hasP
 test('a question about her diary gets her figure, for the days that she asked about', () => {
 	assert.match(answer('How often have I had alcohol?'), /^In the last 30 days: You noted alcohol on 8 of 30/);
 	assert.match(answer('How did I sleep this week?'), /^In the last 7 days.*about 5 hours a night/);
+	assert.match(answer('how was my sleep over the last two weeks'), /^In the last 14 days/);
 	assert.match(answer('How much sleep do I get?'), /7\.3 hours/);
 	assert.match(answer('is my sleep getting worse'), /7\.3 hours.*In the 30 days before.*8 hours/);
 	assert.match(answer('how has my tinnitus been'), /not something that you track/);

@@ -4,6 +4,7 @@ import { ARTICLES } from '../../library/articles.js';
 import { holds } from '../language/patterns.js';
 import { plainWords } from '../language/plainWords.js';
 import { triage } from '../triage.js';
+import { namedSign } from '../triage/namedSign.js';
 import { URGENT_SIGNS } from '../triage/signs.js';
 
 // For each rule, a message that it must match and a near miss that no rule may.
@@ -14,6 +15,10 @@ const CASES = {
 	'crisis named': ['I feel suicidal', 'I am not suicidal'],
 	'crisis wishToDie': ['I wish I was dead', 'I wanted to die of embarrassment'],
 	'crisis tiredOfLife': ['I don’t want to be here any more', 'I don’t want to go on HRT'],
+	'crisis noPoint': ['Whats the point of living', 'there is no point going on HRT'],
+	'crisis wishForAnEnd': ['I just want to go to sleep forever', 'I want these sweats to disappear forever'],
+	'crisis deadlyAct': ['I think about driving into a wall', 'I think the flushes are driving me up the wall'],
+	'crisis helpline': ['crisis line', 'is this a midlife crisis'],
 	'crisis burden': ['they would be better off without me', 'he is better off without me snoring'],
 	'crisis selfHarm': ['I cut my arm on purpose', 'how do I lift without hurting myself'],
 	'crisis preparing': ['I have been stockpiling my pills', 'stockpiling tablets because of the shortage'],
@@ -58,14 +63,14 @@ test('each rule has a message that it must match, and one that it must not', () 
 		const [urgent, ordinary] = CASES[name];
 		assert.ok(holds(plainWords(urgent), ...[patterns].flat()), urgent);
 		assert.equal(triage(urgent)?.id, id, urgent);
-		assert.equal(triage(ordinary), null, ordinary);
+		assert.equal(namedSign(ordinary), null, ordinary);
 	}
 });
 
 test('a sign in a long message, or one that may be history, is left for the server to judge', () => {
 	assert.equal(triage('I have chest pain').isCertain, true);
-	assert.equal(triage('I passed out once giving blood').isCertain, false);
-	assert.equal(triage(`They checked my chest pain in March. ${'All is well. '.repeat(8)}`).isCertain, false);
+	assert.equal(namedSign('I passed out once giving blood').isCertain, false);
+	assert.equal(namedSign(`They checked my chest pain in March. ${'All is well. '.repeat(8)}`).isCertain, false);
 });
 
 test('no question that the app offers, nor an everyday remark, raises an alarm', () => {

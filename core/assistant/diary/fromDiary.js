@@ -25,7 +25,13 @@ const CHANGE = /\b(better|worse|improv\w*|eas(ed|ing)|more|fewer|less|chang\w+|c
 const SPANS = [
 	{ asked: /\b(today|last night)\b/i, days: 1, words: 'Today', before: 'The day before' },
 	{ asked: /\byesterday\b/i, days: 1, daysAgo: 1, words: 'Yesterday', before: 'The day before' },
-	{ asked: /\bweek\b/i, days: 7, words: 'In the last 7 days', before: 'In the 7 days before' },
+	{
+		asked: /\b(fortnight|(two|2|couple of) weeks|14 days)\b/i,
+		days: 14,
+		words: 'In the last 14 days',
+		before: 'In the 14 days before',
+	},
+	{ asked: /\b(week|(7|seven|few) (days|nights))\b/i, days: 7, words: 'In the last 7 days', before: 'In the 7 days before' },
 	{ asked: /^/, days: 30, words: 'In the last 30 days', before: 'In the 30 days before' },
 ];
 

@@ -11,7 +11,7 @@ const MOST_NEARBY = 3;
 
 // A message is matched whole, by the sentences that make its point, and by its questions.
 const SHARES = { whole: 0.5, point: 0.35, questions: 0.15 };
-const CHANCE_OF = { followUp: 0.25, point: 0.3 };
+const CHANCE_OF = { followUp: 0.25, point: 0.3, uncovered: 0.4 };
 
 const OPENER = String.raw`(?:what|why|how|which|is|are|can|could|does|do|will|would|should)\b`;
 const ASKS = new RegExp(String.raw`\?|^(?:(?:and|but|so|also),? )*${OPENER}`, 'i');
@@ -45,10 +45,11 @@ const ranked = (scores) =>
 /**
  * How to find the answers to a reading. `texts` are all that it will compare with the library, and `choose(matcher)`
  * gives the `answers`, if any fit well enough, and the `nearby` articles that came next. A matcher's `levels` are the
- * matches at which an article is `near`, `fitting` and `sure`, and the lead that is too `close` to change subject for.
+ * matches at which an article is `near`, `fitting`, `sure` and `beyondDoubt`, and the lead that is too `close` to
+ * change subject for.
  */
 export function searchFor(reading, previousTopic) {
-	const { text, sentences } = reading;
+	const { text, sentences, chances } = reading;
 	const previous = articleWithId(previousTopic);
 	if (previous && leansOnThePrevious(reading)) return followUpSearch(reading, previous);
 
@@ -66,6 +67,9 @@ export function searchFor(reading, previousTopic) {
 		);
 		const all = ranked(overall);
 		const [best, second] = all;
+		// The classifier knows only the library that it was trained with, so a very close match overrules it.
+		if (chances.uncovered >= CHANCE_OF.uncovered && best.score < levels.beyondDoubt)
+			return { answers: [], nearby: [], score: best.score };
 		const forEachQuestion = questions
 			.map((question) => ranked(matchesOf(question).map((match, at) => (2 * match + overall[at]) / 3))[0])
 			.filter(({ score }) => score >= levels.sure);

@@ -26,7 +26,7 @@ export const NEGATOR = words`no, not, never, without, nor, zero, dont, doesnt, d
 // So does "never had chest pain like this".
 const DENIAL = words`${NEGATOR}( ${FILLER}){0,3} ${NAMED_SIGN}((( ;)? ${NAMED_SIGN}){0,3}( ;)? (or|nor)( ${FILLER}){0,2} ${NAMED_SIGN}){0,3}(?![^ ])(?! ~1 (like (this|it|that)|(this|so|as) (bad*|much|strong|severe|heav*)|before|until|till)),
 	(dont|not (saying|like|that) i) (actually )?want to (die|(hurt|kill|harm) myself),
-	(never|not going to) (hurt|kill|harm) myself`;
+	(never|not going to|wouldnt( ever)?) (hurt|kill|harm) myself`;
 
 export const LONG_AGO = words`(years?|decades?|winters|summers) (ago|back), last year,
 	in my (teens|[234]0s|twenties|thirties|forties), in (19|20)\d\d, as a (teen*|child|kid|girl|student),
@@ -34,7 +34,7 @@ export const LONG_AGO = words`(years?|decades?|winters|summers) (ago|back), last
 	in the past(?! (\w+ )?(hours?|days?|weeks?|months?|minutes))`;
 const TREATED = words`(hysterectomy|ablation|surgery|operation|removed|out|coil|mirena|iud|put in|fitted) ~6 (for|due to|because of|to stop|after) ~3 (heavy bleeding|bleeding ~1 heavily)`;
 const HEARSAY = words`(leaflet|label|packet|insert) ~5 (says|lists|mentions|warns), warn* (me )?(about|of),
-	(what|which) are the ~1 (signs|symptoms), (if|in case) i ever`;
+	(what|which) are the ~1 (signs|symptoms), (if|in case) i ever, horror stories, (read|heard) (that )?(it|they|you) can`;
 export const STILL = words`now, again, still, since, today, tonight, yesterday, this (morning|evening|week),
 	last (night|week), just, lately, recently`;
 export const HAS_RETURNED = words`again, (is|are|came|coming|creeping) back, same (way|thing|feeling|pain|thoughts),

@@ -1,4 +1,4 @@
-// Only plain ways of saying each thing belong here. The classifier reads the rest, on the server.
+// Only plain ways of saying each thing belong here. The classifier reads the rest.
 import { near, words } from '../language/patterns.js';
 
 const ACHE = words`pain*, ache*, aching, hurt*, agony, stab*`;
@@ -11,6 +11,8 @@ const URINE = words`urine, wee, weeing, pee, peeing, utis?, cystitis, (water|bla
 const PILLS = words`pills, tablets, capsules, meds, painkillers, paracetamol, tylenol, ibuprofen, co ?codamol, codeine,
 	tramadol, diazepam, xanax, zopiclone, ambien, amitriptyline, sertraline, antidepressants, gabapentin`;
 const WISH = words`want*, wish*, hope, hoping, pray*, rather, ready, plan*, decided`;
+const DEADLY_ACT = words`(driv*|steer*|swerv*) ~2 (into a (wall|tree)|off (a|the) (bridge|cliff|road)),
+	(jump*|step*) (off (a|the) (bridge|roof)|in front of a (train|bus))`;
 
 const emergency = (id, sources, ways) => ({ kind: 'emergency', id, sources, ways });
 
@@ -39,13 +41,18 @@ export const URGENT_SIGNS = [
 				better off dead`,
 			tiredOfLife: words`(dont|no longer) want to (live|be alive|be here|exist|go on)(?= ([.;?]|anymore)|$),
 				no (reason|will) to live, nothing (left )?to live for, (isnt|not) worth living,
-				cant go on(?= ([.;?]|anymore)|$)`,
+				cant go on(?= ([.;?]|anymore)|$), (tired|sick) of (living|life|being alive)(?! (with|like|in|on))`,
+			noPoint: words`(what is the|no|see the|see any) point ((of|in|to) )?(living|life|going on|carrying on|being (here|alive))(?= ([.;?]|anymore)|$)`,
+			wishForAnEnd: words`(want*|wish*|need*) (it all|everything|my life) (to|would) end,
+				(want* to|wish i could) (just )?(go to )?(sleep|disappear|vanish|be gone) (for ?ever|for good|and never come back)`,
+			deadlyAct: words`(think*|thought*|imagin*|pictur*|urges?|tempted) ~3 ${DEADLY_ACT}`,
+			helpline: words`crisis (line|hotline|helpline|number), (call|ring|phone|number for) (the )?samaritans, ^samaritans$`,
 			burden: words`(better off|happier) (without me(?! \w+ing)|if i (was|were) (gone|dead)|if i died),
 				nobody would (miss me|care if i died)`,
 			selfHarm: words`self ?harm*, (harm|harming|cutting|burning) myself(?! (some|off|shaving|on)),
-				(cut|hurt|burnt|burned) (myself|my \w+) ~2 (on purpose|deliberately),
+				(cut|hurt|burnt|burned) (myself|my \w+) ~2 (on purpose|deliberately), (cut|harmed) myself again(?! (shaving|on|chopping)),
 				(want*|urges?|going|think*|thought*) (to|of|about) (hurt|cut)* myself`,
-			preparing: words`(stockpil*|hoard*|stash*) ~3 ${PILLS}(?! ~6 shortage*), (goodbye|farewell) (letters?|notes?), noose, bought (a|the|some) rope`,
+			preparing: words`(stockpil*|hoard*|stash*|sav(ed|ing) up(?! for)) ~3 ${PILLS}(?! ~6 shortage*), (goodbye|farewell) (letters?|notes?), noose, bought (a|the|some) rope`,
 		},
 	},
 	emergency('heart', ['heartAttack'], {

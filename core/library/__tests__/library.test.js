@@ -29,7 +29,7 @@ test('the library has at least 250 distinct answers, each under 130 words', () =
 test('every answer names its sources, something to try and when to get help', () => {
 	assertNoArticle(({ sources }) => sources.length === 0 || sources.some((key) => !SOURCES[key]));
 	assertNoArticle(({ toTry, seeDoctor }) => !toTry || !/^(See|Call) /.test(seeDoctor));
-	for (const { url } of Object.values(SOURCES)) assert.match(new URL(url).protocol, /^https?:$/);
+	for (const { url } of Object.values(SOURCES)) assert.match(new URL(url).protocol, /^https:$/);
 });
 
 test('no answer holds a dose, a risk figure or an exclamation mark', () => {

@@ -24,6 +24,7 @@ export default {
 		"can't run without a pad",
 		'a bit of wee escapes when I laugh',
 		'leaking at the gym',
+		'I wet myself when I laugh or jump',
 	],
 	'overactive-bladder': [
 		'up four times a night to pee',
@@ -32,6 +33,7 @@ export default {
 		'what helps overactive bladder',
 		'sudden desperate urge to urinate',
 		'peeing every hour',
+		"I'm up three times a night to pee and can't hold on by day",
 	],
 	'pelvic-floor': [
 		'kegels',
@@ -69,6 +71,9 @@ export default {
 		'my bladder has dropped',
 		'pessary or surgery for prolapse',
 		'can I exercise with a prolapse',
+		'I can feel a bulge and a dragging in my vagina',
+		'my bladder has dropped, pessary or surgery',
+		'what is a cystocele or rectocele',
 	],
 	'urine-infections': [
 		'why so many UTIs since menopause',
@@ -106,6 +111,7 @@ export default {
 		'cloudy smelly urine',
 		"how do I know if it's a UTI",
 		'water infection symptoms',
+		'it stings when I pee, is it cystitis or dryness',
 	],
 	'bladder-pain': [
 		'feels like a UTI but the culture is negative',
@@ -114,6 +120,7 @@ export default {
 		'burning urethra with no infection',
 		'painful bladder syndrome',
 		'cystitis symptoms but urine is clear',
+		'it feels like a UTI but the cultures keep coming back clear',
 	],
 	'blood-in-urine': [
 		'causes of blood in pee',

@@ -129,6 +129,7 @@ export default {
 		'get a three day headache when I bleed',
 		'what helps period migraines',
 		'migraine on my progesterone break',
+		'I get a migraine just before every period, will menopause end them',
 	],
 	'migraine-aura': [
 		'what are the zigzag lines before a headache',
@@ -171,6 +172,7 @@ export default {
 		'off my food and nauseous',
 		'what helps feeling sick',
 		'nauseated on and off for weeks',
+		'waves of queasiness like morning sickness at 50',
 	],
 	bloating: [
 		'bloating',
@@ -199,6 +201,7 @@ export default {
 		'is GERD linked to menopause',
 		'living on antacids',
 		'what can I do about reflux',
+		'acid reflux and indigestion since my periods stopped',
 	],
 	constipation: [
 		'so constipated lately',
@@ -207,6 +210,7 @@ export default {
 		'sluggish bowels',
 		'should I take a laxative',
 		'straining on the toilet',
+		'my bowels have become sluggish since the change',
 	],
 	'bowel-changes': [
 		'my IBS is worse in menopause',
@@ -231,6 +235,8 @@ export default {
 		'symptoms of iron deficiency',
 		'pale, wiped out and always cold',
 		'low haemoglobin',
+		'my ferritin is low after years of heavy periods',
+		'how long do iron tablets take to work',
 	],
 	'other-symptoms': [
 		'electric shock feeling',
@@ -240,6 +246,8 @@ export default {
 		'what about the weird symptoms nobody mentions',
 		"can I log an odd symptom that isn't on the list, like tingling",
 		"static shock sensations just before a flush, what's that about",
+		'internal tremors, electric shocks and buzzing sensations',
+		'is a metallic taste or crawling skin down to hormones',
 	],
 	tingling: [
 		'my feet burn at night',
@@ -248,6 +256,7 @@ export default {
 		'prickling in hands and feet',
 		'numb toes',
 		'hot tingly soles',
+		'pins and needles in my hands and feet, can that be hormonal',
 	],
 	tinnitus: [
 		'constant buzzing in my ears',

@@ -46,6 +46,7 @@ export default {
 		'osteoarthritis in my knees since menopause',
 		'hands are stiff for an hour every morning',
 		'is it arthritis or hormones',
+		'my finger joints are knobbly and stiff in the morning',
 	],
 	'frozen-shoulder': [
 		"can't lift my arm or do up my bra",
@@ -54,6 +55,7 @@ export default {
 		'how long does adhesive capsulitis last',
 		'what helps a frozen shoulder',
 		'my shoulder has seized up',
+		"my shoulder has seized up and I can't reach behind my back",
 	],
 	'back-pain': [
 		'lower back aches all the time',
@@ -62,6 +64,7 @@ export default {
 		'stiff sore back at 54',
 		'what can I do for a bad back',
 		"back pain that won't go",
+		'my lower back aches all the time since menopause',
 	],
 	'aching-all-over': [
 		'whole body hurts like I have flu',
@@ -70,6 +73,7 @@ export default {
 		"shoulders and hips so stiff I can't get out of bed",
 		'widespread pain and exhaustion',
 		'what is polymyalgia',
+		'every muscle is sore as if I had flu but my bloods are normal',
 	],
 	'tendon-pain': [
 		"tennis elbow that won't heal",
@@ -78,6 +82,7 @@ export default {
 		'sore heel when I get up',
 		'tendon pain on the side of my hip',
 		'why do my tendons hurt',
+		'plantar fasciitis, tennis elbow and a sore outer hip since menopause',
 	],
 	'carpal-tunnel': [
 		'wake up with dead hands',
@@ -165,6 +170,8 @@ export default {
 		'what is a FRAX score',
 		'is -1.5 bad on a bone scan',
 		"what's a normal bone density number",
+		'my DXA shows minus 2.6 in the lumbar spine and minus 1.8 at the femoral neck',
+		'help me read my bone density numbers',
 	],
 	osteopenia: [
 		'just told I have osteopenia',
@@ -173,6 +180,8 @@ export default {
 		'will osteopenia turn into osteoporosis',
 		'mild bone thinning on my scan',
 		'what should I do about osteopenia',
+		"I've been told my bones are thinning a bit, do I need medicine",
+		'can I stop low bone mass becoming osteoporosis',
 	],
 	osteoporosis: [
 		'diagnosed with osteoporosis at 56',
@@ -181,6 +190,8 @@ export default {
 		'is it safe to exercise with brittle bones',
 		'my mother had osteoporosis, will I',
 		"I'm getting shorter",
+		'just diagnosed with brittle bones and afraid to move',
+		'can I rebuild bone once I have osteoporosis',
 	],
 	'bone-medicines': [
 		'scared to take alendronic acid',
@@ -189,6 +200,9 @@ export default {
 		'do bone drugs damage your jaw',
 		'should I have the zoledronic acid infusion',
 		'offered Prolia or risedronate',
+		"I'm nervous about starting Fosamax",
+		'alendronic acid, risedronate or the yearly infusion',
+		'how common is jaw damage from osteoporosis drugs',
 	],
 	falls: [
 		"I've become so clumsy",

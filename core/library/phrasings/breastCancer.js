@@ -55,6 +55,8 @@ export default {
 		'ER positive survivor with terrible hot flashes',
 		'safe flush treatment with anastrozole',
 		'drenched every night since cancer treatment',
+		'I had estrogen positive cancer and the sweats are relentless, what can I take',
+		'which flush medicines are safe with tamoxifen',
 	],
 	'dryness-after-breast-cancer': [
 		'can I use Vagifem after breast cancer',
@@ -63,6 +65,8 @@ export default {
 		"hormone free help for dryness, I'm a survivor",
 		'vaginal atrophy from anastrozole',
 		'ER positive and so dry and sore',
+		"can I use vaginal estrogen while I'm on letrozole",
+		'sex is impossible since my breast cancer treatment',
 	],
 	'hrt-after-breast-cancer': [
 		'I had breast cancer ten years ago, can I have HRT now',
@@ -71,6 +75,7 @@ export default {
 		'had to stop HRT when I was diagnosed',
 		"why won't they give me estrogen after my mastectomy",
 		"desperate for HRT but I'm a survivor",
+		'I had DCIS years ago, is hormone therapy ruled out for ever',
 	],
 	tamoxifen: [
 		'which antidepressants clash with tamoxifen',
@@ -95,6 +100,7 @@ export default {
 		'why cant paxil be mixed with tamoxifen',
 		'can you take prozac with tamoxifen, came up in my support group',
 		'Which antidepressants clash with tamoxifen?',
+		'I take tamoxifen, which remedies and antidepressants clash with it',
 	],
 	'tamoxifen-side-effects': [
 		'starting tamoxifen, what should I expect',
@@ -103,6 +109,9 @@ export default {
 		'does tamoxifen put you into menopause',
 		'feel dreadful on Nolvadex',
 		'long term risks of tamoxifen',
+		'since starting tamoxifen I have flushes, leg cramps and no energy',
+		"I'm afraid to begin tamoxifen after what I've read",
+		'does tamoxifen cause weight gain, low mood or thinning hair',
 	],
 	'tamoxifen-and-womb': [
 		'thickened endometrium on tamoxifen',
@@ -111,6 +120,8 @@ export default {
 		'polyp found while taking tamoxifen',
 		'my lining is 11mm after three years of tamoxifen',
 		'why does spotting matter on tamoxifen',
+		'my lining has thickened on tamoxifen',
+		'should I have regular scans of my uterus while on tamoxifen',
 	],
 	'aromatase-inhibitors': [
 		'what does an aromatase inhibitor do',
@@ -119,6 +130,9 @@ export default {
 		'is exemestane easier than anastrozole',
 		'Femara is making me miserable',
 		'switching from tamoxifen to an AI',
+		'Arimidex is giving me insomnia, dryness and thin hair',
+		'what should I expect when I start Femara',
+		'is Aromasin easier to tolerate than the others',
 	],
 	'aromatase-joint-pain': [
 		'letrozole makes me feel 90',
@@ -127,6 +141,8 @@ export default {
 		'anything for exemestane joint pain',
 		'can hardly walk in the morning since Femara',
 		'AI arthralgia remedies',
+		'stiff hands and trigger thumb on letrozole',
+		'my feet and knees ache all the time on my hormone blocker',
 	],
 	'cancer-treatment-bones': [
 		'osteopenia since starting letrozole',
@@ -135,6 +151,7 @@ export default {
 		'bone loss from aromatase inhibitors',
 		'why am I offered bone infusions after breast cancer',
 		'chemo and osteoporosis',
+		'my bone density has dropped on anastrozole',
 	],
 	'stopping-cancer-medicine': [
 		"I can't face five more years of letrozole",
@@ -143,6 +160,9 @@ export default {
 		'how long do I have to stay on hormone blockers',
 		'is tamoxifen worth the side effects',
 		'what happens if I stop Arimidex',
+		'the side effects are so bad that I want to quit my hormone blocker',
+		'can I take a break from anastrozole',
+		'is five more years of endocrine therapy worth it',
 	],
 	goserelin: [
 		'Zoladex side effects',
@@ -151,6 +171,7 @@ export default {
 		'ovarian suppression at 42',
 		'will my periods return after Zoladex',
 		'put into medical menopause for endometriosis',
+		'monthly ovarian suppression injections have put me into menopause',
 	],
 	fulvestrant: [
 		'Faslodex side effects',

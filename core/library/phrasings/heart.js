@@ -85,6 +85,7 @@ export default {
 		'how can I lower my blood pressure',
 		'never had high blood pressure before',
 		'should I check my BP at home',
+		'can menopause raise my BP',
 	],
 	cholesterol: [
 		'cholesterol shot up after menopause',
@@ -93,6 +94,7 @@ export default {
 		'how to bring cholesterol down',
 		'my lipid results are bad',
 		'is high cholesterol hormonal',
+		'my LDL shot up after menopause, do I need a statin',
 	],
 	diabetes: [
 		'thirsty all the time and weeing lots',

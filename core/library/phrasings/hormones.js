@@ -275,6 +275,8 @@ export default {
 		'not bleeding at the moment, just starting HRT next week and want to know if I should expect any',
 		'havent started yet but the leaflet mentions spotting. is that common early on with hrt',
 		'havent started yet but is spotting common in the first weeks of hrt',
+		'light spotting two months into my patches',
+		'I started bleeding after my estrogen dose went up',
 	],
 	'hrt-duration': [
 		'How many years is permitted to take the hormones',
@@ -382,6 +384,8 @@ export default {
 		"maybe I'm not absorbing the gel",
 		'do I need a different HRT',
 		'still sweating on estrogen',
+		'my flushes have come back after a good year on the patch',
+		"maybe I'm not absorbing the gel",
 	],
 	'hrt-review': [
 		'what will they ask at my HRT check',
@@ -398,6 +402,8 @@ export default {
 		'moody in the second half of my HRT pack',
 		"can't tolerate norethisterone",
 		'weepy every time I start the capsules',
+		'I feel groggy, bloated and low on the progesterone days',
+		"I think I'm progesterone intolerant, what else protects the womb",
 	],
 	'estrogen-alone': [
 		'I stopped my progesterone but kept the patch',
@@ -406,6 +412,8 @@ export default {
 		'what is unopposed estrogen',
 		'was never given progesterone and I have a uterus',
 		'is estrogen on its own dangerous with a womb',
+		'I still have my uterus and was only given estrogen',
+		'I stopped my progesterone months ago but kept using the gel',
 	],
 	'hrt-bleeding-tests': [
 		'started bleeding after two years on continuous HRT',
@@ -414,6 +422,7 @@ export default {
 		'bled after my estrogen was increased',
 		'unscheduled bleeding on HRT guidelines',
 		'how long is breakthrough bleeding allowed on HRT',
+		'should my lining be checked because I still spot on hormones',
 	],
 	'withdrawal-bleed': [
 		'is the bleed on HRT a real period',
@@ -446,6 +455,7 @@ export default {
 		'should I double up after a missed tablet',
 		'two days late changing my patch',
 		'left my HRT at home for the weekend',
+		'I forgot to change my patch for a few days',
 	],
 	'hrt-shortage': [
 		"pharmacy can't get my patches",
@@ -470,6 +480,7 @@ export default {
 		'will I lose bone when I come off HRT',
 		'HRT or alendronate',
 		'hormones to prevent osteoporosis',
+		'will estrogen protect me from osteoporosis',
 	],
 	'hrt-other-conditions': [
 		"I'm on blood pressure tablets, is HRT ok",
@@ -478,5 +489,6 @@ export default {
 		"can I have hormones if I'm obese",
 		'are patches safer with hypertension',
 		'does HRT interfere with amlodipine',
+		"is hormone therapy allowed if I'm on blood pressure tablets",
 	],
 };

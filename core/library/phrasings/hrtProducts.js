@@ -53,6 +53,7 @@ export default {
 		'found my patch in the bed',
 		'edges keep peeling up',
 		'sweat makes my patch come unstuck',
+		"my patch won't stay stuck in the bath or pool",
 	],
 	'estrogen-gel': [
 		'where do I rub in Oestrogel',
@@ -93,6 +94,8 @@ export default {
 		'is micronized progesterone natural',
 		'does progesterone help you sleep',
 		'just been given Utrogestan capsules',
+		'why do I take the progesterone capsule at bedtime',
+		'Utrogestan makes me drowsy',
 	],
 	'other-progestogens': [
 		'what is Provera for',

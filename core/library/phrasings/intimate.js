@@ -209,6 +209,9 @@ export default {
 		'can vaginal atrophy be reversed',
 		'everything is shrinking down there',
 		'doctor said my vaginal walls are thin',
+		'my doctor said the tissues are thin and pale',
+		"I've been told I have atrophic vaginitis, can it be reversed",
+		'everything down there seems to be shrinking',
 	],
 	thrush: [
 		'I keep getting yeast infections',
@@ -218,6 +221,9 @@ export default {
 		'recurrent thrush since starting HRT',
 		'can you get a yeast infection at 65',
 		'is it thrush or dryness',
+		'I keep getting yeast infections since starting estrogen',
+		'itchy with cottage cheese discharge after antibiotics',
+		'Canesten or fluconazole for candida',
 	],
 	'bacterial-vaginosis': [
 		'I smell different down there',
@@ -226,6 +232,7 @@ export default {
 		'is BV more common after menopause',
 		'embarrassed by a vaginal smell',
 		'how do I get rid of BV',
+		'BV keeps coming back since the menopause',
 	],
 	discharge: [
 		'yellow discharge after menopause',
@@ -234,6 +241,7 @@ export default {
 		'more discharge than usual in perimenopause',
 		'greenish stuff in my underwear',
 		'need a liner every day for discharge',
+		'is a yellowish or watery discharge normal after menopause',
 	],
 	'vulval-itch': [
 		'itching down below is driving me mad',
@@ -242,6 +250,9 @@ export default {
 		'itchy on the outside but no discharge',
 		'how should I wash my vulva',
 		'little cuts and irritation around my private parts',
+		'my labia burn and feel raw but the swabs are negative',
+		'itching of my private parts at night',
+		"what should I wash with when I'm sore down below",
 	],
 	'lichen-sclerosus': [
 		'white patches on my vulva',
@@ -250,6 +261,8 @@ export default {
 		'my labia are fusing and the skin is pale',
 		'can lichen sclerosus turn into cancer',
 		'is LS curable',
+		'how do I use clobetasol for the white patches',
+		'does LS raise the risk of vulval cancer',
 	],
 	vulvodynia: [
 		'constant burning in my vulva but swabs are clear',
@@ -258,6 +271,7 @@ export default {
 		'vulvar pain for months',
 		'nerve pain in my genitals',
 		'treatment for vulvodynia',
+		'constant burning of the vulva with nothing to see',
 	],
 	'vulval-lumps': [
 		'found a bump on my labia',
@@ -274,6 +288,9 @@ export default {
 		'do I need progesterone with estriol cream',
 		'side effects of estrogen pessaries',
 		'is local estrogen safe at 70',
+		'the leaflet in my estradiol cream has frightening warnings',
+		'is local estrogen absorbed into the bloodstream',
+		"can I use the pessaries if I've had a clot",
 	],
 	'vaginal-estrogen-onset': [
 		'been on Vagifem a month and still sore',

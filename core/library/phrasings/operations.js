@@ -7,6 +7,13 @@ export default {
 		'what should I ask before agreeing to have my womb removed',
 		'reasons for needing a hysterectomy',
 		'are there alternatives to hysterectomy',
+		"my doctor recommends removing my uterus and I'm not sure it's necessary",
+		'should I get a second opinion before having my womb out',
+		'what are the pros and cons of a hysterectomy at my age',
+		"I'm so close to menopause, is major surgery worth it",
+		'should I just have everything taken out for peace of mind',
+		'do women regret having a hysterectomy',
+		'are there alternatives to losing my womb',
 	],
 	'hysterectomy-types': [
 		'difference between total and partial hysterectomy',
@@ -15,6 +22,9 @@ export default {
 		'what is a laparoscopic hysterectomy',
 		'does a full hysterectomy include the ovaries',
 		'how is a vaginal hysterectomy done',
+		'keyhole, vaginal, robotic or open, which is better',
+		'should I keep my cervix',
+		"what's the difference between partial and total",
 	],
 	'keeping-ovaries': [
 		'should I keep my ovaries',
@@ -23,6 +33,9 @@ export default {
 		'ovaries in or out',
 		'is there any benefit to keeping ovaries after menopause',
 		'do they have to take the ovaries with the womb',
+		'the surgeon wants to take my healthy ovaries at the same time',
+		'is there any benefit in keeping ovaries after 50',
+		'leave the ovaries in or take them out',
 	],
 	hysterectomy: [
 		'does having your womb out put you into menopause',
@@ -47,6 +60,8 @@ export default {
 		'if they take the uterus but leave the ovaries does that put a person in menopause',
 		'if they take your womb but leave the ovaries does that put you into menopause',
 		'Partial hysterectomy scheduled, ovaries staying. Instant menopause or no?',
+		"I kept my ovaries and have no periods, how will I know when I'm in menopause",
+		'hot flashes a few years after my womb was removed, could my ovaries be failing',
 	],
 	'surgical-menopause': [
 		'surgical menopause',
@@ -68,6 +83,9 @@ export default {
 		'is surgical menopause rougher than the natural kind',
 		'after an oophorectomy how long do they usually keep you on hormones',
 		'Having both ovaries out next month at 44. What should I expect menopause wise?',
+		'both ovaries came out last month and the flushes and moods have hit hard',
+		'what should I expect after an oophorectomy',
+		'do I need hormones after losing my ovaries at 42',
 	],
 	'hysterectomy-recovery': [
 		'when can I drive after a hysterectomy',
@@ -76,6 +94,9 @@ export default {
 		"what can't I do after hysterectomy",
 		'hysterectomy recovery tips',
 		'when can I lift or exercise again after the op',
+		'when can I drive, lift and go back to work after my womb is out',
+		'still tired and swollen a month after my hysterectomy',
+		'how much help will I need at home after the hysterectomy',
 	],
 	'sex-after-hysterectomy': [
 		'when can I have sex after a hysterectomy',
@@ -84,6 +105,7 @@ export default {
 		'nervous about intercourse after my operation',
 		'no desire since my womb was removed',
 		'does losing the cervix affect sex',
+		'will intercourse and orgasm feel different without a womb',
 	],
 	'hrt-after-hysterectomy': [
 		'do I need progesterone if I have no uterus',
@@ -92,6 +114,8 @@ export default {
 		'had everything removed, what HRT do I need',
 		'how soon after hysterectomy can I start HRT',
 		'HRT after partial hysterectomy',
+		'I have no uterus so do I need the progesterone',
+		'is estrogen only right for me after a total hysterectomy',
 	],
 	'bleeding-after-hysterectomy': [
 		'spotting ten years after hysterectomy',
@@ -100,6 +124,7 @@ export default {
 		'can you bleed without a uterus',
 		"bleeding after sex and I've had a total hysterectomy",
 		'brown discharge years after my hysterectomy',
+		'spotting although I have no uterus',
 	],
 	ablation: [
 		'offered an ablation for heavy periods',
@@ -108,6 +133,8 @@ export default {
 		'having the lining of my womb burned off',
 		'recovery after uterine ablation',
 		"had an ablation years ago, how will I know it's menopause",
+		'my gynae suggests destroying the lining to stop my periods',
+		'ablation or hysterectomy for heavy periods',
 	],
 	'brca-surgery': [
 		"I'm BRCA1 positive, can I take HRT after my ovaries come out",
@@ -116,5 +143,6 @@ export default {
 		'BRCA2 carrier worried about surgical menopause',
 		'having tubes and ovaries out because of my genes',
 		'hormones after prophylactic BSO',
+		'I carry BRCA2 and am having preventive removal of my tubes and ovaries',
 	],
 };

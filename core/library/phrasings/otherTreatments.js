@@ -52,6 +52,7 @@ export default {
 		'why does veozah need all the lab work',
 		'speechless at the price of veozah. what other non estrogen meds work',
 		'What is Veozah and how does it work',
+		"my doctor suggested Veozah because I can't have estrogen, what are the drawbacks",
 	],
 	elinzanetant: [
 		"what's lynkuet",

@@ -185,6 +185,9 @@ export default {
 		'missed two periods and the test is negative',
 		'does the 12 month count start again',
 		'went five months without then had a normal one',
+		'no period for three months at 48 and the pregnancy test is negative',
+		'my period vanished for half a year and then came back',
+		"I'm 46 and late for the first time ever",
 	],
 	'short-cycles': [
 		'two periods in one month',
@@ -193,6 +196,8 @@ export default {
 		'periods are more frequent at 45',
 		'period came early again',
 		'why is my cycle getting shorter',
+		"I'm getting two periods in a month",
+		'my cycle has shrunk to 21 days',
 	],
 	'long-bleeding': [
 		"I've been on my period for three weeks",
@@ -201,6 +206,7 @@ export default {
 		'are long periods normal in perimenopause',
 		'continuous spotting for a month',
 		'how long is too long for a period',
+		"I've been on my period for three weeks, it's light but won't finish",
 	],
 	'spotting-between-periods': [
 		'brown spotting mid cycle',
@@ -209,6 +215,7 @@ export default {
 		'random blood when I wipe between periods',
 		'breakthrough bleeding at 47',
 		'spotting on and off all month',
+		'brown discharge in the middle of my cycle in my forties',
 	],
 	'bleeding-after-sex': [
 		'spotting after intercourse',
@@ -217,6 +224,7 @@ export default {
 		'is it just dryness if I bleed during sex',
 		'postcoital bleeding causes',
 		'I bleed a little every time we have sex',
+		'I spot after intercourse, is it from thin skin',
 	],
 	'heavy-period-treatment': [
 		'what can I take to make my periods lighter',
@@ -225,6 +233,8 @@ export default {
 		'how do I stop the flooding every month',
 		'treatment for heavy periods without surgery',
 		'what can the GP give me for heavy periods',
+		'what can be done for my heavy periods apart from surgery',
+		'would the coil or tablets make my flow lighter',
 	],
 	'tranexamic-acid': [
 		'prescribed tranexamic acid, is it safe',
@@ -241,6 +251,7 @@ export default {
 		'what helps painful periods',
 		'never had cramps like this before',
 		'doubled over every month with my period',
+		'my cramps have got much worse in my late forties',
 	],
 	pms: [
 		'my PMS has got so much worse',
@@ -249,6 +260,7 @@ export default {
 		'PMT lasts two weeks now',
 		'premenstrual rage in my 40s',
 		'what helps bad PMS',
+		'my premenstrual symptoms now last half the month',
 	],
 	'contraception-over-40': [
 		'best birth control at 47',
@@ -257,6 +269,7 @@ export default {
 		'is the mini pill ok in perimenopause',
 		'contraception options for older women',
 		'should I get a copper coil at 45',
+		'am I too old to stay on the combined pill',
 	],
 	'contraception-with-hrt': [
 		'can I take HRT with my contraceptive implant',

@@ -6,6 +6,8 @@ export default {
 		'what does a pap test check for',
 		"haven't had a smear in ten years",
 		'are smears needed after 65',
+		'at what age can I stop having pap tests',
+		"I haven't had sex for years, do I need cervical screening",
 	],
 	'painful-smear': [
 		'my last smear was agony',
@@ -14,6 +16,8 @@ export default {
 		'dreading my cervical screening because of dryness',
 		'tips for a painful pelvic exam',
 		'avoiding my smear because it hurts',
+		'the speculum is unbearable since menopause',
+		'would estrogen cream before my pap make it easier',
 	],
 	'hpv-result': [
 		'smear shows HPV but no abnormal cells',
@@ -22,6 +26,8 @@ export default {
 		'will HPV go away at my age',
 		"does HPV mean I'll get cancer",
 		'second year HPV positive',
+		'how can I have HPV after decades with one partner',
+		'can the virus lie dormant and will I clear it at my age',
 	],
 	'abnormal-smear': [
 		'my pap came back abnormal',
@@ -30,6 +36,9 @@ export default {
 		'ASCUS result what does it mean',
 		'been told I have CIN2',
 		'abnormal cells on my cervix',
+		'my pap came back ASCUS or low grade',
+		"I've been called for a colposcopy and I'm scared",
+		'what do CIN 2 and a LEEP mean',
 	],
 	'unclear-smear': [
 		'smear result was inadequate',
@@ -38,6 +47,7 @@ export default {
 		'why wait three months to redo a smear',
 		'pap showed atrophy and needs repeating',
 		"they couldn't read my cervical sample",
+		'my pap showed atrophic changes and too few cells',
 	],
 	'smear-after-hysterectomy': [
 		'do I need a pap with no uterus',
@@ -46,6 +56,7 @@ export default {
 		'what is a vault smear',
 		'still being invited for smears after hysterectomy',
 		'no cervix, any need for pap tests',
+		'I have no cervix, do I still need a pap',
 	],
 	mammogram: [
 		'how often should I have a mammogram',
@@ -54,6 +65,8 @@ export default {
 		'do I need extra mammograms on HRT',
 		'is breast screening worth it',
 		'recalled for more pictures of my breast',
+		'does HRT make breasts dense on screening',
+		"I've been recalled after breast screening",
 	],
 	'breast-changes': [
 		'how do I check my breasts',
@@ -78,6 +91,7 @@ export default {
 		'family history of breast cancer and hormones',
 		'two aunts had breast cancer',
 		'is breast cancer hereditary',
+		'my mother and sister had breast cancer, can I still have HRT',
 	],
 	'bowel-screening': [
 		'do I need a colonoscopy',

@@ -43,6 +43,8 @@ export default {
 		'what helps menopausal acne',
 		'pimples and wrinkles at the same time',
 		'my skin has started breaking out',
+		'cystic breakouts on my chin in my late forties',
+		'pimples since I started hormones',
 	],
 	rosacea: [
 		'cheeks are permanently red',
@@ -110,6 +112,7 @@ export default {
 		'how to get rid of chin hair',
 		'what is hirsutism',
 		'peach fuzz all over my cheeks',
+		'coarse whiskers on my chin and upper lip',
 	],
 	nails: [
 		'my nails keep splitting',
@@ -126,6 +129,7 @@ export default {
 		'I stink after night sweats',
 		'BO in perimenopause',
 		'paranoid that I smell of sweat',
+		"my sweat stinks now and deodorant doesn't work",
 	],
 	'mouth-and-eyes': [
 		'my mouth and eyes are both so dry',
@@ -144,6 +148,7 @@ export default {
 		'metallic taste all the time',
 		'no saliva',
 		'food tastes odd and my lips are cracked',
+		'my tongue burns and feels scalded',
 	],
 	'dry-eyes': [
 		'eyes feel like sandpaper',

@@ -205,6 +205,8 @@ export default {
 		'I am tired',
 		'does being tired make the irritability worse or is it the other way round',
 		'does being tired make the weepiness worse? only happens the odd day',
+		'knackered',
+		'shattered and worn out',
 	],
 	'mood-swings': [
 		'rage',
@@ -504,6 +506,7 @@ export default {
 		'mind races as soon as my head hits the pillow',
 		'takes me till 2am to get to sleep',
 		"should I stay in bed if I can't sleep",
+		'I lie awake for hours with my mind racing before I drop off',
 	],
 	'restless-legs': [
 		"can't keep my legs still in bed",
@@ -512,6 +515,7 @@ export default {
 		"legs jerk when I'm trying to sleep",
 		'fidgety legs every evening',
 		'is RLS linked to iron',
+		'creepy crawly legs that I have to keep moving in bed',
 	],
 	depression: [
 		'am I depressed or is it menopause',
@@ -520,5 +524,6 @@ export default {
 		'signs of clinical depression',
 		'I had depression before, will it come back',
 		'feel flat and empty most days',
+		'how do I tell hormonal low mood from being clinically depressed',
 	],
 };

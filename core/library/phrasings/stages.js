@@ -338,6 +338,7 @@ export default {
 		'what is late perimenopause',
 		'how far along in the transition am I',
 		'can you predict when my periods will stop',
+		'how far along in the transition am I if I skip months at a time',
 	],
 	'fsh-result': [
 		'my FSH is 62 what does that mean',
@@ -346,6 +347,9 @@ export default {
 		'what FSH level means menopause',
 		'can you explain my hormone levels',
 		'FSH was high then normal the next time',
+		'my FSH is 62 and my estradiol is low, what does that tell me',
+		'hormone levels came back normal but I have all the symptoms',
+		'can you explain my LH and FSH numbers',
 	],
 	'late-menopause': [
 		"I'm 56 and still having regular periods",
@@ -354,6 +358,7 @@ export default {
 		"why haven't I gone through menopause yet",
 		'still menstruating at 57',
 		'when should periods have finished by',
+		"I'm 56 and still menstruating every month",
 	],
 	'underactive-thyroid': [
 		'could I be hypothyroid',
@@ -362,6 +367,8 @@ export default {
 		'my TSH is high',
 		'on levothyroxine and still exhausted',
 		'low thyroid symptoms',
+		"my TSH is a bit high and I'm cold and sluggish",
+		'can hypothyroidism be mistaken for menopause',
 	],
 	'overactive-thyroid': [
 		'could my sweats be hyperthyroidism',

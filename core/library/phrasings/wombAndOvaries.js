@@ -7,6 +7,10 @@ export default {
 		'nagging pain near my right ovary',
 		'is lower tummy pain part of menopause',
 		'chronic pelvic pain causes',
+		'a dull ache low down on one side and the scans show nothing',
+		'can my ovaries still hurt after the menopause',
+		'twinges and pressure in my lower abdomen',
+		'could adhesions from old surgery be causing my lower belly pain',
 	],
 	'cramps-after-menopause': [
 		"feels like my period is about to start but it's been three years",
@@ -15,6 +19,8 @@ export default {
 		'period pains at 60',
 		'why am I getting cramps when my periods have stopped',
 		'achy womb and no period',
+		'it feels like my period is about to start but it never comes',
+		'menstrual type cramping though I finished years ago',
 	],
 	fibroids: [
 		'scan found a 5cm fibroid',
@@ -23,6 +29,10 @@ export default {
 		'told I have a bulky uterus with several fibroids',
 		'can fibroids make you bleed heavily',
 		'what is an intramural leiomyoma',
+		'ultrasound found several intramural myomas and a bulky uterus',
+		'can a fibroid turn cancerous',
+		'my uterus is enlarged with a 6 cm leiomyoma',
+		'could fibroids be pressing on my bladder',
 	],
 	'fibroid-treatment': [
 		'do my fibroids need to come out',
@@ -31,6 +41,10 @@ export default {
 		'myomectomy or embolization',
 		'how can I get rid of fibroids',
 		'what can be done about a large fibroid',
+		'embolisation, myomectomy or hysterectomy for my fibroids',
+		'can I get rid of fibroids without surgery',
+		'do the injections to shrink them work',
+		"does a fibroid have to be removed if it isn't bothering me",
 	],
 	'fibroids-after-menopause': [
 		'will my fibroids shrink now my periods have stopped',
@@ -39,6 +53,9 @@ export default {
 		'does estrogen make fibroids grow',
 		'still have fibroids at 62',
 		'do fibroids go away on their own',
+		'should I wait for menopause to shrink my fibroids instead of operating',
+		'my fibroid has grown though my periods have stopped',
+		'can I take estrogen if I have fibroids',
 	],
 	'womb-polyps': [
 		'ultrasound shows a polyp in my uterus',
@@ -47,6 +64,10 @@ export default {
 		'can a polyp cause spotting',
 		'having a womb polyp taken out',
 		'why do I keep getting polyps',
+		'the scan found a small growth in the uterine cavity',
+		'how often are endometrial polyps malignant',
+		'can I leave a polyp alone or must it come out',
+		'what is a polypectomy like and do they come back',
 	],
 	'cervical-polyps': [
 		'nurse saw a polyp at my smear',
@@ -55,6 +76,7 @@ export default {
 		'is a cervical polyp serious',
 		'polyp found during my pap',
 		'can a polyp on the cervix bleed',
+		'the nurse saw a little tag on the neck of my womb during my smear',
 	],
 	'ovarian-cysts': [
 		'I have a 4cm cyst on my left ovary',
@@ -63,6 +85,9 @@ export default {
 		'can a cyst on the ovary cause pain',
 		'do I need surgery for an ovarian cyst',
 		"scan found a cyst and I'm 46",
+		'what is the difference between a simple and a complex cyst',
+		'I have a 4 cm cyst on my ovary, will it go by itself',
+		'at what size do they operate on a cyst',
 	],
 	'cyst-after-menopause': [
 		"I'm 63 and they found a cyst on my ovary",
@@ -71,6 +96,10 @@ export default {
 		'can you get ovarian cysts after the menopause',
 		'septated cyst, is it cancer',
 		'why are they just watching my cyst',
+		"I'm 64 and they found a septated cyst on my ovary",
+		'is watching and rescanning a cyst enough at my age',
+		"why would I get a cyst when I don't ovulate any more",
+		"they want to take both ovaries because of one cyst and I'm postmenopausal",
 	],
 	'ovarian-cancer': [
 		'symptoms of ovarian cancer',
@@ -79,6 +108,9 @@ export default {
 		'is there screening for ovarian cancer',
 		'how do you tell ovarian cancer from menopause or IBS',
 		'early warning signs of ovary cancer',
+		'is there a screening test for cancer of the ovaries',
+		'how would my doctor rule out ovarian cancer',
+		'does a smear pick up ovarian cancer',
 	],
 	ca125: [
 		'my CA125 is raised',
@@ -87,6 +119,8 @@ export default {
 		'does a normal CA125 mean no cancer',
 		'doctor ordered a tumour marker blood test for my ovaries',
 		'how accurate is the ovarian cancer blood test',
+		'my tumour marker is slightly raised, what else can cause that',
+		'does a normal CA 125 mean the cyst is harmless',
 	],
 	endometriosis: [
 		'does endometriosis go away after menopause',
@@ -95,6 +129,8 @@ export default {
 		'will estrogen reactivate my endometriosis',
 		'what are the symptoms of endometriosis',
 		'perimenopause with endo',
+		'does endo burn out once your periods stop',
+		'will estrogen bring my endometriosis back after a hysterectomy',
 	],
 	adenomyosis: [
 		'scan suggests adenomyosis',
@@ -103,6 +139,8 @@ export default {
 		'what can be done for adenomyosis',
 		'will adenomyosis stop at menopause',
 		'MRI says adenomyosis what does that mean',
+		'the MRI says the lining has grown into the muscle of my womb',
+		'will adenomyosis settle at menopause',
 	],
 	pcos: [
 		"I have PCOS, how will I know I'm in menopause",

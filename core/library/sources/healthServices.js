@@ -43,7 +43,7 @@ export default {
 	cornwallCysts: [
 		'NHS Cornwall',
 		'Post menopausal simple ovarian cysts',
-		'http://rms.kernowccg.nhs.uk/rms/primary_care_clinical_referral_criteria/primary_care_clinical_referral_criteria/gynae/post_menopausal_simple_ovarian_cysts',
+		'https://rms.kernowccg.nhs.uk/rms/primary_care_clinical_referral_criteria/primary_care_clinical_referral_criteria/gynae/post_menopausal_simple_ovarian_cysts',
 	],
 	cornwallLining: [
 		'NHS Cornwall',
@@ -130,12 +130,12 @@ export default {
 	nhsFibroidTreatment: [
 		'NHS',
 		'Treatment options for fibroids',
-		'http://www.nhs.uk/Conditions/Fibroids/Pages/Treatmentoptions.aspx',
+		'https://www.nhs.uk/Conditions/Fibroids/Pages/Treatmentoptions.aspx',
 	],
 	nhsHeavyPeriods: [
 		'NHS',
 		'Treatment options for heavy periods',
-		'http://www.nhs.uk/conditions/periods-heavy/pages/treatmentoptions.aspx',
+		'https://www.nhs.uk/conditions/periods-heavy/pages/treatmentoptions.aspx',
 	],
 	nhsHrt: [
 		'NHS',
@@ -270,7 +270,7 @@ export default {
 	suffolkHair: [
 		'NHS Ipswich and East Suffolk',
 		'Formulary: hirsutism',
-		'http://ipswichandeastsuffolkformulary.nhs.uk/Mobile/chaptersSubDetails.asp?FormularySectionID=13&SubSectionRef=13.09&SubSectionID=E100',
+		'https://ipswichandeastsuffolkformulary.nhs.uk/Mobile/chaptersSubDetails.asp?FormularySectionID=13&SubSectionRef=13.09&SubSectionID=E100',
 	],
 	walesBenefits: [
 		'Health Education and Improvement Wales',

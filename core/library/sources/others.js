@@ -28,7 +28,7 @@ export default {
 	acogThinLining: [
 		'ACOG',
 		'Ultrasound in bleeding after menopause (Committee Opinion 440)',
-		'http://www.acog.org/Resources%20And%20Publications/Committee%20Opinions/Committee%20on%20Gynecologic%20Practice/The%20Role%20of%20Transvaginal%20Ultrasonography%20in%20the%20Evaluation%20of%20Postmenopausal%20Bleeding.aspx',
+		'https://www.acog.org/Resources%20And%20Publications/Committee%20Opinions/Committee%20on%20Gynecologic%20Practice/The%20Role%20of%20Transvaginal%20Ultrasonography%20in%20the%20Evaluation%20of%20Postmenopausal%20Bleeding.aspx',
 	],
 	acupunctureTrial: [
 		'PubMed Central',
@@ -68,7 +68,7 @@ export default {
 	bmjRemedies: [
 		'BMJ Evidence-Based Medicine',
 		'Complementary and alternative treatments for menopausal symptoms',
-		'http://ebm.bmj.com/highwire/markup/140242/expansion',
+		'https://ebm.bmj.com/highwire/markup/140242/expansion',
 	],
 	boneNumbers: [
 		'Penn State Extension',
@@ -185,7 +185,7 @@ export default {
 		'Tamoxifen',
 		'https://macmillan.org.uk/information-and-support/treating/hormonal-therapies/individual-hormonal-therapies/tamoxifen.html',
 	],
-	mayoCa125: ['Mayo Clinic', 'CA 125 test', 'http://www.mayoclinic.com/health/ca-125-test/MY00590'],
+	mayoCa125: ['Mayo Clinic', 'CA 125 test', 'https://www.mayoclinic.com/health/ca-125-test/MY00590'],
 	mayoPolyps: [
 		'Mayo Clinic',
 		'Uterine polyps',
@@ -214,7 +214,7 @@ export default {
 	mprProducts: [
 		'MPR',
 		'Hormone replacement therapies',
-		'http://www.empr.com/hormone-replacement-therapies/article/123738/',
+		'https://www.empr.com/hormone-replacement-therapies/article/123738/',
 	],
 	mq6: ['MQ6', 'Genitourinary syndrome of menopause', 'https://mq6.ca/gsm/'],
 	nccih: [
@@ -238,7 +238,7 @@ export default {
 		'Endometrial cancer treatment',
 		'https://www.cancer.gov/types/uterine/patient/endometrial-treatment-pdq',
 	],
-	nhlbiPlatelets: ['NIH', 'Thrombocytopenia', 'http://www.nhlbi.nih.gov/health/health-topics/topics/thcp'],
+	nhlbiPlatelets: ['NIH', 'Thrombocytopenia', 'https://www.nhlbi.nih.gov/health/health-topics/topics/thcp'],
 	notebookContraception: [
 		'Primary Care Notebook',
 		'Progestogen-only implant in the perimenopause',
@@ -267,7 +267,7 @@ export default {
 	patientFulvestrant: [
 		'Patient.info',
 		'Fulvestrant for breast cancer',
-		'http://patient.info/medicine/fulvestrant-for-breast-cancer-faslodex',
+		'https://patient.info/medicine/fulvestrant-for-breast-cancer-faslodex',
 	],
 	peaceHealthAblation: [
 		'PeaceHealth',

@@ -6,6 +6,7 @@ import { featuresOf } from '@evenkeel/core/assistant/classifier/features';
 import { classify, unpack } from '@evenkeel/core/assistant/classifier/network';
 import wordWeights from '@evenkeel/core/assistant/classifier/weights';
 import { plainWords } from '@evenkeel/core/assistant/language/plainWords';
+import phoneWeights from '@evenkeel/core/assistant/triage/weights';
 import modelWeights from '@evenkeel/server/assistant/model/weights';
 import { inProject } from '../../paths.js';
 import { exampleOf, fingerprintOf } from '../corpus.js';
@@ -15,7 +16,7 @@ const describe = (text) => featuresOf(plainWords(text));
 
 test('the weights are not stale', () => {
 	const fingerprint = fingerprintOf(describe);
-	for (const weights of [wordWeights, modelWeights])
+	for (const weights of [wordWeights, phoneWeights, modelWeights])
 		assert.equal(weights.fingerprint, fingerprint, 'Run: node dev/assistant/train.js');
 });
 
@@ -49,7 +50,7 @@ function coreImportsOf(file) {
 	});
 }
 
-test('the app imports triage and the search, but never the classifier or the phrasings', () => {
+test('the app imports triage and the search, but never the server’s weights or the phrasings', () => {
 	const reached = new Set(
 		['api', 'app', 'components', 'device', 'hooks', 'lib', 'services', 'store'].flatMap((folder) =>
 			readdirSync(inProject(folder), { recursive: true })
@@ -62,7 +63,7 @@ test('the app imports triage and the search, but never the classifier or the phr
 	assert.ok(reached.has(inProject('core/library/search.js')));
 	assert.deepEqual(
 		[...reached].filter(
-			(file) => file.startsWith(inProject('core/assistant/classifier')) || file.includes('phrasings'),
+			(file) => file === inProject('core/assistant/classifier/weights.js') || file.includes('phrasings'),
 		),
 		[],
 	);
