@@ -139,12 +139,13 @@ const ANY_CONCERN = {
 
 const BLEEDING = ['stain', 'hrtBleeding', 'heavy'];
 
-const CHANCE_OF = { needingADoctor: 0.3, inABareTopic: 0.65, firstSign: 0.15, secondSign: 0.6 };
+const CHANCE_OF = { needingADoctor: 0.3, withItsArticle: 0.15, inABareTopic: 0.65, firstSign: 0.15, secondSign: 0.6 };
 
-/** What in a reading she should see a doctor about, likeliest first and at most two. */
-export function concernsIn({ text, chances }) {
+/** What in a reading she should see a doctor about, likeliest first and at most two. `article` fits it best. */
+export function concernsIn({ text, chances }, article) {
 	const [first, ...others] = Object.keys(CONCERNS).sort((a, b) => chances[b] - chances[a]);
-	const needed = wordCount(text) <= 2 ? CHANCE_OF.inABareTopic : CHANCE_OF.needingADoctor;
+	const usually = CONCERNS[first].topic === article?.id ? CHANCE_OF.withItsArticle : CHANCE_OF.needingADoctor;
+	const needed = wordCount(text) <= 2 ? CHANCE_OF.inABareTopic : usually;
 	if (Math.max(chances.doctor, chances[first]) < needed) return [];
 	if (chances[first] < CHANCE_OF.firstSign) return [ANY_CONCERN];
 	const second = others.find((tag) => !(BLEEDING.includes(tag) && BLEEDING.includes(first)));

@@ -35,7 +35,7 @@ function isForeign(message, text) {
 		words.filter((word) => !known().speller.knows(word)).length >=
 		Math.max(2, FOREIGN.unknownShare * words.length);
 	const hasLittleWords = wordsOf(text).some((word) => word.length <= FOREIGN.longestLittleWord);
-	if (!hasLittleWords || !isStrange(wordsOf(text))) return false;
+	if (!hasLittleWords || !isStrange(wordsOf(plainWords(text)))) return false;
 	const [, likeEnglish = 0] =
 		francAll(message, { minLength: 3 }).find(([language]) => language === 'eng') ?? [];
 	return likeEnglish < FOREIGN.mostLikeEnglish;

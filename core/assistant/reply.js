@@ -1,7 +1,7 @@
 import { ARTICLES, articleWithId } from '../library/articles.js';
 import { compose, part } from './compose.js';
 import { concernsIn } from './concerns.js';
-import { asksForFigures, fromSummary } from './diary/fromSummary.js';
+import { asksForFigures, asksIfItWorks, fromSummary } from './diary/fromSummary.js';
 import { safetyReply } from './safetyReply.js';
 import { wordCount } from './sentences.js';
 import { urgencyOf } from './urgency.js';
@@ -82,12 +82,12 @@ function aboutHerDiary(text, { answers, nearby, isSure }, summary) {
 }
 
 /** The kind and the pieces of the reply to a reading that is not urgent. */
-function planFor({ text, chances }, found, { summary, figures, needsMention }) {
-	const concerns = concernsIn({ text, chances });
+function planFor({ text, chances, sentences }, found, { summary, figures, needsMention }) {
+	const concerns = concernsIn({ text, chances }, found.answers[0]);
 	if (concerns.length > 0) return withAdvice(concerns, found);
 
 	const is = (tag) => chances[tag] >= 0.5;
-	if (is('diary')) return aboutHerDiary(text, found, summary);
+	if (is('diary') || (summary && asksIfItWorks(text))) return aboutHerDiary(text, found, summary);
 	const [decline] = DECLINES.filter(({ tag }) => is(tag)).sort((a, b) => chances[b.tag] - chances[a.tag]);
 	if (decline)
 		return {
@@ -101,7 +101,7 @@ function planFor({ text, chances }, found, { summary, figures, needsMention }) {
 		const isShort = wordCount(text) <= LONGEST_SMALL_TALK;
 		const chat = isShort && Object.keys(SMALL_TALK).find(is);
 		if (chat) return withoutAnswer(SMALL_TALK[chat]);
-		if (isShort && is('followUp') && !found.isSure) return withoutAnswer(NO_SUBJECT);
+		if (isShort && sentences.length === 1 && is('followUp') && !found.isSure) return withoutAnswer(NO_SUBJECT);
 		if (is('elsewhere') && !found.isSure) return withoutAnswer(NO_ANSWER);
 	}
 	if (found.answers.length > 0)

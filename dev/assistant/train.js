@@ -44,7 +44,7 @@ function save(file, weights) {
 save('core/assistant/classifier/weights.js', { ...vocabulary(), ...pack(fit(examples)) });
 save(
 	'core/assistant/triage/weights.js',
-	pack(fit(examples, { tags: ['urgent', 'emergency', 'crisis'], mostFeatures: 7000, wordDropout: 0.5 })),
+	pack(fit(examples, { tags: ['urgent', 'emergency', 'crisis'], mostFeatures: 11_000, wordDropout: 0.45 })),
 );
 
 const folder = await fetchModel({ folder: process.env.CHAT_MODEL_DIR });

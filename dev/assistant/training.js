@@ -23,7 +23,7 @@ const SETTINGS = {
 const CORRECTION_PACE = 0.15;
 const NEGLIGIBLE_ERROR = 0.002;
 // Pairs and runs repeat one another, so a single word earns its place more easily.
-const WORD_MERIT = 10;
+const WORD_MERIT = 30;
 
 /** Dropout needs millions of coin tosses, which are quicker read from a ring than drawn one by one. */
 function tossesFrom(random) {

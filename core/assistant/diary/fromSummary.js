@@ -11,6 +11,12 @@ export const asksForFigures = (message) =>
 		message,
 	);
 
+/** Whether she asks if something that she has started is working, however much comes before the question. */
+export const asksIfItWorks = (message) =>
+	/(^|[.?!,] )(has|have|is|are) (it|they|(the|my) \w+) (actually |really |even )?(ma(de|king) (a|any) difference|help(ed|ing)|work(ed|ing))\b/i.test(
+		message,
+	);
+
 function linesFor(message, summary, isAsked) {
 	const patterns = (summary.patterns ?? []).filter(({ sentence }) => speaksOf(message, sentence));
 	const named = [...linesAbout(message, summary), ...summaryLines({ patterns })];

@@ -11,8 +11,9 @@ const MOST_NEARBY = 3;
 
 // A message is matched whole, by the sentences that make its point, and by its questions.
 const SHARES = { whole: 0.5, point: 0.35, questions: 0.15 };
-const CHANCE_OF = { followUp: 0.25, point: 0.3, uncovered: 0.4 };
+const CHANCE_OF = { followUp: 0.25, point: 0.3, uncovered: 0.4, doubt: 0.05 };
 
+const ASPECT = /^(side|effects?|risks?|safe|surgery|operation|treatments?|cure|causes?|options?|hurt|painful)$/;
 const OPENER = String.raw`(?:what|why|how|which|is|are|can|could|does|do|will|would|should)\b`;
 const ASKS = new RegExp(String.raw`\?|^(?:(?:and|but|so|also),? )*${OPENER}`, 'i');
 const NEXT_QUESTION = new RegExp(String.raw`(?:,? and(?: also)?|,? also|,) (?=${OPENER})`, 'i');
@@ -35,9 +36,20 @@ function pointOf(sentences) {
 		.join(' ');
 }
 
+function namesOnlyAnAspect(text) {
+	const subjects = subjectWords(text);
+	return subjects.length > 0 && subjects.every((word) => ASPECT.test(word));
+}
+
 const leansOnThePrevious = ({ text, chances }) =>
 	wordCount(text) <= LONGEST_FOLLOW_UP &&
-	chances.followUp >= Math.max(CHANCE_OF.followUp, chances.thanks, chances.rough);
+	(chances.followUp >= Math.max(CHANCE_OF.followUp, chances.thanks, chances.rough) || namesOnlyAnAspect(text));
+
+/** The likelier a subject is to be outside the library, the closer a match it needs. So a new article still wins. */
+function leastMatchFor({ uncovered }, levels) {
+	if (uncovered >= CHANCE_OF.uncovered) return levels.beyondDoubt;
+	return uncovered >= CHANCE_OF.doubt ? levels.sure : 0;
+}
 
 const ranked = (scores) =>
 	ARTICLES.map((article, at) => ({ article, score: scores[at] })).sort((a, b) => b.score - a.score);
@@ -67,9 +79,7 @@ export function searchFor(reading, previousTopic) {
 		);
 		const all = ranked(overall);
 		const [best, second] = all;
-		// The classifier knows only the library that it was trained with, so a very close match overrules it.
-		if (chances.uncovered >= CHANCE_OF.uncovered && best.score < levels.beyondDoubt)
-			return { answers: [], nearby: [], score: best.score };
+		if (best.score < leastMatchFor(chances, levels)) return { answers: [], nearby: [], score: best.score };
 		const forEachQuestion = questions
 			.map((question) => ranked(matchesOf(question).map((match, at) => (2 * match + overall[at]) / 3))[0])
 			.filter(({ score }) => score >= levels.sure);

@@ -10,7 +10,7 @@ import { bareText } from './vectors.js';
 import weights from './weights.js';
 
 // A miss costs far more than a false alarm, so a small chance of danger is enough for the alarm.
-const ALARMS = { short: 0.1, longEmergency: 0.5, longCrisis: 0.3, withARule: 0.02 };
+const ALARMS = { short: 0.1, longEmergency: 0.35, longCrisis: 0.25, withARule: 0.02 };
 const LEVELS = { beyondDoubt: 0.3, sure: 0.22, fitting: 0.122, near: 0.09, close: 0.02 };
 const WORDS_SHARE = 0.55;
 
