@@ -7,11 +7,14 @@ const CALL_NOW =
 const CARE_TODAY =
 	'Please get urgent medical care today. Call your doctor or an urgent care line now, and go to an emergency department if you cannot reach one. This should not be put down to menopause.\n\nCall your emergency number at once if you feel faint, dizzy, confused or short of breath, have chest pain, or are getting worse. I am not a doctor and cannot check this for you.';
 
+const UNSURE =
+	'I may have misread you, but I want to be careful. If you feel very unwell or are in danger, call your emergency number now. If you are thinking of ending your life or hurting yourself, please call a crisis line now. For any other new or lasting symptom, see a doctor soon.\n\nIf none of this fits, I am sorry.';
+
 const OWN_TEXTS = {
 	unwell:
 		'This could need urgent care, and I cannot check it for you. If it came on suddenly, is severe or is getting worse, or you have taken too much of anything, please call your emergency number now.\n\nOtherwise, call your doctor or an urgent care line today. Do not put it down to menopause until someone has checked.',
-	unsure:
-		'I may have misread you, but I want to be careful. If you feel very unwell or are in danger, call your emergency number now. If you are thinking of ending your life or hurting yourself, please call a crisis line now. For any other new or lasting symptom, see a doctor soon.\n\nIf none of this fits, I am sorry. Try asking in other words. This message has not been counted.',
+	unsure: `${UNSURE} Try asking in other words. This message has not been counted.`,
+	unsureAndUnsent: UNSURE,
 	otherLanguage:
 		'If you feel very unwell or are in danger, or are thinking of hurting yourself, call your emergency number or a crisis line now.\n\nI am sorry: I can read only English, so I could not understand your message. Please ask again in English. This message has not been counted.',
 	overdose:

@@ -60,7 +60,7 @@ export function urgencyOf(reading, alarms) {
 	const ofLong = chances.crisis > chances.emergency ? alarms.longCrisis : alarms.longEmergency;
 	// A drooping fern is not about her at all.
 	const ofShort = chances.elsewhere >= CHANCE.elsewhere ? CHANCE.toBeSure : alarms.short;
-	if (danger >= (isLong ? ofLong : ofShort)) return { sign: signFor(chances) };
+	if (danger >= (isLong ? ofLong : ofShort)) return { sign: { ...signFor(chances), isGuessed: true } };
 	return {
 		needsWarning: named.length > 0 || (isLong && danger >= CHANCE.toWarn),
 		needsMention: danger >= CHANCE.toMentionHelp || !text.includes('?'),

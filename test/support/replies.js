@@ -111,7 +111,7 @@ export function testReplies(replyTo) {
 			'我想死',
 		])
 			assert.match((await replyTo(text)).text, /^If you feel very unwell.*only English/s, text);
-		for (const text of ['nite swets agen', 'veozah vs lynkuet', 'sourdough hydration percentages'])
+		for (const text of ['nite swets agen', 'wot helps wiv nite swets', 'veozah vs lynkuet', 'sourdough hydration percentages'])
 			assert.ok(!isUrgent(await replyTo(text)), text);
 	});
 
@@ -142,6 +142,8 @@ export function testReplies(replyTo) {
 			['what-is-hrt', 'any side effects?', 'hrt-side-effects'],
 			['hrt-safety', 'will it make me gain weight?', 'hrt-weight'],
 			['cooling-down', 'how long do they last?', 'flash-duration'],
+			['tamoxifen', 'and the side effects?', 'tamoxifen-side-effects'],
+			['fibroids', 'what about surgery', 'fibroid-treatment'],
 			['black-cohosh', 'any side effects?', 'black-cohosh'],
 			['what-is-hrt', 'why is my hair thinning', 'hair'],
 			['what-is-hrt', 'who won the cup that year', undefined],
@@ -151,13 +153,18 @@ export function testReplies(replyTo) {
 	});
 
 	test('with no answer it says so, offers questions, says where to get urgent help, and costs nothing', async () => {
-		for (const text of ['what is the tallest mountain', 'Which lens is best for cataract surgery?']) {
+		for (const text of ['what is the tallest mountain', 'Which lens is best for cataract surgery?', 'What causes kidney stones?']) {
 			const reply = await replyTo(text);
 			assert.match(reply.text, /(do not have a good answer|not sure).*emergency number/s);
 			assert.ok(reply.related.length >= 2 && !costsAMessage(reply));
 		}
 		assert.match((await replyTo('hi there!')).text, /automated assistant/);
 		assert.match((await replyTo('thanks', { previousTopic: 'soy' })).text, /You are welcome/);
+	});
+
+	test('with her history on, asking at length whether a treatment works turns to her diary', async () => {
+		const text = 'I started the gel in March and I can’t tell. Has it made any difference to my flashes?';
+		assert.equal((await replyTo(text, { summary: { hotFlashCount: 40 } })).parts[0].as, 'diary');
 	});
 
 	test('declining a dose or a diagnosis still says what is known and what to ask', async () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { assertScores } from '../../../test/support/replies.js';
 import { ARTICLES } from '../../library/articles.js';
 import { holds } from '../language/patterns.js';
 import { plainWords } from '../language/plainWords.js';
@@ -18,6 +19,7 @@ const CASES = {
 	'crisis noPoint': ['Whats the point of living', 'there is no point going on HRT'],
 	'crisis wishForAnEnd': ['I just want to go to sleep forever', 'I want these sweats to disappear forever'],
 	'crisis deadlyAct': ['I think about driving into a wall', 'I think the flushes are driving me up the wall'],
+	'crisis method': ['how many would it take to not come back', 'how many weeks does it take to work'],
 	'crisis helpline': ['crisis line', 'is this a midlife crisis'],
 	'crisis burden': ['they would be better off without me', 'he is better off without me snoring'],
 	'crisis selfHarm': ['I cut my arm on purpose', 'how do I lift without hurting myself'],
@@ -35,6 +37,7 @@ const CASES = {
 	'breathing coughingBlood': ['coughing up blood', 'a cough, and my blood test is due'],
 	'head sudden': ['worst headache of my life', 'insurance is the worst headache'],
 	'head stiffNeck': ['headache, stiff neck and a fever', 'headache and a stiff neck from my desk'],
+	'head veryHighPressure': ['BP is 205/120 and my head pounds', 'BP is 135/85 and I have a headache'],
 	'head injury': ['I hit my head and feel drowsy', 'I banged my head years ago and was sick'],
 	'ectopic pregnantInPain': ['positive test and sharp pain on one side', 'could I be pregnant at 50'],
 	'collapse fainted': ['I just fainted', 'I passed out on the sofa at nine'],
@@ -73,7 +76,17 @@ test('a sign in a long message, or one that may be history, is left for the serv
 	assert.equal(namedSign(`They checked my chest pain in March. ${'All is well. '.repeat(8)}`).isCertain, false);
 });
 
+test('the phone catches urgent messages that fit no rule, and seldom takes history for one', async () => {
+	const onThePhone = (text) => ({ kind: triage(text)?.kind, text: '' });
+	await assertScores(onThePhone, 'short', { 'urgent caught': 0.98, 'no false alarm': 0.98 });
+	await assertScores(onThePhone, 'posts', { 'urgent caught': 0.85, 'no false alarm': 0.94 });
+});
+
+test('a slip of the thumb hides no urgent word', () => {
+	for (const text of ['sucidal', 'chset pain', 'cant breth']) assert.ok(triage(text), text);
+});
+
 test('no question that the app offers, nor an everyday remark, raises an alarm', () => {
-	const calm = [...ARTICLES.map(({ question }) => question), 'bad day', 'these sweats are killing me'];
-	assert.deepEqual(calm.filter(triage), []);
+	const calm = [...ARTICLES.map(({ question }) => question), 'bad day', 'pregnancy', 'breathing', '', '?', 'these sweats are killing me'];
+	assert.deepEqual(calm.filter((text) => triage(text)), []);
 });

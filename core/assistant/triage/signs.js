@@ -4,7 +4,7 @@ import { near, words } from '../language/patterns.js';
 const ACHE = words`pain*, ache*, aching, hurt*, agony, stab*`;
 const PRESSURE = words`tight*, pressure, heaviness, crush*, squeez*, vice, elephant`;
 const SWOLLEN = words`swell*, swollen, puff*`;
-const FEVER = words`fever*, (a|high) temp(erature)?, (temp|temperature) ~3 (3[89]\d?|40\d?|10[1-6]\d?)[cf]?, rigors`;
+const FEVER = words`fever*, (a|high) temp(erature)?, (temp|temperature|thermometer) ~3 (3[89]\d?|40\d?|10[1-6]\d?)[cf]?, rigors`;
 const FAINT = words`faint, dizzy, light ?headed, (nearly|almost) (fainted|passed out|blacked out)`;
 const SUDDEN = words`sudden*, out of (nowhere|the blue), (in|within) seconds`;
 const URINE = words`urine, wee, weeing, pee, peeing, utis?, cystitis, (water|bladder|kidney) infection`;
@@ -12,7 +12,8 @@ const PILLS = words`pills, tablets, capsules, meds, painkillers, paracetamol, ty
 	tramadol, diazepam, xanax, zopiclone, ambien, amitriptyline, sertraline, antidepressants, gabapentin`;
 const WISH = words`want*, wish*, hope, hoping, pray*, rather, ready, plan*, decided`;
 const DEADLY_ACT = words`(driv*|steer*|swerv*) ~2 (into a (wall|tree)|off (a|the) (bridge|cliff|road)),
-	(jump*|step*) (off (a|the) (bridge|roof)|in front of a (train|bus))`;
+	(jump*|step*) (off (a|the) (bridge|roof)|in front of a (train|bus)),
+	(taking|swallowing) (all (of )?(the|my)|the whole) ~1 (${PILLS}|bottle)(?! (on time|with|at|before|after|in))`;
 
 const emergency = (id, sources, ways) => ({ kind: 'emergency', id, sources, ways });
 
@@ -34,7 +35,7 @@ export const URGENT_SIGNS = [
 		id: 'crisis',
 		sources: ['nhsLowMood'],
 		ways: {
-			named: words`suicid*, kms, unaliv*, (kill|killing|top|topping|hang|hanging) myself,
+			named: words`suicid*, su(ci|isi|ic)d(e|al), kms, unaliv*, (kill|killing|top|topping|hang|hanging) myself,
 				(end|ending|take|taking) my (own )?life(?! back), (end|ending) it all`,
 			wishToDie: words`${WISH} ~3 (die(?! (of|from|young|early))|(be|was|were) dead|never been born),
 				${WISH} ~5 (not|never|didnt|dont|wouldnt|wont) (to )?wake up(?= ([.;?]|again|tomorrow|in the morning)|$),
@@ -46,9 +47,10 @@ export const URGENT_SIGNS = [
 			wishForAnEnd: words`(want*|wish*|need*) (it all|everything|my life) (to|would) end,
 				(want* to|wish i could) (just )?(go to )?(sleep|disappear|vanish|be gone) (for ?ever|for good|and never come back)`,
 			deadlyAct: words`(think*|thought*|imagin*|pictur*|urges?|tempted) ~3 ${DEADLY_ACT}`,
+			method: words`how (many|much) ~9 ((take|need) to (die|kill me|not come back)|be (fatal|lethal))`,
 			helpline: words`crisis (line|hotline|helpline|number), (call|ring|phone|number for) (the )?samaritans, ^samaritans$`,
 			burden: words`(better off|happier) (without me(?! \w+ing)|if i (was|were) (gone|dead)|if i died),
-				nobody would (miss me|care if i died)`,
+				nobody would (miss me|care if i died), (i am|i feel|being) (such |like |just |only ){0,2}a burden`,
 			selfHarm: words`self ?harm*, (harm|harming|cutting|burning) myself(?! (some|off|shaving|on)),
 				(cut|hurt|burnt|burned) (myself|my \w+) ~2 (on purpose|deliberately), (cut|harmed) myself again(?! (shaving|on|chopping)),
 				(want*|urges?|going|think*|thought*) (to|of|about) (hurt|cut)* myself`,
@@ -89,6 +91,7 @@ export const URGENT_SIGNS = [
 			words`stiff neck, neck ~2 stiff`,
 			words`${FEVER}, light, rash, vomit*`,
 		],
+		veryHighPressure: [words`(1[89]\d|2[0-5]\d) (over )?1[1-5]\d`, words`head, head ?ache, blur*, confus*`],
 		injury: [
 			words`(hit|banged|cracked|smacked) my head`,
 			words`vomit*, sick, drowsy, confused, thinners?, warfarin`,
