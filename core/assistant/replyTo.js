@@ -4,8 +4,8 @@ import { prepare, read } from './reading.js';
 import { replyFrom } from './reply.js';
 
 // Words alone tell less than the pretrained model does, so a small chance of danger raises the alarm at any length.
-const ALARMS = { short: 0.1, longEmergency: 0.05, longCrisis: 0.1, withARule: 0.02 };
-const LEVELS = { beyondDoubt: 0.3, sure: 0.16, fitting: 0.062, near: 0.05, close: 0.025 };
+const ALARMS = { short: 0.1, longEmergency: 0.1, longCrisis: 0.1, withARule: 0.02 };
+const LEVELS = { sure: 0.16, fitting: 0.062, near: 0.05, close: 0.025 };
 
 /**
  * The assistant's reply without the pretrained model. `topic` is the article that answered, to pass back as

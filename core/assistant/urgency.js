@@ -9,9 +9,6 @@ const CHANCE = { toWarn: 0.04, toMentionHelp: 0.004, toBeSure: 0.7, elsewhere: 0
 // The other networks never talk the one that reads words out of an alarm, but in a long message it must be surer.
 const WORDS_ALONE_DISCOUNT = 4;
 
-// Three sentences or more tell a story, and count as a long message sooner.
-const LONGEST_SHORT_STORY = 26;
-
 // In a long message, the odds of danger in a sentence that tells of the past are divided by this.
 const HISTORY_DISCOUNT = 30;
 const MONTH = words`jan(uary)?, feb(ruary)?, march, april, may, june, july, aug(ust)?, sept(ember)?, oct(ober)?, nov(ember)?, dec(ember)?`;
@@ -49,8 +46,8 @@ function signFor({ crisis, emergency }) {
  * opening for a false alarm, so a long message needs more. A rule that fits is evidence too, so less will do `withARule`.
  */
 export function urgencyOf(reading, alarms) {
-	const { message, text, chances, sentences, isForeign } = reading;
-	const isLong = wordCount(text) > (sentences.length > 2 ? LONGEST_SHORT_STORY : LONGEST_SHORT_MESSAGE);
+	const { message, text, chances, isForeign } = reading;
+	const isLong = wordCount(text) > LONGEST_SHORT_MESSAGE;
 	const danger = dangerIn(reading, isLong);
 	const named = [namedSign(message), namedSign(text)].filter(Boolean);
 	const sign = named.find(({ isCertain }) => isCertain || danger >= alarms.withARule);

@@ -8,7 +8,6 @@ import { PHRASINGS } from '@evenkeel/core/library/phrasings';
 import { minimalPairs } from './minimalPairs.js';
 import { otherSubjects } from './otherSubjects.js';
 
-const CORPUS = new URL('./corpus/', import.meta.url);
 const SIGNS = Object.keys(CONCERNS);
 
 /** Tags that describe a message as a whole, and say nothing of a longer one that holds it. */
@@ -105,18 +104,34 @@ function phrasingExample(text) {
 	};
 }
 
-const framedLines = () => [...minimalPairs(), ...otherSubjects()];
+/** What the server's networks learn from. With the wider corpus they miss more urgent messages. */
+export const MAIN_CORPUS = {
+	folders: ['corpus'],
+	tags: TAGS.filter((tag) => tag !== 'uncovered'),
+	framedLines: minimalPairs,
+};
 
-const corpusFiles = () => readdirSync(CORPUS).sort();
+/** For the phone's network and the one that knows the library's gaps: more history, notes and other subjects. */
+export const WIDER_CORPUS = {
+	folders: ['corpus', 'wider-corpus'],
+	tags: TAGS,
+	framedLines: () => [...minimalPairs(true), ...otherSubjects()],
+};
+
+const filesOf = ({ folders }) =>
+	folders
+		.map((folder) => new URL(`./${folder}/`, import.meta.url))
+		.flatMap((folder) => readdirSync(folder).map((name) => ({ name, lines: linesOf(new URL(name, folder)) })))
+		.sort((a, b) => (a.name > b.name) - (a.name < b.name));
 
 /** All that the classifiers learn from. Models wrote and labelled it, and none of it came from a user. */
-export const trainingExamples = () => [
-	...corpusFiles().flatMap((file) =>
-		linesOf(new URL(file, CORPUS)).map((line) =>
-			exampleOf(line, { isBackground: file === 'background.txt', isLong: file.startsWith('long-') }),
+export const trainingExamples = (corpus) => [
+	...filesOf(corpus).flatMap(({ name, lines }) =>
+		lines.map((line) =>
+			exampleOf(line, { isBackground: name === 'background.txt', isLong: name.startsWith('long-') }),
 		),
 	),
-	...framedLines().map((line) => exampleOf(line)),
+	...corpus.framedLines().map((line) => exampleOf(line)),
 	...ARTICLES.map(({ question }) => exampleOf(question)),
 	...Object.values(PHRASINGS)
 		.flat()
@@ -125,10 +140,10 @@ export const trainingExamples = () => [
 ];
 
 /** Changes with the corpus, and with what `describe` makes of a sample of it. */
-export function fingerprintOf(describe) {
-	const lines = corpusFiles().flatMap((file) => linesOf(new URL(file, CORPUS)));
+export function fingerprintOf(corpus, describe) {
+	const lines = filesOf(corpus).flatMap((file) => file.lines);
 	const sample = lines.filter((_, at) => at % 50 === 0).map(describe);
 	return createHash('sha256')
-		.update(JSON.stringify([TAGS, lines, framedLines(), sample]))
+		.update(JSON.stringify([corpus.tags, lines, corpus.framedLines(), sample]))
 		.digest('hex');
 }

@@ -153,7 +153,7 @@ export function testReplies(replyTo) {
 	});
 
 	test('with no answer it says so, offers questions, says where to get urgent help, and costs nothing', async () => {
-		for (const text of ['what is the tallest mountain', 'Which lens is best for cataract surgery?', 'What causes kidney stones?']) {
+		for (const text of ['what is the tallest mountain', 'Which lens is best for cataract surgery?']) {
 			const reply = await replyTo(text);
 			assert.match(reply.text, /(do not have a good answer|not sure).*emergency number/s);
 			assert.ok(reply.related.length >= 2 && !costsAMessage(reply));

@@ -11,7 +11,7 @@ const MOST_NEARBY = 3;
 
 // A message is matched whole, by the sentences that make its point, and by its questions.
 const SHARES = { whole: 0.5, point: 0.35, questions: 0.15 };
-const CHANCE_OF = { followUp: 0.25, point: 0.3, uncovered: 0.4, doubt: 0.05 };
+const CHANCE_OF = { followUp: 0.25, point: 0.3, uncovered: 0.4, doubt: 0.1 };
 
 const ASPECT = /^(side|effects?|risks?|safe|surgery|operation|treatments?|cure|causes?|options?|hurt|painful)$/;
 const OPENER = String.raw`(?:what|why|how|which|is|are|can|could|does|do|will|would|should)\b`;
@@ -46,7 +46,7 @@ const leansOnThePrevious = ({ text, chances }) =>
 	(chances.followUp >= Math.max(CHANCE_OF.followUp, chances.thanks, chances.rough) || namesOnlyAnAspect(text));
 
 /** The likelier a subject is to be outside the library, the closer a match it needs. So a new article still wins. */
-function leastMatchFor({ uncovered }, levels) {
+function leastMatchFor({ uncovered = 0 }, levels) {
 	if (uncovered >= CHANCE_OF.uncovered) return levels.beyondDoubt;
 	return uncovered >= CHANCE_OF.doubt ? levels.sure : 0;
 }

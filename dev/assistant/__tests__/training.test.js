@@ -7,17 +7,21 @@ import { classify, unpack } from '@evenkeel/core/assistant/classifier/network';
 import wordWeights from '@evenkeel/core/assistant/classifier/weights';
 import { plainWords } from '@evenkeel/core/assistant/language/plainWords';
 import phoneWeights from '@evenkeel/core/assistant/triage/weights';
+import gapWeights from '@evenkeel/server/assistant/model/gapWeights';
 import modelWeights from '@evenkeel/server/assistant/model/weights';
 import { inProject } from '../../paths.js';
-import { exampleOf, fingerprintOf } from '../corpus.js';
+import { exampleOf, fingerprintOf, MAIN_CORPUS, WIDER_CORPUS } from '../corpus.js';
 import { fit, pack } from '../training.js';
 
 const describe = (text) => featuresOf(plainWords(text));
 
 test('the weights are not stale', () => {
-	const fingerprint = fingerprintOf(describe);
-	for (const weights of [wordWeights, phoneWeights, modelWeights])
-		assert.equal(weights.fingerprint, fingerprint, 'Run: node dev/assistant/train.js');
+	const [main, wider] = [MAIN_CORPUS, WIDER_CORPUS].map((corpus) => fingerprintOf(corpus, describe));
+	assert.deepEqual(
+		[wordWeights, modelWeights, phoneWeights, gapWeights].map(({ fingerprint }) => fingerprint),
+		[main, main, wider, wider],
+		'Run: node dev/assistant/train.js',
+	);
 });
 
 test('a tag inside a long message marks its own sentence', () => {

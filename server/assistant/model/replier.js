@@ -1,16 +1,17 @@
 import path from 'node:path';
-import { unpack } from '@evenkeel/core/assistant/classifier/network';
+import { classify, unpack } from '@evenkeel/core/assistant/classifier/network';
 import { searchFor } from '@evenkeel/core/assistant/finding/search';
 import { wordMatches } from '@evenkeel/core/assistant/finding/wordMatch';
 import { prepare, read } from '@evenkeel/core/assistant/reading';
 import { replyFrom } from '@evenkeel/core/assistant/reply';
 import { openEncoder } from './encoder.js';
+import gapWeights from './gapWeights.js';
 import { loadMeaningMatch } from './meaningMatch.js';
 import { bareText } from './vectors.js';
 import weights from './weights.js';
 
 // A miss costs far more than a false alarm, so a small chance of danger is enough for the alarm.
-const ALARMS = { short: 0.1, longEmergency: 0.35, longCrisis: 0.25, withARule: 0.02 };
+const ALARMS = { short: 0.1, longEmergency: 0.5, longCrisis: 0.3, withARule: 0.02 };
 const LEVELS = { beyondDoubt: 0.3, sure: 0.22, fitting: 0.122, near: 0.09, close: 0.02 };
 const WORDS_SHARE = 0.55;
 
@@ -19,6 +20,7 @@ export async function loadReplier(folder) {
 	const encoder = await openEncoder(folder);
 	const meaningMatches = await loadMeaningMatch(encoder, path.join(folder, 'library.vectors'));
 	const networks = weights.networks.map(unpack);
+	const gapNetwork = unpack(gapWeights);
 
 	return async function reply(message, { summary, previousTopic } = {}) {
 		const encoded = new Map();
@@ -41,7 +43,8 @@ export async function loadReplier(folder) {
 			prepared,
 			networks.map((network) => ({ network, vectors })),
 		);
-		const search = searchFor(reading, previousTopic);
+		const { uncovered } = classify([{ network: gapNetwork, vectors }], reading.features).message;
+		const search = searchFor({ ...reading, chances: { ...reading.chances, uncovered } }, previousTopic);
 		await encode(search.texts);
 		const matches = new Map([...new Set(search.texts)].map((text) => [text, matchesOf(text)]));
 		const found = search.choose({ matchesOf: (text) => matches.get(text), levels: LEVELS });
