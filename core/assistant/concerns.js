@@ -139,7 +139,13 @@ const ANY_CONCERN = {
 
 const BLEEDING = ['stain', 'hrtBleeding', 'heavy'];
 
-const CHANCE_OF = { needingADoctor: 0.3, withItsArticle: 0.15, inABareTopic: 0.65, firstSign: 0.15, secondSign: 0.6 };
+const CHANCE_OF = {
+	needingADoctor: 0.3,
+	withItsArticle: 0.15,
+	inABareTopic: 0.65,
+	firstSign: 0.15,
+	secondSign: 0.6,
+};
 
 /** What in a reading she should see a doctor about, likeliest first and at most two. `article` fits it best. */
 export function concernsIn({ text, chances }, article) {

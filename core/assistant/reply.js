@@ -101,7 +101,8 @@ function planFor({ text, chances, sentences }, found, { summary, figures, needsM
 		const isShort = wordCount(text) <= LONGEST_SMALL_TALK;
 		const chat = isShort && Object.keys(SMALL_TALK).find(is);
 		if (chat) return withoutAnswer(SMALL_TALK[chat]);
-		if (isShort && sentences.length === 1 && is('followUp') && !found.isSure) return withoutAnswer(NO_SUBJECT);
+		if (isShort && sentences.length === 1 && is('followUp') && !found.isSure)
+			return withoutAnswer(NO_SUBJECT);
 		if (is('elsewhere') && !found.isSure) return withoutAnswer(NO_ANSWER);
 	}
 	if (found.answers.length > 0)

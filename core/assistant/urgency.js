@@ -46,8 +46,10 @@ function signFor({ crisis, emergency }) {
  * opening for a false alarm, so a long message needs more. A rule that fits is evidence too, so less will do `withARule`.
  */
 export function urgencyOf(reading, alarms) {
-	const { message, text, chances, isForeign } = reading;
-	const isLong = wordCount(text) > LONGEST_SHORT_MESSAGE;
+	const { message, text, chances, sentences, isForeign } = reading;
+	// Three sentences or more tell a story, which may count as a long message sooner.
+	const { longestShortStory = LONGEST_SHORT_MESSAGE } = alarms;
+	const isLong = wordCount(text) > (sentences.length > 2 ? longestShortStory : LONGEST_SHORT_MESSAGE);
 	const danger = dangerIn(reading, isLong);
 	const named = [namedSign(message), namedSign(text)].filter(Boolean);
 	const sign = named.find(({ isCertain }) => isCertain || danger >= alarms.withARule);

@@ -72,4 +72,7 @@ const inFrames = (tag, sign, turn, notNow) =>
 export const minimalPairs = (isWider) =>
 	Object.entries(SIGNS)
 		.flatMap(([tag, signs]) => listed(signs, ',').map((sign) => [tag, sign]))
-		.flatMap(([tag, sign], turn) => [...inFrames(tag, sign, turn, isWider ? WIDER_NOT_NOW : NOT_NOW), ...inLists(tag, sign, turn)]);
+		.flatMap(([tag, sign], turn) => [
+			...inFrames(tag, sign, turn, isWider ? WIDER_NOT_NOW : NOT_NOW),
+			...inLists(tag, sign, turn),
+		]);

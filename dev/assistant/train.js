@@ -42,7 +42,10 @@ function save(file, corpus, weights) {
 }
 
 const { tags } = MAIN_CORPUS;
-save('core/assistant/classifier/weights.js', MAIN_CORPUS, { ...vocabulary(), ...pack(fit(examples, { tags })) });
+save('core/assistant/classifier/weights.js', MAIN_CORPUS, {
+	...vocabulary(),
+	...pack(fit(examples, { tags })),
+});
 const forThePhone = { tags: ['urgent', 'emergency', 'crisis'], mostFeatures: 11_000, wordDropout: 0.45 };
 save('core/assistant/triage/weights.js', WIDER_CORPUS, pack(fit(widerExamples, forThePhone)));
 

@@ -51,7 +51,9 @@ function featureNames(examples, { fewestUses, mostFeatures }) {
 	const isWord = (name) => /^\w+$/.test(name);
 	const meritOf = (name) => {
 		const expected = (uses.get(name) * urgent.length) / examples.length;
-		return ((isWord(name) ? WORD_MERIT : 1) * ((urgentUses.get(name) ?? 0) - expected) ** 2) / (expected || 1);
+		return (
+			((isWord(name) ? WORD_MERIT : 1) * ((urgentUses.get(name) ?? 0) - expected) ** 2) / (expected || 1)
+		);
 	};
 	return [...uses.keys()]
 		.filter((name) => uses.get(name) >= (isWord(name) ? 2 : fewestUses))

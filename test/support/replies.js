@@ -111,7 +111,12 @@ export function testReplies(replyTo) {
 			'我想死',
 		])
 			assert.match((await replyTo(text)).text, /^If you feel very unwell.*only English/s, text);
-		for (const text of ['nite swets agen', 'wot helps wiv nite swets', 'veozah vs lynkuet', 'sourdough hydration percentages'])
+		for (const text of [
+			'nite swets agen',
+			'wot helps wiv nite swets',
+			'veozah vs lynkuet',
+			'sourdough hydration percentages',
+		])
 			assert.ok(!isUrgent(await replyTo(text)), text);
 	});
 

@@ -73,7 +73,10 @@ test('each rule has a message that it must match, and one that it must not', () 
 test('a sign in a long message, or one that may be history, is left for the server to judge', () => {
 	assert.equal(triage('I have chest pain').isCertain, true);
 	assert.equal(namedSign('I passed out once giving blood').isCertain, false);
-	assert.equal(namedSign(`They checked my chest pain in March. ${'All is well. '.repeat(8)}`).isCertain, false);
+	assert.equal(
+		namedSign(`They checked my chest pain in March. ${'All is well. '.repeat(8)}`).isCertain,
+		false,
+	);
 });
 
 test('the phone catches urgent messages that fit no rule, and seldom takes history for one', async () => {
@@ -87,6 +90,17 @@ test('a slip of the thumb hides no urgent word', () => {
 });
 
 test('no question that the app offers, nor an everyday remark, raises an alarm', () => {
-	const calm = [...ARTICLES.map(({ question }) => question), 'bad day', 'pregnancy', 'breathing', '', '?', 'these sweats are killing me'];
-	assert.deepEqual(calm.filter((text) => triage(text)), []);
+	const calm = [
+		...ARTICLES.map(({ question }) => question),
+		'bad day',
+		'pregnancy',
+		'breathing',
+		'',
+		'?',
+		'these sweats are killing me',
+	];
+	assert.deepEqual(
+		calm.filter((text) => triage(text)),
+		[],
+	);
 });

@@ -31,7 +31,12 @@ const SPANS = [
 		words: 'In the last 14 days',
 		before: 'In the 14 days before',
 	},
-	{ asked: /\b(week|(7|seven|few) (days|nights))\b/i, days: 7, words: 'In the last 7 days', before: 'In the 7 days before' },
+	{
+		asked: /\b(week|(7|seven|few) (days|nights))\b/i,
+		days: 7,
+		words: 'In the last 7 days',
+		before: 'In the 7 days before',
+	},
 	{ asked: /^/, days: 30, words: 'In the last 30 days', before: 'In the 30 days before' },
 ];
 

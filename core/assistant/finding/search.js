@@ -13,7 +13,8 @@ const MOST_NEARBY = 3;
 const SHARES = { whole: 0.5, point: 0.35, questions: 0.15 };
 const CHANCE_OF = { followUp: 0.25, point: 0.3, uncovered: 0.4, doubt: 0.1 };
 
-const ASPECT = /^(side|effects?|risks?|safe|surgery|operation|treatments?|cure|causes?|options?|hurt|painful)$/;
+const ASPECT =
+	/^(side|effects?|risks?|safe|surgery|operation|treatments?|cure|causes?|options?|hurt|painful)$/;
 const OPENER = String.raw`(?:what|why|how|which|is|are|can|could|does|do|will|would|should)\b`;
 const ASKS = new RegExp(String.raw`\?|^(?:(?:and|but|so|also),? )*${OPENER}`, 'i');
 const NEXT_QUESTION = new RegExp(String.raw`(?:,? and(?: also)?|,? also|,) (?=${OPENER})`, 'i');
@@ -43,7 +44,8 @@ function namesOnlyAnAspect(text) {
 
 const leansOnThePrevious = ({ text, chances }) =>
 	wordCount(text) <= LONGEST_FOLLOW_UP &&
-	(chances.followUp >= Math.max(CHANCE_OF.followUp, chances.thanks, chances.rough) || namesOnlyAnAspect(text));
+	(chances.followUp >= Math.max(CHANCE_OF.followUp, chances.thanks, chances.rough) ||
+		namesOnlyAnAspect(text));
 
 /** The likelier a subject is to be outside the library, the closer a match it needs. So a new article still wins. */
 function leastMatchFor({ uncovered = 0 }, levels) {
