@@ -1,7 +1,7 @@
 import { ARTICLES, articleWithId } from '../library/articles.js';
 import { compose, part } from './compose.js';
 import { concernsIn } from './concerns.js';
-import { asksForFigures, asksIfItWorks, fromSummary } from './diary/fromSummary.js';
+import { asksForFigures, asksForTrend, asksIfItWorks, fromSummary } from './diary/fromSummary.js';
 import { safetyReply } from './safetyReply.js';
 import { wordCount } from './sentences.js';
 import { urgencyOf } from './urgency.js';
@@ -87,6 +87,7 @@ function planFor({ text, chances, sentences }, found, { summary, figures, needsM
 	if (concerns.length > 0) return withAdvice(concerns, found);
 
 	const is = (tag) => chances[tag] >= 0.5;
+	if (asksForTrend(text)) return aboutHerDiary(text, { isSure: false }, summary);
 	if (is('diary') || (summary && asksIfItWorks(text))) return aboutHerDiary(text, found, summary);
 	const [decline] = DECLINES.filter(({ tag }) => is(tag)).sort((a, b) => chances[b.tag] - chances[a.tag]);
 	if (decline)

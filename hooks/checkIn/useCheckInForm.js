@@ -5,6 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useCheckInQuestions } from '@/hooks/checkIn/useCheckInQuestions';
+import { useUser } from '@/hooks/diary/useUser';
 import { useHealthHours } from '@/hooks/sleep/useHealthHours';
 import { dropDraft, keepDraft } from '@/services/checkIn/drafts';
 
@@ -32,6 +33,7 @@ export function useCheckInForm(start, { isRepeat, step, onSaved, onFailure }) {
 	);
 	const form = useForm({ defaultValues });
 
+	const { healthLinkOn } = useUser();
 	const hasEditedHours = useWatch({ control: form.control, name: 'hasEditedHours' });
 	const healthHours = useHealthHours(date, { isWanted: !saved && !hasEditedHours });
 
@@ -46,13 +48,14 @@ export function useCheckInForm(start, { isRepeat, step, onSaved, onFailure }) {
 			formState: { values: true },
 			callback({ name }) {
 				if (!name) return;
-				isDrafting.current = !haveSameAnswers(form.getValues(), untouched);
+				const overridesHealth = healthLinkOn && Boolean(form.getValues('hasEditedHours'));
+				isDrafting.current = overridesHealth || !haveSameAnswers(form.getValues(), untouched);
 				setHasChanges(isDrafting.current);
 				if (isDrafting.current) keep();
 				else dropDraft(diary, date).catch(() => {});
 			},
 		});
-	}, [form, diary, date, opened, untouched, isRepeat, step]);
+	}, [form, diary, date, opened, untouched, isRepeat, step, healthLinkOn]);
 
 	const saving = useMutation({
 		async mutationFn({ lastEvening, hasEditedHours: edited, ...checkIn }) {

@@ -55,3 +55,9 @@ test('an answer quotes her diary only where it is relevant', () => {
 	assert.doesNotMatch(replyTo('is there a test for menopause', { summary }).text, /your diary/);
 	assert.doesNotMatch(replyTo('I cannot sleep and I have chest pain', { summary }).text, /your diary/);
 });
+
+test('whether she is getting worse, or a new dose has helped, is answered from her diary', () => {
+	for (const message of ['Are my hot flashes getting worse?', 'Has the higher dose helped my hot flashes?'])
+		assert.match(replyTo(message, { summary }).text, /^From your diary/);
+	assert.match(replyTo('Are my hot flashes getting worse?').text, /^I cannot see your diary/);
+});

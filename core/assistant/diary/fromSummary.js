@@ -13,9 +13,13 @@ export const asksForFigures = (message) =>
 
 /** Whether she asks if something that she has started is working, however much comes before the question. */
 export const asksIfItWorks = (message) =>
-	/(^|[.?!,] )(has|have|is|are) (it|they|(the|my) \w+) (actually |really |even )?(ma(de|king) (a|any) difference|help(ed|ing)|work(ed|ing))\b/i.test(
+	/(^|[.?!,] )(has|have|is|are) (it|they|(the|my)( \w+){1,3}) (actually |really |even )?(ma(de|king) (a|any) difference|help(ed|ing)|work(ed|ing))\b/i.test(
 		message,
 	);
+
+/** Whether the whole message asks which way something of hers is going, which only her diary can say. */
+export const asksForTrend = (message) =>
+	/^(is|are|has|have) my( \w+){1,3} (getting|got|gotten|any) (better|worse)\W*$/i.test(message);
 
 function linesFor(message, summary, isAsked) {
 	const patterns = (summary.patterns ?? []).filter(({ sentence }) => speaksOf(message, sentence));
