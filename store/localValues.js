@@ -1,19 +1,25 @@
+import { loadTogether } from '@/store/loadTogether';
+
 const PREFIX = 'local:';
 
 /** Values of this account that stay on this phone, such as a draft. Those that a screen has loaded are kept in `state`. */
 export function openLocalValues(disk, state, now) {
 	const get = async (name) => (await disk.read(PREFIX + name))?.value ?? null;
 	const isLoaded = (name) => name in state.getState().localValues;
-	const mirror = (name, value) =>
-		state.setState(({ localValues }) => ({ localValues: { ...localValues, [name]: value } }));
+	const mirror = (values) =>
+		state.setState(({ localValues }) => ({ localValues: { ...localValues, ...values } }));
 
 	// None of them is part of her diary, so one that cannot be read counts as absent.
-	const load = (name) => disk.exclusive('write', async () => mirror(name, await get(name).catch(() => null)));
+	const readPair = async (name) => [name, await get(name).catch(() => null)];
+	const loadAll = loadTogether(disk, async (names) =>
+		mirror(Object.fromEntries(await Promise.all(names.map(readPair)))),
+	);
+	const load = (name) => loadAll([name]);
 
 	async function write(name, value) {
 		await disk.write(PREFIX + name, value === null ? null : { value, savedAt: now() });
 		// A form goes on changing the objects that it hands out.
-		if (isLoaded(name)) mirror(name, JSON.parse(JSON.stringify(value)));
+		if (isLoaded(name)) mirror({ [name]: JSON.parse(JSON.stringify(value)) });
 	}
 
 	const namesFrom = async (prefix) =>
