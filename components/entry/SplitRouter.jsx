@@ -13,7 +13,7 @@ const context = Object.assign(routeNamed, { keys: () => require('virtual:route-n
 
 /**
  * The web app comes in two files: Welcome and Today, then every other route. The router's `asyncRoutes`
- * would save little, because whatever two routes share is loaded before the first screen.
+ * loads whatever two routes share before the first screen, which is over the limit in docs/speed.md.
  */
 export default function SplitRouter() {
 	return <ExpoRoot context={context} />;
