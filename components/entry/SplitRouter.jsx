@@ -3,9 +3,10 @@ import LaterRoute from '@/components/entry/LaterRoute';
 import { laterRoutes } from '@/components/entry/laterRoutes';
 
 const firstRoutes = require.context('../../app', true, /(_layout|not-found|welcome|\(tabs\)\/index)\.jsx$/);
+const firstNames = firstRoutes.keys();
 
 function routeNamed(name) {
-	if (firstRoutes.keys().includes(name)) return firstRoutes(name);
+	if (firstNames.includes(name)) return firstRoutes(name);
 	return laterRoutes.getState().routes?.(name) ?? { default: () => <LaterRoute name={name} /> };
 }
 
