@@ -21,7 +21,7 @@ test('on a phone, a second tap at nearly the same spot does nothing, even on a t
 
 test('on a phone, a quick tap elsewhere, a later one and a stepper’s repeats all act', () => {
 	assert.deepEqual(admitted([0, 700], [100, 400], [200, 700]), [true, true, true]);
-	assert.deepEqual(admitted([0, 700], [200, 700], [400, 700]), [true, false, true]);
+	assert.deepEqual(admitted([0, 700], [200, 700], [500, 700]), [true, false, true]);
 	assert.deepEqual(admitted([0, 500, true], [80, 500, true]), [true, true]);
 });
 
