@@ -39,9 +39,11 @@ module.exports = defineConfig([
 	{
 		languageOptions: { ecmaVersion: 'latest' },
 		// This resolver reads the "@/" paths in jsconfig.json. It checks no types.
-		settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } },
-// Parsing every imported package would take most of the run.
-'import/ignore': ['/node_modules/'] },
+		settings: {
+			'import/resolver': { typescript: { project: './jsconfig.json' } },
+			// Parsing every imported package would take most of the run.
+			'import/ignore': ['/node_modules/'],
+		},
 		rules: {
 			'import/named': 'error',
 			'import/no-cycle': ['error', { ignoreExternal: true }],

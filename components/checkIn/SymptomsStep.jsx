@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import DayFlags from '@/components/checkIn/DayFlags';
 import SymptomRatings from '@/components/checkIn/SymptomRatings';
 import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import { Button } from '@/components/ui/button';
 import { DrawnLater } from '@/components/ui/drawn-later';
+import { KeepClear } from '@/components/ui/keep-clear';
 import { List, Row } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
@@ -21,14 +21,14 @@ function NothingOffered() {
 export default function SymptomsStep({ form, date, saved, questions: { offered, unlisted, flags } }) {
 	return (
 		<>
-			<View className="-my-1 flex-row flex-wrap items-center justify-between gap-x-3">
+			<KeepClear className="-my-1 flex-row flex-wrap items-center justify-between gap-x-3">
 				<Text variant="question" className="shrink">
 					Any symptoms?
 				</Text>
 				<Button variant="ghost" size="small" className="px-0" onPress={() => router.navigate('/symptoms')}>
 					Edit list
 				</Button>
-			</View>
+			</KeepClear>
 			{unlisted.length > 0 && (
 				<List>
 					{unlisted.map(({ id, name, count }) => (

@@ -46,29 +46,37 @@ function QuickTile({ icon, tone, endIcon, title, detail, isFilled, className, ..
 	);
 }
 
+function EpisodeTile({ type, count }) {
+	const log = useQuickLog();
+	const name = EPISODE_TYPES[type];
+	const tally = `${count} logged today`;
+	return (
+		<QuickTile
+			aria-label={`Log ${name.toLowerCase()}, ${tally}`}
+			title={name}
+			detail={tally}
+			endIcon="plus"
+			onPress={() => log(type)}
+			{...subjectOf(type)}
+		/>
+	);
+}
+
 export default function QuickLog({ today }) {
 	const episodes = useEpisodesOn(today) ?? [];
 	const isOffered = Boolean(useRecentHotFlash());
 	const anxiety = useRecentAnxiety();
-	const log = useQuickLog();
 	const hasLargeText = useHasLargeText();
 	return (
 		<Section title={isOffered ? 'Need a minute?' : 'Happening now?'}>
 			<KeepClear className={cn('gap-2', hasLargeText ? 'flex-col' : 'flex-row')}>
-				{Object.entries(EPISODE_TYPES).map(([type, name]) => {
-					const tally = `${episodes.filter((episode) => episode.type === type).length} logged today`;
-					return (
-						<QuickTile
-							key={type}
-							aria-label={`Log ${name.toLowerCase()}, ${tally}`}
-							title={name}
-							detail={tally}
-							endIcon="plus"
-							onPress={() => log(type)}
-							{...subjectOf(type)}
-						/>
-					);
-				})}
+				{Object.keys(EPISODE_TYPES).map((type) => (
+					<EpisodeTile
+						key={type}
+						type={type}
+						count={episodes.filter((episode) => episode.type === type).length}
+					/>
+				))}
 				<QuickTile
 					title="Start cooldown"
 					icon="wind"

@@ -1,6 +1,8 @@
 import { addDays, rangeEnding } from '@evenkeel/core/dates';
 import { markDays, markInWords } from '@evenkeel/core/diary/calendarMarks';
+import { isSameValue } from '@evenkeel/core/sync/answers';
 import { router } from 'expo-router';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import DayMark, { DAY_TINTS } from '@/components/calendar/DayMark';
 import { Pressable } from '@/components/ui/pressable';
@@ -39,16 +41,19 @@ function Day({ date, mark, isToday }) {
 	);
 }
 
+// An entry makes all seven marks afresh, and changes only one.
+const MemoisedDay = memo(Day, isSameValue);
+
 /** Her last seven days. A day with nothing on it opens straight into its check-in. */
 export default function WeekStrip({ today }) {
 	const range = rangeEnding(today, DAYS);
-	const diary = useDiaryRange(range);
+	const diary = useDeferredValue(useDiaryRange(range));
 	const marks = diary ? markDays(diary, range) : {};
 	const dates = Array.from({ length: DAYS }, (_, index) => addDays(range.from, index));
 	return (
 		<View className="flex-row px-2 py-3">
 			{dates.map((date) => (
-				<Day key={date} date={date} mark={marks[date]} isToday={date === today} />
+				<MemoisedDay key={date} date={date} mark={marks[date]} isToday={date === today} />
 			))}
 		</View>
 	);
