@@ -9,12 +9,17 @@ export const EVENING = '18:00';
 
 const NIGHT_ENDS = '05:00';
 const DAYS_LOOKED_BACK = 14;
+// Covers a ring's 90 days. A coil's years have their own caution.
+const MOST_DAYS_LOOKED_BACK = 100;
 const DAYS_A_SITE_RESTS = 7;
 const SITES_IN_A_ROUND = 4;
 const SITES = Object.keys(PATCH_SITES);
 
-/** The ticks that a day's doses depend on: a late change, and where her last patches went. */
-export const daysBehindDoses = (date) => ({ from: addDays(date, -DAYS_LOOKED_BACK), to: date });
+/** The ticks that a day's doses depend on: where her last patches went, and the last change of any of `treatments`. */
+export function daysBehindDoses(date, treatments = []) {
+	const intervals = treatments.map((treatment) => scheduleOn(treatment, date)).filter((schedule) => schedule?.rhythm === 'every').map(({ length }) => Math.min(length, MOST_DAYS_LOOKED_BACK));
+	return { from: addDays(date, -Math.max(DAYS_LOOKED_BACK, ...intervals)), to: date };
+}
 
 /** Where a patch could go: one of her usual places that has rested for a week, or else a new one. */
 function nextSite(treatment, records, date) {
@@ -37,7 +42,7 @@ export const dosesOn = (treatments, records, date) =>
 
 /** Last night's doses until morning, and a patch or its like until she changes it or the next is due. */
 function carriedOver(treatment, records, { today, time }) {
-	const doses = dosesOf(treatment, records, daysBehindDoses(today)).filter(
+	const doses = dosesOf(treatment, records, daysBehindDoses(today, [treatment])).filter(
 		(dose) => !dose.extra && wasOffered(dose),
 	);
 	const last = doses.findLast(({ date }) => date < today);

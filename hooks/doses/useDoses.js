@@ -10,7 +10,7 @@ const ifAny = (doses, asNeeded) => (doses.length + asNeeded.length > 0 ? { doses
 export function useDueDoses(today) {
 	const time = useClockValue(({ now, timeZone }) => `${localTime(now, timeZone).slice(0, 2)}:00`);
 	const treatments = useRecords('treatments');
-	const records = useRecords('doses', daysBehindDoses(today));
+	const records = useRecords('doses', daysBehindDoses(today, treatments));
 	if (!treatments || !records) return undefined;
 	return ifAny(dueToday(treatments, records, { today, time }), takenAsNeeded(treatments, today));
 }

@@ -42,6 +42,13 @@ test('an injection had a few days early is not due again, and a patch that came 
 	]);
 });
 
+test('a ring that is weeks late stays on Today until she changes it', () => {
+	const ring = scheduled('Estring', { rhythm: 'every', length: 90 });
+	assert.deepEqual(shownAt('2027-03-01 12:00', ring), ['01-30 due']);
+	assert.deepEqual(shownAt('2027-03-01 12:00', ring, [ticked(ring, '2027-01-30')]), []);
+	assert.ok(daysBehindDoses('2027-03-01', [ring]).from <= '2027-01-30');
+});
+
 test('a range that is not two real dates is refused', () => {
 	for (const range of [undefined, { from: '2026-11-01' }, { from: '2026-11-1', to: '2026-11-30' }])
 		assert.throws(() => dosesDue(PATCH, range), /real dates/);
