@@ -17,7 +17,10 @@ const SITES = Object.keys(PATCH_SITES);
 
 /** The ticks that a day's doses depend on: where her last patches went, and the last change of any of `treatments`. */
 export function daysBehindDoses(date, treatments = []) {
-	const intervals = treatments.map((treatment) => scheduleOn(treatment, date)).filter((schedule) => schedule?.rhythm === 'every').map(({ length }) => Math.min(length, MOST_DAYS_LOOKED_BACK));
+	const intervals = treatments
+		.map((treatment) => scheduleOn(treatment, date))
+		.filter((schedule) => schedule?.rhythm === 'every')
+		.map(({ length }) => Math.min(length, MOST_DAYS_LOOKED_BACK));
 	return { from: addDays(date, -Math.max(DAYS_LOOKED_BACK, ...intervals)), to: date };
 }
 

@@ -10,3 +10,6 @@ const { Blob, fetch, URL, URLSearchParams } = Object.getOwnPropertyDescriptors(g
 require('react-native/Libraries/Core/setUpXHR');
 Object.defineProperties(globalThis, { Blob, fetch, URL, URLSearchParams });
 require('expo/virtual/streams');
+
+// Jest reads every enumerable global once a file has ended, when this lazy one can no longer load its native module.
+Object.defineProperty(globalThis, 'FileReader', { enumerable: false });
