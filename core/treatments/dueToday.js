@@ -2,7 +2,7 @@ import { addDays, daysBetween } from '../dates.js';
 import { byDueTime, dosesOf, wasOffered } from './doses.js';
 import { isTakenOn } from './events.js';
 import { medicineOf } from './medicineOf.js';
-import { scheduleOn } from './schedules.js';
+import { dosesDue, scheduleOn } from './schedules.js';
 import { FORMS, PATCH_SITES } from './vocabulary.js';
 
 export const EVENING = '18:00';
@@ -45,16 +45,17 @@ export const dosesOn = (treatments, records, date) =>
 
 /** Last night's doses until morning, and a patch or its like until she changes it or the next is due. */
 function carriedOver(treatment, records, { today, time }) {
-	const doses = dosesOf(treatment, records, daysBehindDoses(today, [treatment])).filter(
-		(dose) => !dose.extra && wasOffered(dose),
-	);
+	const range = daysBehindDoses(today, [treatment]);
+	const doses = dosesOf(treatment, records, range).filter((dose) => !dose.extra && wasOffered(dose));
 	const last = doses.findLast(({ date }) => date < today);
 	if (!last) return [];
 	const lastNight = doses.filter(
 		(dose) => time < NIGHT_ENDS && dose.time >= EVENING && daysBetween(dose.date, today) === 1,
 	);
 	if (lastNight.length > 0) return lastNight;
-	const isStillWorn = FORMS[medicineOf(treatment).form]?.lasts && last === doses.at(-1);
+	// By the schedule, since a later dose that she had early is not among `doses`.
+	const isLatest = last.date === dosesDue(treatment, range).at(-1)?.date;
+	const isStillWorn = FORMS[medicineOf(treatment).form]?.lasts && isLatest;
 	const isLate = !last.record || last.record.takenOn === today;
 	return isStillWorn && isLate && isTakenOn(treatment, today) ? [last] : [];
 }
