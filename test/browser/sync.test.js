@@ -48,7 +48,7 @@ const notesOnServer = (her, expected) =>
 	});
 
 test('Settings says how many changes wait and why, and then that all is up to date', async () => {
-	const { page, her } = await app.openDiary({}, MORNING);
+	const { page, her } = await app.openDiary({}, { time: clock.now() });
 	await checkInOffline(page);
 	await openSettings(page);
 	await page.getByText('You are offline. What you log').scrollIntoViewIfNeeded();
@@ -85,7 +85,7 @@ test('a refused change is discarded after a confirmation', async () => {
 	await tap(page, 'Discard');
 	await inspect(page, 'sync-discard');
 	await tap(page, 'Discard it');
-	await sees(page, 'Up to date');
+	await sees(page, 'Until it is right, what you log may go on the wrong day.');
 	await tap(page, 'Today', 'tab');
 	await sees(page, 'How are you today?');
 	assert.deepEqual(await syncedDates(her), []);
