@@ -14,7 +14,7 @@ export default function SyncRow() {
 			icon={SYNC_ICONS[state]}
 			title={state === 'done' || !title ? 'Sync' : title}
 			value={state === 'done' && title}
-			detail={state === 'done' ? aboutNotes : detail}
+			detail={[state !== 'done' && detail, aboutNotes].filter(Boolean).join('\n')}
 			onPress={() => router.navigate('/more/sync')}
 		/>
 	);

@@ -15,7 +15,7 @@ import {
 	TODAY,
 } from '../support/syncSteps.js';
 
-const clock = createClock();
+const clock = createClock(MORNING.time);
 const app = await startApp({ now: clock.now });
 
 /** A phone whose date is three days ahead, with a check-in that the server has refused. */
@@ -48,7 +48,7 @@ const notesOnServer = (her, expected) =>
 	});
 
 test('Settings says how many changes wait and why, and then that all is up to date', async () => {
-	const { page, her } = await app.openDiary({}, { time: clock.now() });
+	const { page, her } = await app.openDiary({}, MORNING);
 	await checkInOffline(page);
 	await openSettings(page);
 	await page.getByText('You are offline. What you log').scrollIntoViewIfNeeded();
