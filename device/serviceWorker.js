@@ -4,6 +4,8 @@ import { addRoute, createHandlerBoundToURL, precache } from 'workbox-precaching'
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 
 const SERVER_PAGES = /^\/(health|openapi\.json|robots\.txt)$/;
+// As dark as the page before the app loads.
+const BLANK_PAGE = '<meta name="color-scheme" content="dark">';
 const TAKE_OVER = 'take over';
 
 precache(self.APP_FILES);
@@ -23,7 +25,8 @@ async function openPage(options) {
 		waiting.postMessage(TAKE_OVER);
 	}
 	if (!isHandingOver) return appPage(options);
-	return new Response('', { headers: { 'content-type': 'text/html', refresh: '0' } });
+	// The new worker starts only once this one is idle, which an immediate refresh could keep it from being.
+	return new Response(BLANK_PAGE, { headers: { 'content-type': 'text/html', refresh: '1' } });
 }
 
 registerRoute(new NavigationRoute(openPage, { denylist: [SERVER_PAGES] }));
