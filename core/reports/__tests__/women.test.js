@@ -97,3 +97,21 @@ test('a review names what each brand is, and keeps what follows her progesterone
 	says('Utrogestan (progesterone capsule):');
 	assert.match(text, /Bloating came/);
 });
+
+test('the counts on progestogen days agree with a recount', () => {
+	const { diary, says } = pageOf(onAPatch, 90);
+	const {
+		from,
+		dayOne = from,
+		first,
+		last,
+		length,
+	} = diary.treatments.flatMap(({ schedules = [] }) => schedules).find(({ rhythm }) => rhythm === 'cycle');
+	const dayOfCycle = ({ date }) => (((Date.parse(date) - Date.parse(dayOne)) / 86_400_000) % length) + 1;
+	// From 18 days before her first course. Her last week belongs to a course that begins today, and has no check-in yet.
+	const compared = diary.checkIns.filter(({ date }) => date >= daysAgo(3 * length + 18) && date < daysAgo(7));
+	const during = compared.filter((checkIn) => dayOfCycle(checkIn) >= first && dayOfCycle(checkIn) <= last);
+	const others = compared.filter((checkIn) => !during.includes(checkIn));
+	const bloated = (checkIns) => `${count(checkIns, severityOf('bloating'))} of ${checkIns.length}`;
+	says(`${bloated(during)} progestogen days, and ${bloated(others)} other days`);
+});
