@@ -1,5 +1,5 @@
 import { asTyped } from '@evenkeel/core/english';
-import { joinNotes } from '@evenkeel/core/sync/notes';
+import { dayOfNote, joinNotes } from '@evenkeel/core/sync/notes';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -11,7 +11,7 @@ import { useRemoval } from '@/hooks/diary/useRemoval';
 import { useNoteRestoring } from '@/hooks/sync/useNoteRestoring';
 
 export default function SavedNotes({ date }) {
-	const savedNotes = useRecords('savedNotes', { from: date, to: date })?.filter(({ answerId }) => !answerId);
+	const savedNotes = useRecords('savedNotes', { from: date, to: date })?.filter(dayOfNote);
 	const checkIn = useCheckIn(date);
 	const restoring = useNoteRestoring();
 	const discard = useRemoval('savedNotes', 'Saved note discarded');

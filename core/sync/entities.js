@@ -16,6 +16,8 @@ import { checkTreatmentDates, treatmentSchema } from '../schemas/treatment.js';
 import { trialSchema } from '../schemas/trial.js';
 import { triggerDefSchema } from '../schemas/triggerDef.js';
 import { profileSchema } from '../schemas/user.js';
+import { outlivesUndo } from './importTimes.js';
+import { dayOfNote } from './notes.js';
 
 const dayRoute = ({ date }) => `/day/${date}`;
 
@@ -31,6 +33,8 @@ const courseRoute = () => '/more/course';
  * - `quota`: how many `records` and `megabytes` an account may hold, where the default does not suit.
  * - `sheet`: its spreadsheet in an export. Without one, it goes into the sheet for the rest.
  * - `sameAs(record)`: what tells an import that she already has a record, beside its id.
+ * - `owns`: the `entity` whose records are deleted with it. `ownerOf(record)` gives the id that one belongs to.
+ *   What a dated record owns has the same date.
  *
  * Each field merges alone, unless `merge` says more:
  *
@@ -41,6 +45,7 @@ const courseRoute = () => '/more/course';
  * - `isAnswer`: such a note belongs to no day, and names this record as its `answerId`.
  * - `unanswered`: a default that is not empty.
  * - `outlivesDeletion`: an answer given after a deletion stands alone. Other records stay deleted until made anew.
+ * - `ignoresDeletion(record, deletedAt)`: whether a version that missed a deletion stays whole.
  */
 export const ENTITIES = {
 	symptomDefs: {
@@ -67,12 +72,15 @@ export const ENTITIES = {
 		route: dayRoute,
 		mustKnow: { flow: FLOWS },
 		sheet: 'days',
+		owns: { entity: 'savedNotes', ownerOf: dayOfNote },
 		merge: {
 			byEntry: { symptoms: 'symptomId', tracked: true, moodTags: true, triggers: true },
 			details: { period: ['flow', 'bleedExpected'], sleepHours: ['sleepSource'] },
 			notes: ['note'],
 			unanswered: { sleepSource: 'manual' },
 			outlivesDeletion: true,
+			// Undoing an import takes its answers from a day, and leaves hers.
+			ignoresDeletion: () => false,
 		},
 	},
 	episodes: {
@@ -91,6 +99,7 @@ export const ENTITIES = {
 		label: 'treatment',
 		route: () => '/more/treatments',
 		sheet: 'treatments',
+		owns: { entity: 'doses', ownerOf: ({ treatmentId }) => treatmentId },
 		// One that she has typed in again has a new id.
 		sameAs: ({ name, startDate }) => `${foldName(name)}|${startDate}`,
 		merge: { byEntry: { doseChanges: 'date', schedules: 'from', sideEffects: 'id' } },
@@ -214,6 +223,10 @@ export const HER_ENTITIES = Object.keys(ENTITIES).filter((entity) => ENTITIES[en
 
 /** What is known about an entity, the user or a name from a later version. */
 export const aboutEntity = (entity) => (entity === 'user' ? PROFILE : (ENTITIES[entity] ?? UNKNOWN));
+
+const DEFAULT_RULE = { ignoresDeletion: outlivesUndo };
+
+export const mergeRuleOf = (entity) => ({ ...DEFAULT_RULE, ...aboutEntity(entity).merge });
 
 // These share a page of sync, a backup or the phone's storage with the entities.
 const OTHER_NAMES =

@@ -3,15 +3,15 @@ import {
 	answersOf,
 	answerTo,
 	deletionTime,
+	fieldOf,
 	fieldsByEntry,
 	isBlank,
 	isSameValue,
 	later,
 	THE_REST,
 } from './answers.js';
-import { aboutEntity } from './entities.js';
-import { replacedNoteKey, savedNoteOf } from './notes.js';
-import { IMPORTED_AT, isImportTime } from './importTimes.js';
+import { aboutEntity, mergeRuleOf } from './entities.js';
+import { isReplacedNoteKey, replacedNoteKey, savedNoteOf } from './notes.js';
 import { recordOf } from './recordOf.js';
 
 const REMEMBERED_NOTES = 50;
@@ -45,13 +45,6 @@ function outlivesDeletion(answers, deletedAt, rule) {
 	const isMadeAnew = given.every(isNewer) && [...answers.values()].some(isNewer);
 	return isMadeAnew || (Boolean(rule.outlivesDeletion) && given.some(isNewer));
 }
-
-/** Whether she changed an imported record on a phone that had not heard of the import being undone. */
-const outlivesUndo = (record, deletedAt, rule) =>
-	!rule.outlivesDeletion &&
-	isImportTime(deletedAt) &&
-	deletionTime(record) < deletedAt &&
-	record.updatedAt >= IMPORTED_AT;
 
 /** The answers given since a deletion, and the blank defaults. */
 const leftByDeletion = (answers, deletedAt, rule) =>
@@ -97,7 +90,7 @@ function lostNotes(merged, sides, rule, { id, date }) {
 // The first stays, because it may be the one that the server still holds.
 function forgetOldNotes(merged) {
 	const replaced = [...merged.keys()]
-		.filter((key) => key.includes('~') && !key.startsWith('import~'))
+		.filter((key) => isReplacedNoteKey(key) && merged.has(fieldOf(key)))
 		.sort((a, b) => Date.parse(merged.get(a).at) - Date.parse(merged.get(b).at));
 	for (const key of replaced.slice(1, -REMEMBERED_NOTES)) merged.delete(key);
 }
@@ -133,7 +126,8 @@ function fillInDefaults(merged, entity) {
  * @returns {{ record: object, savedNotes: object[] }} `record` is `held` itself when `incoming` adds nothing
  */
 export function mergeRecords(entity, held, incoming) {
-	const { hers, serverFields = [], merge: rule = {} } = aboutEntity(entity);
+	const { hers, serverFields = [] } = aboutEntity(entity);
+	const rule = mergeRuleOf(entity);
 	const only = (record) => ({ record, savedNotes: [] });
 	if (!held) return only(incoming);
 	if (!hers) return only(held.updatedAt > incoming.updatedAt ? held : incoming);
@@ -146,7 +140,7 @@ export function mergeRecords(entity, held, incoming) {
 	const date = held.date ?? incoming.date;
 	const filing = { ...(held.id && { id: held.id }), ...(date && { date }) };
 	const deletedAt = later(deletionTime(held), deletionTime(incoming));
-	if (live.length === 1 && outlivesUndo(live[0], deletedAt, rule)) return only(live[0]);
+	if (live.length === 1 && rule.ignoresDeletion(live[0], deletedAt)) return only(live[0]);
 	const isFiledAsBefore = deletedAt === deletionTime(held) && date === held.date;
 	const staysLive =
 		live.length === 2 ||

@@ -1,8 +1,8 @@
 import fnv1a from '@sindresorhus/fnv1a';
 import { LIMITS } from '../limits.js';
+import { fieldOf } from './answers.js';
 
-/** Begins the id of a saved note from the course, which stays when the day of its `date` is deleted. */
-export const ANSWER_NOTE_PREFIX = 'answer@';
+const ANSWER_NOTE_PREFIX = 'answer@';
 
 /** Names a note without keeping its words. */
 const noteFingerprint = (note) => `n${fnv1a(note, { size: 32 })}`;
@@ -13,8 +13,14 @@ export const savedNoteOf = (text, { date, answerId }) =>
 		? { id: ANSWER_NOTE_PREFIX + noteFingerprint(answerId + text), date, text, answerId }
 		: { id: `${date}@${noteFingerprint(text)}`, date, text };
 
+/** The date of the check-in that a saved note came from. One from the course has none, which its id alone shows. */
+export const dayOfNote = ({ id, date, answerId }) =>
+	answerId || id.startsWith(ANSWER_NOTE_PREFIX) ? undefined : date;
+
 /** The key under which `changedAt` remembers when she replaced a note. */
 export const replacedNoteKey = (field, note) => `${field}~${noteFingerprint(note)}`;
+
+export const isReplacedNoteKey = (key) => key.includes('~n') && key[fieldOf(key).length] === '~';
 
 /** A day's note with a saved note added, or null when the two do not fit in one. */
 export function joinNotes(note, savedText) {

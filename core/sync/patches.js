@@ -11,13 +11,14 @@ import {
 	later,
 	NEVER,
 } from './answers.js';
-import { aboutEntity } from './entities.js';
+import { aboutEntity, mergeRuleOf } from './entities.js';
 import { replacedNoteKey } from './notes.js';
 import { fieldsOf, recordOf } from './recordOf.js';
 
 /** The answers of each record, as `sides`. A list that `staysWhole` is one answer, which is quicker. */
-function takeApart(entity, records, staysWhole) {
-	const { serverFields = [], merge: rule = {} } = aboutEntity(entity);
+export function takeApart(entity, records, staysWhole) {
+	const { serverFields = [] } = aboutEntity(entity);
+	const rule = mergeRuleOf(entity);
 	const byEntry = fieldsByEntry(rule, records);
 	for (const field of byEntry) if (staysWhole?.(field)) byEntry.delete(field);
 	const sides = records.map((record) =>

@@ -2,16 +2,14 @@
 // An answer that still has that time is the import's. Any other is hers.
 // A later file that holds the same answer marks it as shared, and it then stays until both imports are undone.
 import { answersOf, fieldsByEntry, isBlank, isSameValue } from '../sync/answers.js';
-import { aboutEntity } from '../sync/entities.js';
+import { mergeRuleOf } from '../sync/entities.js';
 import { isAnswered } from '../sync/patches.js';
 import { fieldsOf } from '../sync/recordOf.js';
 
 const mark = (...parts) => ['import', ...parts].join('~').replaceAll('.', ':');
 
-const ruleOf = (entity) => aboutEntity(entity).merge ?? {};
-
 const answersIn = (entity, record) =>
-	answersOf(record, ruleOf(entity), fieldsByEntry(ruleOf(entity), [record]));
+	answersOf(record, mergeRuleOf(entity), fieldsByEntry(mergeRuleOf(entity), [record]));
 
 /** The keys under which a record says no. */
 export const keysSayingNo = ({ triggers = {}, deleted, ...fields }) => [
@@ -29,7 +27,7 @@ export const importsIn = ({ changedAt = {} }) =>
 function marksOfSharing(entity, id, stored, found) {
 	const earlier = importsIn(stored).filter((other) => other !== id);
 	if (!found || earlier.length === 0) return [];
-	if (!ruleOf(entity).outlivesDeletion) return earlier.map((giver) => mark(id, 'shares', giver));
+	if (!mergeRuleOf(entity).outlivesDeletion) return earlier.map((giver) => mark(id, 'shares', giver));
 
 	const [held, offered] = [stored, found].map((record) => answersIn(entity, record));
 	// Kept without its severity, a tracked symptom would read as one that she did not have.
@@ -52,7 +50,9 @@ export const marksOfImport =
 		const shared = opened ? marksOfSharing(entity, id, opened, repeats?.get(opened.id)) : [];
 		if (opened && keys.length === 0) return shared;
 		// A flow moves its bleeding to its own time, so that time cannot say who gave the bleeding.
-		const given = keys.filter((key) => ruleOf(entity).details?.[key]).map((key) => mark(id, 'gave', key));
+		const given = keys
+			.filter((key) => mergeRuleOf(entity).details?.[key])
+			.map((key) => mark(id, 'gave', key));
 		if (opened) {
 			const wereNo = keysSayingNo(opened).filter((key) => keys.includes(key));
 			const noMarks = wereNo.map((key) => mark(id, 'wasNo', key));
@@ -76,7 +76,7 @@ const isMarkTime = (record, at) => marksIn(record).some((key) => record.changedA
 
 /** The import among `ids` that gave each of a record's answers, by key. */
 function giversOf(entity, record, answers, ids) {
-	const rule = ruleOf(entity);
+	const rule = mergeRuleOf(entity);
 	const givers = new Map();
 	for (const [key, { value, at }] of answers) {
 		const giver = ids.find((id) => answers.get(mark(id)).at === at);
@@ -109,7 +109,7 @@ export function withoutImports(entity, record, importIds) {
 	const ids = importIds.filter((id) => times[mark(id)]);
 	if (ids.length === 0) return null;
 
-	const rule = ruleOf(entity);
+	const rule = mergeRuleOf(entity);
 	const others = [...new Set(marksIn(record).map((key) => key.split('~')[1]))].filter(
 		(id) => !importIds.includes(id),
 	);

@@ -1,6 +1,5 @@
 import { deletionTime } from '@evenkeel/core/sync/answers';
-import { herEntitiesIn } from '@evenkeel/core/sync/entities';
-import { ANSWER_NOTE_PREFIX } from '@evenkeel/core/sync/notes';
+import { aboutEntity, herEntitiesIn } from '@evenkeel/core/sync/entities';
 import { sql } from 'kysely';
 import { recordsOf, writeRecords } from '../db/records.js';
 import { withLockedUser } from '../db/users.js';
@@ -12,19 +11,25 @@ import { confirmHistory } from './history.js';
 // A small patch can name a large record, so only this many are in memory at a time.
 const BATCH_RECORDS = 100;
 
-/** Deletions for the saved notes of deleted days. Each wins only over a note that is older than itself. */
-async function deletionsOfNotes(db, userId, days) {
-	if (days.length === 0) return [];
-	const deletedAt = new Map(days.map((day) => [day.date, deletionTime(day)]));
+/**
+ * Deletions for the saved notes that some deleted records own, which the phone that deleted them may not have seen.
+ * Each wins only over a note that is older than itself.
+ */
+async function deletionsOfNotes(db, userId, entity, deleted) {
+	const { owns } = aboutEntity(entity);
+	if (deleted.length === 0 || owns?.entity !== 'savedNotes') return [];
+	const deletedAt = new Map(deleted.map((record) => [record.id, deletionTime(record)]));
+	const dates = deleted.map(({ date }) => date);
 	const dateOfNote = sql`left(position, 10)`;
 	const notes = await recordsOf(db, userId)
 		.select(['id', dateOfNote.as('date')])
-		.where('entity', '=', 'savedNotes')
+		.where('entity', '=', owns.entity)
 		.where('deleted', '=', false)
-		.where('id', 'not like', `${ANSWER_NOTE_PREFIX}%`)
-		.where(dateOfNote, 'in', [...deletedAt.keys()])
+		.where(dateOfNote, 'in', dates)
 		.execute();
-	return notes.map(({ id, date }) => ({ id, date, updatedAt: deletedAt.get(date), deleted: true }));
+	return notes
+		.map((note) => ({ ...note, updatedAt: deletedAt.get(owns.ownerOf(note)), deleted: true }))
+		.filter(({ updatedAt }) => updatedAt);
 }
 
 /**
@@ -60,10 +65,7 @@ async function apply(services, db, user, upload, seen) {
 				inputs.slice(start, start + BATCH_RECORDS),
 				options,
 			);
-			notes.push(
-				...savedNotes,
-				...(entity === 'checkIns' ? await deletionsOfNotes(db, user.id, deleted) : []),
-			);
+			notes.push(...savedNotes, ...(await deletionsOfNotes(db, user.id, entity, deleted)));
 			if (db.isTransaction) await write();
 		}
 	}

@@ -1,26 +1,15 @@
-import { isDeepStrictEqual } from 'node:util';
 import { parseRecord } from '@evenkeel/core/schemas/parseRecord';
-import { ENVELOPE, fieldOf, isSameValue, THE_REST } from '@evenkeel/core/sync/answers';
-import { aboutEntity } from '@evenkeel/core/sync/entities';
+import { ENVELOPE, fieldOf, THE_REST } from '@evenkeel/core/sync/answers';
+import { mergeRuleOf } from '@evenkeel/core/sync/entities';
 import { wholePatch, withStoredDetails } from '@evenkeel/core/sync/patches';
 import * as z from 'zod';
+import { editedFields } from './editedDownload.js';
 
 const noteEditsSchema = z.object({ replaced: z.array(z.string().regex(/^n\d{1,10}$/)) });
 
-/** Whether a client downloaded a record, changed it and moved `updatedAt`, leaving `changedAt` as it came. */
-function hasStaleTimes(entity, { updatedAt, changedAt }, stored) {
-	if (!Object.values(changedAt).every((at) => Date.parse(at) < Date.parse(updatedAt))) return false;
-	if (entity === 'user' || changedAt[THE_REST]) return true;
-	return (
-		Date.parse(updatedAt) > Date.parse(stored?.updatedAt) &&
-		Object.keys(changedAt).some((key) => key !== 'deleted') &&
-		isDeepStrictEqual(changedAt, stored.changedAt)
-	);
-}
-
 /** The fields that a patch names, with those that are settled together with them. */
 function namedFields(entity, changedAt) {
-	const { details, follows } = aboutEntity(entity).merge ?? {};
+	const { details, follows } = mergeRuleOf(entity);
 	const named = Object.keys(changedAt).map(fieldOf);
 	const groups = Object.entries({ ...details, ...follows }).map(([field, dependants]) => [
 		field,
@@ -37,11 +26,10 @@ function namedFields(entity, changedAt) {
  */
 export function readPatch(entity, { noteEdits, ...input }, stored) {
 	const rest = stored && !stored.deleted ? stored : undefined;
-	const isStale = Boolean(input.changedAt) && hasStaleTimes(entity, input, rest);
-	const changedAt = isStale ? undefined : (input.changedAt ?? undefined);
+	const edited = editedFields(entity, input, rest);
+	const changedAt = edited ? undefined : (input.changedAt ?? undefined);
 
-	let fields = Object.keys(input);
-	if (rest && isStale) fields = fields.filter((field) => !isSameValue(input[field], rest[field]));
+	let fields = edited ?? Object.keys(input);
 	if (changedAt)
 		fields = namedFields(entity, changedAt).filter(
 			(field) => Object.hasOwn(input, field) || Object.hasOwn(changedAt, field),
@@ -61,6 +49,6 @@ export function readPatch(entity, { noteEdits, ...input }, stored) {
 	if (!replaced && record.updatedAt < rest?.updatedAt) return { patch: rest, keepsLostNotes: false };
 	const replacedNotes = (replaced || []).map((fingerprint) => `note~${fingerprint}`);
 	// A download that is sent back held every detail, so what it lacks was removed.
-	const whole = rest && !isStale ? withStoredDetails(entity, record, rest) : record;
+	const whole = rest && !edited ? withStoredDetails(entity, record, rest) : record;
 	return { patch: wholePatch(entity, whole, { fields, replacedNotes }), keepsLostNotes: Boolean(replaced) };
 }

@@ -77,6 +77,17 @@ test('versions merge alike in any order, at tied times too, and a repeat adds no
 	fc.assert(property, { seed: 1, numRuns: 300 });
 });
 
+test('forgetting old notes leaves an import’s marks, and entries whose ids look like a note’s key', () => {
+	const triggers = Object.fromEntries(Array.from({ length: 60 }, (_, index) => [`own~n${index}`, true]));
+	let record = edited(undefined, { triggers }, 1000);
+	record.changedAt['import~n1234567'] = record.updatedAt;
+	for (let draft = 0; draft < 60; draft += 1) record = edited(record, { note: `Draft ${draft}` }, 2000);
+	const keys = Object.keys(record.changedAt);
+	assert.deepEqual(record.triggers, triggers);
+	assert.ok(keys.includes('import~n1234567'));
+	assert.equal(keys.filter((key) => key.startsWith('note~')).length, 51);
+});
+
 test('two dose changes on one date both outlive an edit', () => {
 	const doseChanges = ['25', '50'].map((dose) => ({ date: '2026-02-01', dose }));
 	const stored = {

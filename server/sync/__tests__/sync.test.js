@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { addDays } from '@evenkeel/core/dates';
+import { savedNoteOf } from '@evenkeel/core/sync/notes';
 import { startBackend } from '../../../test/support/backend.js';
 import { aCheckIn, anEpisode } from '../../../test/support/records.js';
 import { createClock, MINUTE_MS } from '../../../test/support/syncServer.js';
@@ -99,6 +100,81 @@ test('a profile without field times wins or loses whole, also when it is an edit
 		[last.stage, last.hasPeriods, last.timezone, last.updatedAt],
 		['not_sure', false, 'Asia/Tokyo', at(13)],
 	);
+});
+
+const DOWNLOADS = {
+	'one named answer': version(10, { mood: 2, sleepQuality: null, changedAt: { mood: at(10) } }),
+	'several named answers': version(10, {
+		mood: 2,
+		sleepQuality: 2,
+		symptoms: [{ symptomId: 'headaches', severity: 1 }],
+		changedAt: { mood: at(10), sleepQuality: at('09'), symptoms: at('08') },
+	}),
+	'a time for the rest': version(10, { changedAt: { '*': at(10) } }),
+	'only a no': { id: DAY, alcohol: false, updatedAt: at(10) },
+	'no answer': { id: DAY, updatedAt: at(10) },
+};
+
+for (const [kind, first] of Object.entries(DOWNLOADS)) {
+	test(`a download with ${kind} can be edited and sent back again and again`, async () => {
+		const her = await backend.signIn();
+		await her.upload({ checkIns: [first] });
+		let [copy] = (await her.download()).checkIns;
+		const edits = [{ mood: 4 }, { mood: 5 }, { alcohol: true, note: 'One' }, { note: 'Two', mood: 2 }];
+		for (const [index, edit] of edits.entries()) {
+			copy = { ...copy, ...edit, updatedAt: at(11 + index) };
+			await her.upload({ checkIns: [copy] });
+			const [stored] = (await her.download()).checkIns;
+			assert.deepEqual({ ...stored, changedAt: copy.changedAt }, copy);
+		}
+	});
+}
+
+test('a download that is sent back can take back its last edit, and keeps what her phone changed meanwhile', async () => {
+	for (const [between, alcohol] of [
+		[{}, false],
+		[{ changedAt: { alcohol: at(11) } }, true],
+	]) {
+		const her = await backend.signIn();
+		await her.upload({ checkIns: [DOWNLOADS['several named answers']] });
+		const [copy] = (await her.download()).checkIns;
+		await her.upload({ checkIns: [{ ...copy, alcohol: true, updatedAt: at(11), ...between }] });
+		await her.upload({ checkIns: [{ ...copy, alcohol: false, mood: 5, updatedAt: at(12) }] });
+		const [stored] = (await her.download()).checkIns;
+		assert.deepEqual([stored.mood, stored.alcohol], [5, alcohol]);
+	}
+});
+
+test('a late patch with a fresh updatedAt erases nothing that it does not name', async () => {
+	const answers = { mood: 4, period: true };
+	const late = { mood: 1, updatedAt: at(12), changedAt: { mood: at(10) } };
+	const after = async (...checkIns) => {
+		const her = await backend.signIn();
+		await her.upload({ checkIns });
+		const [{ mood, period }] = (await her.download()).checkIns;
+		return { mood, period };
+	};
+	const named = version(11, { ...answers, changedAt: { mood: at(11), period: at(11) } });
+	assert.deepEqual(await after(named, version(12, { ...late, period: false })), answers);
+	assert.deepEqual(await after(version(11, answers), { id: DAY, ...late }), answers);
+	assert.equal((await after(version(11, answers), version(12, { ...late, period: false }))).period, true);
+});
+
+test('a deleted day takes its older saved notes, and leaves those of other days and of the course', async () => {
+	const her = await backend.signIn();
+	const saved = (text, hour, home) => ({ ...savedNoteOf(text, { date: DAY, ...home }), updatedAt: at(hour) });
+	await her.upload({
+		checkIns: [version(10)],
+		savedNotes: [
+			saved('Older', 10),
+			saved('Newer', 12),
+			saved('Course', 10, { answerId: 'worry' }),
+			saved('Day before', 10, { date: addDays(DAY, -1) }),
+		],
+	});
+	await her.upload({ checkIns: [deletion(11)] });
+	const texts = (await her.download()).savedNotes.flatMap(({ text }) => text ?? []);
+	assert.deepEqual(texts.sort(), ['Course', 'Day before', 'Newer']);
 });
 
 test('records without their optional fields are completed, and an episode is dated in her zone', async () => {
