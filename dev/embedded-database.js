@@ -31,10 +31,10 @@ async function filesIn(folder) {
 	return files;
 }
 
-/** PostgreSQL inside this process: in `folder`, or in memory without one. */
-export async function openEmbeddedDatabase(folder) {
+/** PostgreSQL inside this process: in `folder`, or in memory without one. `options` are PGlite's. */
+export async function openEmbeddedDatabase(folder, options) {
 	const unlock = folder ? await lockFolder(folder) : null;
-	const pglite = await PGlite.create(folder && (await filesIn(folder)));
+	const pglite = await PGlite.create({ dataDir: folder && (await filesIn(folder)), ...options });
 	const db = connect({ ...createPgConfig(pglite), max: 1, idleTimeoutMillis: 0 });
 
 	async function close() {
