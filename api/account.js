@@ -13,3 +13,5 @@ export const changeEmail = (client, data) => client({ method: 'POST', url: '/acc
 
 export const sendProofs = (client, proofs) =>
 	client({ method: 'POST', url: '/account/proofs', data: { proofs } });
+
+export const sendReport = (client, data) => client({ method: 'POST', url: '/account/reports', data });

@@ -4,6 +4,10 @@ import { entitiesIn } from '@evenkeel/core/sync/entities';
 import { mergeRecords } from '@evenkeel/core/sync/mergeRecords';
 import { onlyKeys } from '@evenkeel/core/sync/patches';
 
+// A restored server can hold an earlier attempt at a report that this phone is about to give back.
+const isUnmadeByRestore = (held, { entity, record }) =>
+	entity === 'reports' && held.status === 'ready' && ['pending', 'failed'].includes(record.status);
+
 /** Stores what the server sent: `user`, and a list for any entity, a later version's included. */
 export function openInbox(shards, serverNow) {
 	let replyCount = 0;
@@ -27,6 +31,7 @@ export function openInbox(shards, serverNow) {
 
 		return shards.change(items, (entry, item, keepNotes) => {
 			if (!entry) return { record: item.record };
+			if (isUnmadeByRestore(entry.record, item)) return entry;
 			const next = versionToKeep(entry, item, keepNotes);
 			return JSON.stringify(next) === JSON.stringify(entry) ? entry : next;
 		});

@@ -5,19 +5,19 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { Failure } from '@/components/ui/notice';
+import { Failure, Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useCodeAnswer, useCodeRequest } from '@/hooks/auth/useSignIn';
 import { useBackButton } from '@/hooks/useBackButton';
 
-export default function CodeForm({ email, onChangeEmail }) {
+export default function CodeForm({ email, firstReply, onChangeEmail }) {
 	const form = useForm({ resolver: zodResolver(codeAnswerSchema), defaultValues: { email, code: '' } });
 	const answer = useCodeAnswer();
 	const request = useCodeRequest();
 	const submit = form.handleSubmit((values) => {
 		if (!answer.isPending) answer.mutate(values);
 	});
-	const isEarlier = request.data?.earlier;
+	const { earlier: isEarlier, accountsOnly } = request.data ?? firstReply ?? {};
 	useBackButton(onChangeEmail);
 
 	function sendAgain() {
@@ -33,17 +33,24 @@ export default function CodeForm({ email, onChangeEmail }) {
 					Check your email
 				</Text>
 				<Text aria-live="polite">
-					We sent {request.isSuccess && !isEarlier ? 'another email' : 'a 6-digit code'} to{' '}
+					{accountsOnly ? 'If you have an account, we' : 'We'} sent{' '}
+					{request.isSuccess && !isEarlier && !accountsOnly ? 'another email' : 'a 6-digit code'} to{' '}
 					<Text variant="strong">{asTyped(email)}</Text>.
 				</Text>
 			</View>
+			{accountsOnly && (
+				<Notice
+					title="New to Evenkeel?"
+					message="A lot of codes have been asked for on this network. To start an account, switch between Wi-Fi and mobile data or wait 15 minutes, then send a new code."
+				/>
+			)}
 			<CodeInput
 				control={form.control}
 				name="code"
 				label="Code"
 				hint={
-					isEarlier
-						? 'The email from a few minutes ago still works. Look in your spam folder too.'
+					isEarlier || accountsOnly
+						? 'Use our latest email, which may be up to an hour old. Look in your spam and trash too.'
 						: 'If it has not arrived, look in your spam folder.'
 				}
 				autoFocus

@@ -3,7 +3,9 @@ import { mailCode } from '../auth/mailCode.js';
 import { countAgainst, giveBack } from '../auth/rateLimits.js';
 import { presentUser, withLockedUser } from '../db/users.js';
 import { Refusal } from '../http/refusal.js';
-import { proofOf, setEmail } from './putBack.js';
+import { addressHash, setEmail } from './addresses.js';
+import { journal } from './journal.js';
+import { proofOf } from './putBack.js';
 
 // The purpose names both addresses, so these codes sign nobody in and approve no other change.
 function asksOf(request) {
@@ -45,7 +47,7 @@ const wrongCode = (field, message = 'This code is wrong or has expired.') =>
 /** Moves her account to a new address. A mistake in one code spends neither. */
 export async function changeEmail(services, request) {
 	const { db, now } = services;
-	const { user, body } = request;
+	const { user, body, log } = request;
 	const matches = new Map();
 	for (const [field, ask] of Object.entries(asksOf(request))) {
 		const match = await matchCode(services, ask, body[field]).catch((error) => {
@@ -55,7 +57,7 @@ export async function changeEmail(services, request) {
 		matches.set(field, match);
 	}
 
-	return withLockedUser(db, user.id, async (trx, locked) => {
+	const { at, ...reply } = await withLockedUser(db, user.id, async (trx, locked) => {
 		for (const [field, match] of matches) if (!(await spendCode(trx, match))) throw wrongCode(field);
 		const change = { email: body.email, at: Math.max(now(), Number(locked.email_changed_at) + 1) };
 		const changed = await setEmail(trx, user.id, change);
@@ -66,6 +68,9 @@ export async function changeEmail(services, request) {
 				'That address already has an Evenkeel account. Use another, or sign in with it and delete that account first.',
 			);
 		}
-		return { user: presentUser(changed, now()), proof: await proofOf(services, trx, user.id, change) };
+		const proof = await proofOf(services, trx, user.id, change);
+		return { at: change.at, user: presentUser(changed, now()), proof };
 	});
+	journal(log, 'changedEmail', user.id, at, addressHash(services, body.email));
+	return reply;
 }

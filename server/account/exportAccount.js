@@ -1,18 +1,15 @@
 import { Readable } from 'node:stream';
 import { ENTITIES } from '@evenkeel/core/sync/entities';
 import { backupOpening } from '@evenkeel/core/transfer/backup';
-import { readPage, recordsOf } from '../db/records.js';
+import { pagesOf, recordsOf } from '../db/records.js';
 import { presentUser } from '../db/users.js';
-
-const PAGE = { by: 'position', count: 2000, bytes: 512 * 1024 };
 
 async function* listText(db, userId, entity) {
 	const live = recordsOf(db, userId).where('entity', '=', entity).where('deleted', '=', false);
-	for (let after = ''; ;) {
-		const { rows, isFull } = await readPage(db, live.where('position', '>', after), PAGE);
-		if (rows.length > 0) yield `${after && ',\n'}${rows.map(({ json }) => json).join(',\n')}`;
-		if (!isFull) return;
-		after = rows.at(-1).key;
+	let separator = '';
+	for await (const rows of pagesOf(db, live)) {
+		yield separator + rows.map(({ json }) => json).join(',\n');
+		separator = ',\n';
 	}
 }
 

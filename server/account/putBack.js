@@ -1,6 +1,7 @@
 // A phone keeps signed proof of her address and of each sign-out that it makes, and hands them back after a restore.
 import { takeStamp } from '../db/records.js';
-import { idHash } from './journal.js';
+import { idHash } from '../db/users.js';
+import { setEmail } from './addresses.js';
 
 /**
  * Signs `{ cleared }` session ids, or `{ email, at }`. Call it inside `withLockedUser`.
@@ -26,29 +27,6 @@ export async function clearSessions(db, userId, ids) {
 	await db.deleteFrom('sessions').where('user_id', '=', userId).where('id', 'in', ids).execute();
 }
 
-const isAddressOlderThan = (at) => (row) =>
-	row('email_changed_at', 'is', null).or('email_changed_at', '<', new Date(at));
-
-/** Resolves to her row, unless the address belongs to another account or she has changed it since `at`. */
-export const setEmail = (db, userId, { email, at }) =>
-	db
-		.updateTable('users')
-		.set({ email, email_changed_at: new Date(at) })
-		.where('id', '=', userId)
-		.where(isAddressOlderThan(at))
-		.where(({ not, exists, selectFrom }) =>
-			not(
-				exists(
-					selectFrom('users as other')
-						.select('other.id')
-						.where('other.email', '=', email)
-						.where('other.id', '!=', userId),
-				),
-			),
-		)
-		.returningAll()
-		.executeTakeFirst();
-
 /** Makes the changes again, and resolves to them. One that still holds, or that this server did not sign, does nothing. */
 export async function applyProofs({ db, keys, now }, proofs) {
 	const changes = await Promise.all(
@@ -61,21 +39,14 @@ export async function applyProofs({ db, keys, now }, proofs) {
 	return changes;
 }
 
-/**
- * Of the accounts whose diaries a phone holds, those that were deleted, and those that a restore has lost.
- * One is lost too if its move to the address that she has proved, among `moves`, found a newer account there.
- */
-export async function fatesOf(db, ids, moves) {
+/** Of the accounts whose diaries a phone holds, those that were deleted, and those that a restore has lost. */
+export async function fatesOf(db, ids) {
 	const fates = { deletedAccounts: [], lostAccounts: [] };
-	const rows = (table, column, value) => db.selectFrom(table).select(column).where(column, '=', value);
+	const holds = (table, column, value) =>
+		db.selectFrom(table).select(column).where(column, '=', value).executeTakeFirst();
 	for (const id of ids) {
-		const account = rows('users', 'id', id);
-		const move = moves.findLast(({ sub }) => sub === id);
-		if (await rows('deleted_accounts', 'id_hash', idHash(id)).executeTakeFirst())
-			fates.deletedAccounts.push(id);
-		else if (!(await account.executeTakeFirst())) fates.lostAccounts.push(id);
-		else if (move && (await account.where(isAddressOlderThan(move.at)).executeTakeFirst()))
-			fates.lostAccounts.push(id);
+		if (await holds('deleted_accounts', 'id_hash', idHash(id))) fates.deletedAccounts.push(id);
+		else if (!(await holds('users', 'id', id))) fates.lostAccounts.push(id);
 	}
 	return fates;
 }

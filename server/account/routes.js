@@ -1,5 +1,6 @@
 import { codeRequestSchema, emailChangeSchema, proofsSchema } from '@evenkeel/core/schemas/signIn';
 import * as z from 'zod';
+import { putBackReport } from '../reports/putBackReport.js';
 import { changeEmail, mailChangeCodes } from './changeEmail.js';
 import { deleteAccount } from './deleteAccount.js';
 import { listDevices, signOutDevices } from './devices.js';
@@ -8,6 +9,9 @@ import { journal } from './journal.js';
 import { applyProofs } from './putBack.js';
 
 const deviceParams = z.object({ id: z.uuid('That is not a device’s id.') });
+const provedReport = z.looseObject({
+	proof: z.string('Send the report as the server made it, with its proof.').regex(/^[\w-]{43}$/),
+});
 
 export async function accountRoutes(app, { services }) {
 	app.get('/export', { schema: { summary: 'Download everything in the account' } }, async (request, reply) =>
@@ -58,6 +62,15 @@ export async function accountRoutes(app, { services }) {
 		{ schema: { summary: 'Put back changes that a restored backup lacks', body: proofsSchema } },
 		async (request, reply) => {
 			await applyProofs(services, request.body.proofs);
+			return reply.code(204).send();
+		},
+	);
+
+	app.post(
+		'/account/reports',
+		{ schema: { summary: 'Put back a report that a restored backup lacks', body: provedReport } },
+		async (request, reply) => {
+			await putBackReport(services, request.user.id, request.body);
 			return reply.code(204).send();
 		},
 	);

@@ -46,12 +46,12 @@ export async function openCode(services, ask) {
 	return { seed, short: digitsOf(services, seed, SHORT), long: digitsOf(services, seed, LONG) };
 }
 
-/** Gives a code its full life again, as each email promises. */
-export const prolongCode = (services, ask, { seed }) =>
+/** Gives the address's unused code its full life again. */
+export const prolongCode = (services, ask) =>
 	services.db
 		.updateTable('sign_in_codes')
 		.set({ expires_at: expiry(services) })
-		.where((row) => row.and({ ...keyOf(services, ask), seed }))
+		.where((row) => row.and(keyOf(services, ask)))
 		.execute();
 
 const longCodeNeeded = () =>
@@ -64,6 +64,15 @@ const longCodeNeeded = () =>
 
 /** Resolves to a match for `spendCode` if the answer is the live code, and otherwise to null. */
 export async function matchCode(services, ask, answer) {
+	// Counted first, so that guesses sent at once cannot pass the limit, and no reply tells whether there is a code.
+	const limits = [
+		['guessesPerClient', ask.client],
+		['guessesPerAsker', ask.email, ask.client],
+		['guessesPerAddress', ask.email],
+	];
+	const guess = await takeAll(services, answer.length === LONG ? [] : limits);
+	if (!guess) throw longCodeNeeded();
+
 	const live = await services.db
 		.selectFrom('sign_in_codes')
 		.select(['email_hash', 'purpose_hash', 'seed'])
@@ -71,15 +80,6 @@ export async function matchCode(services, ask, answer) {
 		.where('expires_at', '>', new Date(services.now()))
 		.executeTakeFirst();
 	if (!live) return null;
-
-	// Counted before it is compared, so that guesses sent at once cannot pass the limit.
-	const limits = [
-		['guessesPerAsker', ask.email, ask.client],
-		['guessesPerClient', ask.client],
-		['guessesPerAddress', ask.email],
-	];
-	const guess = await takeAll(services, answer.length === LONG ? [] : limits);
-	if (!guess) throw longCodeNeeded();
 
 	const right = digitsOf(services, live.seed, answer.length === LONG ? LONG : SHORT);
 	if (!timingSafeEqual(Buffer.from(answer), Buffer.from(right))) return null;

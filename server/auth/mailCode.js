@@ -1,8 +1,17 @@
+import { setTimeout } from 'node:timers/promises';
 import { CODE_MINUTES } from '@evenkeel/core/signInCodes';
+import { hasAccount } from '../account/addresses.js';
 import { Refusal } from '../http/refusal.js';
 import { describeFault } from '../http/replyToError.js';
 import { openCode, prolongCode } from './codes.js';
 import { countAgainst, giveBack, takeAll } from './rateLimits.js';
+
+const SIGN_IN_MAIL = {
+	name: 'sign-in code',
+	advice: 'If you did not ask for it, you can ignore this email.',
+};
+
+const ACCOUNTS_ONLY_REPLY_MS = 500;
 
 const textOf = ({ name, advice }, { short, long }) =>
 	[
@@ -11,40 +20,63 @@ const textOf = ({ name, advice }, { short, long }) =>
 		`If Evenkeel asks for the long code, enter:\n${long.match(/\d{4}/g).join(' ')}`,
 	].join('\n\n');
 
+/** An email that cannot be sent gives back the `uses` of limits that it took. */
+async function send(services, log, { to, wording, code, uses }) {
+	try {
+		await services.mailer.send({ to, subject: `Your Evenkeel ${wording.name}`, text: textOf(wording, code) });
+	} catch (error) {
+		log.error({ fault: describeFault(error) }, 'mail failed');
+		await giveBack(services, uses);
+		throw new Refusal(503, 'mail_failed', 'We could not send the email just now. Please try again.');
+	}
+}
+
 /**
- * Emails the address's code. Past the address's limits nothing is sent and nothing is refused,
- * because an email from the last few minutes holds the same code. Only an email that was sent is counted.
+ * Emails the address's code. Past the address's limits nothing is refused: the code in her latest email is made to
+ * work again, and it is sent once more only if that email is an hour old.
  * @param {import('./codes.js').Ask} ask
  * @param {{ name: string, advice: string }} wording
  */
 export async function mailCode(services, log, ask, wording) {
 	const { email, client } = ask;
-	await countAgainst(services, 'codesPerClient', client);
 	const clientUse = ['codesPerClient', client];
+	await countAgainst(services, ...clientUse);
 
+	const room = await takeAll(services, [
+		['mailsPerAsker', email, client],
+		['mailsPerAddress', email],
+	]);
+	if (!room) await prolongCode(services, ask);
 	const code = await openCode(services, ask);
-	const uses =
-		(await takeAll(services, [['mailsPerCode', email, code.seed]])) ??
-		(await takeAll(services, [
-			['resendsPerAsker', email, client],
-			['resendsPerAddress', email],
-		]));
-	if (!uses) {
+	const due = await takeAll(services, [['mailsPerCode', email, code.seed]]);
+	if (!room && !due) {
 		await giveBack(services, [clientUse]);
 		return { sent: true, earlier: true };
 	}
 
-	try {
-		await services.mailer.send({
-			to: email,
-			subject: `Your Evenkeel ${wording.name}`,
-			text: textOf(wording, code),
-		});
-	} catch (error) {
-		log.error({ fault: describeFault(error) }, 'mail failed');
-		await giveBack(services, [clientUse, ...uses]);
-		throw new Refusal(503, 'mail_failed', 'We could not send the email just now. Please try again.');
-	}
-	await prolongCode(services, ask, code);
+	await send(services, log, { to: email, wording, code, uses: [clientUse, ...(room ?? []), ...(due ?? [])] });
+	await prolongCode(services, ask);
 	return { sent: true };
 }
+
+// It has a count of its own, because a change to the others would show in later replies.
+async function mailIfAccount(services, log, ask) {
+	await prolongCode(services, ask);
+	if (!(await hasAccount(services, ask.email))) return;
+	const code = await openCode(services, ask);
+	const uses = await takeAll(services, [['mailsPastClientLimit', ask.email, code.seed]]);
+	if (uses) await send(services, log, { to: ask.email, wording: SIGN_IN_MAIL, code, uses });
+}
+
+/**
+ * Emails a sign-in code. A stranger on her network can use up its limit, so past that an account still gets its code.
+ * Neither the reply nor the time that it takes tells whether the address has one.
+ */
+export const mailSignInCode = (services, log, ask) =>
+	mailCode(services, log, ask, SIGN_IN_MAIL).catch((refusal) => {
+		if (refusal.code !== 'rate_limited') throw refusal;
+		mailIfAccount(services, log, ask).catch((error) =>
+			log.error({ fault: describeFault(error) }, 'code not sent'),
+		);
+		return setTimeout(ACCOUNTS_ONLY_REPLY_MS, { sent: true, accountsOnly: true, ...refusal.details });
+	});

@@ -6,9 +6,10 @@ const DAY = 24 * 60;
 // A client can be a whole mobile network behind one address, so its limits are wide.
 // An asker is one client that asks about one email address.
 export const RATE_LIMITS = {
-	mailsPerCode: { most: 1, minutes: 5 },
-	resendsPerAsker: { most: 5, minutes: DAY },
-	resendsPerAddress: { most: 40, minutes: DAY },
+	mailsPerAsker: { most: 6, minutes: DAY },
+	mailsPerAddress: { most: 24, minutes: DAY },
+	mailsPerCode: { most: 1, minutes: 60 },
+	mailsPastClientLimit: { most: 1, minutes: 60 },
 	codesPerClient: { most: 200, minutes: 15 },
 	guessesPerAsker: { most: 10, minutes: DAY },
 	guessesPerAddress: { most: 100, minutes: 7 * DAY },

@@ -1,11 +1,12 @@
 import { codeAnswerSchema, codeRequestSchema } from '@evenkeel/core/schemas/signIn';
 import * as z from 'zod';
+import { reclaimAddress } from '../account/addresses.js';
 import { describeDevice } from '../account/devices.js';
 import { applyProofs, fatesOf } from '../account/putBack.js';
 import { findOrCreateUser, presentUser } from '../db/users.js';
 import { Refusal } from '../http/refusal.js';
 import { matchCode, spendCode } from './codes.js';
-import { mailCode } from './mailCode.js';
+import { mailSignInCode } from './mailCode.js';
 import { endSession, renewSession, startSession } from './sessions.js';
 
 const COOKIE = 'evenkeel_refresh';
@@ -27,11 +28,6 @@ function deliver(request, reply, { refreshToken, ...rest }) {
 	return rest;
 }
 
-const SIGN_IN_MAIL = {
-	name: 'sign-in code',
-	advice: 'If you did not ask for it, you can ignore this email.',
-};
-
 const askOf = (request) => ({ email: request.body.email, purpose: 'sign in', client: request.clientAddress });
 
 const deviceOf = ({ headers, body }) => describeDevice(headers['user-agent'], body?.deviceName);
@@ -42,7 +38,7 @@ export async function authRoutes(app, { services }) {
 	app.post(
 		'/auth/code',
 		{ schema: { summary: 'Email a sign-in code', body: codeRequestSchema } },
-		(request) => mailCode(services, request.log, askOf(request), SIGN_IN_MAIL),
+		(request) => mailSignInCode(services, request.log, askOf(request)),
 	);
 
 	app.post(
@@ -59,12 +55,12 @@ export async function authRoutes(app, { services }) {
 				);
 			}
 			// First, because a restored database may still have her account under her old address.
-			const moves = (await applyProofs(services, proofs)).filter((change) => change.email === email);
+			await reclaimAddress(services, email, await applyProofs(services, proofs));
 			const user = await findOrCreateUser(db, email, now());
 			return deliver(request, reply, {
 				...(await startSession(services, user.id, deviceOf(request))),
 				user: presentUser(user, now()),
-				...(heldAccounts && (await fatesOf(db, heldAccounts, moves))),
+				...(heldAccounts && (await fatesOf(db, heldAccounts))),
 			});
 		},
 	);

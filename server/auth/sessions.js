@@ -1,9 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { DAY_MS } from '@evenkeel/core/dates';
 import { sql } from 'kysely';
-import { idHash } from '../account/journal.js';
 import { rowsOf } from '../db/rowsOf.js';
-import { missingAccount, withLockedUser } from '../db/users.js';
+import { idHash, missingAccount, withLockedUser } from '../db/users.js';
 import { signedOut } from '../http/refusal.js';
 
 const ACCESS_SECONDS = 60 * 60;

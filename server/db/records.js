@@ -6,6 +6,7 @@ import { rowsOf } from './rowsOf.js';
 const UNDATED = 'undated';
 
 const LIST_MEGABYTES = 16;
+const PAGE = { by: 'position', count: 2000, bytes: 512 * 1024 };
 
 // Stamps are microseconds that only ever rise for one user. JSON text has no line breaks, so they part the bodies.
 const WRITE = `with raised as (
@@ -78,6 +79,16 @@ export async function readPage(db, records, { by, direction = 'asc', count, byte
 		.orderBy('key', direction)
 		.execute();
 	return { rows, isFull: rows.length === count || rows.at(-1)?.total >= bytes };
+}
+
+/** All of some `records`, as the rows of one page after another. No connection is held between pages. */
+export async function* pagesOf(db, records) {
+	for (let after = ''; ;) {
+		const { rows, isFull } = await readPage(db, records.where('position', '>', after), PAGE);
+		if (rows.length > 0) yield rows;
+		if (!isFull) return;
+		after = rows.at(-1).key;
+	}
 }
 
 /** Her live records of one entity, oldest first: all of them, or those dated within `range`. */

@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { profileSchema } from '@evenkeel/core/schemas/user';
-import { sql } from 'kysely';
 import { createQueues } from '../createQueues.js';
 import { accountDeleted, signedOut } from '../http/refusal.js';
 import { rowsOf } from './rowsOf.js';
@@ -10,6 +9,9 @@ const NEW_PROFILE = JSON.stringify(profileSchema.parse({ updatedAt: new Date(0).
 
 // Her writes wait here, so that they hold one pooled connection between them.
 const writes = createQueues(1);
+
+/** The same as PostgreSQL's `sha256(uuid_send(id))`. */
+export const idHash = (id) => createHash('sha256').update(id.replaceAll('-', ''), 'hex').digest();
 
 /** A row of `users` as the API shows it. */
 export function presentUser(row, now) {
@@ -38,7 +40,7 @@ export async function missingAccount(db, userId) {
 	const deletion = await db
 		.selectFrom('deleted_accounts')
 		.select('id_hash')
-		.where('id_hash', '=', sql`sha256(uuid_send(${userId}))`)
+		.where('id_hash', '=', idHash(userId))
 		.executeTakeFirst();
 	return deletion ? accountDeleted() : signedOut();
 }

@@ -1,18 +1,22 @@
 import { findRecords, writeRecords } from '../db/records.js';
 import { withLockedUser } from '../db/users.js';
 import { changeCredits } from '../purchases/entitlements.js';
+import { withProof } from './putBackReport.js';
 
 /**
  * Ends one attempt at a report: ready with its `content`, or without any, failed with the credit returned.
  * Only the first call for an attempt does anything. Resolves to the report as it then stands.
  */
-export function settleReport({ db, now }, userId, { id, attempt }, content = null) {
+export function settleReport(services, userId, { id, attempt }, content = null) {
+	const { db, now } = services;
 	return withLockedUser(db, userId, async (trx) => {
 		const [held] = await findRecords(trx, userId, 'reports', [id]);
 		if (held.status !== 'pending' || held.attempt !== attempt) return held;
 
-		const status = content ? 'ready' : 'failed';
-		const record = { ...held, status, content, updatedAt: new Date(now()).toISOString() };
+		const ended = { ...held, content, updatedAt: new Date(now()).toISOString() };
+		const record = content
+			? withProof(services, { ...ended, status: 'ready' })
+			: { ...ended, status: 'failed' };
 		if (!content && held.paidBy === 'credit') await changeCredits(trx, userId, 1);
 		await writeRecords(trx, userId, [{ entity: 'reports', record }], now());
 		await trx.deleteFrom('pending_reports').where('user_id', '=', userId).where('id', '=', id).execute();

@@ -5,7 +5,7 @@ import { returnToApp, sees, startApp, tap } from '../support/browser.js';
 import { keyOf, onStorage } from '../support/browserStorage.js';
 import { eventually } from '../support/eventually.js';
 import { inspect } from '../support/inspect.js';
-import { planOf, recentCheckIns, verify } from '../support/paying.js';
+import { askForReport, planOf, recentCheckIns, verify } from '../support/paying.js';
 import { checkInOffline, openSettings, submitCheckIn } from '../support/syncSteps.js';
 import { backUpEverything } from '../support/traces.js';
 
@@ -80,34 +80,51 @@ test('she signs out a lost phone, which keeps only what it had not sent, and the
 	await eventually(async () => assert.equal((await moved.download()).checkIns.length, 2));
 });
 
-test('after a restore her phone puts back a purchase and a sign-out, and then a whole account', async () => {
-	const restoreToBeforeSignUp = await backUpEverything(db);
-	const { page, her: lost } = await app.openDiary({ checkIns: recentCheckIns(3) });
-	const restoreToBeforePurchase = await backUpEverything(db);
-	await verify(lost, app.backend.storeToken('report_single'));
+/** Her phone, once it has heard of two credits and the report that one of them paid for. */
+async function withPaidReport({ page, her }) {
+	for (let count = 0; count < 2; count += 1) await verify(her, app.backend.storeToken('report_single'));
+	await askForReport(her);
+	await returnToApp(page);
+	await stores(page, /status\W+ready/);
+	return { page, her };
+}
+
+const PAID_REPORT = { tier: 'free', credits: 1, purchases: ['active', 'active'], reports: ['ready'] };
+
+test('after a restore her phone puts back her purchases, a report with its credit, and a sign-out', async () => {
+	const diary = await app.openDiary({ checkIns: recentCheckIns(7) });
+	const restore = await backUpEverything(db);
+	const { page, her: lost } = await withPaidReport(diary);
+	await restore();
+	await returnToApp(page);
+	await eventually(async () => assert.deepEqual(await planOf(lost), PAID_REPORT));
+
+	await stores(page, /wasRestored\W+false/);
 	await page.goto('/more/devices');
 	await tap(page, 'Sign out all other devices');
 	await tap(page, 'Sign them out');
 	await sees(page, 'signed in only here');
-	await stores(page, /report_single/);
-
-	await restoreToBeforePurchase();
+	await restore();
 	await returnToApp(page);
-	const her = await app.backend.signIn(lost.email);
-	await eventually(async () => assert.equal((await planOf(her)).credits, 1));
-	assert.equal((await lost.call('GET', '/sync')).body.clear, true);
+	await eventually(async () => assert.equal((await lost.call('GET', '/sync')).body.clear, true));
+	await page.close();
+});
 
-	await restoreToBeforeSignUp();
+test('after a restore to before she signed up, her phone gives back her whole account', async () => {
+	const restore = await backUpEverything(db);
+	const { page, her } = await withPaidReport(await app.openDiary({ checkIns: recentCheckIns(7) }));
+	await restore();
 	await returnToApp(page);
 	await sees(page, 'You have been signed out');
 	await app.signInOn(page, her.email);
-	await sees(page, 'Check-in done');
-	await holdsNothingOf(page, her);
+
 	const anew = await app.backend.signIn(her.email);
 	await eventually(async () => {
 		const { user, checkIns } = await anew.download();
-		assert.deepEqual([checkIns.length, user.reportCredits, user.stage], [3, 1, 'perimenopause']);
+		assert.deepEqual([checkIns.length, user.stage, await planOf(anew)], [7, 'perimenopause', PAID_REPORT]);
 	});
+	await sees(page, 'Check-in done');
+	await holdsNothingOf(page, her);
 });
 
 test('after a restore to her old address, a phone that did not make the change still brings back her diary', async () => {
@@ -129,14 +146,14 @@ test('after a restore to her old address, a phone that did not make the change s
 		await app.signInOn(page, email);
 		await sees(page, 'Check-in done');
 		const now = await app.backend.signIn(email);
-		assert.equal(now.user.id !== her.user.id, hasSignedUpAnew);
+		assert.equal(now.user.id, her.user.id);
 		await eventually(async () => assert.equal((await now.download()).checkIns.length, 3));
 		await stores(page, /wasRestored\W+false/);
 	}
 });
 
-test('a wrong date is told without getting in her way, and a kept diary goes once its account is deleted', async () => {
-	const { page, her } = await app.openDiary({}, { time: Date.now() - 365 * 86_400_000 });
+test('a wrong date is told without getting in her way', async () => {
+	const { page } = await app.openDiary({}, { time: Date.now() - 365 * 86_400_000 });
 	await sees(page, 'about 1 year behind');
 	await inspect(page, 'wrong-date');
 	await tap(page, 'Check in');
@@ -149,7 +166,12 @@ test('a wrong date is told without getting in her way, and a kept diary goes onc
 	await tap(page, /waiting/);
 	await sees(page, 'Sync now');
 	await sees(page, 'about 1 year behind');
-	await tap(page, 'Back');
+});
+
+test('a diary that was kept at a sign-out goes once its account is deleted', async () => {
+	const { page, her } = await app.openDiary();
+	await checkInOffline(page);
+	await openSettings(page);
 	await tap(page, 'Sign out');
 	await tap(page, 'Sign out anyway');
 	await sees(page, 'A steadier way');
@@ -157,6 +179,6 @@ test('a wrong date is told without getting in her way, and a kept diary goes onc
 	await her.call('DELETE', '/account');
 	await page.context().setOffline(false);
 	await app.signInOn(page, her.email);
-	await page.getByRole('button', { name: 'Use another email' }).waitFor();
+	await sees(page, 'Where are you now?');
 	await holdsNothingOf(page, her);
 });

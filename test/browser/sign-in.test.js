@@ -42,6 +42,27 @@ test('a bad address, an unreachable server and a wrong code each get a message, 
 	await sees(page, 'Where are you now?');
 });
 
+test('a stranger who uses up her network’s emails and guesses does not keep her out', async (context) => {
+	const { db } = app.backend.services;
+	const { email } = await app.backend.signIn();
+	const sent = context.mock.method(app.backend.services.mailer, 'send').mock;
+	await db.updateTable('rate_limits').set({ count: 1000 }).execute();
+	context.after(() => db.deleteFrom('rate_limits').execute());
+
+	const page = await app.openPhone();
+	await page.getByLabel('Email').fill(email);
+	await tap(page, 'Email me a code');
+	await sees(page, 'If you have an account');
+	const { text } = await eventually(() => sent.calls[0].arguments[0]);
+	await page.getByLabel('Code').fill(/\d{6}/.exec(text)[0]);
+	await tap(page, 'Sign in');
+	await sees(page, 'Enter the long code');
+	await inspect(page, 'crowded-network');
+	await page.getByLabel('Code').fill(text.split('\n').at(-1));
+	await tap(page, 'Sign in');
+	await sees(page, 'Where are you now?');
+});
+
 test('onboarding saves her stage and symptoms, and she stays signed in after a reload', async () => {
 	const page = await app.openPhone();
 	const her = await app.backend.signIn();

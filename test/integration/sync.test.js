@@ -95,7 +95,7 @@ test("a phone's first time zone, written later, leaves another phone's onboardin
 	}
 });
 
-test('neither a pull in flight nor a late reply undoes a newer plan or report', async () => {
+test('no pull in flight, late reply or restored backup undoes a newer plan or report', async () => {
 	const [phone] = await startTwoPhones(server);
 	const [user] = await phone.diary.read('user');
 	const pending = { id: 'one', date: '2026-11-10', status: 'pending', updatedAt: '2026-11-10T10:00:00.000Z' };
@@ -115,6 +115,7 @@ test('neither a pull in flight nor a late reply undoes a newer plan or report', 
 	assert.deepEqual(await phone.valuesOf('user', 'reportCredits'), [1]);
 
 	await phone.diary.receive({ reports: [pending] });
+	await storeOnServer(pending, 0).then(phone.sync);
 	assert.deepEqual(await phone.diary.read('reports'), [ready]);
 });
 

@@ -62,21 +62,24 @@ async function behind(context, site) {
 	const around = await surroundings(context);
 	const server = await startProduction(context, around);
 	const [her, call] = await Promise.all([server.signIn(), startNginx(context, server, site)]);
-	const askForCode = async (options) =>
-		(await call('/auth/code', { body: { email: newEmail() }, ...options })).status;
-	await askForCode();
+	async function getsCode(options) {
+		const email = newEmail();
+		await call('/auth/code', { body: { email }, ...options });
+		return Boolean(server.codeFor(email));
+	}
+	await getsCode();
 	await sql`update rate_limits set count = 1000000 where name = 'codesPerClient'`.execute(around.database.db);
 
 	const body = { refreshToken: her.refreshToken };
 	const { headers } = await call('/auth/refresh', { body, headers: { 'x-refresh-delivery': 'cookie' } });
-	return { server, her, call, askForCode, cookie: headers['set-cookie'][0] };
+	return { server, her, call, getsCode, cookie: headers['set-cookie'][0] };
 }
 
 test('behind the example, clients have their own limits, and the largest upload comes back whole', async (context) => {
-	const { her, call, askForCode, cookie } = await behind(context, EXAMPLE);
+	const { her, call, getsCode, cookie } = await behind(context, EXAMPLE);
 	assert.match(cookie, /; Secure/);
-	assert.equal(await askForCode({ headers: { 'x-forwarded-for': '203.0.113.9' } }), 429);
-	assert.equal(await askForCode({ from: '127.0.0.2' }), 200);
+	assert.equal(await getsCode({ headers: { 'x-forwarded-for': '203.0.113.9' } }), false);
+	assert.equal(await getsCode({ from: '127.0.0.2' }), true);
 
 	const headers = { authorization: `Bearer ${her.token}` };
 	assert.deepEqual((await call('/sync', { body: paddedUpload(0), headers })).body, { rejected: [] });
@@ -84,8 +87,7 @@ test('behind the example, clients have their own limits, and the largest upload 
 });
 
 test('behind a proxy that forwards no headers, the cookie is Secure and nobody shares a limit', async (context) => {
-	const { server, askForCode, cookie } = await behind(context, EXAMPLE.replaceAll(/proxy_set_header.*/g, ''));
-	assert.match(cookie, /; Secure/);
-	assert.equal(await askForCode({ from: '127.0.0.2' }), 200);
+	const { server, getsCode, cookie } = await behind(context, EXAMPLE.replaceAll(/proxy_set_header.*/g, ''));
+	assert.deepEqual([cookie.includes('; Secure'), await getsCode({ from: '127.0.0.2' })], [true, true]);
 	await eventually(() => assert.match(server.output, /set X-Forwarded-For/));
 });

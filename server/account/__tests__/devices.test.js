@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY_MS } from '@evenkeel/core/dates';
 import { accountAt, newEmail, startBackend } from '../../../test/support/backend.js';
+import { planOf, verify } from '../../../test/support/paying.js';
 import { aCheckIn } from '../../../test/support/records.js';
 import { createClock, MINUTE_MS } from '../../../test/support/syncServer.js';
+import { backUpEverything } from '../../../test/support/traces.js';
 import { forgetExpired } from '../../auth/forgetExpired.js';
 
 const FIREFOX = 'Mozilla/5.0 (Windows NT 10.0; Win64; x64; rv:140.0) Gecko/20100101 Firefox/140.0';
@@ -16,12 +18,12 @@ const devicesOf = async (her) => (await her.call('GET', '/account/devices')).bod
 const refresh = ({ refreshToken }) => backend.call('POST', '/auth/refresh', { refreshToken });
 const syncStatus = async (her) => (await her.call('GET', '/sync')).status;
 
-async function signInAs(deviceName, email) {
+async function signInWith(fields, email) {
 	await backend.call('POST', '/auth/code', { email });
 	const { body } = await backend.call('POST', '/auth/verify', {
 		email,
 		code: backend.codeFor(email),
-		deviceName,
+		...fields,
 	});
 	return accountAt(backend.url, body);
 }
@@ -32,7 +34,7 @@ async function codesToChange(her, email) {
 }
 
 test('her list names each device, this one first, and an unnamed browser gets its name at a refresh', async () => {
-	const phone = await signInAs('Pixel 8', newEmail());
+	const phone = await signInWith({ deviceName: 'Pixel 8' }, newEmail());
 	const laptop = await backend.signIn(phone.email);
 	await backend.signIn();
 	clock.pass(MINUTE_MS);
@@ -117,4 +119,43 @@ test('an old proof cannot undo a later change of address', async () => {
 	const proofs = [first.proof, 'nonsense', her.token];
 	assert.equal((await her.call('POST', '/account/proofs', { proofs })).status, 204);
 	assert.equal((await her.download()).user.email, her.email);
+});
+
+test('after a restore without the log, her phone’s proof joins a second account at her new address to her own', async () => {
+	const her = await backend.signIn();
+	await her.upload({ checkIns: [aCheckIn('2026-11-09'), aCheckIn('2026-11-10', { note: 'Before' })] });
+	await verify(her, backend.storeToken('report_single'));
+	const restore = await backUpEverything(backend.services.db);
+	const { body: moved } = await her.call('POST', '/account/email', await codesToChange(her, newEmail()));
+	await restore();
+
+	const second = await backend.signIn(moved.user.email);
+	const updatedAt = new Date(clock.now()).toISOString();
+	await second.upload({
+		checkIns: [aCheckIn('2026-11-10', { note: 'Since', updatedAt }), aCheckIn('2026-11-11')],
+	});
+	const storeTokens = ['report_single', 'plus_year'].map((product) => backend.storeToken(product));
+	for (const token of storeTokens) await verify(second, token);
+
+	const phone = await signInWith(
+		{ proofs: [moved.proof], heldAccounts: [her.user.id, second.user.id] },
+		second.email,
+	);
+	assert.deepEqual(
+		[phone.user.id, phone.deletedAccounts, phone.lostAccounts],
+		[her.user.id, [], [second.user.id]],
+	);
+	const { checkIns, savedNotes } = await phone.download();
+	assert.deepEqual(
+		[checkIns.map(({ note }) => note), savedNotes.map(({ text }) => text)],
+		[[null, 'Since', null], ['Before']],
+	);
+	for (const token of storeTokens) assert.equal((await verify(phone, token)).status, 200);
+	assert.deepEqual(await planOf(phone), {
+		tier: 'plus',
+		credits: 2,
+		purchases: Array(3).fill('active'),
+		reports: [],
+	});
+	assert.notEqual((await backend.signIn(her.email)).user.id, her.user.id);
 });

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { DAY_MS } from '@evenkeel/core/dates';
 import { newEmail, startBackend } from '../../../test/support/backend.js';
+import { eventually } from '../../../test/support/eventually.js';
 import { createClock, MINUTE_MS } from '../../../test/support/syncServer.js';
 import { buildServer } from '../../buildServer.js';
+import { forgetExpired } from '../forgetExpired.js';
 import { RATE_LIMITS } from '../rateLimits.js';
 
 const clock = createClock();
@@ -131,24 +133,66 @@ test("a stranger's requests neither replace her code, nor flood her inbox, nor s
 	await post('/auth/code', { email }, HOME);
 	const { short: code } = codesFor(email);
 	for (let count = 0; count < 25; count += 1) await post('/auth/code', { email }, ELSEWHERE);
-	assert.equal(mails.length, 6);
+	assert.equal(mails.length, 7);
 
 	assert.deepEqual((await post('/auth/code', { email }, HOME)).json(), { sent: true });
-	assert.equal(mails.length, 7);
+	assert.equal(mails.length, 8);
 	assert.equal((await post('/auth/verify', { email, code }, HOME)).statusCode, 200);
 });
 
-test('with every resend used up, she still always has an email with five minutes left', async () => {
+test('a stranger on her network sends her one email an hour at most, and her latest works whenever she asks', async () => {
 	const { post, mails, codesFor } = await watchedServer();
 	const email = newEmail();
-	await times(8, () => post('/auth/code', { email }));
-	for (let minute = 1; minute <= 14; minute += 1) {
-		clock.pass(MINUTE_MS);
-		assert.equal((await post('/auth/code', { email })).json().earlier, minute % 5 ? true : undefined);
+	const askFromHome = async () => (await post('/auth/code', { email }, HOME)).json();
+	const signIn = async () =>
+		(await post('/auth/verify', { email, code: codesFor(email).short }, HOME)).statusCode;
+	for (let count = 0; count < 8; count += 1) await askFromHome();
+	for (let minutes = 0; minutes < 180; minutes += 20) {
+		clock.pass(20 * MINUTE_MS);
+		await askFromHome();
 	}
-	assert.equal(mails.length, 8);
-	clock.pass(5 * MINUTE_MS);
-	assert.equal((await post('/auth/verify', { email, code: codesFor(email).short })).statusCode, 200);
+	assert.equal(mails.length, 6 + 3);
+
+	clock.pass(30 * MINUTE_MS);
+	assert.equal(await signIn(), 401);
+	assert.deepEqual([await askFromHome(), await signIn()], [{ sent: true, earlier: true }, 200]);
+	assert.deepEqual(await askFromHome(), { sent: true });
+	clock.pass(10 * MINUTE_MS);
+	await forgetExpired(backend.services);
+	assert.deepEqual([await askFromHome(), await signIn()], [{ sent: true }, 200]);
+});
+
+test('any number of networks send her 24 emails a day before that hourly pace', async () => {
+	const { post, mails } = await watchedServer();
+	const email = newEmail();
+	for (let index = 0; index < 30; index += 1) await post('/auth/code', { email }, `203.0.113.${index}`);
+	assert.equal(mails.length, 24);
+});
+
+test('with every limit of her network used up she still signs in, and no reply tells that she has an account', async () => {
+	const { email } = await backend.signIn();
+	const nobody = newEmail();
+	clock.pass(DAY_MS);
+	const { post, mails, codesFor } = await watchedServer({
+		rateLimits: { ...RATE_LIMITS, codesPerClient: { most: 1, minutes: 15 } },
+	});
+	await post('/auth/code', { email: newEmail() }, HOME);
+
+	async function repliesAbout(address) {
+		const replies = await times(8, () => post('/auth/code', { email: address }, HOME));
+		for (let count = 0; count < 12; count += 1)
+			replies.push(await post('/auth/verify', { email: address, code: codesFor(email).wrong }, HOME));
+		return replies.map(({ statusCode, body }) => [statusCode, body]);
+	}
+	assert.equal((await post('/auth/code', { email }, HOME)).json().accountsOnly, true);
+	const { long: code } = await eventually(() => codesFor(email));
+	assert.deepEqual(...(await Promise.all([email, nobody].map(repliesAbout))));
+	assert.equal(mails.length, 2);
+
+	for (let count = 0; count < 8; count += 1) {
+		assert.deepEqual((await ask(email)).body, (await ask(nobody)).body);
+	}
+	assert.equal((await post('/auth/verify', { email, code }, HOME)).statusCode, 200);
 });
 
 test("a stranger's guesses use up his own ten tries, and not hers", async () => {
@@ -186,7 +230,7 @@ test('guesses from many networks switch the short code off for a week, and the l
 
 test('a client is limited across addresses, and an IPv6 network counts as one client', async () => {
 	const two = { most: 2, minutes: 15 };
-	const { post, codesFor } = await watchedServer({
+	const { post, mails, codesFor } = await watchedServer({
 		rateLimits: { ...RATE_LIMITS, codesPerClient: two, guessesPerClient: two },
 	});
 	const emails = [newEmail(), newEmail(), newEmail()];
@@ -194,10 +238,11 @@ test('a client is limited across addresses, and an IPv6 network counts as one cl
 		times(3, (_, index) => post(url, bodyOf(emails[index]), `2001:db8::${index + 1}`));
 
 	const asked = await fromOneNetwork('/auth/code', (email) => ({ email }));
-	assert.deepEqual(statusesOf(asked), [200, 200, 429]);
-	const refusal = asked.find(({ statusCode }) => statusCode === 429);
-	assert.equal(refusal.headers['retry-after'], '900');
-	assert.match(refusal.json().message, /in 15 minutes/);
+	assert.equal(mails.length, 2);
+	assert.deepEqual(
+		asked.map((reply) => reply.json()).filter(({ accountsOnly }) => accountsOnly),
+		[{ sent: true, accountsOnly: true, resetsAt: new Date(clock.now() + 15 * MINUTE_MS).toISOString() }],
+	);
 
 	for (const email of emails)
 		await post('/auth/code', { email }, `2001:db8:0:${emails.indexOf(email) + 1}::1`);

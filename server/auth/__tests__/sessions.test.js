@@ -118,10 +118,10 @@ test('forgetExpired removes lapsed codes, counts and sessions, and nothing live'
 	await forgetExpired(backend.services);
 
 	const count = async (table) => (await db.selectFrom(table).selectAll().execute()).length;
-	// An email to each of two addresses, the client's emails, and one answer's three counts.
+	// Three counts for the email to each of two addresses, the client's emails, and one answer's three counts.
 	assert.deepEqual(
 		[await count('sign_in_codes'), await count('sessions'), await count('rate_limits')],
-		[1, 1, 6],
+		[1, 1, 10],
 	);
 	assert.deepEqual(await bothStatuses(her), [200, 200]);
 });

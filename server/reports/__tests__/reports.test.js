@@ -5,6 +5,7 @@ import { REPORT_LIMITS } from '@evenkeel/core/reports/rules';
 import { startBackend } from '../../../test/support/backend.js';
 import { askForReport, movableClock, planOf, recentCheckIns, verify } from '../../../test/support/paying.js';
 import { afterOnboarding, aTreatment } from '../../../test/support/records.js';
+import { backUpEverything } from '../../../test/support/traces.js';
 import { writeRecords } from '../../db/records.js';
 import { withLockedUser } from '../../db/users.js';
 import { reserveReport } from '../reserveReport.js';
@@ -177,4 +178,39 @@ test('a bad request, or one past the monthly limit, is refused and costs nothing
 	await withLockedUser(services.db, her.user.id, (trx) => writeRecords(trx, her.user.id, month, clock.now()));
 	assert.equal((await askForReport(her)).status, 429);
 	assert.equal((await planOf(her)).credits, 1);
+});
+
+const handBack = async (her, report) => (await her.call('POST', '/account/reports', report)).status;
+
+for (const [state, prepare] of Object.entries({
+	'no trace': () => {},
+	'a pending attempt': (her) => crashDuring(her, 'one'),
+	'a failed attempt': async (her) => settleReport(services, her.user.id, await crashDuring(her, 'one')),
+})) {
+	test(`a backup with ${state} of her report gets it back, for one credit however many phones send it`, async () => {
+		const her = await herWith(['report_single', 'report_single', 'report_single']);
+		await prepare(her);
+		const restore = await backUpEverything(services.db);
+		const { body: report } = await askForReport(her, { id: 'one' });
+		await restore();
+
+		assert.deepEqual(await Promise.all([handBack(her, report), handBack(her, report)]), [204, 204]);
+		clock.passDays(TWO_MINUTES);
+		await releaseAbandonedReports(services);
+		assert.deepEqual(await ledgerOf(her), [2, 'ready']);
+		assert.deepEqual((await her.download()).reports, [report]);
+	});
+}
+
+test('a report that was changed is not put back, and one that Plus paid for spends no credit', async () => {
+	const her = await herWith(['plus_month', 'report_single']);
+	const restore = await backUpEverything(services.db);
+	const { body: report } = await askForReport(her);
+	await restore();
+
+	await handBack(her, { ...report, concern: 'Forged' });
+	assert.equal(await handBack(her, { ...report, proof: undefined }), 400);
+	assert.deepEqual(await ledgerOf(her), [1]);
+	await handBack(her, report);
+	assert.deepEqual(await ledgerOf(her), [1, 'ready']);
 });
