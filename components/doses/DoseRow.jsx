@@ -31,20 +31,24 @@ function answerOf({ record, date }, impliedDay) {
 	return dotted([[DOSE_STATUSES[status], ...when].filter(Boolean).join(' '), PATCH_SITES[site]]);
 }
 
+function whenDue({ date, time, isLastNight }, today) {
+	if (date > today) return `Due tonight at ${clockTime(time)}`;
+	return isLastNight || (date === addDays(today, -1) && time >= EVENING) ? 'Due last night' : `Due ${shortDay(date)}`;
+}
+
 /** A line for where the dose stands, and one for whatever its title leaves out. */
 function detailOf(dose, { title, today, isFillingIn, isByDate }) {
-	const { treatment, date, time, record, site } = dose;
+	const { treatment, date, time, record, site, isLastNight } = dose;
 	const which = isByDate
 		? capitalised(placeInCourse(dose) ?? '')
 		: !title.startsWith(treatment.name) && treatment.name;
-	const isLate = date < today && !isFillingIn;
-	const late = date === addDays(today, -1) && time >= EVENING ? 'Due last night' : `Due ${shortDay(date)}`;
+	const due = (date !== today || isLastNight) && !isFillingIn && whenDue(dose, today);
 	const amount = doseOn(treatment, date);
 
-	let lines = [dotted([isLate ? late : clockTime(time), amount]), which];
-	if (record) lines = [answerOf(dose, isLate && today), dotted([which, isLate && late])];
+	let lines = [dotted([due || clockTime(time), amount]), which];
+	if (record) lines = [answerOf(dose, due && today), dotted([which, due])];
 	else if (isFillingIn) lines = ['Not recorded', dotted([clockTime(time), which])];
-	else if (site) lines = [`${PATCH_SITES[site]} this time`, dotted([which, isLate ? late : amount])];
+	else if (site) lines = [`${PATCH_SITES[site]} this time`, dotted([which, due || amount])];
 	return lines.filter(Boolean).join('\n');
 }
 

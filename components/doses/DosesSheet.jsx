@@ -5,6 +5,7 @@ import { daysBehindDoses } from '@evenkeel/core/treatments/dueToday';
 import { isTakenOn } from '@evenkeel/core/treatments/events';
 import { medicineOf } from '@evenkeel/core/treatments/medicineOf';
 import { routineOn } from '@evenkeel/core/treatments/routine';
+import { longestGap } from '@evenkeel/core/treatments/schedules';
 import { listed } from '@evenkeel/core/words';
 import { useState } from 'react';
 import DoseRow from '@/components/doses/DoseRow';
@@ -25,8 +26,8 @@ const DAYS_A_PAGE = { fewest: 28, most: 180 };
 
 /** Long enough to hold her last ring or injection. */
 function daysAPage(treatment, date) {
-	const { rhythm, length } = routineOn(treatment, date);
-	return clamp(rhythm === 'every' ? 2 * length : 0, DAYS_A_PAGE.fewest, DAYS_A_PAGE.most);
+	const routine = routineOn(treatment, date);
+	return clamp((routine.rhythm === 'every' ? 2 : 1) * longestGap(routine), DAYS_A_PAGE.fewest, DAYS_A_PAGE.most);
 }
 
 function extraDoseLabel(treatment, records, today) {

@@ -1,4 +1,4 @@
-import { EVENING } from '@evenkeel/core/treatments/dueToday';
+import { isAtNight } from '@evenkeel/core/treatments/dueToday';
 import { medicineOf } from '@evenkeel/core/treatments/medicineOf';
 
 const FORM_ICONS = {
@@ -15,6 +15,6 @@ const FORM_ICONS = {
 export function doseIcon({ treatment, time }) {
 	const { form, medicineClass } = medicineOf(treatment);
 	if (FORM_ICONS[form]) return FORM_ICONS[form];
-	if (time >= EVENING) return 'moon';
+	if (isAtNight(time)) return 'moon';
 	return treatment.kind === 'other' && !form && !medicineClass ? 'flag' : 'pill';
 }

@@ -34,7 +34,7 @@ function linesOf(treatment, today) {
 
 /** For a rhythm that no weekday or date names, such as a ring's. */
 function NextDue({ treatment, today }) {
-	const records = useRecords('doses', daysBehindDoses(today));
+	const records = useRecords('doses', daysBehindDoses(today, [treatment]));
 	const { rhythm, length } = routineOn(treatment, today);
 	if (!records || rhythm !== 'every' || isCoil(treatment) || treatment.startDate > today) return null;
 	const next = dosesOf(treatment, records, { from: today, to: addDays(today, 2 * length) }).find(

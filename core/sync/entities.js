@@ -27,6 +27,7 @@ const courseRoute = () => '/more/course';
  * Every kind of record that syncs, beside the user. Only the server writes those that are not `hers`.
  *
  * - `dated`: it has a `date`, which never changes, and is filed by month. Any other must call its dates something else.
+ * - `mayBeTomorrow`: its `date` can be one day ahead. No other can be in the future.
  * - `schema()`: a function, so that a launch builds no schema.
  * - `label` and `route(record)`: what she calls one, and the screen that shows it.
  * - `mustKnow`: choices that the server's own rules read, so that it refuses a value that it does not know.
@@ -111,6 +112,8 @@ export const ENTITIES = {
 		label: 'dose',
 		route: dayRoute,
 		sheet: 'doses',
+		// One that is due at 00:30 can be ticked at 23:50.
+		mayBeTomorrow: true,
 	},
 	trials: {
 		hers: true,

@@ -1,6 +1,6 @@
 import { daysBetween } from '../dates.js';
 import { counted, listed } from '../words.js';
-import { EVENING } from './dueToday.js';
+import { isAtNight } from './dueToday.js';
 import { PACK_DAYS, packCycle } from './hormones.js';
 import { medicineOf } from './medicineOf.js';
 import { courseOn, dayOfCycle, scheduleOn } from './schedules.js';
@@ -24,7 +24,7 @@ export function placeInCourse({ treatment, date, extra }) {
 	}
 	const course = courseOn(schedule, date);
 	if (!course || course.from === course.to) return undefined;
-	const noun = schedule.times.every((time) => time >= EVENING) ? 'night' : 'day';
+	const noun = schedule.times.every(isAtNight) ? 'night' : 'day';
 	return `${noun} ${daysBetween(course.from, date) + 1} of ${daysBetween(course.from, course.to) + 1}`;
 }
 

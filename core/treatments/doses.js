@@ -3,7 +3,7 @@ import { isCoil } from './hormones.js';
 import { medicineOf } from './medicineOf.js';
 import { eachDoseDue, nextDueOn } from './schedules.js';
 
-const DAYS_EARLY = 7;
+export const DAYS_EARLY = 7;
 
 /** The same on every phone, so that two phones ticking one dose make one record. */
 export const doseId = (treatmentId, { date, time, extra }) =>

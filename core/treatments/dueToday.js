@@ -1,13 +1,14 @@
 import { addDays, daysBetween } from '../dates.js';
-import { byDueTime, dosesOf, wasOffered } from './doses.js';
+import { byDueTime, DAYS_EARLY, dosesOf, wasOffered } from './doses.js';
 import { isTakenOn } from './events.js';
 import { medicineOf } from './medicineOf.js';
-import { dosesDue, scheduleOn } from './schedules.js';
+import { dosesDue, longestGap, scheduleOn } from './schedules.js';
 import { FORMS, PATCH_SITES } from './vocabulary.js';
 
 export const EVENING = '18:00';
 
 const NIGHT_ENDS = '05:00';
+const HOURS_EARLY = 6;
 const DAYS_LOOKED_BACK = 14;
 // Covers a ring's 90 days. A coil's years have their own caution.
 const MOST_DAYS_LOOKED_BACK = 100;
@@ -15,13 +16,25 @@ const DAYS_A_SITE_RESTS = 7;
 const SITES_IN_A_ROUND = 4;
 const SITES = Object.keys(PATCH_SITES);
 
-/** The ticks that a day's doses depend on: where her last patches went, and the last change of any of `treatments`. */
+export const isAfterMidnight = (time) => time < NIGHT_ENDS;
+
+export const isAtNight = (time) => time >= EVENING || isAfterMidnight(time);
+
+const lastsUntilNext = (treatment) => FORMS[medicineOf(treatment).form]?.lasts;
+
+/** How late a ring or its like can be, and still be the one to change. */
+const mostDaysLate = (treatment, date) =>
+	lastsUntilNext(treatment) ? Math.min(longestGap(scheduleOn(treatment, date)), MOST_DAYS_LOOKED_BACK) : 0;
+
+/**
+ * The ticks that a day's doses depend on: where her last patches went, the last change of any of `treatments`,
+ * and a dose of theirs that is due just after midnight.
+ */
 export function daysBehindDoses(date, treatments = []) {
-	const intervals = treatments
-		.map((treatment) => scheduleOn(treatment, date))
-		.filter((schedule) => schedule?.rhythm === 'every')
-		.map(({ length }) => Math.min(length, MOST_DAYS_LOOKED_BACK));
-	return { from: addDays(date, -Math.max(DAYS_LOOKED_BACK, ...intervals)), to: date };
+	const days = treatments.map((treatment) => mostDaysLate(treatment, date) + DAYS_EARLY);
+	const nextDay = addDays(date, 1);
+	const passesMidnight = treatments.some((each) => scheduleOn(each, nextDay)?.times?.some(isAfterMidnight));
+	return { from: addDays(date, -Math.max(DAYS_LOOKED_BACK, ...days)), to: passesMidnight ? nextDay : date };
 }
 
 /** Where a patch could go: one of her usual places that has rested for a week, or else a new one. */
@@ -45,7 +58,7 @@ export const dosesOn = (treatments, records, date) =>
 
 /** Last night's doses until morning, and a patch or its like until she changes it or the next is due. */
 function carriedOver(treatment, records, { today, time }) {
-	const range = daysBehindDoses(today, [treatment]);
+	const range = { from: addDays(today, -Math.max(DAYS_LOOKED_BACK, mostDaysLate(treatment, today))), to: today };
 	const doses = dosesOf(treatment, records, range).filter((dose) => !dose.extra && wasOffered(dose));
 	const last = doses.findLast(({ date }) => date < today);
 	if (!last) return [];
@@ -55,18 +68,34 @@ function carriedOver(treatment, records, { today, time }) {
 	if (lastNight.length > 0) return lastNight;
 	// By the schedule, since a later dose that she had early is not among `doses`.
 	const isLatest = last.date === dosesDue(treatment, range).at(-1)?.date;
-	const isStillWorn = FORMS[medicineOf(treatment).form]?.lasts && isLatest;
+	const isStillWorn = lastsUntilNext(treatment) && isLatest;
 	const isLate = !last.record || last.record.takenOn === today;
 	return isStillWorn && isLate && isTakenOn(treatment, today) ? [last] : [];
 }
 
-/** What Today lists at an HH:mm, a patch with its suggested `site`. A dose from an earlier day keeps its own date. */
-export function dueToday(treatments, records, clock) {
-	const earlier = treatments.flatMap((treatment) => carriedOver(treatment, records, clock)).sort(byDueTime);
-	return [...earlier, ...dosesOn(treatments, records, clock.today)].map((dose) =>
-		dose.record ? dose : { ...dose, site: nextSite(dose.treatment, records, clock.today) },
+/** Tomorrow's doses that are due so soon after midnight that she may take them as she goes to bed. */
+function dueTonight(treatment, records, { today, time }) {
+	if (time < EVENING) return [];
+	const hoursUntil = (due) => 24 + parseInt(due, 10) - parseInt(time, 10);
+	return dosesOn([treatment], records, addDays(today, 1)).filter(
+		(dose) => isAfterMidnight(dose.time) && hoursUntil(dose.time) <= HOURS_EARLY,
 	);
 }
+
+function listedDoses(treatment, records, clock) {
+	const todays = dosesOn([treatment], records, clock.today);
+	const tonight = dueTonight(treatment, records, clock);
+	if (tonight.length === 0) return [...carriedOver(treatment, records, clock), ...todays];
+	// Two rows at 00:30 must say which night is which.
+	return [...todays.map((dose) => ({ ...dose, isLastNight: !dose.extra && isAfterMidnight(dose.time) })), ...tonight];
+}
+
+/** What Today lists at an HH:mm, a patch with its suggested `site`. A dose from another day keeps its own date. */
+export const dueToday = (treatments, records, clock) =>
+	treatments
+		.flatMap((treatment) => listedDoses(treatment, records, clock))
+		.sort(byDueTime)
+		.map((dose) => (dose.record ? dose : { ...dose, site: nextSite(dose.treatment, records, clock.today) }));
 
 export const takenAsNeeded = (treatments, date) =>
 	treatments.filter((treatment) => scheduleOn(treatment, date)?.rhythm === 'asNeeded');

@@ -61,6 +61,14 @@ export function dosesDue(treatment, range) {
 export const nextDueOn = (treatment, from, days = 366) =>
 	eachDoseDue(treatment, { from, to: addDays(from, days) }).next().value?.date;
 
+/** The most days from one dose to the next, where that can be over a week. Otherwise 0. */
+export function longestGap({ rhythm, length, first, last } = {}) {
+	if (rhythm === 'every') return length;
+	if (rhythm === 'cycle') return length - (last - first);
+	// February has no 30th, so that day can be two months away.
+	return rhythm === 'monthly' ? (first > 28 ? 62 : 31) - (last - first) : 0;
+}
+
 /** The run of days on that holds a date, as `{ from, to }`, if the schedule goes on and off. */
 export function courseOn(schedule, date) {
 	if (!['cycle', 'monthly'].includes(schedule.rhythm) || !isDayOn(schedule, date)) return undefined;

@@ -18,15 +18,15 @@ const isCounted = (treatment, today) =>
 /** The days whose ticks `suppliesOf` needs. */
 export function daysBehindSupplies(treatments, today) {
 	const counts = treatments.filter((each) => isCounted(each, today)).map(({ supply }) => supply.countedOn);
-	return { from: daysBehindDoses([today, ...counts].sort()[0]).from, to: today };
+	return { ...daysBehindDoses(today, treatments), from: daysBehindDoses([today, ...counts].sort()[0]).from };
 }
 
 function firstDayWithout(treatment, records, dosesLeft, today) {
-	let left =
-		dosesLeft -
-		dosesOf(treatment, records, { from: today, to: today }).filter(({ record }) => !record).length;
-	if (left < 0) return today;
-	const ahead = { from: addDays(today, 1), to: addDays(today, DAYS_A_COUNT_HOLDS) };
+	// She may already have ticked one that is due after midnight.
+	const waiting = dosesOf(treatment, records, { from: today, to: addDays(today, 1) }).filter(({ record }) => !record);
+	let left = dosesLeft - waiting.length;
+	if (left < 0) return waiting[dosesLeft].date;
+	const ahead = { from: addDays(today, 2), to: addDays(today, DAYS_A_COUNT_HOLDS) };
 	for (const { date } of eachDoseDue(treatment, ahead)) {
 		left -= 1;
 		if (left < 0) return date;

@@ -30,7 +30,7 @@ export function useNotificationUpkeep() {
 	const checkIn = useCheckIn(today);
 	const headsUp = useHeadsUp();
 	const treatments = useRecords('treatments');
-	const doses = useRecords('doses', daysBehindDoses(today));
+	const doses = useRecords('doses', daysBehindDoses(today, treatments));
 	const snoozed = useLocalValue(SNOOZES);
 	const dated = useDatedReminders(today);
 

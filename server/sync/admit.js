@@ -1,4 +1,4 @@
-import { DAY_MS, localDate } from '@evenkeel/core/dates';
+import { addDays, DAY_MS, localDate } from '@evenkeel/core/dates';
 import { instantField } from '@evenkeel/core/schemas/fields';
 import { shapeRefusal } from '@evenkeel/core/schemas/shapeRefusal';
 import { believableChange, believableStored } from '@evenkeel/core/sync/clocks';
@@ -31,8 +31,9 @@ function unknownChoice(entity, patch, stored) {
 export function createAdmission({ timeZone, now }) {
 	const latestDate = new Date(now + EARLIEST_ZONE_AHEAD_MS).toISOString().slice(0, 10);
 
-	function dateRefusal(patch, stored) {
-		if (!patch.deleted && (patch.date > latestDate || Date.parse(patch.at) > now + DAY_MS))
+	function dateRefusal(entity, patch, stored) {
+		const limit = aboutEntity(entity).mayBeTomorrow ? addDays(latestDate, 1) : latestDate;
+		if (!patch.deleted && (patch.date > limit || Date.parse(patch.at) > now + DAY_MS))
 			return "This is dated in the future. Check the phone's date and time.";
 		return stored?.date && stored.date !== patch.date
 			? 'An entry cannot move to another day. Delete it and add a new one.'
@@ -50,7 +51,7 @@ export function createAdmission({ timeZone, now }) {
 				: (input.date ?? (dated ? impliedDate(entity, input, stored, timeZone) : stored?.date));
 		const { patch, keepsLostNotes, reason } = readPatch(entity, { ...input, date }, stored);
 		const refusal =
-			reason ?? unknownChoice(entity, patch, stored) ?? (dated ? dateRefusal(patch, stored) : null);
+			reason ?? unknownChoice(entity, patch, stored) ?? (dated ? dateRefusal(entity, patch, stored) : null);
 		if (refusal) return { reason: refusal };
 
 		const { record, savedNotes } = mergeRecords(entity, stored, believableChange(patch, now));

@@ -1,5 +1,6 @@
 import { addDays, localTime } from '@evenkeel/core/dates';
 import { doseId } from '@evenkeel/core/treatments/doses';
+import { EVENING, isAfterMidnight } from '@evenkeel/core/treatments/dueToday';
 import { daysBehindSupplies, suppliesOf } from '@evenkeel/core/treatments/supply';
 import { readClock } from '@/services/clock';
 
@@ -53,9 +54,17 @@ export async function takeDoses(diary, doses, { isFillingIn } = {}) {
 
 export const skipDose = (diary, dose) => diary.save('doses', [recordOf(diary, dose, { status: 'skipped' })]);
 
-/** Corrects when she took a dose. For a late one, a time that has not come yet means yesterday. */
-export function retimeDose(diary, record, takenTime) {
+/** The day that a corrected time falls on, which can be on the other side of midnight. */
+function dayOfCorrection({ date, time: dueTime, takenOn }, takenTime) {
 	const { date: today, time } = thisMinute();
-	const isYesterday = record.takenOn === today && record.date < today && takenTime > time;
-	return diary.update('doses', record, { takenTime, ...(isYesterday && { takenOn: addDays(today, -1) }) });
+	if (isAfterMidnight(dueTime) && takenOn <= date) {
+		const isTheEveningBefore = takenTime >= EVENING && (takenOn < date || (date === today && takenTime > time));
+		return isTheEveningBefore || date > today ? addDays(date, -1) : date;
+	}
+	// For a late dose, a time that has not come yet means yesterday.
+	return takenOn === today && date < today && takenTime > time ? addDays(today, -1) : takenOn;
 }
+
+/** Corrects when she took a dose. */
+export const retimeDose = (diary, record, takenTime) =>
+	diary.update('doses', record, { takenTime, takenOn: dayOfCorrection(record, takenTime) });

@@ -137,6 +137,30 @@ test('three months of a twice-weekly patch, with progesterone on 14 nights of 28
 	await inspect(page, 'dose-history');
 });
 
+test('a dose due at 00:30 is ticked before midnight, and its time is corrected across midnight', async () => {
+	const schedules = [{ from: MONDAY, rhythm: 'daily', times: ['00:30'] }];
+	const treatments = [aTreatment('Gabapentin', { startDate: MONDAY, schedules })];
+	const { page, her } = await openAt('2026-11-10T23:50:00Z', { treatments });
+	const isStored = (expected) =>
+		eventually(async () => {
+			const { doses } = await her.download();
+			assert.deepEqual(doses.map(({ date, takenOn, takenTime }) => [date, `${takenOn} ${takenTime}`]), [['2026-11-11', expected]]);
+		});
+	await sees(page, 'Due last night');
+	await inspect(page, 'dose-tonight');
+	await page.getByLabel('Taken: Gabapentin, Wed, Nov 11').click();
+	await sees(page, /Taken at 11:50.*\sDue tonight at 12:30/);
+	await isStored('2026-11-10 23:50');
+
+	await moveTo(page, '2026-11-11T08:00:00Z');
+	await tap(page, /^Gabapentin Taken Tue, Nov 10 at 11:50/);
+	assert.equal(await page.getByLabel('Taken: Gabapentin').count(), 0);
+	for (const [date, time] of [['2026-11-11', '00:10'], ['2026-11-10', '23:30']]) {
+		await fill(page, 'Time taken', time);
+		await isStored(`${date} ${time}`);
+	}
+});
+
 test('a dose ticked after midnight is last night’s, and she can skip, undo, switch and download her schedule', async () => {
 	const schedules = [{ from: MONDAY, rhythm: 'daily', times: ['23:00'] }];
 	const treatments = [aTreatment('Gabapentin', { startDate: MONDAY, schedules })];

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { daysBetween } from '../../dates.js';
+import { addDays, daysBetween } from '../../dates.js';
 import { planImport } from '../../transfer/planImport.js';
 import { doseTotals } from '../doses.js';
 import { doseTitle } from '../doseWords.js';
@@ -11,7 +11,9 @@ import { CAPSULES, PATCH, scheduled, ticked } from './regimen.js';
 
 const listAt = (moment, treatment, records = []) => {
 	const [today, time] = moment.split(' ');
-	return dueToday([treatment], records, { today, time });
+	const { from, to } = daysBehindDoses(today, [treatment]);
+	const loaded = records.filter(({ date }) => date >= from && date <= to);
+	return dueToday([treatment], loaded, { today, time });
 };
 const shownAt = (...given) =>
 	listAt(...given).map(({ date, record }) => `${date.slice(5)} ${record?.status ?? 'due'}`);
@@ -22,6 +24,29 @@ test('the 10th’s 23:00 dose, ticked at 00:20, belongs to the 10th, and the 11t
 	const records = [ticked(late, '2026-11-10', { takenOn: '2026-11-11' })];
 	assert.deepEqual(shownAt('2026-11-11 00:21', late, records), ['11-10 taken', '11-11 due']);
 	assert.deepEqual(shownAt('2026-11-11 08:00', late), ['11-11 due']);
+});
+
+test('the 11th’s 00:30 dose can be ticked on the evening of the 10th, and is then not due again', () => {
+	const bedtime = scheduled('Gabapentin', { times: ['00:30'] });
+	assert.deepEqual(shownAt('2026-11-10 17:00', bedtime), ['11-10 due']);
+	assert.deepEqual(
+		listAt('2026-11-10 23:00', bedtime).map(({ date, isLastNight }) => [date, Boolean(isLastNight)]),
+		[['2026-11-10', true], ['2026-11-11', false]],
+	);
+	const records = [ticked(bedtime, '2026-11-11', { takenOn: '2026-11-10' })];
+	assert.deepEqual(shownAt('2026-11-10 23:51', bedtime, records), ['11-10 due', '11-11 taken']);
+	assert.deepEqual(shownAt('2026-11-11 00:31', bedtime, records), ['11-11 taken']);
+
+	const stocked = [counted(bedtime, 5)];
+	const supplyWith = (ticks) => suppliesOf(stocked, ticks, '2026-11-10')[0];
+	assert.equal(daysBehindSupplies(stocked, '2026-11-10').to, '2026-11-11');
+	assert.deepEqual([supplyWith(records).left, supplyWith(records).runsOutOn], [4, supplyWith([]).runsOutOn]);
+});
+
+test('a dose in the small hours shows six hours ahead, and a morning’s never does', () => {
+	const early = scheduled('Gabapentin', { from: '2026-11-11', times: ['04:00', '05:00'] });
+	const timesAt = (time) => listAt(`2026-11-10 ${time}`, early).map((dose) => dose.time);
+	assert.deepEqual(['21:00', '22:00', '23:59'].map(timesAt), [[], ['04:00'], ['04:00']]);
 });
 
 test('each of last night’s doses waits until morning', () => {
@@ -47,6 +72,24 @@ test('a ring that is weeks late stays on Today until she changes it', () => {
 	assert.deepEqual(shownAt('2027-03-01 12:00', ring), ['01-30 due']);
 	assert.deepEqual(shownAt('2027-03-01 12:00', ring, [ticked(ring, '2027-01-30')]), []);
 	assert.ok(daysBehindDoses('2027-03-01', [ring]).from <= '2027-01-30');
+});
+
+test('on any rhythm, an injection stays until the next is due, unless she had it on time or early', () => {
+	for (const rhythm of [
+		{ rhythm: 'monthly', first: 5, last: 5 },
+		{ rhythm: 'monthly', first: 31, last: 31 },
+		{ rhythm: 'cycle', length: 84, first: 1, last: 1 },
+		{ rhythm: 'every', length: 28 },
+	]) {
+		const injection = scheduled('Zoladex', rhythm);
+		const [due, next] = dosesDue(injection, { from: '2027-01-01', to: '2027-12-31' }).map(({ date }) => date);
+		const ways = [[], [ticked(injection, due)], [ticked(injection, addDays(due, -7), { extra: true })]];
+		for (let day = addDays(due, 1); day < next; day = addDays(day, 1))
+			assert.deepEqual(
+				ways.map((records) => shownAt(`${day} 12:00`, injection, records)),
+				[[`${due.slice(5)} due`], [], []],
+			);
+	}
 });
 
 test('a range that is not two real dates is refused', () => {
@@ -119,8 +162,7 @@ test('a suggested site has rested for a week, and her own round is followed', ()
 	for (const first of [[], own]) {
 		const records = [];
 		for (const { date } of dosesDue(PATCH, { from: '2026-11-01', to: '2027-01-31' })) {
-			const loaded = records.filter((record) => record.date >= daysBehindDoses(date).from);
-			const site = first[records.length] ?? listAt(`${date} 09:00`, PATCH, loaded)[0].site;
+			const site = first[records.length] ?? listAt(`${date} 09:00`, PATCH, records)[0].site;
 			const lastUse = records.findLastIndex((record) => record.site === site);
 			if (lastUse >= 0) assert.ok(daysBetween(records[lastUse + 1].date, date) >= 7);
 			records.push(ticked(PATCH, date, { site }));

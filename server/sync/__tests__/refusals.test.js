@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { CAPSULES, ticked } from '@evenkeel/core/treatments/__tests__/regimen';
 import { HER_ENTITIES } from '@evenkeel/core/sync/entities';
 import * as fc from 'fast-check';
 import { sql } from 'kysely';
@@ -49,6 +50,13 @@ test('a bad record is refused alone, with its reason', async () => {
 		assert.match(body.rejected[index].reason, reason);
 	});
 	assert.deepEqual((await her.download()).checkIns, [good]);
+});
+
+test('a dose can be dated tomorrow in any time zone, and no later', async () => {
+	const her = await backend.signIn();
+	const doses = ['2026-11-22', '2026-11-23'].map((date) => ticked(CAPSULES, date, { time: '00:30' }));
+	const { body } = await her.call('POST', '/sync', { doses });
+	assert.deepEqual(body.rejected.map(({ id }) => id), [doses[1].id]);
 });
 
 test('the fullest check-in that the app can make is accepted', async () => {
