@@ -77,6 +77,11 @@ export const looksLikeDate = (text) => datesIn(readingsOf(text)).length > 0;
 /** The same, but not for a bare number, which could as well be steps or seconds. */
 export const isWrittenDate = (text) => !/^\s*\d{5}(?:[.,]\d+)?\s*$/.test(text) && looksLikeDate(text);
 
+/** Whether a text is a day and a month alone, such as "3 Nov" or "13/11". */
+export const lacksYear = (text = '') => looksLikeDate(`${text.slice(0, LONGEST_DATE).replace(TIME, '')} 2000`);
+
+export const NO_YEAR = 'This date has no year. Add it in your spreadsheet app, and import the file again.';
+
 /** The order that a heading such as "Date (DD/MM/YYYY)" states, given as plain words. */
 export const orderInHeading = (key) =>
 	(/\bdd? mm?\b/.test(key) && 'dayFirst') || (/\bmm? dd? y/.test(key) && 'monthFirst') || undefined;

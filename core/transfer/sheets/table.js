@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { ImportError } from '../ImportError.js';
 import { plainWords, spellings, wordsOfCode } from '../plainWords.js';
 import { checkCount, FILE_LIMITS, refusal } from '../refusals.js';
-import { isWrittenDate, looksLikeDate } from './dates.js';
+import { isWrittenDate, lacksYear, looksLikeDate, NO_YEAR } from './dates.js';
 import { withoutFormulaGuard } from './formulas.js';
 import { joinedHeadings, turnedUpright } from './layouts.js';
 
@@ -76,7 +76,7 @@ const hasDatesWithoutYears = (text) =>
 	text
 		.slice(0, CHUNK_LENGTH)
 		.split('\n', ROWS_TO_SEARCH)
-		.some((line) => isWrittenDate(`${line.split(/[,;\t|]/, 1)[0]} 2000`));
+		.some((line) => lacksYear(line.split(/[,;\t|]/, 1)[0]));
 
 const byRank = (a, b) => b.rank.map((score, place) => score - a.rank[place]).find(Boolean) ?? 0;
 
@@ -161,7 +161,7 @@ export const datedRows = (rows, { headings, dates, dateTexts }, draft) =>
 		if (row.cells.slice(headings.length).some(Boolean))
 			draft.skip(placeOf(row), 'The row has more cells than there are headings, so they cannot be matched.');
 		else if (!dates[index])
-			draft.skip(placeOf(row, dateTexts[index]), 'The row has no date with a day, month and year.');
+			draft.skip(placeOf(row, dateTexts[index]), lacksYear(dateTexts[index]) ? NO_YEAR : 'The row has no date with a day, month and year.');
 		else row.date = dates[index];
 		return row.date;
 	});
