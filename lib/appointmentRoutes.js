@@ -1,11 +1,7 @@
 import { router } from 'expo-router';
+import { opener } from '@/lib/opener';
 
 export const APPOINTMENTS = '/more/appointments';
-
-const opener =
-	(pathname) =>
-	({ id }) =>
-		router.navigate({ pathname, params: { id } });
 
 export const openAppointment = opener('/appointment');
 

@@ -1,10 +1,5 @@
-import { router } from 'expo-router';
+import { opener } from '@/lib/opener';
 import { showToast } from '@/lib/toast';
-
-const opener =
-	(pathname) =>
-	({ id }, params) =>
-		router.navigate({ pathname, params: { id, ...params } });
 
 export const openTreatment = opener('/treatment');
 

@@ -3,7 +3,7 @@ import { addDays, addMonths, localDate } from '@evenkeel/core/dates';
 import { asTyped } from '@evenkeel/core/english';
 import { nextReview } from '@evenkeel/core/treatments/checks';
 import { useController } from 'react-hook-form';
-import TreatmentRows from '@/components/appointments/TreatmentRows';
+import TreatmentRows from '@/components/treatments/TreatmentRows';
 import { ChipChoice, ChipToggles } from '@/components/ui/chip';
 import { DateField } from '@/components/ui/date-field';
 import { FormSheet } from '@/components/ui/form-sheet';

@@ -2,7 +2,7 @@ import { lastPeriodChange } from '@evenkeel/core/bleeding/datedFacts';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import Questions from '@/components/appointments/Questions';
-import TreatmentRows from '@/components/appointments/TreatmentRows';
+import TreatmentRows from '@/components/treatments/TreatmentRows';
 import LastPeriodField from '@/components/bleeding/LastPeriodField';
 import RecentHighPressure from '@/components/measurements/RecentHighPressure';
 import BirthYearField from '@/components/profile/BirthYearField';

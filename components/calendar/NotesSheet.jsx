@@ -6,7 +6,7 @@ import { useDeferredValue, useState } from 'react';
 import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Input } from '@/components/ui/input';
+import { SearchInput } from '@/components/ui/input';
 import { ActionRow, List } from '@/components/ui/list';
 import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
@@ -16,7 +16,6 @@ import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
 import { dayWithYear } from '@/lib/format';
 
 const PAGE = 20;
-const LONGEST_SEARCH = 100;
 
 const NO_NOTES = {
 	icon: 'edit-3',
@@ -66,13 +65,9 @@ export default function NotesSheet() {
 	const query = useDeferredValue(typed.trim());
 	return (
 		<Sheet title="Your notes">
-			<Input
+			<SearchInput
 				label="Search your notes"
 				placeholder="A word that you wrote"
-				inputMode="search"
-				enterKeyHint="search"
-				clearButtonMode="while-editing"
-				maxLength={LONGEST_SEARCH}
 				value={typed}
 				onChangeText={setTyped}
 			/>

@@ -10,13 +10,12 @@ import Reply from '@/components/assistant/Reply';
 import UrgentHelpButton from '@/components/assistant/UrgentHelpButton';
 import ArticleList from '@/components/library/ArticleList';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Input } from '@/components/ui/input';
+import { SearchInput } from '@/components/ui/input';
 import { ActionRow, List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Banner } from '@/components/ui/tile';
 
-const LONGEST_SEARCH = 200;
 
 const TOPIC_TONES = {
 	flashes: 'warm',
@@ -88,13 +87,9 @@ export default function LibraryScreen() {
 	const query = useDeferredValue(typed.trim());
 	return (
 		<Screen>
-			<Input
+			<SearchInput
 				label="Search the library"
 				placeholder="Night sweats, HRT, sleep"
-				inputMode="search"
-				enterKeyHint="search"
-				clearButtonMode="while-editing"
-				maxLength={LONGEST_SEARCH}
 				value={typed}
 				onChangeText={setTyped}
 			/>

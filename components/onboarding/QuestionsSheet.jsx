@@ -1,46 +1,17 @@
-import { isOngoing } from '@evenkeel/core/treatments/events';
 import { router } from 'expo-router';
 import AnswersForYou from '@/components/library/AnswersForYou';
 import BirthYearField from '@/components/profile/BirthYearField';
 import GoalField from '@/components/profile/GoalField';
 import MedicalContextField from '@/components/settings/MedicalContextField';
+import TreatmentRows from '@/components/treatments/TreatmentRows';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { ActionRow, List } from '@/components/ui/list';
 import { Sheet } from '@/components/ui/sheet';
 import { Banner } from '@/components/ui/tile';
 import { useQuestionsOffer } from '@/hooks/onboarding/useWelcomeCards';
-import { useTreatments } from '@/hooks/treatments/useTreatments';
-import { useToday } from '@/hooks/useClock';
 import { goBack } from '@/lib/goBack';
-import { addWhatSheTakes, openTreatment } from '@/lib/treatmentRoutes';
-
-function WhatYouTake() {
-	const today = useToday();
-	const taken = (useTreatments() ?? []).filter((treatment) => isOngoing(treatment, today));
-	return (
-		<Field label="What you take" hint="Today shows what is due, and Treatments shows whether it helps.">
-			<List>
-				{taken.map((treatment) => (
-					<ActionRow
-						key={treatment.id}
-						icon="pill"
-						tone="treatment"
-						title={treatment.name}
-						onPress={() => openTreatment(treatment)}
-					/>
-				))}
-				<ActionRow
-					icon="plus"
-					tone="treatment"
-					title="Add a treatment"
-					detail="HRT, a medicine or a supplement"
-					onPress={addWhatSheTakes}
-				/>
-			</List>
-		</Field>
-	);
-}
+import { openTreatment } from '@/lib/treatmentRoutes';
 
 /** The questions that would have made onboarding long. Each answer is saved as she gives it. */
 export default function QuestionsSheet() {
@@ -56,7 +27,7 @@ export default function QuestionsSheet() {
 			<Banner title="Answer any, or none" detail="You can change these later, in Settings." />
 			<GoalField />
 			<BirthYearField />
-			<WhatYouTake />
+			<Field label="What you take" hint="Today shows what is due, and Treatments shows whether it helps."><TreatmentRows onOpen={openTreatment} /></Field>
 			<MedicalContextField />
 			<List>
 				<ActionRow

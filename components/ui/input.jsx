@@ -6,6 +6,8 @@ import { Field } from '@/components/ui/field';
 import { cn } from '@/lib/cn';
 import { useColors } from '@/lib/theme';
 
+const LONGEST_SEARCH = 200;
+
 export function Input({ label, hint, error, placeholder, multiline, className, ...props }) {
 	const colors = useColors();
 	return (
@@ -27,6 +29,10 @@ export function Input({ label, hint, error, placeholder, multiline, className, .
 			/>
 		</Field>
 	);
+}
+
+export function SearchInput(props) {
+	return <Input inputMode="search" enterKeyHint="search" clearButtonMode="while-editing" maxLength={LONGEST_SEARCH} {...props} />;
 }
 
 /** An Input bound to one field of a react-hook-form form. */
