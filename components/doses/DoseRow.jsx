@@ -31,18 +31,18 @@ function answerOf({ record, date }, impliedDay) {
 	return dotted([[DOSE_STATUSES[status], ...when].filter(Boolean).join(' '), PATCH_SITES[site]]);
 }
 
-function whenDue({ date, time, isLastNight }, today) {
+function whenDue({ date, time }, today) {
 	if (date > today) return `Due tonight at ${clockTime(time)}`;
-	return isLastNight || (date === addDays(today, -1) && time >= EVENING) ? 'Due last night' : `Due ${shortDay(date)}`;
+	return date === addDays(today, -1) && time >= EVENING ? 'Due last night' : `Due ${shortDay(date)}`;
 }
 
 /** A line for where the dose stands, and one for whatever its title leaves out. */
 function detailOf(dose, { title, today, isFillingIn, isByDate }) {
-	const { treatment, date, time, record, site, isLastNight } = dose;
+	const { treatment, date, time, record, site } = dose;
 	const which = isByDate
 		? capitalised(placeInCourse(dose) ?? '')
 		: !title.startsWith(treatment.name) && treatment.name;
-	const due = (date !== today || isLastNight) && !isFillingIn && whenDue(dose, today);
+	const due = date !== today && !isFillingIn && whenDue(dose, today);
 	const amount = doseOn(treatment, date);
 
 	let lines = [dotted([due || clockTime(time), amount]), which];

@@ -86,8 +86,8 @@ function listedDoses(treatment, records, clock) {
 	const todays = dosesOn([treatment], records, clock.today);
 	const tonight = dueTonight(treatment, records, clock);
 	if (tonight.length === 0) return [...carriedOver(treatment, records, clock), ...todays];
-	// Two rows at 00:30 must say which night is which.
-	return [...todays.map((dose) => ({ ...dose, isLastNight: !dose.extra && isAfterMidnight(dose.time) })), ...tonight];
+	// Last night's leaves, so that she is never shown two to take at one bedtime.
+	return [...todays.filter((dose) => dose.extra || !isAfterMidnight(dose.time)), ...tonight];
 }
 
 /** What Today lists at an HH:mm, a patch with its suggested `site`. A dose from another day keeps its own date. */

@@ -146,13 +146,14 @@ test('a dose due at 00:30 is ticked before midnight, and its time is corrected a
 			const { doses } = await her.download();
 			assert.deepEqual(doses.map(({ date, takenOn, takenTime }) => [date, `${takenOn} ${takenTime}`]), [['2026-11-11', expected]]);
 		});
-	await sees(page, 'Due last night');
+	await sees(page, /^Due tonight at 12:30/);
+	assert.equal(await page.getByLabel('Taken: Gabapentin').count(), 1);
 	await inspect(page, 'dose-tonight');
 	await page.getByLabel('Taken: Gabapentin, Wed, Nov 11').click();
 	await sees(page, /Taken at 11:50.*\sDue tonight at 12:30/);
 	await isStored('2026-11-10 23:50');
 
-	await moveTo(page, '2026-11-11T08:00:00Z');
+	await moveTo(page, '2026-11-11T00:40:00Z');
 	await tap(page, /^Gabapentin Taken Tue, Nov 10 at 11:50/);
 	assert.equal(await page.getByLabel('Taken: Gabapentin').count(), 0);
 	for (const [date, time] of [['2026-11-11', '00:10'], ['2026-11-10', '23:30']]) {

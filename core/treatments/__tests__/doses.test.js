@@ -29,12 +29,9 @@ test('the 10th’s 23:00 dose, ticked at 00:20, belongs to the 10th, and the 11t
 test('the 11th’s 00:30 dose can be ticked on the evening of the 10th, and is then not due again', () => {
 	const bedtime = scheduled('Gabapentin', { times: ['00:30'] });
 	assert.deepEqual(shownAt('2026-11-10 17:00', bedtime), ['11-10 due']);
-	assert.deepEqual(
-		listAt('2026-11-10 23:00', bedtime).map(({ date, isLastNight }) => [date, Boolean(isLastNight)]),
-		[['2026-11-10', true], ['2026-11-11', false]],
-	);
+	assert.deepEqual(shownAt('2026-11-10 23:00', bedtime), ['11-11 due']);
 	const records = [ticked(bedtime, '2026-11-11', { takenOn: '2026-11-10' })];
-	assert.deepEqual(shownAt('2026-11-10 23:51', bedtime, records), ['11-10 due', '11-11 taken']);
+	assert.deepEqual(shownAt('2026-11-10 23:51', bedtime, records), ['11-11 taken']);
 	assert.deepEqual(shownAt('2026-11-11 00:31', bedtime, records), ['11-11 taken']);
 
 	const stocked = [counted(bedtime, 5)];
