@@ -27,7 +27,11 @@ const DAYS_A_PAGE = { fewest: 28, most: 180 };
 /** Long enough to hold her last ring or injection. */
 function daysAPage(treatment, date) {
 	const routine = routineOn(treatment, date);
-	return clamp((routine.rhythm === 'every' ? 2 : 1) * longestGap(routine), DAYS_A_PAGE.fewest, DAYS_A_PAGE.most);
+	return clamp(
+		(routine.rhythm === 'every' ? 2 : 1) * longestGap(routine),
+		DAYS_A_PAGE.fewest,
+		DAYS_A_PAGE.most,
+	);
 }
 
 function extraDoseLabel(treatment, records, today) {

@@ -16,7 +16,6 @@ import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Banner } from '@/components/ui/tile';
 
-
 const TOPIC_TONES = {
 	flashes: 'warm',
 	'sleep-and-mind': 'sleep',

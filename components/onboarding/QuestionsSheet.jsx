@@ -27,7 +27,9 @@ export default function QuestionsSheet() {
 			<Banner title="Answer any, or none" detail="You can change these later, in Settings." />
 			<GoalField />
 			<BirthYearField />
-			<Field label="What you take" hint="Today shows what is due, and Treatments shows whether it helps."><TreatmentRows onOpen={openTreatment} /></Field>
+			<Field label="What you take" hint="Today shows what is due, and Treatments shows whether it helps.">
+				<TreatmentRows onOpen={openTreatment} />
+			</Field>
 			<MedicalContextField />
 			<List>
 				<ActionRow

@@ -21,7 +21,13 @@ export default function TreatmentRows({ onOpen, onAdd = addWhatSheTakes }) {
 					onPress={() => onOpen(treatment)}
 				/>
 			))}
-			<ActionRow icon="plus" title="Add a treatment" detail="HRT, a medicine or a supplement" endIcon={null} onPress={onAdd} />
+			<ActionRow
+				icon="plus"
+				title="Add a treatment"
+				detail="HRT, a medicine or a supplement"
+				endIcon={null}
+				onPress={onAdd}
+			/>
 		</List>
 	);
 }

@@ -32,7 +32,15 @@ export function Input({ label, hint, error, placeholder, multiline, className, .
 }
 
 export function SearchInput(props) {
-	return <Input inputMode="search" enterKeyHint="search" clearButtonMode="while-editing" maxLength={LONGEST_SEARCH} {...props} />;
+	return (
+		<Input
+			inputMode="search"
+			enterKeyHint="search"
+			clearButtonMode="while-editing"
+			maxLength={LONGEST_SEARCH}
+			{...props}
+		/>
+	);
 }
 
 /** An Input bound to one field of a react-hook-form form. */

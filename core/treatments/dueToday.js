@@ -58,7 +58,10 @@ export const dosesOn = (treatments, records, date) =>
 
 /** Last night's doses until morning, and a patch or its like until she changes it or the next is due. */
 function carriedOver(treatment, records, { today, time }) {
-	const range = { from: addDays(today, -Math.max(DAYS_LOOKED_BACK, mostDaysLate(treatment, today))), to: today };
+	const range = {
+		from: addDays(today, -Math.max(DAYS_LOOKED_BACK, mostDaysLate(treatment, today))),
+		to: today,
+	};
 	const doses = dosesOf(treatment, records, range).filter((dose) => !dose.extra && wasOffered(dose));
 	const last = doses.findLast(({ date }) => date < today);
 	if (!last) return [];

@@ -23,7 +23,9 @@ export function daysBehindSupplies(treatments, today) {
 
 function firstDayWithout(treatment, records, dosesLeft, today) {
 	// She may already have ticked one that is due after midnight.
-	const waiting = dosesOf(treatment, records, { from: today, to: addDays(today, 1) }).filter(({ record }) => !record);
+	const waiting = dosesOf(treatment, records, { from: today, to: addDays(today, 1) }).filter(
+		({ record }) => !record,
+	);
 	let left = dosesLeft - waiting.length;
 	if (left < 0) return waiting[dosesLeft].date;
 	const ahead = { from: addDays(today, 2), to: addDays(today, DAYS_A_COUNT_HOLDS) };

@@ -58,7 +58,8 @@ export const skipDose = (diary, dose) => diary.save('doses', [recordOf(diary, do
 function dayOfCorrection({ date, time: dueTime, takenOn }, takenTime) {
 	const { date: today, time } = thisMinute();
 	if (isAfterMidnight(dueTime) && takenOn <= date) {
-		const isTheEveningBefore = takenTime >= EVENING && (takenOn < date || (date === today && takenTime > time));
+		const isTheEveningBefore =
+			takenTime >= EVENING && (takenOn < date || (date === today && takenTime > time));
 		return isTheEveningBefore || date > today ? addDays(date, -1) : date;
 	}
 	// For a late dose, a time that has not come yet means yesterday.

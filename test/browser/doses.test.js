@@ -144,7 +144,10 @@ test('a dose due at 00:30 is ticked before midnight, and its time is corrected a
 	const isStored = (expected) =>
 		eventually(async () => {
 			const { doses } = await her.download();
-			assert.deepEqual(doses.map(({ date, takenOn, takenTime }) => [date, `${takenOn} ${takenTime}`]), [['2026-11-11', expected]]);
+			assert.deepEqual(
+				doses.map(({ date, takenOn, takenTime }) => [date, `${takenOn} ${takenTime}`]),
+				[['2026-11-11', expected]],
+			);
 		});
 	await sees(page, /^Due tonight at 12:30/);
 	assert.equal(await page.getByLabel('Taken: Gabapentin').count(), 1);
@@ -156,7 +159,10 @@ test('a dose due at 00:30 is ticked before midnight, and its time is corrected a
 	await moveTo(page, '2026-11-11T00:40:00Z');
 	await tap(page, /^Gabapentin Taken Tue, Nov 10 at 11:50/);
 	assert.equal(await page.getByLabel('Taken: Gabapentin').count(), 0);
-	for (const [date, time] of [['2026-11-11', '00:10'], ['2026-11-10', '23:30']]) {
+	for (const [date, time] of [
+		['2026-11-11', '00:10'],
+		['2026-11-10', '23:30'],
+	]) {
 		await fill(page, 'Time taken', time);
 		await isStored(`${date} ${time}`);
 	}

@@ -109,7 +109,9 @@ test('a date with no year is skipped with that cause, and what to do', () => {
 	const reason = 'This date has no year. Add it in your spreadsheet app, and import the file again.';
 	for (const date of ['3 Nov', 'Nov 3', 'Tue 3rd November', '3-Nov', '13/11', '29.2.', '3 Nov 08:00']) {
 		assert.deepEqual(skippedIn(`Date,Mood\n${date},4`), [`Row 2, “${date}”: ${reason}`]);
-		assert.deepEqual(skippedIn(`Period start,Period end\n2026-10-01,2026-10-04\n2026-11-01,${date}`), [`Row 3, “${date}”: ${reason}`]);
+		assert.deepEqual(skippedIn(`Period start,Period end\n2026-10-01,2026-10-04\n2026-11-01,${date}`), [
+			`Row 3, “${date}”: ${reason}`,
+		]);
 	}
 });
 

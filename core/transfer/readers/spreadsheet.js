@@ -5,7 +5,14 @@ import { KINDS, USUAL_DETAILS } from '../columns/kinds.js';
 import { plainWords } from '../plainWords.js';
 import { checkCount } from '../refusals.js';
 import { clockIn, dayCountIn, halfHours, isBlank, periodMarkIn } from '../sheets/cells.js';
-import { isWrittenDate, lacksYear, looksLikeDate, NO_YEAR, orderInHeading, readDates } from '../sheets/dates.js';
+import {
+	isWrittenDate,
+	lacksYear,
+	looksLikeDate,
+	NO_YEAR,
+	orderInHeading,
+	readDates,
+} from '../sheets/dates.js';
 import { fieldNamed } from '../sheets/headings.js';
 import { datedRows, placeOf } from '../sheets/table.js';
 import { eachInSteps, stretch } from '../steps.js';
@@ -75,7 +82,10 @@ function readPeriod(row, firstOf, draft) {
 	for (const kind of ['periodStart', 'periodEnd']) {
 		const text = row.cells[firstOf(kind)?.index] ?? '';
 		if (!row.dates[kind] && !isBlank(text))
-			draft.skip(placeOf(row, text), lacksYear(text) ? NO_YEAR : 'This is not a date with a day, month and year.');
+			draft.skip(
+				placeOf(row, text),
+				lacksYear(text) ? NO_YEAR : 'This is not a date with a day, month and year.',
+			);
 	}
 	if (!start) return;
 	const length = row.cells[firstOf('periodLength')?.index] ?? '';

@@ -78,7 +78,8 @@ export const looksLikeDate = (text) => datesIn(readingsOf(text)).length > 0;
 export const isWrittenDate = (text) => !/^\s*\d{5}(?:[.,]\d+)?\s*$/.test(text) && looksLikeDate(text);
 
 /** Whether a text is a day and a month alone, such as "3 Nov" or "13/11". */
-export const lacksYear = (text = '') => looksLikeDate(`${text.slice(0, LONGEST_DATE).replace(TIME, '')} 2000`);
+export const lacksYear = (text = '') =>
+	looksLikeDate(`${text.slice(0, LONGEST_DATE).replace(TIME, '')} 2000`);
 
 export const NO_YEAR = 'This date has no year. Add it in your spreadsheet app, and import the file again.';
 

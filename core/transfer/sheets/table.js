@@ -161,7 +161,10 @@ export const datedRows = (rows, { headings, dates, dateTexts }, draft) =>
 		if (row.cells.slice(headings.length).some(Boolean))
 			draft.skip(placeOf(row), 'The row has more cells than there are headings, so they cannot be matched.');
 		else if (!dates[index])
-			draft.skip(placeOf(row, dateTexts[index]), lacksYear(dateTexts[index]) ? NO_YEAR : 'The row has no date with a day, month and year.');
+			draft.skip(
+				placeOf(row, dateTexts[index]),
+				lacksYear(dateTexts[index]) ? NO_YEAR : 'The row has no date with a day, month and year.',
+			);
 		else row.date = dates[index];
 		return row.date;
 	});

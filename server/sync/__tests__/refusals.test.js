@@ -56,7 +56,10 @@ test('a dose can be dated tomorrow in any time zone, and no later', async () => 
 	const her = await backend.signIn();
 	const doses = ['2026-11-22', '2026-11-23'].map((date) => ticked(CAPSULES, date, { time: '00:30' }));
 	const { body } = await her.call('POST', '/sync', { doses });
-	assert.deepEqual(body.rejected.map(({ id }) => id), [doses[1].id]);
+	assert.deepEqual(
+		body.rejected.map(({ id }) => id),
+		[doses[1].id],
+	);
 });
 
 test('the fullest check-in that the app can make is accepted', async () => {
