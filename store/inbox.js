@@ -3,6 +3,7 @@ import { believableChange, believableStored } from '@evenkeel/core/sync/clocks';
 import { entitiesIn } from '@evenkeel/core/sync/entities';
 import { mergeRecords } from '@evenkeel/core/sync/mergeRecords';
 import { onlyKeys } from '@evenkeel/core/sync/patches';
+import isDeepEqual from 'fast-deep-equal';
 
 // A restored server can hold an earlier attempt at a report that this phone is about to give back.
 const isUnmadeByRestore = (held, { entity, record }) =>
@@ -33,7 +34,8 @@ export function openInbox(shards, serverNow) {
 			if (!entry) return { record: item.record };
 			if (isUnmadeByRestore(entry.record, item)) return entry;
 			const next = versionToKeep(entry, item, keepNotes);
-			return JSON.stringify(next) === JSON.stringify(entry) ? entry : next;
+			// Her own change comes back with its fields in another order, which is no reason to write or redraw.
+			return isDeepEqual(next, entry) ? entry : next;
 		});
 	}
 

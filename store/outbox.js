@@ -52,7 +52,9 @@ export function openOutbox(shards) {
 		const taken = new Set(
 			Object.entries(stored).flatMap(([entity, ids]) => ids.map((id) => keyOf(entity, id))),
 		);
-		await amend(batch, (entry, { entity, record }) => {
+		await amend(batch, (entry, { entity }) => {
+			// The very object that screens hold, so that they have nothing to work out again.
+			const { record } = entry;
 			const refusal = refusals.get(keyOf(entity, record.id));
 			if (refusal) return { record, unsynced: { ...entry.unsynced, refusal } };
 			return taken.has(keyOf(entity, record.id)) ? { record } : entry;

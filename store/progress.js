@@ -1,3 +1,5 @@
+import { isSameValue } from '@evenkeel/core/sync/answers';
+
 const NOTHING_YET = {
 	since: undefined,
 	hasHistory: false,
@@ -21,8 +23,9 @@ export function openProgress(disk, state, now) {
 
 	const update = (changes) =>
 		disk.writing(async () => {
-			const progress = { ...(await disk.read('progress')), ...changes };
-			await disk.write('progress', progress);
+			const stored = await disk.read('progress');
+			const progress = { ...stored, ...changes };
+			if (!isSameValue(progress, stored)) await disk.write('progress', progress);
 			state.setState(progress);
 		});
 

@@ -12,7 +12,7 @@ import { shardsFor } from '@/store/shards';
 export function useRecords(entity, { from, to, last } = {}) {
 	const { diary, onUnreadable } = useAccount();
 	const range = useMemo(() => ({ from, to, last }), [from, to, last]);
-	const isOpenEnded = useMemo(() => !shardsFor(entity, range), [entity, range]);
+	const isOpenEnded = !from && !shardsFor(entity);
 	const select = useMemo(() => selectRecords(entity, range), [entity, range]);
 	const selected = useStoreInView(diary.state, select);
 	const { records } = selected;
