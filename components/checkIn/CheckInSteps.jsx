@@ -33,7 +33,7 @@ export default function CheckInSteps({ start, isRepeat, onDiscard, onRestart }) 
 	const firstStep = isFreshCopy ? LAST_STEP : (draft?.step ?? 0);
 	const { step, goToStep, scroller, scrollProps } = useSteps(firstStep);
 	const { isClosing, close } = useClosing();
-	const { form, questions, repeated, healthHours, hasChanges, save, isSaving, error, clearError } =
+	const { form, questions, repeated, healthHours, hasChanges, save, isSlow, error, clearError } =
 		useCheckInForm(start, {
 			isRepeat,
 			step,
@@ -51,7 +51,7 @@ export default function CheckInSteps({ start, isRepeat, onDiscard, onRestart }) 
 	}, [showsNoteError, error, scroller]);
 
 	// A new check-in saved early would answer "no" to symptoms that she was never shown.
-	const canSave = !isSaving && (step === LAST_STEP || isEdit);
+	const canSave = !isSlow && (step === LAST_STEP || isEdit);
 	const footer = (
 		<>
 			<Failure error={error} />
@@ -61,7 +61,7 @@ export default function CheckInSteps({ start, isRepeat, onDiscard, onRestart }) 
 				onStep={goToStep}
 				finishLabel="Save"
 				onFinish={save}
-				busy={isSaving}
+				busy={isSlow}
 			/>
 		</>
 	);

@@ -8,11 +8,13 @@ import { usePurchaseUpkeep } from '@/hooks/purchases/usePurchaseUpkeep';
 import { useNotificationUpkeep } from '@/hooks/reminders/useNotificationUpkeep';
 import { useAutoSync } from '@/hooks/sync/useAutoSync';
 import { useWidgetUpkeep } from '@/hooks/widget/useWidget';
+import { useReadyToSave } from '@/hooks/diary/useReadyToSave';
 
 /** The work that goes on behind her screens. */
 function Upkeep() {
 	useAutoSync();
 	usePutBack();
+	useReadyToSave();
 	useWidgetUpkeep();
 	useNotificationUpkeep();
 	usePurchaseUpkeep();

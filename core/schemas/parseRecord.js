@@ -5,7 +5,8 @@ const NAME_ERROR = 'The name of a field cannot hold ".", "~" or "*".';
 
 const prepared = new Map();
 
-function prepare(entity) {
+/** Builds an entity's checks, once. Calling it ahead spares her first save the wait. */
+export function prepareSchema(entity) {
 	const about = aboutEntity(entity);
 	if (!prepared.has(about)) {
 		const schema = about.schema();
@@ -27,7 +28,7 @@ function prepare(entity) {
 }
 
 /** The `[field, value]` pairs that an entity's records have until she answers. */
-export const defaultsOf = (entity) => prepare(entity).defaults;
+export const defaultsOf = (entity) => prepareSchema(entity).defaults;
 
 const faultIn = (record, { message, path }) =>
 	JSON.stringify([message, path[0], path.reduce((value, step) => value?.[step], record)]);
@@ -44,7 +45,7 @@ export function parseRecord(entity, input, stored) {
 		return error ? { reason: error.issues[0].message } : { record: data };
 	}
 
-	const { schema, neverNull, notHers, defaults } = prepare(entity);
+	const { schema, neverNull, notHers, defaults } = prepareSchema(entity);
 	const given = {};
 	for (const name of Object.keys(input)) {
 		const value = input[name];

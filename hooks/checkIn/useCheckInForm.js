@@ -1,6 +1,5 @@
 import { checkInToSave, haveSameAnswers, resumeDraft } from '@evenkeel/core/diary/checkInForm';
 import { repeatableParts } from '@evenkeel/core/diary/checkIns';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -8,6 +7,7 @@ import { useCheckInQuestions } from '@/hooks/checkIn/useCheckInQuestions';
 import { useUser } from '@/hooks/diary/useUser';
 import { useHealthHours } from '@/hooks/sleep/useHealthHours';
 import { dropDraft, keepDraft } from '@/services/checkIn/drafts';
+import { useSaving } from '@/hooks/checkIn/useSaving';
 
 function openForm({ date, saved, dayBefore, draft, lastNight }, isRepeat, offeredIds) {
 	const { opened, values } = resumeDraft(date, saved, draft);
@@ -57,28 +57,16 @@ export function useCheckInForm(start, { isRepeat, step, onSaved, onFailure }) {
 		});
 	}, [form, diary, date, opened, untouched, isRepeat, step, healthLinkOn]);
 
-	const saving = useMutation({
-		async mutationFn({ lastEvening, hasEditedHours: edited, ...checkIn }) {
-			const prefilled = healthHours !== null && { sleepHours: healthHours, sleepSource: 'health' };
-			const values = { ...checkIn, ...prefilled };
-			await diary.saveForm('checkIns', checkInToSave({ opened, values, offeredIds, flags: questions.flags }));
-			if (dayBefore && Object.keys(lastEvening).length > 0)
-				await diary.update('checkIns', dayBefore, lastEvening);
-			if (hasChanges) await dropDraft(diary, date);
-		},
-		onSuccess: onSaved,
-		onError: onFailure,
-	});
+	async function write() {
+		const { lastEvening, hasEditedHours: edited, ...checkIn } = form.getValues();
+		const prefilled = healthHours !== null && { sleepHours: healthHours, sleepSource: 'health' };
+		const values = { ...checkIn, ...prefilled };
+		await diary.saveForm('checkIns', checkInToSave({ opened, values, offeredIds, flags: questions.flags }));
+		if (dayBefore && Object.keys(lastEvening).length > 0)
+			await diary.update('checkIns', dayBefore, lastEvening);
+		if (hasChanges) await dropDraft(diary, date);
+	}
 
-	return {
-		form,
-		questions,
-		repeated,
-		healthHours,
-		hasChanges,
-		save: () => saving.mutate(form.getValues()),
-		isSaving: saving.isPending || saving.isSuccess,
-		error: saving.error,
-		clearError: saving.reset,
-	};
+	const saving = useSaving(write, { onSaved, onFailure });
+	return { form, questions, repeated, healthHours, hasChanges, ...saving };
 }
