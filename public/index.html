@@ -5,6 +5,7 @@
 		<meta name="viewport" content="width=device-width, initial-scale=1, shrink-to-fit=no" />
 		<meta name="theme-color" content="#110B08" />
 		<title>%WEB_TITLE%</title>
+		<script async src="/warm-up.js"></script>
 		<link rel="manifest" href="/manifest.json" />
 		<link rel="apple-touch-icon" href="/icons/icon-192.png" />
 		<!-- react-native-web fills the window, and does its own scrolling. -->
