@@ -33,6 +33,15 @@ const NOT_IN_HERMES = [
 	'Literal[regex.flags=/v/]',
 ].map((selector) => ({ selector, message: 'Hermes, which runs the app on a phone, does not have this.' }));
 
+const NOT_IN_A_BROWSERS_VIEW = [
+	'[name.name="onLayout"]',
+	'[name.name="style"] > * > ArrayExpression',
+	'[name.name="style"] Property[key.name=/(Horizontal|Vertical|^transform|^lineHeight)$/]',
+].map((attribute) => ({
+	selector: `JSXOpeningElement[name.name=/^(View|Text|Pressable)$/] > JSXAttribute${attribute}`,
+	message: 'In a browser this is a plain element, which takes only CSS. Use a MeasuredView.',
+}));
+
 module.exports = defineConfig([
 	{ ignores: ['.build/', '.data/', '.expo/', 'dist/', 'android/', 'ios/'] },
 	expo,
@@ -57,7 +66,7 @@ module.exports = defineConfig([
 	},
 	{
 		files: ['{app,components}/**'],
-		ignores: ['components/ui/pressable.jsx'],
+		ignores: ['components/ui/{elements,elements.web,pressable}.jsx'],
 		rules: {
 			'no-restricted-imports': [
 				'error',
@@ -66,13 +75,19 @@ module.exports = defineConfig([
 					importNames: ['Pressable', 'TouchableOpacity'],
 					message: 'Use components/ui/pressable, which takes a double tap once.',
 				},
+				{
+					name: '@/components/ui/elements',
+					importNames: ['Pressable'],
+					message: 'Use components/ui/pressable, which takes a double tap once.',
+				},
+				{ name: 'react-native', importNames: ['Text', 'View'], message: 'Use components/ui/elements.' },
 			],
 		},
 	},
 	{
 		files: [`{${Object.keys(MAY_IMPORT)}}/**`],
 		ignores: ['server/**', '**/__tests__/**', '**/*.web.*'],
-		rules: { 'no-restricted-syntax': ['error', ...NOT_IN_HERMES] },
+		rules: { 'no-restricted-syntax': ['error', ...NOT_IN_HERMES, ...NOT_IN_A_BROWSERS_VIEW] },
 	},
 	{ files: ['**/__tests__/**'], rules: { 'import/no-restricted-paths': 'off' } },
 	{ files: ['test/native/**'], languageOptions: { globals: globals.jest } },

@@ -1,4 +1,3 @@
 import '@/global.css';
 
-export { default } from '@/components/shell/AppShell';
-export { default as ErrorBoundary } from '@/components/shell/TroubleScreen';
+export { default, ErrorBoundary } from '@/components/shell/AppShell';

@@ -1,17 +1,12 @@
 import { useWindowDimensions } from 'react-native';
 import { createContext, use } from 'react';
 import { FONTS, PALETTE } from '@/lib/palette';
-import { useColorScheme } from '@/lib/useColorScheme';
 import { useTextScale } from '@/lib/useTextScale';
 
-/** The name of a palette that replaces the phone's light or dark one, or null. */
-export const PaletteContext = createContext(null);
+export const PaletteContext = createContext(PALETTE.light);
 
-/** The current palette, for props that take a colour and no class. */
-export function useColors() {
-	const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-	return PALETTE[use(PaletteContext) ?? scheme];
-}
+/** The palette of the nearest PaletteScope, for props that take a colour and no class. */
+export const useColors = () => use(PaletteContext);
 
 const TONE_COLORS = {
 	primary: { tint: 'accent', wave: 'sea' },

@@ -2,9 +2,9 @@ import { asTyped } from '@evenkeel/core/english';
 import { emailChangeSchema } from '@evenkeel/core/schemas/signIn';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import CodeInput from '@/components/auth/CodeInput';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { Failure, Notice } from '@/components/ui/notice';
 import { showToast } from '@/lib/toast';
 

@@ -1,12 +1,12 @@
 import { titleOf } from '@evenkeel/core/appointments/appointments';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { dayAndTime } from '@/components/appointments/appointmentWords';
 import NextAppointment from '@/components/appointments/NextAppointment';
 import PastAppointment from '@/components/appointments/PastAppointment';
 import Questions from '@/components/appointments/Questions';
 import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { ActionRow, List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { PagedSection, Section } from '@/components/ui/section';

@@ -1,7 +1,7 @@
 import { isPrepared, titleOf } from '@evenkeel/core/appointments/appointments';
 import { asTyped } from '@evenkeel/core/english';
-import { View } from 'react-native';
 import { dayAndTime, timeUntil } from '@/components/appointments/appointmentWords';
+import { View } from '@/components/ui/elements';
 import { ActionRow, List } from '@/components/ui/list';
 import { Banner } from '@/components/ui/tile';
 import { useMadeReport } from '@/hooks/appointments/useAppointments';

@@ -1,7 +1,7 @@
 import { titleOf } from '@evenkeel/core/appointments/appointments';
 import { asTyped } from '@evenkeel/core/english';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { ActionRow, List } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { useRecords } from '@/hooks/diary/useRecords';

@@ -1,10 +1,11 @@
 import { useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import AskStatus from '@/components/assistant/AskStatus';
 import Conversation from '@/components/assistant/Conversation';
 import HistorySwitch from '@/components/assistant/HistorySwitch';
 import QuestionBox from '@/components/assistant/QuestionBox';
 import UrgentHelpButton from '@/components/assistant/UrgentHelpButton';
+import { MeasuredView, View } from '@/components/ui/elements';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useAsking } from '@/hooks/assistant/useAsking';
@@ -17,13 +18,13 @@ const LINES_TO_PIN_ALL = 22;
 /** Measures one line of text at the size that she has chosen. */
 function LineGauge({ onMeasure }) {
 	return (
-		<View
+		<MeasuredView
 			aria-hidden
 			className="absolute"
 			onLayout={({ nativeEvent }) => onMeasure(nativeEvent.layout.height)}
 		>
 			<Text>&nbsp;</Text>
-		</View>
+		</MeasuredView>
 	);
 }
 

@@ -1,5 +1,5 @@
 import { CHAT_LIMITS } from '@evenkeel/core/assistant/allowance';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { Live } from '@/components/ui/live';
 import { Text } from '@/components/ui/text';
 import { useTimeZone } from '@/hooks/useClock';

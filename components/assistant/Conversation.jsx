@@ -1,12 +1,12 @@
 import { isUrgent } from '@evenkeel/core/assistant/allowance';
 import { asTyped } from '@evenkeel/core/english';
-import { View } from 'react-native';
 import SaveQuestion from '@/components/appointments/SaveQuestion';
 import OtherWays from '@/components/assistant/OtherWays';
 import QuestionList from '@/components/assistant/QuestionList';
 import Reply from '@/components/assistant/Reply';
 import WordingOffer from '@/components/assistant/WordingOffer';
 import { Button } from '@/components/ui/button';
+import { MeasuredView, View } from '@/components/ui/elements';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { Banner } from '@/components/ui/tile';
@@ -105,7 +105,7 @@ export default function Conversation({ asking, onNewest }) {
 		<>
 			{earlier}
 			{shown.slice(0, newestFrom)}
-			<View
+			<MeasuredView
 				key={newestId}
 				onLayout={({ nativeEvent }) => onNewest(newestId, nativeEvent.layout)}
 				className="gap-4"
@@ -113,7 +113,7 @@ export default function Conversation({ asking, onNewest }) {
 				{shown.slice(newestFrom)}
 				{unanswered && <Question text={unanswered.message} usedHistory={Boolean(unanswered.summary)} />}
 				{safety ? <Reply reply={safety} /> : unanswered && <Skeleton cards={1} />}
-			</View>
+			</MeasuredView>
 			<WordingOffer />
 			{otherWays}
 		</>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { IconButton } from '@/components/ui/icon-button';
 import { SwitchRow } from '@/components/ui/list';
 

@@ -1,5 +1,5 @@
 import { CHAT_LIMITS } from '@evenkeel/core/assistant/allowance';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { IconButton } from '@/components/ui/icon-button';
 import { Input } from '@/components/ui/input';
 import { cn } from '@/lib/cn';

@@ -1,8 +1,8 @@
 import { codeRequestSchema } from '@evenkeel/core/schemas/signIn';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { FormInput } from '@/components/ui/input';
 import { Failure } from '@/components/ui/notice';
 

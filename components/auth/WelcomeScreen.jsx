@@ -1,15 +1,15 @@
-import { useCodeRequest, useSignInStep } from '@/hooks/auth/useSignIn';
-import { View } from 'react-native';
 import CodeForm from '@/components/auth/CodeForm';
 import EmailForm from '@/components/auth/EmailForm';
 import PrivacyLink from '@/components/privacy/PrivacyLink';
 import { Seascape, useIsBoatBelow } from '@/components/ui/art/seascape';
 import { Card } from '@/components/ui/card';
+import { View } from '@/components/ui/elements';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useSession } from '@/hooks/account/useSession';
+import { useCodeRequest, useSignInStep } from '@/hooks/auth/useSignIn';
 import { useHasLargeText } from '@/lib/theme';
 
 const PROMISES = [

@@ -1,7 +1,7 @@
 import { bleedPlanOn } from '@evenkeel/core/bleeding/bleedingDays';
 import { FLOWS } from '@evenkeel/core/diary/vocabulary';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { List, Row, SwitchRow } from '@/components/ui/list';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';

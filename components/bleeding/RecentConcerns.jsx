@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import ConcernCard from '@/components/bleeding/ConcernCard';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { useConcernDismissal } from '@/hooks/bleeding/useUnseenConcerns';
 
 export default function RecentConcerns({ value: concerns }) {

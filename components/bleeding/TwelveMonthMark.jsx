@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { Notice } from '@/components/ui/notice';
 import { useLastBleed } from '@/hooks/bleeding/useLastBleed';
 import { useDismissal } from '@/hooks/useDismissal';

@@ -1,7 +1,8 @@
 import { nameOfBleed } from '@evenkeel/core/bleeding/bleeds';
 import { counted } from '@evenkeel/core/words';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { PinnedText } from '@/components/ui/chart/figure';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { COLUMN_WIDTH } from '@/constants/navigation';
 

@@ -1,8 +1,8 @@
 import { levelWords, markInWords } from '@evenkeel/core/diary/calendarMarks';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import DayCell from '@/components/calendar/DayCell';
 import DayMark from '@/components/calendar/DayMark';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';

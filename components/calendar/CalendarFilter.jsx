@@ -1,7 +1,7 @@
 import { useIsNarrow } from '@/lib/theme';
 import { useState } from 'react';
-import { View } from 'react-native';
 import SubjectChoices from '@/components/trends/SubjectChoices';
+import { View } from '@/components/ui/elements';
 import { Pill } from '@/components/ui/pill';
 
 const LABEL = 'What the calendar shows';

@@ -1,7 +1,7 @@
 import { levelWords } from '@evenkeel/core/diary/calendarMarks';
-import { View } from 'react-native';
 import DayCell from '@/components/calendar/DayCell';
 import DayMark from '@/components/calendar/DayMark';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { NOT_RECORDED } from '@/constants/wording';

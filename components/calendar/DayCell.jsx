@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { DAY_TINTS } from '@/components/calendar/DayMark';
+import { View } from '@/components/ui/elements';
 
 const SURFACES = {
 	unrecorded: 'border border-dashed border-input',

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 
 /** The tint behind a day, by its number of dots. */
 export const DAY_TINTS = ['bg-background', 'bg-day-1', 'bg-day-2', 'bg-day-3'];

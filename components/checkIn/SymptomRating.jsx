@@ -1,7 +1,7 @@
 import { MODERATE } from '@evenkeel/core/diary/days';
 import { SEVERITIES } from '@evenkeel/core/diary/vocabulary';
-import { View } from 'react-native';
 import { Dots } from '@/components/ui/dots';
+import { View } from '@/components/ui/elements';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { Pressable } from '@/components/ui/pressable';
 import { Segments } from '@/components/ui/segments';

@@ -2,9 +2,9 @@ import { withSeverity } from '@evenkeel/core/diary/checkInForm';
 import { ratingOn } from '@evenkeel/core/diary/days';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { SymptomCard, SymptomLine } from '@/components/checkIn/SymptomRating';
 import { DrawnLater } from '@/components/ui/drawn-later';
+import { View } from '@/components/ui/elements';
 import { ActionRow, List } from '@/components/ui/list';
 import { useHasLargeText } from '@/lib/theme';
 

@@ -1,8 +1,8 @@
 import { IMPACT_LEVELS, IMPACTS, INTIMATE_SYMPTOMS, PHQ4 } from '@evenkeel/core/checkUps/questions';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { ChipChoice, ChipToggles } from '@/components/ui/chip';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 import { optionsOf } from '@/lib/options';
 

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 import CheckUpAdvice from '@/components/checkUps/CheckUpAdvice';
 import CheckUpAnswers from '@/components/checkUps/CheckUpAnswers';
 import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';

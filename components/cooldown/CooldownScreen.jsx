@@ -1,10 +1,10 @@
 import { guideWithId } from '@evenkeel/core/guides/catalogue';
 import { useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
 import GuideButton from '@/components/guides/GuideButton';
 import GuideFrame from '@/components/guides/GuideFrame';
 import Player from '@/components/guides/Player';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 import { useCooldown } from '@/hooks/cooldown/useCooldown';
 import { useRecentHotFlash } from '@/hooks/cooldown/useRecentHotFlash';

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 import { useAnswer, useChoiceToggle } from '@/hooks/course/useAnswer';
 

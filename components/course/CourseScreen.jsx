@@ -1,12 +1,12 @@
 import { WEEKS } from '@evenkeel/core/course/outline';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import UrgentHelpButton from '@/components/assistant/UrgentHelpButton';
 import Bother from '@/components/course/Bother';
 import OtherVersions from '@/components/course/OtherVersions';
 import WeekLessons from '@/components/course/WeekLessons';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { View } from '@/components/ui/elements';
 import { ActionRow, List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';

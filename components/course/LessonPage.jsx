@@ -1,6 +1,5 @@
 import { guideWithId } from '@evenkeel/core/guides/catalogue';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import UrgentHelpButton from '@/components/assistant/UrgentHelpButton';
 import Bother from '@/components/course/Bother';
 import Choices from '@/components/course/Choices';
@@ -11,6 +10,7 @@ import MyPlanFields from '@/components/course/MyPlanFields';
 import Quiz from '@/components/course/Quiz';
 import WritingBox from '@/components/course/WritingBox';
 import GuideRow from '@/components/guides/GuideRow';
+import { View } from '@/components/ui/elements';
 import { List } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 

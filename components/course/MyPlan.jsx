@@ -1,7 +1,7 @@
 import { PLAN_PARTS } from '@evenkeel/core/course/planParts';
 import { asTyped } from '@evenkeel/core/english';
-import { View } from 'react-native';
 import HerWords from '@/components/course/HerWords';
+import { View } from '@/components/ui/elements';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Banner } from '@/components/ui/tile';

@@ -1,8 +1,8 @@
 import { asTyped } from '@evenkeel/core/english';
 import { joinNotes } from '@evenkeel/core/sync/notes';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { View } from '@/components/ui/elements';
 import { Field } from '@/components/ui/field';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';

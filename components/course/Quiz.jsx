@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { RadioList } from '@/components/ui/list';
 import { Live } from '@/components/ui/live';
 import { Text } from '@/components/ui/text';

@@ -1,9 +1,9 @@
 import { linedUpCycles } from '@evenkeel/core/cycles/findCyclePatterns';
 import { listed } from '@evenkeel/core/words';
-import { View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import { Card } from '@/components/ui/card';
 import { Figure, PinnedText } from '@/components/ui/chart/figure';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 import { monthAndDay } from '@/lib/format';
 import { useColors, useTone } from '@/lib/theme';

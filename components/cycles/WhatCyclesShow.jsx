@@ -1,10 +1,10 @@
 import { listed } from '@evenkeel/core/words';
 import { useState } from 'react';
-import { View } from 'react-native';
 import BirthYearField from '@/components/profile/BirthYearField';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Strip } from '@/components/ui/chart/strip';
+import { View } from '@/components/ui/elements';
 import { PromptCard } from '@/components/ui/prompt-card';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';

@@ -1,9 +1,9 @@
 import { isTaken } from '@evenkeel/core/treatments/doses';
 import { medicineOf } from '@evenkeel/core/treatments/medicineOf';
 import { PATCH_SITES } from '@evenkeel/core/treatments/vocabulary';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ChipChoice } from '@/components/ui/chip';
+import { View } from '@/components/ui/elements';
 import { Field } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
 import { TimePicker } from '@/components/ui/time-picker';

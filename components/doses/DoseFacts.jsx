@@ -1,5 +1,5 @@
 import { unitOf } from '@evenkeel/core/treatments/doseWords';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 import { FactTile, TileRow } from '@/components/ui/tile';
 import { useDoseTotals } from '@/hooks/doses/useDoses';

@@ -1,7 +1,7 @@
 import { EPISODE_TYPES } from '@evenkeel/core/diary/vocabulary';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import AnxietyOffer from '@/components/guides/AnxietyOffer';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { KeepClear } from '@/components/ui/keep-clear';

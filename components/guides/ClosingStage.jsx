@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import GuideButton from '@/components/guides/GuideButton';
 import Stage from '@/components/guides/Stage';
 import { Card } from '@/components/ui/card';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 

@@ -1,9 +1,9 @@
 import { guideWithId } from '@evenkeel/core/guides/catalogue';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
 import GuideFrame from '@/components/guides/GuideFrame';
 import NotDownloaded from '@/components/guides/NotDownloaded';
 import Player from '@/components/guides/Player';
+import { View } from '@/components/ui/elements';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useGuide } from '@/hooks/guides/useGuide';
 import { useContent } from '@/hooks/useContent';

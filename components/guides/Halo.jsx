@@ -1,5 +1,6 @@
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { View } from '@/components/ui/elements';
 import { useColors } from '@/lib/theme';
 
 const RADII = [50, 42, 34];

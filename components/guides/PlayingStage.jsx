@@ -1,10 +1,10 @@
 import { asTyped } from '@evenkeel/core/english';
 import { lengthOf, momentOf } from '@evenkeel/core/guides/player';
-import { View } from 'react-native';
 import BreathingCircle from '@/components/guides/BreathingCircle';
 import GuideButton from '@/components/guides/GuideButton';
 import Stage from '@/components/guides/Stage';
 import VoiceChoice from '@/components/guides/VoiceChoice';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useHasLargeText } from '@/lib/theme';

@@ -1,7 +1,7 @@
 import { AFTER_RATINGS } from '@evenkeel/core/diary/vocabulary';
-import { View } from 'react-native';
 import GuideButton from '@/components/guides/GuideButton';
 import Stage from '@/components/guides/Stage';
+import { View } from '@/components/ui/elements';
 import { optionsOf } from '@/lib/options';
 
 export default function RatingStage({ rate }) {

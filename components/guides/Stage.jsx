@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { KeepClear } from '@/components/ui/keep-clear';
 import { Text } from '@/components/ui/text';
 import { inHerEnglish } from '@/services/english';

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
+import { View } from '@/components/ui/elements';
 
 export default function VoiceChoice({ voice }) {
 	if (!voice) return null;

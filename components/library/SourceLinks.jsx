@@ -1,5 +1,5 @@
 import { asTyped } from '@evenkeel/core/english';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';

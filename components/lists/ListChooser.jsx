@@ -1,11 +1,11 @@
 import { shownName } from '@evenkeel/core/english';
 import { aboutEntity } from '@evenkeel/core/sync/entities';
 import { useImperativeHandle, useState } from 'react';
-import { View } from 'react-native';
 import { LIST_WORDS } from '@/components/lists/listWords';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { View } from '@/components/ui/elements';
 import { Input } from '@/components/ui/input';
 import { LeaveQuestion } from '@/components/ui/leave-question';
 import { showFailure } from '@/lib/toast';

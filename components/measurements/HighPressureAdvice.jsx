@@ -1,8 +1,8 @@
 import { VERY_HIGH_PRESSURE } from '@evenkeel/core/measurements/measurements';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import SourceLinks from '@/components/library/SourceLinks';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 

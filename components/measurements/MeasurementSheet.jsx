@@ -1,9 +1,9 @@
 import { isVeryHigh, WEIGHT_UNITS } from '@evenkeel/core/measurements/measurements';
 import { measurementSchema } from '@evenkeel/core/schemas/measurement';
 import { useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import HighPressureAdvice from '@/components/measurements/HighPressureAdvice';
 import { DateField } from '@/components/ui/date-field';
+import { View } from '@/components/ui/elements';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { NumberInput } from '@/components/ui/number-input';
 import { Section } from '@/components/ui/section';

@@ -1,7 +1,7 @@
 import { WEEKS } from '@evenkeel/core/course/outline';
 import { router } from 'expo-router';
 import { Fragment } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { HubTile } from '@/components/ui/tile';

@@ -1,12 +1,12 @@
 import TrendsTile from '@/components/more/TrendsTile';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import AppointmentTile from '@/components/more/AppointmentTile';
 import CourseTile from '@/components/more/CourseTile';
 import GuidesTile from '@/components/more/GuidesTile';
 import LibraryTile from '@/components/more/LibraryTile';
 import PeriodsTile from '@/components/more/PeriodsTile';
 import TreatmentsTile from '@/components/more/TreatmentsTile';
+import { View } from '@/components/ui/elements';
 import { ActionRow, List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { TileRow } from '@/components/ui/tile';

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';

@@ -1,6 +1,6 @@
 import { counted } from '@evenkeel/core/words';
-import { View } from 'react-native';
 import { Seascape, useIsBoatBelow } from '@/components/ui/art/seascape';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 import { useNight } from '@/hooks/night/useNight';
 import { useTimeZone } from '@/hooks/useClock';

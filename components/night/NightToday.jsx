@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import UrgentHelpButton from '@/components/assistant/UrgentHelpButton';
 import NightButton from '@/components/night/NightButton';
 import NightDoses from '@/components/night/NightDoses';
 import NightSky from '@/components/night/NightSky';
 import { CARDS } from '@/components/today/cards';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { KeepClear } from '@/components/ui/keep-clear';
 import { Screen } from '@/components/ui/screen';
 import { useNightHelp } from '@/hooks/night/useNightHelp';

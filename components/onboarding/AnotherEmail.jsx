@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { useUser } from '@/hooks/diary/useUser';

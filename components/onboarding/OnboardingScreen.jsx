@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
 import ListChooser from '@/components/lists/ListChooser';
 import MissingAnswer from '@/components/onboarding/MissingAnswer';
 import RoutineStep from '@/components/onboarding/RoutineStep';
 import StageStep from '@/components/onboarding/StageStep';
 import { Seascape, useIsBoatBelow } from '@/components/ui/art/seascape';
+import { View } from '@/components/ui/elements';
 import { Failure } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';

@@ -1,8 +1,8 @@
 import { counted } from '@evenkeel/core/words';
-import { View } from 'react-native';
 import { subjectToneOf } from '@/components/patterns/findingTone';
 import { Bars } from '@/components/ui/chart/bars';
 import { Strip } from '@/components/ui/chart/strip';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 import { monthAndDay } from '@/lib/format';
 import { subjectOf } from '@/lib/subjects';

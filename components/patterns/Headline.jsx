@@ -1,9 +1,9 @@
 import { STRENGTHS } from '@evenkeel/core/patterns/sentences';
-import { View } from 'react-native';
 import { subjectToneOf } from '@/components/patterns/findingTone';
 import { openFinding } from '@/components/patterns/openFinding';
 import { subjectOfLine } from '@/components/patterns/PeriodCard';
 import { STRENGTH_ICONS } from '@/components/patterns/StrengthLabel';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { strengthToneOf } from '@/components/patterns/findingTone';
 import { openFinding } from '@/components/patterns/openFinding';
 import StrengthLabel from '@/components/patterns/StrengthLabel';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';

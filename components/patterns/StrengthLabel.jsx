@@ -1,5 +1,5 @@
 import { STRENGTHS } from '@evenkeel/core/patterns/sentences';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { inkOf } from '@/lib/theme';

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import Curtain from '@/components/night/Curtain';
 import LockScreen from '@/components/privacy/LockScreen';
 import TopLayer from '@/components/privacy/TopLayer';
+import { View } from '@/components/ui/elements';
 import { useIsCurtained } from '@/hooks/night/useNightScreen';
 import { AppLockContext, useAppLock } from '@/hooks/privacy/useAppLock';
 import { useCookieRemoval } from '@/hooks/privacy/useCookieRemoval';

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 
 /** Covers the app. iOS has its own, in TopLayer.ios.jsx. */
 export default function TopLayer({ children }) {

@@ -1,6 +1,6 @@
 import { CHAT_LIMITS } from '@evenkeel/core/assistant/allowance';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
+import { View } from '@/components/ui/elements';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { Text } from '@/components/ui/text';
 

@@ -1,9 +1,9 @@
 import { isSubscription, PRODUCTS } from '@evenkeel/core/diary/plan';
 import { useState } from 'react';
-import { View } from 'react-native';
 import RenewalTerms from '@/components/purchases/RenewalTerms';
 import ShopNotice from '@/components/purchases/ShopNotice';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { RadioList } from '@/components/ui/list';
 import { Notice } from '@/components/ui/notice';
 import { Skeleton } from '@/components/ui/skeleton';

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import Benefits from '@/components/purchases/Benefits';
 import Offers from '@/components/purchases/Offers';
+import { View } from '@/components/ui/elements';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 

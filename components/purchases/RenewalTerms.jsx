@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import PrivacyLink from '@/components/privacy/PrivacyLink';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 import { openLink } from '@/lib/openLink';
 import { appStore } from '@/services/purchases/appStore';

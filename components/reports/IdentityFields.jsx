@@ -1,6 +1,6 @@
 import { REPORT_LIMITS } from '@evenkeel/core/reports/rules';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { Input } from '@/components/ui/input';
 import { ActionRow, List } from '@/components/ui/list';
 

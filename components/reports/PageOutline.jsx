@@ -1,6 +1,6 @@
 import { listed } from '@evenkeel/core/words';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 

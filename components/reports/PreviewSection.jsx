@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import RegimenRows from '@/components/reports/RegimenRows';
 import ReportStrip from '@/components/reports/ReportStrip';
 import TrendRows from '@/components/reports/TrendRows';
 import { Card } from '@/components/ui/card';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 
 const FIGURES = { trends: TrendRows, regimens: RegimenRows, cycleLink: ReportStrip };

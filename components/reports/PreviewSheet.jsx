@@ -1,9 +1,9 @@
 import { layOutReport } from '@evenkeel/core/reports/layOut';
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import IdentityFields from '@/components/reports/IdentityFields';
 import PreviewSection from '@/components/reports/PreviewSection';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 
 /** A phone is too narrow for the page's columns, so each row lists its regimens by letter. */

@@ -1,8 +1,8 @@
 import { PAPER_TONES } from '@evenkeel/core/reports/paper';
 import { rectOf } from '@evenkeel/core/reports/strips';
-import { View } from 'react-native';
 import { Rect, Svg } from 'react-native-svg';
 import { PinnedText } from '@/components/ui/chart/figure';
+import { View } from '@/components/ui/elements';
 
 /** A strip on a slip of white, in the greys that it prints in, so that the page's key holds in either theme. */
 export default function ReportStrip({ bars, labels }) {

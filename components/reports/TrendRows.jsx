@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import ReportStrip from '@/components/reports/ReportStrip';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 
 export default function TrendRows({ rows, axis, labels }) {

@@ -1,6 +1,6 @@
 import { STAGES } from '@evenkeel/core/diary/vocabulary';
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { ActionRow, List, Row } from '@/components/ui/list';
 import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';

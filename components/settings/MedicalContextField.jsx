@@ -1,8 +1,8 @@
 import { hasHadHysterectomy } from '@evenkeel/core/bleeding/datedFacts';
 import { MEDICAL_CONTEXT } from '@evenkeel/core/diary/vocabulary';
-import { View } from 'react-native';
 import HysterectomyDateField from '@/components/bleeding/HysterectomyDateField';
 import { ChipToggles } from '@/components/ui/chip';
+import { View } from '@/components/ui/elements';
 import { Field } from '@/components/ui/field';
 import { useProfileChange, useUser } from '@/hooks/diary/useUser';
 import { optionsOf } from '@/lib/options';

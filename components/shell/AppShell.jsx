@@ -43,6 +43,15 @@ function NavigationTheme({ children }) {
 	return <ThemeProvider value={navigationTheme(colors)}>{children}</ThemeProvider>;
 }
 
+/** What the router shows in place of the whole shell when a screen throws. */
+export function ErrorBoundary(props) {
+	return (
+		<PaletteScope className="flex-1">
+			<TroubleScreen {...props} />
+		</PaletteScope>
+	);
+}
+
 export default function AppShell() {
 	const [hasFonts, fontError] = useFonts(FONT_FILES);
 	const isReady = !useSession().isStarting && Boolean(hasFonts || fontError);

@@ -1,4 +1,5 @@
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';

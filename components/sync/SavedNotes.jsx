@@ -1,8 +1,8 @@
 import { asTyped } from '@evenkeel/core/english';
 import { dayOfNote, joinNotes } from '@evenkeel/core/sync/notes';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { View } from '@/components/ui/elements';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useCheckIn } from '@/hooks/diary/useDay';

@@ -1,7 +1,7 @@
 import { localTime } from '@evenkeel/core/dates';
-import { View } from 'react-native';
 import Summary from '@/components/today/Summary';
 import { Seascape, useIsBoatBelow } from '@/components/ui/art/seascape';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 import { useClockValue } from '@/hooks/useClock';
 import { longDay } from '@/lib/format';

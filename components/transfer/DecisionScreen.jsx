@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { Screen } from '@/components/ui/screen';
 import { useHasLargeText } from '@/lib/theme';
 

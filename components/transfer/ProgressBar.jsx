@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 
 export default function ProgressBar({ label, percent }) {

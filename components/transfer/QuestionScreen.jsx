@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import DecisionScreen from '@/components/transfer/DecisionScreen';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 
 /** One question about a file. Continue waits until there is an `onContinue`. */

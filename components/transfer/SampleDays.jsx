@@ -1,7 +1,7 @@
 import { asTyped } from '@evenkeel/core/english';
-import { View } from 'react-native';
 import { ToneLabel } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
+import { View } from '@/components/ui/elements';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { dayWithYear } from '@/lib/format';

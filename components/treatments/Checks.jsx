@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
+import { View } from '@/components/ui/elements';
 import { ActionRow, List } from '@/components/ui/list';
 import { Section } from '@/components/ui/section';
 import { useAppointments } from '@/hooks/appointments/useAppointments';

@@ -1,8 +1,8 @@
 import { LIMITS } from '@evenkeel/core/limits';
 import { useFieldArray } from 'react-hook-form';
-import { View } from 'react-native';
 import TreatmentDate from '@/components/treatments/TreatmentDate';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { IconButton } from '@/components/ui/icon-button';
 import { FormInput } from '@/components/ui/input';
 import { Text } from '@/components/ui/text';

@@ -1,7 +1,7 @@
 import { VERDICTS } from '@evenkeel/core/treatments/compare';
-import { View } from 'react-native';
 import TreatmentTimeline from '@/components/treatments/TreatmentTimeline';
 import { turnInWords, VERDICT_ICONS } from '@/components/treatments/treatmentWords';
+import { View } from '@/components/ui/elements';
 import { List } from '@/components/ui/list';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';

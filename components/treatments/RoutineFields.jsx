@@ -1,9 +1,9 @@
 import { LIMITS } from '@evenkeel/core/limits';
 import { medicineOf } from '@evenkeel/core/treatments/medicineOf';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 import { ChipToggles } from '@/components/ui/chip';
 import { DateField } from '@/components/ui/date-field';
+import { View } from '@/components/ui/elements';
 import { Field } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
 import { ActionRow, List, Row, SwitchRow } from '@/components/ui/list';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import PeriodTrends from '@/components/trends/PeriodTrends';
 import SubjectChoices from '@/components/trends/SubjectChoices';
+import { View } from '@/components/ui/elements';
 import { Pill } from '@/components/ui/pill';
 import { Segments } from '@/components/ui/segments';
 import { Sheet } from '@/components/ui/sheet';

@@ -1,7 +1,7 @@
 import { counted } from '@evenkeel/core/words';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { PinnedText } from '@/components/ui/chart/figure';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';

@@ -1,7 +1,7 @@
 import { progressInWords } from '@evenkeel/core/trials/trials';
-import { View } from 'react-native';
 import { openTrial } from '@/components/trials/openTrial';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 import { Banner } from '@/components/ui/tile';
 import { useFlags } from '@/hooks/diary/useFlags';

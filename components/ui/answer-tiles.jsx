@@ -1,12 +1,12 @@
-import { inHerEnglish } from '@/services/english';
-import { View } from 'react-native';
 import { MOOD_SKIES, MoodArt } from '@/components/ui/art/mood-art';
 import { SLEEP_SKIES, SleepArt } from '@/components/ui/art/sleep-art';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { PALETTE } from '@/lib/palette';
 import { useColors, useHasLargeText, useIsNarrow } from '@/lib/theme';
+import { inHerEnglish } from '@/services/english';
 
 const SCALES = { sleep: { Art: SleepArt, skies: SLEEP_SKIES }, mood: { Art: MoodArt, skies: MOOD_SKIES } };
 

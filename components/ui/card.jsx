@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { cn } from '@/lib/cn';
 
 export function Card({ className, ...props }) {

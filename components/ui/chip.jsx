@@ -1,9 +1,9 @@
-import { inHerEnglish } from '@/services/english';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
+import { inHerEnglish } from '@/services/english';
 
 const ICONS = { checkbox: ['plus', 'check'], radio: ['circle', 'check-circle'] };
 

@@ -1,11 +1,13 @@
 import { modalProps } from '@/components/ui/aria';
 import { coverPage } from '@/components/ui/dialog-host';
 import { PaletteView } from '@/components/ui/palette-scope';
-import * as AlertDialog from '@rn-primitives/alert-dialog';
+// By name, so that the library runs only once a dialog opens.
+import { Cancel, Content, Description, Overlay, Portal, Root, Title } from '@rn-primitives/alert-dialog';
 import { useEffect } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 
 const MARGIN = 20;
@@ -40,20 +42,20 @@ export function ConfirmDialog({
 
 	if (!open) return null;
 	return (
-		<AlertDialog.Root open onOpenChange={(isOpen) => !isOpen && onCancel()} style={{ position: 'absolute' }}>
-			<AlertDialog.Portal>
-				<AlertDialog.Overlay style={StyleSheet.absoluteFill}>
+		<Root open onOpenChange={(isOpen) => !isOpen && onCancel()} style={{ position: 'absolute' }}>
+			<Portal>
+				<Overlay style={StyleSheet.absoluteFill}>
 					<KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/60">
 						<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={backdrop}>
-							<AlertDialog.Content {...modalProps}>
+							<Content {...modalProps}>
 								<PaletteView>
 									<View className="w-full max-w-[400px] gap-3 self-center rounded-xl bg-card p-5">
-										<AlertDialog.Title asChild>
+										<Title asChild>
 											<Text variant="title">{title}</Text>
-										</AlertDialog.Title>
-										<AlertDialog.Description asChild>
+										</Title>
+										<Description asChild>
 											<Text variant="muted">{message}</Text>
-										</AlertDialog.Description>
+										</Description>
 										{children}
 										<Button
 											variant="destructive"
@@ -64,16 +66,16 @@ export function ConfirmDialog({
 										>
 											{confirmLabel}
 										</Button>
-										<AlertDialog.Cancel asChild>
+										<Cancel asChild>
 											<Button variant="outline">Cancel</Button>
-										</AlertDialog.Cancel>
+										</Cancel>
 									</View>
 								</PaletteView>
-							</AlertDialog.Content>
+							</Content>
 						</ScrollView>
 					</KeyboardAvoidingView>
-				</AlertDialog.Overlay>
-			</AlertDialog.Portal>
-		</AlertDialog.Root>
+				</Overlay>
+			</Portal>
+		</Root>
 	);
 }

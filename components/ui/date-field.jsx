@@ -1,6 +1,7 @@
 import { monthOf } from '@evenkeel/core/dates';
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { Field } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';

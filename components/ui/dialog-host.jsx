@@ -1,7 +1,7 @@
 import { PortalHost } from '@rn-primitives/portal';
-import { View } from 'react-native';
 import { create } from 'zustand';
 import { behindModalProps } from '@/components/ui/aria';
+import { View } from '@/components/ui/elements';
 
 // This is apart from confirm-dialog, so that a launch does not load the dialog's library.
 const useOpenDialogs = create(() => 0);

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 
 /** One to three dots for how strong something was. They repeat a word, so screen readers skip them. */
 export function Dots({ count, color, size = 8 }) {

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { TileArt } from '@/components/ui/art/tile-art';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 

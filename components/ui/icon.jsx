@@ -1,6 +1,6 @@
 import Feather from '@expo/vector-icons/Feather';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { Text, View } from '@/components/ui/elements';
 import { useColors } from '@/lib/theme';
 
 // What Feather lacks, drawn on its 24-point grid.
@@ -19,7 +19,19 @@ const OWN_ICONS = {
 /** Decoration, hidden from screen readers. `color` is a name in the palette. */
 export function Icon({ name, size = 20, color = 'primary' }) {
 	const ink = useColors()[color];
-	if (!OWN_ICONS[name]) return <Feather name={name} size={size} color={ink} aria-hidden />;
+	if (!OWN_ICONS[name]) {
+		// The shell has loaded the font, which Feather's own component would check for every icon.
+		return (
+			<Text
+				aria-hidden
+				allowFontScaling={false}
+				className="web:select-none"
+				style={{ fontFamily: Feather.getFontFamily(), fontSize: size, color: ink }}
+			>
+				{String.fromCodePoint(Feather.glyphMap[name])}
+			</Text>
+		);
+	}
 	return (
 		<View aria-hidden>
 			<Svg width={size} height={size} viewBox="0 0 24 24">

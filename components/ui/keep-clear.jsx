@@ -1,6 +1,6 @@
 import { NavigationContext } from 'expo-router/react-navigation';
 import { use, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 
 const zones = new Set();
 
@@ -21,13 +21,8 @@ export function KeepClear(props) {
 	return <View ref={useKeepClear()} collapsable={false} {...props} />;
 }
 
-const spanOf = ({ ref }) =>
-	new Promise((resolve) => {
-		ref.current.measureInWindow((left, top, width, height) => resolve({ top, bottom: top + height }));
-	});
-
 /** The `{ top, bottom }` of each such control on the screen in view. */
 export const measureZones = () =>
-	Promise.all(
-		[...zones].filter(({ ref, navigation }) => ref.current && (navigation?.isFocused() ?? true)).map(spanOf),
-	);
+	[...zones]
+		.filter(({ ref, navigation }) => ref.current && (navigation?.isFocused() ?? true))
+		.map(({ ref }) => ref.current.getBoundingClientRect());

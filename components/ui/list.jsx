@@ -1,7 +1,8 @@
 import { inHerEnglish } from '@/services/english';
 import { Children } from 'react';
-import { Switch, View } from 'react-native';
+import { Switch } from 'react-native';
 import { nameProps } from '@/components/ui/aria';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { Pressable } from '@/components/ui/pressable';

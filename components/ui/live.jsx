@@ -1,7 +1,8 @@
 import { inHerEnglish } from '@/services/english';
 import { Children, useEffect, useRef } from 'react';
-import { AccessibilityInfo, Platform, Text, View } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { liveProps } from '@/components/ui/aria';
+import { Text, View } from '@/components/ui/elements';
 
 const wordsIn = (children) =>
 	Children.toArray(children)

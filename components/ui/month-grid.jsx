@@ -1,6 +1,6 @@
 import { addDays, monthOf, rangeOfMonth } from '@evenkeel/core/dates';
 import { Fragment, useState } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Pressable } from '@/components/ui/pressable';

@@ -1,6 +1,6 @@
-import { Live } from '@/components/ui/live';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
+import { Live } from '@/components/ui/live';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 import { failureMessage } from '@/lib/failureMessage';

@@ -1,6 +1,6 @@
-import { inHerEnglish } from '@/services/english';
-import { Pressable as NativePressable } from 'react-native';
+import { Pressable as NativePressable } from '@/components/ui/elements';
 import { admitTap } from '@/lib/admitTap';
+import { inHerEnglish } from '@/services/english';
 
 /** What every control is made from. A double tap acts once, unless the control is `repeatable`, as a stepper is. */
 export function Pressable({ onPress, repeatable = false, ...props }) {

@@ -1,9 +1,9 @@
-import { cn } from '@/lib/cn';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
+import { View } from '@/components/ui/elements';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { Text } from '@/components/ui/text';
+import { cn } from '@/lib/cn';
 import { useHasLargeText } from '@/lib/theme';
 
 /** A card that suggests one thing. Its children are small buttons, and `onDismiss` adds a cross. */

@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef } from 'react';
-import { Platform, ScrollView, TextInput, View } from 'react-native';
+import { Platform, ScrollView, TextInput } from 'react-native';
+import { View } from '@/components/ui/elements';
 
 // Enough for a hint or an error under the field.
 const ROOM_BELOW = 40;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 

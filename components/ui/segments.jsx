@@ -1,10 +1,10 @@
-import { inHerEnglish } from '@/services/english';
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 import { useTone } from '@/lib/theme';
+import { inHerEnglish } from '@/services/english';
 
 /** One choice among a few `{ value, label, icon, spokenLabel }` options, side by side. With a `tone`, it is an answer. */
 export function Segments({ label, options, value, onChange, tone, asTabs = false }) {

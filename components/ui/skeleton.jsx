@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 
 export function Skeleton({ cards = 3 }) {
 	return (

@@ -1,7 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
-import { AccessibilityInfo, BackHandler, Platform, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/elements';
 
 /** Back and Next under a form with steps. Android's back button goes back a step too. */
 export function StepButtons({ step, count, onStep, finishLabel, onFinish, busy }) {

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from '@/components/ui/elements';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { Text } from '@/components/ui/text';

@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { inHerEnglish } from '@/services/english';
 import { cva } from 'class-variance-authority';
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText } from '@/components/ui/elements';
 import { LiveText } from '@/components/ui/live';
 import { cn } from '@/lib/cn';
 

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { TileArt } from '@/components/ui/art/tile-art';
 import { ToneLabel } from '@/components/ui/badge';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';

@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 import { Button } from '@/components/ui/button';
+import { MeasuredView, View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { measureZones } from '@/components/ui/keep-clear';
 import { Text } from '@/components/ui/text';
@@ -28,12 +29,11 @@ function usePlacing(height) {
 	const screenBottom = useWindowDimensions().height - insets.bottom;
 	useEffect(() => {
 		let current;
-		async function place() {
-			const zones = await measureZones();
+		function place() {
 			const keyboard = Keyboard.isVisible() ? Keyboard.metrics() : null;
 			const floor = keyboard?.screenY ?? screenBottom - BAR_ROOM;
 			current = toastPlace({
-				zones,
+				zones: measureZones(),
 				height,
 				ceiling: insets.top + BAR_ROOM,
 				floor,
@@ -58,14 +58,14 @@ function Message({ type, text1, hide, props: { action } }) {
 		action.onPress();
 	};
 	return (
-		<View
+		<MeasuredView
 			className="w-full max-w-column px-4"
 			onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
 		>
 			<View
 				role={isError ? 'alert' : 'status'}
 				style={{ boxShadow: '0 4px 20px rgba(0, 0, 0, 0.22)' }}
-				className="flex-row flex-wrap items-center justify-end gap-x-3 rounded-xl border border-input bg-card pl-4"
+				className="flex-row flex-wrap items-center justify-end gap-x-3 rounded-xl border border-input bg-card pl-4 rises"
 			>
 				<Icon name={isError ? 'alert-circle' : 'check'} color={isError ? 'destructive' : 'primary'} />
 				<Text className="min-w-36 flex-1 py-3.5 pr-3">{text1}</Text>
@@ -75,7 +75,7 @@ function Message({ type, text1, hide, props: { action } }) {
 					</Button>
 				)}
 			</View>
-		</View>
+		</MeasuredView>
 	);
 }
 
@@ -86,9 +86,10 @@ const CONFIG = { success: renderToast, error: renderToast };
 
 export function Toaster() {
 	const lowerEdge = useLowerEdge();
-	const isStill = useReducedMotion();
+	// A phone slides it on a thread of its own. In a browser the library would redraw it for every frame.
+	const isStill = useReducedMotion() || Platform.OS === 'web';
 	return (
-		<View style={[styles.reach, { height: lowerEdge ?? '88%' }]}>
+		<MeasuredView style={[styles.reach, { height: lowerEdge ?? '88%' }]}>
 			<Toast
 				config={CONFIG}
 				position="bottom"
@@ -96,6 +97,6 @@ export function Toaster() {
 				avoidKeyboard={false}
 				animationConfig={isStill ? AT_ONCE : undefined}
 			/>
-		</View>
+		</MeasuredView>
 	);
 }

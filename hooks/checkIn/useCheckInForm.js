@@ -4,10 +4,10 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useCheckInQuestions } from '@/hooks/checkIn/useCheckInQuestions';
+import { useSaving } from '@/hooks/checkIn/useSaving';
 import { useUser } from '@/hooks/diary/useUser';
 import { useHealthHours } from '@/hooks/sleep/useHealthHours';
 import { dropDraft, keepDraft } from '@/services/checkIn/drafts';
-import { useSaving } from '@/hooks/checkIn/useSaving';
 
 function openForm({ date, saved, dayBefore, draft, lastNight }, isRepeat, offeredIds) {
 	const { opened, values } = resumeDraft(date, saved, draft);

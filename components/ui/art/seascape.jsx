@@ -1,7 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { G } from 'react-native-svg';
 import { Birds, Boat, Cloud, Drawing, Moon, Stars, Sun, Wave } from '@/components/ui/art/shapes';
+import { View } from '@/components/ui/elements';
 import { COLUMN_WIDTH } from '@/constants/navigation';
 import { PALETTE } from '@/lib/palette';
 import { useColors, useHasLargeText, useIsNarrow } from '@/lib/theme';
@@ -45,13 +46,19 @@ export function useIsBoatBelow() {
 export function Seascape({ time = 'day', children }) {
 	const colors = useColors();
 	const sideRoom = Math.max(0, (useWindowDimensions().width - COLUMN_WIDTH) / 2);
+	const side = 16 + sideRoom;
 	const isBoatBelow = useIsBoatBelow();
 	const mooring = `translate(${-sideRoom - (isBoatBelow ? 52 : 72)} 168) scale(${isBoatBelow ? 0.55 : 1})`;
 	const mainsail = colors === PALETTE.late ? colors.input : colors.primary;
 	return (
-		<View className="-mt-4" style={{ marginHorizontal: -16 - sideRoom, marginBottom: -DEPTH - 16 }}>
+		<View className="-mt-4" style={{ marginLeft: -side, marginRight: -side, marginBottom: -DEPTH - 16 }}>
 			<View
-				style={{ paddingTop: 28, paddingBottom: isBoatBelow ? 82 : 52, paddingHorizontal: 16 + sideRoom }}
+				style={{
+					paddingTop: 28,
+					paddingBottom: isBoatBelow ? 82 : 52,
+					paddingLeft: side,
+					paddingRight: side,
+				}}
 			>
 				<LinearGradient
 					colors={[colors.glow, colors.horizon]}

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
+import { View } from '@/components/ui/elements';
 
 // Every drawing is measured from its right edge, where x is 0, and runs left as far as the widest screen needs.
 const SPAN = 2000;

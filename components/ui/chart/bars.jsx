@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Figure } from '@/components/ui/chart/figure';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { inkOf, useTone } from '@/lib/theme';

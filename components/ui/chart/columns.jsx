@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { PinnedText, pinnedWidth } from '@/components/ui/chart/figure';
+import { View } from '@/components/ui/elements';
 import { toneOf, useColors } from '@/lib/theme';
 
 const LABEL_HEIGHT = 20;

@@ -1,6 +1,7 @@
 import { inHerEnglish } from '@/services/english';
 import { useState } from 'react';
-import { Dimensions, View } from 'react-native';
+import { Dimensions } from 'react-native';
+import { MeasuredView, View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 
@@ -17,7 +18,7 @@ function likelyWidth() {
 export function Figure({ summary, className, children }) {
 	const [width, setWidth] = useState(likelyWidth);
 	return (
-		<View
+		<MeasuredView
 			accessible
 			role="img"
 			aria-label={inHerEnglish(summary)}
@@ -26,7 +27,7 @@ export function Figure({ summary, className, children }) {
 			<View aria-hidden className={cn('gap-1', className)}>
 				{children(width)}
 			</View>
-		</View>
+		</MeasuredView>
 	);
 }
 

@@ -1,7 +1,7 @@
 import { clamp } from '@evenkeel/core/numbers';
-import { View } from 'react-native';
 import { Columns } from '@/components/ui/chart/columns';
 import { Figure, PinnedText } from '@/components/ui/chart/figure';
+import { View } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { inkOf, useTone } from '@/lib/theme';

@@ -1,9 +1,9 @@
 import { daysBetween } from '@evenkeel/core/dates';
 import { clamp } from '@evenkeel/core/numbers';
-import { View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import { Columns } from '@/components/ui/chart/columns';
 import { Figure, PinnedText, pinnedWidth } from '@/components/ui/chart/figure';
+import { View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 import { useColors, useTone } from '@/lib/theme';

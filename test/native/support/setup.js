@@ -35,6 +35,9 @@ for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
 	}));
 }
 
+// A view on a phone has this, and React Native's mock does not.
+require('react-native').View.prototype.getBoundingClientRect = () => ({ top: 0, bottom: 0 });
+
 require('./deviceFakes');
 require('./privacyFakes');
 require('./printFakes');
