@@ -86,6 +86,7 @@ module.exports = {
 		'./plugins/withoutRemotePush',
 		['expo-notifications', { icon: './assets/images/notification-icon.png', color: PALETTE.light.primary }],
 		['react-native-android-widget', { widgets: [WIDGET], fonts: WIDGET_FONTS }],
+		'./plugins/withWidgetRowButton',
 		'react-native-health-connect',
 		'./plugins/withHealthPrivacyLink',
 		['@kingstinct/react-native-healthkit', HEALTH_KIT],

@@ -5,14 +5,13 @@ import { phoneRegion } from '@/device/locale';
 import { englishFor } from '@evenkeel/core/english';
 import { EPISODE_TYPES } from '@evenkeel/core/diary/vocabulary';
 import Feather from '@expo/vector-icons/Feather';
-import { FlexWidget, IconWidget, OverlapWidget, TextWidget } from 'react-native-android-widget';
+import { FlexWidget, IconWidget, ListWidget, OverlapWidget, TextWidget } from 'react-native-android-widget';
 import { EPISODE_ICONS } from '@/constants/episodes';
 import { FONTS, PALETTE } from '@/lib/palette';
 
 const CENTRED = { alignItems: 'center', justifyContent: 'center' };
-const FRAME = { width: 'match_parent', height: 'match_parent', borderRadius: 16, padding: 6 };
-
-const ROW = { width: 'match_parent', height: 'match_parent', flexDirection: 'row', flexGap: 6 };
+const FILLING = { width: 'match_parent', height: 'match_parent' };
+const FRAME = { ...FILLING, borderRadius: 16, padding: 6 };
 const HALF = { flex: 1, width: 0, height: 'match_parent' };
 
 const OUTCOME_LOOKS = {
@@ -27,20 +26,14 @@ function Label({ text, color, maxLines = 1 }) {
 	return <TextWidget text={text} maxLines={maxLines} truncate="END" style={style} />;
 }
 
-function LogButton({ type, outcome, drawingId, colors }) {
-	const name = englishFor(phoneRegion())(EPISODE_TYPES[type]);
+const nameOf = (type) => englishFor(phoneRegion())(EPISODE_TYPES[type]);
+
+function ButtonFace({ type, outcome, colors, ...props }) {
 	const look = OUTCOME_LOOKS[outcome];
 	return (
 		<FlexWidget
-			clickAction={type}
-			clickActionData={{ drawingId }}
-			accessibilityLabel={look ? `${name}: ${look.text.toLowerCase()}` : `Log ${name.toLowerCase()}`}
-			style={{
-				...CENTRED,
-				...HALF,
-				borderRadius: 10,
-				backgroundColor: colors[look?.fill ?? 'accent'],
-			}}
+			{...props}
+			style={{ ...CENTRED, ...FILLING, borderRadius: 10, backgroundColor: colors[look?.fill ?? 'accent'] }}
 		>
 			<IconWidget
 				font="Feather"
@@ -48,33 +41,47 @@ function LogButton({ type, outcome, drawingId, colors }) {
 				size={22}
 				style={{ color: colors[look ? 'primary-foreground' : 'primary'] }}
 			/>
-			<Label text={look?.text ?? name} color={colors[look ? 'primary-foreground' : 'foreground']} />
+			<Label text={look?.text ?? nameOf(type)} color={colors[look ? 'primary-foreground' : 'foreground']} />
 		</FlexWidget>
 	);
 }
 
 /**
  * The two buttons, and nothing about her. `outcomes` maps a type to how its last tap went.
- * If the library wires two buttons in one millisecond, only the later works. So Hot flash has the last layer.
+ *
+ * Only one view may have a plain `clickAction`: the library tells them apart by the millisecond in which it sets
+ * each up, so a second can cancel the first. A list's rows do not go by the clock, so Anxiety's taps are taken by
+ * a clear list of one row that lies over it. plugins/withWidgetRowButton.js names that row for TalkBack.
  */
-export const buttonsFace = ({ drawingId, outcomes }) =>
-	inBothThemes((colors) => {
-		const button = (type) => (
-			<LogButton type={type} outcome={outcomes.get(type)} drawingId={drawingId} colors={colors} />
-		);
-		return (
-			<OverlapWidget style={{ ...FRAME, backgroundColor: colors.card }}>
-				<FlexWidget style={ROW}>
-					<FlexWidget style={HALF} />
-					{button('anxiety')}
-				</FlexWidget>
-				<FlexWidget style={ROW}>
-					{button('hot_flash')}
-					<FlexWidget style={HALF} />
-				</FlexWidget>
+export function buttonsFace({ drawingId, outcomes }) {
+	const tapFor = (type) => ({ clickAction: type, clickActionData: { drawingId } });
+	const spokenOutcome = (type) => {
+		const look = OUTCOME_LOOKS[outcomes.get(type)];
+		return look && `${nameOf(type)}: ${look.text.toLowerCase()}`;
+	};
+	return inBothThemes((colors) => (
+		<FlexWidget
+			accessibilityLabel={spokenOutcome('anxiety') ?? 'Quick log'}
+			style={{ ...FRAME, flexDirection: 'row', flexGap: 6, backgroundColor: colors.card }}
+		>
+			<FlexWidget style={HALF}>
+				<ButtonFace
+					type="hot_flash"
+					outcome={outcomes.get('hot_flash')}
+					colors={colors}
+					accessibilityLabel={spokenOutcome('hot_flash') ?? `Log ${nameOf('hot_flash').toLowerCase()}`}
+					{...tapFor('hot_flash')}
+				/>
+			</FlexWidget>
+			<OverlapWidget style={HALF}>
+				<ButtonFace type="anxiety" outcome={outcomes.get('anxiety')} colors={colors} />
+				<ListWidget>
+					<FlexWidget style={FILLING} {...tapFor('anxiety')} />
+				</ListWidget>
 			</OverlapWidget>
-		);
-	});
+		</FlexWidget>
+	));
+}
 
 const SIGN_IN = 'Open Evenkeel to sign in';
 

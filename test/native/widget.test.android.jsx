@@ -158,8 +158,24 @@ test('a tap while the app is open shows on Today at once', async () => {
 	expect(await screen.findByLabelText('Log hot flash, 1 logged today')).toBeTruthy();
 });
 
-test('Hot flash is wired last, where no other button can cancel it, and opening the app wires both anew', async () => {
-	expect(home.actions()).toEqual(['anxiety', 'hot_flash']);
+test('both buttons work after every redraw, even if they are set up in one millisecond', async () => {
+	const both = ['hot_flash', 'anxiety'];
+	for (const redraw of [() => tap('hot_flash'), () => wait(2000), () => start({ widgetAction: 'WIDGET_RESIZED' })]) {
+		await redraw();
+		expect(home.actions()).toEqual(both);
+	}
+	for (const type of both) await tap(type);
+	expect(await collected()).toHaveLength(3);
+});
+
+test('TalkBack can read how each tap went', async () => {
+	expect(home.labels()).toEqual(['Quick log', 'Log hot flash']);
+	await tap('hot_flash');
+	await tap('anxiety');
+	expect(home.labels()).toEqual(['Anxiety: logged', 'Hot flash: logged']);
+});
+
+test('opening the app sets the buttons up again, since a force stop cancels them', async () => {
 	launchApp('/calendar');
 	await screen.findAllByRole('button');
 	const before = home.clickOn('anxiety');

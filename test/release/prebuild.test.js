@@ -40,6 +40,16 @@ test('Android has the widget, with its preview and fonts', () => {
 		assert.ok(existsSync(path.join(copy, ANDROID, file)), file);
 });
 
+test('the widget’s row has a name for TalkBack, and every view that the library fills in', () => {
+	const idsIn = (layout) => found(layout, /android:id="([^"]+)"/g);
+	for (const variant of ['layout', 'layout-night']) {
+		const file = `res/${variant}/rn_widget_list_item.xml`;
+		const row = read(`${ANDROID}/${file}`);
+		assert.deepEqual(idsIn(row), idsIn(read(`node_modules/react-native-android-widget/android/src/main/${file}`)));
+		assert.match(row, /clickable_container"\s+android:contentDescription="Log anxiety"/);
+	}
+});
+
 test('Android asks only for the permissions that it uses, and removes the others', () => {
 	const manifest = read(`${ANDROID}/AndroidManifest.xml`);
 	const permission = (rest) =>

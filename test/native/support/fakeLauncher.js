@@ -4,11 +4,20 @@ const PLACED = { widgetName: 'QuickLog', widgetId: 7, width: 240, height: 88 };
 
 let drawing = null;
 
-// `column` is a view's place in the row that holds it.
-const propsIn = ({ props, children }, column = 0) => [
-	{ ...props, column },
-	...children.flatMap((child, index) => propsIn(child, props.orientation === 'HORIZONTAL' ? index : column)),
+const propsIn = ({ type, props, children }, isRow = false) => [
+	{ ...props, isRow },
+	...children.flatMap((child) => propsIn(child, type === 'ListWidget')),
 ];
+
+const valuesOf = (views, name) => views.map((props) => props[name]).filter(Boolean);
+
+// On a phone so quick that RNWidget.java sets up a whole drawing in one millisecond, each plain button's
+// PendingIntent cancels the one before. A list's rows share a template, which nothing cancels.
+function workingButtons() {
+	const buttons = drawing.filter((props) => props.clickAction);
+	const lastPlain = buttons.findLast((props) => !props.isRow);
+	return buttons.filter((props) => props.isRow || props === lastPlain);
+}
 
 /** react-native-android-widget's native module. */
 export const androidWidgetModule = {
@@ -26,23 +35,18 @@ export async function placeWidget(register) {
 	const run = (data) => provideTask()({ ...PLACED, ...data });
 
 	/** What Android would hand to the task for a tap on a button, as it is drawn now. */
-	function clickOn(type) {
-		const { clickAction, clickActionData } = drawing.find((props) => props.clickAction === type);
-		return { widgetAction: 'WIDGET_CLICK', clickAction, clickActionData: JSON.stringify(clickActionData) };
+	function clickOn(clickAction) {
+		const button = workingButtons().find((props) => props.clickAction === clickAction);
+		if (!button) throw new Error(`The ${clickAction} button is dead.`);
+		return { widgetAction: 'WIDGET_CLICK', clickAction, clickActionData: JSON.stringify(button.clickActionData) };
 	}
 
 	await run({ widgetAction: 'WIDGET_ADDED' });
-	const valuesOf = (views, name) => views.map((props) => props[name]).filter(Boolean);
 	return {
 		run,
 		clickOn,
-		/** From left to right. */
-		texts: () =>
-			valuesOf(
-				[...drawing].sort((a, b) => a.column - b.column),
-				'text',
-			),
-		/** In the order in which RNWidget.java wires them. */
-		actions: () => valuesOf(drawing, 'clickAction'),
+		texts: () => valuesOf(drawing, 'text'),
+		labels: () => valuesOf(drawing, 'accessibilityLabel'),
+		actions: () => valuesOf(workingButtons(), 'clickAction'),
 	};
 }
