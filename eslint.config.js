@@ -42,11 +42,20 @@ const NOT_IN_A_BROWSERS_VIEW = [
 	message: 'In a browser this is a plain element, which takes only CSS. Use a MeasuredView.',
 }));
 
+// In place of all 1,200 of a browser's, which the import rules would serialise again for every import.
+const BROWSER_GLOBALS = ['addEventListener', 'caches', 'cancelAnimationFrame', 'cancelIdleCallback', 'document', 'getComputedStyle', 'IDBObjectStore', 'indexedDB', 'KeyboardEvent', 'MutationObserver', 'Range', 'requestAnimationFrame', 'requestIdleCallback', 'ResizeObserver', 'self', 'window'];
+const GLOBALS = {
+	...globals.node,
+	...Object.fromEntries([...BROWSER_GLOBALS, '__DEV__'].map((name) => [name, 'readonly'])),
+};
+
+const withoutGlobals = (config) => ({ ...config, languageOptions: { ...config.languageOptions, globals: {} } });
+
 module.exports = defineConfig([
 	{ ignores: ['.build/', '.data/', '.expo/', 'dist/', 'android/', 'ios/'] },
-	expo,
+	expo.map(withoutGlobals),
 	{
-		languageOptions: { ecmaVersion: 'latest' },
+		languageOptions: { ecmaVersion: 'latest', globals: GLOBALS },
 		// This resolver reads the "@/" paths in jsconfig.json. It checks no types.
 		settings: {
 			'import/resolver': { typescript: { project: './jsconfig.json' } },
@@ -61,8 +70,8 @@ module.exports = defineConfig([
 		},
 	},
 	{
-		files: ['*.config.js', '{server,dev,test,bench,plugins}/**', '**/__tests__/**'],
-		languageOptions: { globals: globals.node },
+		ignores: ['*.config.js', '{server,dev,test,bench,plugins}/**', '**/__tests__/**'],
+		rules: { 'no-restricted-globals': ['error', 'Buffer', '__dirname', '__filename'] },
 	},
 	{
 		files: ['{app,components}/**'],
