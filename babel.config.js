@@ -1,4 +1,5 @@
 module.exports = (api) => {
-	api.cache(true);
-	return { presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'] };
+	// Jest asks for this in place of Metro's inlineRequires.
+	const lazyImports = api.caller((caller) => caller?.importsLazily) ? () => true : undefined;
+	return { presets: [['babel-preset-expo', { jsxImportSource: 'nativewind', lazyImports }], 'nativewind/babel'] };
 };

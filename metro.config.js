@@ -3,6 +3,7 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 const { extra, version } = require('./app.config');
+const UNUSED_PACKAGES = require('./unused.config');
 
 /** Lists the routes by name alone. A `require.context` would bring their code along. */
 function writeRouteNames() {
@@ -28,6 +29,8 @@ const withoutExtension = (file = '') => file.replace(/\.\w+$/, '');
 const ZOD_TRANSLATIONS = withoutExtension(require.resolve('zod/v4/locales'));
 
 function resolveRequest(context, moduleName, platform) {
+	if (UNUSED_PACKAGES.includes(moduleName)) return EMPTY;
+
 	// The app imports it and its resolvers require it, which would bundle two copies.
 	if (moduleName === 'react-hook-form')
 		return context.resolveRequest({ ...context, isESMImport: true }, moduleName, platform);
@@ -43,9 +46,18 @@ config.resolver.resolveRequest = resolveRequest;
 // The web build has app.config.js written into a cached file, which must not outlive these values.
 config.cacheVersion = `${version} ${extra.apiUrl ?? ''}`;
 
-// A module runs when it is first used, so a launch pays only for what Today needs.
+// Every screen needs these. Looking one up again at each use would only add code.
+const ALWAYS_NEEDED = [
+	'react',
+	'react/compiler-runtime',
+	'react/jsx-runtime',
+	'react-native',
+	'react-native-css-interop/jsx-runtime',
+];
+
+// Any other module runs when it is first used, so a launch pays only for what Today needs.
 config.transformer.getTransformOptions = async () => ({
-	transform: { experimentalImportSupport: true, inlineRequires: true },
+	transform: { experimentalImportSupport: true, inlineRequires: true, nonInlinedRequires: ALWAYS_NEEDED },
 });
 
 module.exports = withNativeWind(config, {

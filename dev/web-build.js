@@ -33,6 +33,7 @@ const SOURCE_FILES = [
 	'metro.config.js',
 	'package.json',
 	'tailwind.config.js',
+	'unused.config.js',
 ];
 
 const filesIn = (folder) =>
