@@ -74,6 +74,11 @@ test('she signs in, checks in offline, syncs and asks, and a new phone gets it a
 	await open('/more/devices');
 	expect(await screen.findAllByText(deviceName())).toHaveLength(2);
 
+	await open('/privacy');
+	await screen.findByText(/write to hello@evenkeel\.test/);
+	await screen.findByText(/Each backup is deleted within 30 days/);
+	await press('Close');
+
 	await open('/more/sync');
 	await screen.findByText('Up to date');
 	jest.setSystemTime(Date.now() + DAY_MS);
