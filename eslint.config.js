@@ -43,13 +43,33 @@ const NOT_IN_A_BROWSERS_VIEW = [
 }));
 
 // In place of all 1,200 of a browser's, which the import rules would serialise again for every import.
-const BROWSER_GLOBALS = ['addEventListener', 'caches', 'cancelAnimationFrame', 'cancelIdleCallback', 'document', 'getComputedStyle', 'IDBObjectStore', 'indexedDB', 'KeyboardEvent', 'MutationObserver', 'Range', 'requestAnimationFrame', 'requestIdleCallback', 'ResizeObserver', 'self', 'window'];
+const BROWSER_GLOBALS = [
+	'addEventListener',
+	'caches',
+	'cancelAnimationFrame',
+	'cancelIdleCallback',
+	'document',
+	'getComputedStyle',
+	'IDBObjectStore',
+	'indexedDB',
+	'KeyboardEvent',
+	'MutationObserver',
+	'Range',
+	'requestAnimationFrame',
+	'requestIdleCallback',
+	'ResizeObserver',
+	'self',
+	'window',
+];
 const GLOBALS = {
 	...globals.node,
 	...Object.fromEntries([...BROWSER_GLOBALS, '__DEV__'].map((name) => [name, 'readonly'])),
 };
 
-const withoutGlobals = (config) => ({ ...config, languageOptions: { ...config.languageOptions, globals: {} } });
+const withoutGlobals = (config) => ({
+	...config,
+	languageOptions: { ...config.languageOptions, globals: {} },
+});
 
 module.exports = defineConfig([
 	{ ignores: ['.build/', '.data/', '.expo/', 'dist/', 'android/', 'ios/'] },

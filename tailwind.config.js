@@ -14,7 +14,13 @@ module.exports = {
 	content: ['./app/**/*.jsx', './components/**/*.{js,jsx}'],
 	presets: [require('nativewind/preset')],
 	// On a phone these need Reanimated, which unused.config.js leaves out.
-	corePlugins: { animation: false, transitionDelay: false, transitionDuration: false, transitionProperty: false, transitionTimingFunction: false },
+	corePlugins: {
+		animation: false,
+		transitionDelay: false,
+		transitionDuration: false,
+		transitionProperty: false,
+		transitionTimingFunction: false,
+	},
 	theme: {
 		spacing: Object.fromEntries(fixedSpacing),
 		extend: {

@@ -160,7 +160,11 @@ test('a tap while the app is open shows on Today at once', async () => {
 
 test('both buttons work after every redraw, even if they are set up in one millisecond', async () => {
 	const both = ['hot_flash', 'anxiety'];
-	for (const redraw of [() => tap('hot_flash'), () => wait(2000), () => start({ widgetAction: 'WIDGET_RESIZED' })]) {
+	for (const redraw of [
+		() => tap('hot_flash'),
+		() => wait(2000),
+		() => start({ widgetAction: 'WIDGET_RESIZED' }),
+	]) {
 		await redraw();
 		expect(home.actions()).toEqual(both);
 	}

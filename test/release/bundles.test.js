@@ -9,6 +9,9 @@ import { scratchFolder } from '../support/stores.js';
 const PLATFORMS = ['android', 'ios', 'web'];
 const DEVELOPMENT_ONLY = ['stand-in-store', 'standInStore', 'failReports', 'Sign-in code for', SAMPLE_EMAIL];
 
+const NOT_FOR_PHONES =
+	/react-native-(reanimated|worklets)|expo-symbols|material-symbols|jetpack-compose\/index|zod\/v4\/locales\/(?!en\.)|classifier\/weights/;
+
 const filesIn = (folder) =>
 	readdirSync(folder, { recursive: true, withFileTypes: true })
 		.filter((entry) => entry.isFile())
@@ -35,15 +38,39 @@ test('no released file holds a stand-in or a test login', () => {
 	assert.deepEqual(textsIn(filesIn(output)), []);
 });
 
+/** The source of each module in a platform's bundles, by its path. */
+function modulesOf(platform) {
+	const maps = filesIn(`${output}/_expo/static/js/${platform}`)
+		.filter((file) => file.endsWith('.map'))
+		.map((file) => JSON.parse(readFileSync(file)));
+	return new Map(
+		maps.flatMap(({ sources, sourcesContent }) =>
+			sources.map((path, index) => [path, sourcesContent[index]]),
+		),
+	);
+}
+
 for (const platform of PLATFORMS) {
 	test(`the ${platform} bundle has the Billing interface, and no module from dev/, test/, bench/ or server/`, () => {
-		const sources = filesIn(`${output}/_expo/static/js/${platform}`)
-			.filter((file) => file.endsWith('.map'))
-			.flatMap((file) => JSON.parse(readFileSync(file)).sources);
+		const sources = [...modulesOf(platform).keys()];
 		assert.ok(sources.includes('/device/billing.js'));
 		assert.deepEqual(
 			sources.filter((source) => /^\/(dev|test|bench|server)\//.test(source)),
 			[],
 		);
+	});
+}
+
+for (const platform of ['android', 'ios']) {
+	test(`the ${platform} bundle leaves out what a phone does not use, and nothing in it asks for that`, () => {
+		const modules = [...modulesOf(platform)];
+		const pathsWith = (path, source = /^/) =>
+			modules.filter(([name, text]) => path.test(name) && source.test(text)).map(([name]) => name);
+		assert.deepEqual(pathsWith(NOT_FOR_PHONES), []);
+		assert.deepEqual(pathsWith(/^\/(app|components)\//, /Stack\.Toolbar|native-tabs|reanimated/), []);
+
+		const styles = /react-native-css-interop\/\.cache\//;
+		assert.equal(pathsWith(styles, /bg-primary/).length, 1);
+		assert.deepEqual(pathsWith(styles, /transition|animation|keyframes/), []);
 	});
 }

@@ -45,7 +45,10 @@ test('the widget’s row has a name for TalkBack, and every view that the librar
 	for (const variant of ['layout', 'layout-night']) {
 		const file = `res/${variant}/rn_widget_list_item.xml`;
 		const row = read(`${ANDROID}/${file}`);
-		assert.deepEqual(idsIn(row), idsIn(read(`node_modules/react-native-android-widget/android/src/main/${file}`)));
+		assert.deepEqual(
+			idsIn(row),
+			idsIn(read(`node_modules/react-native-android-widget/android/src/main/${file}`)),
+		);
 		assert.match(row, /clickable_container"\s+android:contentDescription="Log anxiety"/);
 	}
 });

@@ -38,7 +38,11 @@ export async function placeWidget(register) {
 	function clickOn(clickAction) {
 		const button = workingButtons().find((props) => props.clickAction === clickAction);
 		if (!button) throw new Error(`The ${clickAction} button is dead.`);
-		return { widgetAction: 'WIDGET_CLICK', clickAction, clickActionData: JSON.stringify(button.clickActionData) };
+		return {
+			widgetAction: 'WIDGET_CLICK',
+			clickAction,
+			clickActionData: JSON.stringify(button.clickActionData),
+		};
 	}
 
 	await run({ widgetAction: 'WIDGET_ADDED' });
