@@ -10,17 +10,16 @@ const fixedSpacing = Object.entries(spacing).map(([step, size]) => [
 	size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
 ]);
 
+// On a phone these need Reanimated, which unused.config.js leaves out.
+const MOTION = ['animation', 'transitionDelay', 'transitionDuration', 'transitionProperty', 'transitionTimingFunction'];
+
+// For these, Tailwind gives every element fifty variables, which a browser then works out. The app uses none.
+const UNUSED_EFFECTS = ['backdropFilter', 'borderSpacing', 'boxShadow', 'contain', 'filter', 'fontVariantNumeric', 'gradientColorStops', 'ringWidth', 'scrollSnapType', 'touchAction', 'transform'];
+
 module.exports = {
 	content: ['./app/**/*.jsx', './components/**/*.{js,jsx}'],
 	presets: [require('nativewind/preset')],
-	// On a phone these need Reanimated, which unused.config.js leaves out.
-	corePlugins: {
-		animation: false,
-		transitionDelay: false,
-		transitionDuration: false,
-		transitionProperty: false,
-		transitionTimingFunction: false,
-	},
+	corePlugins: Object.fromEntries([...MOTION, ...UNUSED_EFFECTS].map((name) => [name, false])),
 	theme: {
 		spacing: Object.fromEntries(fixedSpacing),
 		extend: {

@@ -10,7 +10,6 @@ import CalendarKey from '@/components/calendar/CalendarKey';
 import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import TrendsRow from '@/components/trends/TrendsRow';
 import { Button } from '@/components/ui/button';
-import { DrawnLater } from '@/components/ui/drawn-later';
 import { MonthGrid } from '@/components/ui/month-grid';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -75,10 +74,8 @@ export default function CalendarScreen() {
 					Back to this month
 				</Button>
 			)}
-			<DrawnLater>
 				<TrendsRow subject={subject} />
 				<BleedingSummary />
-			</DrawnLater>
 		</Screen>
 	);
 }

@@ -5,7 +5,6 @@ import DayEpisodes from '@/components/episodes/DayEpisodes';
 import DiaryOnItsWay from '@/components/sync/DiaryOnItsWay';
 import SavedNotes from '@/components/sync/SavedNotes';
 import DayTreatments from '@/components/treatments/DayTreatments';
-import { DrawnLater } from '@/components/ui/drawn-later';
 import { Sheet } from '@/components/ui/sheet';
 import { Banner } from '@/components/ui/tile';
 import { useCheckIn, useEpisodesOn } from '@/hooks/diary/useDay';
@@ -38,11 +37,9 @@ export default function DaySheet({ date }) {
 			<DayCheckIn date={date} today={today} />
 			{checkIn !== undefined && <DayPastPeriod date={date} today={today} checkIn={checkIn} />}
 			<SavedNotes date={date} />
-			<DrawnLater>
 				<DayDoses date={date} today={today} />
 				<DayTreatments date={date} />
 				<DayEpisodes date={date} />
-			</DrawnLater>
 		</Sheet>
 	);
 }
