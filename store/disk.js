@@ -20,15 +20,28 @@ async function parse(text, isSound) {
 	return value;
 }
 
+/** The same storage, for one who holds the lock on writing: a key is read once, until it is written. */
+function readingOnce(storage) {
+	const reads = new Map();
+	const thenForget = (keys, writing) => writing.finally(() => keys.forEach((key) => reads.delete(key)));
+	return {
+		getItem: (key) => reads.get(key) ?? reads.set(key, storage.getItem(key)).get(key),
+		setItem: (key, text) => thenForget([key], storage.setItem(key, text)),
+		removeItem: (key) => thenForget([key], storage.removeItem(key)),
+		multiRemove: (keys) => thenForget(keys, storage.multiRemove(keys)),
+	};
+}
+
 /** One account's JSON values in the phone's storage. Each account has its own keys. */
 export function openDisk(storage, userId) {
 	const prefix = `evenkeel:${userId}:`;
 	let isClosed = false;
+	let texts = storage;
 
 	const nameOf = (key) => (key.startsWith(prefix) && !isPiece(key) ? key.slice(prefix.length) : null);
 	const exclusive = (lock, action) => storage.exclusive(prefix + lock, action);
-	const readRaw = (name) => attempt('unreadable', () => readText(storage, prefix + name));
-	const writeRaw = (name, text) => attempt('unwritable', () => writeText(storage, prefix + name, text));
+	const readRaw = (name) => attempt('unreadable', () => readText(texts, prefix + name));
+	const writeRaw = (name, text) => attempt('unwritable', () => writeText(texts, prefix + name, text));
 
 	/** A value, or null when there is none. */
 	async function read(name, isSound = isObject) {
@@ -60,8 +73,13 @@ export function openDisk(storage, userId) {
 		/** Runs writes one at a time, unless the store was closed, or another tab has erased or upgraded it. */
 		writing: (action) =>
 			exclusive('write', async () => {
-				if (isClosed || (await version()) === null) throw new StoreError('closed');
-				return action();
+				texts = readingOnce(storage);
+				try {
+					if (isClosed || (await version()) === null) throw new StoreError('closed');
+					return await action();
+				} finally {
+					texts = storage;
+				}
 			}),
 
 		/** Refuses later writes, so that a sync still in flight leaves nothing behind. */

@@ -22,11 +22,23 @@ export const readUnsyncedIndex = async (disk) => (await disk.read(UNSYNCED_INDEX
 export const shardOf = (entity, { date }) =>
 	aboutEntity(entity).dated !== false && date ? `${entity}:${monthOf(date)}` : entity;
 
+// Screens ask at every change, and ten years make hundreds of names, so each list is sorted into entities once.
+const groupedNames = new WeakMap();
+
+function namesByEntity(names) {
+	if (!groupedNames.has(names)) {
+		const groups = new Map(names.map((name) => [entityOfShard(name), []]));
+		for (const name of names) groups.get(entityOfShard(name)).push(name);
+		groupedNames.set(names, groups);
+	}
+	return groupedNames.get(names);
+}
+
 /** The shards that hold an entity's `range` of dates. With no dates, those of `storedNames` that hold any of it. */
 export function shardsFor(entity, range, storedNames) {
 	if (aboutEntity(entity).dated === false) return [entity];
 	if (range?.from) return monthsIn(range).map((month) => `${entity}:${month}`);
-	return storedNames?.filter((name) => entityOfShard(name) === entity);
+	return storedNames && (namesByEntity(storedNames).get(entity) ?? []);
 }
 
 const compare = (a = '', b = '') => (a > b) - (a < b);

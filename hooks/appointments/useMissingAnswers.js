@@ -4,10 +4,14 @@ import { rangeEnding } from '@evenkeel/core/dates';
 import { useBleedingDiary } from '@/hooks/bleeding/useBleedingDiary';
 import { useRecords } from '@/hooks/diary/useRecords';
 import { useToday } from '@/hooks/useClock';
+import { useBleedWithin } from '@/hooks/bleeding/useLastBleed';
 
 /** What her diary lacks for an appointment, or undefined while it loads. */
 export function useMissingAnswers(appointment) {
-	const diary = useBleedingDiary(BLEEDING_HISTORY_DAYS);
+	// Any one period answers the question, so earlier months load only if she has had none lately.
+	const lately = useBleedWithin();
+	const earlier = useBleedingDiary(lately && !lately.bleed ? BLEEDING_HISTORY_DAYS : undefined);
+	const diary = lately && (lately.bleed ? lately.diary : earlier);
 	const month = rangeEnding(useToday(), 30);
 	const appointments = useRecords('appointments');
 	const checkUps = useRecords('checkUps', month);

@@ -14,7 +14,8 @@ const DRAFT_LIFE_MS = (LIMITS.backfillDays + 1) * DAY_MS;
 // The zone is compared after a pull, because another phone may have changed it.
 async function syncWithZone({ diary, sync }, timezone) {
 	await sync.now();
-	await diary.updateProfile({ timezone });
+	const [user] = await diary.read('user');
+	if (user?.timezone !== timezone) await diary.updateProfile({ timezone });
 }
 
 // The server may have been updated since it refused them, or their day may have come.
