@@ -11,10 +11,28 @@ const fixedSpacing = Object.entries(spacing).map(([step, size]) => [
 ]);
 
 // On a phone these need Reanimated, which unused.config.js leaves out.
-const MOTION = ['animation', 'transitionDelay', 'transitionDuration', 'transitionProperty', 'transitionTimingFunction'];
+const MOTION = [
+	'animation',
+	'transitionDelay',
+	'transitionDuration',
+	'transitionProperty',
+	'transitionTimingFunction',
+];
 
 // For these, Tailwind gives every element fifty variables, which a browser then works out. The app uses none.
-const UNUSED_EFFECTS = ['backdropFilter', 'borderSpacing', 'boxShadow', 'contain', 'filter', 'fontVariantNumeric', 'gradientColorStops', 'ringWidth', 'scrollSnapType', 'touchAction', 'transform'];
+const UNUSED_EFFECTS = [
+	'backdropFilter',
+	'borderSpacing',
+	'boxShadow',
+	'contain',
+	'filter',
+	'fontVariantNumeric',
+	'gradientColorStops',
+	'ringWidth',
+	'scrollSnapType',
+	'touchAction',
+	'transform',
+];
 
 module.exports = {
 	content: ['./app/**/*.jsx', './components/**/*.{js,jsx}'],

@@ -74,8 +74,8 @@ export default function CalendarScreen() {
 					Back to this month
 				</Button>
 			)}
-				<TrendsRow subject={subject} />
-				<BleedingSummary />
+			<TrendsRow subject={subject} />
+			<BleedingSummary />
 		</Screen>
 	);
 }

@@ -37,9 +37,9 @@ export default function DaySheet({ date }) {
 			<DayCheckIn date={date} today={today} />
 			{checkIn !== undefined && <DayPastPeriod date={date} today={today} checkIn={checkIn} />}
 			<SavedNotes date={date} />
-				<DayDoses date={date} today={today} />
-				<DayTreatments date={date} />
-				<DayEpisodes date={date} />
+			<DayDoses date={date} today={today} />
+			<DayTreatments date={date} />
+			<DayEpisodes date={date} />
 		</Sheet>
 	);
 }

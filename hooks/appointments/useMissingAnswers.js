@@ -2,9 +2,9 @@ import { missingFor } from '@evenkeel/core/appointments/preparation';
 import { BLEEDING_HISTORY_DAYS } from '@evenkeel/core/bleeding/concerns';
 import { rangeEnding } from '@evenkeel/core/dates';
 import { useBleedingDiary } from '@/hooks/bleeding/useBleedingDiary';
+import { useBleedWithin } from '@/hooks/bleeding/useLastBleed';
 import { useRecords } from '@/hooks/diary/useRecords';
 import { useToday } from '@/hooks/useClock';
-import { useBleedWithin } from '@/hooks/bleeding/useLastBleed';
 
 /** What her diary lacks for an appointment, or undefined while it loads. */
 export function useMissingAnswers(appointment) {
