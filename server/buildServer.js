@@ -61,8 +61,9 @@ async function api(app, { services }) {
 		zlibOptions: { level: 2 },
 		globalDecompression: false,
 	});
-	app.addHook('onRequest', async (request, reply) => {
+	app.addHook('onRequest', (request, reply, done) => {
 		reply.header('cache-control', 'no-store');
+		done();
 	});
 	app.register(operationsRoutes, { services });
 	app.register(authRoutes, { services });
@@ -110,8 +111,9 @@ export async function buildServer({
 	app.setSerializerCompiler(serializerCompiler);
 	app.setErrorHandler(replyToError);
 	// Kept alive, a connection that was busy at shutdown would hold the process for another minute.
-	app.addHook('onSend', async (request, reply) => {
+	app.addHook('onSend', (request, reply, payload, done) => {
 		if (!app.server.listening) reply.header('connection', 'close');
+		done();
 	});
 	await app.register(swagger, OPEN_API);
 	app.addHook('onRequest', addSecurityHeaders);

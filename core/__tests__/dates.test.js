@@ -92,6 +92,7 @@ test('a zone keeps one formatter however it is spelled, and a fixed offset keeps
 			.join('');
 	for (let bits = 0; bits < 6000; bits += 1)
 		assert.equal(localTime('2026-11-10T12:00Z', spelled(bits)), '09:00');
+	assert.equal(mock.callCount(), 1);
 	for (let minutes = 0; minutes < 1440; minutes += 1) {
 		const time = new Date(minutes * 60_000).toISOString().slice(11, 16);
 		assert.equal(localTime(0, `+${time}`), time);

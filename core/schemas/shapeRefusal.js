@@ -1,8 +1,11 @@
 import { LIMITS } from '../limits.js';
 import { isContainer } from '../sync/answers.js';
 
-/** Why an input is too odd to be worth validating, or null. A schema would list a fault for each of a million items. */
-export function shapeRefusal(input) {
+/**
+ * Why an input is too odd to be worth validating, or null. A schema would list a fault for each of a million items.
+ * @param {string} [json] Its text, if the caller has that already.
+ */
+export function shapeRefusal(input, json) {
 	if (!isContainer(input) || Array.isArray(input)) return 'A record must be a JSON object.';
 
 	let count = 0;
@@ -15,7 +18,7 @@ export function shapeRefusal(input) {
 		if (count > LIMITS.valuesPerRecord) return `A record can hold up to ${LIMITS.valuesPerRecord} values.`;
 		level = contents.flatMap((values) => values.filter(isContainer));
 	}
-	return JSON.stringify(input).length > LIMITS.recordCharacters
+	return (json ?? JSON.stringify(input)).length > LIMITS.recordCharacters
 		? `A record can have up to ${LIMITS.recordCharacters} characters.`
 		: null;
 }

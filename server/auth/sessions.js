@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { DAY_MS } from '@evenkeel/core/dates';
 import { sql } from 'kysely';
-import { rowsOf } from '../db/rowsOf.js';
+import { sharedStatement } from '../db/sharedStatement.js';
 import { idHash, missingAccount, withLockedUser } from '../db/users.js';
 import { signedOut } from '../http/refusal.js';
 
@@ -91,16 +91,14 @@ export async function endSession({ db, keys, now }, refreshToken) {
 	if (sid) await db.deleteFrom('sessions').where('user_id', '=', sub).where('id', '=', sid).execute();
 }
 
+const findSession = sharedStatement(`select call, users.*,
+		(select id from sessions where user_id = users.id and id = asked.session_id) as session_id
+	from unnest($1::uuid[], $2::uuid[]) with ordinality as asked (id, session_id, call) join users using (id)`);
+
 /** The `users` row behind an Authorization header whose session is still open. */
 export async function authenticate({ db, keys, now }, authorization = '') {
 	const { sub, sid } = await keys.verify('access', /^Bearer (.+)$/i.exec(authorization)?.[1], now());
-	const [user] = await rowsOf(
-		db,
-		`select users.*, sessions.id as session_id from users
-		left join sessions on sessions.user_id = users.id and sessions.id = $2
-		where users.id = $1`,
-		[sub, sid],
-	);
+	const [user] = await findSession(db, [sub, sid]);
 	if (user?.session_id) return user;
 	throw await withClearing(db, sid, user ? signedOut() : await missingAccount(db, sub));
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { Refusal } from '../http/refusal.js';
 import { rowsOf } from './rowsOf.js';
+import { sharedStatement } from './sharedStatement.js';
 
 // Sorts after every date, so that a first sync, which reads backwards, starts with undated records.
 const UNDATED = 'undated';
@@ -9,38 +10,52 @@ const LIST_MEGABYTES = 16;
 const PAGE = { by: 'position', count: 2000, bytes: 512 * 1024 };
 
 // Stamps are microseconds that only ever rise for one user. JSON text has no line breaks, so they part the bodies.
-const WRITE = `with raised as (
-		update users set stamp = greatest(stamp, $2) + $3, profile = coalesce($4, profile)
-		where id = $1 and stamp = coalesce($5, stamp)
-		returning id, stamp
+// A row that another transaction holds is passed over, so that nobody who shares the statement waits for it.
+const raiseAndWrite = sharedStatement(`with raised as (
+		update users
+		set stamp = greatest(stamp, asked.now) + asked.count, profile = coalesce(asked.profile, users.profile)
+		from unnest($1::uuid[], $2::bigint[], $3::integer[], $4::json[], $5::bigint[], $6::json[], $7::text[])
+			with ordinality as asked (id, now, count, profile, if_stamp, keys, bodies, call)
+		where users.id = asked.id and stamp = coalesce(if_stamp, stamp)
+			and users.id = any(array(select id from users where id = any($1) for no key update skip locked))
+		returning call, users.id, stamp, count, keys, bodies
 	), written as (
 		insert into records (user_id, entity, id, stamp, position, body)
-		select raised.id, entity, given.id, raised.stamp - $3 + place, position, body
-		from raised, unnest($6::text[], $7::text[], $8::text[], string_to_array($9, chr(10))::json[])
-			with ordinality as given (entity, id, position, body, place)
+		select raised.id, entity, given.id, stamp - count + place, position, body
+		from raised, rows from (
+			json_to_recordset(keys) as (entity text, id text, position text),
+			unnest(string_to_array(bodies, chr(10))::json[])
+		) with ordinality as given (entity, id, position, body, place)
 		on conflict (user_id, entity, id)
 		do update set stamp = excluded.stamp, position = excluded.position, body = excluded.body
+	), remembered as (
+		insert into stamps (user_id, stamp) select id, stamp from raised
 	)
-	insert into stamps (user_id, stamp) select id, stamp from raised returning stamp`;
+	select call, stamp from raised`);
+
+const keyOf = ({ entity, record: { id, date } }) => ({
+	entity,
+	id,
+	position: `${date ?? UNDATED}|${entity}|${id}`,
+});
 
 async function write(db, userId, entries, now, { profile, ifStamp } = {}) {
-	const [written] = await rowsOf(db, WRITE, [
+	const [written] = await raiseAndWrite(db, [
 		userId,
 		now * 1000,
 		Math.max(entries.length, 1),
 		JSON.stringify(profile),
 		ifStamp,
-		entries.map(({ entity }) => entity),
-		entries.map(({ record }) => record.id),
-		entries.map(({ entity, record }) => `${record.date ?? UNDATED}|${entity}|${record.id}`),
-		entries.map(({ record }) => JSON.stringify(record)).join('\n'),
+		JSON.stringify(entries.map(keyOf)),
+		entries.map(({ record, json }) => json ?? JSON.stringify(record)).join('\n'),
 	]);
 	return written?.stamp;
 }
 
 /**
  * Stores `{ entity, record }` pairs, each at most once, and any new `profile`, which puts them in her next pull.
- * Call it inside `withLockedUser`, or give `ifStamp`: it then writes only if her stamp is still that.
+ * A pair may bring its record's `json`.
+ * Call it inside `withLockedUser`, or give `ifStamp`: it then writes only if her row is free and still has that stamp.
  * @returns {Promise<number | undefined>} her new stamp, if anything was written
  */
 export const writeRecords = async (db, userId, entries, now, options) =>

@@ -26,7 +26,7 @@ function unknownChoice(entity, patch, stored) {
 
 /**
  * Makes the check for one upload. It validates a record and merges it with the stored one.
- * @returns {(entity: string, input: object, stored?: object) => { record: object, savedNotes: object[] } | { reason: string }}
+ * @returns {(entity: string, input: object, stored?: object) => { record: object, json: string, savedNotes: object[] } | { reason: string }}
  */
 export function createAdmission({ timeZone, now }) {
 	const latestDate = new Date(now + EARLIEST_ZONE_AHEAD_MS).toISOString().slice(0, 10);
@@ -55,8 +55,9 @@ export function createAdmission({ timeZone, now }) {
 		if (refusal) return { reason: refusal };
 
 		const { record, savedNotes } = mergeRecords(entity, stored, believableChange(patch, now));
+		const json = JSON.stringify(record);
 		// Patches that each fit can add up to a record that does not.
-		const tooLarge = stored && record !== stored && shapeRefusal(record);
-		return tooLarge ? { reason: tooLarge } : { record, savedNotes: keepsLostNotes ? savedNotes : [] };
+		const tooLarge = stored && record !== stored && shapeRefusal(record, json);
+		return tooLarge ? { reason: tooLarge } : { record, json, savedNotes: keepsLostNotes ? savedNotes : [] };
 	};
 }

@@ -24,16 +24,16 @@ export function createMerger({ db, userId, admit, giveWay }) {
 		function mergeOne(id, input) {
 			const key = `${entity}|${id}`;
 			const { record: stored, bytes: storedBytes = 0 } = unwritten.get(key) ?? held.get(id) ?? {};
-			const { record, savedNotes, reason } = admit(entity, input, stored);
+			const { record, json, savedNotes, reason } = admit(entity, input, stored);
 			if (reason) return reason;
 
 			// A stored winner is written again too, so that the phone that lost gets it in its next pull.
 			if (record !== stored || !holdsValuesOf(record, input)) {
-				const bytes = Buffer.byteLength(JSON.stringify(record));
+				const bytes = Buffer.byteLength(json);
 				const added = { records: liveCount(record) - liveCount(stored), bytes: bytes - storedBytes };
 				const noRoom = takeRoom(usage, entity, added, { mayUseReserve: mayUseReserve || record.deleted });
 				if (noRoom) return noRoom;
-				unwritten.set(key, { entity, record, bytes });
+				unwritten.set(key, { entity, record, json, bytes });
 			}
 			outcome.savedNotes.push(...savedNotes);
 			if (stored && deletionTime(record) > deletionTime(stored)) outcome.deleted.push(record);

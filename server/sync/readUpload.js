@@ -38,7 +38,7 @@ async function refuseIfDense(bytes, giveWay) {
 
 /** The upload in a request's bytes. Its records are checked one by one later. */
 export async function readUpload(bytes, { parseJson, giveWay }) {
-	await refuseIfDense(bytes, giveWay);
+	if (bytes.length > LIMITS.containersPerUpload) await refuseIfDense(bytes, giveWay);
 	const body = await parseJson(bytes.toString());
 	if (Object.keys(typeof body === 'object' ? (body ?? {}) : {}).length > LIMITS.recordsPerUpload)
 		throw tooMany(LIMITS.recordsPerUpload, 'lists of records');

@@ -1,6 +1,6 @@
 import { ENTITIES } from '@evenkeel/core/sync/entities';
 import { ACCOUNT_QUOTA, quotaOf } from '@evenkeel/core/sync/quotas';
-import { rowsOf } from '../db/rowsOf.js';
+import { sharedStatement } from '../db/sharedStatement.js';
 
 const MEGABYTE = 2 ** 20;
 
@@ -10,14 +10,21 @@ const WITH_RESERVE = 1.1;
 const full = (limit) =>
 	`Your account has reached its limit of ${limit}. Delete some that you no longer need to make room.`;
 
+// An id has no line breaks, so they part the ids.
+// ">=" with a limit always takes the primary key. With "=", out-of-date statistics can scan her diary for each id.
+const findBoth = sharedStatement(`select call, found.*
+	from unnest($1::uuid[], $2::text[], $3::text[]) with ordinality as asked (user_id, entity, ids, call), lateral (
+		select held.entity, bytes, null as records, body
+		from unnest(string_to_array(ids, chr(10))) as wanted (id) join lateral (
+			select * from records where (user_id, entity, id) >= (asked.user_id, asked.entity, wanted.id)
+			order by user_id, entity, id limit 1
+		) as held on (held.user_id, held.entity, held.id) = (asked.user_id, asked.entity, wanted.id)
+		union all select entity, bytes, records, null from record_usage where user_id = asked.user_id
+	) as found`);
+
 /** Her `rows` with these ids, and the `usage` of each of her entities, in one round trip. */
 export async function findWithUsage(db, userId, entity, ids) {
-	const found = await rowsOf(
-		db,
-		`select entity, bytes, null as records, body from records where user_id = $1 and entity = $2 and id = any($3)
-		union all select entity, bytes, records, null from record_usage where user_id = $1`,
-		[userId, entity, ids],
-	);
+	const found = await findBoth(db, [userId, entity, ids.join('\n')]);
 	return {
 		rows: found.filter(({ body }) => body),
 		usage: new Map(found.filter(({ body }) => !body).map((used) => [used.entity, used])),

@@ -117,13 +117,13 @@ test('after a restore to before she signed up, her phone gives back her whole ac
 	await returnToApp(page);
 	await sees(page, 'You have been signed out');
 	await app.signInOn(page, her.email);
+	await sees(page, 'Check-in done');
 
 	const anew = await app.backend.signIn(her.email);
 	await eventually(async () => {
 		const { user, checkIns } = await anew.download();
 		assert.deepEqual([checkIns.length, user.stage, await planOf(anew)], [7, 'perimenopause', PAID_REPORT]);
 	});
-	await sees(page, 'Check-in done');
 	await holdsNothingOf(page, her);
 });
 

@@ -2,9 +2,12 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { addDays } from '@evenkeel/core/dates';
 import { savedNoteOf } from '@evenkeel/core/sync/notes';
+import { sql } from 'kysely';
 import { startBackend } from '../../../test/support/backend.js';
 import { aCheckIn, anEpisode } from '../../../test/support/records.js';
 import { createClock, MINUTE_MS } from '../../../test/support/syncServer.js';
+import { authenticate } from '../../auth/sessions.js';
+import { pushFew } from '../push.js';
 
 const clock = createClock();
 const backend = await startBackend({ now: clock.now, pageSize: 5 });
@@ -277,4 +280,30 @@ test('uploads that race each keep their own answer', async () => {
 		flags.filter((flag) => checkIn[flag]),
 		flags,
 	);
+});
+
+test('accounts that share statements each get their own rows, and a fault in one fails no other', async (t) => {
+	const { services } = backend;
+	const accounts = await Promise.all([1, 2, 3, 4].map(() => backend.signIn()));
+	for (const her of accounts) await her.upload({ checkIns: [version(10, { note: her.email })] });
+	await sql`alter table records add constraint fails check (body::text not like '%"fails"%')`.execute(
+		services.db,
+	);
+	t.after(() => sql`alter table records drop constraint fails`.execute(services.db));
+
+	// Without HTTP, so that all four are sure to be in one turn of the event loop.
+	const uploadTogether = (fieldsOf) =>
+		Promise.allSettled(
+			accounts.map(async ({ token }, index) => {
+				const user = await authenticate(services, `Bearer ${token}`);
+				return pushFew(services, user, { checkIns: [{ id: DAY, updatedAt: at(11), ...fieldsOf(index) }] });
+			}),
+		);
+	await uploadTogether((index) => ({ mood: index + 1 }));
+	await uploadTogether((index) => (index === 1 ? { fails: true } : { alcohol: true }));
+
+	for (const [index, her] of accounts.entries()) {
+		const [{ note, mood, alcohol }] = (await her.download()).checkIns;
+		assert.deepEqual([note, mood, Boolean(alcohol)], [her.email, index + 1, index !== 1]);
+	}
 });
