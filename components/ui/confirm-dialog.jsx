@@ -4,10 +4,10 @@ import { PaletteView } from '@/components/ui/palette-scope';
 // By name, so that the library runs only once a dialog opens.
 import { Cancel, Content, Description, Overlay, Portal, Root, Title } from '@rn-primitives/alert-dialog';
 import { useEffect } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
-import { View } from '@/components/ui/elements';
+import { KeyboardAvoidingView, View } from '@/components/ui/elements';
 import { Text } from '@/components/ui/text';
 
 const MARGIN = 20;

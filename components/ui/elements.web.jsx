@@ -8,6 +8,9 @@ export function View({ className = '', accessible, collapsable, ...props }) {
 	return <div className={`view ${className}`} {...props} />;
 }
 
+/** A browser makes room for its keyboard itself. */
+export const KeyboardAvoidingView = ({ behavior, keyboardVerticalOffset, ...props }) => <View {...props} />;
+
 export function Text({ className = '', allowFontScaling, maxFontSizeMultiplier, selectable, ...props }) {
 	const Element = props.role === 'heading' ? `h${props['aria-level'] ?? 1}` : 'span';
 	return <Element dir="auto" className={`words ${className}`} {...props} />;

@@ -1,9 +1,8 @@
 import { KeepClear } from '@/components/ui/keep-clear';
 import { HeaderHeightContext } from 'expo-router/react-navigation';
 import { use } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View } from '@/components/ui/elements';
+import { KeyboardAvoidingView, View } from '@/components/ui/elements';
 import { Glow } from '@/components/ui/glow';
 import { Scroller } from '@/components/ui/scroller';
 import { cn } from '@/lib/cn';
