@@ -11,9 +11,11 @@ const FLAGS = [
 ];
 
 /** The browser named by CHROMIUM, or one on the PATH. The headless shell is the lighter of the two. */
-export function launchChromium() {
-	const executablePath =
+export const chromiumOptions = () => ({
+	executablePath:
 		process.env.CHROMIUM ??
-		execSync('command -v chromium-headless-shell || command -v chromium', { encoding: 'utf8' }).trim();
-	return chromium.launch({ executablePath, args: FLAGS });
-}
+		execSync('command -v chromium-headless-shell || command -v chromium', { encoding: 'utf8' }).trim(),
+	args: FLAGS,
+});
+
+export const launchChromium = () => chromium.launch(chromiumOptions());
