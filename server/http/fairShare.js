@@ -3,6 +3,9 @@ import { setImmediate, setTimeout } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { createQueues } from '../createQueues.js';
 
+/** More than the app ever sends. */
+export const LARGE_BYTES = 2 ** 20;
+
 const CALLS_AT_ONCE = 4;
 const SLICE_MS = 1;
 const REST_MS = 2;
@@ -12,6 +15,8 @@ const restInTurn = pLimit(1);
 /** Shares a process between accounts. `waitForTurn` is a hook that holds her further calls, with their bodies unread. */
 export function createFairShare() {
 	const calls = createQueues(CALLS_AT_ONCE);
+	// Reading several of these at once would lengthen every turn of the event loop.
+	const largeCalls = createQueues(1);
 
 	function waitForTurn(request, reply, payload, done) {
 		function serve(release) {
@@ -23,7 +28,10 @@ export function createFairShare() {
 			});
 			done();
 		}
-		calls.run(request.user.id, () => request.socket.destroyed || new Promise(serve)).catch(done);
+		const { user, socket, headers } = request;
+		const takeTurn = () => calls.run(user.id, () => socket.destroyed || new Promise(serve));
+		const mayBeLarge = headers['content-length'] > LARGE_BYTES || headers['transfer-encoding'];
+		(mayBeLarge ? largeCalls.run(user.id, takeTurn) : takeTurn()).catch(done);
 	}
 
 	return { waitForTurn, isShared: () => calls.countKeys() > 1 };

@@ -3,7 +3,7 @@ import { LIMITS } from '@evenkeel/core/limits';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { createQueues } from '../createQueues.js';
-import { pacer } from '../http/fairShare.js';
+import { LARGE_BYTES, pacer } from '../http/fairShare.js';
 import { busy } from '../http/refusal.js';
 import { confirmHistory } from './history.js';
 import { pull } from './pull.js';
@@ -11,8 +11,6 @@ import { push, pushFew } from './push.js';
 import { readUpload } from './readUpload.js';
 import { countRecords, uploadBody } from './uploadBody.js';
 
-// More than the app ever sends.
-const LARGE_BYTES = 2 ** 20;
 const FEW_RECORDS = 20;
 
 const seen = z
