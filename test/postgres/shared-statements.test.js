@@ -16,6 +16,8 @@ const userOf = ({ token }) => authenticate(services, `Bearer ${token}`);
 
 test('a rush of 100 calls leaves most of the pool free', async (context) => {
 	const her = await backend.signIn();
+	// A token's first check takes several turns of the event loop.
+	await userOf(her);
 	const { mock } = context.mock.method(pg.Pool.prototype, 'connect');
 	await Promise.all(Array(100).fill(her).map(userOf));
 	assert.equal(mock.callCount(), 4);
