@@ -28,7 +28,7 @@ export function Icon({ name, size = 20, color = 'primary' }) {
 				className="web:select-none"
 				style={{ fontFamily: Feather.getFontFamily(), fontSize: size, color: ink }}
 			>
-				{String.fromCodePoint(Feather.glyphMap[name])}
+				{String.fromCodePoint(Feather.glyphMap[name] ?? Feather.glyphMap.circle)}
 			</Text>
 		);
 	}
