@@ -4,6 +4,7 @@ import { sees, startApp, tap } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
 import { inspect } from '../support/inspect.js';
 import { aCheckIn, anEpisode } from '../support/records.js';
+import { keyOf } from '../support/browserStorage.js';
 
 const app = await startApp();
 const MORNING = { time: '2026-11-10T08:00:00Z' };
@@ -44,6 +45,30 @@ test('acceptance check 2: a check-in of 8 taps in airplane mode shows as done, a
 			],
 		],
 	);
+});
+
+test('a check-in can be made by keyboard, and a slow save shows that it is under way', async () => {
+	const { page, her } = await app.openDiary({}, MORNING);
+	const press = (key, name, role = 'button') => page.getByRole(role, { name, exact: true }).press(key);
+	await press('Enter', 'Check in');
+	await press('Space', 'Poor', 'radio');
+	await press('Space', 'Next');
+	await press('Enter', 'Good', 'radio');
+	await press('Enter', 'Next');
+	await press('Space', 'Brain fog', 'checkbox');
+
+	// As another tab does while it writes.
+	await page.evaluate(
+		(lock) => void navigator.locks.request(lock, () => new Promise((release) => (window.release = release))),
+		keyOf(her, 'write'),
+	);
+	await press('Enter', 'Save');
+	await page.locator('[aria-busy="true"]').waitFor();
+	await page.evaluate(() => window.release());
+	await sees(page, 'Check-in done');
+
+	const { sleepQuality, mood, symptoms } = await syncedCheckIn(her, '2026-11-10');
+	assert.deepEqual([sleepQuality, mood, symptoms], [2, 4, [{ symptomId: 'brain-fog', severity: 2 }]]);
 });
 
 test('"Same as yesterday" takes 2 taps, and leaves bleeding, flags, hours and the note behind', async () => {

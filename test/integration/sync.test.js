@@ -7,6 +7,7 @@ import { withLockedUser } from '@evenkeel/server/db/users';
 import { runNightly } from '@evenkeel/server/patterns/nightly';
 import { STAMPS_KEPT } from '@evenkeel/server/sync/history';
 import { sql } from 'kysely';
+import { selectRecords } from '@/store/selectRecords';
 import { symptomsUpload } from '../support/abuses.js';
 import { newEmail } from '../support/backend.js';
 import { aCheckIn, anEpisode, aSymptom } from '../support/records.js';
@@ -27,6 +28,20 @@ for (const isLost of [false, true]) {
 		for (const each of [phone, other]) assert.deepEqual(await each.valuesOf('checkIns', 'mood'), [4]);
 	});
 }
+
+test('syncing her own check-in leaves screens the record that they hold', async () => {
+	const [phone] = await startTwoPhones(server);
+	const day = { from: '2026-11-10', to: '2026-11-10' };
+	await phone.diary.load('checkIns', day);
+	await phone.checkIn({ mood: 2 }, day.to);
+	const select = selectRecords('checkIns', day);
+	const shown = select(phone.diary.state.getState());
+
+	await phone.sync();
+	assert.deepEqual(await phone.diary.outbox.list(), []);
+	assert.equal(shown.records.length, 1);
+	assert.equal(select(phone.diary.state.getState()), shown);
+});
 
 test('three offline check-ins survive a forced sign-out, and another account never gets them', async () => {
 	const [phone, other] = await startTwoPhones(server);
