@@ -21,6 +21,18 @@ export function daysBehindSupplies(treatments, today) {
 	return { ...daysBehindDoses(today, treatments), from: daysBehindDoses([today, ...counts].sort()[0]).from };
 }
 
+// A sync can set the phone's idea of the time back. These two keep ticks and counts in the order that she made them.
+const latestOf = (times) => new Date(Math.max(...times)).toISOString();
+
+/** The `countedAt` of a count made `now`, given her recent dose `records`. */
+export function timeOfCount(treatment, records, now) {
+	const ticks = records.filter(({ treatmentId }) => treatmentId === treatment.id);
+	return latestOf([now, ...ticks.map(({ updatedAt, tickedAt = updatedAt }) => Date.parse(tickedAt) + 1)]);
+}
+
+/** The `tickedAt` of a dose ticked `now`. */
+export const timeOfTick = ({ supply }, now) => latestOf([now, supply ? Date.parse(supply.countedAt) : now]);
+
 function firstDayWithout(treatment, records, dosesLeft, today) {
 	// She may already have ticked one that is due after midnight.
 	const waiting = dosesOf(treatment, records, { from: today, to: addDays(today, 1) }).filter(

@@ -1,4 +1,6 @@
 import { supplySchema } from '@evenkeel/core/schemas/treatment';
+import { daysBehindDoses } from '@evenkeel/core/treatments/dueToday';
+import { timeOfCount } from '@evenkeel/core/treatments/supply';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useSavingForm } from '@/hooks/useSavingForm';
@@ -12,8 +14,9 @@ export function useSupplyForm(treatment, left) {
 	return useSavingForm({
 		schema,
 		defaultValues: { count: left ?? null, perDose: treatment.supply?.perDose ?? 1 },
-		write(values) {
-			const countedAt = new Date(diary.progress.trueTime()).toISOString();
+		async write(values) {
+			const recent = await diary.read('doses', daysBehindDoses(today, [treatment]));
+			const countedAt = timeOfCount(treatment, recent, diary.progress.trueTime());
 			const supply = values.count === null ? null : { ...values, countedOn: today, countedAt };
 			return diary.update('treatments', treatment, { supply });
 		},

@@ -1,7 +1,7 @@
 import { addDays, localTime } from '@evenkeel/core/dates';
 import { doseId } from '@evenkeel/core/treatments/doses';
 import { EVENING, isAfterMidnight } from '@evenkeel/core/treatments/dueToday';
-import { daysBehindSupplies, suppliesOf } from '@evenkeel/core/treatments/supply';
+import { daysBehindSupplies, suppliesOf, timeOfTick } from '@evenkeel/core/treatments/supply';
 import { readClock } from '@/services/clock';
 
 function thisMinute() {
@@ -15,7 +15,7 @@ const recordOf = (diary, { treatment, date, time, extra }, fields) => ({
 	date,
 	time,
 	extra,
-	tickedAt: new Date(diary.progress.trueTime()).toISOString(),
+	tickedAt: timeOfTick(treatment, diary.progress.trueTime()),
 	...fields,
 });
 

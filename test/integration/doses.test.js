@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { CAPSULES, ticked } from '@evenkeel/core/treatments/__tests__/regimen';
-import { suppliesOf } from '@evenkeel/core/treatments/supply';
+import { suppliesOf, timeOfCount, timeOfTick } from '@evenkeel/core/treatments/supply';
 import { startTwoPhones, syncInTurn } from '../support/syncingPhone.js';
 import { MINUTE_MS, startSyncServer } from '../support/syncServer.js';
 
@@ -31,4 +31,25 @@ test('two phones ticking one dose make one record, and a supply of 30 goes 29, 2
 	assert.deepEqual(await leftOnBoth(), [30, 30]);
 	await b.diary.save('doses', [dose]);
 	assert.deepEqual(await leftOnBoth(), [29, 29]);
+});
+
+test('a count covers the ticks before it and none after, however a sync corrects a fast clock', async () => {
+	const [phone] = await startTwoPhones(server);
+	const now = phone.diary.progress.trueTime;
+	const countOf = (doses) => ({
+		...CAPSULES,
+		supply: { count: 30, perDose: 1, countedOn: DAY, countedAt: timeOfCount(CAPSULES, doses, now()) },
+	});
+	const tickOf = (treatment) => ticked(CAPSULES, DAY, { tickedAt: timeOfTick(treatment, now()) });
+
+	phone.skew += 30 * MINUTE_MS;
+	const earlier = tickOf(CAPSULES);
+	await phone.sync();
+	assert.equal(suppliesOf([countOf([earlier])], [earlier], DAY)[0].left, 30);
+
+	phone.skew += 30 * MINUTE_MS;
+	const counted = countOf([]);
+	await phone.sync();
+	assert.ok(now() < Date.parse(counted.supply.countedAt));
+	assert.equal(suppliesOf([counted], [tickOf(counted)], DAY)[0].left, 29);
 });
