@@ -85,6 +85,8 @@ module.exports = defineConfig([
 		rules: {
 			'import/named': 'error',
 			'import/no-cycle': ['error', { ignoreExternal: true }],
+			// The web build copies each export once.
+			'import/no-mutable-exports': 'error',
 			'import/no-named-as-default-member': 'off',
 			'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
 		},
