@@ -14,6 +14,7 @@ import { widgetTaps } from '@/device/widgetTaps';
 // As app.config.js names it.
 const widgetName = 'QuickLog';
 const TICK_MS = 2000;
+const REPEAT_MS = 60_000;
 
 // Each button that is busy with a tap: 'saving', then 'saved' or 'failed' for as long as the tick shows.
 const outcomes = new Map();
@@ -26,23 +27,39 @@ async function currentFace() {
 	return isSignedIn ? currentButtons() : signInFace();
 }
 
+/**
+ * Android runs a task again if it was killed. The id comes from the button that she pressed, which is drawn anew
+ * after every tap, so a second run names the same episode. But a redraw can fail without a word, so a button
+ * whose task finished a while ago has been pressed again.
+ */
+async function tapId(userId, type, drawingId) {
+	const last = await widgetTaps.lastFinished(userId, type);
+	const isPressedAgain = last?.drawingId === drawingId && Math.abs(Date.now() - last.at) > REPEAT_MS;
+	return isPressedAgain ? `${drawingId}-${type}-${last.at}` : `${drawingId}-${type}`;
+}
+
 async function saveTap(type, drawingId) {
-	// Android runs a task again if it was killed. The id comes from the button that she pressed,
-	// which is drawn anew after every tap, so a second run names the same episode.
-	const fields = { id: `${drawingId}-${type}`, type, source: 'widget' };
-	const episode = episodeAt(Date.now(), phoneTimeZone(), fields);
+	const at = Date.now();
 	const userId = await signedInAccount.read();
-	if (userId) await widgetTaps.add(userId, episode);
+	if (!userId) return;
+	const fields = { id: await tapId(userId, type, drawingId), type, source: 'widget' };
+	await widgetTaps.add(userId, episodeAt(at, phoneTimeZone(), fields));
+}
+
+async function finishTap(type, drawingId) {
+	const userId = await signedInAccount.read();
+	if (userId) await widgetTaps.markFinished(userId, type, { drawingId, at: Date.now() });
 }
 
 async function runTask({ widgetAction, clickAction: type, clickActionData, renderWidget }) {
 	if (widgetAction === 'WIDGET_CLICK') {
 		if (outcomes.has(type)) return;
+		const { drawingId } = clickActionData;
 		outcomes.set(type, 'saving');
 		try {
 			outcomes.set(
 				type,
-				await saveTap(type, clickActionData.drawingId).then(
+				await saveTap(type, drawingId).then(
 					() => 'saved',
 					() => 'failed',
 				),
@@ -50,6 +67,8 @@ async function runTask({ widgetAction, clickAction: type, clickActionData, rende
 			renderWidget(await currentFace());
 			// Android may stop the app as soon as the task ends, so the wait belongs inside it.
 			await new Promise((resolve) => setTimeout(resolve, TICK_MS));
+			// The tick must clear on a full phone too.
+			await finishTap(type, drawingId).catch(() => {});
 		} finally {
 			outcomes.delete(type);
 		}

@@ -12,6 +12,7 @@ import { FONTS, PALETTE } from '@/lib/palette';
 const CENTRED = { alignItems: 'center', justifyContent: 'center' };
 const FILLING = { width: 'match_parent', height: 'match_parent' };
 const FRAME = { ...FILLING, borderRadius: 16, padding: 6 };
+// Only a FlexWidget takes `flex`.
 const HALF = { flex: 1, width: 0, height: 'match_parent' };
 
 const OUTCOME_LOOKS = {
@@ -73,12 +74,14 @@ export function buttonsFace({ drawingId, outcomes }) {
 					{...tapFor('hot_flash')}
 				/>
 			</FlexWidget>
-			<OverlapWidget style={HALF}>
-				<ButtonFace type="anxiety" outcome={outcomes.get('anxiety')} colors={colors} />
-				<ListWidget>
-					<FlexWidget style={FILLING} {...tapFor('anxiety')} />
-				</ListWidget>
-			</OverlapWidget>
+			<FlexWidget style={HALF}>
+				<OverlapWidget style={FILLING}>
+					<ButtonFace type="anxiety" outcome={outcomes.get('anxiety')} colors={colors} />
+					<ListWidget>
+						<FlexWidget style={FILLING} {...tapFor('anxiety')} />
+					</ListWidget>
+				</OverlapWidget>
+			</FlexWidget>
 		</FlexWidget>
 	));
 }

@@ -4,8 +4,10 @@ const listeners = new Set();
 
 const prefixFor = (userId) => `evenkeel:widget-tap:${userId}:`;
 
-const keysFor = async (userId) =>
-	(await storage.getAllKeys()).filter((key) => key.startsWith(prefixFor(userId)));
+const finishedPrefixFor = (userId) => `evenkeel:widget-finished:${userId}:`;
+
+const keysUnder = async (...prefixes) =>
+	(await storage.getAllKeys()).filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
 
 /** Episodes from the widget that are not in her diary yet. Each has its own key, so no write can undo another. */
 export const widgetTaps = {
@@ -17,14 +19,22 @@ export const widgetTaps = {
 	},
 
 	async list(userId) {
-		const values = await Promise.all((await keysFor(userId)).map(storage.getItem));
+		const values = await Promise.all((await keysUnder(prefixFor(userId))).map(storage.getItem));
 		return values.filter(Boolean).map((value) => JSON.parse(value));
 	},
 
 	remove: (userId, episodes) => storage.multiRemove(episodes.map(({ id }) => prefixFor(userId) + id)),
 
+	/** The `{ drawingId, at }` of a button's last task that ran to its end, or null. */
+	lastFinished: async (userId, type) => JSON.parse(await storage.getItem(finishedPrefixFor(userId) + type)),
+
+	markFinished: (userId, type, task) =>
+		storage.setItem(finishedPrefixFor(userId) + type, JSON.stringify(task)),
+
 	async clear(userId) {
-		await Promise.all((await keysFor(userId)).map(storage.removeItem));
+		await Promise.all(
+			(await keysUnder(prefixFor(userId), finishedPrefixFor(userId))).map(storage.removeItem),
+		);
 	},
 
 	/** Calls back on each tap made while the app is running. Returns the function that stops it. */

@@ -68,6 +68,10 @@ test("acceptance check 3: a tap with the app closed and offline becomes an episo
 	expect(await widgetTaps.list(USER_ID)).toEqual([]);
 });
 
+test('each button takes half of the widget', () => {
+	expect(home.buttonWidths()).toEqual([111, 111]);
+});
+
 test('in Britain the button says hot flush', async () => {
 	const [usual] = getLocales();
 	getLocales.mockReturnValue([{ regionCode: 'GB' }]);
@@ -144,6 +148,17 @@ test('a task that runs again does not bring back an episode that she deleted', a
 	expect(await collected()).toEqual([]);
 });
 
+test('a button that the launcher has not redrawn still logs each later tap once', async () => {
+	const click = home.clickOn('anxiety');
+	for (let hour = 0; hour < 3; hour += 1) {
+		await start(click);
+		await wait(3000);
+		await start(click);
+		await wait(60 * 60_000);
+	}
+	expect(await collected()).toHaveLength(3);
+});
+
 test('a tap that cannot be stored says so, and shows no tick', async () => {
 	const restore = killAfterWrites(0);
 	await tap('hot_flash');
@@ -191,6 +206,8 @@ test('opening the app sets the buttons up again, since a force stop cancels them
 test('signed out, the widget asks her to open the app, and a late tap stores nothing', async () => {
 	launchApp();
 	await screen.findByText('Happening now?');
+	await tap('anxiety');
+	await wait(2000);
 	const click = home.clickOn('hot_flash');
 	await act(() => endSession({ erase: true }));
 	await wait(0);

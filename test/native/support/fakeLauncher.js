@@ -4,10 +4,29 @@ const PLACED = { widgetName: 'QuickLog', widgetId: 7, width: 240, height: 88 };
 
 let drawing = null;
 
-const propsIn = ({ type, props, children }, isRow = false) => [
-	{ ...props, isRow },
-	...children.flatMap((child) => propsIn(child, type === 'ListWidget')),
-];
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+
+// As Android shares out a width. It goes by the props that reach Java, since the library drops styles that a view lacks.
+function widthsOf(children, { orientation, padding, separator }, width) {
+	const inner = width - (padding ? padding.left + padding.right : 0);
+	const asked = children.map(({ props }) =>
+		props.width === 'match_parent' ? inner : Number(props.width) || 0,
+	);
+	if (orientation !== 'HORIZONTAL') return asked;
+	const weights = children.map(({ props }) => props.weight ?? 0);
+	const spare = inner - sum(asked) - (separator?.size ?? 0) * (children.length - 1);
+	return asked.map((own, place) => own + (weights[place] && (spare * weights[place]) / sum(weights)));
+}
+
+function propsIn({ type, props, children }, width = PLACED.width, isRow = false) {
+	// CollectionView.java throws this, and the whole widget stays undrawn.
+	if (type === 'ListWidget' && width === 0) throw new Error('ListWidget width and height must be > 0');
+	const widths = widthsOf(children, props, width);
+	return [
+		{ ...props, width, isRow },
+		...children.flatMap((child, place) => propsIn(child, widths[place], type === 'ListWidget')),
+	];
+}
 
 const valuesOf = (views, name) => views.map((props) => props[name]).filter(Boolean);
 
@@ -51,6 +70,7 @@ export async function placeWidget(register) {
 		clickOn,
 		texts: () => valuesOf(drawing, 'text'),
 		labels: () => valuesOf(drawing, 'accessibilityLabel'),
+		buttonWidths: () => workingButtons().map(({ width }) => width),
 		actions: () => valuesOf(workingButtons(), 'clickAction'),
 	};
 }
