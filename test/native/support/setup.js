@@ -8,6 +8,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
+// The router's test library would put this in place of Reanimated, which is empty on a phone.
+jest.mock('react-native-reanimated/mock', () => ({}));
+
 jest.mock('expo-constants', () => {
 	const actual = jest.requireActual('expo-constants');
 	return { ...actual, __esModule: true, default: { ...actual.default, expoConfig: require('@/app.config') } };
