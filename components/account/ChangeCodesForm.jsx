@@ -8,6 +8,9 @@ import { View } from '@/components/ui/elements';
 import { Failure, Notice } from '@/components/ui/notice';
 import { showToast } from '@/lib/toast';
 
+const showSent = ({ earlier }) =>
+	showToast(earlier ? 'The codes in our latest emails still work' : 'The codes are on their way');
+
 export default function ChangeCodesForm({ currentEmail, newEmail, request, answer, startOver }) {
 	const form = useForm({
 		resolver: zodResolver(emailChangeSchema),
@@ -21,7 +24,7 @@ export default function ChangeCodesForm({ currentEmail, newEmail, request, answe
 
 	function sendAgain() {
 		answer.reset();
-		request.mutate({ email: newEmail }, { onSuccess: () => showToast('The codes are on their way') });
+		request.mutate({ email: newEmail }, { onSuccess: showSent });
 	}
 
 	function chooseAnother() {

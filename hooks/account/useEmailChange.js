@@ -29,8 +29,9 @@ export function useEmailChange({ onChanged }) {
 
 	const request = useMutation({
 		async mutationFn({ email }) {
-			await requestChangeCodes(client, { email });
+			const reply = await requestChangeCodes(client, { email });
 			await diary.local.set(AWAITED, { email, at: Date.now() });
+			return reply;
 		},
 	});
 	const answer = useMutation({

@@ -3,7 +3,7 @@ import { mailCode } from '../auth/mailCode.js';
 import { countAgainst, giveBack } from '../auth/rateLimits.js';
 import { presentUser, withLockedUser } from '../db/users.js';
 import { Refusal } from '../http/refusal.js';
-import { addressHash, setEmail } from './addresses.js';
+import { addressHash, hasAccount, setEmail } from './addresses.js';
 import { journal } from './journal.js';
 import { proofOf } from './putBack.js';
 
@@ -23,21 +23,19 @@ export async function mailChangeCodes(services, request) {
 	const { currentCode, newCode } = asksOf(request);
 	const name = 'confirmation code';
 	await countAgainst(services, 'emailChangesPerAccount', user.id);
-	try {
-		await mailCode(services, log, currentCode, {
-			name,
-			advice: `It moves your account to ${body.email}. If you did not ask for that, keep the code to yourself, and sign out your other devices in Settings.`,
-		});
-	} catch (error) {
+	const toCurrent = await mailCode(services, log, currentCode, {
+		name,
+		advice: `It moves your account to ${body.email}. If you did not ask for that, keep the code to yourself, and sign out your other devices in Settings.`,
+	}).catch(async (error) => {
 		// A request counts only once it has reached her inbox.
 		await giveBack(services, [['emailChangesPerAccount', user.id]]);
 		throw error;
-	}
-	await mailCode(services, log, newCode, {
+	});
+	const toNew = await mailCode(services, log, newCode, {
 		name,
 		advice: 'It moves your account to this address. If you did not ask for it, you can ignore this email.',
 	});
-	return { sent: true };
+	return { ...toCurrent, ...toNew };
 }
 
 // Not a 401, which a client takes for a lapsed session.
@@ -60,7 +58,8 @@ export async function changeEmail(services, request) {
 	const { at, ...reply } = await withLockedUser(db, user.id, async (trx, locked) => {
 		for (const [field, match] of matches) if (!(await spendCode(trx, match))) throw wrongCode(field);
 		const change = { email: body.email, at: Math.max(now(), Number(locked.email_changed_at) + 1) };
-		const changed = await setEmail(trx, user.id, change);
+		const isFree = !(await hasAccount({ ...services, db: trx }, body.email));
+		const changed = isFree && (await setEmail(trx, user.id, change));
 		if (!changed) {
 			throw new Refusal(
 				409,

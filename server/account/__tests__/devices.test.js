@@ -7,6 +7,7 @@ import { aCheckIn } from '../../../test/support/records.js';
 import { createClock, MINUTE_MS } from '../../../test/support/syncServer.js';
 import { backUpEverything } from '../../../test/support/traces.js';
 import { forgetExpired } from '../../auth/forgetExpired.js';
+import { addressHash, setEmail } from '../addresses.js';
 
 const FIREFOX = 'Mozilla/5.0 (Windows NT 10.0; Win64; x64; rv:140.0) Gecko/20100101 Firefox/140.0';
 
@@ -158,4 +159,62 @@ test('after a restore without the log, her phone’s proof joins a second accoun
 		reports: [],
 	});
 	assert.notEqual((await backend.signIn(her.email)).user.id, her.user.id);
+});
+
+const move = async (her, email) =>
+	(await her.call('POST', '/account/email', await codesToChange(her, email))).body;
+const notesOf = async (her) => (await her.download()).checkIns.map(({ note }) => note);
+
+/** Two accounts with a note each, and the `restore` of a backup that was taken a minute ago. */
+async function twoBackedUp() {
+	const [her, sister] = [await backend.signIn(), await backend.signIn()];
+	await her.upload({ checkIns: [aCheckIn('2026-11-09', { note: 'Hers' })] });
+	await sister.upload({ checkIns: [aCheckIn('2026-11-10', { note: 'Her sister’s' })] });
+	const restore = await backUpEverything(backend.services.db);
+	clock.pass(MINUTE_MS);
+	return { her, sister, restore };
+}
+
+test('after a restore without the log, the account that had her address before her stays apart', async () => {
+	const { her, sister, restore } = await twoBackedUp();
+	const left = await move(sister, newEmail());
+	const { proof } = await move(her, sister.email);
+	await restore();
+
+	assert.deepEqual(await notesOf(await signInWith({ proofs: [proof] }, sister.email)), ['Hers']);
+	assert.equal((await sister.call('GET', '/sync')).body.error, 'signed_out');
+	assert.deepEqual(await notesOf(await signInWith({ proofs: [left.proof] }, left.user.email)), [
+		'Her sister’s',
+	]);
+});
+
+test('after a restore without the log, an account that has since moved to her address is not joined to hers', async () => {
+	const { her, sister, restore } = await twoBackedUp();
+	const { proof, user } = await move(her, newEmail());
+	await restore();
+	await move(sister, user.email);
+
+	assert.deepEqual(await notesOf(await signInWith({ proofs: [proof] }, user.email)), ['Her sister’s']);
+	assert.deepEqual(await notesOf(await backend.signIn(her.email)), ['Hers']);
+});
+
+test('an address that the log has given back to her is taken, even before she has proved it', async () => {
+	const { her, sister } = await twoBackedUp();
+	const email = newEmail();
+	await setEmail(backend.services.db, her.user.id, {
+		email: addressHash(backend.services, email),
+		at: clock.now(),
+	});
+
+	assert.equal((await move(sister, email)).error, 'email_taken');
+	assert.deepEqual(await notesOf(await backend.signIn(email)), ['Hers']);
+});
+
+test('when no more emails are sent for a change of address, the reply says that the earlier ones work', async () => {
+	const her = await backend.signIn();
+	const codes = await codesToChange(her, newEmail());
+	const askAgain = () => her.call('POST', '/account/email/codes', codes);
+	for (let count = 0; count < 5; count += 1) await askAgain();
+	assert.deepEqual((await askAgain()).body, { sent: true, earlier: true });
+	assert.equal((await her.call('POST', '/account/email', codes)).status, 200);
 });
