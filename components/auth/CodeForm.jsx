@@ -2,6 +2,7 @@ import { asTyped } from '@evenkeel/core/english';
 import CodeInput from '@/components/auth/CodeInput';
 import { codeAnswerSchema } from '@evenkeel/core/schemas/signIn';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
 import { View } from '@/components/ui/elements';
@@ -17,13 +18,17 @@ export default function CodeForm({ email, firstReply, onChangeEmail }) {
 	const submit = form.handleSubmit((values) => {
 		if (!answer.isPending) answer.mutate(values);
 	});
-	const { earlier: isEarlier, accountsOnly } = request.data ?? firstReply ?? {};
+	const [latestReply, setLatestReply] = useState();
+	const { earlier: isEarlier, accountsOnly, isRepeat } = latestReply ?? firstReply ?? {};
 	useBackButton(onChangeEmail);
 
 	function sendAgain() {
 		answer.reset();
 		form.resetField('code');
-		request.mutate({ email });
+		request.mutate(
+			{ email },
+			{ onSuccess: (reply) => setLatestReply({ ...reply, isRepeat: !accountsOnly }) },
+		);
 	}
 
 	return (
@@ -33,8 +38,9 @@ export default function CodeForm({ email, firstReply, onChangeEmail }) {
 					Check your email
 				</Text>
 				<Text aria-live="polite">
-					{accountsOnly ? 'If you have an account, we' : 'We'} sent{' '}
-					{request.isSuccess && !isEarlier && !accountsOnly ? 'another email' : 'a 6-digit code'} to{' '}
+					{accountsOnly
+						? 'If you have an account, we sent a code to '
+						: `We sent ${isRepeat && !isEarlier ? 'another email' : 'a 6-digit code'} to `}
 					<Text variant="strong">{asTyped(email)}</Text>.
 				</Text>
 			</View>

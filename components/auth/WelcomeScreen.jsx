@@ -72,7 +72,7 @@ export default function WelcomeScreen() {
 	if (isCodeSent) {
 		return (
 			<Screen key="code" glow edges={['top', 'bottom']} className="max-w-[480px] justify-center gap-7 p-6">
-				<CodeForm email={email} firstReply={request.data} onChangeEmail={changeEmail} />
+				<CodeForm email={email} firstReply={request.data ?? step.reply} onChangeEmail={changeEmail} />
 			</Screen>
 		);
 	}

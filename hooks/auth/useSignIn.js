@@ -9,8 +9,8 @@ import { signIn } from '@/services/account/signIn';
 const FIRST_STEP = { email: '', isCodeSent: false };
 
 async function savedStep() {
-	const { email, at } = (await awaitedCode.read()) ?? {};
-	if (isCodeLive(at, Date.now())) return { email, isCodeSent: true };
+	const { email, at, reply } = (await awaitedCode.read()) ?? {};
+	if (isCodeLive(at, Date.now())) return { email, isCodeSent: true, reply };
 	if (email) await awaitedCode.clear();
 	return FIRST_STEP;
 }
@@ -36,7 +36,7 @@ export const useCodeRequest = () =>
 	useMutation({
 		mutationFn: (data) => requestCode(publicClient, data),
 		// A full phone must still let her type the code.
-		onSuccess: (reply, { email }) => awaitedCode.save({ email, at: Date.now() }).catch(() => {}),
+		onSuccess: (reply, { email }) => awaitedCode.save({ email, at: Date.now(), reply }).catch(() => {}),
 	});
 
 export const useCodeAnswer = () => useMutation({ mutationFn: signIn });

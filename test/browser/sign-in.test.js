@@ -63,6 +63,26 @@ test('a stranger who uses up her network’s emails and guesses does not keep he
 	await sees(page, 'Where are you now?');
 });
 
+test('someone new on a crowded network is still told what to do after a restart', async (context) => {
+	const { db } = app.backend.services;
+	const clearCounts = () => db.deleteFrom('rate_limits').execute();
+	await app.backend.signIn();
+	await db.updateTable('rate_limits').set({ count: 1000 }).execute();
+	context.after(clearCounts);
+
+	const page = await app.openPhone();
+	await page.getByLabel('Email').fill(newEmail());
+	await tap(page, 'Email me a code');
+	await sees(page, 'New to Evenkeel?');
+	await page.reload();
+	await sees(page, 'New to Evenkeel?');
+
+	await clearCounts();
+	await tap(page, 'Send a new code');
+	await sees(page, 'We sent a 6-digit code');
+	assert.equal(await page.getByText('New to Evenkeel?').count(), 0);
+});
+
 test('onboarding saves her stage and symptoms, and she stays signed in after a reload', async () => {
 	const page = await app.openPhone();
 	const her = await app.backend.signIn();
