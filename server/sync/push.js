@@ -82,8 +82,8 @@ async function apply(services, db, user, upload, seen) {
  * Applies one upload in one transaction. A bad record is refused alone.
  * A client that names the last stamp that it has `seen` is told the new one, and the ids that were `stored`.
  */
-export const push = (services, userId, upload, seen) =>
-	withLockedUser(services.db, userId, (trx, user) => apply(services, trx, user, upload, seen));
+export const push = (services, userId, upload, seen, inTurn) =>
+	withLockedUser(services.db, userId, (trx, user) => apply(services, trx, user, upload, seen), inTurn);
 
 /** The same for a few records, with one read and one write. It takes her lock only if `user` proves out of date. */
 export const pushFew = async (services, user, upload, seen) =>

@@ -49,7 +49,7 @@ export async function syncRoutes(app, { services }) {
 		});
 		return countRecords(upload) <= FEW_RECORDS
 			? pushFew(services, user, upload, query.seen)
-			: longUploads.run('all', () => push(services, user.id, upload, query.seen));
+			: push(services, user.id, upload, query.seen, (job) => longUploads.run('all', job));
 	}
 
 	app.post(

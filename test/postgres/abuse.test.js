@@ -65,6 +65,24 @@ test('100 uploads that wait for her lock hold one connection, and others are ser
 	assert.equal((await her.download()).episodes.length, episodes.length);
 });
 
+test('more locked accounts than there are connections hold up nobody else, and none loses an upload', async (context) => {
+	const around = await surroundings(context);
+	const { db } = around.database;
+	const server = await startProduction(context, { ...around, settings: { DATABASE_POOL_SIZE: '3' } });
+	const [other, ...locked] = await atOnce(9, () => server.signIn());
+	const uploads = [{ checkIns: [DAY] }, { checkIns: recentCheckIns(30) }];
+
+	const [uploading] = await db.transaction().execute(async (trx) => {
+		await trx.selectFrom('users').select('id').where('id', '!=', other.user.id).forUpdate().execute();
+		const waiting = atOnce(locked.length, (index) => locked[index].upload(uploads[index % 2]));
+		await eventually(async () => assert.ok(await countWaitingForLocks(db)));
+		for (const upload of uploads) await other.upload(upload);
+		assert.equal(await countWaitingForLocks(db), 1);
+		return [waiting];
+	});
+	await uploading;
+});
+
 test('calls that she gives up on leave her turn free', async (context) => {
 	const around = await surroundings(context);
 	const { db } = around.database;
