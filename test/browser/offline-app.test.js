@@ -25,7 +25,7 @@ const scriptsOf = (page) =>
 		performance
 			.getEntriesByType('resource')
 			.map(({ name }) => name)
-			.filter((name) => name.endsWith('.js')),
+			.filter((name) => name.includes('/static/js/')),
 	);
 
 /** Replaces the build with one whose scripts have new names, as a release does. */
@@ -90,6 +90,7 @@ test('the app opens offline on every route, can be installed, and keeps no API r
 		'/favicon.ico',
 		'/index.html',
 		'/manifest.json',
+		'/warm-up.js',
 	]);
 });
 
