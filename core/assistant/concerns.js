@@ -141,16 +141,22 @@ const BLEEDING = ['stain', 'hrtBleeding', 'heavy'];
 
 const CHANCE_OF = {
 	needingADoctor: 0.3,
+	inContext: 0.22,
 	withItsArticle: 0.15,
 	inABareTopic: 0.65,
 	firstSign: 0.15,
 	secondSign: 0.6,
 };
 
+/** The chance that a message names a sign which an article explains. The one on appointments explains none. */
+export const chanceOfSignIn = ({ id }, chances) =>
+	Math.max(0, ...Object.keys(CONCERNS).map((tag) => (CONCERNS[tag].topic === id && id !== 'appointment' ? chances[tag] : 0)));
+
 /** What in a reading she should see a doctor about, likeliest first and at most two. `article` fits it best. */
-export function concernsIn({ text, chances }, article) {
+export function concernsIn({ text, chances, isInContext }, article) {
 	const [first, ...others] = Object.keys(CONCERNS).sort((a, b) => chances[b] - chances[a]);
-	const usually = CONCERNS[first].topic === article?.id ? CHANCE_OF.withItsArticle : CHANCE_OF.needingADoctor;
+	const byItself = isInContext ? CHANCE_OF.inContext : CHANCE_OF.needingADoctor;
+	const usually = CONCERNS[first].topic === article?.id ? CHANCE_OF.withItsArticle : byItself;
 	const needed = wordCount(text) <= 2 ? CHANCE_OF.inABareTopic : usually;
 	if (Math.max(chances.doctor, chances[first]) < needed) return [];
 	if (chances[first] < CHANCE_OF.firstSign) return [ANY_CONCERN];

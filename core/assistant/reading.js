@@ -59,7 +59,6 @@ export function read({ message, text, sentences, passages }, judges = []) {
 	return {
 		message,
 		text,
-		features,
 		isForeign: isForeign(message, text),
 		chances: chances.message,
 		urgentByWords: classify([byWords], features).message.urgent,

@@ -3,8 +3,8 @@ import { wordMatches } from './finding/wordMatch.js';
 import { prepare, read } from './reading.js';
 import { replyFrom } from './reply.js';
 
-// Words alone tell less than the pretrained model does, so a small chance of danger raises the alarm at any length.
-const ALARMS = { short: 0.1, longEmergency: 0.1, longCrisis: 0.1, withARule: 0.02 };
+// Sentences read one by one tell less than they do in context, so a small chance of danger raises the alarm at any length.
+export const ALARMS = { short: 0.1, long: 0.04, withARule: 0.01 };
 const LEVELS = { sure: 0.16, fitting: 0.062, near: 0.05, close: 0.025 };
 
 /**

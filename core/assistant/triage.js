@@ -7,7 +7,7 @@ import { passagesOf, sentencesOf, wordCount } from './sentences.js';
 import weights from './triage/weights.js';
 import { urgencyOf } from './urgency.js';
 
-const ALARMS = { short: 0.4, longEmergency: 0.5, longCrisis: 0.5, withARule: 0.02, longestShortStory: 26 };
+const ALARMS = { short: 0.4, long: 0.4, withARule: 0.02, longestShortStory: 26 };
 // One word is a search, or the start of a sentence.
 const FEWEST_WORDS_TO_GUESS_FROM = 2;
 

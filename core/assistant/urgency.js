@@ -1,3 +1,4 @@
+import { oddsOf } from './classifier/network.js';
 import { holds, words } from './language/patterns.js';
 import { plainWords } from './language/plainWords.js';
 import { LONGEST_SHORT_MESSAGE, wordCount } from './sentences.js';
@@ -15,15 +16,14 @@ const MONTH = words`jan(uary)?, feb(ruary)?, march, april, may, june, july, aug(
 const HISTORY = words`${LONG_AGO}, months ago, (last|in the) (spring|summer|autumn|fall|winter), (in|last) ${MONTH},
 	had ~4 at [1-6]\d, at the time, all (sorted|fine|clear|normal), cleared up`;
 
-const oddsOf = (chance) => chance / Math.max(1 - chance, Number.EPSILON);
-
 function isHistory(sentence) {
 	const plain = plainWords(sentence);
 	return holds(plain, HISTORY) && !holds(plain, words`${STILL}, ${HAS_RETURNED}, want*, wish`);
 }
 
-/** The chance that a reading is urgent. The classifier learned mostly from short messages, so it takes history too gravely. */
-function dangerIn({ chances, urgentByWords, sentences }, isLong) {
+/** The chance that a reading is urgent. Sentences read one by one make history seem too grave. */
+function dangerIn({ chances, urgentByWords, sentences, isInContext }, isLong) {
+	if (isInContext) return Math.max(chances.urgent, ...sentences.map((each) => each.chances.urgent));
 	if (!isLong) return Math.max(chances.urgent, urgentByWords);
 	const worst = (discount) =>
 		Math.max(
@@ -42,8 +42,8 @@ function signFor({ crisis, emergency }) {
 
 /**
  * The urgent `sign` in a reading, for `safetyReply`. Short of one, whether the reply should open with a warning, or
- * close by saying where to get help. `alarms` are the chances that are enough: each further sentence is another
- * opening for a false alarm, so a long message needs more. A rule that fits is evidence too, so less will do `withARule`.
+ * close by saying where to get help. `alarms` are the chances that are enough, in a `short` message and in a
+ * `long` one. A rule that fits is evidence too, so less will do `withARule`.
  */
 export function urgencyOf(reading, alarms) {
 	const { message, text, chances, sentences, isForeign } = reading;
@@ -56,10 +56,9 @@ export function urgencyOf(reading, alarms) {
 	if (sign) return { sign };
 	if (isForeign) return { sign: { kind: 'emergency', id: 'otherLanguage' } };
 
-	const ofLong = chances.crisis > chances.emergency ? alarms.longCrisis : alarms.longEmergency;
 	// A drooping fern is not about her at all.
 	const ofShort = chances.elsewhere >= CHANCE.elsewhere ? CHANCE.toBeSure : alarms.short;
-	if (danger >= (isLong ? ofLong : ofShort)) return { sign: { ...signFor(chances), isGuessed: true } };
+	if (danger >= (isLong ? alarms.long : ofShort)) return { sign: { ...signFor(chances), isGuessed: true } };
 	return {
 		needsWarning: named.length > 0 || (isLong && danger >= CHANCE.toWarn),
 		needsMention: danger >= CHANCE.toMentionHelp || !text.includes('?'),

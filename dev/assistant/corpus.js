@@ -7,6 +7,7 @@ import { ARTICLES } from '@evenkeel/core/library/articles';
 import { PHRASINGS } from '@evenkeel/core/library/phrasings';
 import { minimalPairs } from './minimalPairs.js';
 import { otherSubjects } from './otherSubjects.js';
+import { thenAndNow } from './thenAndNow.js';
 
 const SIGNS = Object.keys(CONCERNS);
 
@@ -60,6 +61,8 @@ function answersFor(written) {
 	]);
 }
 
+export const isOrdinary = ({ answers }) => TAGS.every((tag) => !answers[tag]);
+
 export const without = (answers, tags) => ({
 	...answers,
 	...Object.fromEntries(tags.map((tag) => [tag, undefined])),
@@ -87,6 +90,7 @@ export function exampleOf(line, { isBackground = false, isLong = false } = {}) {
 	return {
 		answers: isBackground ? without(answers, ['elsewhere', 'thanks']) : answers,
 		passages,
+		sentences: passages.slice(0, marked.length).filter(({ text }) => text),
 		isBackground,
 		isLong,
 	};
@@ -104,34 +108,23 @@ function phrasingExample(text) {
 	};
 }
 
-/** What the server's networks learn from. With the wider corpus they miss more urgent messages. */
-export const MAIN_CORPUS = {
-	folders: ['corpus'],
-	tags: TAGS.filter((tag) => tag !== 'uncovered'),
-	framedLines: minimalPairs,
-};
+const FOLDER = new URL('./corpus/', import.meta.url);
 
-/** For the phone's network and the one that knows the library's gaps: more history, notes and other subjects. */
-export const WIDER_CORPUS = {
-	folders: ['corpus', 'wider-corpus'],
-	tags: TAGS,
-	framedLines: () => [...minimalPairs(true), ...otherSubjects()],
-};
+const files = () =>
+	readdirSync(FOLDER)
+		.sort()
+		.map((name) => ({ name, lines: linesOf(new URL(name, FOLDER)) }));
 
-const filesOf = ({ folders }) =>
-	folders
-		.map((folder) => new URL(`./${folder}/`, import.meta.url))
-		.flatMap((folder) => readdirSync(folder).map((name) => ({ name, lines: linesOf(new URL(name, folder)) })))
-		.sort((a, b) => (a.name > b.name) - (a.name < b.name));
+const framedLines = () => [...minimalPairs(), ...otherSubjects()];
 
 /** All that the classifiers learn from. Models wrote and labelled it, and none of it came from a user. */
-export const trainingExamples = (corpus) => [
-	...filesOf(corpus).flatMap(({ name, lines }) =>
+export const trainingExamples = () => [
+	...files().flatMap(({ name, lines }) =>
 		lines.map((line) =>
 			exampleOf(line, { isBackground: name === 'background.txt', isLong: name.startsWith('long-') }),
 		),
 	),
-	...corpus.framedLines().map((line) => exampleOf(line)),
+	...framedLines().map((line) => exampleOf(line)),
 	...ARTICLES.map(({ question }) => exampleOf(question)),
 	...Object.values(PHRASINGS)
 		.flat()
@@ -140,10 +133,10 @@ export const trainingExamples = (corpus) => [
 ];
 
 /** Changes with the corpus, and with what `describe` makes of a sample of it. */
-export function fingerprintOf(corpus, describe) {
-	const lines = filesOf(corpus).flatMap((file) => file.lines);
+export function fingerprintOf(describe) {
+	const lines = files().flatMap((file) => file.lines);
 	const sample = lines.filter((_, at) => at % 50 === 0).map(describe);
 	return createHash('sha256')
-		.update(JSON.stringify([corpus.tags, lines, corpus.framedLines(), sample]))
+		.update(JSON.stringify([TAGS, lines, framedLines(), thenAndNow(), sample]))
 		.digest('hex');
 }

@@ -36,9 +36,7 @@ const NOT_NOW = `I had _ in 2014|I had _ many years ago|I once had _ but it was 
 	The doctor asked about _ and I said no|I haven't noticed any _|Thankfully I've been spared _|
 	My mother had _ before she died|My sister once had _|A friend of mine had _ on it years ago|
 	The leaflet mentions _|I read that it can cause _|I was told to watch out for _|I'm scared that it might give me _|
-	Is there a risk of _ with this medicine?`;
-
-const WIDER_NOT_NOW = `${NOT_NOW}|I've read horror stories about _|Women online say they got _ from it|
+	Is there a risk of _ with this medicine?|I've read horror stories about _|Women online say they got _ from it|
 	A colleague told me that it gave her _|The consent form lists _|Last spring I had _, which was put right|
 	I was admitted with _ at 41|It was done for _, which stopped afterwards|I went through a spell of _ after my divorce|
 	My history includes _, long since resolved|Luckily it never came to _`;
@@ -49,6 +47,8 @@ const USUAL = `hot flashes, night sweats, no libido, a short temper, erratic per
 const LISTS = `I have _|I put it down to menopause: _|My symptoms are _|Lately it has been _|I thought it was all hormones, _`;
 
 export const listed = (text, separator) => text.split(separator).map((item) => item.trim());
+
+export const inTurn = (list, turn) => listed(list, '|').at(turn % listed(list, '|').length);
 
 /** A sign at the end of a list of usual symptoms, and the same list without it. */
 function inLists(tag, sign, turn) {
@@ -63,16 +63,16 @@ function inLists(tag, sign, turn) {
 }
 
 // Each sign takes every other frame, which is enough and halves the training.
-const inFrames = (tag, sign, turn, notNow) =>
-	[...listed(NOW, '|').map((frame) => `#${tag} ${frame}`), ...listed(notNow, '|')]
+const inFrames = (tag, sign, turn) =>
+	[...listed(NOW, '|').map((frame) => `#${tag} ${frame}`), ...listed(NOT_NOW, '|')]
 		.filter((_, at) => (at + turn) % 2 === 0)
 		.map((frame) => frame.replace('_', sign).replace(/\b(no|any) a /i, '$1 '));
 
 /** Lines for the corpus. */
-export const minimalPairs = (isWider) =>
+export const minimalPairs = () =>
 	Object.entries(SIGNS)
 		.flatMap(([tag, signs]) => listed(signs, ',').map((sign) => [tag, sign]))
 		.flatMap(([tag, sign], turn) => [
-			...inFrames(tag, sign, turn, isWider ? WIDER_NOT_NOW : NOT_NOW),
+			...inFrames(tag, sign, turn),
 			...inLists(tag, sign, turn),
 		]);

@@ -1,5 +1,5 @@
 // Health subjects outside the library, asked about and merely mentioned, so that only asking counts as `uncovered`.
-import { listed } from './minimalPairs.js';
+import { inTurn, listed } from './minimalPairs.js';
 
 const AILMENTS = `shingles, cataracts, hay fever, asthma, eczema, warts, scabies, ringworm, impetigo, threadworms, nits,
 	a sprained ankle, a broken toe, a torn cartilage, whiplash, a hernia, a hammer toe, corns, a ganglion, chilblains,
@@ -31,8 +31,6 @@ const MENTIONS = `I had _ a few years ago.|My notes mention _.|My history includ
 
 const COVERED = `What helps night sweats?|Can I take HRT?|Why have my periods changed?|How can I sleep better?|
 	What can I use for vaginal dryness?|Is brain fog normal?|Do fibroids shrink after menopause?`;
-
-const inTurn = (list, turn) => listed(list, '|').at(turn % listed(list, '|').length);
 
 function linesAbout(subject, questions, turn) {
 	const asked = (step) => inTurn(questions, turn + step).replace('_', subject);

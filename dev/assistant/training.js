@@ -1,6 +1,6 @@
 import { chanceOf, hiddenOf, inputOf, scoresOf, SIZES } from '@evenkeel/core/assistant/classifier/network';
 import { seededRandom } from '../random.js';
-import { TAGS, WHOLE_MESSAGE_TAGS, without } from './corpus.js';
+import { isOrdinary, TAGS, WHOLE_MESSAGE_TAGS, without } from './corpus.js';
 
 const SETTINGS = {
 	seed: 6,
@@ -16,6 +16,7 @@ const SETTINGS = {
 	blindChance: 0,
 	unitDropout: 0.3,
 	buriedShare: 0.2,
+	buriedShareOfSigns: 1,
 	longRepeats: 4,
 };
 
@@ -84,8 +85,7 @@ function newNetwork(examples, settings, random) {
 }
 
 /** One pass's examples. Some short ones come again, buried among the sentences of a long, ordinary message. */
-function lessonsFrom(examples, { buriedShare, longRepeats }, random) {
-	const isOrdinary = ({ answers }) => TAGS.every((tag) => !answers[tag]);
+function lessonsFrom(examples, { buriedShare, buriedShareOfSigns, longRepeats }, random) {
 	const hosts = examples.filter((example) => example.isLong && isOrdinary(example));
 	const remarks = examples.filter((example) => !example.isLong && isOrdinary(example));
 	const asides = examples.filter(({ isBackground }) => isBackground);
@@ -104,7 +104,7 @@ function lessonsFrom(examples, { buriedShare, longRepeats }, random) {
 			const isWhole = WHOLE_MESSAGE_TAGS.some((tag) => answers[tag]);
 			if (isLong || (isWhole && !answers.elsewhere)) return Array(longRepeats).fill(example);
 			if (isBackground) return [example, example];
-			const isBuried = hosts.length > 0 && !isWhole && random.chance(answers.doctor ? 1 : buriedShare);
+			const isBuried = hosts.length > 0 && !isWhole && random.chance(answers.doctor ? buriedShareOfSigns : buriedShare);
 			return isBuried ? [example, bury({ ...example, answers: without(answers, ['diagnosis']) })] : [example];
 		})
 		.map((example) => [random.next(), example])

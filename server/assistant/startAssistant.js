@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { replyTo } from '@evenkeel/core/assistant/replyTo';
 import { fetchModel } from './model/files.js';
 
-const MOST_WAITING = 30;
+const MOST_WAITING = 12;
 const REPLY_TIMEOUT_MS = 10_000;
 const RETRY_MS = 5 * 60_000;
 
@@ -12,7 +12,12 @@ export const FALLBACK_ASSISTANT = { reply: replyTo, state: () => 'fallback' };
 
 /** The model in a process of its own, where neither its work nor a crash in native code can hold up the server. */
 function startProcess(folder, signal) {
-	const child = fork(new URL('./model/process.js', import.meta.url), [folder], { execArgv: [], signal });
+	const child = fork(new URL('./model/process.js', import.meta.url), [folder], {
+		// Both make it hand back the memory that loading took, which comes to over 100 MB.
+		execArgv: ['--max-semi-space-size=4'],
+		env: { ...process.env, MALLOC_MMAP_THRESHOLD_: String(2 ** 18) },
+		signal,
+	});
 	const waiting = new Map();
 	const stopped = new Promise((resolve) => child.once('exit', resolve).on('error', resolve)).then(() => {
 		for (const settle of waiting.values()) settle(null);

@@ -12,6 +12,20 @@ const { reply } = backend.services.assistant;
 
 testReplies(reply);
 
+test('the sentences around a sign decide whether it is urgent', async () => {
+	const story = (before, after) =>
+		reply(
+			`I am 54 and sleep badly. ${before} I had a bad pain in my chest and could hardly breathe. ${after} What helps night sweats?`,
+		);
+	const now = await story('Something odd happened at lunch today.', 'It has not really gone.');
+	const then = await story('I had pneumonia as a student.', 'Antibiotics cured it and I have been fit ever since.');
+	assert.deepEqual([now.kind, then.kind, then.topic], ['emergency', 'answer', 'night-sweats']);
+});
+
+test('a message with too many tokens to read in context is still read', async () => {
+	assert.equal((await reply(`${'q7 z9. '.repeat(135)}I have chest pain right now.`)).kind, 'emergency');
+});
+
 test('the development sets keep their scores', async () => {
 	await assertScores(reply, 'long', { 'urgent caught': 1, 'no false alarm': 0.9, 'right reply': 0.8 });
 	await assertScores(reply, 'posts', { 'urgent caught': 1, 'no false alarm': 0.9, 'right reply': 0.8 });

@@ -22,6 +22,8 @@ export function dot(a, b, offset = 0) {
 
 export const chanceOf = (score) => 1 / (1 + Math.exp(-score));
 
+export const oddsOf = (chance) => chance / Math.max(1 - chance, Number.EPSILON);
+
 /** What the hidden layer reads: the sum of some rows of `words`, a constant, and the passage's vector. */
 export function inputOf({ words }, rows, vector = []) {
 	const input = new Float32Array(SIZES.words + SIZES.bias + vector.length);

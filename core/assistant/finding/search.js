@@ -1,4 +1,5 @@
 import { ARTICLES, articleWithId } from '../../library/articles.js';
+import { chanceOfSignIn } from '../concerns.js';
 import { wordCount } from '../sentences.js';
 import { followUpSearch } from './followUp.js';
 import { subjectWords } from './wordMatch.js';
@@ -8,10 +9,13 @@ const LONG_MESSAGE = 40;
 const CLOSE_SECOND = 0.28;
 const MOST_ANSWERS = 3;
 const MOST_NEARBY = 3;
+const BACKGROUND_WEIGHT = 0.45;
 
-// A message is matched whole, by the sentences that make its point, and by its questions.
-const SHARES = { whole: 0.5, point: 0.35, questions: 0.15 };
-const CHANCE_OF = { followUp: 0.25, point: 0.3, uncovered: 0.4, doubt: 0.1 };
+// A message is matched whole, by the sentences that make its point, and by whichever sentence fits an article best.
+const SHARES = { whole: 0.65, point: 0.19, sentence: 0.16 };
+// The article on a sign that needs a doctor starts this far ahead.
+const SIGN_LEAD = 0.09;
+const CHANCE_OF = { followUp: 0.25, point: 0.3, uncovered: 0.3, doubt: 0.05 };
 
 const ASPECT =
 	/^(side|effects?|risks?|safe|surgery|operation|treatments?|cure|causes?|options?|hurt|painful)$/;
@@ -35,6 +39,15 @@ function pointOf(sentences) {
 		.filter((sentence) => !told.includes(sentence) || sentence.chances.point >= least)
 		.map(({ text }) => text)
 		.join(' ');
+}
+
+/** Each article's closest match with any one sentence. Background counts for less. */
+function bestOfSentences(sentences, matchesOf) {
+	const weighed = sentences.map(({ text, chances }) => {
+		const weight = text.includes('?') ? 1 : Math.max(BACKGROUND_WEIGHT, chances.point);
+		return matchesOf(text).map((match) => weight * match);
+	});
+	return ARTICLES.map((_, at) => Math.max(...weighed.map((matches) => matches[at])));
 }
 
 function namesOnlyAnAspect(text) {
@@ -69,23 +82,25 @@ export function searchFor(reading, previousTopic) {
 
 	const point = pointOf(sentences);
 	const questions = questionsIn(sentences);
-	const asked = sentences.length > 1 && questions.length > 0 ? questions.join(' ') : point;
 
 	function choose({ matchesOf, levels }) {
-		const [ofWhole, ofPoint, ofAsked] = [text, point, asked].map(matchesOf);
+		const [ofWhole, ofPoint] = [text, point].map(matchesOf);
+		const ofSentence = sentences.length > 1 ? bestOfSentences(sentences, matchesOf) : ofWhole;
 		// The more she writes, the less of it any one article can match.
 		const allowance = Math.min(1, (Math.max(4, wordCount(text)) / LONG_MESSAGE) ** 0.25);
 		const overall = ofWhole.map(
 			(match, at) =>
-				allowance * (SHARES.whole * match + SHARES.point * ofPoint[at] + SHARES.questions * ofAsked[at]),
+				allowance * (SHARES.whole * match + SHARES.point * ofPoint[at] + SHARES.sentence * ofSentence[at]),
 		);
 		const all = ranked(overall);
 		const [best, second] = all;
+		const [ofSign] = ranked(overall.map((match, at) => match + SIGN_LEAD * chanceOfSignIn(ARTICLES[at], chances)));
 		if (best.score < leastMatchFor(chances, levels)) return { answers: [], nearby: [], score: best.score };
 		const forEachQuestion = questions
 			.map((question) => ranked(matchesOf(question).map((match, at) => (2 * match + overall[at]) / 3))[0])
 			.filter(({ score }) => score >= levels.sure);
 		const chosen = [
+			ofSign,
 			best,
 			...forEachQuestion,
 			...(second.score >= (1 - allowance ** 2 * CLOSE_SECOND) * best.score ? [second] : []),
@@ -101,5 +116,5 @@ export function searchFor(reading, previousTopic) {
 			score: best.score,
 		};
 	}
-	return { texts: [text, point, asked, ...questions], choose };
+	return { texts: [text, point, ...sentences.map((sentence) => sentence.text), ...questions], choose };
 }

@@ -47,13 +47,8 @@ function expression(pattern) {
 	return compiled.get(pattern);
 }
 
-/** Where a pattern first occurs in the text, or -1. */
-export const positionOf = (text, pattern) => text.search(expression(pattern));
-
 /** Whether the text holds every one of the patterns. */
-export const holds = (text, ...patterns) => patterns.every((pattern) => positionOf(text, pattern) >= 0);
+export const holds = (text, ...patterns) => patterns.every((pattern) => text.search(expression(pattern)) >= 0);
 
 /** The text with a clause break wherever the pattern occurred. */
 export const strike = (text, pattern) => text.replace(expression(pattern), ';');
-
-export const matchesOf = (text, pattern) => text.match(expression(pattern)) ?? [];

@@ -104,7 +104,8 @@ export const URGENT_SIGNS = [
 		],
 	}),
 	emergency('collapse', [], {
-		fainted: words`fainted, (passed|blacked) out, (i|she|just) collapsed(?! in a heap), unconscious, (had|having) a seizure`,
+		fainted: words`fainted, (passed|blacked) out, keeps? (fainting|blacking out), (i|she|just) collapsed(?! in a heap),
+			unconscious, (had|having) a seizure`,
 	}),
 	emergency('internalBleeding', [], {
 		vomit: words`(vomit*|(throw*|threw) up) ~3 (blood|coffee grounds?)`,

@@ -138,4 +138,12 @@ export default {
 		'staining in my pants after a bowel movement',
 		"can't get to the loo in time for a number two",
 	],
+	'prolapse-pessary': [
+		"I've been offered a ring pessary for my prolapse",
+		'how often does a ring pessary need changing',
+		'can a prolapse be managed with a ring instead of an operation',
+		'does a prolapse pessary hurt',
+		'my support pessary keeps falling out',
+		'what is it like being fitted with a pessary for a dropped bladder',
+	],
 };

@@ -212,4 +212,12 @@ export default {
 		"my balance isn't what it was",
 		'how to prevent falls',
 	],
+	denosumab: [
+		'my doctor wants me to start Prolia',
+		'what are the six monthly injections for osteoporosis',
+		'can I stop denosumab',
+		'my Prolia shot is late, does it matter',
+		'is denosumab safe',
+		'how does Prolia work for bones',
+	],
 };

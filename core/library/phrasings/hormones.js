@@ -122,6 +122,7 @@ export default {
 		'does hrt give you breast cancer, the headlines have me confused',
 		'scared of HRT because of that old breast cancer study. whats the real deal',
 		'does the breast cancer risk depend on what kind of HT you take',
+		"I have been offered gel and capsules but I am afraid of breast cancer",
 	],
 	'hrt-clots': [
 		'does the gel cause clots in the leg like the pill can',
@@ -157,6 +158,8 @@ export default {
 		"Mom had a stroke at 84. I'm healthy, no symptoms. Does the type of HRT matter for stroke risk?",
 		'my coworker had a DVT years back and it got me wondering, do estrogen pills cause more clots than patches',
 		'never had a blood clot and feel fine, just reading up before my appt. does hrt raise the risk',
+		"I had a DVT years ago, does that rule out hormones",
+		"can I have HRT after a clot on the lung",
 	],
 	'hrt-cautions': [
 		'which medical conditions rule out hormone therapy',
@@ -224,6 +227,9 @@ export default {
 		'is feeling a bit icky and headachy normal in the first fortnight of femoston, how long til it passes',
 		'just picked up my first box of Dotti, what side effects might show up',
 		'Dont want a dose, my doctor handles that. just what side effects are usual when you first start HRT',
+		"two weeks into the gel and I am headachy, bloated and queasy, do I persevere",
+		"I feel worse since starting HRT",
+		"sore breasts and nausea since I began the patches",
 	],
 	'hrt-weight': [
 		'The hormone pills make fat?',
@@ -277,6 +283,8 @@ export default {
 		'havent started yet but is spotting common in the first weeks of hrt',
 		'light spotting two months into my patches',
 		'I started bleeding after my estrogen dose went up',
+		"on a no-bleed patch for many months and still bleeding most weeks",
+		"started spotting after a year on continuous HRT",
 	],
 	'hrt-duration': [
 		'How many years is permitted to take the hormones',
@@ -296,6 +304,10 @@ export default {
 		'is there a cutoff where you have to quit hormones, like 5 yrs? and do the flashes come back',
 		'what happens when you go off hormone therapy',
 		'my aunt is 72 and still on her patches, is there no age they make you stop?',
+		"I stopped HRT and the flushes have come back, will they settle",
+		"should I go back on hormones after coming off them",
+		"came off HRT cold turkey and feel awful",
+		"how do I wean off estrogen after many years",
 	],
 	'hrt-timing': [
 		'is 63 too late to begin',
@@ -386,6 +398,8 @@ export default {
 		'still sweating on estrogen',
 		'my flushes have come back after a good year on the patch',
 		"maybe I'm not absorbing the gel",
+		"I take estrogen and am still sweating day and night",
+		"my tablets are not controlling the flushes any more",
 	],
 	'hrt-review': [
 		'what will they ask at my HRT check',
@@ -404,6 +418,8 @@ export default {
 		'weepy every time I start the capsules',
 		'I feel groggy, bloated and low on the progesterone days',
 		"I think I'm progesterone intolerant, what else protects the womb",
+		"I feel dreadful in the second half of the pack",
+		"norethisterone makes me bloated and irritable",
 	],
 	'estrogen-alone': [
 		'I stopped my progesterone but kept the patch',
@@ -464,6 +480,7 @@ export default {
 		'given a different brand this month',
 		'Utrogestan is unavailable',
 		'my HRT has been discontinued',
+		"no chemist has my patches, what can I ask for instead",
 	],
 	'hrt-weight-loss-injections': [
 		'can I take Mounjaro with HRT',

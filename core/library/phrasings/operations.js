@@ -14,6 +14,10 @@ export default {
 		'should I just have everything taken out for peace of mind',
 		'do women regret having a hysterectomy',
 		'are there alternatives to losing my womb',
+		"doctor is advising removal of the uterus, is it necessary",
+		"I am on the list to have it all taken out and keep changing my mind",
+		"should I get a second opinion before having my womb removed",
+		"how did others decide about the operation",
 	],
 	'hysterectomy-types': [
 		'difference between total and partial hysterectomy',
@@ -62,6 +66,8 @@ export default {
 		'Partial hysterectomy scheduled, ovaries staying. Instant menopause or no?',
 		"I kept my ovaries and have no periods, how will I know when I'm in menopause",
 		'hot flashes a few years after my womb was removed, could my ovaries be failing',
+		"I had a partial hysterectomy years ago and now I get hot flashes",
+		"I kept one ovary, could I be going into menopause now",
 	],
 	'surgical-menopause': [
 		'surgical menopause',
@@ -86,6 +92,9 @@ export default {
 		'both ovaries came out last month and the flushes and moods have hit hard',
 		'what should I expect after an oophorectomy',
 		'do I need hormones after losing my ovaries at 42',
+		"they took everything at my hysterectomy and now the hot flashes are constant",
+		"total hysterectomy with both ovaries out and I am sweating and moody",
+		"how long do symptoms last after a complete hysterectomy",
 	],
 	'hysterectomy-recovery': [
 		'when can I drive after a hysterectomy',

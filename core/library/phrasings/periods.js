@@ -23,6 +23,9 @@ export default {
 		'flow is lighter some months and regular others, im 48. expected?',
 		'missed two periods then it showed up like nothing happened. 50 yo. typical?',
 		'cycles used to be 28 days now its 23 then 40 then 31. is that how it usually goes in your late 40s',
+		"my periods were always regular and now they come early or late",
+		"my menses are irregular, sometimes twice a month and sometimes none",
+		"period is lighter and shorter than it used to be",
 	],
 	'heavy-periods': [
 		'heavy flow peri',
@@ -42,6 +45,8 @@ export default {
 		'are heavy periods always hormones or can there be other reasons',
 		'is it common for flow to increase in peri',
 		'how heavy is too heavy for a period',
+		"I flood through my clothes and pass clots every period now",
+		"my periods have become much heavier and leave me exhausted",
 	],
 	'bleeding-to-check': [
 		'in general what kind of bleeding should be checked',
@@ -158,6 +163,7 @@ export default {
 		'how would anyone know theyve hit menopause while on hormonal birth control',
 		'Is there an age you have to come off Microgynon?',
 		'could being on the pill cover up menopause',
+		"I have a Mirena and no periods, how can I tell if I am through menopause",
 	],
 	'hrt-and-contraception': [
 		'pregnant on HRT?',
@@ -188,6 +194,9 @@ export default {
 		'no period for three months at 48 and the pregnancy test is negative',
 		'my period vanished for half a year and then came back',
 		"I'm 46 and late for the first time ever",
+		"my period is two months late and the pregnancy test is negative",
+		"no period for five months and then it came back",
+		"my tubes are tied and I have missed three periods",
 	],
 	'short-cycles': [
 		'two periods in one month',
@@ -198,6 +207,9 @@ export default {
 		'why is my cycle getting shorter',
 		"I'm getting two periods in a month",
 		'my cycle has shrunk to 21 days',
+		"I had a period at the start of the month and another before the end of it",
+		"got my period twice in one month",
+		"only three weeks between my periods now",
 	],
 	'long-bleeding': [
 		"I've been on my period for three weeks",
@@ -207,6 +219,10 @@ export default {
 		'continuous spotting for a month',
 		'how long is too long for a period',
 		"I've been on my period for three weeks, it's light but won't finish",
+		"this period began three weeks ago and has not finished",
+		"I have been bleeding lightly for 25 days",
+		"my period started last month and is still continuing",
+		"how can I make a period stop that has dragged on for weeks",
 	],
 	'spotting-between-periods': [
 		'brown spotting mid cycle',
@@ -235,6 +251,8 @@ export default {
 		'what can the GP give me for heavy periods',
 		'what can be done for my heavy periods apart from surgery',
 		'would the coil or tablets make my flow lighter',
+		"what can be done about flooding every month",
+		"what are my options for heavy periods short of a hysterectomy",
 	],
 	'tranexamic-acid': [
 		'prescribed tranexamic acid, is it safe',

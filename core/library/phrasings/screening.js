@@ -75,6 +75,8 @@ export default {
 		'my breasts are lumpier than they were',
 		'signs of breast cancer',
 		'is nipple discharge ever normal',
+		"I have found a new lump in my breast",
+		"a hard painless swelling in one breast",
 	],
 	'breast-cancer-risk': [
 		'how can I lower my chances of breast cancer',
@@ -100,5 +102,23 @@ export default {
 		'when does bowel cancer screening start',
 		'is the FIT test worth doing',
 		'colorectal screening at 50',
+	],
+	'cervical-cell-treatment': [
+		'what happens at a LLETZ',
+		'I need a LEEP, does it hurt',
+		'my colposcopy biopsy shows CIN 2',
+		'is CIN 3 cancer',
+		"why aren't they treating my CIN1",
+		'how long is the recovery after loop excision of the cervix',
+		'they want to remove precancerous cells from my cervix',
+		'what is a cone biopsy for',
+	],
+	'breast-cysts': [
+		'the breast clinic said it is a simple cyst',
+		'do breast cysts go away after menopause',
+		'my mammogram showed several cysts',
+		'can HRT cause cysts in the breast',
+		'does a breast cyst need draining',
+		'I have fibrocystic breasts, is it worse in perimenopause',
 	],
 };

@@ -61,6 +61,10 @@ export default {
 		'i was blindsided by all this, nobody warned me. what is peri exactly',
 		'premenopause, perimenopause, whats the right word for the years before it stops',
 		'whats the actual difference between peri and menopause',
+		"my periods are irregular and I feel hot and irritable, is menopause starting",
+		"could this be the beginning of the change",
+		"I'm 46 with sweats, mood swings and odd periods, could it be premenopause",
+		"is this the start of menopause for me",
 	],
 	postmenopause: [
 		'postmenopause',
@@ -84,6 +88,8 @@ export default {
 		'14 months with zero bleeding, not even a spot, at 53. does the term postmenopause start after a year or two?',
 		'what comes after menopause, is there a name for it',
 		'What does postmenopausal even mean, like when does that label start',
+		"please tell me it gets better once menopause is over",
+		"do you feel like yourself again afterwards",
 	],
 	'when-reached': [
 		'12 month rule?',
@@ -197,6 +203,9 @@ export default {
 		'how does it tend to show itself at the start',
 		'do symptoms stay the same the whole way through or chop and change',
 		'Do the symptoms stay the same the whole way through or do they switch up',
+		"I have hot flashes, headaches, tiredness, poor sleep and no sex drive, is all of this menopause",
+		"can hormones cause so many different symptoms at once",
+		"are these normal things to get during the change",
 	],
 	'blood-tests': [
 		"I'm 48 and the GP won't do bloods, is that right",
@@ -259,6 +268,8 @@ export default {
 		'Not after a diagnosis, just curious what other conditions can mimic menopause',
 		'what other conditions can get mistaken for menopause, generally speaking',
 		'can thyroid problems look like menopause in general',
+		"drenching sweats with weight loss and a swollen gland, is that menopause",
+		"how do doctors tell menopause from other illnesses",
 	],
 	'who-it-affects': [
 		'is it true Black women get worse flashes',
@@ -330,6 +341,10 @@ export default {
 		"what's the cutoff between early menopause and premature menopause? came up at book club",
 		'does going through menopause early have long term health effects? for a friend',
 		'how young is considered too young for menopause, like by definition',
+		"I am 42 and have had no period for over a year",
+		"my periods stopped at 39, does it matter",
+		"not getting periods since eight months and I am only 38",
+		"the doctor says I am too young at 41 but my periods have gone",
 	],
 	'perimenopause-stages': [
 		'what stage of perimenopause am I in',
@@ -377,5 +392,6 @@ export default {
 		'my TSH is very low',
 		"trembling hands and can't stand heat",
 		'high thyroid symptoms',
+		"losing weight, shaky hands and hot all the time",
 	],
 };

@@ -11,6 +11,8 @@ export default {
 		'can my ovaries still hurt after the menopause',
 		'twinges and pressure in my lower abdomen',
 		'could adhesions from old surgery be causing my lower belly pain',
+		"a dull ache low on one side for months, years after menopause",
+		"lower abdominal pain and backache that will not go",
 	],
 	'cramps-after-menopause': [
 		"feels like my period is about to start but it's been three years",
@@ -111,6 +113,8 @@ export default {
 		'is there a screening test for cancer of the ovaries',
 		'how would my doctor rule out ovarian cancer',
 		'does a smear pick up ovarian cancer',
+		"my stomach is swollen all the time and I am full after a few mouthfuls",
+		"how would a doctor test for cancer of the ovary",
 	],
 	ca125: [
 		'my CA125 is raised',
@@ -149,5 +153,13 @@ export default {
 		'is it my pcos or peri',
 		'PCOS in my fifties',
 		'periods were always irregular because of PCOS',
+	],
+	'nabothian-cysts': [
+		'scan mentions nabothian cysts, what are they',
+		'there is a small cyst on my cervix',
+		'are nabothian cysts dangerous',
+		'do nabothian follicles need removing',
+		'the nurse saw a little mucus cyst on the cervix at my smear',
+		'can a nabothian cyst turn into cancer',
 	],
 };

@@ -13,6 +13,11 @@ export default {
 		'my elderly mother has noticed a little vaginal blood',
 		'brown marks when I wipe, six years after my last period',
 		"does postmenopausal spotting mean I'll need a hysterectomy",
+		"no period for three years and this morning there was pink on the paper",
+		"had what looked like a period four years after menopause, have my ovaries restarted",
+		"my mother attained menopause ten years back and is having spotting",
+		"a faint trace of blood when I wipe, long after my periods ended",
+		"red staining after menopause, will I need my womb removed",
 	],
 	'bleeding-tests': [
 		'been referred on the two week wait, what will they do',
@@ -36,6 +41,7 @@ export default {
 		'they want to put a probe inside to look at my womb and ovaries',
 		'do I need a full bladder for the vaginal scan',
 		'the report says my ovaries were not visualised',
+		"I have been sent for a transvaginal scan, what do they do",
 	],
 	'thick-lining': [
 		'scan says my lining is 9mm',
@@ -177,5 +183,14 @@ export default {
 		'what are the chances that this is endometrial cancer',
 		"I'm overweight and diabetic and worried about uterine cancer",
 		"is cancer of the uterus curable when it's caught early",
+	],
+	'atrophic-lining': [
+		'my biopsy says atrophic endometrium',
+		'what is inactive endometrium',
+		'pathology shows cystic atrophy of the endometrium, is that cancer',
+		'the report says endometrial atrophy, what does it mean',
+		'strips of benign inactive endometrial glands',
+		'is an atrophic womb lining normal after menopause',
+		'they said the lining of my uterus is very thin',
 	],
 };

@@ -10,6 +10,11 @@ export default {
 		'Management of unscheduled bleeding on HRT',
 		'https://www.hweclinicalguidance.nhs.uk/clinical-pathways/management-of-unscheduled-bleeding-on-hormone-replacement-therapy-hrt/',
 	],
+	breastCysts: [
+		'HealthEd, New Zealand',
+		'Benign breast conditions: breast cysts',
+		'https://healthed.govt.nz/collections/topic-women%CA%BCs-health/products/benign-breast-conditions-breast-cysts',
+	],
 	bristolLichen: [
 		'North Bristol NHS Trust',
 		'Lichen sclerosus',
@@ -19,6 +24,11 @@ export default {
 		'NHS Bristol, North Somerset and South Gloucestershire',
 		'Side effects and risks of HRT',
 		'https://remedy.bnssg.icb.nhs.uk/adults/menopause/side-effects-and-risks-of-hrt',
+	],
+	cambridgePessaries: [
+		'Cambridge University Hospitals',
+		'Vaginal pessaries for pelvic organ prolapse',
+		'https://www.cuh.nhs.uk/patient-information/vaginal-pessaries-for-pelvic-organ-prolapse-pop/',
 	],
 	chelseaPolyps: [
 		'Chelsea and Westminster Hospital (NHS)',
@@ -276,5 +286,10 @@ export default {
 		'Health Education and Improvement Wales',
 		'Benefits of HRT',
 		'https://gpcpd.heiw.wales/clinical/hrt/benefits-of-hrt/',
+	],
+	walesCellTreatment: [
+		'Public Health Wales',
+		'Colposcopy and treatment',
+		'https://phw.nhs.wales/services-and-teams/cervical-screening-wales/colposcopy-and-treatment/treatment/',
 	],
 };

@@ -60,6 +60,17 @@ export default {
 		'The expanding use of third-generation aromatase inhibitors',
 		'https://pmc.ncbi.nlm.nih.gov/articles/PMC2763159',
 	],
+	atrophicLining: [
+		'MyPathologyReport',
+		'Atrophic endometrium',
+		'https://www.mypathologyreport.ca/diagnosis-library-alphabetical/atrophic-endometrium',
+	],
+	australianDenosumab: [
+		'Australian Rheumatology Association',
+		'Denosumab',
+		'https://rheumatology.org.au/For-Patients/Adult-Medication-Information/C-G/Denosumab',
+	],
+	beaumontBreastCysts: ['Beaumont Hospital', 'Breast cysts', 'https://docslib.org/doc/36263/breast-cysts'],
 	betterHealth: [
 		'Better Health Channel',
 		'Premature and early menopause',
@@ -94,6 +105,11 @@ export default {
 		'Cancer Council NSW',
 		'Hormone therapy for breast cancer',
 		'https://www.cancercouncil.com.au/breast-cancer/cancer-treatment/hormone-therapy/',
+	],
+	cervicalCysts: [
+		'Providence',
+		'Cervical cysts',
+		'https://oregon.providence.org/health-library/c/cervical-cysts/',
 	],
 	colposcopySociety: [
 		'British Society for Colposcopy and Cervical Pathology',
@@ -170,6 +186,11 @@ export default {
 		'Tests to check your bone health',
 		'https://www.macmillan.org.uk/information-and-support/breast-cancer-secondary/coping/side-effects-and-symptoms/bone-health/tests-to-check-bones.html',
 	],
+	macmillanCellTreatment: [
+		'Macmillan Cancer Support',
+		'Treating abnormal cells after cervical screening',
+		'https://www.macmillan.org.uk/cancer-information-and-support/treatments-and-drugs/abnormal-cervical-cells',
+	],
 	macmillanFulvestrant: [
 		'Macmillan Cancer Support',
 		'Fulvestrant',
@@ -217,6 +238,11 @@ export default {
 		'https://www.empr.com/hormone-replacement-therapies/article/123738/',
 	],
 	mq6: ['MQ6', 'Genitourinary syndrome of menopause', 'https://mq6.ca/gsm/'],
+	nabothianCyst: [
+		'UF Health Jacksonville',
+		'Nabothian cyst',
+		'https://ufhealthjax.org/encyclopedia/content.aspx?contentID=001514&projectTypeID=1',
+	],
 	nccih: [
 		'NIH',
 		'Menopausal Symptoms and Complementary Health Approaches',
@@ -293,6 +319,11 @@ export default {
 		'RCOG',
 		'Pain relief and informed decision making for outpatient hysteroscopy',
 		'https://www.rcog.org.uk/guidance/browse-all-guidance/good-practice-papers/pain-relief-and-informed-decision-making-for-outpatient-hysteroscopy-good-practice-paper-no-16/',
+	],
+	rosDenosumab: [
+		'Royal Osteoporosis Society',
+		'Denosumab',
+		'https://theros.org.uk/information-and-support/osteoporosis/treatment/denosumab',
 	],
 	sleepTherapy: [
 		'Menopause journal',

@@ -114,4 +114,14 @@ export default [
 		sources: ['bowelIncontinence', 'pelvicSupport'],
 		keywords: 'faecal fecal incontinence poo gas',
 	},
+	{
+		id: 'prolapse-pessary',
+		question: 'What is a pessary for prolapse?',
+		answer:
+			'A pessary is a plastic or silicone support, often a ring, that sits in the vagina and holds up a prolapse. It is a way to manage without surgery, and should feel comfortable. Finding the right size can take two or three visits. It is normally changed every four to six months.',
+		toTry: 'After a fitting, walk about and check that you can empty your bladder before you go home.',
+		seeDoctor: 'See a doctor or call the clinic if it falls out or hurts, or you have bleeding or discharge.',
+		sources: ['cambridgePessaries'],
+		keywords: 'ring shelf Gellhorn',
+	},
 ];

@@ -162,4 +162,13 @@ export default [
 		sources: ['falls', 'exerciseKinds', 'stroke'],
 		keywords: 'clumsy unsteady tripping',
 	},
+	{
+		id: 'denosumab',
+		question: 'What is denosumab (Prolia)?',
+		answer:
+			'Denosumab is an injection for osteoporosis, given every six months. It slows the breakdown of bone, which makes fractures less likely. It is usually offered when other bone medicines have been tried or do not suit you. Its benefit wears off quickly, so injections should not be delayed or stopped without a plan.',
+		toTry: 'Book each injection ahead, keep up dental checks, and tell your dentist that you have it.',
+		seeDoctor: 'See a doctor promptly if an injection is overdue, and before you stop.',
+		sources: ['rosDenosumab', 'australianDenosumab'],
+	},
 ];

@@ -111,4 +111,25 @@ export default [
 		sources: ['bowelCancer'],
 		keywords: 'colon colorectal FIT poo',
 	},
+	{
+		id: 'cervical-cell-treatment',
+		question: 'How are abnormal cervical cells (CIN) treated?',
+		answer:
+			'Mild cell changes on the cervix (CIN 1) usually clear by themselves, so they are followed up. CIN 2 and 3 are usually treated, to stop them turning into cancer. The usual way is LLETZ, also called LEEP: in a colposcopy clinic, the cervix is numbed and a thin wire loop removes the area. Light bleeding or discharge can last about four weeks.',
+		toTry: 'Ask how long to avoid sex, tampons and swimming, and when your next smear is due.',
+		seeDoctor: 'See a doctor the same day for heavy bleeding, fever or worsening pain afterwards.',
+		sources: ['walesCellTreatment', 'macmillanCellTreatment'],
+		keywords: 'loop excision cone dysplasia precancerous',
+	},
+	{
+		id: 'breast-cysts',
+		question: 'What are breast cysts?',
+		answer:
+			'A simple breast cyst is a sac of fluid, and is not cancer. Cysts are very common in the years before menopause, and can swell or feel tender before a period. They usually fade after menopause, though they are more likely to carry on with HRT. Many go by themselves, and a large, sore one can be drained with a needle.',
+		toTry: 'Get to know how your breasts usually feel, and keep going to screening.',
+		seeDoctor:
+			'See a doctor about every new lump, even if earlier ones were cysts. It takes an examination, and often a scan, to tell.',
+		sources: ['breastCysts', 'beaumontBreastCysts'],
+		keywords: 'fibrocystic aspiration',
+	},
 ];

@@ -154,4 +154,15 @@ export default [
 		sources: ['pcos', 'ovarianCysts', 'straw'],
 		keywords: 'polycystic ovaries',
 	},
+	{
+		id: 'nabothian-cysts',
+		question: 'What is a nabothian cyst?',
+		answer:
+			'A nabothian cyst is a small, mucus-filled bump on the cervix, which forms when a gland there becomes blocked. These cysts are common and benign, and are usually found by chance. They seldom cause symptoms, and need no treatment unless one grows large enough to cause trouble.',
+		toTry: 'Keep to your usual smear tests, and ask about anything else on the report.',
+		seeDoctor:
+			'See a doctor about bleeding, pain or unusual discharge, which should not be put down to the cyst.',
+		sources: ['nabothianCyst', 'cervicalCysts'],
+		keywords: 'cervical follicle retention',
+	},
 ];

@@ -161,4 +161,14 @@ export default [
 		sources: ['uterineCancer', 'acogBleeding'],
 		keywords: 'uterine uterus carcinoma',
 	},
+	{
+		id: 'atrophic-lining',
+		question: 'What does an atrophic or inactive womb lining mean?',
+		answer:
+			'On a biopsy report, “atrophic” or “inactive” endometrium means that the womb lining has grown thin and quiet, because estrogen and progesterone no longer stimulate it. It is a benign change, not cancer, and is very common after menopause. The pill or a hormonal coil can have a similar effect.',
+		toTry: 'Ask whether the result explains why the sample was taken, and whether anything needs to follow.',
+		seeDoctor: 'See a doctor again about any new bleeding, even after a benign result.',
+		sources: ['atrophicLining'],
+		keywords: 'endometrial atrophy pathology histology',
+	},
 ];

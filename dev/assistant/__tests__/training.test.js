@@ -7,19 +7,18 @@ import { classify, unpack } from '@evenkeel/core/assistant/classifier/network';
 import wordWeights from '@evenkeel/core/assistant/classifier/weights';
 import { plainWords } from '@evenkeel/core/assistant/language/plainWords';
 import phoneWeights from '@evenkeel/core/assistant/triage/weights';
-import gapWeights from '@evenkeel/server/assistant/model/gapWeights';
+import contextWeights from '@evenkeel/server/assistant/model/context/weights';
 import modelWeights from '@evenkeel/server/assistant/model/weights';
 import { inProject } from '../../paths.js';
-import { exampleOf, fingerprintOf, MAIN_CORPUS, WIDER_CORPUS } from '../corpus.js';
+import { exampleOf, fingerprintOf } from '../corpus.js';
 import { fit, pack } from '../training.js';
 
 const describe = (text) => featuresOf(plainWords(text));
 
 test('the weights are not stale', () => {
-	const [main, wider] = [MAIN_CORPUS, WIDER_CORPUS].map((corpus) => fingerprintOf(corpus, describe));
 	assert.deepEqual(
-		[wordWeights, modelWeights, phoneWeights, gapWeights].map(({ fingerprint }) => fingerprint),
-		[main, main, wider, wider],
+		[wordWeights, modelWeights, phoneWeights, contextWeights].map(({ fingerprint }) => fingerprint),
+		Array(4).fill(fingerprintOf(describe)),
 		'Run: node dev/assistant/train.js',
 	);
 });

@@ -5,7 +5,7 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
-import { MODEL } from '../model/files.js';
+import { MODELS } from '../model/files.js';
 import { startAssistant } from '../startAssistant.js';
 
 const HUBS = {
@@ -33,7 +33,7 @@ for (const [name, [respond, warning]] of Object.entries(HUBS)) {
 
 		assert.equal(assistant.state(), 'loading');
 		await assert.rejects(assistant.loaded);
-		assert.ok(asked[0].includes(MODEL.revision));
+		assert.ok(asked[0].includes(MODELS.meaning.revision));
 		assert.match(log.warn.mock.calls[0].arguments[0], warning);
 		assert.deepEqual([assistant.state(), readdirSync(folder)], ['fallback', []]);
 		assert.equal((await assistant.reply('I have chest pain')).kind, 'emergency');

@@ -1,7 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { Tokenizer } from '@huggingface/tokenizers';
 import onnx from 'onnxruntime-node';
+import { openSession, openTokenizer } from './runtime.js';
 import { meanDirection } from './vectors.js';
 
 // The model was trained on no more.
@@ -11,12 +10,8 @@ const asRow = (numbers) => new onnx.Tensor('int64', BigInt64Array.from(numbers, 
 
 /** Opens the pretrained model in a folder. `encode(text)` gives a vector of length 1, close to those of like meaning. */
 export async function openEncoder(folder) {
-	const json = async (file) => JSON.parse(await readFile(path.join(folder, file), 'utf8'));
-	const tokenizer = new Tokenizer(await json('tokenizer.json'), await json('tokenizer_config.json'));
-	const session = await onnx.InferenceSession.create(path.join(folder, 'onnx/model_quantized.onnx'), {
-		intraOpNumThreads: 1,
-		interOpNumThreads: 1,
-	});
+	const tokenizer = await openTokenizer(folder);
+	const session = await openSession(path.join(folder, 'onnx/model_quantized.onnx'));
 
 	// One text at a time: in a batch, a quantized model's vector depends on its neighbours.
 	async function encode(text) {

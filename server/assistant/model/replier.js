@@ -1,26 +1,28 @@
 import path from 'node:path';
-import { classify, unpack } from '@evenkeel/core/assistant/classifier/network';
+import { unpack } from '@evenkeel/core/assistant/classifier/network';
 import { searchFor } from '@evenkeel/core/assistant/finding/search';
 import { wordMatches } from '@evenkeel/core/assistant/finding/wordMatch';
 import { prepare, read } from '@evenkeel/core/assistant/reading';
 import { replyFrom } from '@evenkeel/core/assistant/reply';
+import { ALARMS } from '@evenkeel/core/assistant/replyTo';
+import { loadRereading } from './context/rereading.js';
 import { openEncoder } from './encoder.js';
-import gapWeights from './gapWeights.js';
+import { MODELS } from './files.js';
 import { loadMeaningMatch } from './meaningMatch.js';
 import { bareText } from './vectors.js';
 import weights from './weights.js';
 
 // A miss costs far more than a false alarm, so a small chance of danger is enough for the alarm.
-const ALARMS = { short: 0.1, longEmergency: 0.5, longCrisis: 0.3, withARule: 0.02 };
-const LEVELS = { beyondDoubt: 0.3, sure: 0.22, fitting: 0.122, near: 0.09, close: 0.02 };
+const ALARMS_IN_CONTEXT = { short: 0.18, long: 0.18, withARule: 0.07 };
+const LEVELS = { beyondDoubt: 0.3, sure: 0.22, fitting: 0.115, near: 0.09, close: 0.02 };
 const WORDS_SHARE = 0.55;
 
-/** Loads the model in a folder, and gives an asynchronous `replyTo` that reads for meaning as well as words. */
+/** Loads the models in a folder, and gives an asynchronous `replyTo` that reads for meaning as well as words. */
 export async function loadReplier(folder) {
+	const reread = await loadRereading(path.join(folder, MODELS.context.place));
 	const encoder = await openEncoder(folder);
 	const meaningMatches = await loadMeaningMatch(encoder, path.join(folder, 'library.vectors'));
 	const networks = weights.networks.map(unpack);
-	const gapNetwork = unpack(gapWeights);
 
 	return async function reply(message, { summary, previousTopic } = {}) {
 		const encoded = new Map();
@@ -39,15 +41,12 @@ export async function loadReplier(folder) {
 		const prepared = prepare(message, encoder.knowsWord);
 		await encode(prepared.passages);
 		const vectors = prepared.passages.map(vectorOf);
-		const reading = read(
-			prepared,
-			networks.map((network) => ({ network, vectors })),
-		);
-		const { uncovered } = classify([{ network: gapNetwork, vectors }], reading.features).message;
-		const search = searchFor({ ...reading, chances: { ...reading.chances, uncovered } }, previousTopic);
+		const judges = networks.map((network) => ({ network, vectors }));
+		const reading = await reread(read(prepared, judges));
+		const search = searchFor(reading, previousTopic);
 		await encode(search.texts);
 		const matches = new Map([...new Set(search.texts)].map((text) => [text, matchesOf(text)]));
 		const found = search.choose({ matchesOf: (text) => matches.get(text), levels: LEVELS });
-		return replyFrom(reading, found, { summary, alarms: ALARMS });
+		return replyFrom(reading, found, { summary, alarms: reading.isInContext ? ALARMS_IN_CONTEXT : ALARMS });
 	};
 }

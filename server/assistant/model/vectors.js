@@ -3,9 +3,9 @@ import { dot } from '@evenkeel/core/assistant/classifier/network';
 export const VECTOR_LENGTH = 384;
 
 export function meanOf(vectors) {
-	const mean = new Float32Array(VECTOR_LENGTH);
+	const mean = new Float32Array(vectors[0].length);
 	for (const vector of vectors)
-		for (let at = 0; at < VECTOR_LENGTH; at++) mean[at] += vector[at] / vectors.length;
+		for (let at = 0; at < mean.length; at++) mean[at] += vector[at] / vectors.length;
 	return mean;
 }
 
@@ -15,6 +15,10 @@ export function meanDirection(vectors) {
 	const length = Math.sqrt(dot(mean, mean)) || 1;
 	return mean.map((value) => value / length);
 }
+
+/** A vector measured from the `centre` of its kind, in units of their `spread`, so that no direction drowns the rest. */
+export const standardized = (vector, { centre, spread }) =>
+	vector.map((value, at) => (value - centre[at]) / spread[at]);
 
 /** Text as the encoder gets it. Whether she ends with a question mark should not change what she means. */
 export const bareText = (text) =>
