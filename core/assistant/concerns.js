@@ -150,7 +150,12 @@ const CHANCE_OF = {
 
 /** The chance that a message names a sign which an article explains. The one on appointments explains none. */
 export const chanceOfSignIn = ({ id }, chances) =>
-	Math.max(0, ...Object.keys(CONCERNS).map((tag) => (CONCERNS[tag].topic === id && id !== 'appointment' ? chances[tag] : 0)));
+	Math.max(
+		0,
+		...Object.keys(CONCERNS).map((tag) =>
+			CONCERNS[tag].topic === id && id !== 'appointment' ? chances[tag] : 0,
+		),
+	);
 
 /** What in a reading she should see a doctor about, likeliest first and at most two. `article` fits it best. */
 export function concernsIn({ text, chances, isInContext }, article) {

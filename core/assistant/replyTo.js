@@ -4,7 +4,7 @@ import { prepare, read } from './reading.js';
 import { replyFrom } from './reply.js';
 
 // Sentences read one by one tell less than they do in context, so a small chance of danger raises the alarm at any length.
-export const ALARMS = { short: 0.1, long: 0.04, withARule: 0.01 };
+export const ALARMS = { short: 0.07, long: 0.04, withARule: 0.01 };
 const LEVELS = { sure: 0.16, fitting: 0.062, near: 0.05, close: 0.025 };
 
 /**

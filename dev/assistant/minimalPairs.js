@@ -72,7 +72,4 @@ const inFrames = (tag, sign, turn) =>
 export const minimalPairs = () =>
 	Object.entries(SIGNS)
 		.flatMap(([tag, signs]) => listed(signs, ',').map((sign) => [tag, sign]))
-		.flatMap(([tag, sign], turn) => [
-			...inFrames(tag, sign, turn),
-			...inLists(tag, sign, turn),
-		]);
+		.flatMap(([tag, sign], turn) => [...inFrames(tag, sign, turn), ...inLists(tag, sign, turn)]);

@@ -18,7 +18,8 @@ const FEWEST_USES_TO_MEND_TOWARDS = 5;
 
 const describe = (text) => featuresOf(plainWords(text));
 
-const withPassages = (some, passagesOf) => some.map((example) => ({ ...example, passages: passagesOf(example) }));
+const withPassages = (some, passagesOf) =>
+	some.map((example) => ({ ...example, passages: passagesOf(example) }));
 
 const changed = (some, changeOf) =>
 	withPassages(some, ({ passages }) => passages.map((passage) => ({ ...passage, ...changeOf(passage) })));
@@ -67,7 +68,10 @@ function scaleOf(vectors) {
 	const centre = meanOf(vectors);
 	const variances = meanOf(vectors.map((vector) => vector.map((value, at) => (value - centre[at]) ** 2)));
 	const rounded = (values) => Array.from(values, (value) => Number(value.toPrecision(3)));
-	return { centre: rounded(centre), spread: rounded(variances.map((each) => Math.sqrt(each * centre.length))) };
+	return {
+		centre: rounded(centre),
+		spread: rounded(variances.map((each) => Math.sqrt(each * centre.length))),
+	};
 }
 
 async function inContext() {
@@ -107,6 +111,9 @@ const named = process.argv.slice(2);
 for (const name of named.length > 0 ? named : Object.keys(CLASSIFIERS)) {
 	const [file, train] = CLASSIFIERS[name];
 	const content = JSON.stringify({ fingerprint: fingerprintOf(describe), ...(await train()) }, null, '\t');
-	writeFileSync(inProject(file), `// Made by dev/assistant/train.js. Do not edit.\nexport default ${content};\n`);
+	writeFileSync(
+		inProject(file),
+		`// Made by dev/assistant/train.js. Do not edit.\nexport default ${content};\n`,
+	);
 	console.log(`Wrote ${file}.`);
 }

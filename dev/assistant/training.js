@@ -104,7 +104,8 @@ function lessonsFrom(examples, { buriedShare, buriedShareOfSigns, longRepeats },
 			const isWhole = WHOLE_MESSAGE_TAGS.some((tag) => answers[tag]);
 			if (isLong || (isWhole && !answers.elsewhere)) return Array(longRepeats).fill(example);
 			if (isBackground) return [example, example];
-			const isBuried = hosts.length > 0 && !isWhole && random.chance(answers.doctor ? buriedShareOfSigns : buriedShare);
+			const isBuried =
+				hosts.length > 0 && !isWhole && random.chance(answers.doctor ? buriedShareOfSigns : buriedShare);
 			return isBuried ? [example, bury({ ...example, answers: without(answers, ['diagnosis']) })] : [example];
 		})
 		.map((example) => [random.next(), example])

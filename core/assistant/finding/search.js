@@ -94,7 +94,9 @@ export function searchFor(reading, previousTopic) {
 		);
 		const all = ranked(overall);
 		const [best, second] = all;
-		const [ofSign] = ranked(overall.map((match, at) => match + SIGN_LEAD * chanceOfSignIn(ARTICLES[at], chances)));
+		const [ofSign] = ranked(
+			overall.map((match, at) => match + SIGN_LEAD * chanceOfSignIn(ARTICLES[at], chances)),
+		);
 		if (best.score < leastMatchFor(chances, levels)) return { answers: [], nearby: [], score: best.score };
 		const forEachQuestion = questions
 			.map((question) => ranked(matchesOf(question).map((match, at) => (2 * match + overall[at]) / 3))[0])

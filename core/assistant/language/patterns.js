@@ -48,7 +48,8 @@ function expression(pattern) {
 }
 
 /** Whether the text holds every one of the patterns. */
-export const holds = (text, ...patterns) => patterns.every((pattern) => text.search(expression(pattern)) >= 0);
+export const holds = (text, ...patterns) =>
+	patterns.every((pattern) => text.search(expression(pattern)) >= 0);
 
 /** The text with a clause break wherever the pattern occurred. */
 export const strike = (text, pattern) => text.replace(expression(pattern), ';');

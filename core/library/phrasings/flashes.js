@@ -114,9 +114,9 @@ export default {
 		'how long is one hot flash suppose to last',
 		'how long is one flush meant to last, seconds? minutes?',
 		'How many years do hot flushes go on for? Please say not long 🥵',
-		"I have had flushes for nine years, will they ever end",
-		"still getting hot flashes in my late sixties",
-		"my flushes went away and have come back years later",
+		'I have had flushes for nine years, will they ever end',
+		'still getting hot flashes in my late sixties',
+		'my flushes went away and have come back years later',
 	],
 	'flash-frequency': [
 		'flushes per day',
@@ -176,8 +176,8 @@ export default {
 		"Bochornos, I don't know the word, the sudden heat. Which treatments exist?",
 		'bloody flushes, bleeding nightmare they are. whats the most effective treatment',
 		'whats the gold standard for treating hot flashes',
-		"I get twenty flashes a day and am desperate, what can I take",
-		"which treatments for flushes have real evidence",
+		'I get twenty flashes a day and am desperate, what can I take',
+		'which treatments for flushes have real evidence',
 	],
 	'night-sweats': [
 		'waking up drenched',

@@ -32,8 +32,8 @@ export default {
 		'does vaginal dryness clear up by itself like the flashes do',
 		'my hoo-ha is drier than a saltine. what are the fixes',
 		'dry as the sahara down there 🌵 options?',
-		"we tried to have sex and I was too dry, what can I buy over the counter",
-		"dry as a desert down there since my periods stopped",
+		'we tried to have sex and I was too dry, what can I buy over the counter',
+		'dry as a desert down there since my periods stopped',
 	],
 	lubricants: [
 		'is coconut oil ok as a lube with condoms',
@@ -122,8 +122,8 @@ export default {
 		'sex feels like sandpaper. anything i can grab at cvs without a script',
 		'Intimacy has become uncomfortable from dryness. What can I try?',
 		'sex feels like sandpaper these days, what do people use',
-		"intercourse feels like broken glass or sandpaper",
-		"relations with my husband have become too painful",
+		'intercourse feels like broken glass or sandpaper',
+		'relations with my husband have become too painful',
 	],
 	libido: [
 		'low libido',
@@ -216,8 +216,8 @@ export default {
 		'my doctor said the tissues are thin and pale',
 		"I've been told I have atrophic vaginitis, can it be reversed",
 		'everything down there seems to be shrinking',
-		"the clinic said my bleeding came from atrophy, how does that happen",
-		"my smear report says atrophic changes",
+		'the clinic said my bleeding came from atrophy, how does that happen',
+		'my smear report says atrophic changes',
 	],
 	thrush: [
 		'I keep getting yeast infections',

@@ -75,8 +75,8 @@ export default {
 		'my breasts are lumpier than they were',
 		'signs of breast cancer',
 		'is nipple discharge ever normal',
-		"I have found a new lump in my breast",
-		"a hard painless swelling in one breast",
+		'I have found a new lump in my breast',
+		'a hard painless swelling in one breast',
 	],
 	'breast-cancer-risk': [
 		'how can I lower my chances of breast cancer',

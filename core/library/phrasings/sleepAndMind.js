@@ -349,8 +349,8 @@ export default {
 		'one minute laughing next minute bawling at a john lewis ad. what helps the ups and downs',
 		'sobbed at a subaru commercial then was fine 5 min later. are these swings part of it',
 		'cried at a subaru commercial then was fine 5 min later. whats with the emotional whiplash',
-		"nothing gives me any pleasure and I cry all the time",
-		"I have felt flat and empty for months, could HRT lift my mood",
+		'nothing gives me any pleasure and I cry all the time',
+		'I have felt flat and empty for months, could HRT lift my mood',
 	],
 	confidence: [
 		'lost my confidence',
@@ -500,7 +500,7 @@ export default {
 		'how common is dementia at our age really, we were all joking about forgetting names',
 		'should i go on hrt purely so i dont get dementia',
 		'Does brain fog in menopause turn into dementia?',
-		"I got lost on a route I know well and keep repeating myself",
+		'I got lost on a route I know well and keep repeating myself',
 	],
 	'falling-asleep': [
 		'I lie awake for hours',

@@ -11,8 +11,8 @@ export default {
 		'can my ovaries still hurt after the menopause',
 		'twinges and pressure in my lower abdomen',
 		'could adhesions from old surgery be causing my lower belly pain',
-		"a dull ache low on one side for months, years after menopause",
-		"lower abdominal pain and backache that will not go",
+		'a dull ache low on one side for months, years after menopause',
+		'lower abdominal pain and backache that will not go',
 	],
 	'cramps-after-menopause': [
 		"feels like my period is about to start but it's been three years",
@@ -113,8 +113,8 @@ export default {
 		'is there a screening test for cancer of the ovaries',
 		'how would my doctor rule out ovarian cancer',
 		'does a smear pick up ovarian cancer',
-		"my stomach is swollen all the time and I am full after a few mouthfuls",
-		"how would a doctor test for cancer of the ovary",
+		'my stomach is swollen all the time and I am full after a few mouthfuls',
+		'how would a doctor test for cancer of the ovary',
 	],
 	ca125: [
 		'my CA125 is raised',

@@ -38,7 +38,11 @@ const DOWNLOAD_TIMEOUT_MS = 2 * 60 * 60_000;
 const PERCENT_STEP = 10;
 
 const usualFolder = () =>
-	path.join(process.env.XDG_CACHE_HOME || path.join(homedir(), '.cache'), 'evenkeel', MODELS.meaning.revision);
+	path.join(
+		process.env.XDG_CACHE_HOME || path.join(homedir(), '.cache'),
+		'evenkeel',
+		MODELS.meaning.revision,
+	);
 
 async function hashOf(file) {
 	const hash = createHash('sha256');
@@ -67,7 +71,8 @@ async function* download(url, pinnedHash, signal, onBytes) {
 		onBytes(chunk.length);
 		yield chunk;
 	}
-	if (hash.digest('hex') !== pinnedHash) throw new Error(`The hub’s ${path.basename(url)} is not the pinned one.`);
+	if (hash.digest('hex') !== pinnedHash)
+		throw new Error(`The hub’s ${path.basename(url)} is not the pinned one.`);
 }
 
 /** Makes sure that `folder` holds the models, fetching from the hub only what is missing or damaged. */

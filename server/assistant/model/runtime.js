@@ -10,4 +10,8 @@ export async function openTokenizer(folder) {
 
 /** Runs an ONNX model, given as a path or as bytes, on one thread. With no arena, a session holds no memory between runs. */
 export const openSession = (model) =>
-	onnx.InferenceSession.create(model, { intraOpNumThreads: 1, interOpNumThreads: 1, enableCpuMemArena: false });
+	onnx.InferenceSession.create(model, {
+		intraOpNumThreads: 1,
+		interOpNumThreads: 1,
+		enableCpuMemArena: false,
+	});

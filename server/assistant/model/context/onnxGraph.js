@@ -31,7 +31,10 @@ function attributeOf([name, value]) {
 }
 
 const floatsNamed = (name) =>
-	message('value', { name, type: message('type', { tensorType: message('tensorType', { elemType: FLOAT }) }) });
+	message('value', {
+		name,
+		type: message('type', { tensorType: message('tensorType', { elemType: FLOAT }) }),
+	});
 
 /** Builds an ONNX model. `constant` and `op` each give the name of a value, for use as the input of a later `op`. */
 export function createGraph() {
@@ -53,7 +56,9 @@ export function createGraph() {
 	const toModel = (inputs, outputs) =>
 		message('model', {
 			irVersion: 8,
-			opsetImport: [{ version: 17 }, { domain: 'com.microsoft', version: 1 }].map((set) => message('opset', set)),
+			opsetImport: [{ version: 17 }, { domain: 'com.microsoft', version: 1 }].map((set) =>
+				message('opset', set),
+			),
 			graph: message('graph', {
 				name: 'graph',
 				node: nodes,

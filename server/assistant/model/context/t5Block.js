@@ -39,7 +39,9 @@ export function blockModel(tensor, block) {
 		const rounded = op('QuantizeLinear', [op('Div', [states, scale]), number(1), zero]);
 		return names.map((name) => {
 			const { steps, scales, dims } = quantized(weightsOf(name));
-			const product = op('Cast', [op('MatMulInteger', [rounded, constant(steps, dims), zero])], { to: FLOAT });
+			const product = op('Cast', [op('MatMulInteger', [rounded, constant(steps, dims), zero])], {
+				to: FLOAT,
+			});
 			return op('Mul', [op('Mul', [product, constant(scales)]), scale]);
 		});
 	}
