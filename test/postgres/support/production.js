@@ -1,6 +1,6 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after } from 'node:test';
@@ -8,24 +8,21 @@ import { sql } from 'kysely';
 import { startMailInbox } from '../../../dev/mail-inbox.js';
 import { inProject } from '../../../dev/paths.js';
 import { accountAt, httpClient, newEmail } from '../../support/backend.js';
+import { makeCertificate } from '../../support/certificate.js';
 import { openTestDatabase } from '../../support/database.js';
 import { eventually } from '../../support/eventually.js';
 
 export const scratchFolder = mkdtempSync(path.join(tmpdir(), 'evenkeel-'));
 after(() => rmSync(scratchFolder, { recursive: true }));
 
-export const [keyFile, certificateFile] = ['key.pem', 'certificate.pem'].map((name) =>
-	path.join(scratchFolder, name),
-);
-const SELF_SIGNED =
-	'req -x509 -newkey rsa:2048 -nodes -subj /CN=mail -addext subjectAltName=IP:127.0.0.1'.split(' ');
-execFileSync('openssl', [...SELF_SIGNED, '-keyout', keyFile, '-out', certificateFile], { stdio: 'ignore' });
+const certificate = makeCertificate(scratchFolder);
+export const { keyFile, certificateFile } = certificate;
 
 const codes = new Map();
 
 /** A loopback SMTP server, with a certificate that the production process is told to trust. */
 export function startInbox({ port, withTls = true } = {}) {
-	const tls = withTls ? { key: readFileSync(keyFile), cert: readFileSync(certificateFile) } : undefined;
+	const tls = withTls ? certificate.tls : undefined;
 	return startMailInbox((email, code) => codes.set(email, code), { port, tls });
 }
 
