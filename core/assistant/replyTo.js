@@ -1,11 +1,14 @@
+import { isUrgent } from './allowance.js';
 import { searchFor } from './finding/search.js';
 import { wordMatches } from './finding/wordMatch.js';
 import { prepare, read } from './reading.js';
 import { replyFrom } from './reply.js';
+import { safetyReply } from './safetyReply.js';
+import { triage } from './triage.js';
 
-// Sentences read one by one tell less than they do in context, so a small chance of danger raises the alarm at any length.
-export const ALARMS = { short: 0.07, long: 0.04, withARule: 0.01 };
-const LEVELS = { sure: 0.16, fitting: 0.062, near: 0.05, close: 0.025 };
+// Words alone tell less than the pretrained models do, so a small chance of danger raises the alarm at any length.
+const ALARMS = { short: 0.07, long: 0.04, withARule: 0.01 };
+const LEVELS = { beyondDoubt: 0.16, despiteDoubt: 0, sure: 0.16, fitting: 0.062, near: 0.05, close: 0.025 };
 
 /**
  * The assistant's reply without the pretrained model. `topic` is the article that answered, to pass back as
@@ -17,5 +20,7 @@ const LEVELS = { sure: 0.16, fitting: 0.062, near: 0.05, close: 0.025 };
 export function replyTo(message, { summary, previousTopic } = {}) {
 	const reading = read(prepare(message));
 	const found = searchFor(reading, previousTopic).choose({ matchesOf: wordMatches, levels: LEVELS });
-	return replyFrom(reading, found, { summary, alarms: ALARMS });
+	const reply = replyFrom(reading, found, { summary, alarms: ALARMS });
+	// The phone's network errs differently, so it is a second chance to catch something urgent.
+	return isUrgent(reply) ? reply : (safetyReply(triage(message)) ?? reply);
 }

@@ -13,9 +13,8 @@ export const FALLBACK_ASSISTANT = { reply: replyTo, state: () => 'fallback' };
 /** The model in a process of its own, where neither its work nor a crash in native code can hold up the server. */
 function startProcess(folder, signal) {
 	const child = fork(new URL('./model/process.js', import.meta.url), [folder], {
-		// Both make it hand back the memory that loading took, which comes to over 100 MB.
-		execArgv: ['--max-semi-space-size=4'],
-		env: { ...process.env, MALLOC_MMAP_THRESHOLD_: String(2 ** 18) },
+		// Frequent collection keeps down the memory that loading takes.
+		execArgv: ['--max-semi-space-size=8'],
 		signal,
 	});
 	const waiting = new Map();

@@ -9,6 +9,7 @@ const LONG_MESSAGE = 40;
 const CLOSE_SECOND = 0.28;
 const MOST_ANSWERS = 3;
 const MOST_NEARBY = 3;
+const MOST_SENTENCES = 3;
 const BACKGROUND_WEIGHT = 0.45;
 
 // A message is matched whole, by the sentences that make its point, and by whichever sentence fits an article best.
@@ -41,12 +42,11 @@ function pointOf(sentences) {
 		.join(' ');
 }
 
+const weightOf = ({ text, chances }) => (text.includes('?') ? 1 : Math.max(BACKGROUND_WEIGHT, chances.point));
+
 /** Each article's closest match with any one sentence. Background counts for less. */
 function bestOfSentences(sentences, matchesOf) {
-	const weighed = sentences.map(({ text, chances }) => {
-		const weight = text.includes('?') ? 1 : Math.max(BACKGROUND_WEIGHT, chances.point);
-		return matchesOf(text).map((match) => weight * match);
-	});
+	const weighed = sentences.map((each) => matchesOf(each.text).map((match) => weightOf(each) * match));
 	return ARTICLES.map((_, at) => Math.max(...weighed.map((matches) => matches[at])));
 }
 
@@ -63,7 +63,7 @@ const leansOnThePrevious = ({ text, chances }) =>
 /** The likelier a subject is to be outside the library, the closer a match it needs. So a new article still wins. */
 function leastMatchFor({ uncovered = 0 }, levels) {
 	if (uncovered >= CHANCE_OF.uncovered) return levels.beyondDoubt;
-	return uncovered >= CHANCE_OF.doubt ? levels.sure : 0;
+	return uncovered >= CHANCE_OF.doubt ? levels.despiteDoubt : 0;
 }
 
 const ranked = (scores) =>
@@ -72,8 +72,8 @@ const ranked = (scores) =>
 /**
  * How to find the answers to a reading. `texts` are all that it will compare with the library, and `choose(matcher)`
  * gives the `answers`, if any fit well enough, and the `nearby` articles that came next. A matcher's `levels` are the
- * matches at which an article is `near`, `fitting`, `sure` and `beyondDoubt`, and the lead that is too `close` to
- * change subject for.
+ * matches at which an article is `near`, `fitting`, `sure`, good `despiteDoubt` and `beyondDoubt`, and the lead that
+ * is too `close` to change subject for.
  */
 export function searchFor(reading, previousTopic) {
 	const { text, sentences, chances } = reading;
@@ -82,10 +82,13 @@ export function searchFor(reading, previousTopic) {
 
 	const point = pointOf(sentences);
 	const questions = questionsIn(sentences);
+	const weightiest = [...sentences]
+		.sort((a, b) => weightOf(b) - weightOf(a) || b.chances.point - a.chances.point)
+		.slice(0, MOST_SENTENCES);
 
 	function choose({ matchesOf, levels }) {
 		const [ofWhole, ofPoint] = [text, point].map(matchesOf);
-		const ofSentence = sentences.length > 1 ? bestOfSentences(sentences, matchesOf) : ofWhole;
+		const ofSentence = sentences.length > 1 ? bestOfSentences(weightiest, matchesOf) : ofWhole;
 		// The more she writes, the less of it any one article can match.
 		const allowance = Math.min(1, (Math.max(4, wordCount(text)) / LONG_MESSAGE) ** 0.25);
 		const overall = ofWhole.map(
@@ -118,5 +121,5 @@ export function searchFor(reading, previousTopic) {
 			score: best.score,
 		};
 	}
-	return { texts: [text, point, ...sentences.map((sentence) => sentence.text), ...questions], choose };
+	return { texts: [text, point, ...weightiest.map((sentence) => sentence.text), ...questions], choose };
 }

@@ -4,7 +4,6 @@ import { searchFor } from '@evenkeel/core/assistant/finding/search';
 import { wordMatches } from '@evenkeel/core/assistant/finding/wordMatch';
 import { prepare, read } from '@evenkeel/core/assistant/reading';
 import { replyFrom } from '@evenkeel/core/assistant/reply';
-import { ALARMS } from '@evenkeel/core/assistant/replyTo';
 import { loadRereading } from './context/rereading.js';
 import { openEncoder } from './encoder.js';
 import { MODELS } from './files.js';
@@ -13,8 +12,9 @@ import { bareText } from './vectors.js';
 import weights from './weights.js';
 
 // A miss costs far more than a false alarm, so a small chance of danger is enough for the alarm.
+const ALARMS = { short: 0.1, long: 0.1, withARule: 0.02 };
 const ALARMS_IN_CONTEXT = { short: 0.18, long: 0.18, withARule: 0.07 };
-const LEVELS = { beyondDoubt: 0.3, sure: 0.22, fitting: 0.115, near: 0.09, close: 0.02 };
+const LEVELS = { beyondDoubt: 0.3, despiteDoubt: 0.22, sure: 0.22, fitting: 0.115, near: 0.09, close: 0.02 };
 const WORDS_SHARE = 0.55;
 
 /** Loads the models in a folder, and gives an asynchronous `replyTo` that reads for meaning as well as words. */
