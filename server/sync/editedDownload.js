@@ -47,6 +47,13 @@ function editsSinceDownload(entity, input, stored) {
 	);
 }
 
+/** Whether `stored` has a note that was written after a download of it was made. */
+export function hasUnseenNote(entity, { changedAt }, stored) {
+	const { rule, sides: [held] } = takeApart(entity, [stored]);
+	const latestSent = Object.values(changedAt).reduce(later, '');
+	return (rule.notes ?? []).some((field) => answerTo(held, field).at > latestSent);
+}
+
 /** The fields that were changed in a download that is being sent back. Undefined for any other upload. */
 export function editedFields(entity, input, stored) {
 	const { changedAt } = input;

@@ -3,7 +3,7 @@ import { ENVELOPE, fieldOf, THE_REST } from '@evenkeel/core/sync/answers';
 import { mergeRuleOf } from '@evenkeel/core/sync/entities';
 import { wholePatch, withStoredDetails } from '@evenkeel/core/sync/patches';
 import * as z from 'zod';
-import { editedFields } from './editedDownload.js';
+import { editedFields, hasUnseenNote } from './editedDownload.js';
 
 const noteEditsSchema = z.object({ replaced: z.array(z.string().regex(/^n\d{1,10}$/)) });
 
@@ -50,5 +50,6 @@ export function readPatch(entity, { noteEdits, ...input }, stored) {
 	const replacedNotes = (replaced || []).map((fingerprint) => `note~${fingerprint}`);
 	// A download that is sent back held every detail, so what it lacks was removed.
 	const whole = rest && !edited ? withStoredDetails(entity, record, rest) : record;
-	return { patch: wholePatch(entity, whole, { fields, replacedNotes }), keepsLostNotes: Boolean(replaced) };
+	const keepsLostNotes = Boolean(replaced || (edited && rest && hasUnseenNote(entity, input, rest)));
+	return { patch: wholePatch(entity, whole, { fields, replacedNotes }), keepsLostNotes };
 }

@@ -148,6 +148,20 @@ test('a download that is sent back can take back its last edit, and keeps what h
 	}
 });
 
+test('a download that is sent back keeps a note that she wrote since, and not one that it held', async () => {
+	const her = await backend.signIn();
+	const savedTexts = async () => (await her.download()).savedNotes.map(({ text }) => text);
+	await her.upload({ checkIns: [version(10, { note: 'Seen', changedAt: { '*': at(10) } })] });
+	const [first] = (await her.download()).checkIns;
+	await her.upload({ checkIns: [{ ...first, note: null, updatedAt: at(11) }] });
+	assert.deepEqual(await savedTexts(), []);
+
+	const [copy] = (await her.download()).checkIns;
+	await her.upload({ checkIns: [{ id: DAY, note: 'Unseen', updatedAt: at(12), changedAt: { note: at(12) } }] });
+	await her.upload({ checkIns: [{ ...copy, sleepHours: 7, updatedAt: at(13) }] });
+	assert.deepEqual(await savedTexts(), ['Unseen']);
+});
+
 test('a late patch with a fresh updatedAt erases nothing that it does not name', async () => {
 	const answers = { mood: 4, period: true };
 	const late = { mood: 1, updatedAt: at(12), changedAt: { mood: at(10) } };
