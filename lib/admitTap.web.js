@@ -9,6 +9,11 @@ shield.hidden = true;
 // Otherwise the second tap would take the focus, or select a word.
 shield.onmousedown = (event) => event.preventDefault();
 
+// A browser presses a button again and again while Enter is held down.
+document.addEventListener('keydown', (event) => {
+	if (event.repeat && event.key === 'Enter' && event.target.tagName === 'BUTTON') event.preventDefault();
+});
+
 let countdown = null;
 
 /**

@@ -3,7 +3,7 @@ import { coverPage } from '@/components/ui/dialog-host';
 import { PaletteView } from '@/components/ui/palette-scope';
 // By name, so that the library runs only once a dialog opens.
 import { Cancel, Content, Description, Overlay, Portal, Root, Title } from '@rn-primitives/alert-dialog';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
@@ -40,6 +40,13 @@ export function ConfirmDialog({
 		return coverPage();
 	}, [open]);
 
+	// In a browser, the library gives the focus back only to a trigger of its own.
+	const opener = useRef(null);
+	const focusProps = {
+		onOpenAutoFocus: ({ target }) => (opener.current = target.ownerDocument.activeElement),
+		onCloseAutoFocus: () => opener.current?.focus({ preventScroll: true }),
+	};
+
 	if (!open) return null;
 	return (
 		<Root open onOpenChange={(isOpen) => !isOpen && onCancel()} style={{ position: 'absolute' }}>
@@ -47,7 +54,7 @@ export function ConfirmDialog({
 				<Overlay style={StyleSheet.absoluteFill}>
 					<KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/60">
 						<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={backdrop}>
-							<Content {...modalProps}>
+							<Content {...modalProps} {...focusProps}>
 								<PaletteView>
 									<View className="w-full max-w-[400px] gap-3 self-center rounded-xl bg-card p-5">
 										<Title asChild>

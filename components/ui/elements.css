@@ -24,6 +24,11 @@
 	touch-action: manipulation;
 }
 
+/* A list would cut off a ring around one of its rows. */
+.overflow-hidden .pressable:focus-visible {
+	outline-offset: -2px;
+}
+
 /* A toast's entrance. */
 @media (prefers-reduced-motion: no-preference) {
 	.rises {

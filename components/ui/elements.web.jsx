@@ -13,7 +13,8 @@ export const KeyboardAvoidingView = ({ behavior, keyboardVerticalOffset, ...prop
 
 export function Text({ className = '', allowFontScaling, maxFontSizeMultiplier, selectable, ...props }) {
 	const Element = props.role === 'heading' ? `h${props['aria-level'] ?? 1}` : 'span';
-	return <Element dir="auto" className={`words ${className}`} {...props} />;
+	// Only her own writing may run right to left, and not a sentence of ours that begins with a name of hers.
+	return <Element dir={selectable ? 'auto' : undefined} className={`words ${className}`} {...props} />;
 }
 
 /** Any control is a button underneath, so the browser presses it on Enter and Space. */

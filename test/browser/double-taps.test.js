@@ -69,6 +69,26 @@ test('a second tap that she means is taken, also when the page’s clock stands 
 	await sees(page, '3 logged today');
 });
 
+test('Enter acts once while it is held down, and a dialog gives the focus back', async () => {
+	const { page } = await app.openDiary({ checkIns: [aCheckIn('2026-11-09')] }, { time: NOON });
+	async function holdEnter(name) {
+		await button(page, name).focus();
+		for (let repeat = 0; repeat < 4; repeat += 1) await page.keyboard.down('Enter');
+		await page.keyboard.up('Enter');
+	}
+	await tap(page, 'Check in');
+	await holdEnter('Next');
+	await sees(page, 'How has your mood been?');
+	await tap(page, 'Close');
+
+	await tap(page, /^Mon 9/);
+	for (const key of ['Escape', 'Enter']) {
+		await holdEnter(/^Delete/);
+		await button(page, 'Cancel').press(key);
+		await button(page, /^Delete(?! it)/).and(page.locator(':focus')).waitFor();
+	}
+});
+
 test('a mis-tap moves nothing under her thumb, and once taken back leaves no draft', async () => {
 	const bleedingAlone = aCheckIn('2026-11-09', { sleepQuality: null, mood: null, tracked: [], period: true });
 	const { page } = await app.openDiary(
