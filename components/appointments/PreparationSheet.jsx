@@ -19,6 +19,7 @@ import { useMissingAnswers } from '@/hooks/appointments/useMissingAnswers';
 import { useProfileChange, useUser } from '@/hooks/diary/useUser';
 import { useHighPressure } from '@/hooks/measurements/useMeasurements';
 import { useToday } from '@/hooks/useClock';
+import { useOnceLoaded } from '@/hooks/useOnceLoaded';
 import { APPOINTMENTS } from '@/lib/appointmentRoutes';
 import { openChange, openTreatment } from '@/lib/treatmentRoutes';
 
@@ -98,7 +99,7 @@ function PreparationForm({ appointment, missing }) {
 }
 
 export default function PreparationSheet({ appointment }) {
-	const missing = useMissingAnswers(appointment);
+	const missing = useOnceLoaded(useMissingAnswers(appointment));
 	if (missing) return <PreparationForm appointment={appointment} missing={missing} />;
 	return (
 		<Sheet {...FRAME}>

@@ -9,6 +9,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { useSupplies } from '@/hooks/doses/useSupplies';
 import { useSupplyForm } from '@/hooks/doses/useSupplyForm';
 import { useToday } from '@/hooks/useClock';
+import { useOnceLoaded } from '@/hooks/useOnceLoaded';
 
 function Amount({ control, name, ...props }) {
 	const { field, fieldState } = useController({ control, name });
@@ -53,7 +54,7 @@ function SupplyForm({ treatment, supply, today }) {
 
 export default function SupplySheet({ treatment }) {
 	const today = useToday();
-	const supplies = useSupplies(today);
+	const supplies = useOnceLoaded(useSupplies(today));
 	if (!supplies)
 		return (
 			<Sheet title="Supply">

@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useReportStart } from '@/hooks/reports/useReportStart';
 import { useHasWholeDiary } from '@/hooks/sync/useHasWholeDiary';
+import { useOnceLoaded } from '@/hooks/useOnceLoaded';
 
 const LONGEST = REPORT_RANGES.at(-1);
 
@@ -23,7 +24,7 @@ function TooFew({ shortfall }) {
 }
 
 export default function NewReportSheet() {
-	const start = useReportStart();
+	const start = useOnceLoaded(useReportStart());
 	const shortfall = start && tooFewCheckIns(start.checkInCounts[LONGEST], LONGEST);
 	if (start && !shortfall) return <ReportForm start={start} />;
 	return <Sheet title="New report">{start ? <TooFew shortfall={shortfall} /> : <Skeleton />}</Sheet>;

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY_MS } from '@evenkeel/core/dates';
 import { returnToApp, sees, startApp, tap } from '../support/browser.js';
 import { inspect } from '../support/inspect.js';
 import { movableClock, recentCheckIns } from '../support/paying.js';
@@ -33,6 +34,18 @@ test('the day after her limit, the server takes questions again, and each day’
 	await inspect(page, 'ask-next-day');
 	await tap(page, 'Keep for my appointment');
 	assert.equal(await page.getByLabel('What do you want to ask?').inputValue(), 'Is brain fog normal?');
+});
+
+test('Get ready keeps what she has typed when a new month begins', async () => {
+	const day = new Date(clock.now() + 40 * DAY_MS).toISOString().slice(0, 10);
+	const appointments = [{ id: 'visit', day, purpose: 'first', updatedAt: '2020-01-01T00:00:00.000Z' }];
+	const { page } = await app.openDiary({ appointments }, { time: clock.now() });
+	await page.goto('/prepare?id=visit');
+	const concern = page.getByLabel('What do you most want from this appointment?');
+	await concern.fill('To sleep again');
+	await passDays(page, 31);
+	await tap(page, 'Blood clots', 'checkbox');
+	assert.equal(await concern.inputValue(), 'To sleep again');
 });
 
 test('after surgery she completes a report as she makes it, and keeps it past a lapse and onto a new phone', async () => {
