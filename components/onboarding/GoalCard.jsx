@@ -23,13 +23,13 @@ const STEPS = {
 		...subjectOf('period'),
 		action: 'See your cycles',
 		route: '/periods',
-		message: 'Add the last few that you remember, to see how they are changing.',
+		message: 'See how they are changing. Earlier ones that you remember count too.',
 	},
 	treatment: {
 		...subjectOf('treatment'),
 		action: 'See your treatments',
 		route: '/more/treatments',
-		message: 'Add what you take and when you began, to compare before and since.',
+		message: 'For anything that you take, compare the weeks before and since you began.',
 	},
 	doctor: {
 		icon: 'calendar',

@@ -63,6 +63,12 @@ test('a week is described against the week before, in her time zone', () => {
 	});
 });
 
+test('a week with no hot flashes is set against the few of the week before, and not against a rate', () => {
+	const diary = diaryOf([...times(13, {}), null]);
+	const week = weekInWords({ ...diary, episodes: hotFlashesOn(diary.checkIns.slice(0, 2), 1) });
+	assert.equal(week.hot_flash, 'You logged no hot flashes, compared with 2 in the week before.');
+});
+
 test('fewer taps, an untracked symptom and an episode without its time claim nothing', () => {
 	const lately = { ...having('hot-flashes'), tracked: ['hot-flashes'] };
 	const diary = diaryOf([...times(7, having('hot-flashes', 'brain-fog')), ...times(7, lately)]);
