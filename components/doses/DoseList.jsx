@@ -11,7 +11,7 @@ export default function DoseList({ doses, asNeeded = [], date, isFillingIn }) {
 	return (
 		<List>
 			{doses.map((dose) => (
-				<DoseRow key={doseId(dose.treatment.id, dose)} dose={dose} isFillingIn={isFillingIn} />
+				<DoseRow key={doseId(dose.treatment.id, dose)} dose={dose} isEarlierDay={isFillingIn} />
 			))}
 			{asNeeded.map((treatment) => (
 				<Row

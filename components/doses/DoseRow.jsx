@@ -38,7 +38,7 @@ function whenDue({ date, time }, today) {
 
 /** A line for where the dose stands, and one for whatever its title leaves out. */
 function detailOf(dose, { title, today, isFillingIn, isByDate }) {
-	const { treatment, date, time, record, site } = dose;
+	const { treatment, date, time, record, site, isLastNight } = dose;
 	const which = isByDate
 		? capitalised(placeInCourse(dose) ?? '')
 		: !title.startsWith(treatment.name) && treatment.name;
@@ -46,14 +46,16 @@ function detailOf(dose, { title, today, isFillingIn, isByDate }) {
 	const amount = doseOn(treatment, date);
 
 	let lines = [dotted([due || clockTime(time), amount]), which];
-	if (record) lines = [answerOf(dose, due && today), dotted([which, due])];
+	if (record) lines = [answerOf(dose, due && today), dotted([which, isLastNight ? 'Due last night' : due])];
+	else if (isLastNight) lines = ['Due last night', dotted([clockTime(time), which])];
 	else if (isFillingIn) lines = ['Not recorded', dotted([clockTime(time), which])];
 	else if (site) lines = [`${PATCH_SITES[site]} this time`, dotted([which, due || amount])];
 	return lines.filter(Boolean).join('\n');
 }
 
 /** One dose, with one tap to take it. In a treatment's own list it `isByDate`. Tapping its words unfolds the rest. */
-export default function DoseRow({ dose, isFillingIn, isByDate }) {
+export default function DoseRow({ dose, isEarlierDay, isByDate }) {
+	const isFillingIn = isEarlierDay || dose.isLastNight;
 	const today = useToday();
 	const hasLargeText = useHasLargeText();
 	const hasIcon = !useIsNarrow() && !hasLargeText;

@@ -1,7 +1,7 @@
-import { rangeEnding } from '@evenkeel/core/dates';
+import { addDays, rangeEnding } from '@evenkeel/core/dates';
 import { clamp } from '@evenkeel/core/numbers';
 import { broughtForwardFrom, doseId, dosesOf, doseTotals } from '@evenkeel/core/treatments/doses';
-import { daysBehindDoses } from '@evenkeel/core/treatments/dueToday';
+import { daysBehindDoses, dueTonight, isLastNights, lateDose } from '@evenkeel/core/treatments/dueToday';
 import { isTakenOn } from '@evenkeel/core/treatments/events';
 import { medicineOf } from '@evenkeel/core/treatments/medicineOf';
 import { routineOn } from '@evenkeel/core/treatments/routine';
@@ -18,6 +18,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useRecords } from '@/hooks/diary/useRecords';
 import { useDoseActions } from '@/hooks/doses/useDoseActions';
+import { useHour } from '@/hooks/doses/useDoses';
 import { useToday } from '@/hooks/useClock';
 import { monthAndDay } from '@/lib/format';
 import { goBack } from '@/lib/goBack';
@@ -34,11 +35,22 @@ function daysAPage(treatment, date) {
 	);
 }
 
-function extraDoseLabel(treatment, records, today) {
+/** Logs a dose now. A ring or an injection stands for the one that is nearly due, or else for one that is late. */
+function DoseNow({ treatment, today }) {
+	const { take, takeExtra } = useDoseActions();
+	const records = useRecords('doses', daysBehindDoses(today, [treatment]));
+	if (!records) return null;
+	const isPatch = medicineOf(treatment).form === 'patch';
 	const dueOn = broughtForwardFrom(treatment, today);
 	const isStillDue = dueOn && dosesOf(treatment, records, { from: dueOn, to: dueOn }).length > 0;
-	if (isStillDue) return `I had the one for ${monthAndDay(dueOn)} today`;
-	return medicineOf(treatment).form === 'patch' ? 'I replaced one that came off' : 'Log another dose now';
+	const late = isStillDue || isPatch ? undefined : lateDose(treatment, records, today);
+	const standsFor = isStillDue ? dueOn : late?.date;
+	const another = isPatch ? 'I replaced one that came off' : 'Log another dose now';
+	return (
+		<Button variant="secondary" icon="plus" onPress={() => (late ? take(late) : takeExtra(treatment))}>
+			{standsFor ? `I had the one for ${monthAndDay(standsFor)} today` : another}
+		</Button>
+	);
 }
 
 function totalsInWords({ taken, skipped, notRecorded, extra }) {
@@ -47,9 +59,13 @@ function totalsInWords({ taken, skipped, notRecorded, extra }) {
 }
 
 function Page({ treatment, range, today }) {
-	const records = useRecords('doses', { ...range, from: daysBehindDoses(range.from).from });
+	const clock = { today, time: useHour() };
+	const records = useRecords('doses', { from: daysBehindDoses(range.from).from, to: addDays(range.to, 1) });
 	if (!records) return <Skeleton cards={1} />;
-	const doses = dosesOf(treatment, records, range).reverse();
+	const tonight = range.to === today ? dueTonight(treatment, records, clock) : [];
+	const doses = [...dosesOf(treatment, records, range), ...tonight]
+		.map((dose) => ({ ...dose, isLastNight: isLastNights(dose, clock) }))
+		.reverse();
 	return (
 		<>
 			<Text variant="muted">
@@ -58,7 +74,7 @@ function Page({ treatment, range, today }) {
 			</Text>
 			<List>
 				{doses.map((dose) => (
-					<DoseRow key={doseId(treatment.id, dose)} dose={dose} isByDate isFillingIn={dose.date < today} />
+					<DoseRow key={doseId(treatment.id, dose)} dose={dose} isByDate isEarlierDay={dose.date < today} />
 				))}
 			</List>
 		</>
@@ -67,8 +83,6 @@ function Page({ treatment, range, today }) {
 
 function Doses({ treatment }) {
 	const today = useToday();
-	const { takeExtra } = useDoseActions();
-	const recent = useRecords('doses', daysBehindDoses(today)) ?? [];
 	const [pageCount, setPageCount] = useState(1);
 	const last = treatment.stopDate && treatment.stopDate < today ? treatment.stopDate : today;
 	const days = daysAPage(treatment, last);
@@ -77,11 +91,7 @@ function Doses({ treatment }) {
 	);
 	return (
 		<Section title="Doses">
-			{isTakenOn(treatment, today) && (
-				<Button variant="secondary" icon="plus" onPress={() => takeExtra(treatment)}>
-					{extraDoseLabel(treatment, recent, today)}
-				</Button>
-			)}
+			{isTakenOn(treatment, today) && <DoseNow treatment={treatment} today={today} />}
 			{pages.map((range) => (
 				<Page key={range.to} treatment={treatment} range={range} today={today} />
 			))}

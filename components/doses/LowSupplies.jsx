@@ -3,6 +3,9 @@ import { Button } from '@/components/ui/button';
 import { PromptCard } from '@/components/ui/prompt-card';
 import { openSupply } from '@/lib/treatmentRoutes';
 
+// Without it, the number after an Arabic or Hebrew name is drawn before the name.
+const LEFT_TO_RIGHT = '\u200e';
+
 export default function LowSupplies({ value: { supplies, dismiss }, today }) {
 	return (
 		<PromptCard
@@ -12,7 +15,7 @@ export default function LowSupplies({ value: { supplies, dismiss }, today }) {
 				supplies.every(({ mayBeRefilled }) => mayBeRefilled) ? 'Time for a new count' : 'Time to reorder'
 			}
 			message={supplies
-				.map((supply) => `${supply.treatment.name}: ${supplyInWords(supply, today)}`)
+				.map((supply) => `${supply.treatment.name}${LEFT_TO_RIGHT}: ${supplyInWords(supply, today)}`)
 				.join('\n')}
 			onDismiss={dismiss}
 			dismissLabel="Put away the note about your supply"

@@ -1,7 +1,7 @@
 import { addDays } from '@evenkeel/core/dates';
 import { TREATMENT_KINDS } from '@evenkeel/core/diary/vocabulary';
 import { dosesOf } from '@evenkeel/core/treatments/doses';
-import { daysBehindDoses } from '@evenkeel/core/treatments/dueToday';
+import { daysBehindDoses, lateDose } from '@evenkeel/core/treatments/dueToday';
 import { doseChangesOf, doseOn, isOngoing } from '@evenkeel/core/treatments/events';
 import { coilDates, isCoil } from '@evenkeel/core/treatments/hormones';
 import { routineOn } from '@evenkeel/core/treatments/routine';
@@ -37,12 +37,20 @@ function NextDue({ treatment, today }) {
 	const records = useRecords('doses', daysBehindDoses(today, [treatment]));
 	const { rhythm, length } = routineOn(treatment, today);
 	if (!records || rhythm !== 'every' || isCoil(treatment) || treatment.startDate > today) return null;
+	const late = lateDose(treatment, records, today);
 	const next = dosesOf(treatment, records, { from: today, to: addDays(today, 2 * length) }).find(
 		({ record }) => !record,
 	);
-	return next ? (
-		<Text tone="treatment">Next due {next.date === today ? 'today' : `on ${dayWithYear(next.date)}`}</Text>
-	) : null;
+	return (
+		<>
+			{late && <Text tone="treatment">The one for {dayWithYear(late.date)} is not recorded</Text>}
+			{next && (
+				<Text tone="treatment">
+					Next due {next.date === today ? 'today' : `on ${dayWithYear(next.date)}`}
+				</Text>
+			)}
+		</>
+	);
 }
 
 function actionsFor(treatment, today) {

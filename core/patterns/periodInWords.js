@@ -60,7 +60,8 @@ function episodesSentence(type, { now, before, beforeName, canCompare }) {
 
 	// Totals compare fairly only over as many days, unless it is none against a few.
 	const isNoneAgainstFew = is.total === 0 && was.mean < 1;
-	const needsRates = Math.min(is.mean, was.mean) >= 1 || (is.knownDays !== was.knownDays && !isNoneAgainstFew);
+	const needsRates =
+		Math.min(is.mean, was.mean) >= 1 || (is.knownDays !== was.knownDays && !isNoneAgainstFew);
 	const [rate, earlier] = needsRates ? ratesInWords(is, was) : [tally, was.total || 'none'];
 	if (rate.startsWith(`${earlier} `)) return `You logged ${rate}, much like ${beforeName}.`;
 	return `You logged ${rate}, compared with ${earlier} in ${beforeName}.${doubtAbout(type, before, now)}`;

@@ -1,6 +1,7 @@
+import { addDays } from '../dates.js';
 import { parseRecord } from '../schemas/parseRecord.js';
 import { THE_REST } from '../sync/answers.js';
-import { HER_ENTITIES, herEntitiesIn } from '../sync/entities.js';
+import { aboutEntity, HER_ENTITIES, herEntitiesIn } from '../sync/entities.js';
 import { IMPORTED_AT } from '../sync/importTimes.js';
 import { createDraft } from './draft/createDraft.js';
 import { keysSayingNo } from './importMarks.js';
@@ -25,7 +26,8 @@ export function* readInSteps(parts, options = {}) {
 	function validated(input, entity, index) {
 		const times = isBackup ? {} : { changedAt: timesOf(input) };
 		const { record, reason } = parseRecord(entity, { updatedAt: IMPORTED_AT, ...times, ...input });
-		const isFuture = options.today && record?.date > options.today;
+		const { today } = options;
+		const isFuture = today && record?.date > (aboutEntity(entity).mayBeTomorrow ? addDays(today, 1) : today);
 		if (record && !isFuture) return record;
 		const where =
 			[input?.date, input?.name].find((label) => typeof label === 'string') ?? `Entry ${index + 1}`;

@@ -72,26 +72,40 @@ function carriedOver(treatment, records, { today, time }) {
 	// By the schedule, since a later dose that she had early is not among `doses`.
 	const isLatest = last.date === dosesDue(treatment, range).at(-1)?.date;
 	const isStillWorn = lastsUntilNext(treatment) && isLatest;
-	const isLate = !last.record || last.record.takenOn === today;
+	const standsInForIt = ({ treatmentId, extra, date }) =>
+		treatmentId === treatment.id && extra && date >= last.date;
+	const isLate = last.record ? last.record.takenOn === today : !records.some(standsInForIt);
 	return isStillWorn && isLate && isTakenOn(treatment, today) ? [last] : [];
 }
 
-/** Tomorrow's doses that are due so soon after midnight that she may take them as she goes to bed. */
-function dueTonight(treatment, records, { today, time }) {
+/** Whether a time just after midnight is so near that she may take its dose as she goes to bed. */
+const isComingTonight = (due, time) =>
+	isAfterMidnight(due) && 24 + parseInt(due, 10) - parseInt(time, 10) <= HOURS_EARLY;
+
+/** Tomorrow's doses that she can tick this evening. */
+export function dueTonight(treatment, records, { today, time }) {
 	if (time < EVENING) return [];
-	const hoursUntil = (due) => 24 + parseInt(due, 10) - parseInt(time, 10);
-	return dosesOn([treatment], records, addDays(today, 1)).filter(
-		(dose) => isAfterMidnight(dose.time) && hoursUntil(dose.time) <= HOURS_EARLY,
-	);
+	return dosesOn([treatment], records, addDays(today, 1)).filter((dose) => isComingTonight(dose.time, time));
 }
+
+/** Whether a dose has today's date, but belongs to the night before the one that is beginning. */
+export const isLastNights = (dose, { today, time }) =>
+	dose.date === today && !dose.extra && isComingTonight(dose.time, time);
 
 function listedDoses(treatment, records, clock) {
 	const todays = dosesOn([treatment], records, clock.today);
 	const tonight = dueTonight(treatment, records, clock);
-	if (tonight.length === 0) return [...carriedOver(treatment, records, clock), ...todays];
-	// Last night's leaves, so that she is never shown two to take at one bedtime.
-	return [...todays.filter((dose) => dose.extra || !isAfterMidnight(dose.time)), ...tonight];
+	// Last night's leaves, so that she does not take it for tonight's. A patch still needs changing.
+	const stays = (dose) => !isLastNights(dose, clock) || (tonight.length === 0 && lastsUntilNext(treatment));
+	return [
+		...todays.filter(stays),
+		...(tonight.length > 0 ? tonight : carriedOver(treatment, records, clock)),
+	];
 }
+
+/** The patch, ring or injection from an earlier day that she has yet to tick, if there is one. */
+export const lateDose = (treatment, records, today) =>
+	carriedOver(treatment, records, { today, time: NIGHT_ENDS }).find(({ record }) => !record);
 
 /** What Today lists at an HH:mm, a patch with its suggested `site`. A dose from another day keeps its own date. */
 export const dueToday = (treatments, records, clock) =>

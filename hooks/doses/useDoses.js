@@ -6,9 +6,13 @@ import { useClockValue, useToday } from '@/hooks/useClock';
 
 const ifAny = (doses, asNeeded) => (doses.length + asNeeded.length > 0 ? { doses, asNeeded } : null);
 
+/** This hour on her clock, such as "23:00". */
+export const useHour = () =>
+	useClockValue(({ now, timeZone }) => `${localTime(now, timeZone).slice(0, 2)}:00`);
+
 /** Today's `doses` and what she takes `asNeeded`. It is null when there are none, and undefined while they load. */
 export function useDueDoses(today) {
-	const time = useClockValue(({ now, timeZone }) => `${localTime(now, timeZone).slice(0, 2)}:00`);
+	const time = useHour();
 	const treatments = useRecords('treatments');
 	const records = useRecords('doses', daysBehindDoses(today, treatments));
 	if (!treatments || !records) return undefined;

@@ -49,7 +49,10 @@ function editsSinceDownload(entity, input, stored) {
 
 /** Whether `stored` has a note that was written after a download of it was made. */
 export function hasUnseenNote(entity, { changedAt }, stored) {
-	const { rule, sides: [held] } = takeApart(entity, [stored]);
+	const {
+		rule,
+		sides: [held],
+	} = takeApart(entity, [stored]);
 	const latestSent = Object.values(changedAt).reduce(later, '');
 	return (rule.notes ?? []).some((field) => answerTo(held, field).at > latestSent);
 }

@@ -101,9 +101,9 @@ test('three months of a twice-weekly patch, with progesterone on 14 nights of 28
 	await tap(page, 'Today', 'tab');
 
 	await live(49, 77);
-	await sees(page, 'Estradot: 1 patch left. You will need more on Jan 25.');
+	await sees(page, 'Estradot\u200e: 1 patch left. You will need more on Jan 25.');
 	await live(78, 84);
-	await sees(page, 'Estradot: Your count has run out. Have you had a refill?');
+	await sees(page, 'Estradot\u200e: Your count has run out. Have you had a refill?');
 	await tap(page, 'I have more Estradot');
 	await fill(page, 'How many do you have now?', '23');
 	await tap(page, 'Save');
@@ -166,6 +166,45 @@ test('a dose due at 00:30 is ticked before midnight, and its time is corrected a
 		await fill(page, 'Time taken', time);
 		await isStored(`${date} ${time}`);
 	}
+});
+
+test('at bedtime History tells tonight from last night, logs a late injection, and a count outlasts the month', async () => {
+	const supply = { count: 50, perDose: 1, countedOn: MONDAY, countedAt: `${MONDAY}T08:00:00.000Z` };
+	const treatments = [
+		aTreatment('Gabapentin', {
+			schedules: [{ from: MONDAY, rhythm: 'daily', times: ['00:30'] }],
+			stopDate: '2026-11-11',
+		}),
+		aTreatment('Zoladex', {
+			schedules: [{ from: MONDAY, rhythm: 'every', length: 84, times: ['09:00'] }],
+			supply,
+		}),
+	];
+	const { page } = await openAt('2026-11-10T23:50:00Z', { treatments });
+	await page.getByLabel('Taken: Gabapentin, Wed, Nov 11').click();
+	await sees(page, /^Taken at 11:50/);
+	await page.goto('/day/2026-11-10');
+	await sees(page, /^Due last night\s12:30/);
+	await tap(page, 'Close');
+	await openTreatments(page);
+	await tap(page, 'History: Gabapentin');
+	await page.getByRole('button', { name: /^Wed, Nov 11 Taken at 11:50/ }).waitFor();
+	await sees(page, /^Due last night\s12:30/);
+	await inspect(page, 'dose-history-tonight');
+	await tap(page, 'Close');
+
+	await sees(page, 'The one for Nov 2, 2026 is not recorded');
+	await tap(page, 'History: Zoladex');
+	await tap(page, 'I had the one for Nov 2 today');
+	await sees(page, /: 1 taken\.$/);
+	await tap(page, 'Close');
+	await sees(page, 'Next due on Jan 25, 2027');
+
+	await tap(page, 'Supply: Zoladex');
+	await fill(page, 'How many do you have now?', '3');
+	await moveTo(page, '2026-12-01T00:00:00Z');
+	await tap(page, 'Save');
+	await sees(page, /^3 injections$/);
 });
 
 test('a dose ticked after midnight is last night’s, and she can skip, undo, switch and download her schedule', async () => {

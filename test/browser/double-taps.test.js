@@ -85,7 +85,9 @@ test('Enter acts once while it is held down, and a dialog gives the focus back',
 	for (const key of ['Escape', 'Enter']) {
 		await holdEnter(/^Delete/);
 		await button(page, 'Cancel').press(key);
-		await button(page, /^Delete(?! it)/).and(page.locator(':focus')).waitFor();
+		await button(page, /^Delete(?! it)/)
+			.and(page.locator(':focus'))
+			.waitFor();
 	}
 });
 

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, daysBetween } from '../../dates.js';
+import { writeBackup } from '../../transfer/backup.js';
 import { planImport } from '../../transfer/planImport.js';
+import { readDiaryFile } from '../../transfer/readDiaryFile.js';
+import { finish } from '../../transfer/steps.js';
 import { doseTotals } from '../doses.js';
 import { doseTitle } from '../doseWords.js';
 import { daysBehindDoses, dueToday } from '../dueToday.js';
@@ -44,6 +47,34 @@ test('a dose in the small hours shows six hours ahead, and a morning’s never d
 	const early = scheduled('Gabapentin', { from: '2026-11-11', times: ['04:00', '05:00'] });
 	const timesAt = (time) => listAt(`2026-11-10 ${time}`, early).map((dose) => dose.time);
 	assert.deepEqual(['21:00', '22:00', '23:59'].map(timesAt), [[], ['04:00'], ['04:00']]);
+});
+
+test('the last 00:30 dose of a course is not offered again at the next bedtime, though a patch is', () => {
+	const course = { from: '2026-11-01', rhythm: 'cycle', length: 28, first: 1, last: 14, times: ['00:30'] };
+	const capsules = scheduled('Utrogestan', course);
+	assert.deepEqual(shownAt('2026-11-14 09:00', capsules), ['11-14 due']);
+	assert.deepEqual(shownAt('2026-11-14 23:00', capsules), []);
+	const patch = scheduled('Evorel', { rhythm: 'weekdays', weekdays: [6], times: ['00:30'] });
+	assert.deepEqual(shownAt('2026-11-14 23:00', patch), ['11-14 due']);
+});
+
+test('a backup that is restored before midnight keeps tonight’s dose', () => {
+	const doses = ['2026-11-11', '2026-11-12'].map((date) => ticked(CAPSULES, date, { time: '00:30' }));
+	const backup = finish(writeBackup({ user: {}, doses }, { now: Date.parse('2026-11-10T23:55:00Z') }));
+	const restored = readDiaryFile(backup, { today: '2026-11-10' });
+	assert.deepEqual(
+		restored.doses.map(({ date }) => date),
+		['2026-11-11'],
+	);
+});
+
+test('a late injection is no longer due once she has logged another', () => {
+	const injection = scheduled('Zoladex', { from: '2026-11-01', rhythm: 'every', length: 28 });
+	for (const date of ['2026-11-01', '2026-11-10', '2026-11-24'])
+		assert.deepEqual(shownAt('2026-11-25 12:00', injection, [ticked(injection, date, { extra: true })]), []);
+	assert.deepEqual(shownAt('2026-11-25 12:00', injection, [ticked(PATCH, '2026-11-10', { extra: true })]), [
+		'11-01 due',
+	]);
 });
 
 test('each of last night’s doses waits until morning', () => {

@@ -157,7 +157,9 @@ test('a download that is sent back keeps a note that she wrote since, and not on
 	assert.deepEqual(await savedTexts(), []);
 
 	const [copy] = (await her.download()).checkIns;
-	await her.upload({ checkIns: [{ id: DAY, note: 'Unseen', updatedAt: at(12), changedAt: { note: at(12) } }] });
+	await her.upload({
+		checkIns: [{ id: DAY, note: 'Unseen', updatedAt: at(12), changedAt: { note: at(12) } }],
+	});
 	await her.upload({ checkIns: [{ ...copy, sleepHours: 7, updatedAt: at(13) }] });
 	assert.deepEqual(await savedTexts(), ['Unseen']);
 });
