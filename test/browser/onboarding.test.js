@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { newEmail } from '../support/backend.js';
 import { isChosen, returnToApp, sees, startApp, tap } from '../support/browser.js';
+import { onStorage } from '../support/browserStorage.js';
+import { eventually } from '../support/eventually.js';
 import { inspect } from '../support/inspect.js';
 import { movableClock } from '../support/paying.js';
 
@@ -88,6 +90,10 @@ test('a woman who wants only the check-in is soon left alone', async () => {
 	await tap(page, /^Post-menopause/, 'radio');
 	for (const name of ['Next', 'Next', 'Start my diary']) await tap(page, name);
 	await sees(page, 'Make Evenkeel yours');
+	// The card's week must have begun before the clock moves.
+	await eventually(async () =>
+		assert.match(String(await onStorage(page, 'getAllKeys')), /firstShown:questions/),
+	);
 
 	async function checkInAfter(days) {
 		clock.passDays(days);
