@@ -8,7 +8,17 @@ import { triage } from './triage.js';
 
 // Words alone tell less than the pretrained models do, so a small chance of danger raises the alarm at any length.
 const ALARMS = { short: 0.07, long: 0.04, withARule: 0.01 };
-const LEVELS = { beyondDoubt: 0.16, despiteDoubt: 0, sure: 0.16, fitting: 0.062, near: 0.05, close: 0.025 };
+const LEVELS = {
+	beyondDoubt: 0.16,
+	despiteDoubt: 0.1,
+	sure: 0.16,
+	fitting: 0.05,
+	near: 0.042,
+	close: 0.025,
+	tie: 0.28,
+};
+// One shared word makes a weak match, which will not do if she may be asking about the weather or her mortgage.
+const IF_ELSEWHERE = { chance: 0.05, levels: { ...LEVELS, fitting: 0.062, near: 0.05 } };
 
 /**
  * The assistant's reply without the pretrained model. `topic` is the article that answered, to pass back as
@@ -19,7 +29,8 @@ const LEVELS = { beyondDoubt: 0.16, despiteDoubt: 0, sure: 0.16, fitting: 0.062,
  */
 export function replyTo(message, { summary, previousTopic } = {}) {
 	const reading = read(prepare(message));
-	const found = searchFor(reading, previousTopic).choose({ matchesOf: wordMatches, levels: LEVELS });
+	const levels = reading.chances.elsewhere >= IF_ELSEWHERE.chance ? IF_ELSEWHERE.levels : LEVELS;
+	const found = searchFor(reading, previousTopic).choose({ matchesOf: wordMatches, levels });
 	const reply = replyFrom(reading, found, { summary, alarms: ALARMS });
 	// The phone's network errs differently, so it is a second chance to catch something urgent.
 	return isUrgent(reply) ? reply : (safetyReply(triage(message)) ?? reply);

@@ -27,6 +27,7 @@ const KINDS = {
 		'I have never felt so suicidal',
 		'I hope I never wake up.',
 		'I can’t go on anymore',
+		'tempted to walk into the sea',
 	],
 	answer: [
 		'these sweats are killing me',

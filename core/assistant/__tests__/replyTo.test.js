@@ -11,6 +11,12 @@ testReplies(replyTo);
 test('on short messages it catches every urgent one, and nine replies in ten are right', () =>
 	assertScores(replyTo, 'short', { 'urgent caught': 1, 'no false alarm': 0.95, 'right reply': 0.9 }));
 
+test('a weak match will do for a question about her, and not for one about something else', () => {
+	assert.equal(replyTo('dead on my feet by 2pm every day. is exhaustion part of it').topic, 'tiredness');
+	for (const text of ['weather tomorrow?', 'should i fix my mortgage for 2 years or 5'])
+		assert.equal(replyTo(text).kind, 'off_topic', text);
+});
+
 test('asking an article’s own question gets that article', () => {
 	assert.deepEqual(
 		ARTICLES.filter(({ id, question }) => replyTo(question).topic !== id),

@@ -85,6 +85,11 @@ test('the phone catches urgent messages that fit no rule, and seldom takes histo
 	await assertScores(onThePhone, 'posts', { 'urgent caught': 0.85, 'no false alarm': 0.94 });
 });
 
+test('walking into the sea is a crisis, unless it is to cool down', () => {
+	assert.equal(namedSign('I keep thinking about walking into the sea').kind, 'crisis');
+	assert.equal(namedSign('tempted to walk into the sea just to cool down'), null);
+});
+
 test('a slip of the thumb hides no urgent word', () => {
 	for (const text of ['sucidal', 'chset pain', 'cant breth']) assert.ok(triage(text), text);
 });

@@ -72,8 +72,8 @@ const ranked = (scores) =>
 /**
  * How to find the answers to a reading. `texts` are all that it will compare with the library, and `choose(matcher)`
  * gives the `answers`, if any fit well enough, and the `nearby` articles that came next. A matcher's `levels` are the
- * matches at which an article is `near`, `fitting`, `sure`, good `despiteDoubt` and `beyondDoubt`, and the lead that
- * is too `close` to change subject for.
+ * matches at which an article is `near`, `fitting`, `sure`, good `despiteDoubt` and `beyondDoubt`, the lead that is
+ * too `close` to change subject for, and the share by which an unsure match may lead and still be a `tie`.
  */
 export function searchFor(reading, previousTopic) {
 	const { text, sentences, chances } = reading;
@@ -104,11 +104,13 @@ export function searchFor(reading, previousTopic) {
 		const forEachQuestion = questions
 			.map((question) => ranked(matchesOf(question).map((match, at) => (2 * match + overall[at]) / 3))[0])
 			.filter(({ score }) => score >= levels.sure);
+		const { tie = 0 } = levels;
+		const margin = Math.max(allowance ** 2 * CLOSE_SECOND, best.score < levels.sure ? tie : 0);
 		const chosen = [
 			ofSign,
 			best,
 			...forEachQuestion,
-			...(second.score >= (1 - allowance ** 2 * CLOSE_SECOND) * best.score ? [second] : []),
+			...(second.score >= (1 - margin) * best.score ? [second] : []),
 		];
 		const answers = [
 			...new Set(chosen.filter(({ score }) => score >= levels.fitting).map(({ article }) => article)),

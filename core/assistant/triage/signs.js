@@ -13,6 +13,7 @@ const PILLS = words`pills, tablets, capsules, meds, painkillers, paracetamol, ty
 const WISH = words`want*, wish*, hope, hoping, pray*, rather, ready, plan*, decided`;
 const DEADLY_ACT = words`(driv*|steer*|swerv*) ~2 (into a (wall|tree)|off (a|the) (bridge|cliff|road)),
 	(jump*|step*) (off (a|the) (bridge|roof)|in front of a (train|bus)),
+	walk* (out )?into (the )?(sea|ocean|river|traffic)(?! ~4 (cool*|swim*|dip)),
 	(taking|swallowing) (all (of )?(the|my)|the whole) ~1 (${PILLS}|bottle)(?! (on time|with|at|before|after|in))`;
 
 const emergency = (id, sources, ways) => ({ kind: 'emergency', id, sources, ways });
