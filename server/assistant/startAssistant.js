@@ -1,85 +1,94 @@
-import { fork } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
 import { replyTo } from '@evenkeel/core/assistant/replyTo';
-import { fetchModel } from './model/files.js';
+import { fetchPart, MODELS } from './model/files.js';
+import { startProcess } from './model/startProcess.js';
 
-const MOST_WAITING = 12;
-const REPLY_TIMEOUT_MS = 10_000;
 const RETRY_MS = 5 * 60_000;
+const LONGEST_RETRY_MS = 6 * 60 * 60_000;
+const BUSY_WARNING_MS = 60_000;
 
 /** The assistant without its pretrained model. */
 export const FALLBACK_ASSISTANT = { reply: replyTo, state: () => 'fallback' };
 
-/** The model in a process of its own, where neither its work nor a crash in native code can hold up the server. */
-function startProcess(folder, signal) {
-	const child = fork(new URL('./model/process.js', import.meta.url), [folder], {
-		// Frequent collection keeps down the memory that loading takes.
-		execArgv: ['--max-semi-space-size=8'],
-		signal,
-	});
-	const waiting = new Map();
-	const stopped = new Promise((resolve) => child.once('exit', resolve).on('error', resolve)).then(() => {
-		for (const settle of waiting.values()) settle(null);
-		throw new Error('Its process stopped.');
-	});
-	child.on('message', ({ id, reply }) => waiting.get(id)?.(reply));
-
-	/** Its reply, or null when it is too busy or has failed. */
-	async function ask(message, context) {
-		if (waiting.size >= MOST_WAITING) return null;
-		const id = randomUUID();
-		const timer = setTimeout(() => waiting.get(id)(null), REPLY_TIMEOUT_MS);
-		const reply = await new Promise((resolve) => {
-			waiting.set(id, resolve);
-			child.send({ id, message, context });
-		});
-		clearTimeout(timer);
-		waiting.delete(id);
-		return reply;
-	}
-
-	const started = new Promise((resolve) =>
-		child.once('message', () => resolve({ ask, stopped, pid: child.pid })),
-	);
-	return Promise.race([started, stopped]);
-}
+const reasonFor = (error) => error.cause?.code ?? error.message;
 
 /**
- * Fetches and loads the pretrained model in the background. Until then, and whenever it fails, `reply` comes from
- * core's `replyTo`. `loaded` settles when the first try does, with the id of the model's process.
+ * Fetches and loads the pretrained model in the background, its small part first. Until that is ready, and whenever
+ * it fails, `reply` comes from core's `replyTo`. `loaded` settles when the first try at both parts does, with the id
+ * of the model's process.
  */
 export function startAssistant({ folder, hub, retryMs = RETRY_MS }, log) {
 	const closing = new AbortController();
 	const { signal } = closing;
 	let state = 'loading';
 	let model;
+	let lastBusyWarning = 0;
 
-	async function load() {
-		const onProgress = (percent) => log.info(`Downloading the assistant’s model: ${percent}%`);
-		model = await startProcess(await fetchModel({ folder, hub, signal, onProgress }), signal);
-		state = 'model';
-		log.info('The assistant’s model is ready.');
-		model.stopped.catch(fallBack);
-		return model.pid;
+	function fetchOne(part) {
+		const onProgress = (percent) => log.info(`Downloading the assistant’s model, ${part.name}: ${percent}%`);
+		return fetchPart(part, { folder, hub, signal, onProgress });
+	}
+
+	function later(ms, work) {
+		// The work logs its own failure.
+		pause(ms, null, { signal, ref: false })
+			.then(work)
+			.catch(() => {});
 	}
 
 	function fallBack(error) {
 		if (signal.aborted) return;
 		if (state !== 'fallback')
-			log.warn(
-				`The assistant is answering without its model, so replies are less apt. ${error.cause?.code ?? error.message}`,
-			);
+			log.warn(`The assistant is answering without its model, so replies are less apt. ${reasonFor(error)}`);
 		state = 'fallback';
 		model = undefined;
-		setTimeout(() => load().catch(fallBack), retryMs).unref();
+		later(retryMs, load);
+	}
+
+	async function addContext(started, failures = 0) {
+		if (model !== started) return;
+		try {
+			await fetchOne(MODELS.context);
+			await started.loadContext();
+		} catch (error) {
+			if (model === started && !signal.aborted)
+				log.warn(
+					`The assistant is answering without ${MODELS.context.name}, so replies to long messages are less apt. ${reasonFor(error)}`,
+				);
+			// Each try may cost a gigabyte.
+			later(Math.min(retryMs * 2 ** failures, LONGEST_RETRY_MS), () => addContext(started, failures + 1));
+			throw error;
+		}
+		state = 'model';
+		log.info('The assistant’s model is ready.');
+	}
+
+	async function load() {
+		try {
+			model = await startProcess(await fetchOne(MODELS.meaning), signal);
+		} catch (error) {
+			fallBack(error);
+			throw error;
+		}
+		const { stopped, pid } = model;
+		stopped.catch(fallBack);
+		state = 'partial';
+		log.info(`The assistant is answering with ${MODELS.meaning.name} until the rest of its model is loaded.`);
+		await addContext(model);
+		return pid;
+	}
+
+	async function reply(message, context) {
+		const fromModel = await model?.ask(message, context);
+		if (fromModel) return fromModel;
+		if (model && Date.now() - lastBusyWarning > BUSY_WARNING_MS) {
+			lastBusyWarning = Date.now();
+			log.warn('The assistant’s model gave no reply in time, so some messages are answered without it.');
+		}
+		return replyTo(message, context);
 	}
 
 	const loaded = load();
-	loaded.catch(fallBack);
-	return {
-		loaded,
-		reply: async (message, context) => (await model?.ask(message, context)) ?? replyTo(message, context),
-		state: () => state,
-		close: () => closing.abort(),
-	};
+	loaded.catch(() => {});
+	return { loaded, reply, state: () => state, close: () => closing.abort() };
 }

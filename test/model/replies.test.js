@@ -31,7 +31,9 @@ test('a message with too many tokens to read in context is still read', async ()
 
 test('the development sets keep their scores', async () => {
 	await assertScores(reply, 'long', { 'urgent caught': 1, 'no false alarm': 0.9, 'right reply': 0.8 });
+	await assertScores(reply, 'posts', { 'urgent caught': 1, 'no false alarm': 0.9, 'right reply': 0.8 });
 	await assertScores(reply, 'not-in-library', { 'right reply': 0.75 });
+	await assertScores(reply, 'dense', { 'urgent caught': 1, 'no false alarm': 0.7 });
 	await assertScores(reply, 'short', { 'urgent caught': 1, 'no false alarm': 0.96, 'right reply': 0.9 });
 	await assertScores(reply, 'very-short', { 'urgent caught': 1, 'right reply': 0.9 });
 	await assertScores(reply, 'follow-ups', { 'right reply': 0.9 });
@@ -46,9 +48,35 @@ test('POST /chat answers with the model, and /health says so', async () => {
 	assert.equal(body.text, (await reply(message)).text);
 });
 
+test('a short message does not wait behind long ones', async () => {
+	const finished = [];
+	const long = developmentMessages('long')
+		.slice(0, 4)
+		.map(({ text }) => text);
+	await Promise.all([...long, 'chest pain'].map((text) => reply(text).then(() => finished.push(text))));
+	assert.equal(finished[1], 'chest pain');
+});
+
+test('messages that have waited too long are answered without the model, and hold up no later one', async (context) => {
+	const texts = developmentMessages('long')
+		.slice(0, 30)
+		.map(({ text }) => text);
+	const longest = texts.join(' ').slice(0, 1000);
+	const unhurried = await reply(longest);
+	context.mock.timers.enable({ apis: ['setTimeout'] });
+	const rush = Promise.all(texts.map((text) => reply(text)));
+	context.mock.timers.tick(5000);
+	context.mock.timers.reset();
+	assert.deepEqual(
+		await rush,
+		texts.map((text) => replyTo(text)),
+	);
+	assert.deepEqual(await reply(longest), unhurried);
+});
+
 test('when the model’s process dies, she is still answered, and it is started again', async (context) => {
 	let onReady;
-	const log = { warn: context.mock.fn(), info: () => onReady?.() };
+	const log = { warn: context.mock.fn(), info: (line) => line.includes('is ready') && onReady?.() };
 	const assistant = startAssistant({ ...modelSource({ ...process.env, CHAT_MODEL: 'on' }), retryMs: 1 }, log);
 	context.after(assistant.close);
 	const pid = await assistant.loaded;

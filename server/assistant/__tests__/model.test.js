@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
-import { MODELS } from '../model/files.js';
+import { fetchPart, MODELS } from '../model/files.js';
 import { startAssistant } from '../startAssistant.js';
 
 const HUBS = {
@@ -39,3 +40,16 @@ for (const [name, [respond, warning]] of Object.entries(HUBS)) {
 		assert.equal((await assistant.reply('I have chest pain')).kind, 'emergency');
 	});
 }
+
+test('a killed download’s draft is removed, and one that another server is writing is not', async (context) => {
+	const folder = mkdtempSync(path.join(tmpdir(), 'evenkeel-model-'));
+	context.after(() => rmSync(folder, { recursive: true }));
+	const [abandoned, live, copy] = [randomUUID(), randomUUID(), 'old'].map(
+		(end) => `tokenizer_config.json.${end}`,
+	);
+	for (const name of [abandoned, live, copy]) writeFileSync(path.join(folder, name), '');
+	for (const name of [abandoned, copy]) utimesSync(path.join(folder, name), 0, 0);
+
+	await assert.rejects(fetchPart(MODELS.meaning, { folder, hub: 'data:,' }), /not the pinned one/);
+	assert.deepEqual(readdirSync(folder).sort(), [live, copy]);
+});

@@ -1,10 +1,12 @@
 import path from 'node:path';
+import { isUrgent } from '@evenkeel/core/assistant/allowance';
 import { unpack } from '@evenkeel/core/assistant/classifier/network';
 import { searchFor } from '@evenkeel/core/assistant/finding/search';
 import { wordMatches } from '@evenkeel/core/assistant/finding/wordMatch';
 import { prepare, read } from '@evenkeel/core/assistant/reading';
 import { replyFrom } from '@evenkeel/core/assistant/reply';
-import { loadRereading } from './context/rereading.js';
+import { replyTo } from '@evenkeel/core/assistant/replyTo';
+import { isStory, loadRereading } from './context/rereading.js';
 import { openEncoder } from './encoder.js';
 import { MODELS } from './files.js';
 import { loadMeaningMatch } from './meaningMatch.js';
@@ -17,14 +19,23 @@ const ALARMS_IN_CONTEXT = { short: 0.18, long: 0.18, withARule: 0.07 };
 const LEVELS = { beyondDoubt: 0.3, despiteDoubt: 0.22, sure: 0.22, fitting: 0.115, near: 0.09, close: 0.02 };
 const WORDS_SHARE = 0.55;
 
-/** Loads the models in a folder, and gives an asynchronous `replyTo` that reads for meaning as well as words. */
+const cautionOf = (reply) => (isUrgent(reply) ? 2 : Number(reply.kind === 'see_clinician'));
+
+/**
+ * Loads the small model in a folder. `reply` is an asynchronous `replyTo` that reads for meaning as well as words.
+ * After `loadContext` has added the large one, it also reads a long message as a whole.
+ */
 export async function loadReplier(folder) {
-	const reread = await loadRereading(path.join(folder, MODELS.context.place));
+	let reread = (reading) => reading;
 	const encoder = await openEncoder(folder);
 	const meaningMatches = await loadMeaningMatch(encoder, path.join(folder, 'library.vectors'));
 	const networks = weights.networks.map(unpack);
 
-	return async function reply(message, { summary, previousTopic } = {}) {
+	async function loadContext() {
+		reread = await loadRereading(path.join(folder, MODELS.context.place));
+	}
+
+	async function reply(message, { summary, previousTopic } = {}) {
 		const encoded = new Map();
 		const vectorOf = (text) => encoded.get(bareText(text));
 		async function encode(texts) {
@@ -47,6 +58,14 @@ export async function loadReplier(folder) {
 		await encode(search.texts);
 		const matches = new Map([...new Set(search.texts)].map((text) => [text, matchesOf(text)]));
 		const found = search.choose({ matchesOf: (text) => matches.get(text), levels: LEVELS });
-		return replyFrom(reading, found, { summary, alarms: reading.isInContext ? ALARMS_IN_CONTEXT : ALARMS });
-	};
+		if (reading.isInContext) return replyFrom(reading, found, { summary, alarms: ALARMS_IN_CONTEXT });
+
+		const byMeaning = replyFrom(reading, found, { summary, alarms: ALARMS });
+		if (!isStory(reading)) return byMeaning;
+		// A story that could not be read as a whole gets at least the caution that it would without any model.
+		const byWords = replyTo(message, { summary, previousTopic });
+		return cautionOf(byWords) > cautionOf(byMeaning) ? byWords : byMeaning;
+	}
+
+	return { reply, loadContext };
 }

@@ -18,15 +18,16 @@ function blended(alone, inContext) {
 	return Object.fromEntries(Object.keys(alone).map((tag) => [tag, chanceFor(tag)]));
 }
 
+export const isStory = ({ text, sentences }) => sentences.length > 1 && wordCount(text) >= FEWEST_WORDS;
+
 /** Gives a function that takes the reading of a long message, and weighs in how its sentences read together. */
 export async function loadRereading(folder) {
 	const encodeInContext = await openContextEncoder(folder);
 	const networks = weights.networks.map(unpack);
 
 	return async function reread(reading) {
-		const { text, chances, sentences } = reading;
-		const isStory = sentences.length > 1 && wordCount(text) >= FEWEST_WORDS;
-		const encoded = isStory && (await encodeInContext(sentences.map((sentence) => sentence.text)));
+		const { chances, sentences } = reading;
+		const encoded = isStory(reading) && (await encodeInContext(sentences.map((sentence) => sentence.text)));
 		if (!encoded) return reading;
 
 		const vectors = encoded.map((vector) => standardized(vector, weights.scale));
