@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { createQueues } from '../createQueues.js';
 import { Refusal } from '../http/refusal.js';
 
 const DAY = 24 * 60;
@@ -17,6 +18,10 @@ export const RATE_LIMITS = {
 	emailChangesPerAccount: { most: 10, minutes: 60 },
 };
 
+// Every call for a code is counted first, so this keeps a flood of them from filling the pool.
+const counts = createQueues(2);
+const inTurn = (statement) => counts.run('everyone', statement);
+
 const keyOf = ({ keys }, [name, subject, part]) => ({
 	subject_hash: keys.hash('limit', subject),
 	name: part ? `${name}:${keys.hash('limit part', part)}` : name,
@@ -30,7 +35,7 @@ async function take(services, use) {
 	if (subject === null) return true;
 	const { most, minutes } = rateLimits[name];
 	const hasLapsed = sql`rate_limits.expires_at <= ${new Date(now())}`;
-	const counted = await db
+	const count = db
 		.insertInto('rate_limits')
 		.values({ ...keyOf(services, use), count: 1, expires_at: new Date(now() + minutes * 60_000) })
 		.onConflict((conflict) =>
@@ -42,19 +47,18 @@ async function take(services, use) {
 				})
 				.where(sql`(${hasLapsed} or rate_limits.count < ${most}::float8)`),
 		)
-		.returning('count')
-		.executeTakeFirst();
-	return Boolean(counted);
+		.returning('count');
+	return Boolean(await inTurn(() => count.executeTakeFirst()));
 }
 
 /** Uncounts uses that turned out not to count. */
 export async function giveBack(services, uses) {
 	for (const use of uses) {
-		await services.db
+		const uncount = services.db
 			.updateTable('rate_limits')
 			.set({ count: sql`greatest(count - 1, 0)` })
-			.where((row) => row.and(keyOf(services, use)))
-			.execute();
+			.where((row) => row.and(keyOf(services, use)));
+		await inTurn(() => uncount.execute());
 	}
 }
 

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import { newEmail } from '../support/backend.js';
 import { eventually } from '../support/eventually.js';
-import { startInbox, startProduction, surroundings } from './support/production.js';
+import { countWaitingForLocks, startInbox, startProduction, surroundings } from './support/production.js';
 
 // Every call comes from one network. She uses the first process, and the stranger the second.
 const around = await surroundings({ after });
@@ -17,6 +17,20 @@ test('she signs in after a stranger has asked for 20 codes for her address', asy
 	const email = newEmail();
 	for (let count = 0; count < 20; count += 1) await ask(second, email);
 	assert.deepEqual([(await ask(first, email)).status, (await answer(first, email)).status], [200, 200]);
+});
+
+test('a flood of code requests leaves connections for her sync', async () => {
+	const her = await second.signIn();
+	const { db } = around.database;
+	let flood;
+	await db.transaction().execute(async (trx) => {
+		await sql`lock table rate_limits`.execute(trx);
+		flood = Promise.all(Array.from({ length: 30 }, () => ask(second, 'flooded@example.com')));
+		await eventually(async () => assert.ok((await countWaitingForLocks(db)) >= 2));
+		assert.equal((await her.call('GET', '/sync')).status, 200);
+		assert.equal(await countWaitingForLocks(db), 2);
+	});
+	assert.deepEqual(new Set((await flood).map(({ status }) => status)), new Set([200]));
 });
 
 test('her code still works after a stranger has guessed wrong five times', async () => {
