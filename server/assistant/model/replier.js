@@ -1,5 +1,4 @@
 import path from 'node:path';
-import { isUrgent } from '@evenkeel/core/assistant/allowance';
 import { unpack } from '@evenkeel/core/assistant/classifier/network';
 import { searchFor } from '@evenkeel/core/assistant/finding/search';
 import { wordMatches } from '@evenkeel/core/assistant/finding/wordMatch';
@@ -18,8 +17,6 @@ const ALARMS = { short: 0.1, long: 0.1, withARule: 0.02 };
 const ALARMS_IN_CONTEXT = { short: 0.18, long: 0.18, withARule: 0.07 };
 const LEVELS = { beyondDoubt: 0.3, despiteDoubt: 0.22, sure: 0.22, fitting: 0.115, near: 0.09, close: 0.02 };
 const WORDS_SHARE = 0.55;
-
-const cautionOf = (reply) => (isUrgent(reply) ? 2 : Number(reply.kind === 'see_clinician'));
 
 /**
  * Loads the small model in a folder. `reply` is an asynchronous `replyTo` that reads for meaning as well as words.
@@ -54,17 +51,13 @@ export async function loadReplier(folder) {
 		const vectors = prepared.passages.map(vectorOf);
 		const judges = networks.map((network) => ({ network, vectors }));
 		const reading = await reread(read(prepared, judges));
+		// In a story that cannot be read as a whole, the small model only adds false alarms to what words alone catch.
+		if (isStory(reading) && !reading.isInContext) return replyTo(message, { summary, previousTopic });
 		const search = searchFor(reading, previousTopic);
 		await encode(search.texts);
 		const matches = new Map([...new Set(search.texts)].map((text) => [text, matchesOf(text)]));
 		const found = search.choose({ matchesOf: (text) => matches.get(text), levels: LEVELS });
-		if (reading.isInContext) return replyFrom(reading, found, { summary, alarms: ALARMS_IN_CONTEXT });
-
-		const byMeaning = replyFrom(reading, found, { summary, alarms: ALARMS });
-		if (!isStory(reading)) return byMeaning;
-		// A story that could not be read as a whole gets at least the caution that it would without any model.
-		const byWords = replyTo(message, { summary, previousTopic });
-		return cautionOf(byWords) > cautionOf(byMeaning) ? byWords : byMeaning;
+		return replyFrom(reading, found, { summary, alarms: reading.isInContext ? ALARMS_IN_CONTEXT : ALARMS });
 	}
 
 	return { reply, loadContext };
