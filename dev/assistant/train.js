@@ -3,6 +3,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { featuresOf } from '@evenkeel/core/assistant/classifier/features';
 import { plainWords } from '@evenkeel/core/assistant/language/plainWords';
+import { LESSON_TEXTS } from '@evenkeel/core/course/lessons';
 import { openContextEncoder } from '@evenkeel/server/assistant/model/context/contextEncoder';
 import { openEncoder } from '@evenkeel/server/assistant/model/encoder';
 import { fetchModel, MODELS } from '@evenkeel/server/assistant/model/files';
@@ -24,7 +25,9 @@ const withPassages = (some, passagesOf) =>
 const changed = (some, changeOf) =>
 	withPassages(some, ({ passages }) => passages.map((passage) => ({ ...passage, ...changeOf(passage) })));
 
-const examples = changed(trainingExamples(), ({ text }) => ({ features: describe(text) }));
+const withFeatures = (some) => changed(some, ({ text }) => ({ features: describe(text) }));
+
+const examples = withFeatures(trainingExamples());
 
 const modelFolder = () => fetchModel({ folder: process.env.CHAT_MODEL_DIR });
 
@@ -44,8 +47,22 @@ function vocabulary() {
 
 const byWords = () => ({ ...vocabulary(), ...pack(fit(examples)) });
 
+// Only the phone reads what she writes in a lesson, so only it learns from the lessons' own examples.
+const lessonAnswers = withFeatures(
+	Object.values(LESSON_TEXTS)
+		.flatMap(({ pages }) => pages.flatMap(({ write = [] }) => write))
+		.map(({ example }) => exampleOf(example)),
+);
+
 const forThePhone = () =>
-	pack(fit(examples, { tags: ['urgent', 'emergency', 'crisis'], mostFeatures: 10_700, wordDropout: 0.45 }));
+	pack(
+		fit([...examples, ...lessonAnswers], {
+			tags: ['urgent', 'emergency', 'crisis'],
+			mostFeatures: 10_700,
+			wordDropout: 0.45,
+			seed: 7,
+		}),
+	);
 
 async function byMeaning() {
 	const folder = await modelFolder();
