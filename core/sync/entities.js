@@ -1,3 +1,4 @@
+import { addDays } from '../dates.js';
 import { foldName } from '../diary/symptoms.js';
 import { EPISODE_TYPES, FLOWS, STAGES } from '../diary/vocabulary.js';
 import { appointmentSchema, savedQuestionSchema } from '../schemas/appointment.js';
@@ -226,6 +227,10 @@ export const HER_ENTITIES = Object.keys(ENTITIES).filter((entity) => ENTITIES[en
 
 /** What is known about an entity, the user or a name from a later version. */
 export const aboutEntity = (entity) => (entity === 'user' ? PROFILE : (ENTITIES[entity] ?? UNKNOWN));
+
+/** The latest `date` that a dated entity's record may have. */
+export const latestDateOf = (entity, today) =>
+	aboutEntity(entity).mayBeTomorrow ? addDays(today, 1) : today;
 
 const DEFAULT_RULE = { ignoresDeletion: outlivesUndo };
 

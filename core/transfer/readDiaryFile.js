@@ -1,7 +1,6 @@
-import { addDays } from '../dates.js';
 import { parseRecord } from '../schemas/parseRecord.js';
 import { THE_REST } from '../sync/answers.js';
-import { aboutEntity, HER_ENTITIES, herEntitiesIn } from '../sync/entities.js';
+import { HER_ENTITIES, herEntitiesIn, latestDateOf } from '../sync/entities.js';
 import { IMPORTED_AT } from '../sync/importTimes.js';
 import { createDraft } from './draft/createDraft.js';
 import { keysSayingNo } from './importMarks.js';
@@ -27,7 +26,7 @@ export function* readInSteps(parts, options = {}) {
 		const times = isBackup ? {} : { changedAt: timesOf(input) };
 		const { record, reason } = parseRecord(entity, { updatedAt: IMPORTED_AT, ...times, ...input });
 		const { today } = options;
-		const isFuture = today && record?.date > (aboutEntity(entity).mayBeTomorrow ? addDays(today, 1) : today);
+		const isFuture = today && record?.date > latestDateOf(entity, today);
 		if (record && !isFuture) return record;
 		const where =
 			[input?.date, input?.name].find((label) => typeof label === 'string') ?? `Entry ${index + 1}`;

@@ -1,8 +1,8 @@
-import { addDays, DAY_MS, localDate } from '@evenkeel/core/dates';
+import { DAY_MS, localDate } from '@evenkeel/core/dates';
 import { instantField } from '@evenkeel/core/schemas/fields';
 import { shapeRefusal } from '@evenkeel/core/schemas/shapeRefusal';
 import { believableChange, believableStored } from '@evenkeel/core/sync/clocks';
-import { aboutEntity } from '@evenkeel/core/sync/entities';
+import { aboutEntity, latestDateOf } from '@evenkeel/core/sync/entities';
 import { mergeRecords } from '@evenkeel/core/sync/mergeRecords';
 import { readPatch } from './readPatch.js';
 
@@ -32,7 +32,7 @@ export function createAdmission({ timeZone, now }) {
 	const latestDate = new Date(now + EARLIEST_ZONE_AHEAD_MS).toISOString().slice(0, 10);
 
 	function dateRefusal(entity, patch, stored) {
-		const limit = aboutEntity(entity).mayBeTomorrow ? addDays(latestDate, 1) : latestDate;
+		const limit = latestDateOf(entity, latestDate);
 		if (!patch.deleted && (patch.date > limit || Date.parse(patch.at) > now + DAY_MS))
 			return "This is dated in the future. Check the phone's date and time.";
 		return stored?.date && stored.date !== patch.date
