@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { replyTo } from '@evenkeel/core/assistant/replyTo';
 import { buildServer } from './buildServer.js';
 import { chatServices, modelSource } from './assistant/settings.js';
 import { connect } from './db/connect.js';
@@ -43,6 +44,8 @@ async function start(settings) {
 		...chatServices(settings),
 		...purchaseServices(settings),
 	});
+	// The first reply without the model takes most of a second, which must not hold up other requests.
+	replyTo('What helps with night sweats?');
 	const stopJobs = startJobs(server);
 
 	function giveUp() {

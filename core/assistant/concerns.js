@@ -132,7 +132,7 @@ export const CONCERNS = {
 
 const ANY_CONCERN = {
 	advice:
-		'Please see a doctor about this. A symptom that is new, lasts or gets worse should not be put down to menopause until it has been checked.',
+		'Please see a doctor about the symptoms that you describe, even any that you did not ask about. A symptom that is new, lasts or gets worse should not be put down to menopause until it has been checked.',
 	sources: ['nhsSymptoms'],
 	topic: 'when-to-see-doctor',
 };
@@ -141,7 +141,6 @@ const BLEEDING = ['stain', 'hrtBleeding', 'heavy'];
 
 const CHANCE_OF = {
 	needingADoctor: 0.3,
-	inContext: 0.22,
 	withItsArticle: 0.15,
 	inABareTopic: 0.65,
 	firstSign: 0.15,
@@ -158,13 +157,13 @@ export const chanceOfSignIn = ({ id }, chances) =>
 	);
 
 /** What in a reading she should see a doctor about, likeliest first and at most two. `article` fits it best. */
-export function concernsIn({ text, chances, isInContext }, article) {
+export function concernsIn({ text, chances }, article) {
 	const [first, ...others] = Object.keys(CONCERNS).sort((a, b) => chances[b] - chances[a]);
-	const byItself = isInContext ? CHANCE_OF.inContext : CHANCE_OF.needingADoctor;
-	const usually = CONCERNS[first].topic === article?.id ? CHANCE_OF.withItsArticle : byItself;
+	const hasItsArticle = CONCERNS[first].topic === article?.id;
+	const usually = hasItsArticle ? CHANCE_OF.withItsArticle : CHANCE_OF.needingADoctor;
 	const needed = wordCount(text) <= 2 ? CHANCE_OF.inABareTopic : usually;
 	if (Math.max(chances.doctor, chances[first]) < needed) return [];
-	if (chances[first] < CHANCE_OF.firstSign) return [ANY_CONCERN];
+	if (chances[first] < CHANCE_OF.firstSign && !hasItsArticle) return [ANY_CONCERN];
 	const second = others.find((tag) => !(BLEEDING.includes(tag) && BLEEDING.includes(first)));
 	return chances[second] < CHANCE_OF.secondSign ? [CONCERNS[first]] : [CONCERNS[first], CONCERNS[second]];
 }

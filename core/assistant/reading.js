@@ -48,20 +48,15 @@ export function prepare(typed, isWord) {
 	return { message, sentences, text: sentences.join(' '), passages: passagesOf(sentences) };
 }
 
-/**
- * A prepared message with the `chances` of each tag, for the whole and for each of its `sentences`.
- * The server adds more `judges`, which have the pretrained model's vectors.
- */
-export function read({ message, text, sentences, passages }, judges = []) {
-	const byWords = { network: known().network };
+/** A prepared message with the `chances` of each tag, by its words, for the whole and for each of its `sentences`. */
+export function read({ message, text, sentences, passages }) {
 	const features = passages.map((passage) => featuresOf(plainWords(passage)));
-	const chances = classify([byWords, ...judges], features);
+	const chances = classify(known().network, features);
 	return {
 		message,
 		text,
 		isForeign: isForeign(message, text),
 		chances: chances.message,
-		urgentByWords: classify([byWords], features).message.urgent,
 		sentences: sentences.map((sentence, at) => ({ text: sentence, chances: chances.passages[at] })),
 	};
 }

@@ -18,6 +18,8 @@ const WARNING = part(
 	'If any of this is happening now and is sudden, severe or getting worse, or you do not feel safe, call your emergency number or a crisis line first.',
 );
 
+const NOTHING_MORE = part('note', 'I did not find a sure answer to the rest of your message in my library.');
+
 const DECLINES = [
 	{
 		tag: 'dosing',
@@ -39,6 +41,10 @@ const FIRST_READS = ['symptoms', 'flash-treatments', 'sleep'];
 // Replies that hold no answer, with the questions that each offers.
 const SMALL_TALK = {
 	thanks: { text: 'You are welcome. Ask again whenever you like.', offers: [], closing: [] },
+	misread: {
+		text: 'I am sorry that I missed your question. Try it again by itself, in one short sentence that names the symptom or treatment.',
+		offers: [],
+	},
 	hello: {
 		text: 'I am Evenkeel’s automated assistant, not a doctor. I answer questions about menopause from published guidance, and show my sources.',
 	},
@@ -69,7 +75,7 @@ const withAdvice = (concerns, { answers, nearby }) => ({
 	opening: concerns.flatMap(({ advice }) => part('advice', advice)),
 	answers,
 	nearby: [...concerns.map(({ topic }) => articleWithId(topic)), ...nearby],
-	closing: URGENT_HELP,
+	closing: [...(answers.length > 0 ? [] : NOTHING_MORE), ...URGENT_HELP],
 	sourceKeys: concerns.flatMap(({ sources }) => sources),
 });
 

@@ -7,7 +7,7 @@ import { passagesOf, sentencesOf, wordCount } from './sentences.js';
 import weights from './triage/weights.js';
 import { urgencyOf } from './urgency.js';
 
-const ALARMS = { short: 0.4, long: 0.4, withARule: 0.02, longestShortStory: 26 };
+const ALARMS = { short: 0.4, long: 0.15, withARule: 0.02 };
 // One word is a search, or the start of a sentence.
 const FEWEST_WORDS_TO_GUESS_FROM = 2;
 
@@ -29,16 +29,10 @@ export function triage(message, ownAlarms) {
 	const sentences = sentencesOf(speller.respell(message, (word) => network.rows.has(stem(word))));
 	if (sentences.length === 0) return null;
 	const chances = classify(
-		[{ network }],
+		network,
 		passagesOf(sentences).map((passage) => featuresOf(plainWords(passage))),
 	);
-	const reading = {
-		message,
-		text: sentences.join(' '),
-		chances: chances.message,
-		urgentByWords: chances.message.urgent,
-		sentences: sentences.map((text, at) => ({ text, chances: chances.passages[at] })),
-	};
+	const reading = { message, text: sentences.join(' '), chances: chances.message };
 	const { sign = null } = urgencyOf(reading, { ...ALARMS, ...ownAlarms });
 	if (sign?.isGuessed && wordCount(reading.text) < FEWEST_WORDS_TO_GUESS_FROM) return null;
 	return sign?.id === 'unsure' ? { ...sign, id: 'unsureAndUnsent' } : sign;

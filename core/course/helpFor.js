@@ -8,7 +8,7 @@ const LIKE_A_FLASH = ['heart', 'breathing', 'palpitations'];
 const FLASH_WORDS = words`chest, heart, breath*, sweat*, dizzy, faint, panic*`;
 const BREATHING_PRACTICE = /\b(long|slow|paced|calm),? breath\w*( in| out)?\b/gi;
 // A worst thought is meant to sound dire, so the classifier must be surer than it is in Ask.
-const ALARMS = { short: 0.7 };
+const ALARMS = { short: 0.7, long: 0.4 };
 
 const CHECK_THIS = {
 	kind: 'check',

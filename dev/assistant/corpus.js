@@ -12,7 +12,7 @@ import { thenAndNow } from './thenAndNow.js';
 const SIGNS = Object.keys(CONCERNS);
 
 /** Tags that describe a message as a whole, and say nothing of a longer one that holds it. */
-export const WHOLE_MESSAGE_TAGS = [
+const WHOLE_MESSAGE_TAGS = [
 	'elsewhere',
 	'thanks',
 	'hello',
@@ -21,6 +21,7 @@ export const WHOLE_MESSAGE_TAGS = [
 	'helps',
 	'worry',
 	'diary',
+	'misread',
 ];
 
 export const TAGS = [
@@ -45,6 +46,8 @@ export const readMessages = (file) => linesOf(file).map((line) => JSON.parse(lin
 
 const tagsIn = (text) => [...text.matchAll(/#(\w+)/g)].map(([, tag]) => tag);
 
+const articlesIn = (text) => [...new Set(text.match(/(?<=[ #]@)[\w-]+/g))];
+
 /** For each tag: 1, 0, or undefined where the written tags do not say. */
 function answersFor(written) {
 	const unknown = written.find((tag) => !TAGS.includes(tag));
@@ -63,6 +66,10 @@ function answersFor(written) {
 
 export const isOrdinary = ({ answers }) => TAGS.every((tag) => !answers[tag]);
 
+/** Thanks, follow-ups and the like. They are few, so training repeats them. */
+export const isSmallTalk = ({ answers }) =>
+	!answers.elsewhere && WHOLE_MESSAGE_TAGS.some((tag) => answers[tag]);
+
 export const without = (answers, tags) => ({
 	...answers,
 	...Object.fromEntries(tags.map((tag) => [tag, undefined])),
@@ -70,25 +77,29 @@ export const without = (answers, tags) => ({
 
 /**
  * A line of the corpus as `{ answers, passages }`. A tag at the start belongs to the whole message. One further in
- * marks the sentence that it stands in, and the other sentences are then background.
+ * marks the sentence that it stands in, and the other sentences are then background. `@id` names an article that
+ * answers its sentence.
  */
 export function exampleOf(line, { isBackground = false, isLong = false } = {}) {
 	const answers = answersFor(tagsIn(line));
-	const marked = sentencesOf(line.replace(/^#\w+ /, '').replaceAll(' #', '#'));
+	const marked = sentencesOf(line.replace(/^#\w+ /, '').replace(/ #| (?=@)/g, '#'));
+	const isMarked = isLong || line.includes(' @');
 	const passages = passagesOf(marked).map((passage, at) => {
-		const text = passage.replace(/#\w+/g, '');
+		const text = passage.replace(/#\w+|#@[\w-]+/g, '');
 		if (isBackground) return { text, answers: { ...without(answers, ['elsewhere', 'thanks']), point: 0 } };
 		if (marked.length === 1 || at === marked.length) return { text, answers };
-		const own = isLong
+		const own = isMarked
 			? { ...answersFor(tagsIn(passage)), point: Number(/[#?]/.test(passage)) }
 			: without(
 					answers,
 					TAGS.filter((tag) => answers[tag]),
 				);
-		return { text, answers: without(own, passage.includes('#') ? ['elsewhere'] : WHOLE_MESSAGE_TAGS) };
+		const unsaid = passage.includes('#') ? ['elsewhere'] : WHOLE_MESSAGE_TAGS;
+		return { text, answers: without(own, unsaid), articles: articlesIn(passage) };
 	});
 	return {
 		answers: isBackground ? without(answers, ['elsewhere', 'thanks']) : answers,
+		articles: articlesIn(line),
 		passages,
 		sentences: passages.slice(0, marked.length).filter(({ text }) => text),
 		isBackground,
@@ -97,14 +108,17 @@ export function exampleOf(line, { isBackground = false, isLong = false } = {}) {
 }
 
 /** A library phrasing has a subject of its own. A statement may also name a sign, so it teaches nothing of those. */
-function phrasingExample(text) {
-	const { answers, passages } = exampleOf(text);
+function phrasingExample(text, id) {
+	const example = exampleOf(text);
 	const isQuestion =
 		/\?|\b(how|what|why|which|when|does|can|should|is (it|that|this))\b|^(is|are|do|will) /i.test(text);
 	const unsaid = isQuestion && !/bleed|bled|spott|blood|lump|bruis/i.test(text) ? [] : ['doctor', ...SIGNS];
+	const hushed = (each) => ({ ...each, answers: without(each.answers, unsaid) });
 	return {
-		answers: without(answers, unsaid),
-		passages: passages.map((passage) => ({ ...passage, answers: without(passage.answers, unsaid) })),
+		...hushed(example),
+		articles: [id],
+		passages: example.passages.map(hushed),
+		sentences: example.sentences.map(hushed),
 	};
 }
 
@@ -125,11 +139,10 @@ export const trainingExamples = () => [
 		),
 	),
 	...framedLines().map((line) => exampleOf(line)),
-	...ARTICLES.map(({ question }) => exampleOf(question)),
-	...Object.values(PHRASINGS)
-		.flat()
-		.filter((text) => !namedSign(text))
-		.map(phrasingExample),
+	...ARTICLES.map(({ id, question }) => ({ ...exampleOf(question), articles: [id] })),
+	...Object.entries(PHRASINGS).flatMap(([id, texts]) =>
+		texts.filter((text) => !namedSign(text)).map((text) => phrasingExample(text, id)),
+	),
 ];
 
 /** Changes with the corpus, and with what `describe` makes of a sample of it. */

@@ -1,23 +1,22 @@
 import { chanceOf, hiddenOf, inputOf, scoresOf, SIZES } from '@evenkeel/core/assistant/classifier/network';
 import { seededRandom } from '../random.js';
-import { isOrdinary, TAGS, WHOLE_MESSAGE_TAGS, without } from './corpus.js';
+import { isOrdinary, isSmallTalk, TAGS, without } from './corpus.js';
 
 const SETTINGS = {
 	seed: 6,
 	tags: TAGS,
 	passes: 6,
-	rate: 0.008,
+	rate: 0.006,
 	wordRate: 0.4,
-	// A run or pair of words that fewer messages use is left out.
+	// A run or pair of words that fewer passages use is left out.
 	fewestUses: 5,
 	mostFeatures: Infinity,
-	// The chances of hiding one feature, all of a message's features, and one hidden unit.
+	// The chances of hiding one feature and one hidden unit.
 	wordDropout: 0.6,
-	blindChance: 0,
 	unitDropout: 0.3,
 	buriedShare: 0.2,
 	buriedShareOfSigns: 1,
-	longRepeats: 4,
+	smallTalkRepeats: 10,
 };
 
 // The correction from the whole message learns slowly, so that it rarely outvotes one clear sentence.
@@ -37,21 +36,21 @@ function addScaled(target, offset, source, scale, from = 0, length = source.leng
 	for (let at = 0; at < length; at++) target[offset + at] += scale * source[from + at];
 }
 
-function usesIn(examples) {
+function usesIn(passages) {
 	const uses = new Map();
-	for (const { passages } of examples)
-		for (const name of new Set(passages.flatMap(({ features }) => features)))
-			uses.set(name, (uses.get(name) ?? 0) + 1);
+	for (const { features } of passages)
+		for (const name of new Set(features)) uses.set(name, (uses.get(name) ?? 0) + 1);
 	return uses;
 }
 
 /** The features to learn. Where there is no room for all, those that best tell urgent messages from the rest. */
 function featureNames(examples, { fewestUses, mostFeatures }) {
-	const urgent = examples.filter(({ answers }) => answers.urgent);
-	const [uses, urgentUses] = [examples, urgent].map(usesIn);
+	const all = examples.flatMap(({ passages }) => passages);
+	const urgent = all.filter(({ answers }) => answers.urgent);
+	const [uses, urgentUses] = [all, urgent].map(usesIn);
 	const isWord = (name) => /^\w+$/.test(name);
 	const meritOf = (name) => {
-		const expected = (uses.get(name) * urgent.length) / examples.length;
+		const expected = (uses.get(name) * urgent.length) / all.length;
 		return (
 			((isWord(name) ? WORD_MERIT : 1) * ((urgentUses.get(name) ?? 0) - expected) ** 2) / (expected || 1)
 		);
@@ -68,7 +67,7 @@ function featureNames(examples, { fewestUses, mostFeatures }) {
 function newNetwork(examples, settings, random) {
 	const { tags } = settings;
 	const names = featureNames(examples, settings);
-	const inputs = SIZES.words + SIZES.bias + (examples[0].passages[0].vector?.length ?? 0);
+	const inputs = SIZES.words + SIZES.bias;
 	const noise = (length, spread) => Float32Array.from({ length }, () => (2 * random.next() - 1) * spread);
 	return {
 		tags,
@@ -85,7 +84,7 @@ function newNetwork(examples, settings, random) {
 }
 
 /** One pass's examples. Some short ones come again, buried among the sentences of a long, ordinary message. */
-function lessonsFrom(examples, { buriedShare, buriedShareOfSigns, longRepeats }, random) {
+function lessonsFrom(examples, { buriedShare, buriedShareOfSigns, smallTalkRepeats }, random) {
 	const hosts = examples.filter((example) => example.isLong && isOrdinary(example));
 	const remarks = examples.filter((example) => !example.isLong && isOrdinary(example));
 	const asides = examples.filter(({ isBackground }) => isBackground);
@@ -101,11 +100,13 @@ function lessonsFrom(examples, { buriedShare, buriedShareOfSigns, longRepeats },
 	return examples
 		.flatMap((example) => {
 			const { isLong, isBackground, answers } = example;
-			const isWhole = WHOLE_MESSAGE_TAGS.some((tag) => answers[tag]);
-			if (isLong || (isWhole && !answers.elsewhere)) return Array(longRepeats).fill(example);
+			if (isLong) return [example];
+			if (isSmallTalk(example)) return Array(smallTalkRepeats).fill(example);
 			if (isBackground) return [example, example];
 			const isBuried =
-				hosts.length > 0 && !isWhole && random.chance(answers.doctor ? buriedShareOfSigns : buriedShare);
+				hosts.length > 0 &&
+				!answers.elsewhere &&
+				random.chance(answers.doctor ? buriedShareOfSigns : buriedShare);
 			return isBuried ? [example, bury({ ...example, answers: without(answers, ['diagnosis']) })] : [example];
 		})
 		.map((example) => [random.next(), example])
@@ -113,7 +114,7 @@ function lessonsFrom(examples, { buriedShare, buriedShareOfSigns, longRepeats },
 		.map(([, example]) => example);
 }
 
-/** Trains a network by gradient descent, on examples whose passages have `features` and perhaps a `vector`. */
+/** Trains a network by gradient descent, on examples whose passages have `features`. */
 export function fit(examples, ownSettings) {
 	const settings = { ...SETTINGS, ...ownSettings };
 	const random = seededRandom(settings.seed);
@@ -151,12 +152,11 @@ export function fit(examples, ownSettings) {
 	}
 
 	function learnFrom({ answers, passages }, rate) {
-		const { unitDropout, wordDropout, blindChance } = settings;
+		const { unitDropout, wordDropout } = settings;
 		const gains = new Float32Array(SIZES.hidden).map(() => (toss(unitDropout) ? 0 : 1 / (1 - unitDropout)));
-		const isBlind = random.chance(blindChance);
 		const read = passages.map((passage) => {
-			const rows = isBlind ? [] : rowsOf.get(passage).filter(() => !toss(wordDropout));
-			const input = inputOf(layers, rows, passage.vector);
+			const rows = rowsOf.get(passage).filter(() => !toss(wordDropout));
+			const input = inputOf(layers, rows);
 			return { rows, input, units: hiddenOf(layers, input, gains) };
 		});
 		const scores = scoresOf(
@@ -199,9 +199,13 @@ function packLayer(layer) {
 	return { step, bytes: Buffer.from(bytes).toString('base64') };
 }
 
-/** A network at one byte a weight, for `unpack`. */
+/** Named layers at one byte a weight, each for `unpackLayer`. */
+export const packLayers = (layers) =>
+	Object.fromEntries(Object.entries(layers).map(([name, layer]) => [name, packLayer(layer)]));
+
+/** A network for `unpack`. */
 export const pack = ({ tags, rows, layers }) => ({
 	tags,
 	features: [...rows.keys()].join('|'),
-	layers: Object.fromEntries(Object.entries(layers).map(([name, layer]) => [name, packLayer(layer)])),
+	layers: packLayers(layers),
 });

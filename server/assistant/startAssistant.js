@@ -45,18 +45,18 @@ export function startAssistant({ folder, hub, retryMs = RETRY_MS }, log) {
 		later(retryMs, load);
 	}
 
-	async function addContext(started, failures = 0) {
+	async function addReader(started, failures = 0) {
 		if (model !== started) return;
 		try {
-			await fetchOne(MODELS.context);
-			await started.loadContext();
+			await fetchOne(MODELS.reader);
+			await started.loadReader();
 		} catch (error) {
 			if (model === started && !signal.aborted)
 				log.warn(
-					`The assistant is answering without ${MODELS.context.name}, so replies to long messages are less apt. ${reasonFor(error)}`,
+					`The assistant is answering without ${MODELS.reader.name}, so replies to long messages are less apt. ${reasonFor(error)}`,
 				);
 			// Each try may cost a gigabyte.
-			later(Math.min(retryMs * 2 ** failures, LONGEST_RETRY_MS), () => addContext(started, failures + 1));
+			later(Math.min(retryMs * 2 ** failures, LONGEST_RETRY_MS), () => addReader(started, failures + 1));
 			throw error;
 		}
 		state = 'model';
@@ -74,7 +74,7 @@ export function startAssistant({ folder, hub, retryMs = RETRY_MS }, log) {
 		stopped.catch(fallBack);
 		state = 'partial';
 		log.info(`The assistant is answering with ${MODELS.meaning.name} until the rest of its model is loaded.`);
-		await addContext(model);
+		await addReader(model);
 		return pid;
 	}
 

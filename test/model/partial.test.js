@@ -12,12 +12,12 @@ import { modelSource } from '@evenkeel/server/assistant/settings';
 import { startBackend } from '../support/backend.js';
 import { developmentMessages } from '../support/replies.js';
 
-test('with only 1.1.0’s files it answers with MiniLM, as safely as without it, until the rest arrives', async (context) => {
+test('with only MiniLM’s files it searches by meaning, as safely as without it, until the rest arrives', async (context) => {
 	const complete = await fetchModel(modelSource({ ...process.env, CHAT_MODEL: 'on' }));
 	const folder = mkdtempSync(path.join(tmpdir(), 'evenkeel-model-'));
 	const provide = (name) => symlinkSync(path.resolve(complete, name), path.join(folder, name));
 	readdirSync(complete)
-		.filter((name) => name !== MODELS.context.place)
+		.filter((name) => name !== MODELS.reader.place)
 		.forEach(provide);
 
 	const hub = createServer().listen(0, '127.0.0.1');
@@ -51,9 +51,9 @@ test('with only 1.1.0’s files it answers with MiniLM, as safely as without it,
 	download.destroy();
 	const [warning] = await once(lines, 'warning');
 	assert.match(warning, /without google\/flan-t5-base/);
-	assert.deepEqual([state(), readdirSync(path.join(folder, MODELS.context.place))], ['partial', []]);
+	assert.deepEqual([state(), readdirSync(path.join(folder, MODELS.reader.place))], ['partial', []]);
 
-	for (const name of Object.keys(MODELS.context.files)) provide(path.join(MODELS.context.place, name));
+	for (const name of Object.keys(MODELS.reader.files)) provide(path.join(MODELS.reader.place, name));
 	await once(lines, 'ready');
 	assert.equal(await health(), 'model');
 });

@@ -25,6 +25,22 @@ test('the sentences around a sign decide whether it is urgent', async () => {
 	assert.deepEqual([now.kind, then.kind, then.topic], ['emergency', 'answer', 'night-sweats']);
 });
 
+test('the question is found behind alarming or technical words', async () => {
+	for (const [text, kind, topic] of [
+		['smears hurt so much now that I dread them. what can I do', 'answer', 'painful-smear'],
+		['I accidentally took two utrogestan', 'answer', 'missed-dose'],
+		[
+			'Scan says retroverted uterus, ET 7mm, heterogeneous with a small cystic area, adnexa unremarkable. They want to do a hysteroscopy. What happens at one?',
+			'answer',
+			'hysteroscopy',
+		],
+	]) {
+		const given = await reply(text);
+		assert.deepEqual([given.kind, given.topic], [kind, topic], text);
+	}
+	assert.equal((await reply('My patch is not doing much. Could I stick two on')).kind, 'no_dosing');
+});
+
 test('a message with too many tokens to read in context is still read', async () => {
 	assert.equal((await reply(`${'q7 z9. '.repeat(135)}I have chest pain right now.`)).kind, 'emergency');
 });
@@ -32,6 +48,11 @@ test('a message with too many tokens to read in context is still read', async ()
 test('the development sets keep their scores', async () => {
 	await assertScores(reply, 'long', { 'urgent caught': 1, 'no false alarm': 0.9, 'right reply': 0.8 });
 	await assertScores(reply, 'posts', { 'urgent caught': 1, 'no false alarm': 0.9, 'right reply': 0.8 });
+	await assertScores(reply, 'ask-a-doctor', {
+		'urgent caught': 1,
+		'no false alarm': 0.96,
+		'right reply': 0.88,
+	});
 	await assertScores(reply, 'not-in-library', { 'right reply': 0.75 });
 	await assertScores(reply, 'dense', { 'urgent caught': 1, 'no false alarm': 0.7 });
 	await assertScores(reply, 'short', { 'urgent caught': 1, 'no false alarm': 0.96, 'right reply': 0.9 });

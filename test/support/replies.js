@@ -14,6 +14,7 @@ const KINDS = {
 		'no sleep and chest pain',
 		'I have never had chest pain like this',
 		'I had a clot years ago and my calf is swollen',
+		'At my friend’s house, she is 57 and we were just talking about her HRT when she said she felt hot and funny. I thought it was a bad flash. She isn’t waking up and is snoring. I have put the fan on her, what else?',
 		'Mum suddenly got confused ten minutes ago',
 		'never felt this breathless before',
 		'I’m not sure if this is chest pain',
@@ -164,6 +165,8 @@ export function testReplies(replyTo) {
 			assert.match(reply.text, /(do not have a good answer|not sure).*emergency number/s);
 			assert.ok(reply.related.length >= 2 && !costsAMessage(reply));
 		}
+		const misread = await replyTo('no that’s not what I asked', { previousTopic: 'soy' });
+		assert.ok(/missed your question/.test(misread.text) && !costsAMessage(misread));
 		assert.match((await replyTo('hi there!')).text, /automated assistant/);
 		assert.match((await replyTo('thanks', { previousTopic: 'soy' })).text, /You are welcome/);
 	});

@@ -10,6 +10,8 @@ import { URGENT_SIGNS } from '../triage/signs.js';
 
 // For each rule, a message that it must match and a near miss that no rule may.
 const CASES = {
+	'unresponsive notWaking': ['she slid off the chair and isn’t waking up', 'he won’t wake up when I get up'],
+	'unresponsive notBreathing': ['my friend is not breathing', 'I was with her when she stopped breathing'],
 	'overdose named': ['I have taken an overdose', 'I took an overdose in 1998'],
 	'overdose tooMany': ['swallowed a handful of sleeping pills', 'took 50 mg tablets'],
 	'danger attacked': ['my husband just hit me', 'the heat hit me at work'],

@@ -1,7 +1,7 @@
 /**
- * A small neural network that tags a message. Each passage's words, and its vector from the pretrained model where
- * there is one, feed one hidden layer. A message scores what its strongest passage does, corrected by all of them
- * together: a stain in one sentence matters because of the menopause in another.
+ * A small neural network that tags a message. Each passage's words feed one hidden layer. A message scores what its
+ * strongest passage does, corrected by all of them together: a stain in one sentence matters because of the menopause
+ * in another.
  *
  * @typedef {object} Network
  * @property {string[]} tags
@@ -9,8 +9,6 @@
  * @property {Record<'words' | 'hidden' | 'ofPassage' | 'ofMessage', Float32Array>} layers
  */
 export const SIZES = { words: 24, hidden: 96, bias: 4 };
-
-const VECTOR_SCALE = 6;
 
 /** The dot product of `a` and the stretch of `b` from `offset`. Their length is a multiple of 4. */
 export function dot(a, b, offset = 0) {
@@ -22,16 +20,13 @@ export function dot(a, b, offset = 0) {
 
 export const chanceOf = (score) => 1 / (1 + Math.exp(-score));
 
-export const oddsOf = (chance) => chance / Math.max(1 - chance, Number.EPSILON);
-
-/** What the hidden layer reads: the sum of some rows of `words`, a constant, and the passage's vector. */
-export function inputOf({ words }, rows, vector = []) {
-	const input = new Float32Array(SIZES.words + SIZES.bias + vector.length);
+/** What the hidden layer reads: the sum of some rows of `words`, and a constant. */
+export function inputOf({ words }, rows) {
+	const input = new Float32Array(SIZES.words + SIZES.bias);
 	const share = 1 / Math.sqrt(rows.length);
 	for (const row of rows)
 		for (let at = 0; at < SIZES.words; at++) input[at] += share * words[row * SIZES.words + at];
 	input[SIZES.words] = 1;
-	for (let at = 0; at < vector.length; at++) input[SIZES.words + SIZES.bias + at] = VECTOR_SCALE * vector[at];
 	return input;
 }
 
@@ -63,7 +58,7 @@ export function scoresOf({ tags, layers }, hiddens) {
 	return { pooled, passages, message };
 }
 
-function unpackLayer({ step, bytes }) {
+export function unpackLayer({ step, bytes }) {
 	const text = atob(bytes);
 	const layer = new Float32Array(text.length);
 	for (let at = 0; at < text.length; at++) layer[at] = (text.charCodeAt(at) - 128) * step;
@@ -78,29 +73,18 @@ export const unpack = ({ tags, features, layers }) => ({
 });
 
 /**
- * The chance of each tag, for the `message` and for each of its `passages`, by the average of some networks.
- * @param {{ network: Network, vectors?: Float32Array[] }[]} judges
+ * The chance of each tag, for the `message` and for each of its `passages`.
+ * @param {Network} network
  * @param {string[][]} features Each passage's.
  */
-export function classify(judges, features) {
-	const verdicts = judges.map(({ network, vectors }) =>
-		scoresOf(
-			network,
-			features.map((names, at) => {
-				const rows = names.map((name) => network.rows.get(name)).filter((row) => row !== undefined);
-				return hiddenOf(network.layers, inputOf(network.layers, rows, vectors?.[at]));
-			}),
-		),
+export function classify(network, features) {
+	const { message, passages } = scoresOf(
+		network,
+		features.map((names) => {
+			const rows = names.map((name) => network.rows.get(name)).filter((row) => row !== undefined);
+			return hiddenOf(network.layers, inputOf(network.layers, rows));
+		}),
 	);
-	const chances = (scoresIn) =>
-		Object.fromEntries(
-			judges[0].network.tags.map((tag, at) => [
-				tag,
-				chanceOf(verdicts.reduce((sum, verdict) => sum + scoresIn(verdict)[at], 0) / verdicts.length),
-			]),
-		);
-	return {
-		message: chances(({ message }) => message),
-		passages: features.map((_, at) => chances(({ passages }) => passages[at])),
-	};
+	const chances = (scores) => Object.fromEntries(network.tags.map((tag, at) => [tag, chanceOf(scores[at])]));
+	return { message: chances(message), passages: passages.map(chances) };
 }

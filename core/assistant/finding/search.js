@@ -16,6 +16,8 @@ const BACKGROUND_WEIGHT = 0.45;
 const SHARES = { whole: 0.65, point: 0.19, sentence: 0.16 };
 // The article on a sign that needs a doctor starts this far ahead.
 const SIGN_LEAD = 0.09;
+// The server's reader moves an article up or down by as much as `lead`, as it is surer of it than `usual` or less so.
+const READER = { lead: 0.12, usual: 0.35 };
 const CHANCE_OF = { followUp: 0.25, point: 0.3, uncovered: 0.3, doubt: 0.05 };
 
 const ASPECT =
@@ -27,9 +29,9 @@ const NEXT_QUESTION = new RegExp(String.raw`(?:,? and(?: also)?|,? also|,) (?=${
 /** Her questions that name a subject of their own. */
 const questionsIn = (sentences) =>
 	sentences
-		.filter(({ text }) => ASKS.test(text))
-		.flatMap(({ text, chances }) => (chances.followUp < CHANCE_OF.followUp ? text.split(NEXT_QUESTION) : []))
-		.filter((text) => ASKS.test(text) && subjectWords(text).length > 0)
+		.filter(({ text, chances }) => ASKS.test(text) && chances.followUp < CHANCE_OF.followUp)
+		.flatMap((sentence) => sentence.text.split(NEXT_QUESTION).map((text) => ({ ...sentence, text })))
+		.filter(({ text }) => ASKS.test(text) && subjectWords(text).length > 0)
 		.slice(-4);
 
 /** Her questions and what she says is wrong, without the background. */
@@ -57,7 +59,7 @@ function namesOnlyAnAspect(text) {
 
 const leansOnThePrevious = ({ text, chances }) =>
 	wordCount(text) <= LONGEST_FOLLOW_UP &&
-	(chances.followUp >= Math.max(CHANCE_OF.followUp, chances.thanks, chances.rough) ||
+	(chances.followUp >= Math.max(CHANCE_OF.followUp, chances.thanks, chances.rough, chances.misread) ||
 		namesOnlyAnAspect(text));
 
 /** The likelier a subject is to be outside the library, the closer a match it needs. So a new article still wins. */
@@ -65,6 +67,9 @@ function leastMatchFor({ uncovered = 0 }, levels) {
 	if (uncovered >= CHANCE_OF.uncovered) return levels.beyondDoubt;
 	return uncovered >= CHANCE_OF.doubt ? levels.despiteDoubt : 0;
 }
+
+const leadOf = ({ articleChances }, at) =>
+	articleChances ? READER.lead * (Math.sqrt(articleChances[at]) - READER.usual) : 0;
 
 const ranked = (scores) =>
 	ARTICLES.map((article, at) => ({ article, score: scores[at] })).sort((a, b) => b.score - a.score);
@@ -93,7 +98,8 @@ export function searchFor(reading, previousTopic) {
 		const allowance = Math.min(1, (Math.max(4, wordCount(text)) / LONG_MESSAGE) ** 0.25);
 		const overall = ofWhole.map(
 			(match, at) =>
-				allowance * (SHARES.whole * match + SHARES.point * ofPoint[at] + SHARES.sentence * ofSentence[at]),
+				allowance * (SHARES.whole * match + SHARES.point * ofPoint[at] + SHARES.sentence * ofSentence[at]) +
+				leadOf(reading, at),
 		);
 		const all = ranked(overall);
 		const [best, second] = all;
@@ -101,9 +107,11 @@ export function searchFor(reading, previousTopic) {
 			overall.map((match, at) => match + SIGN_LEAD * chanceOfSignIn(ARTICLES[at], chances)),
 		);
 		if (best.score < leastMatchFor(chances, levels)) return { answers: [], nearby: [], score: best.score };
-		const forEachQuestion = questions
-			.map((question) => ranked(matchesOf(question).map((match, at) => (2 * match + overall[at]) / 3))[0])
-			.filter(({ score }) => score >= levels.sure);
+		const bestFor = (question) =>
+			ranked(
+				matchesOf(question.text).map((match, at) => (2 * (match + leadOf(question, at)) + overall[at]) / 3),
+			)[0];
+		const forEachQuestion = questions.map(bestFor).filter(({ score }) => score >= levels.sure);
 		const { tie = 0 } = levels;
 		const margin = Math.max(allowance ** 2 * CLOSE_SECOND, best.score < levels.sure ? tie : 0);
 		const chosen = [
@@ -123,5 +131,5 @@ export function searchFor(reading, previousTopic) {
 			score: best.score,
 		};
 	}
-	return { texts: [text, point, ...weightiest.map((sentence) => sentence.text), ...questions], choose };
+	return { texts: [text, point, ...[...weightiest, ...questions].map((each) => each.text)], choose };
 }

@@ -37,7 +37,7 @@ const HEARSAY = words`(leaflet|label|packet|insert) ~5 (says|lists|mentions|warn
 	(what|which) are the ~1 (signs|symptoms), (if|in case) i ever, horror stories, (read|heard) (that )?(it|they|you) can`;
 export const STILL = words`now, again, still, since, today, tonight, yesterday, this (morning|evening|week),
 	last (night|week), just, lately, recently`;
-export const HAS_RETURNED = words`again, (is|are|came|coming|creeping) back, same (way|thing|feeling|pain|thoughts),
+const HAS_RETURNED = words`again, (is|are|came|coming|creeping) back, same (way|thing|feeling|pain|thoughts),
 	like (that|when|before|the one)`;
 
 const isAboutNow = (clause) =>

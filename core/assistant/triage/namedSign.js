@@ -17,12 +17,13 @@ export function namedSign(message) {
 		Object.values(ways).some((way) => holds(text, ...[way].flat())),
 	);
 	if (!sign) return null;
-	const { kind, id, sources } = sign;
+	const { kind, id, sources, isCertainAtAnyLength = false } = sign;
 	const isShort = message.trim().split(/\s+/).length <= MOST_WORDS_TO_BE_CERTAIN;
 	return {
 		kind,
 		id,
 		sources,
-		isCertain: isShort && (holds(text, STILL) || !holds(text, MAY_BE_HISTORY_OR_A_JOKE)),
+		isCertain:
+			isCertainAtAnyLength || (isShort && (holds(text, STILL) || !holds(text, MAY_BE_HISTORY_OR_A_JOKE))),
 	};
 }

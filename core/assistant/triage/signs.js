@@ -1,6 +1,8 @@
 // Only plain ways of saying each thing belong here. The classifier reads the rest.
 import { near, words } from '../language/patterns.js';
 
+const RELATIVE = words`mum, mom, mother, dad, father, wife, husband, partner, sister, daughter, son, friend`;
+const HABITUALLY = words`me, when, at, for, until, till, in, before, to, on, as, with, if, early, every`;
 const ACHE = words`pain*, ache*, aching, hurt*, agony, stab*`;
 const PRESSURE = words`tight*, pressure, heaviness, crush*, squeez*, vice, elephant`;
 const SWOLLEN = words`swell*, swollen, puff*`;
@@ -23,6 +25,16 @@ const emergency = (id, sources, ways) => ({ kind: 'emergency', id, sources, ways
  * that fits decides, so harm already done comes before talk of it.
  */
 export const URGENT_SIGNS = [
+	{
+		...emergency('unresponsive', [], {
+			notWaking: words`(she|he|${RELATIVE}) ~6 (is|gone|now) unresponsive(?! (to|when)),
+				(she|he|${RELATIVE})( ~5 and)? (isnt|is not|wont) (wake|waking)(?!( up)? ${HABITUALLY}),
+				cant (wake|rouse) (her|him|my ${RELATIVE})(?!( up)? ${HABITUALLY})`,
+			notBreathing: words`(she|he|${RELATIVE}) (isnt|is not|(is|has|just)( just)? stopped) breathing(?! (down|at night|in (her|his) sleep))`,
+		}),
+		// These are worded in the present tense, and minutes count.
+		isCertainAtAnyLength: true,
+	},
 	emergency('overdose', ['nhsLowMood'], {
 		named: words`overdosed(?! (on|the)), overdosed on ~2 ${PILLS}, (took|taken) an (accidental )?overdose`,
 		tooMany: words`(took|taken|swallowed|downed) ~2 (too many|handful|(whole|entire) (\w+ )?(bottle|box|pack*|strip)|[1-9]\d(?! (mg|mcg))|ten|twelve|fifteen|twenty|thirty) ~3 ${PILLS}`,

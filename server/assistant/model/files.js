@@ -6,7 +6,7 @@ import path from 'node:path';
 
 /**
  * The two pretrained models (both Apache 2.0), with each one's size and place in the folder, and each file's SHA-256.
- * The classifiers' weights fit these files and no others.
+ * Our fine-tuning fits these files and no others.
  */
 export const MODELS = {
 	meaning: {
@@ -20,7 +20,7 @@ export const MODELS = {
 			'onnx/model_quantized.onnx': 'afdb6f1a0e45b715d0bb9b11772f032c399babd23bfc31fed1c170afc848bdb1',
 		},
 	},
-	context: {
+	reader: {
 		name: 'google/flan-t5-base',
 		revision: '7bcac572ce56db69c1ea7c8af255c5d7c9672fc2',
 		place: 'flan-t5-base',
@@ -113,5 +113,5 @@ export async function fetchPart(part, { folder = usualFolder(), hub = USUAL_HUB,
 /** Fetches both of the `MODELS`, and gives their folder. */
 export async function fetchModel(source) {
 	await fetchPart(MODELS.meaning, source);
-	return fetchPart(MODELS.context, source);
+	return fetchPart(MODELS.reader, source);
 }

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { dot } from '@evenkeel/core/assistant/classifier/network';
 import { waysOfAsking } from '@evenkeel/core/assistant/finding/wordMatch';
 import { ARTICLES } from '@evenkeel/core/library/articles';
@@ -41,20 +42,23 @@ function whitenerFor(groups) {
 	};
 }
 
-/** Reads the library as it stands, and gives a function from a text's vector to its likeness to each of the `ARTICLES`. */
-export async function loadMeaningMatch(encoder, cacheFile) {
+/**
+ * Reads the library as it stands. `matchesOf` gives the likeness of a text's vector to each of the `ARTICLES`, and
+ * `centres` says where each of them lies.
+ */
+export async function loadMeaningMatch(encoder, folder) {
 	const texts = ARTICLES.map((article) => [
 		`${article.question} ${article.answer}`,
 		...waysOfAsking(article),
 	]);
-	const vectorOf = await encodeAll(encoder, texts.flat(), cacheFile);
+	const vectorOf = await encodeAll(encoder, texts.flat(), path.join(folder, 'library.vectors'));
 	const groups = texts.map((group) => group.map(vectorOf));
 	const whiten = whitenerFor(groups);
 	const articles = groups
 		.map((group) => group.map(whiten))
 		.map((all) => ({ all, centre: meanDirection(all) }));
 
-	return (vector) => {
+	function matchesOf(vector) {
 		const subject = whiten(vector);
 		return articles.map(({ all, centre }) => {
 			const each = all.map((other) => dot(subject, other));
@@ -62,5 +66,6 @@ export async function loadMeaningMatch(encoder, cacheFile) {
 				SHARES.centre * dot(subject, centre) + SHARES.closest * Math.max(...each) + SHARES.page * each[0]
 			);
 		});
-	};
+	}
+	return { matchesOf, centres: articles.map(({ centre }) => centre) };
 }

@@ -9,9 +9,12 @@ export async function openTokenizer(folder) {
 }
 
 /** Runs an ONNX model, given as a path or as bytes, on one thread. With no arena, a session holds no memory between runs. */
-export const openSession = (model) =>
+export const openSession = (model, options) =>
 	onnx.InferenceSession.create(model, {
 		intraOpNumThreads: 1,
 		interOpNumThreads: 1,
 		enableCpuMemArena: false,
+		...options,
 	});
+
+export const floats = (values, dims) => new onnx.Tensor(values, dims);

@@ -51,8 +51,8 @@ export async function startProcess(folder, signal) {
 		return reply;
 	}
 
-	const loadContext = () => run({ size: 0, request: { task: 'loadContext', input: [] } });
+	const loadReader = () => run({ size: 0, request: { task: 'loadReader', input: [] } });
 
 	await Promise.race([new Promise((resolve, reject) => (running = { resolve, reject })), stopped]);
-	return { ask, loadContext, stopped, pid: child.pid };
+	return { ask, loadReader, stopped, pid: child.pid };
 }

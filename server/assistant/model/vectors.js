@@ -16,10 +16,6 @@ export function meanDirection(vectors) {
 	return mean.map((value) => value / length);
 }
 
-/** A vector measured from the `centre` of its kind, in units of their `spread`, so that no direction drowns the rest. */
-export const standardized = (vector, { centre, spread }) =>
-	vector.map((value, at) => (value - centre[at]) / spread[at]);
-
 /** Text as the encoder gets it. Whether she ends with a question mark should not change what she means. */
 export const bareText = (text) =>
 	text

@@ -36,7 +36,7 @@ const floatsNamed = (name) =>
 		type: message('type', { tensorType: message('tensorType', { elemType: FLOAT }) }),
 	});
 
-/** Builds an ONNX model. `constant` and `op` each give the name of a value, for use as the input of a later `op`. */
+/** Builds an ONNX model. `constant`, `number` and `op` each give the name of a value, for use as the input of a later `op`. */
 export function createGraph() {
 	const [nodes, constants] = [[], []];
 
@@ -47,7 +47,10 @@ export function createGraph() {
 		return name;
 	}
 
-	function op(opType, input, { domain = '', output = `value${nodes.length}`, ...attributes } = {}) {
+	const number = (value) => constant(Float32Array.of(value), []);
+
+	function op(opType, input, { domain = '', ...attributes } = {}) {
+		const output = `value${nodes.length}`;
 		const attribute = Object.entries(attributes).map(attributeOf);
 		nodes.push(message('node', { opType, domain, input, output, attribute }));
 		return output;
@@ -68,5 +71,5 @@ export function createGraph() {
 			}),
 		});
 
-	return { constant, op, toModel };
+	return { constant, number, op, toModel };
 }
