@@ -124,6 +124,15 @@ export default {
 		'does the breast cancer risk depend on what kind of HT you take',
 		'I have been offered gel and capsules but I am afraid of breast cancer',
 	],
+	'hrt-and-surgery': [
+		'should I come off HRT before surgery',
+		'having a hip replacement, can I keep my patches on',
+		'pre-op nurse told me to stop my hormone tablets, why',
+		'HRT and a general anaesthetic',
+		'when can I restart HRT after my op',
+		'can I keep using the gel when I go in to have my gallbladder out',
+		'how many weeks before an operation are hormones paused',
+	],
 	'hrt-clots': [
 		'does the gel cause clots in the leg like the pill can',
 		"my aunt had a DVT, I'm fine myself. are patches safer for clots",
@@ -287,6 +296,8 @@ export default {
 		'started spotting after a year on continuous HRT',
 	],
 	'hrt-duration': [
+		'how long can I take it for',
+		'how long can I take HRT',
 		'How many years is permitted to take the hormones',
 		'is it ok to stay on it till I die',
 		'five year limit hrt',

@@ -37,6 +37,7 @@ export default {
 		'could fibroids be pressing on my bladder',
 	],
 	'fibroid-treatment': [
+		'do fibroids need surgery',
 		'do my fibroids need to come out',
 		'alternatives to hysterectomy for fibroids',
 		'should I just wait for menopause to shrink my fibroids',

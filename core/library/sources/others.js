@@ -154,6 +154,11 @@ export default {
 		'FDA removes black box warnings',
 		'https://content.health.harvard.edu/?p=47259',
 	],
+	hrtAndSurgery: [
+		'UK Clinical Pharmacy Association',
+		'Handbook of Perioperative Medicines: hormone replacement therapy',
+		'https://www.ukcpa-periophandbook.co.uk/medicine-monographs/hormone-replacement-therapy-hrt',
+	],
 	hyperplasiaReview: [
 		'Obstetrics & Gynecology',
 		'Endometrial hyperplasia',

@@ -66,6 +66,17 @@ export default [
 		keywords: 'DVT thrombosis',
 	},
 	{
+		id: 'hrt-and-surgery',
+		question: 'Does HRT need to stop before an operation?',
+		answer:
+			'Major surgery and lying still afterwards raise the risk of a blood clot, and HRT tablets add to it. So the hospital may ask for a pause in tablets, from about four weeks before until you are moving normally. Estrogen through the skin can often continue, as can HRT for minor surgery.',
+		toTry: 'Tell the surgical team which HRT you use as soon as an operation is planned.',
+		seeDoctor:
+			'See a doctor before stopping or restarting. A painful, swollen leg needs care the same day, and chest pain or breathlessness is an emergency.',
+		sources: ['hrtAndSurgery'],
+		keywords: 'anaesthetic pre-op',
+	},
+	{
 		id: 'hrt-cautions',
 		question: 'Who needs to be careful with HRT?',
 		answer:
