@@ -7,9 +7,10 @@ import { failureMessage } from '@/lib/failureMessage';
 import { timeOfDay } from '@/lib/format';
 
 const NEARLY_FULL = CHAT_LIMITS.messageLength - 200;
+const TOO_LONG = 'That is too long to send. Shorten it, and keep what is happening now.';
 const OFFLINE = 'You are offline. Connect to send.';
 
-export default function AskStatus({ asking: { draft, isOnline, error, allowance } }) {
+export default function AskStatus({ asking: { draft, isOnline, isTooLong, error, allowance } }) {
 	const timeZone = useTimeZone();
 	const { limit, remaining, resetsAt } = allowance;
 	return (
@@ -20,6 +21,7 @@ export default function AskStatus({ asking: { draft, isOnline, error, allowance 
 				</Text>
 			)}
 			{isOnline && error && <Text variant="error">{failureMessage(error)}</Text>}
+			{isTooLong && <Text variant="error">{TOO_LONG}</Text>}
 			<View className="flex-row flex-wrap justify-between gap-x-3">
 				<Text variant="caption" className="max-w-full">
 					{remaining} of {limit} messages left today

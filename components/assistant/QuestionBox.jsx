@@ -4,6 +4,9 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Input } from '@/components/ui/input';
 import { cn } from '@/lib/cn';
 
+// The box holds more than can be sent, so that a paste keeps its end, where her question usually is.
+const LONGEST_DRAFT = 10 * CHAT_LIMITS.messageLength;
+
 function placeholderFor({ isSpent, isOnline, isCramped }) {
 	if (isSpent) return isCramped ? 'None left' : 'No messages left today';
 	if (!isCramped) return 'Ask about menopause';
@@ -12,9 +15,9 @@ function placeholderFor({ isSpent, isOnline, isCramped }) {
 
 /** It grows with her question: by itself on a phone, and through `field-sizing` in a browser. */
 export default function QuestionBox({ asking, isCramped }) {
-	const { draft, setDraft, isOnline, allowance, canAsk, sendDraft } = asking;
+	const { draft, setDraft, isOnline, allowance, canAsk, isTooLong, sendDraft } = asking;
 	const isSpent = allowance.remaining === 0;
-	const canSend = canAsk && draft.trim() !== '';
+	const canSend = canAsk && draft.trim() !== '' && !isTooLong;
 	return (
 		<View className="flex-row items-end gap-2">
 			<View className="flex-1">
@@ -24,7 +27,7 @@ export default function QuestionBox({ asking, isCramped }) {
 					placeholder={placeholderFor({ isSpent, isOnline, isCramped })}
 					multiline
 					readOnly={isSpent}
-					maxLength={CHAT_LIMITS.messageLength}
+					maxLength={LONGEST_DRAFT}
 					value={draft}
 					onChangeText={setDraft}
 					className={cn(

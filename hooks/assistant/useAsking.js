@@ -1,3 +1,4 @@
+import { CHAT_LIMITS } from '@evenkeel/core/assistant/allowance';
 import { safetyReply } from '@evenkeel/core/assistant/safetyReply';
 import { triage } from '@evenkeel/core/assistant/triage';
 import { useMutation } from '@tanstack/react-query';
@@ -66,13 +67,15 @@ export function useAsking() {
 		});
 	}
 
+	const isTooLong = draft.length > CHAT_LIMITS.messageLength;
+
 	function sendDraft() {
-		if (!canAsk || !draft.trim()) return;
+		if (!canAsk || isTooLong || !draft.trim()) return;
 		ask(draft.trim());
 		setDraft('');
 	}
 
-	const stranded = !isOnline || error ? draft : '';
+	const stranded = !isOnline || error || isTooLong ? draft : '';
 	const waiting = useDeferredValue(isPending ? sent.message : stranded);
 	const sign = useMemo(() => waiting && triage(waiting), [waiting]);
 	// With a server to ask, the phone goes first only where the server is bound to agree.
@@ -86,6 +89,7 @@ export function useAsking() {
 		isOnline,
 		allowance,
 		canAsk,
+		isTooLong,
 		ask,
 		sendDraft,
 		safety,
