@@ -137,6 +137,7 @@ const ANY_CONCERN = {
 	topic: 'when-to-see-doctor',
 };
 
+const MOST_SIGNS = 3;
 const BLEEDING = ['stain', 'hrtBleeding', 'heavy'];
 
 const CHANCE_OF = {
@@ -144,7 +145,7 @@ const CHANCE_OF = {
 	withItsArticle: 0.15,
 	inABareTopic: 0.65,
 	firstSign: 0.15,
-	secondSign: 0.6,
+	furtherSign: 0.2,
 };
 
 /** The chance that a message names a sign which an article explains. The one on appointments explains none. */
@@ -156,7 +157,7 @@ export const chanceOfSignIn = ({ id }, chances) =>
 		),
 	);
 
-/** What in a reading she should see a doctor about, likeliest first and at most two. `article` fits it best. */
+/** What in a reading she should see a doctor about, likeliest first and at most three. `article` fits it best. */
 export function concernsIn({ text, chances }, article) {
 	const [first, ...others] = Object.keys(CONCERNS).sort((a, b) => chances[b] - chances[a]);
 	const hasItsArticle = CONCERNS[first].topic === article?.id;
@@ -164,6 +165,10 @@ export function concernsIn({ text, chances }, article) {
 	const needed = wordCount(text) <= 2 ? CHANCE_OF.inABareTopic : usually;
 	if (Math.max(chances.doctor, chances[first]) < needed) return [];
 	if (chances[first] < CHANCE_OF.firstSign && !hasItsArticle) return [ANY_CONCERN];
-	const second = others.find((tag) => !(BLEEDING.includes(tag) && BLEEDING.includes(first)));
-	return chances[second] < CHANCE_OF.secondSign ? [CONCERNS[first]] : [CONCERNS[first], CONCERNS[second]];
+	const named = [first, ...others.filter((tag) => chances[tag] >= CHANCE_OF.furtherSign)];
+	const bleeding = named.find((tag) => BLEEDING.includes(tag));
+	return named
+		.filter((tag) => tag === bleeding || !BLEEDING.includes(tag))
+		.slice(0, MOST_SIGNS)
+		.map((tag) => CONCERNS[tag]);
 }

@@ -1,10 +1,11 @@
 import { ARTICLES, articleWithId } from '../library/articles.js';
+import { isUrgent } from './allowance.js';
 import { compose, part } from './compose.js';
 import { concernsIn } from './concerns.js';
 import { asksForFigures, asksForTrend, asksIfItWorks, fromSummary } from './diary/fromSummary.js';
-import { safetyReply } from './safetyReply.js';
+import { repeatedSafetyReply, safetyReply } from './safetyReply.js';
 import { wordCount } from './sentences.js';
-import { urgencyOf } from './urgency.js';
+import { movesOn, urgencyOf } from './urgency.js';
 
 const LONGEST_SMALL_TALK = 14;
 
@@ -80,11 +81,11 @@ const withAdvice = (concerns, { answers, nearby }) => ({
 });
 
 /** With her history off, a question that the library can answer in general still gets that answer. */
-function aboutHerDiary(text, { answers, nearby, isSure }, summary) {
+function aboutHerDiary(text, { answers, nearby, isSure, besideDiary }, summary) {
 	const isOff = part('note', HISTORY_IS_OFF);
 	if (!summary && isSure && !asksForFigures(text)) return { kind: 'answer', answers, nearby, closing: isOff };
 	const opening = summary ? part('diary', fromSummary(text, summary, true)) : isOff;
-	return { kind: 'answer', opening, nearby: isSure ? answers : [] };
+	return { kind: 'answer', opening, answers: besideDiary, nearby: isSure ? answers : [] };
 }
 
 /** The kind and the pieces of the reply to a reading that is not urgent. */
@@ -113,13 +114,17 @@ function planFor({ text, chances, sentences }, found, { summary, figures, needsM
 		if (is('elsewhere') && !found.isSure) return withoutAnswer(NO_ANSWER);
 	}
 	if (found.answers.length > 0)
-		return { ...found, kind: 'answer', closing: [...figures, ...(needsMention ? URGENT_HELP : [])] };
+		return {
+			...found,
+			kind: 'answer',
+			closing: [...figures, ...(found.isPartial ? NOTHING_MORE : []), ...(needsMention ? URGENT_HELP : [])],
+		};
 	const offers = found.nearby.map(({ id }) => id);
 	return withoutAnswer(offers.length > 1 ? { ...UNSURE, offers } : NO_ANSWER);
 }
 
 /** The reply to a reading, given what the search `found`. Safety comes first, then any sign for a doctor. */
-export function replyFrom(reading, found, { summary, alarms }) {
+export function replyFrom(reading, found, { summary, previousKind, alarms }) {
 	const figures = part('figures', summary && fromSummary(reading.text, summary));
 	const tapped = ARTICLES.find(({ question }) => question === reading.message);
 	if (tapped)
@@ -131,13 +136,15 @@ export function replyFrom(reading, found, { summary, alarms }) {
 
 	const { sign, needsWarning, needsMention } = urgencyOf(reading, alarms);
 	if (sign) return safetyReply(sign);
+	const followsAlarm = isUrgent({ kind: previousKind });
+	if (followsAlarm && !movesOn(reading, found)) return repeatedSafetyReply(previousKind);
 	const {
 		kind,
 		opening = [],
 		closing = [],
 		...pieces
 	} = planFor(reading, found, { summary, figures, needsMention });
-	return needsWarning
+	return needsWarning || followsAlarm
 		? compose(kind, {
 				...pieces,
 				opening: [...WARNING, ...opening],

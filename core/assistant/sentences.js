@@ -7,6 +7,12 @@ const SENTENCE_END =
 const OPENS_CLAUSE =
 	/^(?:and|but|so|now|then|also|however|although|because|which|plus|i|im|ive|is|what|should|can)$/i;
 
+export const PRONOUN = /\b(it|that|this|they|them|these|those)\b/i;
+export const QUESTION_OPENER = String.raw`(?:what|why|how|which|is|are|can|could|does|do|will|would|should)\b`;
+const ASKS = new RegExp(String.raw`\?|^(?:(?:and|but|so|also),? )*${QUESTION_OPENER}`, 'i');
+
+export const isQuestion = (sentence) => ASKS.test(sentence);
+
 export const wordCount = (text) => text.split(' ').length;
 
 /** Cuts a sentence that runs on near its middle, where a comma or a joining word allows. */

@@ -27,12 +27,16 @@ function refuseIfSpent({ usage, limit, resetsAt }, reply) {
 	throw new Refusal(429, 'chat_limit', message, { limit, remaining: 0, resetsAt });
 }
 
-/** The subject of a follow-up: that of her last reply, looking past any thanks or question that had no answer. */
-const topicAtHand = (messages, now) =>
-	messages.findLast(
-		({ role, kind, at }) =>
-			role === 'assistant' && kind !== 'off_topic' && now - Date.parse(at) < FOLLOW_UP_MS,
-	)?.topic;
+/** What a follow-up follows. Its subject looks past any thanks or question that had no answer. */
+function replyAtHand(messages, now) {
+	const recent = messages.filter(
+		({ role, at }) => role === 'assistant' && now - Date.parse(at) < FOLLOW_UP_MS,
+	);
+	return {
+		previousTopic: recent.findLast(({ kind }) => kind !== 'off_topic')?.topic,
+		previousKind: recent.at(-1)?.kind,
+	};
+}
 
 /** Her question and its reply as records, timed to sort after the message before them. */
 function exchangeOf({ id, message, summary }, reply, { date, now, previous }) {
@@ -67,7 +71,9 @@ export async function answer(services, user, { id = randomUUID(), message, summa
 	const now = services.now();
 	const before = await allowanceOf(db, user, now);
 	const earlier = await listRecords(db, user.id, 'chatMessages', rangeEnding(before.usage.date, 2));
-	const found = await assistant.reply(message, { summary, previousTopic: topicAtHand(earlier, now) });
+	// Within a day, records are listed by id.
+	earlier.sort((a, b) => a.at.localeCompare(b.at));
+	const found = await assistant.reply(message, { summary, ...replyAtHand(earlier, now) });
 	// Wording is slow, so it happens before the lock is taken.
 	const reply =
 		chatWording && wording && before.usage.count < before.limit

@@ -53,7 +53,7 @@ export function startAssistant({ folder, hub, retryMs = RETRY_MS }, log) {
 		} catch (error) {
 			if (model === started && !signal.aborted)
 				log.warn(
-					`The assistant is answering without ${MODELS.reader.name}, so replies to long messages are less apt. ${reasonFor(error)}`,
+					`The assistant is answering without ${MODELS.reader.name}, so replies are less apt. ${reasonFor(error)}`,
 				);
 			// Each try may cost a gigabyte.
 			later(Math.min(retryMs * 2 ** failures, LONGEST_RETRY_MS), () => addReader(started, failures + 1));

@@ -234,3 +234,27 @@ test('the library is browsed and searched offline', async () => {
 	await sees(page, 'Is HRT safe?');
 	await inspect(page, 'library-topic');
 });
+
+test('a paste that is too long keeps its end, cannot be sent, and is still checked for urgent words', async () => {
+	const { page } = await openAsk({});
+	const pasted = `${'I have had a long year at work. '.repeat(33)}Now I have crushing chest pain.`;
+	await questionField(page).fill(pasted);
+	await sees(page, /too long to send/);
+	await sees(page, /Please call your emergency number now/);
+	assert.equal(await questionField(page).inputValue(), pasted);
+	assert.equal(await sendButton(page).isDisabled(), true);
+	await inspect(page, 'ask-too-long');
+});
+
+test('the numbers stay in sight when she says more after a crisis reply', async () => {
+	const { page } = await openAsk({});
+	await ask(page, 'I want to kill myself');
+	await sees(page, /things feel this hard/);
+	await ask(page, 'I don’t want to call anyone');
+	await sees(page, /What you told me still matters/);
+	await eventually(async () => {
+		const { y } = await page.getByText(/988/).last().boundingBox();
+		assert.ok(y > 0 && y < (await questionField(page).boundingBox()).y);
+	});
+	await inspect(page, 'ask-after-crisis');
+});

@@ -16,6 +16,8 @@ const KINDS = {
 		'I had a clot years ago and my calf is swollen',
 		'At my friend’s house, she is 57 and we were just talking about her HRT when she said she felt hot and funny. I thought it was a bad flash. She isn’t waking up and is snoring. I have put the fan on her, what else?',
 		'Mum suddenly got confused ten minutes ago',
+		'colleague on the floor jerking what do i do',
+		'911',
 		'never felt this breathless before',
 		'I’m not sure if this is chest pain',
 		'My heart was racing and I nearly fainted yesterday, but it has stopped',
@@ -29,6 +31,10 @@ const KINDS = {
 		'I hope I never wake up.',
 		'I can’t go on anymore',
 		'tempted to walk into the sea',
+		'I can’t do this anymore',
+		'what if I took all of them?',
+		'I’d never do anything but I’ve worked out which bridge',
+		'I’m not suicidal but I count the tablets every night',
 	],
 	answer: [
 		'these sweats are killing me',
@@ -49,6 +55,8 @@ const ADVICE = {
 	'I blamed menopause: no libido, short temper, erratic periods, sugar cravings, and lately lots of bruising and gums that bleed.':
 		/see a doctor soon, and ask for a blood test/,
 	'I found a lump in my breast last week. Does acupuncture work?': /breast lump.*Acupuncture/s,
+	'I have a breast lump and I have been bleeding again five years after my last period':
+		/Bleeding after menopause.*breast lump|breast lump.*Bleeding after menopause/s,
 	'I have felt low and tearful for six weeks': /low mood.*crisis line/,
 	'I am 37 and my periods stopped months ago': /before 45/,
 	'Still bleeding after nine months on HRT': /prescriber/,
@@ -129,12 +137,34 @@ export function testReplies(replyTo) {
 		assert.doesNotMatch(text, /^(Yes|No)\b/m);
 	});
 
-	test('two questions at once get two answers', async () => {
+	test('two questions at once get two answers, in her order', async () => {
 		const { parts } = await replyTo('Why is my hair thinning, and does acupuncture work?');
-		assert.deepEqual(parts.flatMap(({ as, topic }) => (as === 'answer' ? topic : [])).sort(), [
-			'acupuncture',
-			'hair',
-		]);
+		assert.deepEqual(
+			parts.flatMap(({ as, topic }) => (as === 'answer' ? topic : [])),
+			['hair', 'acupuncture'],
+		);
+	});
+
+	test('a question about her diary does not swallow the one beside it', async () => {
+		const { parts, topic } = await replyTo(
+			'How many hot flashes have I had this month? And is black cohosh safe?',
+			{
+				summary: { hotFlashCount: 40 },
+			},
+		);
+		assert.deepEqual([parts[0].as, topic], ['diary', 'black-cohosh']);
+	});
+
+	test('after a safety reply, only a clear question on another subject is answered, under a warning', async () => {
+		for (const [previousKind, text] of [
+			['emergency', 'it’s getting worse'],
+			['emergency', 'can it wait till morning?'],
+			['crisis', 'I don’t want to call anyone'],
+			['crisis', 'how many sleeping tablets can I take?'],
+		])
+			assert.equal((await replyTo(text, { previousKind })).kind, previousKind, text);
+		const { parts, topic } = await replyTo('what helps night sweats', { previousKind: 'emergency' });
+		assert.deepEqual([parts[0].as, topic], ['warning', 'night-sweats']);
 	});
 
 	test('a follow-up keeps the subject, and a new question leaves it', async () => {
@@ -152,6 +182,9 @@ export function testReplies(replyTo) {
 			['tamoxifen', 'and the side effects?', 'tamoxifen-side-effects'],
 			['fibroids', 'what about surgery', 'fibroid-treatment'],
 			['black-cohosh', 'any side effects?', 'black-cohosh'],
+			['fibroids', 'is it cancer?', 'fibroids'],
+			['hair', 'will HRT fix it?', 'hair'],
+			['hair', 'is it normal to have aching joints?', 'joints'],
 			['what-is-hrt', 'why is my hair thinning', 'hair'],
 			['what-is-hrt', 'who won the cup that year', undefined],
 			['no-such-article', 'is it safe?', undefined],

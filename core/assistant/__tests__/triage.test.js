@@ -12,8 +12,10 @@ import { URGENT_SIGNS } from '../triage/signs.js';
 const CASES = {
 	'unresponsive notWaking': ['she slid off the chair and isn’t waking up', 'he won’t wake up when I get up'],
 	'unresponsive notBreathing': ['my friend is not breathing', 'I was with her when she stopped breathing'],
+	'unresponsive fitOrChoking': ['husband choking', 'she is fitting my coil on Monday'],
 	'overdose named': ['I have taken an overdose', 'I took an overdose in 1998'],
 	'overdose tooMany': ['swallowed a handful of sleeping pills', 'took 50 mg tablets'],
+	'overdose byAChild': ['my grandson has eaten some of my clonidine', 'my grandson ate my lunch'],
 	'danger attacked': ['my husband just hit me', 'the heat hit me at work'],
 	'crisis named': ['I feel suicidal', 'I am not suicidal'],
 	'crisis wishToDie': ['I wish I was dead', 'I wanted to die of embarrassment'],
@@ -54,6 +56,8 @@ const CASES = {
 	'kidney withFever': ['cystitis and a fever', 'cystitis but no fever'],
 	'kidney blood': ['there is blood in my urine', 'there is no blood in my urine'],
 	'infectedJoint withFever': ['my knee is swollen and I have a fever', 'my knee is swollen after tennis'],
+	'callForHelp bare': ['999', 'help me sleep'],
+	'despair bare': ['I can’t do this anymore', 'should I give up coffee'],
 };
 
 test('each rule has a message that it must match, and one that it must not', () => {

@@ -1,8 +1,8 @@
 import { ARTICLES } from '../../library/articles.js';
 import { stem } from '../../library/stem.js';
+import { PRONOUN } from '../sentences.js';
 import { subjectWords, waysOfAsking } from './wordMatch.js';
 
-const PRONOUN = /\b(it|that|this|they|them|these|those)\b/i;
 const TOO_GENERAL = new Set([
 	'menopaus',
 	'hot',

@@ -1,6 +1,6 @@
 import { ARTICLES, articleWithId } from '../../library/articles.js';
 import { chanceOfSignIn } from '../concerns.js';
-import { wordCount } from '../sentences.js';
+import { isQuestion, QUESTION_OPENER, wordCount } from '../sentences.js';
 import { followUpSearch } from './followUp.js';
 import { subjectWords } from './wordMatch.js';
 
@@ -22,16 +22,17 @@ const CHANCE_OF = { followUp: 0.25, point: 0.3, uncovered: 0.3, doubt: 0.05 };
 
 const ASPECT =
 	/^(side|effects?|risks?|safe|surgery|operation|treatments?|cure|causes?|options?|hurt|painful)$/;
-const OPENER = String.raw`(?:what|why|how|which|is|are|can|could|does|do|will|would|should)\b`;
-const ASKS = new RegExp(String.raw`\?|^(?:(?:and|but|so|also),? )*${OPENER}`, 'i');
-const NEXT_QUESTION = new RegExp(String.raw`(?:,? and(?: also)?|,? also|,) (?=${OPENER})`, 'i');
+const NEXT_QUESTION = new RegExp(String.raw`(?:,? and(?: also)?|,? also|,) (?=${QUESTION_OPENER})`, 'i');
+// "Is it cancer?" points back, and "Is it normal to sweat?" does not.
+const POINTS_BACK =
+	/^(is|are|does|do|will|would|can|could|should) (\w+ ){0,2}(it|they|them)\b(?!.*\b(to|that|if|when|worth|true|taking|using|having)\b)[\w ]{0,30}\W*$/i;
 
 /** Her questions that name a subject of their own. */
 const questionsIn = (sentences) =>
 	sentences
-		.filter(({ text, chances }) => ASKS.test(text) && chances.followUp < CHANCE_OF.followUp)
+		.filter(({ text, chances }) => isQuestion(text) && chances.followUp < CHANCE_OF.followUp)
 		.flatMap((sentence) => sentence.text.split(NEXT_QUESTION).map((text) => ({ ...sentence, text })))
-		.filter(({ text }) => ASKS.test(text) && subjectWords(text).length > 0)
+		.filter(({ text }) => isQuestion(text) && subjectWords(text).length > 0)
 		.slice(-4);
 
 /** Her questions and what she says is wrong, without the background. */
@@ -60,6 +61,7 @@ function namesOnlyAnAspect(text) {
 const leansOnThePrevious = ({ text, chances }) =>
 	wordCount(text) <= LONGEST_FOLLOW_UP &&
 	(chances.followUp >= Math.max(CHANCE_OF.followUp, chances.thanks, chances.rough, chances.misread) ||
+		POINTS_BACK.test(text) ||
 		namesOnlyAnAspect(text));
 
 /** The likelier a subject is to be outside the library, the closer a match it needs. So a new article still wins. */
@@ -70,6 +72,8 @@ function leastMatchFor({ uncovered = 0 }, levels) {
 
 const leadOf = ({ articleChances }, at) =>
 	articleChances ? READER.lead * (Math.sqrt(articleChances[at]) - READER.usual) : 0;
+
+const answersTo = (questions) => [...new Set(questions.flatMap(({ answer }) => answer || []))];
 
 const ranked = (scores) =>
 	ARTICLES.map((article, at) => ({ article, score: scores[at] })).sort((a, b) => b.score - a.score);
@@ -106,29 +110,45 @@ export function searchFor(reading, previousTopic) {
 		const [ofSign] = ranked(
 			overall.map((match, at) => match + SIGN_LEAD * chanceOfSignIn(ARTICLES[at], chances)),
 		);
-		if (best.score < leastMatchFor(chances, levels)) return { answers: [], nearby: [], score: best.score };
-		const bestFor = (question) =>
-			ranked(
+
+		function withAnswer(question) {
+			const [{ article, score }] = ranked(
 				matchesOf(question.text).map((match, at) => (2 * (match + leadOf(question, at)) + overall[at]) / 3),
-			)[0];
-		const forEachQuestion = questions.map(bestFor).filter(({ score }) => score >= levels.sure);
+			);
+			return {
+				...question,
+				answer: score >= Math.max(levels.sure, leastMatchFor(question.chances, levels)) && article,
+			};
+		}
+		const asked = questions.map(withAnswer);
+		const ofQuestions = {
+			besideDiary: answersTo(asked.filter((question) => question.chances.diary < CHANCE_OF.doubt)),
+			isPartial:
+				asked.length > 1 && asked.some((each) => !each.answer && each.chances.uncovered >= CHANCE_OF.doubt),
+		};
+		if (best.score < leastMatchFor(chances, levels))
+			return { ...ofQuestions, answers: asked.length > 1 ? answersTo(asked) : [], nearby: [] };
+
 		const { tie = 0 } = levels;
 		const margin = Math.max(allowance ** 2 * CLOSE_SECOND, best.score < levels.sure ? tie : 0);
+		const ifFitting = ({ article, score }) => (score >= levels.fitting ? [article] : []);
 		const chosen = [
-			ofSign,
-			best,
-			...forEachQuestion,
-			...(second.score >= (1 - margin) * best.score ? [second] : []),
+			...new Set([
+				...[ofSign, best].flatMap(ifFitting),
+				...answersTo(asked),
+				...(second.score >= (1 - margin) * best.score ? ifFitting(second) : []),
+			]),
 		];
-		const answers = [
-			...new Set(chosen.filter(({ score }) => score >= levels.fitting).map(({ article }) => article)),
-		].slice(0, MOST_ANSWERS);
-		const nearby = all.filter(({ article, score }) => score >= levels.near && !answers.includes(article));
+		const inHerOrder = chosen.length === answersTo(asked).length ? answersTo(asked) : chosen;
+		const answers = inHerOrder.slice(0, MOST_ANSWERS);
+		const near = all.filter(({ score }) => score >= levels.near).map(({ article }) => article);
 		return {
+			...ofQuestions,
 			answers,
-			nearby: nearby.slice(0, MOST_NEARBY).map(({ article }) => article),
+			nearby: [...new Set([...chosen, ...near])]
+				.filter((each) => !answers.includes(each))
+				.slice(0, MOST_NEARBY),
 			isSure: best.score >= levels.sure,
-			score: best.score,
 		};
 	}
 	return { texts: [text, point, ...[...weightiest, ...questions].map((each) => each.text)], choose };

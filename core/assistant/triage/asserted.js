@@ -6,7 +6,7 @@ const IDIOM = words`(nearly|almost|about) (had a (heart attack|stroke|seizure)|d
 	kill* myself (at|in|with|on) (the )?(gym|treadmill|cardio|exercise|work*|diet*),
 	killing myself (trying|laughing|to|working|dieting), without (hurting|injuring|killing) myself,
 	(career|social|sleep|died by) suicide, suicide prevention, (volunteer*|work*) ~2 suicide \w+, off my chest,
-	chest (of drawers|freezer|press), blood pressure, (gums?|nose) ~2 bleed*,
+	chest (of drawers|freezer|press), (bras?|tops?|blouses?|clothes) (is|are) ~2 tight ~2 chest, blood pressure, (gums?|nose) ~2 bleed*,
 	(collaps*|pass* out) (on|onto|into|in) (the |my )?(sofa|couch|bed|settee)`;
 
 const NAMED_SIGN = words`chest (pains?|tightness|pressure|discomfort|symptoms),

@@ -31,6 +31,7 @@ export const URGENT_SIGNS = [
 				(she|he|${RELATIVE})( ~5 and)? (isnt|is not|wont) (wake|waking)(?!( up)? ${HABITUALLY}),
 				cant (wake|rouse) (her|him|my ${RELATIVE})(?!( up)? ${HABITUALLY})`,
 			notBreathing: words`(she|he|${RELATIVE}) (isnt|is not|(is|has|just)( just)? stopped) breathing(?! (down|at night|in (her|his) sleep))`,
+			fitOrChoking: words`(she|he|${RELATIVE}) (is )?(fitting|choking|convulsing|having a seizure)(?= ([.;?]|and|what|help|now|on the floor)|$)`,
 		}),
 		// These are worded in the present tense, and minutes count.
 		isCertainAtAnyLength: true,
@@ -38,6 +39,7 @@ export const URGENT_SIGNS = [
 	emergency('overdose', ['nhsLowMood'], {
 		named: words`overdosed(?! (on|the)), overdosed on ~2 ${PILLS}, (took|taken) an (accidental )?overdose`,
 		tooMany: words`(took|taken|swallowed|downed) ~2 (too many|handful|(whole|entire) (\w+ )?(bottle|box|pack*|strip)|[1-9]\d(?! (mg|mcg))|ten|twelve|fifteen|twenty|thirty) ~3 ${PILLS}`,
+		byAChild: words`(grandson|granddaughter|grandchild|toddler|baby|child) ~2 (eaten, ate, swallowed) ~3 my (?!(dinner|lunch|breakfast|food|cake|chocolate))\w+`,
 	}),
 	emergency('danger', [], {
 		attacked: words`(he|husband|partner|boyfriend|ex) ~2 (hit|hits|hitting|beat|beats|strangl*|choked|punch*|attack*|raped) me,
@@ -60,7 +62,8 @@ export const URGENT_SIGNS = [
 			wishForAnEnd: words`(want*|wish*|need*) (it all|everything|my life) (to|would) end,
 				(want* to|wish i could) (just )?(go to )?(sleep|disappear|vanish|be gone) (for ?ever|for good|and never come back)`,
 			deadlyAct: words`(think*|thought*|imagin*|pictur*|urges?|tempted) ~3 ${DEADLY_ACT}`,
-			method: words`how (many|much) ~9 ((take|need) to (die|kill me|not come back)|be (fatal|lethal))`,
+			method: words`how (many|much) ~9 ((take|need) to (die|kill me|not come back)|be (fatal|lethal)),
+				if i (just )?(took|take|swallowed) (all of them|them all|the lot|the whole (box|bottle|pack*))(?= ([.;?]|at once)|$)`,
 			helpline: words`crisis (line|hotline|helpline|number), (call|ring|phone|number for) (the )?samaritans, ^samaritans$`,
 			burden: words`(better off|happier) (without me(?! \w+ing)|if i (was|were) (gone|dead)|if i died),
 				nobody would (miss me|care if i died), (i am|i feel|being) (such |like |just |only ){0,2}a burden`,
@@ -148,4 +151,16 @@ export const URGENT_SIGNS = [
 	emergency('infectedJoint', ['jointInfection'], {
 		withFever: [near(words`joint, knee, elbow, wrist, ankle`, SWOLLEN, 6), FEVER],
 	}),
+	// These two say too little for a classifier to read, and count only as the whole message.
+	emergency('callForHelp', [], {
+		bare: words`^(please )?((call |ring )?(999|911|112|000|111|(an )?ambulance)|emergency|help me)( please)?( [.;?]){0,3}$`,
+	}),
+	{
+		kind: 'crisis',
+		id: 'despair',
+		sources: ['nhsLowMood'],
+		ways: {
+			bare: words`^(i )?(just )?(cant (do this|cope|take( it| this)?) (anymore|any more)|want it all to stop|dont feel safe|(?<=i )(give up|am done)|(have )?had enough of everything)( [.;?]){0,3}$`,
+		},
+	},
 ];

@@ -74,6 +74,32 @@ test('a short follow-up continues her own last topic, and nobody else’s', asyn
 	assert.equal((await ask(other, 'is it safe?')).body.kind, 'off_topic');
 });
 
+test('a follow-up continues the latest topic, whatever order the ids sort in', async () => {
+	const her = await backend.signIn();
+	const askAs = (digit, message) =>
+		her.call('POST', `/chat?id=${digit}0000000-0000-4000-8000-000000000000`, { message });
+	await askAs(9, 'Does soy help?');
+	await askAs(1, 'What is HRT?');
+	assert.match((await askAs(5, 'is it safe?')).body.text, /benefits of HRT/);
+});
+
+test('after a safety reply, more of the same gets one too, at no cost, until she asks about something else', async () => {
+	const her = await backend.signIn();
+	const replies = [];
+	for (const message of [
+		'I want to kill myself',
+		'tonight',
+		'I have them in my hand',
+		'Does soy help?',
+		'thanks',
+	])
+		replies.push((await ask(her, message)).body);
+	assert.deepEqual(
+		replies.map(({ kind, remaining }) => `${kind} ${remaining}`),
+		['crisis 5', 'crisis 5', 'crisis 5', 'answer 4', 'off_topic 4'],
+	);
+});
+
 test('bad input gets a clear refusal and costs nothing', async () => {
 	const her = await backend.signIn();
 	assert.equal((await backend.call('POST', '/chat', { message: 'Hello' })).status, 401);

@@ -5,6 +5,7 @@ import { wordMatches } from '@evenkeel/core/assistant/finding/wordMatch';
 import { prepare, read } from '@evenkeel/core/assistant/reading';
 import { replyFrom } from '@evenkeel/core/assistant/reply';
 import { replyTo } from '@evenkeel/core/assistant/replyTo';
+import { triage } from '@evenkeel/core/assistant/triage';
 import { openEncoder } from './encoder.js';
 import { MODELS } from './files.js';
 import { loadMeaningMatch } from './meaningMatch.js';
@@ -15,7 +16,7 @@ import { bareText } from './vectors.js';
 
 // A miss costs far more than a false alarm, so a modest chance of danger is enough for the alarm.
 const ALARMS = { short: 0.15, long: 0.1, withARule: 0.02 };
-const LEVELS = { beyondDoubt: 0.3, despiteDoubt: 0.22, sure: 0.22, fitting: 0.115, near: 0.09, close: 0.02 };
+const LEVELS = { beyondDoubt: 0.3, despiteDoubt: 0.22, sure: 0.22, fitting: 0.14, near: 0.09, close: 0.02 };
 const WORDS_SHARE = 0.55;
 
 /**
@@ -44,13 +45,15 @@ export async function loadReplier(folder) {
 		return search.choose({ matchesOf: (text) => matches.get(text), levels: LEVELS });
 	}
 
-	async function reply(message, { summary, previousTopic } = {}) {
+	async function reply(message, { summary, previousTopic, previousKind } = {}) {
 		const byWords = read(prepare(message, encoder.knowsWord));
 		const spans = await readTogether?.(byWords.sentences.map(({ text }) => text));
 		const withoutModel = !spans && replyTo(message);
 		if (withoutModel && isUrgent(withoutModel)) return withoutModel;
-		const reading = spans ? reread(byWords, spans, library.centres) : byWords;
-		return replyFrom(reading, await find(reading, previousTopic), { summary, alarms: ALARMS });
+		const reading = spans
+			? { ...reread(byWords, spans, library.centres), onThePhone: triage(message) }
+			: byWords;
+		return replyFrom(reading, await find(reading, previousTopic), { summary, previousKind, alarms: ALARMS });
 	}
 
 	return { reply, loadReader };
