@@ -17,7 +17,7 @@ const SHARES = { whole: 0.65, point: 0.19, sentence: 0.16 };
 // The article on a sign that needs a doctor starts this far ahead.
 const SIGN_LEAD = 0.09;
 // The server's reader moves an article up or down by as much as `lead`, as it is surer of it than `usual` or less so.
-const READER = { lead: 0.12, usual: 0.35 };
+const READER = { lead: 0.12, usual: 0.2 };
 const CHANCE_OF = { followUp: 0.25, point: 0.3, uncovered: 0.3, doubt: 0.05 };
 
 const ASPECT =
@@ -70,8 +70,9 @@ function leastMatchFor({ uncovered = 0 }, levels) {
 	return uncovered >= CHANCE_OF.doubt ? levels.despiteDoubt : 0;
 }
 
-const leadOf = ({ articleChances }, at) =>
-	articleChances ? READER.lead * (Math.sqrt(articleChances[at]) - READER.usual) : 0;
+/** A follow-up names no subject, so the reader's guess at one counts for nothing. */
+const leadOf = ({ articleChances, chances }, at) =>
+	articleChances ? READER.lead * ((1 - chances.followUp) * Math.sqrt(articleChances[at]) - READER.usual) : 0;
 
 const answersTo = (questions) => [...new Set(questions.flatMap(({ answer }) => answer || []))];
 
