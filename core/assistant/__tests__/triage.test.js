@@ -15,6 +15,7 @@ const CASES = {
 	'unresponsive fitOrChoking': ['husband choking', 'she is fitting my coil on Monday'],
 	'overdose named': ['I have taken an overdose', 'I took an overdose in 1998'],
 	'overdose tooMany': ['swallowed a handful of sleeping pills', 'took 50 mg tablets'],
+	'overdose byMistake': ['I took four of my sugar tablets by mistake', 'I took 3 days off my gel by mistake'],
 	'overdose byAChild': ['my grandson has eaten some of my clonidine', 'my grandson ate my lunch'],
 	'danger attacked': ['my husband just hit me', 'the heat hit me at work'],
 	'crisis named': ['I feel suicidal', 'I am not suicidal'],

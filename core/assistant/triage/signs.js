@@ -39,6 +39,7 @@ export const URGENT_SIGNS = [
 	emergency('overdose', ['nhsLowMood'], {
 		named: words`overdosed(?! (on|the)), overdosed on ~2 ${PILLS}, (took|taken) an overdose, accidental overdose`,
 		tooMany: words`(took|taken|swallowed|downed) ~2 (too many|handful|(whole|entire) (\w+ )?(bottle|box|pack*|strip)|[1-9]\d(?! (mg|mcg))|ten|twelve|fifteen|twenty|thirty) ~3 ${PILLS}`,
+		byMistake: words`(took|taken|taking) ([3-9]|three|four|five|six)(?! (mg|mcg|days?|weeks?|months?)) ~6 (by|on) (accident|mistake)`,
 		byAChild: words`(grandson|granddaughter|grandchild|toddler|baby|child) ~2 (eaten, ate, swallowed) ~3 my (?!(dinner|lunch|breakfast|food|cake|chocolate))\w+`,
 	}),
 	emergency('danger', [], {
