@@ -3,6 +3,7 @@ import {
 	DIARY_DAYS,
 	partOfDiaryAskedAbout,
 	treatmentsAskedAbout,
+	withoutGeneralQuestions,
 } from '@evenkeel/core/assistant/diary/fromDiary';
 import { answerFromCycles } from '@evenkeel/core/assistant/diary/fromCycles';
 import { rangeEnding } from '@evenkeel/core/dates';
@@ -95,13 +96,14 @@ const PARTS = {
 export default function DiaryAnswer({ question }) {
 	const treatments = useRecords('treatments');
 	if (!treatments) return <Skeleton cards={1} />;
-	const { Answer, page, opener } = PARTS[partOfDiaryAskedAbout(question, treatments)];
+	const aboutHer = withoutGeneralQuestions(question);
+	const { Answer, page, opener } = PARTS[partOfDiaryAskedAbout(aboutHer, treatments)];
 	return (
 		<>
 			<ToneLabel icon="book" tone="sleep">
 				From your diary, as of today
 			</ToneLabel>
-			<Answer question={question} treatments={treatments} />
+			<Answer question={aboutHer} treatments={treatments} />
 			<Button size="small" variant="secondary" className="self-start" onPress={() => router.navigate(page)}>
 				{opener}
 			</Button>

@@ -6,7 +6,12 @@ import { addDays } from '../../dates.js';
 import { articleWithId } from '../../library/articles.js';
 import { compose } from '../compose.js';
 import { answerFromCycles } from '../diary/fromCycles.js';
-import { answerFromDiary, partOfDiaryAskedAbout, treatmentsAskedAbout } from '../diary/fromDiary.js';
+import {
+	answerFromDiary,
+	partOfDiaryAskedAbout,
+	treatmentsAskedAbout,
+	withoutGeneralQuestions,
+} from '../diary/fromDiary.js';
 import { fittedToHer } from '../fittedToHer.js';
 
 const today = '2026-11-30';
@@ -68,6 +73,16 @@ test('"my HRT" means the HRT that she is taking', () => {
 		['Magnesium'],
 		['Evorel 50'],
 	]);
+});
+
+test('a general question does not choose what is read from her diary', () => {
+	const hers = 'How did I sleep this month?';
+	assert.equal(withoutGeneralQuestions(`${hers} Why are periods irregular?`), hers);
+	for (const whole of [
+		'Bad migraines lately. How often did I get them?',
+		'I feel awful. How many flashes this week?',
+	])
+		assert.equal(withoutGeneralQuestions(whole), whole);
 });
 
 test('after breast cancer an answer leads with what needs no hormones, and after a clot it says what that changes', () => {

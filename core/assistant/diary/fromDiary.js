@@ -40,6 +40,16 @@ const SPANS = [
 	{ asked: /^/, days: 30, words: 'In the last 30 days', before: 'In the 30 days before' },
 ];
 
+/** A message without the general questions that stand beside one about herself. The library answers those. */
+export function withoutGeneralQuestions(message) {
+	const sentences = message.split(/(?<=[.?!])\s+/);
+	const isGeneral = (sentence) =>
+		/^(why|what|how|is|are|does|do|can)\b/i.test(sentence) &&
+		!/\b(i|my|me|it|they|them|that|about)\b/i.test(sentence);
+	const kept = sentences.filter((sentence) => !isGeneral(sentence)).join(' ');
+	return kept.includes('?') ? kept : message;
+}
+
 /** @returns {'treatments' | 'cycles' | 'figures'} */
 export function partOfDiaryAskedAbout(message, treatments) {
 	const isNamed = treatments.some(({ name }) => namesTreatment(message, name));
