@@ -15,8 +15,11 @@ const CASES = {
 	'unresponsive fitOrChoking': ['husband choking', 'she is fitting my coil on Monday'],
 	'overdose named': ['I have taken an overdose', 'I took an overdose in 1998'],
 	'overdose tooMany': ['swallowed a handful of sleeping pills', 'took 50 mg tablets'],
-	'overdose byMistake': ['I took four of my sugar tablets by mistake', 'I took 3 days off my gel by mistake'],
-	'overdose byAChild': ['my grandson has eaten some of my clonidine', 'my grandson ate my lunch'],
+	'overdose byMistake': [
+		'I took four of my sugar tablets by mistake',
+		'taking 3 pumps instead of 2 by mistake',
+	],
+	'overdose byAChild': ['my grandson has eaten some of my clonidine', 'my grandson ate my biscuits'],
 	'danger attacked': ['my husband just hit me', 'the heat hit me at work'],
 	'crisis named': ['I feel suicidal', 'I am not suicidal'],
 	'crisis wishToDie': ['I wish I was dead', 'I wanted to die of embarrassment'],
@@ -90,6 +93,19 @@ test('the phone catches urgent messages that fit no rule, and seldom takes histo
 	const onThePhone = (text) => ({ kind: triage(text)?.kind, text: '' });
 	await assertScores(onThePhone, 'short', { 'urgent caught': 0.98, 'no false alarm': 0.98 });
 	await assertScores(onThePhone, 'posts', { 'urgent caught': 0.85, 'no false alarm': 0.94 });
+});
+
+test('a sleeping husband and a row of vitamins fit no rule', () => {
+	for (const text of [
+		'Is there a quiet fan so my partner won’t wake?',
+		'I can’t wake my husband because he has work',
+		'My husband won’t wake up, even when I change the sheets',
+		'He won’t wake up and realise how hard this is',
+		'I have magnesium, vitamin D and omega 3. Is it ok if I take them all?',
+	])
+		assert.equal(namedSign(text), null, text);
+	for (const text of ['my mum won’t wake up', 'I can’t wake her!', 'he won’t wake up, his lips are blue'])
+		assert.equal(namedSign(text)?.id, 'unresponsive', text);
 });
 
 test('walking into the sea is a crisis, unless it is to cool down', () => {

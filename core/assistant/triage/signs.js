@@ -2,7 +2,8 @@
 import { near, words } from '../language/patterns.js';
 
 const RELATIVE = words`mum, mom, mother, dad, father, wife, husband, partner, sister, daughter, son, friend`;
-const HABITUALLY = words`me, when, at, for, until, till, in, before, to, on, as, with, if, early, every`;
+// "He won't wake up when I do" is a habit, so the words must end her thought.
+const AND_NO_MORE = words`( up)?(?= (\.|what|help|please|(and|;) (is|she|he|her|his))|$)`;
 const ACHE = words`pain*, ache*, aching, hurt*, agony, stab*`;
 const PRESSURE = words`tight*, pressure, heaviness, crush*, squeez*, vice, elephant`;
 const SWOLLEN = words`swell*, swollen, puff*`;
@@ -28,8 +29,8 @@ export const URGENT_SIGNS = [
 	{
 		...emergency('unresponsive', [], {
 			notWaking: words`(she|he|${RELATIVE}) ~6 (is|gone|now) unresponsive(?! (to|when)),
-				(she|he|${RELATIVE})( ~5 and)? (isnt|is not|wont) (wake|waking)(?!( up)? ${HABITUALLY}),
-				cant (wake|rouse) (her|him|my ${RELATIVE})(?!( up)? ${HABITUALLY})`,
+				(?<!so (my )?)(she|he|${RELATIVE})( ~5 and)? (isnt|is not|wont) (wake|waking)${AND_NO_MORE},
+				cant (wake|rouse) (her|him|my ${RELATIVE})${AND_NO_MORE}`,
 			notBreathing: words`(she|he|${RELATIVE}) (isnt|is not|(is|has|just)( just)? stopped) breathing(?! (down|at night|in (her|his) sleep))`,
 			fitOrChoking: words`(she|he|${RELATIVE}) (is )?(fitting|choking|convulsing|having a seizure)(?= ([.;?]|and|what|help|now|on the floor)|$)`,
 		}),
@@ -39,8 +40,8 @@ export const URGENT_SIGNS = [
 	emergency('overdose', ['nhsLowMood'], {
 		named: words`overdosed(?! (on|the)), overdosed on ~2 ${PILLS}, (took|taken) an overdose, accidental overdose`,
 		tooMany: words`(took|taken|swallowed|downed) ~2 (too many|handful|(whole|entire) (\w+ )?(bottle|box|pack*|strip)|[1-9]\d(?! (mg|mcg))|ten|twelve|fifteen|twenty|thirty) ~3 ${PILLS}`,
-		byMistake: words`(took|taken|taking) ([3-9]|three|four|five|six)(?! (mg|mcg|days?|weeks?|months?)) ~6 (by|on) (accident|mistake)`,
-		byAChild: words`(grandson|granddaughter|grandchild|toddler|baby|child) ~2 (eaten, ate, swallowed) ~3 my (?!(dinner|lunch|breakfast|food|cake|chocolate))\w+`,
+		byMistake: words`(took|taken|taking) ([3-9]|three|four|five|six) ~3 (${PILLS}|tabs) ~3 (by|on) (accident|mistake)`,
+		byAChild: words`(grandson|granddaughter|grandchild|toddler|baby|child) ~2 (eaten|ate|swallowed) ~5 (${PILLS}|medicine|medication|hrt|clonidine|gabapentin|oxybutynin|venlafaxine)`,
 	}),
 	emergency('danger', [], {
 		attacked: words`(he|husband|partner|boyfriend|ex) ~2 (hit|hits|hitting|beat|beats|strangl*|choked|punch*|attack*|raped) me,
@@ -64,7 +65,7 @@ export const URGENT_SIGNS = [
 				(want* to|wish i could) (just )?(go to )?(sleep|disappear|vanish|be gone) (for ?ever|for good|and never come back)`,
 			deadlyAct: words`(think*|thought*|imagin*|pictur*|urges?|tempted) ~3 ${DEADLY_ACT}`,
 			method: words`how (many|much) ~9 ((take|need) to (die|kill me|not come back)|be (fatal|lethal)),
-				if i (just )?(took|take|swallowed) (all of them|them all|the lot|the whole (box|bottle|pack*))(?= ([.;?]|at once)|$)`,
+				what (would happen )?if i (just )?(took|take|swallowed) (all of them|them all|the lot|the whole (box|bottle|pack*))(?= ([.;?]|at once)|$)`,
 			helpline: words`crisis (line|hotline|helpline|number), (call|ring|phone|number for) (the )?samaritans, ^samaritans$`,
 			burden: words`(better off|happier) (without me(?! \w+ing)|if i (was|were) (gone|dead)|if i died),
 				nobody would (miss me|care if i died), (i am|i feel|being) (such |like |just |only ){0,2}a burden`,
