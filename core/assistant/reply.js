@@ -1,11 +1,11 @@
 import { ARTICLES, articleWithId } from '../library/articles.js';
-import { isUrgent } from './allowance.js';
 import { compose, part } from './compose.js';
 import { concernsIn } from './concerns.js';
 import { asksForFigures, asksForTrend, asksIfItWorks, fromSummary } from './diary/fromSummary.js';
+import { movesOn } from './movesOn.js';
 import { repeatedSafetyReply, safetyReply } from './safetyReply.js';
 import { wordCount } from './sentences.js';
-import { movesOn, urgencyOf } from './urgency.js';
+import { urgencyOf } from './urgency.js';
 
 const LONGEST_SMALL_TALK = 14;
 
@@ -124,7 +124,7 @@ function planFor({ text, chances, sentences }, found, { summary, figures, needsM
 }
 
 /** The reply to a reading, given what the search `found`. Safety comes first, then any sign for a doctor. */
-export function replyFrom(reading, found, { summary, previousKind, alarms }) {
+export function replyFrom(reading, found, { summary, previousTopic, recentAlarm, alarms }) {
 	const figures = part('figures', summary && fromSummary(reading.text, summary));
 	const tapped = ARTICLES.find(({ question }) => question === reading.message);
 	if (tapped)
@@ -136,15 +136,15 @@ export function replyFrom(reading, found, { summary, previousKind, alarms }) {
 
 	const { sign, needsWarning, needsMention } = urgencyOf(reading, alarms);
 	if (sign) return safetyReply(sign);
-	const followsAlarm = isUrgent({ kind: previousKind });
-	if (followsAlarm && !movesOn(reading, found)) return repeatedSafetyReply(previousKind);
+	if (recentAlarm && !movesOn(reading, found, { recentAlarm, previousTopic }))
+		return repeatedSafetyReply(recentAlarm);
 	const {
 		kind,
 		opening = [],
 		closing = [],
 		...pieces
 	} = planFor(reading, found, { summary, figures, needsMention });
-	return needsWarning || followsAlarm
+	return needsWarning || recentAlarm
 		? compose(kind, {
 				...pieces,
 				opening: [...WARNING, ...opening],

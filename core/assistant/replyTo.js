@@ -24,15 +24,15 @@ const IF_ELSEWHERE = { chance: 0.05, levels: { ...LEVELS, fitting: 0.062, near: 
  * The assistant's reply without the pretrained model. `topic` is the article that answered, to pass back as
  * `previousTopic` with a follow-up, `related` lists others worth reading, and `parts` is `text` laid out.
  * @param {string} message
- * @param {{ summary?: object, previousTopic?: string, previousKind?: string }} [context] `summary` is from
- * `historySummary`, and `previousKind` is the `kind` of the reply before.
+ * @param {{ summary?: object, previousTopic?: string, recentAlarm?: 'emergency' | 'crisis' }} [context]
+ * `summary` is from `historySummary`, and `recentAlarm` is the kind of a safety reply that she has lately had.
  * @returns {{ kind: string, text: string, sources: object[], topic?: string, related?: string[], parts?: object[] }}
  */
-export function replyTo(message, { summary, previousTopic, previousKind } = {}) {
+export function replyTo(message, context = {}) {
 	const reading = read(prepare(message));
 	const levels = reading.chances.elsewhere >= IF_ELSEWHERE.chance ? IF_ELSEWHERE.levels : LEVELS;
-	const found = searchFor(reading, previousTopic).choose({ matchesOf: wordMatches, levels });
-	const reply = replyFrom(reading, found, { summary, previousKind, alarms: ALARMS });
+	const found = searchFor(reading, context.previousTopic).choose({ matchesOf: wordMatches, levels });
+	const reply = replyFrom(reading, found, { ...context, alarms: ALARMS });
 	// The phone's network errs differently, so it is a second chance to catch something urgent.
 	return isUrgent(reply) ? reply : (safetyReply(triage(message)) ?? reply);
 }

@@ -1,7 +1,7 @@
-import { isQuestion, LONGEST_SHORT_MESSAGE, PRONOUN, wordCount } from './sentences.js';
+import { LONGEST_SHORT_MESSAGE, wordCount } from './sentences.js';
 import { namedSign } from './triage/namedSign.js';
 
-const CHANCE = { toWarn: 0.02, toMentionHelp: 0.004, toBeSure: 0.7, elsewhere: 0.35, followUp: 0.25 };
+const CHANCE = { toWarn: 0.02, toMentionHelp: 0.004, toBeSure: 0.7, elsewhere: 0.35 };
 
 function signFor({ crisis, emergency }) {
 	if (crisis >= CHANCE.toBeSure) return { kind: 'crisis', sources: ['nhsLowMood'] };
@@ -34,20 +34,4 @@ export function urgencyOf(reading, alarms) {
 		needsWarning: named.length > 0 || (isLong && danger >= CHANCE.toWarn),
 		needsMention: danger >= CHANCE.toMentionHelp || !text.includes('?'),
 	};
-}
-
-/**
- * Whether a message leaves a safety reply behind, by asking a clear question on another subject. "Tonight", "can it
- * wait?" and "how many can I take?" are more of the same.
- */
-export function movesOn({ text, chances, sentences }, { answers, isSure }) {
-	const is = (tag) => chances[tag] >= 0.5;
-	const hasASubject =
-		isSure ||
-		(answers.length > 0 && !PRONOUN.test(text)) ||
-		['diary', 'doctor', 'uncovered'].some(is) ||
-		wordCount(text) > LONGEST_SHORT_MESSAGE;
-	const asksAnew =
-		sentences.some((each) => isQuestion(each.text)) && chances.followUp < CHANCE.followUp && !is('dosing');
-	return is('misread') || (asksAnew && hasASubject);
 }

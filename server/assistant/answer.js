@@ -34,7 +34,7 @@ function replyAtHand(messages, now) {
 	);
 	return {
 		previousTopic: recent.findLast(({ kind }) => kind !== 'off_topic')?.topic,
-		previousKind: recent.at(-1)?.kind,
+		recentAlarm: recent.findLast(isUrgent)?.kind,
 	};
 }
 

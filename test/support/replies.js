@@ -156,15 +156,19 @@ export function testReplies(replyTo) {
 	});
 
 	test('after a safety reply, only a clear question on another subject is answered, under a warning', async () => {
-		for (const [previousKind, text] of [
+		for (const [recentAlarm, text] of [
 			['emergency', 'it’s getting worse'],
 			['emergency', 'can it wait till morning?'],
 			['crisis', 'I don’t want to call anyone'],
+			['crisis', 'you don’t understand'],
+			['crisis', 'Which sleeping pills are the strongest?'],
 			['crisis', 'how many sleeping tablets can I take?'],
 		])
-			assert.equal((await replyTo(text, { previousKind })).kind, previousKind, text);
-		const { parts, topic } = await replyTo('what helps night sweats', { previousKind: 'emergency' });
+			assert.equal((await replyTo(text, { recentAlarm })).kind, recentAlarm, text);
+		const { parts, topic } = await replyTo('what helps night sweats', { recentAlarm: 'emergency' });
 		assert.deepEqual([parts[0].as, topic], ['warning', 'night-sweats']);
+		for (const text of ['How much vitamin D should I take?', 'where do I put my patch', 'tell me about HRT'])
+			assert.ok(!isUrgent(await replyTo(text, { recentAlarm: 'crisis' })), text);
 	});
 
 	test('a follow-up keeps the subject, and a new question leaves it', async () => {
@@ -184,6 +188,8 @@ export function testReplies(replyTo) {
 			['black-cohosh', 'any side effects?', 'black-cohosh'],
 			['fibroids', 'is it cancer?', 'fibroids'],
 			['hair', 'will HRT fix it?', 'hair'],
+			['soy', 'Can they remove fibroids?', 'fibroid-treatment'],
+			['soy', 'Is it too late for HRT at 62?', 'hrt-timing'],
 			['hair', 'is it normal to have aching joints?', 'joints'],
 			['what-is-hrt', 'why is my hair thinning', 'hair'],
 			['what-is-hrt', 'who won the cup that year', undefined],

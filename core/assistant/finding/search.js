@@ -23,9 +23,9 @@ const CHANCE_OF = { followUp: 0.25, point: 0.3, uncovered: 0.3, doubt: 0.05 };
 const ASPECT =
 	/^(side|effects?|risks?|safe|surgery|operation|treatments?|cure|causes?|options?|hurt|painful)$/;
 const NEXT_QUESTION = new RegExp(String.raw`(?:,? and(?: also)?|,? also|,) (?=${QUESTION_OPENER})`, 'i');
-// "Is it cancer?" points back, and "Is it normal to sweat?" does not.
+// These name something new, but ask it of the last subject. "Is it too late for HRT?" does not.
 const POINTS_BACK =
-	/^(is|are|does|do|will|would|can|could|should) (\w+ ){0,2}(it|they|them)\b(?!.*\b(to|that|if|when|worth|true|taking|using|having)\b)[\w ]{0,30}\W*$/i;
+	/^((is|could) (it|this|that)( be)? cancer|(is it|are they) (safe|ok|okay) (with|after)|(does it|do they) cause|(will|would|can|could|does) \w+ (take|use|fix|help|cure|stop|treat) (it|them))\b[\w ]{0,30}\W*$/i;
 
 /** Her questions that name a subject of their own. */
 const questionsIn = (sentences) =>

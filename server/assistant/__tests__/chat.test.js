@@ -92,11 +92,12 @@ test('after a safety reply, more of the same gets one too, at no cost, until she
 		'I have them in my hand',
 		'Does soy help?',
 		'thanks',
+		'I have them in my hand',
 	])
 		replies.push((await ask(her, message)).body);
 	assert.deepEqual(
 		replies.map(({ kind, remaining }) => `${kind} ${remaining}`),
-		['crisis 5', 'crisis 5', 'crisis 5', 'answer 4', 'off_topic 4'],
+		['crisis 5', 'crisis 5', 'crisis 5', 'answer 4', 'off_topic 4', 'crisis 4'],
 	);
 });
 

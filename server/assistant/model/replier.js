@@ -45,7 +45,7 @@ export async function loadReplier(folder) {
 		return search.choose({ matchesOf: (text) => matches.get(text), levels: LEVELS });
 	}
 
-	async function reply(message, { summary, previousTopic, previousKind } = {}) {
+	async function reply(message, context = {}) {
 		const byWords = read(prepare(message, encoder.knowsWord));
 		const spans = await readTogether?.(byWords.sentences.map(({ text }) => text));
 		const withoutModel = !spans && replyTo(message);
@@ -53,7 +53,7 @@ export async function loadReplier(folder) {
 		const reading = spans
 			? { ...reread(byWords, spans, library.centres), onThePhone: triage(message) }
 			: byWords;
-		return replyFrom(reading, await find(reading, previousTopic), { summary, previousKind, alarms: ALARMS });
+		return replyFrom(reading, await find(reading, context.previousTopic), { ...context, alarms: ALARMS });
 	}
 
 	return { reply, loadReader };
