@@ -11,5 +11,10 @@ export function seededRandom(seed) {
 		between,
 		chance: (probability) => next() < probability,
 		pick: (items) => items[between(0, items.length - 1)],
+		shuffled: (items) =>
+			items
+				.map((item) => [next(), item])
+				.sort(([a], [b]) => a - b)
+				.map(([, item]) => item),
 	};
 }

@@ -97,21 +97,18 @@ function lessonsFrom(examples, { buriedShare, buriedShareOfSigns, smallTalkRepea
 			...random.pick(remarks).passages,
 		],
 	});
-	return examples
-		.flatMap((example) => {
-			const { isLong, isBackground, answers } = example;
-			if (isLong) return [example];
-			if (isSmallTalk(example)) return Array(smallTalkRepeats).fill(example);
-			if (isBackground) return [example, example];
-			const isBuried =
-				hosts.length > 0 &&
-				!answers.elsewhere &&
-				random.chance(answers.doctor ? buriedShareOfSigns : buriedShare);
-			return isBuried ? [example, bury({ ...example, answers: without(answers, ['diagnosis']) })] : [example];
-		})
-		.map((example) => [random.next(), example])
-		.sort(([a], [b]) => a - b)
-		.map(([, example]) => example);
+	const lessons = examples.flatMap((example) => {
+		const { isLong, isBackground, answers } = example;
+		if (isLong) return [example];
+		if (isSmallTalk(example)) return Array(smallTalkRepeats).fill(example);
+		if (isBackground) return [example, example];
+		const isBuried =
+			hosts.length > 0 &&
+			!answers.elsewhere &&
+			random.chance(answers.doctor ? buriedShareOfSigns : buriedShare);
+		return isBuried ? [example, bury({ ...example, answers: without(answers, ['diagnosis']) })] : [example];
+	});
+	return random.shuffled(lessons);
 }
 
 /** Trains a network by gradient descent, on examples whose passages have `features`. */

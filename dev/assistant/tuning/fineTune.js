@@ -56,7 +56,7 @@ export async function fineTune(steps, { folder, centres, onProgress }) {
 		const done = (at + 1) / steps.length;
 		for (const [name, move] of Object.entries(optimizers))
 			move(
-				results.map(({ gradients }) => gradients[name]),
+				results.map((gradients) => gradients[name]),
 				at + 1,
 				RATE.highest * Math.min(done / RATE.warmUp, 1 - done),
 			);

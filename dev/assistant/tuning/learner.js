@@ -32,7 +32,7 @@ const joined = (rows) => Float32Array.from(rows.flatMap((row) => [...row]));
 
 /**
  * The reader with its losses and their gradients, as one graph. `shapes` has the dimensions of each tuned value, and
- * `learn(values, lessons)` gives the `gradients` by them, and the `chances` of the tags.
+ * `learn(values, lessons)` gives the gradient by each.
  */
 export async function openLearner({ folder, centres }) {
 	const graph = createGraph();
@@ -65,7 +65,7 @@ export async function openLearner({ folder, centres }) {
 
 	const names = Object.keys(shapes);
 	const session = await openSession(
-		graph.toModel(['states', 'bias', 'spans', ...TARGETS, ...names], [chances, ...gradients.values()]),
+		graph.toModel(['states', 'bias', 'spans', ...TARGETS, ...names], [...gradients.values()]),
 		{ enableCpuMemArena: true },
 	);
 
@@ -81,10 +81,7 @@ export async function openLearner({ folder, centres }) {
 			...Object.fromEntries(TARGETS.map((name) => [name, tableOf(name)])),
 			...Object.fromEntries(names.map((name) => [name, floats(values[name], shapes[name])])),
 		});
-		return {
-			chances: results[chances].data,
-			gradients: Object.fromEntries(names.map((name) => [name, results[gradients.get(name)].data])),
-		};
+		return Object.fromEntries(names.map((name) => [name, results[gradients.get(name)].data]));
 	}
 
 	return { shapes, learn };

@@ -35,21 +35,10 @@ function examplesFor(pass, examples, random) {
 
 /** One pass's examples with their tokens, shuffled, in packs of nearly equal length. */
 function packsOf(examples, { pass, tokenizer, random }) {
-	const shuffled = examplesFor(pass, examples, random)
-		.map((example) => [
-			random.next(),
-			{
-				...example,
-				passages: undefined,
-				...tokensOf(
-					tokenizer,
-					example.sentences.map(({ text }) => text),
-				),
-			},
-		])
-		.sort(([a], [b]) => a - b);
 	const packs = [];
-	for (const [, lesson] of shuffled) {
+	for (const example of random.shuffled(examplesFor(pass, examples, random))) {
+		const texts = example.sentences.map(({ text }) => text);
+		const lesson = { ...example, passages: undefined, ...tokensOf(tokenizer, texts) };
 		const fits = ({ room }) => room >= lesson.ids.length;
 		const pack =
 			packs.slice(-OPEN_PACKS).find(fits) ?? packs[packs.push({ room: PACK_TOKENS, lessons: [] }) - 1];
