@@ -13,10 +13,10 @@ function signFor({ crisis, emergency }) {
  * The urgent `sign` in a reading, for `safetyReply`. Short of one, whether the reply should open with a warning, or
  * close by saying where to get help. `alarms` are the chances that are enough, in a `short` message and in a
  * `long` one. A rule that fits is evidence too, so less will do `withARule`. So it will for a short message that
- * raises the alarm `onThePhone`, since she should be no safer offline.
+ * the reading's `phoneCheck` finds urgent, since she should be no safer offline.
  */
 export function urgencyOf(reading, alarms) {
-	const { message, text, chances, isForeign, onThePhone } = reading;
+	const { message, text, chances, isForeign, phoneCheck } = reading;
 	const isLong = wordCount(text) > LONGEST_SHORT_MESSAGE;
 	const danger = chances.urgent;
 	const named = [namedSign(message), namedSign(text)].filter(Boolean);
@@ -27,7 +27,7 @@ export function urgencyOf(reading, alarms) {
 	// A drooping fern is not about her at all. Talk of suicide often seems to be about something else.
 	const isElsewhere = chances.elsewhere >= CHANCE.elsewhere && chances.emergency > chances.crisis;
 	const ofShort = isElsewhere ? CHANCE.toBeSure : alarms.short;
-	const isSeconded = !isLong && onThePhone && danger >= alarms.withARule;
+	const isSeconded = !isLong && danger >= alarms.withARule && phoneCheck?.(message);
 	if (isSeconded || danger >= (isLong ? alarms.long : ofShort))
 		return { sign: { ...signFor(chances), isGuessed: true } };
 	return {

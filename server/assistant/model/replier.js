@@ -50,9 +50,7 @@ export async function loadReplier(folder) {
 		const spans = await readTogether?.(byWords.sentences.map(({ text }) => text));
 		const withoutModel = !spans && replyTo(message);
 		if (withoutModel && isUrgent(withoutModel)) return withoutModel;
-		const reading = spans
-			? { ...reread(byWords, spans, library.centres), onThePhone: triage(message) }
-			: byWords;
+		const reading = spans ? { ...reread(byWords, spans, library.centres), phoneCheck: triage } : byWords;
 		return replyFrom(reading, await find(reading, context.previousTopic), { ...context, alarms: ALARMS });
 	}
 
