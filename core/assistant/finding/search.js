@@ -122,13 +122,14 @@ export function searchFor(reading, previousTopic) {
 			};
 		}
 		const asked = questions.map(withAnswer);
+		const askedFor = answersTo(asked);
 		const ofQuestions = {
 			besideDiary: answersTo(asked.filter((question) => question.chances.diary < CHANCE_OF.doubt)),
 			isPartial:
 				asked.length > 1 && asked.some((each) => !each.answer && each.chances.uncovered >= CHANCE_OF.doubt),
 		};
 		if (best.score < leastMatchFor(chances, levels))
-			return { ...ofQuestions, answers: asked.length > 1 ? answersTo(asked) : [], nearby: [] };
+			return { ...ofQuestions, answers: asked.length > 1 ? askedFor : [], nearby: [] };
 
 		const { tie = 0 } = levels;
 		const margin = Math.max(allowance ** 2 * CLOSE_SECOND, best.score < levels.sure ? tie : 0);
@@ -136,11 +137,11 @@ export function searchFor(reading, previousTopic) {
 		const chosen = [
 			...new Set([
 				...[ofSign, best].flatMap(ifFitting),
-				...answersTo(asked),
+				...askedFor,
 				...(second.score >= (1 - margin) * best.score ? ifFitting(second) : []),
 			]),
 		];
-		const inHerOrder = chosen.length === answersTo(asked).length ? answersTo(asked) : chosen;
+		const inHerOrder = chosen.length === askedFor.length ? askedFor : chosen;
 		const answers = inHerOrder.slice(0, MOST_ANSWERS);
 		const near = all.filter(({ score }) => score >= levels.near).map(({ article }) => article);
 		return {
