@@ -15,7 +15,7 @@ const FIELDS = {
 const DATA_TYPES = { Float32Array: 1, Uint8Array: 2, Int8Array: 3, BigInt64Array: 7 };
 const ATTRIBUTE_TYPES = { i: 2, ints: 7 };
 
-export const FLOAT = DATA_TYPES.Float32Array;
+const FLOAT = DATA_TYPES.Float32Array;
 
 function message(kind, fields) {
 	const writer = new PbfWriter();

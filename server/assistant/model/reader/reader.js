@@ -10,6 +10,12 @@ import { inputsFor, tokensOf } from './t5Input.js';
 // The model was trained on no more. A thousand characters of English come to about 250.
 const MOST_TOKENS = 512;
 
+// Made outside `openStage`, so that it does not keep the graph and its copy of the weights alive.
+const runnerOf = (session, outputs) => async (inputs) => {
+	const results = await session.run(inputs);
+	return outputs.map((name) => results[name]);
+};
+
 /** Opens the graph that `build` makes, as a function from the named inputs to its outputs. */
 async function openStage({ tensor, layers }, inputs, build) {
 	const graph = createGraph();
@@ -17,12 +23,8 @@ async function openStage({ tensor, layers }, inputs, build) {
 		tensor,
 		tuned: (name, dims) => graph.constant(unpackLayer(layers[name]), dims),
 	});
-	return { session: await openSession(graph.toModel(inputs, outputs)), outputs };
-}
-
-async function run({ session, outputs }, inputs) {
-	const results = await session.run(inputs);
-	return outputs.map((name) => results[name]);
+	const session = await openSession(graph.toModel(inputs, outputs));
+	return runnerOf(session, outputs);
 }
 
 const rowOf = ({ data, dims: [, width] }, row) => data.subarray(row * width, (row + 1) * width);
@@ -53,8 +55,8 @@ export async function openReader(folder, { tags, layers }) {
 		if (sentences.length === 0 || tokens.ids.length > MOST_TOKENS) return null;
 		const { bias, spans, ...first } = inputsFor(tensor, [tokens]);
 		let { states } = first;
-		for (const block of blocks) [states] = await run(block, { states, bias });
-		const [odds, subjects] = await run(heads, { states, spans });
+		for (const block of blocks) [states] = await block({ states, bias });
+		const [odds, subjects] = await heads({ states, spans });
 		return tokens.spans.map((_, row) => ({
 			chances: Object.fromEntries([...rowOf(odds, row)].map((each, at) => [tags[at], each / (1 + each)])),
 			subject: rowOf(subjects, row),
