@@ -1,12 +1,11 @@
 import {
 	answerFromDiary,
-	DIARY_DAYS,
 	partOfDiaryAskedAbout,
+	rangeToAnswer,
 	treatmentsAskedAbout,
 	withoutGeneralQuestions,
 } from '@evenkeel/core/assistant/diary/fromDiary';
 import { answerFromCycles } from '@evenkeel/core/assistant/diary/fromCycles';
-import { rangeEnding } from '@evenkeel/core/dates';
 import { VERDICTS } from '@evenkeel/core/treatments/compare';
 import { turnsOf } from '@evenkeel/core/treatments/turns';
 import { listed } from '@evenkeel/core/words';
@@ -35,14 +34,14 @@ function Lines({ lines }) {
 
 function Figures({ question }) {
 	const hasPlus = useHasPlus();
-	const diary = useDiaryRange(rangeEnding(useToday(), DIARY_DAYS));
+	const diary = useDiaryRange(rangeToAnswer(question, useToday()));
 	return <Lines lines={diary && answerFromDiary(question, diary, hasPlus)} />;
 }
 
 function Cycles({ question }) {
 	const hasPlus = useHasPlus();
 	const year = useCycleLinks();
-	const recent = useDiaryRange(rangeEnding(useToday(), DIARY_DAYS));
+	const recent = useDiaryRange(rangeToAnswer(question, useToday()));
 	const lines =
 		year && recent && answerFromCycles(question, { ...recent, ...year.diary }, hasPlus ? year.links : null);
 	return <Lines lines={lines} />;

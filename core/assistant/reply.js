@@ -4,10 +4,11 @@ import { concernsIn } from './concerns.js';
 import { asksForFigures, asksForTrend, asksIfItWorks, fromSummary } from './diary/fromSummary.js';
 import { movesOn } from './movesOn.js';
 import { repeatedSafetyReply, safetyReply } from './safetyReply.js';
-import { wordCount } from './sentences.js';
+import { splitAtQuestions, wordCount } from './sentences.js';
 import { urgencyOf } from './urgency.js';
 
 const LONGEST_SMALL_TALK = 14;
+const SAD_FACE = /[😭😢😞😔😩😫😣😖😥😰☹🙁🥺💔]/u;
 
 const URGENT_HELP = part(
 	'urgentHelp',
@@ -71,31 +72,35 @@ const withoutAnswer = ({ text, offers = FIRST_READS, closing = URGENT_HELP }) =>
 	closing,
 });
 
-const withAdvice = (concerns, { answers, nearby }) => ({
+const withAdvice = (concerns, { answers, nearby, opening = [] }) => ({
 	kind: 'see_clinician',
-	opening: concerns.flatMap(({ advice }) => part('advice', advice)),
+	opening: [...concerns.flatMap(({ advice }) => part('advice', advice)), ...opening],
 	answers,
 	nearby: [...concerns.map(({ topic }) => articleWithId(topic)), ...nearby],
-	closing: [...(answers.length > 0 ? [] : NOTHING_MORE), ...URGENT_HELP],
+	closing: [...(answers.length + opening.length > 0 ? [] : NOTHING_MORE), ...URGENT_HELP],
 	sourceKeys: concerns.flatMap(({ sources }) => sources),
 });
 
-/** With her history off, a question that the library can answer in general still gets that answer. */
-function aboutHerDiary(text, { answers, nearby, isSure, besideDiary }, summary) {
+/** The plan for a message that asks about her diary, or null. With her history off, a general answer may still do. */
+function aboutHerDiary({ text, chances, sentences }, { answers, nearby, isSure, besideDiary }, summary) {
+	const hasTrend = sentences.flatMap((each) => splitAtQuestions(each.text)).some(asksForTrend);
+	if (!hasTrend && chances.diary < 0.5 && !(summary && asksIfItWorks(text))) return null;
 	const isOff = part('note', HISTORY_IS_OFF);
-	if (!summary && isSure && !asksForFigures(text)) return { kind: 'answer', answers, nearby, closing: isOff };
+	if (!summary && isSure && !hasTrend && !asksForFigures(text))
+		return { kind: 'answer', answers, nearby, closing: isOff };
 	const opening = summary ? part('diary', fromSummary(text, summary, true)) : isOff;
 	return { kind: 'answer', opening, answers: besideDiary, nearby: isSure ? answers : [] };
 }
 
 /** The kind and the pieces of the reply to a reading that is not urgent. */
-function planFor({ text, chances, sentences }, found, { summary, figures, needsMention }) {
-	const concerns = concernsIn({ text, chances }, found.answers[0]);
-	if (concerns.length > 0) return withAdvice(concerns, found);
+function planFor(reading, found, { summary, figures, needsMention }) {
+	const ofDiary = aboutHerDiary(reading, found, summary);
+	const concerns = concernsIn(reading, found.answers[0]);
+	if (concerns.length > 0) return withAdvice(concerns, ofDiary ?? found);
+	if (ofDiary) return ofDiary;
 
+	const { text, chances, sentences } = reading;
 	const is = (tag) => chances[tag] >= 0.5;
-	if (asksForTrend(text)) return aboutHerDiary(text, { isSure: false }, summary);
-	if (is('diary') || (summary && asksIfItWorks(text))) return aboutHerDiary(text, found, summary);
 	const [decline] = DECLINES.filter(({ tag }) => is(tag)).sort((a, b) => chances[b.tag] - chances[a.tag]);
 	if (decline)
 		return {
@@ -107,7 +112,8 @@ function planFor({ text, chances, sentences }, found, { summary, figures, needsM
 
 	if (!found.isFollowUp) {
 		const isShort = wordCount(text) <= LONGEST_SMALL_TALK;
-		const chat = isShort && Object.keys(SMALL_TALK).find(is);
+		const isInTears = text === '' && SAD_FACE.test(reading.message);
+		const chat = isInTears ? 'rough' : isShort && Object.keys(SMALL_TALK).find(is);
 		if (chat) return withoutAnswer(SMALL_TALK[chat]);
 		if (isShort && sentences.length === 1 && is('followUp') && !found.isSure)
 			return withoutAnswer(NO_SUBJECT);

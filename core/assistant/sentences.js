@@ -8,10 +8,19 @@ const OPENS_CLAUSE =
 	/^(?:and|but|so|now|then|also|however|although|because|which|plus|i|im|ive|is|what|should|can)$/i;
 
 export const PRONOUN = /\b(it|that|this|they|them|these|those)\b/i;
-export const QUESTION_OPENER = String.raw`(?:what|why|how|which|is|are|can|could|does|do|will|would|should)\b`;
+const QUESTION_OPENER = String.raw`(?:what|why|how|which|is|are|can|could|does|do|will|would|should)\b`;
+const NEXT_QUESTION = new RegExp(String.raw`(?:,? and(?: also)?|,? also|,) (?=${QUESTION_OPENER})`, 'i');
 const ASKS = new RegExp(String.raw`\?|^(?:(?:and|but|so|also),? )*${QUESTION_OPENER}`, 'i');
 
 export const isQuestion = (sentence) => ASKS.test(sentence);
+
+/** A sentence, cut where another question is joined on. */
+export const splitAtQuestions = (sentence) => sentence.split(NEXT_QUESTION);
+
+/** Whether a question is about women in general, and neither about her nor about what she has just said. */
+export const isGeneral = (question) =>
+	/^((and|also),? )*(why|what|how|is|are|does|do|can)\b/i.test(question) &&
+	!/\b(i|my|me|it|they|them|that|about)\b/i.test(question);
 
 export const wordCount = (text) => text.split(' ').length;
 

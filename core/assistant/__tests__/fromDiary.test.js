@@ -9,9 +9,11 @@ import { answerFromCycles } from '../diary/fromCycles.js';
 import {
 	answerFromDiary,
 	partOfDiaryAskedAbout,
+	rangeToAnswer,
 	treatmentsAskedAbout,
 	withoutGeneralQuestions,
 } from '../diary/fromDiary.js';
+import { spansAskedAbout } from '../diary/spans.js';
 import { fittedToHer } from '../fittedToHer.js';
 
 const today = '2026-11-30';
@@ -47,6 +49,36 @@ test('a question about her diary gets her figure, for the days that she asked ab
 	assert.match(answer('how am I doing'), /Your sleep was/);
 });
 
+test('a month, a year or a length of time is read as she means it', () => {
+	for (const [when, from, to] of [
+		['in October', '2026-10-01', '2026-10-31'],
+		['in dec', '2025-12-01', '2025-12-31'],
+		['in February 2024', '2024-02-01', '2024-02-29'],
+		['last November', '2025-11-01', '2025-11-30'],
+		['since September', '2026-09-01', '2026-11-15'],
+		['this month', '2026-11-01', '2026-11-15'],
+		['last month', '2026-10-01', '2026-10-31'],
+		['in the last month', '2026-10-17', '2026-11-15'],
+		['over the past six weeks', '2026-10-05', '2026-11-15'],
+		['these last 3 months', '2026-08-18', '2026-11-15'],
+		['this year', '2026-01-01', '2026-11-15'],
+		['in 2025', '2025-01-01', '2025-12-31'],
+		['a week, may I ask', '2026-10-17', '2026-11-15'],
+	])
+		assert.deepEqual(spansAskedAbout(`How many flashes ${when}?`, '2026-11-15')[0].range, { from, to }, when);
+});
+
+test('her question sets the dates, and her story does not', () => {
+	assert.match(answer('How often did I drink in October?'), /^In October 2026: You noted alcohol on 7 of 31/);
+	assert.match(
+		answer('It all began in March. How was my week?'),
+		/^In the last 7 days: You checked in on 7 days/,
+	);
+	assert.match(answer('How did I sleep in January?'), /^In January 2026, nothing was recorded/);
+	assert.equal(rangeToAnswer('Was my sleep worse in April?', today).from, '2026-03-01');
+	assert.equal(partOfDiaryAskedAbout('I am bleeding again. How have I been sleeping?', []), 'figures');
+});
+
 test('steady findings are for Plus', () => {
 	assert.match(answer('does wine affect my sleep'), /^[^:]*(alcohol|drink)/i);
 	assert.match(answer('does wine affect my sleep', false), /^This week shows no clear link/);
@@ -78,11 +110,12 @@ test('"my HRT" means the HRT that she is taking', () => {
 test('a general question does not choose what is read from her diary', () => {
 	const hers = 'How did I sleep this month?';
 	assert.equal(withoutGeneralQuestions(`${hers} Why are periods irregular?`), hers);
+	assert.equal(withoutGeneralQuestions('How did I sleep, and does HRT help?'), 'How did I sleep');
 	for (const whole of [
 		'Bad migraines lately. How often did I get them?',
 		'I feel awful. How many flashes this week?',
 	])
-		assert.equal(withoutGeneralQuestions(whole), whole);
+		assert.equal(withoutGeneralQuestions(whole).replace('\n', ' '), whole);
 });
 
 test('after breast cancer an answer leads with what needs no hormones, and after a clot it says what that changes', () => {

@@ -1,4 +1,4 @@
-import { addDays, rangeEnding } from '../../dates.js';
+import { rangeEnding } from '../../dates.js';
 import { flagsOf } from '../../diary/flags.js';
 import { figuresFor } from '../../patterns/figures.js';
 import { findingsAmong } from '../../patterns/findings.js';
@@ -8,13 +8,14 @@ import { steadyFindings } from '../../patterns/steadyFindings.js';
 import { isOngoing } from '../../treatments/events.js';
 import { isHrt } from '../../treatments/hormones.js';
 import { medicineOf } from '../../treatments/medicineOf.js';
+import { counted } from '../../words.js';
+import { isGeneral, isQuestion, PRONOUN, sentencesOf, splitAtQuestions } from '../sentences.js';
 import { summaryOf } from '../summary.js';
 import { linesAbout, outOf, summaryLines } from '../summaryLines.js';
+import { spansAskedAbout } from './spans.js';
 import { asksAboutLinks, asksForOverview, speaksOf } from './subjects.js';
 
-/** How much of the diary an answer needs. */
-export const DIARY_DAYS = 90;
-
+const DAYS_FOR_FINDINGS = 90;
 const MOST_FINDINGS = 3;
 
 const HRT = /\b(hrt|mht|hormone (therapy|treatment)|o?estrogen|progest\w+)\b/i;
@@ -22,39 +23,31 @@ const FORM = /\b(patch|gel|spray|coil)/i;
 const ANY_TREATMENT = /\b(treatments?|medicines?|medications?|meds|tablets|pills|dose|taking|working)\b/i;
 const CHANGE = /\b(better|worse|improv\w*|eas(ed|ing)|more|fewer|less|chang\w+|compare)\b/i;
 
-const SPANS = [
-	{ asked: /\b(today|last night)\b/i, days: 1, words: 'Today', before: 'The day before' },
-	{ asked: /\byesterday\b/i, days: 1, daysAgo: 1, words: 'Yesterday', before: 'The day before' },
-	{
-		asked: /\b(fortnight|(two|2|couple of) weeks|14 days)\b/i,
-		days: 14,
-		words: 'In the last 14 days',
-		before: 'In the 14 days before',
-	},
-	{
-		asked: /\b(week|(7|seven|few) (days|nights))\b/i,
-		days: 7,
-		words: 'In the last 7 days',
-		before: 'In the 7 days before',
-	},
-	{ asked: /^/, days: 30, words: 'In the last 30 days', before: 'In the 30 days before' },
-];
+/** How much of the diary the answer to a message needs. */
+export function rangeToAnswer(message, today) {
+	const [, before] = spansAskedAbout(questionsIn(message), today);
+	return { from: [before.range.from, rangeEnding(today, DAYS_FOR_FINDINGS).from].sort()[0], to: today };
+}
 
 /** A message without the general questions that stand beside one about herself. The library answers those. */
 export function withoutGeneralQuestions(message) {
-	const sentences = message.split(/(?<=[.?!])\s+/);
-	const isGeneral = (sentence) =>
-		/^(why|what|how|is|are|does|do|can)\b/i.test(sentence) &&
-		!/\b(i|my|me|it|they|them|that|about)\b/i.test(sentence);
-	const kept = sentences.filter((sentence) => !isGeneral(sentence)).join(' ');
-	return kept.includes('?') ? kept : message;
+	const pieces = sentencesOf(message).flatMap(splitAtQuestions);
+	const kept = pieces.filter((piece) => !isGeneral(piece));
+	return kept.some(isQuestion) ? kept.join('\n') : message;
+}
+
+/** Her questions without her story, so that "It began in March" sets no dates. */
+function questionsIn(message) {
+	const questions = sentencesOf(message).filter(isQuestion).join(' ');
+	return questions || message;
 }
 
 /** @returns {'treatments' | 'cycles' | 'figures'} */
 export function partOfDiaryAskedAbout(message, treatments) {
 	const isNamed = treatments.some(({ name }) => namesTreatment(message, name));
 	if (isNamed || [HRT, FORM, ANY_TREATMENT].some((words) => words.test(message))) return 'treatments';
-	return speaksOf(message, 'bleeding') ? 'cycles' : 'figures';
+	const questions = questionsIn(message);
+	return speaksOf(PRONOUN.test(questions) ? message : questions, 'bleeding') ? 'cycles' : 'figures';
 }
 
 // "Sleep tablets" is not named by a question about her sleep.
@@ -89,10 +82,11 @@ function linesFor(message, diary, range) {
 function overviewFor(message, diary, range) {
 	const { checkInCount, sleepQuality, mood, symptoms } = summaryOf(figuresFor(diary, range));
 	const commonest = symptoms.filter(({ days }) => days > 0).slice(0, 3);
-	return summaryLines({
-		symptoms: commonest,
-		...(!/symptom|bother/i.test(message) && { checkInCount, sleepQuality, mood }),
-	});
+	if (/symptom|bother/i.test(message) || checkInCount === 0) return summaryLines({ symptoms: commonest });
+	return [
+		`You checked in on ${counted(checkInCount, 'day')}.`,
+		...summaryLines({ sleepQuality, mood, symptoms: commonest }),
+	];
 }
 
 export const namesSomething = (message, diary) =>
@@ -102,15 +96,13 @@ export const namesSomething = (message, diary) =>
 
 /** Her figures for the days that she asks about, and for the days before if she asks what has changed. */
 export function figureParagraphs(message, diary) {
-	const { days, daysAgo = 0, words, before } = SPANS.find(({ asked }) => asked.test(message));
+	const [asked, before] = spansAskedAbout(questionsIn(message), diary.today);
 	const read = namesSomething(message, diary) ? linesFor : overviewFor;
-	const [now, earlier] = [daysAgo, daysAgo + days].map((back) =>
-		read(message, diary, rangeEnding(addDays(diary.today, -back), days)).join(' '),
-	);
+	const [now, earlier] = [asked, before].map(({ range }) => read(message, diary, range).join(' '));
 	const asksAboutChange = CHANGE.test(message) && !asksAboutLinks(message);
 	return [
-		now ? `${words}: ${now}` : `${words}, nothing was recorded on that.`,
-		...(earlier && asksAboutChange ? [`${before}: ${earlier}`] : []),
+		now ? `${asked.words}: ${now}` : `${asked.words}, nothing was recorded on that.`,
+		...(earlier && asksAboutChange ? [`${before.words}: ${earlier}`] : []),
 	];
 }
 
@@ -120,7 +112,7 @@ export const findingInWords = ({ sentence, detail, caution, strength }) =>
 		.map((words) => words.replace(/\.?$/, '.'))
 		.join(' ');
 
-/** Paragraphs that answer a question from `DIARY_DAYS` of her diary. The free tier's findings are the week's. */
+/** Paragraphs that answer a question from its `rangeToAnswer` of her diary. The free tier's findings are the week's. */
 export function answerFromDiary(message, diary, hasPlus) {
 	const isSpecific = namesSomething(message, diary);
 	const steady = steadyFindings(diary, windowsFor(hasPlus)).filter(({ kind }) => kind !== 'cycle');

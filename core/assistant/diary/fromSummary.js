@@ -17,9 +17,11 @@ export const asksIfItWorks = (message) =>
 		message,
 	);
 
-/** Whether the whole message asks which way something of hers is going, which only her diary can say. */
-export const asksForTrend = (message) =>
-	/^(is|are|has|have) my( \w+){1,3} (getting|got|gotten|any) (better|worse)\W*$/i.test(message);
+/** Whether a whole sentence asks which way something of hers is going, which only her diary can say. */
+export const asksForTrend = (sentence) =>
+	/^(and |also,? )?(is|are|has|have) my( \w+){1,3} (getting|got|gotten|any) (better|worse)\W*$/i.test(
+		sentence,
+	);
 
 function linesFor(message, summary, isAsked) {
 	const patterns = (summary.patterns ?? []).filter(({ sentence }) => speaksOf(message, sentence));

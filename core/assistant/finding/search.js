@@ -1,6 +1,7 @@
 import { ARTICLES, articleWithId } from '../../library/articles.js';
 import { chanceOfSignIn } from '../concerns.js';
-import { isQuestion, QUESTION_OPENER, wordCount } from '../sentences.js';
+import { asksForTrend } from '../diary/fromSummary.js';
+import { isGeneral, isQuestion, splitAtQuestions, wordCount } from '../sentences.js';
 import { followUpSearch } from './followUp.js';
 import { subjectWords } from './wordMatch.js';
 
@@ -22,7 +23,6 @@ const CHANCE_OF = { followUp: 0.25, point: 0.3, uncovered: 0.3, doubt: 0.05 };
 
 const ASPECT =
 	/^(side|effects?|risks?|safe|surgery|operation|treatments?|cure|causes?|options?|hurt|painful)$/;
-const NEXT_QUESTION = new RegExp(String.raw`(?:,? and(?: also)?|,? also|,) (?=${QUESTION_OPENER})`, 'i');
 // These name something new, but ask it of the last subject. "Is it too late for HRT?" does not.
 const POINTS_BACK =
 	/^((is|could) (it|this|that)( be)? cancer|(is it|are they) (safe|ok|okay) (with|after)|(does it|do they) cause|(will|would|can|could|does) \w+ (take|use|fix|help|cure|stop|treat) (it|them))\b[\w ]{0,30}\W*$/i;
@@ -31,7 +31,7 @@ const POINTS_BACK =
 const questionsIn = (sentences) =>
 	sentences
 		.filter(({ text, chances }) => isQuestion(text) && chances.followUp < CHANCE_OF.followUp)
-		.flatMap((sentence) => sentence.text.split(NEXT_QUESTION).map((text) => ({ ...sentence, text })))
+		.flatMap((sentence) => splitAtQuestions(sentence.text).map((text) => ({ ...sentence, text })))
 		.filter(({ text }) => isQuestion(text) && subjectWords(text).length > 0)
 		.slice(-4);
 
@@ -123,8 +123,11 @@ export function searchFor(reading, previousTopic) {
 		}
 		const asked = questions.map(withAnswer);
 		const askedFor = answersTo(asked);
+		const isForTheLibrary = (question) =>
+			!asksForTrend(question.text) &&
+			(question.chances.diary < CHANCE_OF.doubt || (asked.length > 1 && isGeneral(question.text)));
 		const ofQuestions = {
-			besideDiary: answersTo(asked.filter((question) => question.chances.diary < CHANCE_OF.doubt)),
+			besideDiary: answersTo(asked.filter(isForTheLibrary)),
 			isPartial:
 				asked.length > 1 && asked.some((each) => !each.answer && each.chances.uncovered >= CHANCE_OF.doubt),
 		};
