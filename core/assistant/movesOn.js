@@ -4,13 +4,15 @@ const CHANCE_OF_FOLLOW_UP = 0.25;
 
 const UNMARKED_QUESTION = /^(when|where|who|what[’']?s)\b/i;
 const REQUEST = /^(tell me about|(i need )?help with) /i;
+const EXPLAINS_IT_AWAY =
+	/\b((could|might|may|can|would) (it|this|that)( \w+)? (be|have been)|(is|was) (it|this|that) (just|only|a|an|my|the|from|because|anxiety|stress|indigestion|menopause))\b/i;
 const MEANS_OF_HARM =
 	/\b(pills|tablets|sedatives?|painkillers?|paracetamol|alcohol|wine|vodka|dangerous|strongest|stops? (\w+ )?breathing)\b/i;
 
 /**
- * Whether a message that comes soon after a safety reply may be answered. A clear question may. "Tonight" and "can it
- * wait?" are more of the same, and after talk of suicide so is anything about the means. With a `previousTopic`, she
- * has already had an answer since.
+ * Whether a message that comes soon after a safety reply may be answered. A clear question may. "Tonight", "can it wait?"
+ * and "could it be panic?" are more of the same, and after talk of suicide so is anything about the means. With a
+ * `previousTopic`, she has already had an answer since.
  */
 export function movesOn({ text, chances, sentences }, found, { recentAlarm, previousTopic }) {
 	const is = (tag) => chances[tag] >= 0.5;
@@ -22,6 +24,7 @@ export function movesOn({ text, chances, sentences }, found, { recentAlarm, prev
 	const asks = sentences.some((each) => isQuestion(each.text) || UNMARKED_QUESTION.test(each.text));
 	const namesATopic = REQUEST.test(text) && !PRONOUN.test(text);
 	const asksAnew = namesATopic || (asks && hasASubject && chances.followUp < CHANCE_OF_FOLLOW_UP);
+	if (!previousTopic && EXPLAINS_IT_AWAY.test(text)) return false;
 	if (recentAlarm === 'emergency') return asksAnew || is('misread') || Boolean(previousTopic);
 
 	if (MEANS_OF_HARM.test(text) || (is('dosing') && /\bhow many\b/i.test(text))) return false;
