@@ -4,10 +4,10 @@ import { stem } from './stem.js';
 
 const STOP_WORDS = new Set(
 	`a about all also am an and any anything are as at be been before but by can cant could did do does
-	dont for from get getting go going good got had has have help helps how i if in is it just keep know like make
-	me more much my need no normal not now of on one or out please really see should so some still take than that
-	the them then there these they thing this time to too up use very want was way we what when where which who why
-	will with would you your`.split(/\s+/),
+	dont for from get getting go going good got had has have help helps how i if in info is it just keep know like
+	make me more much my need no normal not now of on one or out please really see should so some still take tell
+	than that the them then there these they thing this time to too up use very want was way we what when where
+	which who why will with would you your`.split(/\s+/),
 );
 
 /** The words of a text that say what it is about. */

@@ -6,7 +6,7 @@ const swapsOf = (word) =>
 /** Short words are too easily other words, so they may only lack one letter or double one. */
 const isLikelySlip = (typed, meant) =>
 	typed[0] === meant[0] &&
-	!meant.startsWith(typed) &&
+	(typed.length >= 6 || !meant.startsWith(typed)) &&
 	!typed.startsWith(meant) &&
 	(typed.length >= 7 || meant.length > typed.length || typed.replace(/(.)\1/, '$1') === meant);
 
