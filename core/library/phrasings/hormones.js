@@ -21,6 +21,8 @@ export default {
 		'everyone at work is on HRT and raving about it. what does it do',
 		'what do the letters HRT stand for',
 		'hrt?',
+		'tell me about HRT',
+		'info on HRT please',
 		'what even is hrt, total beginner',
 		'How does HRT work, what is it replacing',
 		'ready to pull the trigger on HRT. what are my choices besides pills',
