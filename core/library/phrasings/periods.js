@@ -297,4 +297,17 @@ export default {
 		'desogestrel alongside patches',
 		'do I stop the pill when I start HRT',
 	],
+	'emergency-contraception': [
+		'do I need the morning after pill at 49',
+		'the condom split and I am 51',
+		'can I take Plan B in perimenopause',
+		'had unprotected sex last night and my periods are irregular, what do I do',
+		'am I too old for the morning after pill',
+		'can I take ellaOne while on HRT',
+		'how long after sex does emergency contraception work',
+		'can a copper coil be fitted after unprotected sex',
+		"no period for eight months and we didn't use anything, do I need Levonelle",
+		'where do I get emergency birth control',
+		'is it too late for the emergency pill after four days',
+	],
 };

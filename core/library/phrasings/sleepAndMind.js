@@ -529,4 +529,17 @@ export default {
 		'feel flat and empty most days',
 		'how do I tell hormonal low mood from being clinically depressed',
 	],
+	adhd: [
+		'could I have ADHD or is it just menopause',
+		'can perimenopause cause ADHD',
+		'can you develop ADHD at 47',
+		'how do I tell brain fog from attention deficit disorder',
+		'should I ask for an ADHD assessment',
+		'my ADHD feels worse since peri started',
+		'my son was diagnosed with ADHD and I recognise myself',
+		"I have always been scattered but now I can't cope, is it ADHD",
+		'late diagnosis of ADHD in midlife women',
+		'am I neurodivergent or is it hormones',
+		'signs of adult ADHD',
+	],
 };

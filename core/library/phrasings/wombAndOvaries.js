@@ -163,4 +163,17 @@ export default {
 		'the nurse saw a little mucus cyst on the cervix at my smear',
 		'can a nabothian cyst turn into cancer',
 	],
+	'gnrh-injections': [
+		'what does Lupron do',
+		'I am starting Prostap for endometriosis',
+		'injections to shrink fibroids before my operation',
+		'is the menopause from Prostap permanent',
+		'Zoladex for fibroids, what should I expect',
+		'my gynaecologist wants to put me in chemical menopause for endo',
+		'what is a GnRH analogue',
+		'my pain got worse after the first Lupron shot',
+		'how long can I stay on leuprorelin',
+		'do I need contraception on Decapeptyl',
+		'is bleeding normal after the first Prostap injection',
+	],
 };

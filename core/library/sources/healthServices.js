@@ -25,6 +25,11 @@ export default {
 		'Side effects and risks of HRT',
 		'https://remedy.bnssg.icb.nhs.uk/adults/menopause/side-effects-and-risks-of-hrt',
 	],
+	bucksBreastBiopsy: [
+		'Buckinghamshire Healthcare (NHS)',
+		'Core biopsy of breast or axilla',
+		'https://www.buckshealthcare.nhs.uk/pifs/core-biopsy-of-breast-or-axilla',
+	],
 	cambridgePessaries: [
 		'Cambridge University Hospitals',
 		'Vaginal pessaries for pelvic organ prolapse',
@@ -50,6 +55,11 @@ export default {
 		'Levonorgestrel intrauterine device',
 		'https://uat.rightdecisions.scot.nhs.uk/nhs-dumfries-galloway-refhelp/sexual-health/contraception/levonorgestrel-intrauterine-device-lng-iud',
 	],
+	cornwallAdhd: [
+		'NHS Cornwall',
+		'Adult ADHD services',
+		'https://rms.cornwall.nhs.uk/primary_care_clinical_referral_criteria/psychiatry/adhd',
+	],
 	cornwallCysts: [
 		'NHS Cornwall',
 		'Post menopausal simple ovarian cysts',
@@ -59,6 +69,11 @@ export default {
 		'NHS Cornwall',
 		'Endometrial thickening',
 		'https://rms.cornwall.nhs.uk/rms/primary_care_clinical_referral_criteria/primary_care_clinical_referral_criteria/gynae/endometrial_thickening',
+	],
+	derbyBreastRecall: [
+		'University Hospitals of Derby and Burton (NHS)',
+		'Recalls and secondary assessment',
+		'https://www.uhdb.nhs.uk/recalls-and-secondary-assessments/',
 	],
 	devonBones: [
 		'NHS Devon',
@@ -120,6 +135,16 @@ export default {
 		'Having a hysterectomy',
 		'https://www.leedsth.nhs.uk/patients/resources/having-a-hysterectomy/',
 	],
+	leicesterAdhd: [
+		'Leicestershire Partnership NHS Trust',
+		'Adult ADHD',
+		'https://leicspart.nhs.uk/service/adult-attention-deficit-hyperactivity-disorder-adhd',
+	],
+	newcastleBreastClinic: [
+		'Newcastle Hospitals (NHS)',
+		'Breast assessment clinic',
+		'https://newcastle-hospitals.nhs.uk/services/breast-screening/breast-assessment-clinic',
+	],
 	nhsAdenomyosis: [
 		'NHS 111 Wales',
 		'Adenomyosis',
@@ -151,6 +176,11 @@ export default {
 		'NHS',
 		'Hormone replacement therapy',
 		'https://www.nhs.uk/conditions/hormone-replacement-therapy-hrt/',
+	],
+	nhsHrtCertificate: [
+		'NHS Business Services Authority',
+		'HRT prescription prepayment certificate',
+		'https://www.nhsbsa.nhs.uk/help-nhs-prescription-costs/nhs-hormone-replacement-therapy-prescription-prepayment-certificate-hrt-ppc',
 	],
 	nhsHysterectomyChoices: [
 		'NHS',
@@ -235,12 +265,22 @@ export default {
 		'Familial breast cancer (CG164)',
 		'https://www.nice.org.uk/guidance/cg164/chapter/Recommendations',
 	],
+	niceFibroadenoma: [
+		'NICE',
+		'Guidance on breast fibroadenoma (HTG80)',
+		'https://www.nice.org.uk/guidance/htg80/chapter/2-The-procedure',
+	],
 	niceUpdate: ['NICE', 'Menopause (NG23), 2024 update', 'https://www.nice.org.uk/guidance/ng23'],
 	nidirectVulvodynia: ['nidirect', 'Vulvodynia', 'https://nidirect.gov.uk/node/12112'],
 	northTeesPolyps: [
 		'North Tees and Hartlepool (NHS)',
 		'Having a cervical polyp removed',
 		'https://www.nth.nhs.uk/?p=28780',
+	],
+	northTeesProstap: [
+		'North Tees and Hartlepool (NHS)',
+		'Prostap injections',
+		'https://nth.nhs.uk/resources/prostap-injections',
 	],
 	plymouthBleeding: [
 		'University Hospitals Plymouth NHS Trust',
@@ -267,6 +307,16 @@ export default {
 		'HRT review',
 		'https://fordbridgemedicalcentre.nhs.uk/navigator/hrt-review/',
 	],
+	rotherhamGnrh: [
+		'Rotherham NHS Foundation Trust',
+		'GnRH analogue injections for pelvic pain and fibroids',
+		'https://www.therotherhamft.nhs.uk/node/408/printable/print',
+	],
+	royalFreeBreastBiopsy: [
+		'Royal Free London (NHS)',
+		'Skin care after having a core biopsy of the breast',
+		'https://www.royalfree.nhs.uk/patients-and-visitors/patient-information-leaflets/skin-care-after-having-core-biopsy-breast',
+	],
 	scottishDuavive: [
 		'Scottish Medicines Consortium',
 		'Duavive',
@@ -282,6 +332,11 @@ export default {
 		'Formulary: hirsutism',
 		'https://ipswichandeastsuffolkformulary.nhs.uk/Mobile/chaptersSubDetails.asp?FormularySectionID=13&SubSectionRef=13.09&SubSectionID=E100',
 	],
+	uclhGnrh: [
+		'University College London Hospitals (NHS)',
+		'GnRH analogue injections',
+		'https://www.uclh.nhs.uk/patients-and-visitors/patient-information-pages/gonadotropin-releasing-hormone-analogue-gnrh-injections',
+	],
 	walesBenefits: [
 		'Health Education and Improvement Wales',
 		'Benefits of HRT',
@@ -291,5 +346,10 @@ export default {
 		'Public Health Wales',
 		'Colposcopy and treatment',
 		'https://phw.nhs.wales/services-and-teams/cervical-screening-wales/colposcopy-and-treatment/treatment/',
+	],
+	wirralEmergencyContraception: [
+		'Sexual Health Wirral (NHS)',
+		'Emergency contraceptive',
+		'https://www.sexualhealthwirral.nhs.uk/contraception/emergency-contraceptive/',
 	],
 };

@@ -116,6 +116,11 @@ export default {
 		'About your abnormal screening test',
 		'https://bsccp.org.uk/women/about-your-abnormal-screening-test',
 	],
+	denseBreastInfo: [
+		'DenseBreast-info',
+		'Patient questions and answers',
+		'https://densebreast-info.org/patient-faqs',
+	],
 	depoEstradiol: ['GoodRx', 'Depo-Estradiol', 'https://www.goodrx.com/depo-estradiol/what-is'],
 	disorderedProliferative: [
 		'MyPathologyReport',
@@ -232,6 +237,11 @@ export default {
 		'Menstrual migraine',
 		'https://e-hpr.org/journal/view.php?number=900',
 	],
+	merckCreatine: [
+		'Merck Manual',
+		'Creatine',
+		'https://merckmanuals.com/en-ca/home/special-subjects/dietary-supplements-and-vitamins/creatine',
+	],
 	monash: [
 		'Monash University',
 		'Managing the menopause and hormone therapy',
@@ -243,6 +253,11 @@ export default {
 		'https://www.empr.com/hormone-replacement-therapies/article/123738/',
 	],
 	mq6: ['MQ6', 'Genitourinary syndrome of menopause', 'https://mq6.ca/gsm/'],
+	myMedicinesLevothyroxine: [
+		'My Medicines, New Zealand',
+		'Levothyroxine',
+		'https://mymedicines.nz/Home/Sheet/IvlB80p64qQ%3D?lp=true',
+	],
 	nabothianCyst: [
 		'UF Health Jacksonville',
 		'Nabothian cyst',
@@ -284,6 +299,11 @@ export default {
 		'NPS MedicineWise',
 		'Duavive',
 		'https://www.nps.org.au/medical-info/medicine-finder/duavive-modified-release-tablets',
+	],
+	odsCreatine: [
+		'NIH Office of Dietary Supplements, as reprinted by a retailer',
+		'Creatine',
+		'https://activelifeenergy.com/blogs/list-of-dietary-supplements-for-exercise-and-athletic-performance/creatine',
 	],
 	oestrogel: [
 		'Oestrogel (manufacturer)',
@@ -361,10 +381,25 @@ export default {
 		'https://psychiatryonline.org/doi/full/10.1176/appi.ajp.2013.12050708',
 	],
 	straw: ['STRAW+10', 'Stages of reproductive aging', 'https://pmc.ncbi.nlm.nih.gov/articles/PMC3340903/'],
+	synthroidLabel: [
+		'DailyMed',
+		'Synthroid prescribing information',
+		'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=1e11ad30-1041-4520-10b0-8f9d30d30fcc',
+	],
 	targetOvarian: [
 		'Target Ovarian Cancer',
 		'Diagnosing ovarian cancer',
 		'https://www.targetovariancancer.org.uk/health-professionals/gps/diagnosing-ovarian-cancer',
+	],
+	thyroidFoundation: [
+		'British Thyroid Foundation',
+		'Comment on a menopause story: thyroxine and HRT',
+		'https://www.btf-thyroid.org/menopause-stories-jacqui',
+	],
+	ucsfMammogram: [
+		'UCSF Hospitalist Handbook',
+		'Approach to the abnormal mammogram',
+		'https://hospitalhandbook.ucsf.edu/02-approach-abnormal-mammogram/02-approach-abnormal-mammogram',
 	],
 	utrogestan: [
 		'Utrogestan (manufacturer)',

@@ -131,7 +131,7 @@ export default [
 		toTry: 'Book each injection ahead, and ask about a bone scan and contraception.',
 		seeDoctor: 'See your specialist team if symptoms are hard to manage, or an injection will be late.',
 		sources: ['cancerCouncil', 'goserelin', 'cancerBones'],
-		keywords: 'ovarian suppression chemical medical GnRH Lupron Prostap',
+		keywords: 'ovarian suppression chemical medical GnRH',
 	},
 	{
 		id: 'fulvestrant',

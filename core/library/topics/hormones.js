@@ -308,4 +308,26 @@ export default [
 		sources: ['nhsEstrogen', 'nhsHrt', 'highlandFormulary'],
 		keywords: 'hypertension overweight BMI',
 	},
+	{
+		id: 'hrt-cost',
+		question: 'How can I pay less for HRT?',
+		answer:
+			'In England, an HRT prepayment certificate covers any number of listed HRT medicines for a year. It saves money if you would pay for three or more items in that time. Some HRT is not on the list, and a general certificate may be cheaper if you take other medicines too. Check first whether you qualify for free prescriptions.',
+		toTry:
+			'Elsewhere, ask a pharmacist about a generic version, compare pharmacies, and check which products your insurance or public scheme covers.',
+		seeDoctor: 'See a doctor about a cheaper option before you skip or stretch doses to save money.',
+		sources: ['nhsHrtCertificate'],
+		keywords: 'cost price expensive afford PPC copay',
+	},
+	{
+		id: 'levothyroxine',
+		question: 'Can I take levothyroxine with HRT and supplements?',
+		answer:
+			'Estrogen taken by mouth can leave less thyroid hormone free to work, so some women need their levothyroxine adjusted. Estrogen as a patch, gel or spray should not affect it, and progesterone is not expected to. Calcium, iron, magnesium and antacids can interfere with levothyroxine. Its label says to take it on an empty stomach, at least four hours apart from products that block its absorption.',
+		toTry: 'Show a pharmacist everything you take, including multivitamins, and ask how to space them.',
+		seeDoctor:
+			'See a doctor for a thyroid blood test after starting or stopping HRT tablets. Do not change your dose yourself.',
+		sources: ['thyroidFoundation', 'synthroidLabel', 'myMedicinesLevothyroxine'],
+		keywords: 'thyroxine Synthroid Eltroxin Euthyrox',
+	},
 ];

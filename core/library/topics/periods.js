@@ -192,4 +192,16 @@ export default [
 		sources: ['highlandContraception'],
 		keywords: 'birth control Nexplanon Cerazette desogestrel together',
 	},
+	{
+		id: 'emergency-contraception',
+		question: 'Can I use emergency contraception in my 40s or 50s?',
+		answer:
+			'Pregnancy is still possible in perimenopause, and HRT does not prevent it. Emergency contraception needs to be used quickly. A copper coil (IUD) works best, and can usually be fitted up to five days after sex. Of the pills, levonorgestrel must be taken within three days, and ulipristal (ellaOne) within five. The sooner a pill is taken, the better it works.',
+		toTry:
+			'Mention any HRT or other medicines, since they may affect the choice. Take a pregnancy test three weeks later.',
+		seeDoctor:
+			'See a pharmacist, sexual health clinic or doctor today. Get urgent help for severe pain low in your belly.',
+		sources: ['wirralEmergencyContraception', 'nhsSymptoms', 'nhsSelfCare'],
+		keywords: 'morning after Plan B Levonelle ella unprotected condom',
+	},
 ];

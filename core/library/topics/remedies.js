@@ -143,4 +143,15 @@ export default [
 		sources: ['bVitamins', 'nhsTreatment'],
 		keywords: 'folate biotin complex multivitamin',
 	},
+	{
+		id: 'creatine',
+		question: 'Is creatine worth taking?',
+		answer:
+			'Creatine helps supply muscles with energy. As a supplement it can add strength and power in short, hard efforts such as lifting weights, though results vary and it does little for endurance. That evidence is about exercise, and does not show that it eases menopause symptoms. It appears safe for healthy adults. It often adds some water weight, and can cause cramps or an upset stomach.',
+		toTry: 'Start with regular strength exercise, and tell a pharmacist what else you take.',
+		seeDoctor:
+			'See a doctor first if you have had kidney problems, or take medicines that affect the kidneys, such as anti-inflammatory painkillers.',
+		sources: ['odsCreatine', 'merckCreatine'],
+		keywords: 'monohydrate',
+	},
 ];

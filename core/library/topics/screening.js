@@ -68,7 +68,7 @@ export default [
 		toTry: 'Check when yours is due, since ages differ by country. Mention any HRT or implants.',
 		seeDoctor: 'See a doctor about any breast change, even after a normal mammogram.',
 		sources: ['mammography'],
-		keywords: 'breast screening recall callback dense',
+		keywords: 'breast screening',
 	},
 	{
 		id: 'breast-changes',
@@ -88,7 +88,7 @@ export default [
 		toTry: 'Choose one thing that you can change, such as drinking less, and keep up screening.',
 		seeDoctor: 'See a doctor to talk through your own risk, and soon about any breast change.',
 		sources: ['breastCancer', 'nciBreastPrevention'],
-		keywords: 'prevent dense',
+		keywords: 'prevent',
 	},
 	{
 		id: 'family-breast-cancer',
@@ -131,5 +131,39 @@ export default [
 			'See a doctor about every new lump, even if earlier ones were cysts. It takes an examination, and often a scan, to tell.',
 		sources: ['breastCysts', 'beaumontBreastCysts'],
 		keywords: 'fibrocystic aspiration',
+	},
+	{
+		id: 'mammogram-recall',
+		question: 'What if I am called back after a mammogram?',
+		answer:
+			'Most women called back after a mammogram turn out to have nothing of concern. The pictures may have been unclear, or an area needs a closer look. You may have more X-rays, an examination, an ultrasound and sometimes a needle biopsy. On a report that uses BI-RADS, 0 means that more imaging is needed, and 4 or 5 that a biopsy is advised.',
+		toTry: 'Allow a few hours, take someone with you, and ask when you will have the result.',
+		seeDoctor:
+			'See the breast clinic as invited, even if you feel well, and call them if you have questions while you wait.',
+		sources: ['newcastleBreastClinic', 'derbyBreastRecall', 'ucsfMammogram'],
+		keywords: 'BIRADS recall callback abnormal assessment',
+	},
+	{
+		id: 'breast-biopsy',
+		question: 'What happens in a breast biopsy?',
+		answer:
+			'In a core biopsy, the breast is numbed and a needle, guided by ultrasound or X-ray, takes small samples of tissue. A tiny marker may be left at the spot. Soreness and bruising are common, and a bruise can take a few weeks to fade. Results often take about a week. One possible finding is a fibroadenoma, a common solid lump that is not cancer.',
+		toTry:
+			'Tell the clinic beforehand if you take a blood thinner, and ask which painkiller to use afterwards.',
+		seeDoctor:
+			'Call the clinic the same day if the breast is hot and swollen, leaks pus or keeps bleeding. Chest pain or breathlessness needs emergency help.',
+		sources: ['bucksBreastBiopsy', 'royalFreeBreastBiopsy', 'niceFibroadenoma'],
+		keywords: 'stereotactic clip',
+	},
+	{
+		id: 'dense-breasts',
+		question: 'What does it mean to have dense breasts?',
+		answer:
+			'Dense breasts have more gland and fibrous tissue, and less fat. This is common, and is not an illness. It is seen on a mammogram, where dense tissue and lumps both look white, so a cancer can be harder to spot. Density also adds to the risk of breast cancer. Whether an extra ultrasound or MRI helps women with no other risk is uncertain.',
+		toTry:
+			'Keep going for mammograms, and ask whether your overall risk calls for other scans. Mention any HRT.',
+		seeDoctor: 'See a doctor about any breast change, even after a normal mammogram.',
+		sources: ['denseBreastInfo', 'ucsfMammogram'],
+		keywords: 'density heterogeneously fibroglandular',
 	},
 ];

@@ -181,4 +181,15 @@ export default [
 		sources: ['depression', 'nhsLowMood'],
 		keywords: 'depressed joy motivation numb',
 	},
+	{
+		id: 'adhd',
+		question: 'Is it ADHD or perimenopause?',
+		answer:
+			'Trouble concentrating is common around menopause, and is also part of ADHD. One difference is when it began. ADHD is lifelong, with signs before the age of 12, though it often goes unrecognised until adulthood. It brings a lasting pattern of distraction, disorganisation, restlessness or acting on impulse that gets in the way of daily life. Only a specialist assessment can diagnose it.',
+		toTry:
+			'Write down what is new and what was always there. School reports, or someone who knew you as a child, can help.',
+		seeDoctor: 'See a doctor if it affects your work or home life, and ask about both.',
+		sources: ['cornwallAdhd', 'leicesterAdhd', 'brainFog'],
+		keywords: 'attention deficit hyperactivity neurodivergent',
+	},
 ];

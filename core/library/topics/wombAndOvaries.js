@@ -165,4 +165,15 @@ export default [
 		sources: ['nabothianCyst', 'cervicalCysts'],
 		keywords: 'cervical follicle retention',
 	},
+	{
+		id: 'gnrh-injections',
+		question: 'Why are Prostap or Lupron injections given for fibroids or endometriosis?',
+		answer:
+			'Injections such as leuprorelin (Prostap, Lupron) and goserelin (Zoladex) switch off the ovaries, causing a temporary menopause. This usually stops periods, and can ease pelvic pain and shrink fibroids. They are mostly used for a few months, often before surgery. Symptoms may worsen for about two weeks at first, and you may bleed in the first month. Longer use may call for a bone scan. The injections do not count as contraception.',
+		toTry: 'Use condoms, and ask whether add-back HRT would suit you.',
+		seeDoctor:
+			'See your specialist if side effects are hard to manage, your mood drops or bleeding is heavy.',
+		sources: ['uclhGnrh', 'northTeesProstap', 'rotherhamGnrh'],
+		keywords: 'GnRH analogue agonist leuprolide Decapeptyl triptorelin chemical',
+	},
 ];
