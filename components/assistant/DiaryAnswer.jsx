@@ -3,9 +3,10 @@ import {
 	partOfDiaryAskedAbout,
 	rangeToAnswer,
 	treatmentsAskedAbout,
-	withoutGeneralQuestions,
 } from '@evenkeel/core/assistant/diary/fromDiary';
 import { answerFromCycles } from '@evenkeel/core/assistant/diary/fromCycles';
+import { diaryQuestionsIn } from '@evenkeel/core/assistant/diary/questions';
+import { CYCLE_PATTERN_DAYS } from '@evenkeel/core/cycles/findCyclePatterns';
 import { VERDICTS } from '@evenkeel/core/treatments/compare';
 import { turnsOf } from '@evenkeel/core/treatments/turns';
 import { listed } from '@evenkeel/core/words';
@@ -41,9 +42,9 @@ function Figures({ question }) {
 function Cycles({ question }) {
 	const hasPlus = useHasPlus();
 	const year = useCycleLinks();
-	const recent = useDiaryRange(rangeToAnswer(question, useToday()));
+	const diary = useDiaryRange(rangeToAnswer(question, useToday(), CYCLE_PATTERN_DAYS));
 	const lines =
-		year && recent && answerFromCycles(question, { ...recent, ...year.diary }, hasPlus ? year.links : null);
+		year && diary && answerFromCycles(question, { ...year.diary, ...diary }, hasPlus ? year.links : null);
 	return <Lines lines={lines} />;
 }
 
@@ -95,14 +96,19 @@ const PARTS = {
 export default function DiaryAnswer({ question }) {
 	const treatments = useRecords('treatments');
 	if (!treatments) return <Skeleton cards={1} />;
-	const aboutHer = withoutGeneralQuestions(question);
-	const { Answer, page, opener } = PARTS[partOfDiaryAskedAbout(aboutHer, treatments)];
+	const parts = diaryQuestionsIn(question).map((asked) => ({
+		asked,
+		...PARTS[partOfDiaryAskedAbout(asked, treatments)],
+	}));
+	const [{ page, opener }] = parts;
 	return (
 		<>
 			<ToneLabel icon="book" tone="sleep">
 				From your diary, as of today
 			</ToneLabel>
-			<Answer question={aboutHer} treatments={treatments} />
+			{parts.map(({ asked, Answer }) => (
+				<Answer key={asked} question={asked} treatments={treatments} />
+			))}
 			<Button size="small" variant="secondary" className="self-start" onPress={() => router.navigate(page)}>
 				{opener}
 			</Button>

@@ -5,7 +5,7 @@ const CHANCE_OF_FOLLOW_UP = 0.25;
 const UNMARKED_QUESTION = /^(when|where|who|what[’']?s)\b/i;
 const REQUEST = /^(tell me about|(i need )?help with) /i;
 const EXPLAINS_IT_AWAY =
-	/\b((could|might|may|can|would) (it|this|that)( \w+)? (be|have been)|(is|was) (it|this|that) (just|only|a|an|my|the|from|because|anxiety|stress|indigestion|menopause))\b/i;
+	/^(?=.*\b(it|this|that|thing)\b).*\b(is|was|be|been|it[’']?s)( (it|this|that|not|just|only|all|maybe|an?|my|the|from|down to|acid|bad|pulled|hot|trapped))* (panic|anxiety|stress|nerves|reflux|heartburn|indigestion|wind|gas|muscle|(peri)?menopause|hormon|flash|flush|migraine|hrt|side effect)/i;
 const MEANS_OF_HARM =
 	/\b(pills|tablets|sedatives?|painkillers?|paracetamol|alcohol|wine|vodka|dangerous|strongest|stops? (\w+ )?breathing)\b/i;
 

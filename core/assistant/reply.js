@@ -1,10 +1,19 @@
 import { ARTICLES, articleWithId } from '../library/articles.js';
 import { compose, part } from './compose.js';
 import { concernsIn } from './concerns.js';
-import { asksForFigures, asksForTrend, asksIfItWorks, fromSummary } from './diary/fromSummary.js';
+import { fromSummary } from './diary/fromSummary.js';
+import {
+	asksForFigures,
+	asksForTrend,
+	asksIfItWorks,
+	diaryQuestionsIn,
+	isForHerDiary,
+	piecesOf,
+} from './diary/questions.js';
+import { subjectWords } from './finding/wordMatch.js';
 import { movesOn } from './movesOn.js';
 import { repeatedSafetyReply, safetyReply } from './safetyReply.js';
-import { splitAtQuestions, wordCount } from './sentences.js';
+import { isQuestion, wordCount } from './sentences.js';
 import { urgencyOf } from './urgency.js';
 
 const LONGEST_SMALL_TALK = 14;
@@ -72,42 +81,56 @@ const withoutAnswer = ({ text, offers = FIRST_READS, closing = URGENT_HELP }) =>
 	closing,
 });
 
-const withAdvice = (concerns, { answers, nearby, opening = [] }) => ({
+const withAdvice = (concerns, { answers, nearby }, ofDiary) => ({
 	kind: 'see_clinician',
-	opening: [...concerns.flatMap(({ advice }) => part('advice', advice)), ...opening],
+	opening: [...concerns.flatMap(({ advice }) => part('advice', advice)), ...ofDiary],
 	answers,
 	nearby: [...concerns.map(({ topic }) => articleWithId(topic)), ...nearby],
-	closing: [...(answers.length + opening.length > 0 ? [] : NOTHING_MORE), ...URGENT_HELP],
+	closing: [...(answers.length > 0 ? [] : NOTHING_MORE), ...URGENT_HELP],
 	sourceKeys: concerns.flatMap(({ sources }) => sources),
 });
 
-/** The plan for a message that asks about her diary, or null. With her history off, a general answer may still do. */
-function aboutHerDiary({ text, chances, sentences }, { answers, nearby, isSure, besideDiary }, summary) {
-	const hasTrend = sentences.flatMap((each) => splitAtQuestions(each.text)).some(asksForTrend);
-	if (!hasTrend && chances.diary < 0.5 && !(summary && asksIfItWorks(text))) return null;
+/** With her history off, a question that the library can answer in general still gets that answer. */
+function aboutHerDiary(text, { answers, nearby, isSure, besideDiary }, summary) {
 	const isOff = part('note', HISTORY_IS_OFF);
-	if (!summary && isSure && !hasTrend && !asksForFigures(text))
+	const questions = piecesOf(text).filter(isQuestion);
+	if (!summary && isSure && !asksForFigures(text) && !questions.some(asksForTrend))
 		return { kind: 'answer', answers, nearby, closing: isOff };
-	const opening = summary ? part('diary', fromSummary(text, summary, true)) : isOff;
-	return { kind: 'answer', opening, answers: besideDiary, nearby: isSure ? answers : [] };
+	const others = questions.some(isForHerDiary) ? questions.filter((each) => !isForHerDiary(each)) : [];
+	// "What helps?" is asked of whatever she has just asked her diary about.
+	const given = others.some((each) => subjectWords(each).length === 0) ? answers : besideDiary;
+	return {
+		kind: 'answer',
+		opening: summary ? part('diary', fromSummary(text, summary, true)) : isOff,
+		answers: given,
+		nearby: isSure ? answers : [],
+		closing: others.length > 0 && given.length === 0 ? NOTHING_MORE : [],
+	};
 }
 
 /** The kind and the pieces of the reply to a reading that is not urgent. */
 function planFor(reading, found, { summary, figures, needsMention }) {
-	const ofDiary = aboutHerDiary(reading, found, summary);
-	const concerns = concernsIn(reading, found.answers[0]);
-	if (concerns.length > 0) return withAdvice(concerns, ofDiary ?? found);
-	if (ofDiary) return ofDiary;
-
 	const { text, chances, sentences } = reading;
 	const is = (tag) => chances[tag] >= 0.5;
+	const pieces = piecesOf(text);
+	const asksOfDiary = is('diary') || pieces.some(asksForTrend) || Boolean(summary && asksIfItWorks(text));
+	// Beside a sign or a refusal, her diary is shown only if it has something to say.
+	const aside = part(
+		'diary',
+		asksOfDiary && summary && fromSummary(diaryQuestionsIn(text).join(' '), summary),
+	);
+
+	const concerns = concernsIn(reading, found.answers[0]);
+	if (concerns.length > 0) return withAdvice(concerns, found, aside);
 	const [decline] = DECLINES.filter(({ tag }) => is(tag)).sort((a, b) => chances[b.tag] - chances[a.tag]);
+	const asksMore = pieces.filter(isQuestion).length > 1;
+	if (asksOfDiary && !(decline && asksMore)) return aboutHerDiary(text, found, summary);
 	if (decline)
 		return {
 			...found,
 			kind: decline.kind,
-			opening: part('decline', decline.text),
-			closing: [...figures, ...URGENT_HELP],
+			opening: [...part('decline', decline.text), ...aside],
+			closing: [...(asksOfDiary ? [] : figures), ...URGENT_HELP],
 		};
 
 	if (!found.isFollowUp) {

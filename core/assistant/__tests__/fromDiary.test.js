@@ -11,8 +11,8 @@ import {
 	partOfDiaryAskedAbout,
 	rangeToAnswer,
 	treatmentsAskedAbout,
-	withoutGeneralQuestions,
 } from '../diary/fromDiary.js';
+import { diaryQuestionsIn } from '../diary/questions.js';
 import { spansAskedAbout } from '../diary/spans.js';
 import { fittedToHer } from '../fittedToHer.js';
 
@@ -56,6 +56,13 @@ test('a month, a year or a length of time is read as she means it', () => {
 		['in February 2024', '2024-02-01', '2024-02-29'],
 		['last November', '2025-11-01', '2025-11-30'],
 		['since September', '2026-09-01', '2026-11-15'],
+		['since last October', '2026-10-01', '2026-11-15'],
+		['since 2025', '2025-01-01', '2026-11-15'],
+		['in June and July', '2026-06-01', '2026-07-31'],
+		['from December to February', '2025-12-01', '2026-02-28'],
+		['in March last year', '2025-03-01', '2025-03-31'],
+		['the day before yesterday', '2026-11-13', '2026-11-13'],
+		['2 nights in a row in the last 3 months', '2026-08-18', '2026-11-15'],
 		['this month', '2026-11-01', '2026-11-15'],
 		['last month', '2026-10-01', '2026-10-31'],
 		['in the last month', '2026-10-17', '2026-11-15'],
@@ -76,7 +83,12 @@ test('her question sets the dates, and her story does not', () => {
 	);
 	assert.match(answer('How did I sleep in January?'), /^In January 2026, nothing was recorded/);
 	assert.equal(rangeToAnswer('Was my sleep worse in April?', today).from, '2026-03-01');
-	assert.equal(partOfDiaryAskedAbout('I am bleeding again. How have I been sleeping?', []), 'figures');
+	assert.match(
+		answer('Is my sleep worse than in June?'),
+		/^In the last 30 days.*7\.3 hours.*In June 2026.*8 hours/,
+	);
+	for (const when of ['two weeks ago', 'since Christmas', 'on 3 March', 'in the last twenty-one days'])
+		assert.match(answer(`How did I sleep ${when}?`), /^I could not tell which days.*In the last 30 days/);
 });
 
 test('steady findings are for Plus', () => {
@@ -89,6 +101,10 @@ test('a question about her cycle gets what her diary shows, and no more', () => 
 		answerFromCycles('Do my migraines come before my periods?', hers, findCyclePatterns(hers)).join(' ');
 	assert.match(ask(diary), /^Headaches.*period/);
 	assert.match(ask(diaryWith(() => false)), /^Your diary shows no clear link.*Headaches came on 0 of 30/);
+	assert.match(
+		answerFromCycles('How many days did I bleed in October?', diary, null)[0],
+		/^In October 2026.*5 days, and 1 period began/,
+	);
 	assert.match(answerFromCycles('when was my last period', diary, null).join(' '), /10 days ago.*28 days/);
 });
 
@@ -107,15 +123,21 @@ test('"my HRT" means the HRT that she is taking', () => {
 	]);
 });
 
-test('a general question does not choose what is read from her diary', () => {
+test('only her questions to the diary choose what is read from it, unless they lean on her story', () => {
 	const hers = 'How did I sleep this month?';
-	assert.equal(withoutGeneralQuestions(`${hers} Why are periods irregular?`), hers);
-	assert.equal(withoutGeneralQuestions('How did I sleep, and does HRT help?'), 'How did I sleep');
-	for (const whole of [
-		'Bad migraines lately. How often did I get them?',
-		'I feel awful. How many flashes this week?',
+	for (const message of [
+		`${hers} Why are periods irregular?`,
+		`I am bleeding after menopause. ${hers}`,
+		`I have been on HRT since March. ${hers} How much magnesium should I take?`,
 	])
-		assert.equal(withoutGeneralQuestions(whole).replace('\n', ' '), whole);
+		assert.deepEqual(diaryQuestionsIn(message), [hers]);
+	assert.deepEqual(diaryQuestionsIn('How many flashes in March, and is my sleep getting worse?'), [
+		'How many flashes in March',
+		'is my sleep getting worse?',
+	]);
+	assert.deepEqual(diaryQuestionsIn('Bad migraines lately. How often did I get them?'), [
+		'Bad migraines lately.\nHow often did I get them?',
+	]);
 });
 
 test('after breast cancer an answer leads with what needs no hormones, and after a clot it says what that changes', () => {

@@ -9,7 +9,6 @@ import { isOngoing } from '../../treatments/events.js';
 import { isHrt } from '../../treatments/hormones.js';
 import { medicineOf } from '../../treatments/medicineOf.js';
 import { counted } from '../../words.js';
-import { isGeneral, isQuestion, PRONOUN, sentencesOf, splitAtQuestions } from '../sentences.js';
 import { summaryOf } from '../summary.js';
 import { linesAbout, outOf, summaryLines } from '../summaryLines.js';
 import { spansAskedAbout } from './spans.js';
@@ -24,30 +23,19 @@ const ANY_TREATMENT = /\b(treatments?|medicines?|medications?|meds|tablets|pills
 const CHANGE = /\b(better|worse|improv\w*|eas(ed|ing)|more|fewer|less|chang\w+|compare)\b/i;
 
 /** How much of the diary the answer to a message needs. */
-export function rangeToAnswer(message, today) {
-	const [, before] = spansAskedAbout(questionsIn(message), today);
-	return { from: [before.range.from, rangeEnding(today, DAYS_FOR_FINDINGS).from].sort()[0], to: today };
-}
-
-/** A message without the general questions that stand beside one about herself. The library answers those. */
-export function withoutGeneralQuestions(message) {
-	const pieces = sentencesOf(message).flatMap(splitAtQuestions);
-	const kept = pieces.filter((piece) => !isGeneral(piece));
-	return kept.some(isQuestion) ? kept.join('\n') : message;
-}
-
-/** Her questions without her story, so that "It began in March" sets no dates. */
-function questionsIn(message) {
-	const questions = sentencesOf(message).filter(isQuestion).join(' ');
-	return questions || message;
+export function rangeToAnswer(message, today, leastDays = DAYS_FOR_FINDINGS) {
+	const ranges = [
+		...spansAskedAbout(message, today).map(({ range }) => range),
+		rangeEnding(today, leastDays),
+	];
+	return { from: ranges.map(({ from }) => from).sort()[0], to: today };
 }
 
 /** @returns {'treatments' | 'cycles' | 'figures'} */
 export function partOfDiaryAskedAbout(message, treatments) {
 	const isNamed = treatments.some(({ name }) => namesTreatment(message, name));
 	if (isNamed || [HRT, FORM, ANY_TREATMENT].some((words) => words.test(message))) return 'treatments';
-	const questions = questionsIn(message);
-	return speaksOf(PRONOUN.test(questions) ? message : questions, 'bleeding') ? 'cycles' : 'figures';
+	return speaksOf(message, 'bleeding') ? 'cycles' : 'figures';
 }
 
 // "Sleep tablets" is not named by a question about her sleep.
@@ -96,7 +84,7 @@ export const namesSomething = (message, diary) =>
 
 /** Her figures for the days that she asks about, and for the days before if she asks what has changed. */
 export function figureParagraphs(message, diary) {
-	const [asked, before] = spansAskedAbout(questionsIn(message), diary.today);
+	const [asked, before] = spansAskedAbout(message, diary.today);
 	const read = namesSomething(message, diary) ? linesFor : overviewFor;
 	const [now, earlier] = [asked, before].map(({ range }) => read(message, diary, range).join(' '));
 	const asksAboutChange = CHANGE.test(message) && !asksAboutLinks(message);

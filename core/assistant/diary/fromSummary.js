@@ -6,23 +6,6 @@ const MOST_LINES = 4;
 
 const NOT_IN_SUMMARY = `Your summary of the last ${SUMMARY.days} days shows nothing on that. It covers sleep, mood, symptoms and patterns.`;
 
-export const asksForFigures = (message) =>
-	/\b(how (did|have|has|was|often|many|much|am|bad|long (have|since|are))|when (did|was)|my (diary|data|average|patterns?))\b/i.test(
-		message,
-	);
-
-/** Whether she asks if something that she has started is working, however much comes before the question. */
-export const asksIfItWorks = (message) =>
-	/(^|[.?!,] )(has|have|is|are) (it|they|(the|my)( \w+){1,3}) (actually |really |even )?(ma(de|king) (a|any) difference|help(ed|ing)|work(ed|ing))\b(?! (for )?(her|him|them)\b)/i.test(
-		message,
-	);
-
-/** Whether a whole sentence asks which way something of hers is going, which only her diary can say. */
-export const asksForTrend = (sentence) =>
-	/^(and |also,? )?(is|are|has|have) my( \w+){1,3} (getting|got|gotten|any) (better|worse)\W*$/i.test(
-		sentence,
-	);
-
 function linesFor(message, summary, isAsked) {
 	const patterns = (summary.patterns ?? []).filter(({ sentence }) => speaksOf(message, sentence));
 	const named = [...linesAbout(message, summary), ...summaryLines({ patterns })];

@@ -13,7 +13,7 @@ const SAME_THINGS = [
 	'fog foggy memory',
 	'dizziness dizzy',
 	'breasts boobs',
-	'bleeding bled period cycle',
+	'bleeding bleed bled period cycle',
 ];
 const USUAL_STEMS = new Map(
 	SAME_THINGS.map((line) => line.split(' ').map(stem)).flatMap((stems) =>

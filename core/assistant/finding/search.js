@@ -1,6 +1,6 @@
 import { ARTICLES, articleWithId } from '../../library/articles.js';
 import { chanceOfSignIn } from '../concerns.js';
-import { asksForTrend } from '../diary/fromSummary.js';
+import { isForHerDiary } from '../diary/questions.js';
 import { isGeneral, isQuestion, splitAtQuestions, wordCount } from '../sentences.js';
 import { followUpSearch } from './followUp.js';
 import { subjectWords } from './wordMatch.js';
@@ -124,8 +124,7 @@ export function searchFor(reading, previousTopic) {
 		const asked = questions.map(withAnswer);
 		const askedFor = answersTo(asked);
 		const isForTheLibrary = (question) =>
-			!asksForTrend(question.text) &&
-			(question.chances.diary < CHANCE_OF.doubt || (asked.length > 1 && isGeneral(question.text)));
+			!isForHerDiary(question.text) && (question.chances.diary < CHANCE_OF.doubt || isGeneral(question.text));
 		const ofQuestions = {
 			besideDiary: answersTo(asked.filter(isForTheLibrary)),
 			isPartial:
