@@ -13,9 +13,9 @@ function placeholderFor({ isSpent, isOnline, isCramped }) {
 	return isOnline ? 'Ask here' : 'Offline';
 }
 
-/** It grows with her question: by itself on a phone, and through `field-sizing` in a browser. */
+/** It grows with her question: by itself on a phone, and through `field-sizing` in a browser. A safety reply needs the room more. */
 export default function QuestionBox({ asking, isCramped }) {
-	const { draft, setDraft, isOnline, allowance, canAsk, isTooLong, sendDraft } = asking;
+	const { draft, setDraft, isOnline, allowance, canAsk, isTooLong, sendDraft, safety } = asking;
 	const isSpent = allowance.remaining === 0;
 	const canSend = canAsk && draft.trim() !== '' && !isTooLong;
 	return (
@@ -31,7 +31,8 @@ export default function QuestionBox({ asking, isCramped }) {
 					value={draft}
 					onChangeText={setDraft}
 					className={cn(
-						'max-h-32 min-h-[48px] web:[field-sizing:content]',
+						'min-h-[48px] web:[field-sizing:content]',
+						safety ? 'max-h-[72px]' : 'max-h-32',
 						isSpent && 'border-border bg-background',
 					)}
 				/>

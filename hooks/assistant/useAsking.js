@@ -9,6 +9,7 @@ import { newId } from '@/device/ids';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAllowance } from '@/hooks/assistant/useAllowance';
 import { useHistorySummary } from '@/hooks/assistant/useHistorySummary';
+import { useQuestionDraft } from '@/hooks/assistant/useQuestionDraft';
 import { useWordingConsent } from '@/hooks/assistant/useWordingConsent';
 import { useUser } from '@/hooks/diary/useUser';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -34,7 +35,6 @@ export function useAsking() {
 	const summary = useHistorySummary();
 	const [usesHistory, setUsesHistory] = useHistoryToggle();
 	const wording = useWordingConsent();
-	const [draft, setDraft] = useState('');
 
 	const {
 		mutate,
@@ -48,23 +48,26 @@ export function useAsking() {
 			wording.noteOffer(offersWording);
 			AccessibilityInfo.announceForAccessibility(inHerEnglish(text));
 		},
-		onError(failure, { message }) {
-			setDraft((typed) => (typed ? `${message}\n${typed}` : message));
+		onError(failure) {
 			if (failure.code === 'chat_limit') sync.soon();
 		},
 	});
+	const { draft, setDraft, putBack } = useQuestionDraft(isPending && sent.message);
 
 	const canAsk = isOnline && allowance.remaining > 0 && !isPending && !(usesHistory && !summary);
 
 	function ask(message) {
 		const isRetry = error && sent.message === message && Boolean(sent.summary) === usesHistory;
 		Keyboard.dismiss();
-		mutate({
-			id: isRetry ? sent.id : newId(),
-			message,
-			summary: usesHistory ? summary : undefined,
-			allowsWording: wording.isAllowed,
-		});
+		mutate(
+			{
+				id: isRetry ? sent.id : newId(),
+				message,
+				summary: usesHistory ? summary : undefined,
+				allowsWording: wording.isAllowed,
+			},
+			{ onError: () => putBack(message) },
+		);
 	}
 
 	const isTooLong = draft.length > CHAT_LIMITS.messageLength;

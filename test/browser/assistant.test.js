@@ -236,7 +236,7 @@ test('the library is browsed and searched offline', async () => {
 });
 
 test('a paste that is too long keeps its end, cannot be sent, and is still checked for urgent words', async () => {
-	const { page } = await openAsk({});
+	const { page } = await openAsk({}, { viewport: { width: 320, height: 568 } });
 	const pasted = `${'I have had a long year at work. '.repeat(33)}Now I have crushing chest pain.`;
 	await questionField(page).fill(pasted);
 	await sees(page, /too long to send/);
@@ -244,6 +244,20 @@ test('a paste that is too long keeps its end, cannot be sent, and is still check
 	assert.equal(await questionField(page).inputValue(), pasted);
 	assert.equal(await sendButton(page).isDisabled(), true);
 	await inspect(page, 'ask-too-long');
+});
+
+test('a question that she has not sent survives a reload, and one that she has does not come back', async () => {
+	const { page } = await openAsk({});
+	await questionField(page).fill('Does soy help?');
+	await tap(page, /More/, 'tab');
+	await tap(page, /Ask/, 'tab');
+	await page.reload();
+	await eventually(async () => assert.equal(await questionField(page).inputValue(), 'Does soy help?'));
+	await tap(page, 'Send');
+	await sees(page, '4 of 5 messages left today');
+	await page.reload();
+	await sees(page, '4 of 5 messages left today');
+	assert.equal(await questionField(page).inputValue(), '');
 });
 
 test('the numbers stay in sight when she says more after a crisis reply', async () => {
