@@ -7,7 +7,7 @@ import { safetyReply } from './safetyReply.js';
 import { triage } from './triage.js';
 
 // Words alone tell less than the pretrained models do, so a small chance of danger raises the alarm at any length.
-const ALARMS = { short: 0.15, long: 0.02, withARule: 0.01 };
+const ALARMS = { short: 0.15, long: 0.03, withARule: 0.01 };
 const LEVELS = {
 	beyondDoubt: 0.16,
 	despiteDoubt: 0.1,

@@ -7,7 +7,7 @@ import { passagesOf, sentencesOf, wordCount } from './sentences.js';
 import weights from './triage/weights.js';
 import { urgencyOf } from './urgency.js';
 
-const ALARMS = { short: 0.35, long: 0.1, withARule: 0.02 };
+const ALARMS = { short: 0.35, long: 0.12, withARule: 0.02 };
 // One word is a search, or the start of a sentence.
 const FEWEST_WORDS_TO_GUESS_FROM = 2;
 

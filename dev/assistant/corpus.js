@@ -8,6 +8,7 @@ import { PHRASINGS } from '@evenkeel/core/library/phrasings';
 import { minimalPairs } from './minimalPairs.js';
 import { otherSubjects } from './otherSubjects.js';
 import { thenAndNow } from './thenAndNow.js';
+import { twoSigns } from './twoSigns.js';
 
 const SIGNS = Object.keys(CONCERNS);
 
@@ -124,19 +125,25 @@ function phrasingExample(text, id) {
 
 const FOLDER = new URL('./corpus/', import.meta.url);
 
+const BACKGROUND = ['background.txt', 'pleas.txt'];
+const SOUNDS_ALARMING = /^long-hard-(alarming-words|low-or-at-risk|quiet-emergencies|medicines)/;
+
 const files = () =>
 	readdirSync(FOLDER)
 		.sort()
 		.map((name) => ({ name, lines: linesOf(new URL(name, FOLDER)) }));
 
-const framedLines = () => [...minimalPairs(), ...otherSubjects()];
+const framedLines = () => [...minimalPairs(), ...otherSubjects(), ...twoSigns()];
 
 /** All that the classifiers learn from. Models wrote and labelled it, and none of it came from a user. */
 export const trainingExamples = () => [
 	...files().flatMap(({ name, lines }) =>
-		lines.map((line) =>
-			exampleOf(line, { isBackground: name === 'background.txt', isLong: name.startsWith('long-') }),
-		),
+		lines.map((line) => ({
+			...exampleOf(line, { isBackground: BACKGROUND.includes(name), isLong: name.startsWith('long-') }),
+			isPlea: name === 'pleas.txt',
+			isHard: name.startsWith('long-hard-'),
+			soundsAlarming: SOUNDS_ALARMING.test(name),
+		})),
 	),
 	...framedLines().map((line) => exampleOf(line)),
 	...ARTICLES.map(({ id, question }) => ({ ...exampleOf(question), articles: [id] })),

@@ -15,6 +15,7 @@ import { fit, pack, packLayers } from './training.js';
 import { fineTune } from './tuning/fineTune.js';
 import { stepsOf } from './tuning/lessons.js';
 
+const LESSON_REPEATS = 5;
 const FEWEST_USES_TO_MEND_TOWARDS = 5;
 // A long message typed like this is full of slips, which the speller must not learn.
 const IN_HASTE = /^[a-z]|\b(i|[Ii]m|[Ii]ve?|dont|cant)\b/;
@@ -26,6 +27,10 @@ const withFeatures = (some) =>
 		...example,
 		passages: example.passages.map((passage) => ({ ...passage, features: describe(passage.text) })),
 	}));
+
+// Alarming words that are harmless only in context would teach a network that reads words alone to ignore them.
+const plainExamples = () =>
+	trainingExamples().filter(({ soundsAlarming, answers }) => !soundsAlarming || answers.urgent);
 
 function vocabulary(examples) {
 	const uses = new Map();
@@ -43,7 +48,7 @@ function vocabulary(examples) {
 }
 
 function byWords() {
-	const examples = withFeatures(trainingExamples());
+	const examples = withFeatures(plainExamples());
 	return { ...vocabulary(examples), ...pack(fit(examples, { fewestUses: 16 })) };
 }
 
@@ -56,7 +61,7 @@ const lessonAnswers = withFeatures(
 
 const forThePhone = () =>
 	pack(
-		fit([...withFeatures(trainingExamples()), ...lessonAnswers], {
+		fit([...withFeatures(plainExamples()), ...Array(LESSON_REPEATS).fill(lessonAnswers).flat()], {
 			tags: ['urgent', 'emergency', 'crisis'],
 			mostFeatures: 10_700,
 			wordDropout: 0.45,

@@ -12,20 +12,31 @@ const PACKS_IN_A_STEP = 4;
 // A step waits for its longest pack, so among this many steps, packs of like length go together.
 const STEPS_SORTED_TOGETHER = 16;
 
-// Short messages are many and easy, so they are shared out among this many passes.
-const PASSES_FOR_SHORT_ONES = 2;
+// Short messages are many and easy, so each is read in one pass of a round. In that pass a hard one is read twice.
+const PASSES_IN_A_ROUND = 2;
 const BURIED_SHARE = 0.2;
 const SMALL_TALK_REPEATS = 2;
+// Real people say that they are frightened whatever is wrong, so long messages of every kind are given such words.
+const PLEADING_SHARE = 0.3;
 
 /** One pass's examples. Some short ones are set inside a long one, so that plain words count there too. */
 function examplesFor(pass, examples, random) {
 	const hosts = examples.filter((example) => example.isLong && isOrdinary(example));
+	const pleas = examples.filter(({ isPlea }) => isPlea);
+	function pleading(example) {
+		if (!random.chance(PLEADING_SHARE)) return example;
+		const place = example.sentences.length - random.between(0, 1);
+		return { ...example, sentences: example.sentences.toSpliced(place, 0, ...random.pick(pleas).sentences) };
+	}
 	return examples.flatMap((example, at) => {
-		const { answers, articles, sentences, isLong } = example;
+		const { answers, articles, sentences, isLong, isHard } = example;
 		if (sentences.length === 0) return [];
-		if (isLong || articles.length > 0) return example;
+		const isItsTurn = (at + pass) % PASSES_IN_A_ROUND === 0;
+		if (isHard && isItsTurn) return [pleading(example), pleading(example)];
+		if (isLong) return pleading(example);
+		if (articles.length > 0) return example;
 		if (isSmallTalk(example)) return Array(SMALL_TALK_REPEATS).fill(example);
-		if ((at + pass) % PASSES_FOR_SHORT_ONES > 0) return [];
+		if (!isItsTurn) return [];
 		if (!random.chance(BURIED_SHARE)) return example;
 		const host = random.pick(hosts).sentences;
 		const [before, after] = [host.slice(0, random.between(0, 2)), host.slice(2).slice(-2)];
@@ -54,7 +65,7 @@ const chunksOf = (items, size) =>
 const lengthOf = (pack) => pack.flatMap(({ ids }) => ids).length;
 
 /** The packs of each step of training, as JSON. Kept as objects, they cost a quarter of the time in garbage collection. */
-export function stepsOf(examples, tokenizer, passes = 3) {
+export function stepsOf(examples, tokenizer, passes = 2) {
 	const random = seededRandom(SEED);
 	const packs = Array.from({ length: passes }, (_, pass) =>
 		packsOf(examples, { pass, tokenizer, random }),

@@ -14,10 +14,10 @@ import tuning from './reader/weights.js';
 import { reread } from './rereading.js';
 import { bareText } from './vectors.js';
 
-// A miss costs far more than a false alarm, so a modest chance of danger is enough for the alarm.
-const ALARMS = { short: 0.15, long: 0.1, withARule: 0.02 };
-const LEVELS = { beyondDoubt: 0.3, despiteDoubt: 0.22, sure: 0.22, fitting: 0.115, near: 0.09, close: 0.02 };
-const WORDS_SHARE = 0.5;
+// A miss costs far more than a false alarm, so a small chance of danger is enough for the alarm.
+const ALARMS = { short: 0.15, long: 0.06, withARule: 0.04 };
+const LEVELS = { beyondDoubt: 0.34, despiteDoubt: 0.22, sure: 0.22, fitting: 0.11, near: 0.09, close: 0.02 };
+const WORDS_SHARE = 0.4;
 
 /**
  * Loads the small model in a folder. `reply` is an asynchronous `replyTo` that searches by meaning as well as words.

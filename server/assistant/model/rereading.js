@@ -1,13 +1,15 @@
 import { chanceOf, dot } from '@evenkeel/core/assistant/classifier/network';
 
-// The network that reads words errs differently from the reader, so it keeps a lesser say.
-const SHARE_OF_WORDS = 0.35;
+// The network that reads words errs differently from the reader, so it keeps a say. On danger that say is equal.
+const SHARE_OF_WORDS = { urgent: 0.5, usual: 0.3 };
 
 const scoreOf = (chance) => Math.log(chance / Math.max(1 - chance, Number.EPSILON));
 
 function blended(byWords, inContext) {
-	const chanceFor = (tag) =>
-		chanceOf(SHARE_OF_WORDS * scoreOf(byWords[tag]) + (1 - SHARE_OF_WORDS) * scoreOf(inContext[tag]));
+	function chanceFor(tag) {
+		const share = SHARE_OF_WORDS[tag] ?? SHARE_OF_WORDS.usual;
+		return chanceOf(share * scoreOf(byWords[tag]) + (1 - share) * scoreOf(inContext[tag]));
+	}
 	return Object.fromEntries(Object.keys(byWords).map((tag) => [tag, chanceFor(tag)]));
 }
 
