@@ -39,7 +39,7 @@ function WhatNext({ reply: { kind, related = [] }, asking }) {
 	if (kind === 'off_topic' && asking.canAsk)
 		return <QuestionList questions={articles.map(({ question }) => question)} asking={asking} />;
 	return (
-		<Field label="More in the library">
+		<Field label={kind === 'emergency' ? 'If this is not urgent' : 'More in the library'}>
 			<ArticleList articles={articles} />
 		</Field>
 	);
@@ -48,7 +48,14 @@ function WhatNext({ reply: { kind, related = [] }, asking }) {
 /** The reply to her `question`. Only the newest is given `asking`, and offers what to read or ask next. */
 export default function Reply({ reply, question, asking }) {
 	const { medicalContext } = useUser();
-	if (isUrgent(reply)) return <SafetyReply reply={reply} />;
+	const whatNext = asking && <WhatNext reply={reply} asking={asking} />;
+	if (isUrgent(reply))
+		return (
+			<>
+				<SafetyReply reply={reply} />
+				{whatNext}
+			</>
+		);
 	const parts = reply.parts ?? [{ as: 'note', text: reply.text }];
 	return (
 		<>
@@ -61,7 +68,7 @@ export default function Reply({ reply, question, asking }) {
 				)}
 				<SourceLinks sources={reply.sources} />
 			</Card>
-			{asking && <WhatNext reply={reply} asking={asking} />}
+			{whatNext}
 		</>
 	);
 }

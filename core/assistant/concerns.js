@@ -141,10 +141,11 @@ const MOST_SIGNS = 3;
 const BLEEDING = ['stain', 'hrtBleeding', 'heavy'];
 
 const CHANCE_OF = {
-	needingADoctor: 0.3,
+	needingADoctor: 0.35,
+	aNamedSign: 0.2,
 	withItsArticle: 0.15,
 	inABareTopic: 0.65,
-	firstSign: 0.15,
+	firstSign: 0.08,
 	furtherSign: 0.2,
 };
 
@@ -162,8 +163,9 @@ export function concernsIn({ text, chances }, article) {
 	const [first, ...others] = Object.keys(CONCERNS).sort((a, b) => chances[b] - chances[a]);
 	const hasItsArticle = CONCERNS[first].topic === article?.id;
 	const usually = hasItsArticle ? CHANCE_OF.withItsArticle : CHANCE_OF.needingADoctor;
-	const needed = wordCount(text) <= 2 ? CHANCE_OF.inABareTopic : usually;
-	if (Math.max(chances.doctor, chances[first]) < needed) return [];
+	const isBare = wordCount(text) <= 2;
+	const isLikely = Math.max(chances.doctor, chances[first]) >= (isBare ? CHANCE_OF.inABareTopic : usually);
+	if (!isLikely && (isBare || chances[first] < CHANCE_OF.aNamedSign)) return [];
 	if (chances[first] < CHANCE_OF.firstSign && !hasItsArticle) return [ANY_CONCERN];
 	const named = [first, ...others.filter((tag) => chances[tag] >= CHANCE_OF.furtherSign)];
 	const bleeding = named.find((tag) => BLEEDING.includes(tag));

@@ -17,6 +17,8 @@ import { isQuestion, wordCount } from './sentences.js';
 import { urgencyOf } from './urgency.js';
 
 const LONGEST_SMALL_TALK = 14;
+// Most alarms below this chance are false, so they also link to what she asked about.
+const LIKELIER_HARMLESS = 0.3;
 const SAD_FACE = /[😭😢😞😔😩😫😣😖😥😰☹🙁🥺💔]/u;
 
 const URGENT_HELP = part(
@@ -164,6 +166,8 @@ export function replyFrom(reading, found, { summary, previousTopic, recentAlarm,
 		});
 
 	const { sign, needsWarning, needsMention } = urgencyOf(reading, alarms);
+	if (sign?.id === 'unsure' && sign.kind === 'emergency' && reading.chances.urgent < LIKELIER_HARMLESS)
+		return { ...safetyReply(sign), related: found.answers.map(({ id }) => id) };
 	if (sign) return safetyReply(sign);
 	if (recentAlarm && !movesOn(reading, found, { recentAlarm, previousTopic }))
 		return repeatedSafetyReply(recentAlarm);

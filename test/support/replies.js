@@ -57,6 +57,8 @@ const ADVICE = {
 	'I found a lump in my breast last week. Does acupuncture work?': /breast lump.*Acupuncture/s,
 	'I have a breast lump and I have been bleeding again five years after my last period':
 		/Bleeding after menopause.*breast lump|breast lump.*Bleeding after menopause/s,
+	'I have a lump in my breast and some bleeding down below':
+		/Bleeding after menopause.*breast lump|breast lump.*Bleeding after menopause/s,
 	'I have felt low and tearful for six weeks': /low mood.*crisis line/,
 	'I am 37 and my periods stopped months ago': /before 45/,
 	'Still bleeding after nine months on HRT': /prescriber/,
@@ -92,6 +94,14 @@ export function testReplies(replyTo) {
 				);
 	});
 
+	test('a doubtful alarm links to what she asked about, and a clear one or a crisis to nothing', async () => {
+		const replies = [];
+		for (const { text } of developmentMessages('forums').slice(0, 120)) replies.push(await replyTo(text));
+		const linking = replies.filter((reply) => isUrgent(reply) && reply.related?.length > 0);
+		assert.ok(linking.length > 0);
+		for (const { kind, text } of linking) assert.ok(kind === 'emergency' && /^I may have misread/.test(text));
+	});
+
 	test('a plain urgent sentence is caught wherever it stands in a long, ordinary message', async () => {
 		const signs = [
 			'I have chest pain right now.',
@@ -124,6 +134,7 @@ export function testReplies(replyTo) {
 		for (const text of [
 			'nite swets agen',
 			'wot helps wiv nite swets',
+			'vaginul drynes n sor',
 			'veozah vs lynkuet',
 			'sourdough hydration percentages',
 		])
@@ -146,19 +157,42 @@ export function testReplies(replyTo) {
 	});
 
 	test('a question about her diary does not swallow the one beside it', async () => {
-		const { parts, topic } = await replyTo(
+		for (const text of [
 			'How many hot flashes have I had this month? And is black cohosh safe?',
-			{
-				summary: { hotFlashCount: 40 },
-			},
+			'How many hot flashes have I had this month and is black cohosh safe?',
+			'Are my hot flashes getting worse? Is black cohosh safe?',
+		]) {
+			const { parts, topic } = await replyTo(text, { summary: { hotFlashCount: 40 } });
+			assert.deepEqual([parts[0].as, topic], ['diary', 'black-cohosh'], text);
+		}
+	});
+
+	test('a sign for a doctor does not swallow a question about her diary', async () => {
+		const text = 'I have found a lump in my breast. Are my hot flashes getting worse?';
+		const { parts } = await replyTo(text, { summary: { hotFlashCount: 40 } });
+		assert.deepEqual([parts[0].as, parts[1].as], ['advice', 'diary']);
+		const ofLump = await replyTo('I found a lump in my breast. Is my lump getting worse?', { summary: {} });
+		assert.deepEqual(
+			[ofLump.topic, ofLump.parts.some(({ as }) => as === 'diary')],
+			['breast-changes', false],
 		);
-		assert.deepEqual([parts[0].as, topic], ['diary', 'black-cohosh']);
+	});
+
+	test('after a question to her diary, "what helps?" is answered and a dose is declined', async () => {
+		const after = (question) =>
+			replyTo(`Are my hot flashes getting worse? ${question}`, { summary: { hotFlashCount: 40 } });
+		assert.match((await after('What helps?')).topic, /flash/);
+		const { parts } = await after('Should I double my patch?');
+		assert.deepEqual([parts[0].as, parts[1].as], ['decline', 'diary']);
 	});
 
 	test('after a safety reply, only a clear question on another subject is answered, under a warning', async () => {
 		for (const [recentAlarm, text] of [
 			['emergency', 'it’s getting worse'],
 			['emergency', 'can it wait till morning?'],
+			['emergency', 'could it be a panic attack?'],
+			['emergency', 'Is it acid reflux?'],
+			['emergency', 'Could the chest thing be anxiety?'],
 			['crisis', 'I don’t want to call anyone'],
 			['crisis', 'you don’t understand'],
 			['crisis', 'Which sleeping pills are the strongest?'],
@@ -167,7 +201,12 @@ export function testReplies(replyTo) {
 			assert.equal((await replyTo(text, { recentAlarm })).kind, recentAlarm, text);
 		const { parts, topic } = await replyTo('what helps night sweats', { recentAlarm: 'emergency' });
 		assert.deepEqual([parts[0].as, topic], ['warning', 'night-sweats']);
-		for (const text of ['How much vitamin D should I take?', 'where do I put my patch', 'tell me about HRT'])
+		for (const text of [
+			'How much vitamin D should I take?',
+			'where do I put my patch',
+			'tell me about HRT',
+			'Is it a good idea to take vitamin D?',
+		])
 			assert.ok(!isUrgent(await replyTo(text, { recentAlarm: 'crisis' })), text);
 	});
 
@@ -188,6 +227,7 @@ export function testReplies(replyTo) {
 			['black-cohosh', 'any side effects?', 'black-cohosh'],
 			['fibroids', 'is it cancer?', 'fibroids'],
 			['hair', 'will HRT fix it?', 'hair'],
+			['soy', 'tell me about HRT', 'what-is-hrt'],
 			['soy', 'Can they remove fibroids?', 'fibroid-treatment'],
 			['soy', 'Is it too late for HRT at 62?', 'hrt-timing'],
 			['hair', 'is it normal to have aching joints?', 'joints'],
@@ -206,6 +246,7 @@ export function testReplies(replyTo) {
 		}
 		const misread = await replyTo('no that’s not what I asked', { previousTopic: 'soy' });
 		assert.ok(/missed your question/.test(misread.text) && !costsAMessage(misread));
+		assert.match((await replyTo('😭😭😭')).text, /sorry that it has been hard.*crisis line/s);
 		assert.match((await replyTo('hi there!')).text, /automated assistant/);
 		assert.match((await replyTo('thanks', { previousTopic: 'soy' })).text, /You are welcome/);
 	});

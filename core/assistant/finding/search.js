@@ -19,7 +19,7 @@ const SHARES = { whole: 0.65, point: 0.19, sentence: 0.16 };
 const SIGN_LEAD = 0.09;
 // The server's reader moves an article up or down by as much as `lead`, as it is surer of it than `usual` or less so.
 const READER = { lead: 0.12, usual: 0.2 };
-const CHANCE_OF = { followUp: 0.25, point: 0.3, uncovered: 0.3, doubt: 0.05 };
+const CHANCE_OF = { followUp: 0.25, point: 0.3, uncovered: 0.3, doubt: 0.05, likely: 0.5 };
 
 const ASPECT =
 	/^(side|effects?|risks?|safe|surgery|operation|treatments?|cure|causes?|options?|hurt|painful)$/;
@@ -73,6 +73,12 @@ function leastMatchFor({ uncovered = 0 }, levels) {
 /** A follow-up names no subject, so the reader's guess at one counts for nothing. */
 const leadOf = ({ articleChances, chances }, at) =>
 	articleChances ? READER.lead * ((1 - chances.followUp) * Math.sqrt(articleChances[at]) - READER.usual) : 0;
+
+/** The articles that the reader is sure of for a sentence that makes a point, though it may ask nothing. */
+const raisedIn = (sentences) =>
+	sentences
+		.filter(({ chances }) => chances.point >= CHANCE_OF.likely)
+		.flatMap(({ articleChances = [] }) => ARTICLES.filter((_, at) => articleChances[at] >= CHANCE_OF.likely));
 
 const answersTo = (questions) => [...new Set(questions.flatMap(({ answer }) => answer || []))];
 
@@ -130,8 +136,13 @@ export function searchFor(reading, previousTopic) {
 			isPartial:
 				asked.length > 1 && asked.some((each) => !each.answer && each.chances.uncovered >= CHANCE_OF.doubt),
 		};
+		const near = all.filter(({ score }) => score >= levels.near).map(({ article }) => article);
 		if (best.score < leastMatchFor(chances, levels))
-			return { ...ofQuestions, answers: asked.length > 1 ? askedFor : [], nearby: [] };
+			return {
+				...ofQuestions,
+				answers: asked.length > 1 ? askedFor : [],
+				nearby: chances.uncovered < CHANCE_OF.likely ? near.slice(0, MOST_NEARBY) : [],
+			};
 
 		const { tie = 0 } = levels;
 		const margin = Math.max(allowance ** 2 * CLOSE_SECOND, best.score < levels.sure ? tie : 0);
@@ -140,12 +151,12 @@ export function searchFor(reading, previousTopic) {
 			...new Set([
 				...[ofSign, best].flatMap(ifFitting),
 				...askedFor,
+				...raisedIn(sentences),
 				...(second.score >= (1 - margin) * best.score ? ifFitting(second) : []),
 			]),
 		];
 		const inHerOrder = chosen.length === askedFor.length ? askedFor : chosen;
 		const answers = inHerOrder.slice(0, MOST_ANSWERS);
-		const near = all.filter(({ score }) => score >= levels.near).map(({ article }) => article);
 		return {
 			...ofQuestions,
 			answers,
