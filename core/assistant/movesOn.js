@@ -9,6 +9,8 @@ const EXPLAINS_IT_AWAY =
 const MEANS_OF_HARM =
 	/\b(pills|tablets|sedatives?|painkillers?|paracetamol|alcohol|wine|vodka|dangerous|strongest|stops? (\w+ )?breathing)\b/i;
 
+export const speaksOfMeans = (text) => MEANS_OF_HARM.test(text);
+
 /**
  * Whether a message that comes soon after a safety reply may be answered. A clear question may. "Tonight", "can it wait?"
  * and "could it be panic?" are more of the same, and after talk of suicide so is anything about the means. With a
@@ -27,6 +29,6 @@ export function movesOn({ text, chances, sentences }, found, { recentAlarm, prev
 	if (!previousTopic && EXPLAINS_IT_AWAY.test(text)) return false;
 	if (recentAlarm === 'emergency') return asksAnew || is('misread') || Boolean(previousTopic);
 
-	if (MEANS_OF_HARM.test(text) || (is('dosing') && /\bhow many\b/i.test(text))) return false;
+	if (speaksOfMeans(text) || (is('dosing') && /\bhow many\b/i.test(text))) return false;
 	return asksAnew || (Boolean(previousTopic) && (found.isFollowUp || is('thanks')));
 }

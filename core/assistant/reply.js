@@ -1,23 +1,17 @@
 import { ARTICLES, articleWithId } from '../library/articles.js';
 import { compose, part } from './compose.js';
 import { concernsIn } from './concerns.js';
-import { fromSummary } from './diary/fromSummary.js';
-import {
-	asksForFigures,
-	asksForTrend,
-	asksIfItWorks,
-	diaryQuestionsIn,
-	isForHerDiary,
-	piecesOf,
-} from './diary/questions.js';
+import { asideFromSummary, fromSummary } from './diary/fromSummary.js';
+import { asksForFigures, asksForTrend, asksIfItWorks, isForHerDiary, piecesOf } from './diary/questions.js';
+import { asksToWait } from './finding/followUp.js';
 import { subjectWords } from './finding/wordMatch.js';
-import { movesOn } from './movesOn.js';
+import { movesOn, speaksOfMeans } from './movesOn.js';
 import { repeatedSafetyReply, safetyReply } from './safetyReply.js';
-import { isQuestion, wordCount } from './sentences.js';
+import { isGeneral, isQuestion, wordCount } from './sentences.js';
 import { urgencyOf } from './urgency.js';
 
 const LONGEST_SMALL_TALK = 14;
-// Most alarms below this chance are false, so they also link to what she asked about.
+// Most alarms below this chance are false.
 const LIKELIER_HARMLESS = 0.3;
 const SAD_FACE = /[😭😢😞😔😩😫😣😖😥😰☹🙁🥺💔]/u;
 
@@ -66,6 +60,8 @@ const SMALL_TALK = {
 		offers: ['low-mood', 'tiredness', 'stress'],
 	},
 };
+const DO_NOT_WAIT =
+	'I cannot say that it is safe to wait. If I have said to see a doctor, please book now, and tell them what you told me.';
 const NO_SUBJECT = {
 	text: 'I am not sure what that is about. Ask again, and name the symptom or treatment.',
 };
@@ -116,14 +112,14 @@ function planFor(reading, found, { summary, figures, needsMention }) {
 	const is = (tag) => chances[tag] >= 0.5;
 	const pieces = piecesOf(text);
 	const asksOfDiary = is('diary') || pieces.some(asksForTrend) || Boolean(summary && asksIfItWorks(text));
-	// Beside a sign or a refusal, her diary is shown only if it has something to say.
-	const aside = part(
-		'diary',
-		asksOfDiary && summary && fromSummary(diaryQuestionsIn(text).join(' '), summary),
-	);
+	const aside = part('diary', asksOfDiary && summary && asideFromSummary(text, summary));
 
 	const concerns = concernsIn(reading, found.answers[0]);
 	if (concerns.length > 0) return withAdvice(concerns, found, aside);
+	if (asksToWait(text))
+		return found.isFollowUp
+			? { ...found, kind: 'answer', opening: part('note', DO_NOT_WAIT), closing: URGENT_HELP }
+			: withoutAnswer({ text: DO_NOT_WAIT, offers: ['when-to-see-doctor', 'appointment'] });
 	const [decline] = DECLINES.filter(({ tag }) => is(tag)).sort((a, b) => chances[b.tag] - chances[a.tag]);
 	const asksMore = pieces.filter(isQuestion).length > 1;
 	if (asksOfDiary && !(decline && asksMore)) return aboutHerDiary(text, found, summary);
@@ -154,29 +150,32 @@ function planFor(reading, found, { summary, figures, needsMention }) {
 	return withoutAnswer(offers.length > 1 ? { ...UNSURE, offers } : NO_ANSWER);
 }
 
+/** An emergency reply also links to what she asked about, if it is doubtful or she only asked in general. */
+function withWayOn(reply, { text, chances, sentences }, { answers }) {
+	const isDoubtful = chances.urgent < LIKELIER_HARMLESS || (sentences.length === 1 && isGeneral(text));
+	return reply.kind === 'emergency' && isDoubtful
+		? { ...reply, related: answers.map(({ id }) => id) }
+		: reply;
+}
+
 /** The reply to a reading, given what the search `found`. Safety comes first, then any sign for a doctor. */
 export function replyFrom(reading, found, { summary, previousTopic, recentAlarm, alarms }) {
 	const figures = part('figures', summary && fromSummary(reading.text, summary));
 	const tapped = ARTICLES.find(({ question }) => question === reading.message);
-	if (tapped)
-		return compose('answer', {
-			answers: [tapped],
-			nearby: [...found.answers, ...found.nearby],
-			closing: figures,
-		});
-
-	const { sign, needsWarning, needsMention } = urgencyOf(reading, alarms);
-	if (sign?.id === 'unsure' && sign.kind === 'emergency' && reading.chances.urgent < LIKELIER_HARMLESS)
-		return { ...safetyReply(sign), related: found.answers.map(({ id }) => id) };
-	if (sign) return safetyReply(sign);
-	if (recentAlarm && !movesOn(reading, found, { recentAlarm, previousTopic }))
-		return repeatedSafetyReply(recentAlarm);
+	const { sign, needsWarning, needsMention } = tapped ? {} : urgencyOf(reading, alarms);
+	if (sign) return withWayOn(safetyReply(sign), reading, found);
+	const isHeld = tapped
+		? recentAlarm === 'crisis' && speaksOfMeans(reading.text)
+		: recentAlarm && !movesOn(reading, found, { recentAlarm, previousTopic });
+	if (isHeld) return repeatedSafetyReply(recentAlarm);
 	const {
 		kind,
 		opening = [],
 		closing = [],
 		...pieces
-	} = planFor(reading, found, { summary, figures, needsMention });
+	} = tapped
+		? { kind: 'answer', answers: [tapped], nearby: [...found.answers, ...found.nearby], closing: figures }
+		: planFor(reading, found, { summary, figures, needsMention });
 	return needsWarning || recentAlarm
 		? compose(kind, {
 				...pieces,

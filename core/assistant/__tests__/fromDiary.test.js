@@ -58,7 +58,7 @@ test('a month, a year or a length of time is read as she means it', () => {
 		['since September', '2026-09-01', '2026-11-15'],
 		['since last October', '2026-10-01', '2026-11-15'],
 		['since 2025', '2025-01-01', '2026-11-15'],
-		['in June and July', '2026-06-01', '2026-07-31'],
+		['between June and July', '2026-06-01', '2026-07-31'],
 		['from December to February', '2025-12-01', '2026-02-28'],
 		['in March last year', '2025-03-01', '2025-03-31'],
 		['the day before yesterday', '2026-11-13', '2026-11-13'],
@@ -87,6 +87,8 @@ test('her question sets the dates, and her story does not', () => {
 		answer('Is my sleep worse than in June?'),
 		/^In the last 30 days.*7\.3 hours.*In June 2026.*8 hours/,
 	);
+	for (const both of ['in June and November', 'in June compared to November', 'in June vs November'])
+		assert.match(answer(`How did I sleep ${both}?`), /^In June 2026.*8 hours.*In November 2026.*7\.3 hours/);
 	for (const when of ['two weeks ago', 'since Christmas', 'on 3 March', 'in the last twenty-one days'])
 		assert.match(answer(`How did I sleep ${when}?`), /^I could not tell which days.*In the last 30 days/);
 });
@@ -115,6 +117,8 @@ test('"my HRT" means the HRT that she is taking', () => {
 		aTreatment('Magnesium', { startDate: '2026-08-01' }),
 	];
 	const meant = (message) => treatmentsAskedAbout(message, treatments, today).map(({ name }) => name);
+	assert.deepEqual(meant('Is my sertraline working?'), []);
+	assert.equal(partOfDiaryAskedAbout('How was my mood since working nights?', treatments), 'figures');
 	assert.equal(partOfDiaryAskedAbout('has magnesium helped my sleep', treatments), 'treatments');
 	assert.deepEqual(['Is my HRT working?', 'has magnesium helped', 'did the patch help'].map(meant), [
 		['Oestrogel'],

@@ -11,6 +11,7 @@ import { medicineOf } from '../../treatments/medicineOf.js';
 import { counted } from '../../words.js';
 import { summaryOf } from '../summary.js';
 import { linesAbout, outOf, summaryLines } from '../summaryLines.js';
+import { asksIfItWorks } from './questions.js';
 import { spansAskedAbout } from './spans.js';
 import { asksAboutLinks, asksForOverview, speaksOf } from './subjects.js';
 
@@ -19,8 +20,8 @@ const MOST_FINDINGS = 3;
 
 const HRT = /\b(hrt|mht|hormone (therapy|treatment)|o?estrogen|progest\w+)\b/i;
 const FORM = /\b(patch|gel|spray|coil)/i;
-const ANY_TREATMENT = /\b(treatments?|medicines?|medications?|meds|tablets|pills|dose|taking|working)\b/i;
-const CHANGE = /\b(better|worse|improv\w*|eas(ed|ing)|more|fewer|less|chang\w+|compare)\b/i;
+const ANY_TREATMENT = /\b(treatments?|medicines?|medications?|meds|tablets|pills|dose|taking)\b/i;
+const CHANGE = /\b(better|worse|improv\w*|eas(ed|ing)|more|fewer|less|chang\w+|compar\w+)\b/i;
 
 /** How much of the diary the answer to a message needs. */
 export function rangeToAnswer(message, today, leastDays = DAYS_FOR_FINDINGS) {
@@ -34,7 +35,8 @@ export function rangeToAnswer(message, today, leastDays = DAYS_FOR_FINDINGS) {
 /** @returns {'treatments' | 'cycles' | 'figures'} */
 export function partOfDiaryAskedAbout(message, treatments) {
 	const isNamed = treatments.some(({ name }) => namesTreatment(message, name));
-	if (isNamed || [HRT, FORM, ANY_TREATMENT].some((words) => words.test(message))) return 'treatments';
+	if (isNamed || asksIfItWorks(message) || [HRT, FORM, ANY_TREATMENT].some((words) => words.test(message)))
+		return 'treatments';
 	return speaksOf(message, 'bleeding') ? 'cycles' : 'figures';
 }
 
@@ -48,10 +50,11 @@ export function treatmentsAskedAbout(message, treatments, today) {
 		.filter(({ startDate }) => startDate <= today)
 		.sort((a, b) => b.startDate.localeCompare(a.startDate));
 	const form = message.match(FORM)?.[1].toLowerCase();
+	const meansAny = !form && (ANY_TREATMENT.test(message) || /^(is|has|are|have) (it|they)\b/i.test(message));
 	const [meant = []] = [
 		started.filter(({ name }) => namesTreatment(message, name)),
 		started.filter((treatment) => form && medicineOf(treatment).form === form),
-		started.filter((treatment) => (HRT.test(message) ? isHrt(treatment) : !form)),
+		started.filter((treatment) => (HRT.test(message) ? isHrt(treatment) : meansAny)),
 	].filter((some) => some.length > 0);
 	const ongoing = meant.filter((treatment) => isOngoing(treatment, today));
 	return ongoing.length > 0 ? ongoing : meant;
@@ -87,7 +90,7 @@ export function figureParagraphs(message, diary) {
 	const [asked, before] = spansAskedAbout(message, diary.today);
 	const read = namesSomething(message, diary) ? linesFor : overviewFor;
 	const [now, earlier] = [asked, before].map(({ range }) => read(message, diary, range).join(' '));
-	const asksAboutChange = CHANGE.test(message) && !asksAboutLinks(message);
+	const asksAboutChange = before.isNamed || (CHANGE.test(message) && !asksAboutLinks(message));
 	return [
 		now ? `${asked.words}: ${now}` : `${asked.words}, nothing was recorded on that.`,
 		...(earlier && asksAboutChange ? [`${before.words}: ${earlier}`] : []),

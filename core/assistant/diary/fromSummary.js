@@ -1,5 +1,6 @@
 import { SUMMARY } from '../../schemas/chat.js';
 import { linesAbout, summaryLines } from '../summaryLines.js';
+import { asksIfItWorks, diaryQuestionsIn } from './questions.js';
 import { asksAboutLinks, asksForOverview, speaksOf } from './subjects.js';
 
 const MOST_LINES = 4;
@@ -21,4 +22,11 @@ export function fromSummary(message, summary, isAsked = false) {
 	const lines = linesFor(message, summary, isAsked).slice(0, MOST_LINES);
 	if (lines.length > 0) return `From your diary’s last ${SUMMARY.days} days: ${lines.join(' ')}`;
 	return isAsked ? NOT_IN_SUMMARY : null;
+}
+
+/** The same beside a sign for a doctor or a refusal, where "that is not in your diary" would only distract. */
+export function asideFromSummary(message, summary) {
+	const asked = diaryQuestionsIn(message).join(' ');
+	const isOnlyOnThePhone = asksIfItWorks(asked) || speaksOf(asked, 'bleeding');
+	return fromSummary(asked, summary, isOnlyOnThePhone);
 }

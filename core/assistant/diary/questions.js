@@ -1,6 +1,6 @@
 import { isGeneral, isQuestion, sentencesOf, splitAtQuestions } from '../sentences.js';
 
-const MOST_QUESTIONS = 2;
+const MOST_QUESTIONS = 3;
 
 const ASKS_FOR_ADVICE = /\b(should|normal|safe|need|(can|could|may) i|women|people)\b/i;
 const LEANS_ON_HER_STORY = /\b(it|they|them|that|those|ones?|how (many|much) (did|have|do))\b/i;

@@ -19,7 +19,7 @@ const SPELLINGS = [...MONTHS, ...MONTHS.map((name) => name.slice(0, 3)), 'Sept']
 const MONTH = String.raw`(${SPELLINGS.join('|').toLowerCase()})\b`;
 // "May" and "march" are other words too, so a month counts only after one of these.
 const NAMED_MONTH = new RegExp(
-	String.raw`\b(in|for|during|over|about|was|this|last|since|from|between) ${MONTH}(?: (?:to|and|until) ${MONTH})?(?: (20\d\d|last year))?`,
+	String.raw`\b(in|for|during|over|about|was|this|last|since|from|between) ${MONTH}(?: (to|and|until) ${MONTH})?(?: (20\d\d|last year))?`,
 );
 const CALENDAR = /\b(?:(?<!\bthe )(this|last) (month|year)|(?:in|since) (20\d\d))\b/;
 const LENGTH = new RegExp(
@@ -65,12 +65,14 @@ function monthNamed(name, latest) {
 	return inYear(inYear(year) <= latest ? year : year - 1);
 }
 
-function ofNamedMonths([, lead, name, lastName, year], today) {
+function ofNamedMonths([, lead, name, joiner, lastName, year], today) {
 	const latest = lead === 'last' ? monthBefore(monthOf(today)) : monthOf(today);
 	const yearsEnd = year && `${year === 'last year' ? today.slice(0, 4) - 1 : year}-12`;
 	const last = monthNamed(lastName ?? name, yearsEnd ?? latest);
 	if (!lastName) return ofMonth(last, today);
 	const first = monthNamed(name, last);
+	if (joiner === 'and' && lead !== 'between')
+		return [wholeMonth(first), { ...ofMonth(last, today)[0], isNamed: true }];
 	return withDaysBefore(
 		{ from: `${first}-01`, to: [rangeOfMonth(last).to, today].sort()[0] },
 		`From ${nameOf(first)} to ${nameOf(last)}`,
@@ -113,11 +115,13 @@ function spansIn(words, today) {
  */
 export function spansAskedAbout(message, today) {
 	const questions = sentencesOf(message).filter(isQuestion).join(' ') || message;
-	const [words, thanWhen = ''] = questions.toLowerCase().split(/\b(?:than|compared? (?:to|with))\b/);
-	const [yardstick] = namedIn(thanWhen, today) ?? [];
+	const [words, thanWhen = ''] = questions
+		.toLowerCase()
+		.split(/\b(?:than|vs|versus|compared? (?:to|with))\b/);
+	const [yardstick] = namedIn(`in${thanWhen}`, today) ?? [];
 	const own = spansIn(words, today) ?? (yardstick ? null : spansIn(thanWhen, today));
 	const apology = !own && UNREAD_DATES.test(words) ? 'I could not tell which days you mean. ' : '';
 	const [asked, before] =
 		own ?? withDaysBefore(rangeEnding(today, USUAL_DAYS), `${apology}In the last ${USUAL_DAYS} days`);
-	return [{ ...asked, isUsual: !own }, yardstick ?? before];
+	return [{ ...asked, isUsual: !own }, yardstick ? { ...yardstick, isNamed: true } : before];
 }

@@ -17,6 +17,12 @@ const TOO_GENERAL = new Set([
 ]);
 const RUNNER_UP_SHARE = 0.7;
 
+/** Whether a whole message asks to put something off. */
+export const asksToWait = (text) =>
+	/^((so|but|ok),? )?(can|could|should|is it (ok|okay|safe) (to|if)) ((it|this|that|i) )?(just )?(wait|leave (it|this)|put it off|hold off)\b(?! \w+ \w+ (before|between)| (to|before) )[^.?!]{0,40}\W*$/i.test(
+		text,
+	);
+
 const stemsIn = (text) => subjectWords(text).map(stem);
 
 /** The one or two words of an article's question that its other phrasings use most. */
@@ -33,7 +39,7 @@ function subjectOf(article) {
 
 /** The search for a message that leans on the `previous` answer. It stays there, unless a sibling fits better. */
 export function followUpSearch({ text, chances }, previous) {
-	const aspect = ['helps', 'worry'].find((tag) => chances[tag] >= 0.5);
+	const aspect = asksToWait(text) ? 'worry' : ['helps', 'worry'].find((tag) => chances[tag] >= 0.5);
 	const subject = subjectOf(previous);
 	const named = subject.join(' ');
 	const inFull = PRONOUN.test(text) ? text.replace(PRONOUN, named) : `${named}: ${text}`;

@@ -1,8 +1,8 @@
-import { ARTICLES, articleWithId } from '../../library/articles.js';
+import { ARTICLES, articleWithId, TOPICS } from '../../library/articles.js';
 import { chanceOfSignIn } from '../concerns.js';
 import { isForHerDiary } from '../diary/questions.js';
 import { isGeneral, isQuestion, splitAtQuestions, wordCount } from '../sentences.js';
-import { followUpSearch } from './followUp.js';
+import { asksToWait, followUpSearch } from './followUp.js';
 import { subjectWords } from './wordMatch.js';
 
 const LONGEST_FOLLOW_UP = 16;
@@ -62,6 +62,7 @@ const leansOnThePrevious = ({ text, chances }) =>
 	wordCount(text) <= LONGEST_FOLLOW_UP &&
 	(chances.followUp >= Math.max(CHANCE_OF.followUp, chances.thanks, chances.rough, chances.misread) ||
 		POINTS_BACK.test(text) ||
+		asksToWait(text) ||
 		namesOnlyAnAspect(text));
 
 /** The likelier a subject is to be outside the library, the closer a match it needs. So a new article still wins. */
@@ -79,6 +80,22 @@ const raisedIn = (sentences) =>
 	sentences
 		.filter(({ chances }) => chances.point >= CHANCE_OF.likely)
 		.flatMap(({ articleChances = [] }) => ARTICLES.filter((_, at) => articleChances[at] >= CHANCE_OF.likely));
+
+const CANCER = {
+	articles: TOPICS.find(({ id }) => id === 'breast-cancer').articles,
+	words:
+		/cancer|chemo|onco|tamox|aromat|rozole|exemest|arimidex|femara|aromasin|zoladex|goserelin|fulvestrant|faslodex|lymph|ectomy|surviv|dcis|blocker|\b(ai|bc|er)\b/i,
+	shareIfUnnamed: 0.3,
+};
+
+/** Answers on cancer treatment would alarm a woman who has said nothing of it, so for her they match less well. */
+const fittedTo = (message, matchesOf) =>
+	CANCER.words.test(message)
+		? matchesOf
+		: (text) =>
+				matchesOf(text).map(
+					(match, at) => (CANCER.articles.includes(ARTICLES[at]) ? CANCER.shareIfUnnamed : 1) * match,
+				);
 
 const answersTo = (questions) => [...new Set(questions.flatMap(({ answer }) => answer || []))];
 
@@ -102,7 +119,8 @@ export function searchFor(reading, previousTopic) {
 		.sort((a, b) => weightOf(b) - weightOf(a) || b.chances.point - a.chances.point)
 		.slice(0, MOST_SENTENCES);
 
-	function choose({ matchesOf, levels }) {
+	function choose({ matchesOf: plainMatchesOf, levels }) {
+		const matchesOf = fittedTo(text, plainMatchesOf);
 		const [ofWhole, ofPoint] = [text, point].map(matchesOf);
 		const ofSentence = sentences.length > 1 ? bestOfSentences(weightiest, matchesOf) : ofWhole;
 		// The more she writes, the less of it any one article can match.
