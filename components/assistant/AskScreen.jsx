@@ -13,7 +13,7 @@ import { useAsking } from '@/hooks/assistant/useAsking';
 const SCROLL_MARGIN = 12;
 
 // On a screen that holds fewer lines, only urgent help and the question box stay put, to leave room for answers.
-const LINES_TO_PIN_ALL = 22;
+const LINES_TO_PIN_ALL = { usually: 22, withSafetyReply: 27 };
 
 /** Measures one line of text at the size that she has chosen. */
 function LineGauge({ onMeasure }) {
@@ -41,7 +41,8 @@ export default function AskScreen() {
 	const scroller = useRef(null);
 	const shownId = useRef(null);
 	const [lineHeight, setLineHeight] = useState(0);
-	const isCramped = useWindowDimensions().height < LINES_TO_PIN_ALL * lineHeight;
+	const linesNeeded = asking.safety ? LINES_TO_PIN_ALL.withSafetyReply : LINES_TO_PIN_ALL.usually;
+	const isCramped = useWindowDimensions().height < linesNeeded * lineHeight;
 	const isSpent = asking.allowance.remaining === 0;
 	const endsInFailure = isCramped && asking.error && !asking.safety;
 

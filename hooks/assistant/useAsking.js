@@ -11,9 +11,13 @@ import { useAllowance } from '@/hooks/assistant/useAllowance';
 import { useHistorySummary } from '@/hooks/assistant/useHistorySummary';
 import { useQuestionDraft } from '@/hooks/assistant/useQuestionDraft';
 import { useWordingConsent } from '@/hooks/assistant/useWordingConsent';
+import { useLocalValue } from '@/hooks/diary/useLocalValue';
 import { useUser } from '@/hooks/diary/useUser';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { inHerEnglish } from '@/services/english';
+
+// Kept until its reply arrives, so that sending it again, even after a restart, is counted once.
+const LAST_TRY = 'lastQuestionTried';
 
 /** The history toggle. It starts from her default, and goes back to it whenever she changes that. */
 function useHistoryToggle() {
@@ -35,6 +39,7 @@ export function useAsking() {
 	const summary = useHistorySummary();
 	const [usesHistory, setUsesHistory] = useHistoryToggle();
 	const wording = useWordingConsent();
+	const lastTry = useLocalValue(LAST_TRY);
 
 	const {
 		mutate,
@@ -43,8 +48,13 @@ export function useAsking() {
 		error,
 	} = useMutation({
 		async mutationFn(question) {
+			const { id, message } = question;
+			await diary.local
+				.set(LAST_TRY, { id, message, usedHistory: Boolean(question.summary) })
+				.catch(() => {});
 			const { text, chatMessages, chatUsage, offersWording } = await sendChat(client, question);
 			await diary.receive({ chatMessages, chatUsage });
+			await diary.local.set(LAST_TRY, null).catch(() => {});
 			wording.noteOffer(offersWording);
 			AccessibilityInfo.announceForAccessibility(inHerEnglish(text));
 		},
@@ -57,11 +67,11 @@ export function useAsking() {
 	const canAsk = isOnline && allowance.remaining > 0 && !isPending && !(usesHistory && !summary);
 
 	function ask(message) {
-		const isRetry = error && sent.message === message && Boolean(sent.summary) === usesHistory;
+		const isRetry = lastTry?.message === message && lastTry.usedHistory === usesHistory;
 		Keyboard.dismiss();
 		mutate(
 			{
-				id: isRetry ? sent.id : newId(),
+				id: isRetry ? lastTry.id : newId(),
 				message,
 				summary: usesHistory ? summary : undefined,
 				allowsWording: wording.isAllowed,

@@ -135,15 +135,19 @@ test('a source opens its own page, and the conversation survives a reload', asyn
 	await sees(page, '4 of 5 messages left today');
 });
 
-test('a send whose reply is lost keeps her text, and the retry is counted once', async () => {
+test('a send whose reply is lost keeps her text, and a retry after a restart is counted once', async () => {
 	const { page, her } = await openAsk();
 	await page.route('**/chat?*', (route) => route.fetch().then(() => route.abort()), { times: 1 });
 	await ask(page, 'Is HRT safe?');
 	await sees(page, /could not reach its server/);
 	assert.equal(await questionField(page).inputValue(), 'Is HRT safe?');
 	await inspect(page, 'ask-failed');
+	await page.reload();
+	await eventually(async () => assert.equal(await questionField(page).inputValue(), 'Is HRT safe?'));
 
+	const answered = page.waitForResponse('**/chat?*');
 	await tap(page, 'Send');
+	await answered;
 	await sees(page, /benefits of HRT generally outweigh/);
 	const { chatUsage, chatMessages } = await her.download();
 	assert.deepEqual([chatUsage[0].count, chatMessages.length], [1, 2]);
@@ -243,6 +247,10 @@ test('a paste that is too long keeps its end, cannot be sent, and is still check
 	await sees(page, /Please call your emergency number now/);
 	assert.equal(await questionField(page).inputValue(), pasted);
 	assert.equal(await sendButton(page).isDisabled(), true);
+	await eventually(async () => {
+		const { y, height } = await page.getByText('Emergency services: 911').boundingBox();
+		assert.ok(y > 0 && y + height < (await questionField(page).boundingBox()).y);
+	});
 	await inspect(page, 'ask-too-long');
 });
 
