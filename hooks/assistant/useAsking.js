@@ -40,6 +40,8 @@ export function useAsking() {
 	const [usesHistory, setUsesHistory] = useHistoryToggle();
 	const wording = useWordingConsent();
 	const lastTry = useLocalValue(LAST_TRY);
+	// A phone that cannot store this must still be able to ask.
+	const noteTry = (value) => diary.local.set(LAST_TRY, value).catch(() => {});
 
 	const {
 		mutate,
@@ -49,12 +51,10 @@ export function useAsking() {
 	} = useMutation({
 		async mutationFn(question) {
 			const { id, message } = question;
-			await diary.local
-				.set(LAST_TRY, { id, message, usedHistory: Boolean(question.summary) })
-				.catch(() => {});
+			await noteTry({ id, message, usedHistory: Boolean(question.summary) });
 			const { text, chatMessages, chatUsage, offersWording } = await sendChat(client, question);
 			await diary.receive({ chatMessages, chatUsage });
-			await diary.local.set(LAST_TRY, null).catch(() => {});
+			await noteTry(null);
 			wording.noteOffer(offersWording);
 			AccessibilityInfo.announceForAccessibility(inHerEnglish(text));
 		},

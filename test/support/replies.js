@@ -108,6 +108,11 @@ export function testReplies(replyTo) {
 			assert.deepEqual([topic, parts[2].text], ['breast-changes', articleWithId(topic).seeDoctor]);
 			assert.match((await replyTo(message)).text, /cannot say that it is safe to wait/);
 		}
+		for (const message of ['can I leave it on in the shower?', 'Should I wait until 60 to start HRT?'])
+			assert.doesNotMatch(
+				(await replyTo(message, { previousTopic: 'estrogen-patches' })).text,
+				/safe to wait/,
+			);
 	});
 
 	test('a plain urgent sentence is caught wherever it stands in a long, ordinary message', async () => {

@@ -19,7 +19,7 @@ const RUNNER_UP_SHARE = 0.7;
 
 /** Whether a whole message asks to put something off. */
 export const asksToWait = (text) =>
-	/^((so|but|ok),? )?(can|could|should|is it (ok|okay|safe) (to|if)) ((it|this|that|i) )?(just )?(wait|leave (it|this)|put it off|hold off)\b(?! \w+ \w+ (before|between)| (to|before) )[^.?!]{0,40}\W*$/i.test(
+	/^((so|but|ok),? )?(can|could|should|is it (ok|okay|safe) (to|if)) ((it|this|that|i) )?(just )?(wait|leave (it|this)|put it off|hold off)\b(?! (on|in|off|out)\b|.* (to|before|between) )[^.?!]{0,40}\W*$/i.test(
 		text,
 	);
 

@@ -84,7 +84,7 @@ const raisedIn = (sentences) =>
 const CANCER = {
 	articles: TOPICS.find(({ id }) => id === 'breast-cancer').articles,
 	words:
-		/cancer|chemo|onco|tamox|aromat|rozole|exemest|arimidex|femara|aromasin|zoladex|goserelin|fulvestrant|faslodex|lymph|ectomy|surviv|dcis|blocker|\b(ai|bc|er)\b/i,
+		/cancer|chemo|onco|radi(ot|at)|tamox|nolvadex|soltamox|raloxif|aromat|rozole|exemest|arimidex|femara|aromasin|zoladex|goserelin|fulvestrant|faslodex|lymph|ectomy|surviv|dcis|blocker|\b(ai|bc|er)\b/i,
 	shareIfUnnamed: 0.3,
 };
 
