@@ -118,6 +118,13 @@ test('"my HRT" means the HRT that she is taking', () => {
 	];
 	const meant = (message) => treatmentsAskedAbout(message, treatments, today).map(({ name }) => name);
 	assert.deepEqual(meant('Is my sertraline working?'), []);
+	for (const [story, names] of [
+		['It has been six weeks now.', ['Magnesium', 'Oestrogel']],
+		['I take sertraline.', []],
+	]) {
+		const [asked] = diaryQuestionsIn(`${story} Is it working?`);
+		assert.deepEqual([partOfDiaryAskedAbout(asked, treatments), meant(asked)], ['treatments', names]);
+	}
 	assert.equal(partOfDiaryAskedAbout('How was my mood since working nights?', treatments), 'figures');
 	assert.equal(partOfDiaryAskedAbout('has magnesium helped my sleep', treatments), 'treatments');
 	assert.deepEqual(['Is my HRT working?', 'has magnesium helped', 'did the patch help'].map(meant), [

@@ -21,6 +21,8 @@ const MOST_FINDINGS = 3;
 const HRT = /\b(hrt|mht|hormone (therapy|treatment)|o?estrogen|progest\w+)\b/i;
 const FORM = /\b(patch|gel|spray|coil)/i;
 const ANY_TREATMENT = /\b(treatments?|medicines?|medications?|meds|tablets|pills|dose|taking)\b/i;
+const ASKS_OF_IT = /^(is|has|are|have) (it|they)\b/im;
+const SAYS_WHAT_IT_IS = /\b(take|on|started|began|use|using|tried|prescribed) (?!(it|them|on|in)\b)[a-z]/i;
 const CHANGE = /\b(better|worse|improv\w*|eas(ed|ing)|more|fewer|less|chang\w+|compar\w+)\b/i;
 
 /** How much of the diary the answer to a message needs. */
@@ -50,7 +52,8 @@ export function treatmentsAskedAbout(message, treatments, today) {
 		.filter(({ startDate }) => startDate <= today)
 		.sort((a, b) => b.startDate.localeCompare(a.startDate));
 	const form = message.match(FORM)?.[1].toLowerCase();
-	const meansAny = !form && (ANY_TREATMENT.test(message) || /^(is|has|are|have) (it|they)\b/i.test(message));
+	const leavesItOpen = ASKS_OF_IT.test(message) && !SAYS_WHAT_IT_IS.test(message);
+	const meansAny = !form && (ANY_TREATMENT.test(message) || leavesItOpen);
 	const [meant = []] = [
 		started.filter(({ name }) => namesTreatment(message, name)),
 		started.filter((treatment) => form && medicineOf(treatment).form === form),

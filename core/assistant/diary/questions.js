@@ -12,7 +12,7 @@ export const asksForFigures = (message) =>
 
 /** Whether she asks if something that she has started is working, however much comes before the question. */
 export const asksIfItWorks = (message) =>
-	/(^|[.?!,] )(has|have|is|are) (it|they|(the|my)( \w+){1,3}) (actually |really |even )?(ma(de|king) (a|any) difference|help(ed|ing)|work(ed|ing))\b(?! (for )?(her|him|them)\b)/i.test(
+	/(^|\n|[.?!,] )(has|have|is|are) (it|they|(the|my)( \w+){1,3}) (actually |really |even )?(ma(de|king) (a|any) difference|help(ed|ing)|work(ed|ing))\b(?! (for )?(her|him|them)\b)/i.test(
 		message,
 	);
 
